@@ -1,0 +1,86 @@
+const js = require('@eslint/js');
+const prettier = require('eslint-plugin-prettier/recommended');
+const reactHooks = require('eslint-plugin-react-hooks');
+const importSort = require('eslint-plugin-simple-import-sort');
+const unusedImports = require('eslint-plugin-unused-imports');
+const globals = require('globals');
+const ts = require('typescript-eslint');
+
+// Imports point down this list.
+const LAYERS = [
+  'templates',
+  'components',
+  'actions',
+  'stores',
+  'services',
+  'imaging',
+  'fits',
+  'helpers',
+  'i18n',
+];
+const PIXEL_LAYERS = ['imaging', 'fits'];
+const TESTS = ['**/__tests__/**', 'testing/**'];
+
+const layerRules = LAYERS.map((layer, depth) => ({
+  files: [`src/${layer}/**`],
+  ignores: TESTS,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: '^\\.\\./',
+            message: 'Leave a folder through the @/ alias.',
+          },
+          {
+            regex: `^@/(${['app', ...LAYERS.slice(0, depth)].join('|')})(/|$)`,
+            // Formatters name the shapes that they format.
+            allowTypeImports: layer === 'helpers' || layer === 'i18n',
+            message: 'Imports point down the layers.',
+          },
+          ...(PIXEL_LAYERS.includes(layer)
+            ? [
+                {
+                  regex: '^(?!\\.|@/(imaging|fits)/)',
+                  allowTypeImports: true,
+                  message: 'Pixel code imports only pixel code.',
+                },
+              ]
+            : []),
+        ],
+      },
+    ],
+  },
+}));
+
+module.exports = ts.config(
+  { ignores: ['dist', 'dist-phones', '.expo', 'ios', 'android', 'coverage'] },
+  js.configs.recommended,
+  ts.configs.recommended,
+  prettier,
+  {
+    plugins: {
+      'react-hooks': reactHooks,
+      'simple-import-sort': importSort,
+      'unused-imports': unusedImports,
+    },
+    rules: {
+      ...reactHooks.configs.recommended.rules,
+      'simple-import-sort/imports': 'error',
+      'simple-import-sort/exports': 'error',
+      'unused-imports/no-unused-imports': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  layerRules,
+);

@@ -1,0 +1,36 @@
+const shared = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@testing/(.*)$': '<rootDir>/testing/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/__tests__/**/*.test.tsx', '**/__tests__/**/*.phone.test.ts'],
+  setupFiles: ['<rootDir>/testing/phone-setup.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*react-native|@?expo|@gorhom|@shopify|nativewind|nanoid|standard-navigation))',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts', '!**/*.phone.test.ts'],
+      transform: { '\\.[jt]s$': '<rootDir>/testing/node-transform.js' },
+      transformIgnorePatterns: ['node_modules/(?!nanoid)'],
+      // Jest's sandbox makes each read of a global slow, which pixel loops feel.
+      sandboxInjectedGlobals: ['Math'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,25 @@
+import type { BayerPattern } from './bayer';
+
+/** An open, read-only file. Every failure is a Fault. */
+export interface ByteSource {
+  readonly size: number;
+  /**
+   * Exactly `length` bytes in a fresh array that fills its own buffer, or a
+   * `truncated` Fault. Reads may overlap in time.
+   */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+/** A file that stays where it is and is opened only while it is read. */
+export interface FrameFile {
+  readonly name: string;
+  /** The user's word on the colour mosaic, which outranks the header's. */
+  readonly patternByHand?: BayerPattern | 'mono' | null;
+  open(): Promise<ByteSource>;
+}
+
+/** A file being written, in any order. `bytes` may be reused once it resolves. */
+export interface ByteSink {
+  write(offset: number, bytes: Uint8Array): Promise<void>;
+}

@@ -1,0 +1,69 @@
+import type { HeaderCard } from './cards';
+import { CARD_BYTES, paddedToBlock, parseNumber } from './cards';
+
+const STANDARD_KEY = /^[A-Z0-9_-]{1,8}$/;
+// Leaves a HIERARCH card room for a number or the start of a string.
+const LONGEST_KEY = 44;
+
+const ascii = (text: string): string => text.replace(/[^ -~]/gu, '?');
+
+const formatCommentary = (key: string, text: string): string[] => {
+  const known = key === 'HISTORY' || key === 'COMMENT' || key === '';
+  const parts = (known ? text : `${key} ${text}`).match(/.{1,72}/g) ?? [''];
+  // A leading equals sign would make other readers look for a value.
+  return parts.map(
+    (part) => (known ? key : 'COMMENT').padEnd(8) + part.replace(/^=/, '-'),
+  );
+};
+
+const formatString = (lead: string, text: string): string[] => {
+  const lines: string[] = [];
+  let line = `${lead}'`;
+  // Character by character, so that a doubled quote is never split.
+  for (let i = 0; i < text.length; i++) {
+    const piece = text[i] === "'" ? "''" : text[i]!;
+    const closing = i === text.length - 1 ? 1 : 2;
+    if (line.length + piece.length + closing > CARD_BYTES) {
+      lines.push(`${line}&'`);
+      line = "CONTINUE  '";
+    }
+    line += piece;
+  }
+  return [...lines, `${line.padEnd(19)}'`];
+};
+
+const isLiteral = (value: string): boolean =>
+  value.length <= 24 && (/^[TF]?$/.test(value) || parseNumber(value) !== null);
+
+const formatCard = (card: HeaderCard): string[] => {
+  const key = ascii(card.key).replace(/=/g, '-').slice(0, LONGEST_KEY);
+  const value = ascii(card.value);
+  if (card.kind === 'commentary') return formatCommentary(key, value);
+  const lead = STANDARD_KEY.test(key)
+    ? `${key.padEnd(8)}= `
+    : `HIERARCH ${key} = `;
+  const lines =
+    card.kind === 'literal' && isLiteral(value)
+      ? [lead + value.toUpperCase().padStart(30 - lead.length)]
+      : formatString(lead, value);
+  if (card.comment)
+    lines.push(`${lines.pop()} / ${ascii(card.comment)}`.slice(0, CARD_BYTES));
+  return lines;
+};
+
+/** A whole header, END and padding included, in 80-character ASCII cards. */
+export const formatHeader = (cards: readonly HeaderCard[]): Uint8Array => {
+  const lines = cards.flatMap(formatCard);
+  if (
+    lines.some((line) => line.startsWith('CONTINUE')) &&
+    !cards.some(({ key }) => key === 'LONGSTRN')
+  ) {
+    lines.push("LONGSTRN= 'OGIP 1.0'");
+  }
+  const text = [...lines, 'END']
+    .map((line) => line.padEnd(CARD_BYTES))
+    .join('');
+  return Uint8Array.from(text.padEnd(paddedToBlock(text.length)), (letter) =>
+    letter.charCodeAt(0),
+  );
+};

@@ -1,0 +1,94 @@
+import { toFault } from './fault';
+import type { ByteSource, FrameFile } from './file';
+import { withPatternByHand } from './frame-info';
+import type { FitsHeader } from './header';
+import { readHeader } from './header';
+import { bytesPerSample, decodeSamples } from './samples';
+
+/** A frame whose header is known. It holds no open file. */
+export interface Frame extends FitsHeader {
+  file: FrameFile;
+}
+
+export interface OpenFrame extends Frame {
+  source: ByteSource;
+}
+
+/** Whole rows of one colour plane, counted in stored order. */
+export interface RowRange {
+  plane: number;
+  first: number;
+  count: number;
+}
+
+const naming = async <T>(
+  file: FrameFile,
+  work: () => Promise<T>,
+): Promise<T> => {
+  try {
+    return await work();
+  } catch (error) {
+    const fault = toFault(error);
+    fault.fileName ??= file.name;
+    throw fault;
+  }
+};
+
+/** Opens a file and reads its header, unless that is known. The caller closes `source`. */
+export const openFrame = (target: FrameFile | Frame): Promise<OpenFrame> => {
+  const file = 'file' in target ? target.file : target;
+  return naming(file, async () => {
+    const source = await file.open();
+    if ('file' in target) return { ...target, source };
+    try {
+      const header = await readHeader(source);
+      return {
+        ...header,
+        info: withPatternByHand(header.info, file.patternByHand),
+        file,
+        source,
+      };
+    } catch (error) {
+      await source.close();
+      throw error;
+    }
+  });
+};
+
+export const withFrame = async <T>(
+  target: FrameFile | Frame,
+  work: (frame: OpenFrame) => Promise<T>,
+): Promise<T> => {
+  const frame = await openFrame(target);
+  try {
+    return await work(frame);
+  } finally {
+    await frame.source.close();
+  }
+};
+
+export const inspectFrame = (file: FrameFile): Promise<Frame> =>
+  withFrame(file, async ({ source, ...frame }) => frame);
+
+/** Rows as the file stores them. */
+export const readStoredRows = (
+  frame: OpenFrame,
+  { plane, first, count }: RowRange,
+): Promise<Uint8Array> => {
+  const { width, height, bitpix } = frame.info;
+  const rowBytes = width * bytesPerSample(bitpix);
+  return naming(frame.file, () =>
+    frame.source.read(
+      frame.dataOffset + (plane * height + first) * rowBytes,
+      count * rowBytes,
+    ),
+  );
+};
+
+/** Rows in physical values, with NaN for missing pixels. */
+export const readRows = async (
+  frame: OpenFrame,
+  rows: RowRange,
+  out: Float32Array = new Float32Array(rows.count * frame.info.width),
+): Promise<Float32Array> =>
+  decodeSamples(await readStoredRows(frame, rows), frame.encoding, out);

@@ -1,0 +1,48 @@
+import type { HeaderCard } from './cards';
+import { findNumber } from './cards';
+import { explainEmptyPrimary } from './extensions';
+import { Fault } from './fault';
+import type { ByteSource } from './file';
+import type { FrameInfo } from './frame-info';
+import { describeFrame } from './frame-info';
+import { readHeaderUnit, readText } from './header-unit';
+import type { SampleEncoding } from './samples';
+import { bytesPerSample } from './samples';
+import { holdsData, readAxes, readBitpix, shapeOf } from './shape';
+
+export interface FitsHeader {
+  info: FrameInfo;
+  cards: HeaderCard[];
+  encoding: SampleEncoding;
+  dataOffset: number;
+}
+
+const GZIP_MAGIC = '\x1f\x8b';
+
+/** The primary header, or a Fault that says why the file cannot be opened. */
+export const readHeader = async (source: ByteSource): Promise<FitsHeader> => {
+  if (source.size === 0)
+    throw new Fault('not-fits', { key: 'faults.emptyFile' });
+  const opening = await readText(source, 0, 9);
+  if (opening.startsWith(GZIP_MAGIC)) throw new Fault('compressed');
+  if (opening !== 'SIMPLE  =') throw new Fault('not-fits');
+
+  const primary = await readHeaderUnit(source, 0);
+  const { cards, dataOffset } = primary;
+  const axes = readAxes(cards);
+  if (!holdsData(axes)) throw await explainEmptyPrimary(source, primary);
+
+  const bitpix = readBitpix(cards);
+  const info = describeFrame(cards, shapeOf(axes), bitpix);
+  const pixelBytes =
+    info.width * info.height * info.channels * bytesPerSample(bitpix);
+  if (dataOffset + pixelBytes > source.size) throw new Fault('truncated');
+
+  const blank = bitpix > 0 ? findNumber(cards, 'BLANK') : null;
+  return {
+    info,
+    cards,
+    dataOffset,
+    encoding: { bitpix, bzero: info.bzero, bscale: info.bscale, blank },
+  };
+};

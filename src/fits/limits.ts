@@ -1,0 +1,7 @@
+/** Each lies well above what cameras and capture programs produce. */
+export const LIMITS = {
+  megapixels: 250,
+  side: 65_535,
+  headerCards: 36_000,
+  framesPerJob: 1000,
+} as const;

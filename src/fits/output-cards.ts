@@ -1,0 +1,41 @@
+import type { HeaderCard } from './cards';
+import { makeCard } from './cards';
+import type { Bitpix, FrameShape } from './shape';
+
+// True only of the file that they came from.
+const STORAGE_KEY =
+  /^(SIMPLE|BITPIX|NAXIS\d*|EXTEND|PCOUNT|GCOUNT|GROUPS|BZERO|BSCALE|BLANK|CHECKSUM|DATASUM|DATAMIN|DATAMAX)$/;
+const BAYER_KEY =
+  /^(BAYERPAT|COLORTYP|CFAIMAGE|XBAYROFF|YBAYROFF|BAYOFFX|BAYOFFY)$/;
+
+/** The cards that open every primary header. */
+export const structureCards = (
+  { width, height, channels }: FrameShape,
+  bitpix: Bitpix,
+): HeaderCard[] => {
+  const axes = channels === 1 ? [width, height] : [width, height, channels];
+  return [
+    makeCard('SIMPLE', true),
+    makeCard('BITPIX', bitpix),
+    makeCard('NAXIS', axes.length),
+    ...axes.map((length, axis) => makeCard(`NAXIS${axis + 1}`, length)),
+  ];
+};
+
+export const withoutBayerCards = (cards: readonly HeaderCard[]): HeaderCard[] =>
+  cards.filter(({ key }) => !BAYER_KEY.test(key));
+
+/** A reference frame's cards that stay true, each key once, then `added`, which replace their namesakes. */
+export const inheritCards = (
+  reference: readonly HeaderCard[],
+  added: readonly HeaderCard[],
+): HeaderCard[] => {
+  const taken = new Set(added.map(({ key }) => key));
+  const kept = reference.filter(({ key, kind }) => {
+    if (kind === 'commentary') return true;
+    if (STORAGE_KEY.test(key) || taken.has(key)) return false;
+    taken.add(key);
+    return true;
+  });
+  return [...kept, ...added];
+};

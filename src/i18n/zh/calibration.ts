@@ -1,0 +1,3 @@
+import type { calibration as english } from '@/i18n/en/calibration';
+
+export const calibration: typeof english = {};

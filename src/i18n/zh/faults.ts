@@ -1,0 +1,33 @@
+import type { faults as english } from '@/i18n/en/faults';
+
+export const faults: typeof english = {
+  'not-fits': '不是 FITS 文件',
+  compressed: '不支持的 FITS（已压缩）',
+  'no-image': '不支持的 FITS（只有文件头，没有图像）',
+  unsupported: '不支持的 FITS',
+  truncated: '文件不完整：缺少部分像素',
+  'too-large': '文件过大，无法打开',
+  moved: '文件已无法访问 – 请重新链接',
+  denied: '访问被拒绝 – 请重新选择文件',
+  'disk-full': '存储空间不足 – 请清理后重试',
+  io: '无法读写文件',
+  cancelled: '已取消',
+  'size-mismatch': '校准帧尺寸不匹配',
+  'too-few-frames': '可用帧太少',
+  'bad-input': '无法使用这些设置',
+  unexpected: '出错了：{{detail}}',
+  inFile: '{{name}}：{{cause}}',
+  emptyFile: '不是 FITS 文件（文件为空）',
+  noEnd: '文件不完整：文件头缺少 END 卡片',
+  longHeader: '文件头在 {{limit}} 张卡片的上限内没有 END',
+  badCard: '不支持的 FITS（{{card}} 卡片缺失或无效）',
+  bitpix: '不支持的 FITS（BITPIX {{bitpix}}）',
+  oneAxis: '不支持的 FITS（只有一个轴，不是图像）',
+  cube: '不支持的 FITS（{{size}} 数据立方体）',
+  tableOnly: '不支持的 FITS（只有表格，没有图像）',
+  extensionOnly: '不支持的 FITS（图像位于扩展单元中）',
+  randomGroups: '不支持的 FITS（随机组，没有图像）',
+  largeFrame:
+    '图像过大：{{size}}。上限为 {{megapixels}} 百万像素，单边 {{side}} 像素',
+  manyFrames: '帧数过多：{{frames}}。每个任务上限为 {{limit}} 帧',
+};

@@ -1,0 +1,3 @@
+import type { files as english } from '@/i18n/en/files';
+
+export const files: typeof english = {};

@@ -1,0 +1,3 @@
+import type { masters as english } from '@/i18n/en/masters';
+
+export const masters: typeof english = {};

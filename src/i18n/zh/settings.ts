@@ -1,0 +1,3 @@
+import type { settings as english } from '@/i18n/en/settings';
+
+export const settings: typeof english = {};

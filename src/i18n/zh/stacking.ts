@@ -1,0 +1,3 @@
+import type { stacking as english } from '@/i18n/en/stacking';
+
+export const stacking: typeof english = {};

@@ -1,0 +1,56 @@
+import { Fault } from '@/fits/fault';
+
+export type Stage =
+  | 'reading'
+  | 'checking'
+  | 'calibrating'
+  | 'aligning'
+  | 'combining'
+  | 'measuring';
+
+export interface Progress {
+  stage: Stage;
+  /** Frames, as the user counts them: n of N. */
+  done: number;
+  total: number;
+  /** Of the whole job, 0–1. */
+  fraction: number;
+}
+
+/** A long piece of pixel work's link to whoever started it. */
+export interface Job {
+  /** Lets the interface run if it is due, and throws `cancelled` after a cancel. */
+  checkpoint(): Promise<void>;
+  report(progress: Progress): void;
+}
+
+export interface JobOptions {
+  signal?: { readonly aborted: boolean };
+  onProgress?: (progress: Progress) => void;
+}
+
+const TIME_SLICE_MS = 30;
+
+export const createJob = ({ signal, onProgress }: JobOptions = {}): Job => {
+  let sliceStart = Date.now();
+  return {
+    async checkpoint() {
+      if (Date.now() - sliceStart >= TIME_SLICE_MS) {
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        sliceStart = Date.now();
+      }
+      if (signal?.aborted) throw new Fault('cancelled');
+    },
+    report: (progress) => onProgress?.(progress),
+  };
+};
+
+/** A part of `job` whose own 0–1 fills `from`–`to` of the whole. */
+export const partOfJob = (job: Job, from: number, to: number): Job => ({
+  ...job,
+  report: (progress) =>
+    job.report({
+      ...progress,
+      fraction: from + (to - from) * progress.fraction,
+    }),
+});

@@ -1,0 +1,50 @@
+import type { ByteSink, ByteSource } from '@/fits/file';
+
+/** Enough to find a file again after a relaunch. Never its contents. */
+export interface FileLocation {
+  displayName: string;
+  uri: string;
+  bookmark: string | null;
+  sizeBytes: number;
+}
+
+/** The app's own two folders: the system may clear `temporary`, never `kept`. */
+export type OwnFolder = 'temporary' | 'kept';
+
+/** A file that the app is writing in one of its own folders. */
+export interface Output extends ByteSink {
+  /** Only a finished output has a location. */
+  finish(): Promise<FileLocation>;
+  discard(): Promise<void>;
+}
+
+export interface SavedFile {
+  displayName: string;
+  /** Null where no lasting access to the saved file could be had. */
+  location: FileLocation | null;
+}
+
+/** The device's files. Failures are Faults; a dismissed dialog is not a failure. */
+export interface FileAccess {
+  pickFiles(options: { multiple: boolean }): Promise<FileLocation[]>;
+  /** The FITS files in a folder and its subfolders, or null if dismissed. */
+  pickFolder(): Promise<FileLocation[] | null>;
+  /** `onRenewed` hears of a reference that has to replace the stored one. */
+  open(
+    location: FileLocation,
+    onRenewed?: (renewed: FileLocation) => void,
+  ): Promise<ByteSource>;
+  createOutput(name: string, folder: OwnFolder): Promise<Output>;
+  /** Which of the app's own folders holds the file; null for a user's file. */
+  ownFolderOf(location: FileLocation): OwnFolder | null;
+  /** Moves a temporary output to the kept folder. */
+  keep(location: FileLocation): Promise<FileLocation>;
+  /** Through the system's save dialog; null if dismissed. */
+  save(
+    location: FileLocation,
+    suggestedName: string,
+  ): Promise<SavedFile | null>;
+  share(location: FileLocation): Promise<void>;
+  /** Gives up grants and own files that `inUse` does not need. Never a user's file. */
+  releaseAllBut(inUse: FileLocation[]): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import { explainFault, isFault } from '@/fits/fault';
+
+import type { Command } from './command';
+import { inEnglish, print, UsageError } from './command';
+
+const COMMANDS = new Map<string, Command>([]);
+
+const run = async ([name = '', ...args]: string[]): Promise<void> => {
+  const command = COMMANDS.get(name);
+  if (!command)
+    throw new UsageError(`Commands: ${[...COMMANDS.keys()].join(', ')}`);
+  await command(args);
+};
+
+run(process.argv.slice(2)).catch((error: Error) => {
+  print(
+    isFault(error)
+      ? { error: error.code, message: inEnglish(explainFault(error)) }
+      : { error: 'bad-input', message: error.message },
+  );
+  process.exitCode = 1;
+});
