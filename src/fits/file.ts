@@ -22,4 +22,6 @@ export interface FrameFile {
 /** A file being written, in any order. `bytes` may be reused once it resolves. */
 export interface ByteSink {
   write(offset: number, bytes: Uint8Array): Promise<void>;
+  /** What has been written so far, for a second pass. Later writes need not show in it. */
+  readBack(): Promise<ByteSource>;
 }

@@ -41,6 +41,10 @@ export class MemoryFile implements FrameFile, ByteSink {
     this.buffer.set(bytes, offset);
   }
 
+  readBack(): Promise<ByteSource> {
+    return this.open();
+  }
+
   private async read(offset: number, length: number): Promise<Uint8Array> {
     if (this.readDelayMs > 0) {
       await new Promise((resolve) => setTimeout(resolve, this.readDelayMs));

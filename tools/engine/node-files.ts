@@ -70,6 +70,7 @@ export const withNodeOutput = async <T>(
           .catch(rethrow);
         if (bytesWritten < bytes.length) throw new Fault('disk-full');
       },
+      readBack: nodeFile(partial).open,
     }).finally(() => handle.close());
     await rename(partial, path);
     return result;

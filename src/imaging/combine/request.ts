@@ -1,0 +1,39 @@
+import type { BayerPattern } from '@/fits/bayer';
+import type { HeaderCard } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import type { Calibration } from '@/imaging/calibration/calibration';
+import type { CombineMethod } from '@/imaging/combine-method';
+
+export interface CombineInput {
+  frame: Frame;
+  /** Output pixel (x, y) is this frame's stored pixel (x + dx, y + dy). Whole pixels. */
+  dx?: number;
+  dy?: number;
+  /** Multiplies the calibrated frame. */
+  scale?: number;
+  /** Then added, one for each output channel. */
+  levelOffsets?: number[];
+}
+
+/** One calibrated frame's median and noise, one for each output channel. */
+export interface Background {
+  levels: number[];
+  noise: number[];
+}
+
+/** Frames of one size to calibrate, debayer, shift and combine, in that order. */
+export interface CombineRequest {
+  inputs: CombineInput[];
+  calibration?: Calibration;
+  /** The mosaic to turn into three planes; otherwise planes stay as they are. */
+  debayer?: BayerPattern | null;
+  method: CombineMethod;
+  kappa: number;
+  /** Lets sigma-clip reject where too few frames cover a pixel for κσ to reach. */
+  background?: Background;
+  /** Divides the result by its own mean. */
+  normalise?: boolean;
+  cards: HeaderCard[];
+  /** At most this many rows a strip. The result does not depend on it. */
+  stripRows?: number;
+}
