@@ -1,5 +1,8 @@
 import { Fault } from '@/fits/fault';
 
+import type { Pool } from './pool/pool';
+import { IN_PLACE } from './pool/pool';
+
 export type Stage =
   | 'reading'
   | 'checking'
@@ -22,16 +25,22 @@ export interface Job {
   /** Lets the interface run if it is due, and throws `cancelled` after a cancel. */
   checkpoint(): Promise<void>;
   report(progress: Progress): void;
+  readonly pool: Pool;
 }
 
 export interface JobOptions {
   signal?: { readonly aborted: boolean };
   onProgress?: (progress: Progress) => void;
+  pool?: Pool;
 }
 
 const TIME_SLICE_MS = 30;
 
-export const createJob = ({ signal, onProgress }: JobOptions = {}): Job => {
+export const createJob = ({
+  signal,
+  onProgress,
+  pool = IN_PLACE,
+}: JobOptions = {}): Job => {
   let sliceStart = Date.now();
   return {
     async checkpoint() {
@@ -42,6 +51,7 @@ export const createJob = ({ signal, onProgress }: JobOptions = {}): Job => {
       if (signal?.aborted) throw new Fault('cancelled');
     },
     report: (progress) => onProgress?.(progress),
+    pool,
   };
 };
 
