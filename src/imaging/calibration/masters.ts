@@ -1,0 +1,61 @@
+import { Fault } from '@/fits/fault';
+import type { FrameFile } from '@/fits/file';
+import type { Frame } from '@/fits/frame';
+import { inspectFrame } from '@/fits/frame';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { FrameShape } from '@/fits/shape';
+import { sameSize } from '@/fits/shape';
+import type { Phrase } from '@/i18n/phrase';
+
+export type Masters<T> = Partial<Record<MasterType, T | null>>;
+export type MasterFiles = Masters<FrameFile>;
+export type MasterFrames = Masters<Frame>;
+
+export const inspectMasters = async (
+  files: MasterFiles,
+): Promise<MasterFrames> => {
+  const frames: MasterFrames = {};
+  for (const type of MASTER_TYPES) {
+    const file = files[type];
+    if (file) frames[type] = await inspectFrame(file);
+  }
+  return frames;
+};
+
+export const masterName = (type: MasterType): Phrase => ({
+  key: `calibration.master.${type}`,
+});
+
+export const sizeText = ({ width, height, channels }: FrameShape): string =>
+  `${width}×${height}${channels === 1 ? '' : `×${channels}`}`;
+
+export const storedOppositeWays = (a: FrameInfo, b: FrameInfo): boolean =>
+  a.rowOrder !== null && b.rowOrder !== null && a.rowOrder !== b.rowOrder;
+
+/** What the headers alone show to stand in the way of using these masters. */
+export const findMasterFault = (
+  light: FrameInfo,
+  masters: Masters<{ info: FrameInfo }>,
+): Fault | null => {
+  for (const type of MASTER_TYPES) {
+    const info = masters[type]?.info;
+    if (!info || sameSize(info, light)) continue;
+    return new Fault('size-mismatch', {
+      key: 'calibration.sizeMismatch',
+      values: {
+        master: masterName(type),
+        masterSize: sizeText(info),
+        size: sizeText(light),
+      },
+    });
+  }
+  if (light.biasRemoved) return null;
+  const { bias, dark } = masters;
+  if (bias?.info.biasRemoved && bias.info.imageType === 'dark') {
+    return new Fault('bad-input', { key: 'calibration.biasHoldsNoBias' });
+  }
+  return dark?.info.biasRemoved && !bias
+    ? new Fault('bad-input', { key: 'calibration.darkNeedsBias' })
+    : null;
+};

@@ -1,0 +1,141 @@
+import type { Frame } from '@/fits/frame';
+import type { MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { Job } from '@/imaging/job';
+
+import type { Calibration } from './calibration';
+import { measureDarkStrength } from './dark-strength';
+import { prepareFlat } from './flat-means';
+import type { MasterFrames } from './masters';
+import { findMasterFault, masterName, storedOppositeWays } from './masters';
+import type { SurveyedFrame } from './units';
+import { scaleBetween, surveyLight, surveyMaster } from './units';
+
+export interface CalibrationPlan {
+  calibration: Calibration;
+  /** The masters that take part; a chosen bias may not. */
+  used: MasterType[];
+  /** What will be computed, in one line. */
+  formula: Phrase;
+  /** What was done to a master to make it fit. */
+  notes: Phrase[];
+  warnings: Phrase[];
+}
+
+type Pedestal = SurveyedFrame & { type: 'bias' | 'dark' };
+
+const MATCHED_STRENGTH = { min: 0.85, max: 1.15 };
+// A camera's offset keeps raw pixels above zero.
+const BIAS_FREE_NEGATIVES = 0.05;
+
+const describe = (used: MasterType[], biasSpare: boolean): Phrase => {
+  const [bias, dark] = [used.includes('bias'), used.includes('dark')];
+  const taken = dark ? (bias ? 'both' : 'dark') : bias ? 'bias' : 'none';
+  const formula: Phrase = {
+    key: `calibration.${used.includes('flat') ? 'withFlat' : 'withoutFlat'}.${taken}`,
+  };
+  return biasSpare
+    ? { key: 'calibration.biasNotNeeded', values: { formula } }
+    : formula;
+};
+
+const lacksBias = (dark: SurveyedFrame, bias: SurveyedFrame): boolean =>
+  dark.frame.info.biasRemoved ||
+  dark.level * scaleBetween(dark, bias) < bias.level / 2;
+
+const choosePedestals = async (
+  light: Frame,
+  masters: MasterFrames,
+  job: Job,
+): Promise<Pedestal[]> => {
+  const survey = async (type: Pedestal['type']): Promise<Pedestal[]> => {
+    const frame = masters[type];
+    return frame ? [{ ...(await surveyMaster(frame, job)), type }] : [];
+  };
+  const darks = await survey('dark');
+  if (light.info.biasRemoved) return darks;
+  const biases = await survey('bias');
+  const [dark] = darks;
+  const [bias] = biases;
+  return dark && bias && !lacksBias(dark, bias) ? darks : [...biases, ...darks];
+};
+
+const doubtDark = async (
+  light: SurveyedFrame,
+  dark: SurveyedFrame,
+  alone: boolean,
+  job: Job,
+): Promise<Phrase[]> => {
+  const doubts: Phrase[] = [];
+  const biasFree =
+    dark.frame.info.biasRemoved || dark.negative > BIAS_FREE_NEGATIVES;
+  if (light.frame.info.biasRemoved) {
+    if (!biasFree) doubts.push({ key: 'calibration.biasTakenTwice' });
+  } else if (alone && biasFree) {
+    doubts.push({ key: 'calibration.darkLooksBiasFree' });
+  }
+  const strength = await measureDarkStrength(light, dark, job);
+  if (
+    strength !== null &&
+    (strength < MATCHED_STRENGTH.min || strength > MATCHED_STRENGTH.max)
+  ) {
+    doubts.push({
+      key: 'calibration.darkStrength',
+      values: { percent: Math.max(0, Math.round(100 * strength)) },
+    });
+  }
+  return doubts;
+};
+
+/** How these masters apply to this frame and to others like it. */
+export const planCalibration = async (
+  frame: Frame,
+  masters: MasterFrames,
+  job: Job,
+): Promise<CalibrationPlan> => {
+  const fault = findMasterFault(frame.info, masters);
+  if (fault) throw fault;
+  const calibration: Calibration = { subtract: [], flat: null };
+  const used: MasterType[] = [];
+  const notes: Phrase[] = [];
+  const warnings: Phrase[] = [];
+  const record = (type: MasterType, flipped: boolean, scale = 1): void => {
+    const values = { master: masterName(type) };
+    used.push(type);
+    if (flipped) notes.push({ key: 'calibration.turnedOver', values });
+    if (scale === 1) return;
+    notes.push({
+      key: scale > 1 ? 'calibration.scaledUp' : 'calibration.scaledDown',
+      values: { ...values, factor: Math.round(Math.max(scale, 1 / scale)) },
+    });
+  };
+
+  const pedestals = await choosePedestals(frame, masters, job);
+  if (pedestals.length > 0) {
+    const light = await surveyLight(frame, job);
+    for (const master of pedestals) {
+      const flipped = storedOppositeWays(master.frame.info, frame.info);
+      const scale = scaleBetween(master, light);
+      calibration.subtract.push({ frame: master.frame, flipped, scale });
+      record(master.type, flipped, scale);
+      if (master.type !== 'dark') continue;
+      const alone = pedestals.length === 1;
+      warnings.push(...(await doubtDark(light, master, alone, job)));
+      if (!alone) notes.push({ key: 'calibration.darkIsBiasFree' });
+    }
+  }
+  if (masters.flat) {
+    calibration.flat = await prepareFlat(masters.flat, frame.info, job);
+    record('flat', calibration.flat.flipped);
+    if (pedestals.length === 0 && !frame.info.biasRemoved)
+      warnings.push({ key: 'calibration.flatAlone' });
+  }
+  const biasSpare = Boolean(masters.bias) && !used.includes('bias');
+  return {
+    calibration,
+    used,
+    formula: describe(used, biasSpare),
+    notes,
+    warnings,
+  };
+};
