@@ -45,6 +45,10 @@ export interface FileAccess {
     suggestedName: string,
   ): Promise<SavedFile | null>;
   share(location: FileLocation): Promise<void>;
-  /** Gives up grants and own files that `inUse` does not need. Never a user's file. */
-  releaseAllBut(inUse: FileLocation[]): Promise<void>;
+  /**
+   * Gives up grants and own files that `inUse` does not need. Never a user's
+   * file. What was picked or written since launch may still be on its way to a
+   * record, so it is spared until it has been in `inUse` or is in `dropped`.
+   */
+  releaseAllBut(inUse: FileLocation[], dropped?: FileLocation[]): Promise<void>;
 }

@@ -1,0 +1,199 @@
+import { Fault } from '@/fits/fault';
+
+import type { FileAccess, FileLocation } from './file-access';
+import { Claims } from './files/claims';
+import { createTurns } from './files/in-turn';
+import {
+  FITS_EXTENSIONS,
+  FITS_MIME_TYPE,
+  fitsFileName,
+  inNameOrder,
+  isFitsName,
+  isHidden,
+} from './files/names';
+import { blobSource } from './files/web/blob-source';
+import { rethrowAsFault, unlessDismissed } from './files/web/faults';
+import {
+  chooseWithInput,
+  chosenFiles,
+  rememberChosen,
+} from './files/web/file-input';
+import {
+  fileOfHandle,
+  fitsHandlesIn,
+  forgetHandlesBut,
+  rememberHandle,
+} from './files/web/handles';
+import {
+  createOwnOutput,
+  ownFile,
+  ownUri,
+  parseOwnUri,
+  removeOwnFilesBut,
+} from './files/web/own-files';
+
+const FITS_TYPES: FilePickerAcceptType[] = [
+  {
+    description: 'FITS',
+    accept: {
+      [FITS_MIME_TYPE]: FITS_EXTENSIONS.map((ending) => `.${ending}` as const),
+    },
+  },
+];
+const DOWNLOAD_GRACE_MS = 60_000;
+const TAB_LOCK = 'fieldstack-tab';
+
+const claims = new Claims();
+// A release must not fall between the making of a reference and its claim.
+const inTurn = createTurns();
+
+const hasHandles = (): boolean => 'showOpenFilePicker' in window;
+
+// Held for the life of the page, so that tabs can tell that they are not alone.
+const tabLock = new Promise<void>((held) => {
+  void navigator.locks?.request(TAB_LOCK, { mode: 'shared' }, () => {
+    held();
+    return new Promise(() => undefined);
+  });
+});
+
+const isOnlyTab = async (): Promise<boolean> => {
+  if (!navigator.locks) return false;
+  await tabLock;
+  const { held = [] } = await navigator.locks.query();
+  return held.filter(({ name }) => name === TAB_LOCK).length === 1;
+};
+
+const claimAll = <T>(
+  picked: T[],
+  remember: (one: T) => Promise<FileLocation>,
+): Promise<FileLocation[]> =>
+  inTurn(async () =>
+    inNameOrder(await Promise.all(picked.map(remember))).map((location) =>
+      claims.add(location),
+    ),
+  ).catch(rethrowAsFault);
+
+const fileOf = ({ uri }: FileLocation): Promise<File> => {
+  const own = parseOwnUri(uri);
+  const chosen = chosenFiles.get(uri);
+  if (chosen) return Promise.resolve(chosen);
+  return (own ? ownFile(own.id) : fileOfHandle(uri)).catch(rethrowAsFault);
+};
+
+const download = (contents: Blob, name: string): void => {
+  const href = URL.createObjectURL(contents);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+};
+
+const writeTo = async (
+  target: FileSystemFileHandle,
+  contents: Blob,
+): Promise<void> => {
+  try {
+    await contents.stream().pipeTo(await target.createWritable());
+  } catch (error) {
+    const isFull =
+      error instanceof DOMException && error.name === 'QuotaExceededError';
+    throw isFull
+      ? new Fault('disk-full')
+      : new Fault('io', { key: 'files.saveRefused' });
+  }
+};
+
+export const files: FileAccess = {
+  async pickFiles({ multiple }) {
+    if (!hasHandles()) {
+      return claimAll(
+        (await chooseWithInput({ multiple })) ?? [],
+        rememberChosen,
+      );
+    }
+    const handles = await unlessDismissed(
+      showOpenFilePicker({ multiple, types: FITS_TYPES }),
+    );
+    return claimAll(handles ?? [], rememberHandle);
+  },
+
+  async pickFolder() {
+    if (!hasHandles()) {
+      const chosen = await chooseWithInput({ webkitdirectory: true });
+      const frames = chosen?.filter(
+        ({ name, webkitRelativePath }) =>
+          isFitsName(name) &&
+          !webkitRelativePath.split('/').slice(1).some(isHidden),
+      );
+      return frames ? claimAll(frames, rememberChosen) : null;
+    }
+    const folder = await unlessDismissed(showDirectoryPicker());
+    if (!folder) return null;
+    return claimAll(
+      await fitsHandlesIn(folder).catch(rethrowAsFault),
+      rememberHandle,
+    );
+  },
+
+  open: async (location) => blobSource(await fileOf(location)),
+
+  createOutput: (name, folder) =>
+    inTurn(() => createOwnOutput(name, folder, claims)).catch(rethrowAsFault),
+
+  ownFolderOf: ({ uri }) => parseOwnUri(uri)?.folder ?? null,
+
+  async keep(location) {
+    const own = parseOwnUri(location.uri);
+    if (own?.folder !== 'temporary') return location;
+    await fileOf(location);
+    claims.settle([location]);
+    return claims.add({ ...location, uri: ownUri('kept', own.id) });
+  },
+
+  async save(location, name) {
+    const suggestedName = fitsFileName(name);
+    const file = await fileOf(location);
+    if (!hasHandles()) {
+      download(file, suggestedName);
+      return { displayName: suggestedName, location: null };
+    }
+    // The dialog empties the file that is chosen, which could be this very one.
+    const contents = parseOwnUri(location.uri)
+      ? file
+      : new Blob([await file.arrayBuffer().catch(rethrowAsFault)]);
+    const target = await unlessDismissed(
+      showSaveFilePicker({ suggestedName, types: FITS_TYPES }),
+    );
+    if (!target) return null;
+    await writeTo(target, contents);
+    const [saved = null] = await claimAll([target], rememberHandle).catch(
+      () => [],
+    );
+    return { displayName: target.name, location: saved };
+  },
+
+  async share(location) {
+    const file = new File([await fileOf(location)], location.displayName, {
+      type: FITS_MIME_TYPE,
+    });
+    if (!navigator.canShare?.({ files: [file] })) {
+      throw new Fault('io', { key: 'files.cannotShare' });
+    }
+    await unlessDismissed(
+      navigator.share({ files: [file] }),
+      'files.cannotShare',
+    );
+  },
+
+  releaseAllBut(inUse, dropped = []) {
+    claims.settle([...inUse, ...dropped]);
+    return inTurn(async () => {
+      // Another tab's picks and outputs are not in this one's records.
+      if (!(await isOnlyTab())) return;
+      const needed = new Set(claims.neededWith(inUse).map(({ uri }) => uri));
+      await Promise.allSettled([
+        forgetHandlesBut(needed),
+        removeOwnFilesBut(needed),
+      ]);
+    });
+  },
+};

@@ -1,0 +1,43 @@
+import type { FileLocation } from '@/services/file-access';
+
+export const FITS_EXTENSIONS = ['fits', 'fit', 'fts'];
+export const FITS_MIME_TYPE = 'application/fits';
+
+const FITS_ENDING = new RegExp(`\\.(${FITS_EXTENSIONS.join('|')})$`, 'i');
+
+/** File systems take 255 bytes, and a character takes up to 4. */
+const LONGEST_STEM = 200;
+
+/** Hidden entries include the "._" twin that macOS writes beside each frame on a card. */
+export const isHidden = (name: string): boolean => name.startsWith('.');
+
+export const isFitsName = (name: string): boolean =>
+  FITS_ENDING.test(name) && !isHidden(name);
+
+/** The user's words as one FITS file name that any disk, FAT cards too, accepts. */
+export const fitsFileName = (name: string): string => {
+  const ending = FITS_ENDING.exec(name)?.[0] ?? '.fits';
+  const characters = [
+    ...name
+      .replace(FITS_ENDING, '')
+      .replace(/[\p{Cc}\p{Cs}"*/:<>?\\|]/gu, '_')
+      .replace(/^[.\s]+/, ''),
+  ].slice(0, LONGEST_STEM);
+  while (new TextEncoder().encode(characters.join('')).length > LONGEST_STEM) {
+    characters.pop();
+  }
+  return `${characters.join('').trim() || 'frame'}${ending}`;
+};
+
+const withPaddedNumbers = (name: string): string =>
+  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+
+/** Frame 2 before frame 10: dialogs and folders list files in no set order. */
+export const inNameOrder = (locations: FileLocation[]): FileLocation[] =>
+  locations
+    .map((location) => ({
+      location,
+      key: withPaddedNumbers(location.displayName),
+    }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ location }) => location);
