@@ -1,9 +1,14 @@
 import { explainFault, isFault } from '@/fits/fault';
 
+import { calibrate } from './calibrate';
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
+import { stack } from './stack';
 
-const COMMANDS = new Map<string, Command>([]);
+const COMMANDS = new Map<string, Command>([
+  ['calibrate', calibrate],
+  ['stack', stack],
+]);
 
 const run = async ([name = '', ...args]: string[]): Promise<void> => {
   const command = COMMANDS.get(name);

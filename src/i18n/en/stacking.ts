@@ -4,4 +4,11 @@ export const stacking = {
   noTwoAlike: 'No 2 included lights match. {{reason}}',
   otherSize: 'Size mismatch: {{size}}, the reference is {{wanted}}',
   otherPattern: 'Colour mismatch: {{pattern}}, the reference is {{wanted}}',
+  fewStars: 'Too few stars to align ({{found}} found, {{least}} needed)',
+  noMatch:
+    'Its stars do not match the reference: rotated, flipped or another target',
+  starlessReference:
+    'The first light, {{name}}, has too few stars to align on ({{found}} found, {{least}} needed). Untick it, or set alignment to none',
+  noneAligned:
+    'No other light could be aligned to the first, {{reference}}. {{name}}: {{reason}}',
 };

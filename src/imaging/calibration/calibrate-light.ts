@@ -1,0 +1,55 @@
+import { shiftPattern } from '@/fits/bayer';
+import type { HeaderCard } from '@/fits/cards';
+import { makeCard } from '@/fits/cards';
+import type { ByteSink, FrameFile } from '@/fits/file';
+import type { Frame } from '@/fits/frame';
+import { inspectFrame } from '@/fits/frame';
+import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+import { combineFrames } from '@/imaging/combine/combine-frames';
+import { KAPPA } from '@/imaging/combine-method';
+import type { Job } from '@/imaging/job';
+
+import { calibrationCards } from './cards';
+import type { MasterFiles } from './masters';
+import { inspectMasters } from './masters';
+import type { CalibrationPlan } from './plan';
+import { planCalibration } from './plan';
+
+/** The light's cards, stating the mosaic that it was calibrated as. */
+const cardsOf = ({ file, cards, info }: Frame): HeaderCard[] => {
+  if (!file.patternByHand) return cards;
+  const kept = withoutBayerCards(cards);
+  if (!info.bayerPattern) return kept;
+  const topRow = info.rowOrder === 'bottom-up' ? info.height - 1 : 0;
+  return [
+    ...kept,
+    makeCard('BAYERPAT', shiftPattern(info.bayerPattern, 0, topRow)),
+  ];
+};
+
+/** Writes one calibrated light. A mosaic stays a mosaic. */
+export const calibrateLight = async (
+  file: FrameFile,
+  masterFiles: MasterFiles,
+  sink: ByteSink,
+  job: Job,
+): Promise<CalibrationPlan> => {
+  const frame = await inspectFrame(file);
+  const masters = await inspectMasters(masterFiles);
+  const plan = await planCalibration(frame, masters, job);
+  await combineFrames(
+    {
+      inputs: [{ frame }],
+      calibration: plan.calibration,
+      method: 'mean',
+      kappa: KAPPA.initial,
+      cards: inheritCards(
+        cardsOf(frame),
+        calibrationCards(frame, masters, plan.used),
+      ),
+    },
+    sink,
+    job,
+  );
+  return plan;
+};

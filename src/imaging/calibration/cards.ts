@@ -1,0 +1,35 @@
+import type { HeaderCard } from '@/fits/cards';
+import { findText, makeCard } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import type { MasterType } from '@/fits/frame-info';
+
+import type { MasterFrames } from './masters';
+
+const RECORDS = {
+  bias: { key: 'CALIBIAS', steps: 'B' },
+  // The bias leaves with the dark, or beside it.
+  dark: { key: 'CALIBDRK', steps: 'BD' },
+  flat: { key: 'CALIBFLT', steps: 'F' },
+} as const;
+
+/** A card naming each master used, and the CALSTAT that other programs read. */
+export const calibrationCards = (
+  light: Frame,
+  masters: MasterFrames,
+  used: readonly MasterType[],
+): HeaderCard[] => {
+  if (used.length === 0) return [];
+  const steps =
+    (findText(light.cards, 'CALSTAT') ?? '') +
+    used.map((type) => RECORDS[type].steps).join('');
+  return [
+    ...used.map((type) =>
+      makeCard(
+        RECORDS[type].key,
+        masters[type]!.file.name.replace(/^.*\//, ''),
+        `master ${type}`,
+      ),
+    ),
+    makeCard('CALSTAT', [...new Set(steps)].join(''), 'calibration applied'),
+  ];
+};

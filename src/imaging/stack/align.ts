@@ -1,0 +1,51 @@
+import { Fault } from '@/fits/fault';
+import type { Frame } from '@/fits/frame';
+import type { Phrase } from '@/i18n/phrase';
+import type { Job } from '@/imaging/job';
+
+import { findStars } from './stars/find-stars';
+import type { Offset } from './stars/match-stars';
+import { FEWEST_MATCHES, matchStars } from './stars/match-stars';
+
+/** Whole pixels, or why no shift will do. */
+export type Placement = Offset | { reason: Phrase };
+
+/** Finds the reference's stars, and gives what places other frames against them. */
+export const createAligner = async (
+  reference: Frame,
+  job: Job,
+): Promise<(frame: Frame) => Promise<Placement>> => {
+  const guides = await findStars(reference, 'thorough', job);
+  if (guides.length < FEWEST_MATCHES) {
+    throw new Fault('too-few-frames', {
+      key: 'stacking.starlessReference',
+      values: {
+        name: reference.file.name,
+        found: guides.length,
+        least: FEWEST_MATCHES,
+      },
+    });
+  }
+  return async (frame) => {
+    let found = 0;
+    for (const search of ['quick', 'thorough'] as const) {
+      const stars = await findStars(frame, search, job);
+      const offset = matchStars(guides, stars, frame.info);
+      if (offset)
+        return {
+          dx: Math.round(offset.dx) || 0,
+          dy: Math.round(offset.dy) || 0,
+        };
+      found = stars.length;
+    }
+    return {
+      reason:
+        found < FEWEST_MATCHES
+          ? {
+              key: 'stacking.fewStars',
+              values: { found, least: FEWEST_MATCHES },
+            }
+          : { key: 'stacking.noMatch' },
+    };
+  };
+};

@@ -1,0 +1,36 @@
+import type { FrameInfo } from '@/fits/frame-info';
+import { estimateCombineBytes } from '@/imaging/combine/memory';
+import type { CombineMethod } from '@/imaging/combine-method';
+
+import { backgroundBytes } from './background';
+import { starSearchBytes } from './stars/find-stars';
+
+export interface StackLoad {
+  /** The lights that `checkStack` finds usable, the reference first. */
+  lights: readonly FrameInfo[];
+  /** How many masters are chosen. */
+  masters: number;
+  method: CombineMethod;
+  threads: number;
+}
+
+/** The most bytes that a stack holds at once. No stage holds a whole frame. */
+export const estimateStackMemory = ({ lights, ...load }: StackLoad): number => {
+  const [reference] = lights;
+  if (!reference) return 0;
+  const widest = lights.reduce((a, b) =>
+    Math.abs(b.bitpix) > Math.abs(a.bitpix) ? b : a,
+  );
+  // Added, since what one stage has dropped may not be collected before the next.
+  return (
+    starSearchBytes(widest) +
+    backgroundBytes(reference) +
+    estimateCombineBytes({
+      ...load,
+      shape: reference,
+      bitpix: widest.bitpix,
+      frames: lights.length,
+      debayer: reference.bayerPattern !== null,
+    })
+  );
+};

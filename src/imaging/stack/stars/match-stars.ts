@@ -1,0 +1,111 @@
+import type { FrameShape } from '@/fits/shape';
+import { median } from '@/imaging/statistics';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A star at (x, y) in the reference lies at (x + dx, y + dy) in the frame. */
+export interface Offset {
+  dx: number;
+  dy: number;
+}
+
+export const FEWEST_MATCHES = 5;
+const GUIDE_STARS = 50;
+const MATCH_RADIUS = 2;
+// The few stars of a thinner overlap can agree by chance.
+const LEAST_OVERLAP = 0.2;
+const STILL_RADIUS = 0.3;
+const VOTE_ROW = 1 << 17;
+
+const medianOffset = (offsets: Offset[]): Offset => ({
+  dx: median(offsets.map(({ dx }) => dx)),
+  dy: median(offsets.map(({ dy }) => dy)),
+});
+
+/** The offset that most pairs of stars share, however far it is. */
+const vote = (guides: Point[], stars: Point[]): Offset => {
+  const boxes = new Map<number, Offset[]>();
+  let winner: Offset[] = [];
+  for (const guide of guides) {
+    for (const star of stars) {
+      const pair = { dx: star.x - guide.x, dy: star.y - guide.y };
+      const cell =
+        Math.floor(pair.dy / MATCH_RADIUS) * VOTE_ROW +
+        Math.floor(pair.dx / MATCH_RADIUS);
+      // Boxes overlap, so that no border splits the true offset's votes.
+      for (let corner = 0; corner < 4; corner++) {
+        const key = cell + (corner & 1) + (corner >> 1) * VOTE_ROW;
+        let box = boxes.get(key);
+        if (!box) boxes.set(key, (box = []));
+        if (box.push(pair) > winner.length) winner = box;
+      }
+    }
+  }
+  return medianOffset(winner);
+};
+
+const nearest = (
+  stars: Point[],
+  x: number,
+  y: number,
+  radius: number,
+): Point | null => {
+  let found: Point | null = null;
+  let least = radius * radius;
+  for (let n = 0; n < stars.length; n++) {
+    const star = stars[n]!;
+    const across = star.x - x;
+    if (across > radius || across < -radius) continue;
+    const squared = across * across + (star.y - y) * (star.y - y);
+    if (squared <= least) [found, least] = [star, squared];
+  }
+  return found;
+};
+
+const findOffset = (
+  reference: Point[],
+  stars: Point[],
+  { width, height }: FrameShape,
+): Offset | null => {
+  const guides = reference.slice(0, GUIDE_STARS);
+  const pairUp = ({ dx, dy }: Offset): Offset[] =>
+    guides.flatMap(({ x, y }) => {
+      const star = nearest(stars, x + dx, y + dy, MATCH_RADIUS);
+      return star ? [{ dx: star.x - x, dy: star.y - y }] : [];
+    });
+  if (Math.min(guides.length, stars.length) < FEWEST_MATCHES) return null;
+  const matches = pairUp(vote(guides, stars.slice(0, GUIDE_STARS)));
+  const { dx, dy } = medianOffset(matches);
+  const landing = (points: Point[], sign: number): number =>
+    points.filter((point) => {
+      const [x, y] = [point.x + sign * dx, point.y + sign * dy];
+      return x >= 0 && y >= 0 && x < width && y < height;
+    }).length;
+  const shared = Math.min(landing(guides, 1), landing(stars, -1));
+  const overlap = (1 - Math.abs(dx) / width) * (1 - Math.abs(dy) / height);
+  return matches.length >= Math.max(FEWEST_MATCHES, shared / 2) &&
+    overlap >= LEAST_OVERLAP
+    ? { dx, dy }
+    : null;
+};
+
+/** The shift between two lists of stars, brightest first; null if no shift joins them. */
+export const matchStars = (
+  reference: Point[],
+  stars: Point[],
+  shape: FrameShape,
+): Offset | null => {
+  // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
+  const moved = (points: Point[], others: Point[]): Point[] =>
+    points.filter(({ x, y }) => !nearest(others, x, y, STILL_RADIUS));
+  const movedGuides = moved(reference, stars);
+  return (
+    findOffset(movedGuides, moved(stars, reference), shape) ??
+    (movedGuides.length < reference.length
+      ? findOffset(reference, stars, shape)
+      : null)
+  );
+};

@@ -1,0 +1,41 @@
+import type { MasterFiles } from '@/imaging/calibration/masters';
+import { KAPPA } from '@/imaging/combine-method';
+
+import { UsageError } from './command';
+import { nodeFile } from './node-files';
+
+export const TEXT = { type: 'string' } as const;
+export const MASTER_FLAGS = { bias: TEXT, dark: TEXT, flat: TEXT };
+
+export const readChoice = <T extends string>(
+  flag: string,
+  choices: readonly T[],
+  text: string | undefined,
+): T => {
+  const choice = choices.find((each) => each === text);
+  if (!choice) throw new UsageError(`--${flag} takes ${choices.join(', ')}`);
+  return choice;
+};
+
+export const readKappa = (text: string | undefined): number => {
+  const kappa = text === undefined ? KAPPA.initial : Number(text);
+  if (kappa >= KAPPA.min && kappa <= KAPPA.max) return kappa;
+  throw new UsageError(`--kappa takes ${KAPPA.min} to ${KAPPA.max}`);
+};
+
+export const readOut = (path: string | undefined): string => {
+  if (!path) throw new UsageError('--out names the file to write');
+  return path;
+};
+
+export const readMasters = (
+  flags: Partial<Record<keyof typeof MASTER_FLAGS, string>>,
+): { masters: MasterFiles; paths: string[] } => {
+  const given = Object.entries(flags).filter(([flag]) => flag in MASTER_FLAGS);
+  return {
+    masters: Object.fromEntries(
+      given.map(([type, path]) => [type, nodeFile(path)]),
+    ),
+    paths: given.map(([, path]) => path),
+  };
+};
