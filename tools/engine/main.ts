@@ -3,9 +3,11 @@ import { explainFault, isFault } from '@/fits/fault';
 import { calibrate } from './calibrate';
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
+import { info } from './info';
 import { stack } from './stack';
 
 const COMMANDS = new Map<string, Command>([
+  ['info', info],
   ['calibrate', calibrate],
   ['stack', stack],
 ]);

@@ -1,0 +1,197 @@
+import { fill, look, shown } from '@testing/preview';
+
+import { autoStretch, measureSky } from '../auto-stretch';
+import { medianOf } from '../distribution';
+import { FULL_AXIS, histogramOf, windowAxis } from '../histogram';
+import {
+  adjustStretch,
+  levelsOf,
+  plainStretch,
+  rescaleStretch,
+  scaleOf,
+} from '../stretch';
+
+const sorted = (values) => Float64Array.from(values).sort();
+const medianBySorting = (values) => sorted(values)[values.length >> 1];
+const FIELD = { width: 201, height: 101 };
+const starrySky =
+  (level, noise, peak) =>
+  ({ random }) =>
+    level +
+    noise * random.normal() +
+    (random.uniform() < 0.01 ? peak * random.uniform() : 0);
+
+describe('auto stretch', () => {
+  it.each([
+    ['16-bit', 16, (v) => Math.round(v), 1e-9],
+    ['float', -32, (v) => Math.fround(v / 65535 - 0.5), 2e-5],
+  ])(
+    'follows the plain formulas on a %s frame',
+    async (_, bitpix, store, tolerance) => {
+      const values = fill(FIELD, starrySky(2000, 20, 9000)).map(store);
+      const { auto, scale } = await look(FIELD, values, { bitpix });
+      const x = sorted(values).map(
+        (v) => (v - scale.min) / (scale.max - scale.min),
+      );
+      const median = medianBySorting(x);
+      const mad = medianBySorting(x.map((v) => Math.abs(v - median)));
+      const rank = 0.9995 * (x.length - 1);
+      const [lower, upper] = x.subarray(Math.floor(rank));
+      expect(Math.abs(auto.black - (median - 2.8 * mad))).toBeLessThan(
+        tolerance,
+      );
+      expect(auto.highlight).toBeCloseTo(
+        lower + (rank % 1) * (upper - lower),
+        4,
+      );
+      expect(shown(medianBySorting(values), scale, auto)).toBeCloseTo(0.15, 3);
+    },
+  );
+
+  const oneHot = (valueAt) => (at) => (at.x + at.y === 0 ? 5000 : valueAt(at));
+  it.each([
+    [
+      'a bias whose MAD is 0',
+      16,
+      oneHot(({ random }) => Math.round(500 + 0.4 * random.normal())),
+    ],
+    ['a sky too faint for gamma 5', -32, starrySky(100, 0.5, 60000)],
+    [
+      'a sky too bright for gamma 0.2',
+      16,
+      ({ x }) => (x < 40 ? x : x < 101 ? 59900 : 60000 - (x % 2) * 4000),
+    ],
+    ['a constant frame', 16, () => 1890],
+    ['a frame of zeros', -32, () => 0],
+    ['negative values', -32, starrySky(-40, 3, 30)],
+  ])('brings the median of %s to the target', async (_, bitpix, valueAt) => {
+    const values = fill(FIELD, valueAt);
+    const { auto, scale } = await look(FIELD, values, { bitpix });
+    expect(shown(medianBySorting(values), scale, auto)).toBeCloseTo(0.15, 2);
+    expect(auto.gamma).toBeGreaterThanOrEqual(0.2);
+    expect(auto.gamma).toBeLessThanOrEqual(5);
+    expect(auto.highlight - auto.black).toBeGreaterThan(0.001);
+    expect(auto.highlight).toBeLessThanOrEqual(1);
+  });
+
+  it.each([
+    ['all NaN', { width: 4, height: 4 }, () => NaN],
+    ['all NaN in colour', { width: 4, height: 4, pattern: 'RGGB' }, () => NaN],
+    ['one pixel', { width: 1, height: 1, pattern: 'RGGB' }, () => 5],
+    ['one row', { width: 3000, height: 1, pattern: 'RGGB' }, ({ x }) => x],
+    ['mostly at its minimum', FIELD, ({ x }) => (x > 190 ? x : 0)],
+    ['mostly saturated', FIELD, ({ x }) => (x > 190 ? x : 65535)],
+    ['one plane dark', { ...FIELD, channels: 3 }, ({ x, plane }) => x * plane],
+  ])(
+    'stays within its limits on a frame that is %s',
+    async (_, shape, valueAt) => {
+      const { auto, scale } = await look(shape, fill(shape, valueAt), {
+        bitpix: -32,
+      });
+      const { blacks, whites, gamma } = levelsOf(auto, scale, 3);
+      expect([...blacks, ...whites, gamma].every(Number.isFinite)).toBe(true);
+      expect(auto.highlight - auto.black).toBeGreaterThan(0.001);
+    },
+  );
+
+  const MOSAIC = { width: 2200, height: 100, pattern: 'RGGB' };
+  const SKY = [1400, 2000, 1600];
+  const greenSky = () => {
+    const values = fill(MOSAIC, (at) =>
+      starrySky(SKY[(at.x % 2) + (at.y % 2)], 60, 20000)(at),
+    );
+    // Off the stride, so that only the full pass finds them.
+    values[2] = 600;
+    values[3] = 65535;
+    return values;
+  };
+
+  it('makes a green sky neutral, before and after the true range is known', async () => {
+    const { first, auto, scale } = await look(MOSAIC, greenSky());
+    const guess = scaleOf(first.range);
+    expect(guess.min).toBeGreaterThan(1000);
+    const early = autoStretch(measureSky(first.channels, guess), 0.15);
+    const medians = first.channels.map(medianOf);
+    const carried = rescaleStretch(early, guess, scale, medians);
+    ['wbR', 'wbG', 'wbB'].forEach((gain, c) => {
+      expect(shown(medians[c], guess, early, early[gain])).toBeCloseTo(0.15, 2);
+      expect(shown(medians[c], scale, auto, auto[gain])).toBeCloseTo(0.15, 2);
+      expect(shown(medians[c], scale, carried, carried[gain])).toBeCloseTo(
+        0.15,
+        2,
+      );
+    });
+  });
+
+  it('shows a mono frame the same when the true range arrives', async () => {
+    const shape = { ...MOSAIC, pattern: undefined };
+    const values = fill(shape, starrySky(2000, 60, 20000));
+    values[0] = 0;
+    values[2] = 65535;
+    const { first, auto, scale } = await look(shape, values);
+    const guess = scaleOf(first.range);
+    expect(guess.max).toBeLessThan(30000);
+    const early = autoStretch(measureSky(first.channels, guess), 0.15);
+    for (const value of [1950, 2000, 2500, 15000])
+      expect(shown(value, guess, early)).toBeCloseTo(
+        shown(value, scale, auto),
+        6,
+      );
+  });
+});
+
+describe('adjusting', () => {
+  const stretch = { ...plainStretch(1), black: 0.01, highlight: 0.03 };
+  it('pushes the other marker along, more than 0.001 away', () => {
+    expect(adjustStretch(stretch, 'black', 0.1)).toMatchObject({
+      black: 0.1,
+      highlight: expect.closeTo(0.101001, 9),
+    });
+    expect(adjustStretch(stretch, 'highlight', 0)).toMatchObject({
+      black: 0,
+      highlight: 0.001001,
+    });
+  });
+  it('keeps gamma and gains in range', () => {
+    expect(adjustStretch(stretch, 'gamma', 9).gamma).toBe(5);
+    expect(adjustStretch(stretch, 'wbB', 0).wbB).toBe(0.25);
+  });
+});
+
+describe('the histogram', () => {
+  it('counts every sample into 256 bins of the full range', async () => {
+    const values = fill(FIELD, starrySky(2000, 20, 60000)).map(Math.round);
+    const { first, scale } = await look(FIELD, values);
+    const expected = new Array(256).fill(0);
+    for (const value of values) {
+      const x = (value - scale.min) / (scale.max - scale.min);
+      expected[Math.min(255, Math.floor(256 * x))]++;
+    }
+    const [counts] = histogramOf(
+      first.channels,
+      scale,
+      plainStretch(1),
+      FULL_AXIS,
+    );
+    expect(counts.map(Math.round)).toEqual(expected);
+  });
+
+  it('draws 12-bit data over a narrow window without gaps', async () => {
+    const values = fill(
+      FIELD,
+      ({ random }) => 16 * Math.round(100 + 6 * random.normal()),
+    );
+    const { first, scale, auto } = await look(FIELD, values);
+    const [counts] = histogramOf(first.channels, scale, auto, windowAxis(auto));
+    expect(Math.min(...counts.slice(20, 200))).toBeGreaterThan(0);
+  });
+
+  it('holds its axis until a marker leaves it', () => {
+    const stretch = { ...plainStretch(1), black: 0.1, highlight: 0.2 };
+    const axis = windowAxis(stretch);
+    expect(windowAxis({ ...stretch, black: 0.12 }, axis)).toBe(axis);
+    expect(windowAxis({ ...stretch, highlight: 0.5 }, axis).to).toBeGreaterThan(
+      0.5,
+    );
+  });
+});

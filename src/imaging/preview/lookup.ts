@@ -1,0 +1,74 @@
+import type { SampleEncoding } from '@/fits/samples';
+import { bytesPerSample, decodeSamples } from '@/fits/samples';
+
+/** A sample's physical value is `table[words[i]]`, or `words[i]` with no table. */
+export interface Samples {
+  words: Uint16Array | Float64Array;
+  table: Float64Array | null;
+}
+
+// The frames of one night share an encoding, and so one table.
+let latest: { key: string; table: Float64Array } | undefined;
+
+const tableFor = (encoding: SampleEncoding): Float64Array => {
+  const key = JSON.stringify(encoding);
+  if (latest?.key !== key) {
+    const words = new Uint16Array(1 << 16);
+    for (let word = 0; word < 1 << 16; word++) words[word] = word;
+    const table = new Float64Array(words.length);
+    decodeSamples(new Uint8Array(words.buffer), encoding, table);
+    latest = { key, table };
+  }
+  return latest.table;
+};
+
+/** Reads stored rows as samples, which last until the next call. Cameras' 16-bit words are not decoded. */
+export const sampleReader = (
+  encoding: SampleEncoding,
+): ((bytes: Uint8Array) => Samples) => {
+  if (encoding.bitpix === 16) {
+    const table = tableFor(encoding);
+    return (bytes) => ({ words: new Uint16Array(bytes.buffer), table });
+  }
+  let words = new Float64Array(0);
+  return (bytes) => {
+    const count = bytes.length / bytesPerSample(encoding.bitpix);
+    if (words.length < count) words = new Float64Array(count);
+    return { words: decodeSamples(bytes, encoding, words), table: null };
+  };
+};
+
+/** The stored samples at `columns` of a row, side by side, so that no others need decoding. */
+const gather = (
+  row: Uint8Array,
+  columns: number[],
+  size: number,
+): Uint8Array => {
+  const Words = size === 1 ? Uint8Array : Int32Array;
+  const span = size / Words.BYTES_PER_ELEMENT;
+  const from = new Words(row.buffer as ArrayBuffer);
+  const to = new Words(columns.length * span);
+  for (let part = 0; part < span; part++) {
+    for (let i = 0, count = columns.length; i < count; i++)
+      to[i * span + part] = from[columns[i]! * span + part]!;
+  }
+  return new Uint8Array(to.buffer);
+};
+
+/** Makes a function that writes the physical values at `columns` of a stored row. */
+export const columnReader = (
+  encoding: SampleEncoding,
+): ((row: Uint8Array, columns: number[], out: Float64Array) => void) => {
+  if (encoding.bitpix !== 16) {
+    const size = bytesPerSample(encoding.bitpix);
+    return (row, columns, out) =>
+      decodeSamples(gather(row, columns, size), encoding, out);
+  }
+  const table = tableFor(encoding);
+  return (row, columns, out) => {
+    const words = new Uint16Array(row.buffer);
+    const values = table;
+    for (let i = 0, count = columns.length; i < count; i++)
+      out[i] = values[words[columns[i]!]!]!;
+  };
+};

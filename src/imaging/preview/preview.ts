@@ -1,0 +1,62 @@
+import type { OpenFrame } from '@/fits/frame';
+import type { Job } from '@/imaging/job';
+
+import type { Distribution } from './distribution';
+import { measureChannels } from './distribution';
+import type { Clipping } from './full-pass';
+import { readFullPass } from './full-pass';
+import type { Range } from './picture';
+import { layoutOf, PREVIEW_SIDE, stepWithin } from './picture';
+import { readStride } from './stride';
+import type { Texture } from './texture';
+import { packTexture } from './texture';
+
+/** What a few rows tell. Its statistics stand: single pixels have the noise that shows at 100%. */
+export interface FirstLook {
+  texture: Texture;
+  channels: Distribution[];
+  /** Of the samples taken; the frame's own may be wider. */
+  range: Range;
+}
+
+/** What only every pixel tells. */
+export interface FullLook {
+  texture: Texture;
+  range: Range;
+  clipping: Clipping;
+}
+
+/** Three channels at the full preview size would take three times as long to appear. */
+const FIRST_LOOK_SAMPLES = 600_000;
+
+const strideOf = ({ info }: OpenFrame): number => {
+  const { period, channels } = layoutOf(info);
+  const finest = stepWithin(info, PREVIEW_SIDE);
+  if (finest === period) return finest;
+  const step = Math.sqrt(
+    (info.width * info.height * channels) / FIRST_LOOK_SAMPLES,
+  );
+  return Math.max(finest, period * Math.round(step / period));
+};
+
+export const takeFirstLook = async (
+  frame: OpenFrame,
+  job: Job,
+): Promise<FirstLook> => {
+  const picture = await readStride(frame, strideOf(frame), job);
+  return {
+    channels: await measureChannels(picture, job),
+    texture: await packTexture(picture, job),
+    range: picture.range,
+  };
+};
+
+export const takeFullLook = async (
+  frame: OpenFrame,
+  job: Job,
+): Promise<FullLook> => {
+  const step = stepWithin(frame.info, PREVIEW_SIDE);
+  const { picture, clipping } = await readFullPass(frame, step, job);
+  const texture = await packTexture(picture, job);
+  return { texture, range: picture.range, clipping };
+};
