@@ -1,0 +1,75 @@
+import type { Frame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
+import type { MasterType } from '@/fits/frame-info';
+import { FLAT_FLOOR } from '@/imaging/calibration/calibration';
+import { prepareFlat } from '@/imaging/calibration/flat-means';
+import { surveyMaster } from '@/imaging/calibration/units';
+import type { Job } from '@/imaging/job';
+import { measureFlatness } from '@/imaging/measure/flatness';
+import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import { forEachStrip } from '@/imaging/measure/strips';
+
+import { profileFrame } from './profile';
+
+export type MasterFigures =
+  | {
+      kind: 'unlit';
+      /** In counts, also for a master stored as 0–1. */
+      level: number;
+      noise: number;
+      hotPixels: number;
+      unitScaled: boolean;
+    }
+  | {
+      kind: 'flat';
+      /** The share of the centre's light that the corners lack. */
+      cornerFalloff: number | null;
+      /** Pixels under the flat floor, which calibration leaves as they are. */
+      deadPixels: number;
+    };
+
+const countDeadPixels = async (frame: Frame, job: Job): Promise<number> => {
+  const { cellMeans } = await prepareFlat(frame, frame.info, job);
+  const { width } = frame.info;
+  let dead = 0;
+  await withFrame(frame, (open) =>
+    forEachStrip(open, job, (values, { plane, first, count }) => {
+      for (let row = 0; row < count; row++) {
+        for (let column = 0; column < 2; column++) {
+          const cell = 4 * plane + 2 * ((first + row) & 1) + column;
+          const floor = FLAT_FLOOR * cellMeans[cell]!;
+          const end = (row + 1) * width;
+          for (let i = row * width + column; i < end; i += 2) {
+            if (!(values[i]! >= floor)) dead++;
+          }
+        }
+      }
+    }),
+  );
+  return dead;
+};
+
+export const measureMaster = async (
+  frame: Frame,
+  type: MasterType,
+  job: Job,
+): Promise<MasterFigures> => {
+  const { level, noise } = await profileFrame(frame);
+  if (type === 'flat') {
+    const flatness = await measureFlatness(frame, job);
+    return {
+      kind: 'flat',
+      cornerFalloff: flatness === null ? null : 1 - flatness,
+      deadPixels: await countDeadPixels(frame, job),
+    };
+  }
+  const { unitScaled } = await surveyMaster(frame, job);
+  const scale = unitScaled ? 65535 : 1;
+  return {
+    kind: 'unlit',
+    level: scale * level,
+    noise: scale * noise,
+    hotPixels: await countHotPixels(frame, job),
+    unitScaled,
+  };
+};

@@ -1,0 +1,59 @@
+import type { FrameInfo } from '@/fits/frame-info';
+
+/** Cameras that leave the upper bits of a 16-bit sample empty. */
+export const NARROW_CEILINGS = [
+  { bits: 12, counts: 4095 },
+  { bits: 14, counts: 16383 },
+] as const;
+
+// Takes in 65504, 65520 and 65532, where cameras that shift their bits stop.
+const AT_CEILING = 0.999;
+
+/**
+ * The camera's own ceiling, judged from the brightest pixel seen. A narrow one
+ * counts only when a pixel sits on it, as a dim 16-bit frame looks the same.
+ */
+export const fullScaleOf = ({ bitpix }: FrameInfo, peak: number): number => {
+  if (bitpix === 8) return 255;
+  if (bitpix < 0 && peak <= 2) return 1;
+  const narrow = NARROW_CEILINGS.find(
+    ({ counts }) => peak <= counts && peak >= AT_CEILING * counts,
+  );
+  return narrow?.counts ?? 2 ** Math.max(16, Math.ceil(Math.log2(Math.max(peak, 1) + 1))) - 1;
+};
+
+export interface Highlights {
+  peak: number;
+  /** Of the pixels, 0–1. */
+  saturatedShare: number;
+}
+
+export function measureHighlights(
+  info: FrameInfo,
+  planes: Float32Array[],
+  noise: number,
+): Highlights {
+  let peak = -Infinity;
+  for (const plane of planes) {
+    for (let i = 0; i < plane.length; i++) {
+      const value = plane[i]!;
+      if (value > peak) peak = value;
+    }
+  }
+  const fullScale = fullScaleOf(info, peak);
+  const atCeiling = peak >= AT_CEILING * fullScale && peak <= fullScale;
+  // Many DSLRs clip a little under 14 bits: their pixels pile up on one value.
+  const mayPileUp = noise > 20 && peak > 0.8 * 16383;
+  if (!atCeiling && !mayPileUp) return { peak, saturatedShare: 0 };
+
+  const from = atCeiling ? AT_CEILING * fullScale : peak;
+  let saturated = 0;
+  for (const plane of planes) {
+    for (let i = 0; i < plane.length; i++) if (plane[i]! >= from) saturated++;
+  }
+  return {
+    peak,
+    // The brightest pixel alone is no pile, however small the frame.
+    saturatedShare: (saturated - 1) / (planes.length * planes[0]!.length),
+  };
+}

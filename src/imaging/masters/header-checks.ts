@@ -1,0 +1,87 @@
+import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import { median } from '@/imaging/statistics';
+
+import { majorityOf, sameExposure } from './majority';
+import type { Profile } from './profile';
+import type { Check, Finding } from './verdict';
+import { tenths, verdictOf } from './verdict';
+
+const WARMTH_TOLERANCE_C = 2;
+
+export const typeName = (type: FrameType): Phrase => ({
+  key: `checks.types.${type}`,
+});
+
+/**
+ * The type that belongs in this master. Where no header states the chosen
+ * one, the capture program has mislabelled them all, and the majority stands.
+ */
+export const expectedType = (
+  set: Profile[],
+  chosen: MasterType,
+): FrameType | null => {
+  const stated = set.map(({ frame }) => frame.info.imageType);
+  return stated.includes(chosen) ? chosen : majorityOf(stated);
+};
+
+export const typeCheck =
+  (chosen: MasterType): Check =>
+  (set) => {
+    const expected = expectedType(set, chosen);
+    return set.map(({ frame: { info } }) =>
+      info.imageType === null || info.imageType === expected
+        ? null
+        : verdictOf('type', { found: typeName(info.imageType) }),
+    );
+  };
+
+const againstMajority =
+  <T extends string | number>(
+    finding: Finding,
+    read: (info: FrameInfo) => T | null,
+    agree: (value: T, reference: T) => boolean = (a, b) => a === b,
+  ): Check =>
+  (set) => {
+    const values = set.map(({ frame }) => read(frame.info));
+    const usual = majorityOf(values, agree);
+    return values.map((found) =>
+      found === null || usual === null || agree(found, usual)
+        ? null
+        : verdictOf(finding, { found, usual }),
+    );
+  };
+
+const CAMERA_CHECKS = [
+  againstMajority('gain', (info) => info.gain),
+  againstMajority('offset', (info) => info.offset),
+  againstMajority('binning', (info) => info.binning),
+  againstMajority('rowOrder', (info) => info.rowOrder),
+  againstMajority('pattern', (info) => info.bayerPattern),
+];
+
+export const HEADER_CHECKS: Record<MasterType, Check[]> = {
+  bias: CAMERA_CHECKS,
+  dark: [
+    ...CAMERA_CHECKS,
+    againstMajority('exposure', (info) => info.exposureSec, sameExposure),
+  ],
+  flat: [
+    ...CAMERA_CHECKS,
+    againstMajority(
+      'filter',
+      (info) => info.filter,
+      (a, b) => a.toLowerCase() === b.toLowerCase(),
+    ),
+  ],
+};
+
+export const warmthNote: Check = (set) => {
+  const temperatures = set.map(({ frame }) => frame.info.ccdTempC ?? NaN);
+  const usual = median(temperatures);
+  return temperatures.map((found) =>
+    Math.abs(found - usual) > WARMTH_TOLERANCE_C
+      ? verdictOf('warmth', { found: tenths(found), usual: tenths(usual) })
+      : null,
+  );
+};

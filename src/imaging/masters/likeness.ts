@@ -1,0 +1,92 @@
+import type { Frame } from '@/fits/frame';
+import type { FrameType, MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { Job } from '@/imaging/job';
+import { measureFlatness } from '@/imaging/measure/flatness';
+
+import { fullScaleOf } from './full-scale';
+import { expectedType, typeName } from './header-checks';
+import type { Profile } from './profile';
+import { profileFrame } from './profile';
+
+// Above any camera's pedestal, as a share of full scale.
+const LIT_SHARE = 0.15;
+const UNLIT_SHARE = 0.05;
+const VIGNETTED = 0.95;
+const LONGEST_BIAS_SEC = 1;
+const SHORTEST_DARK_SEC = 0.002;
+
+/** Far above its own noise, and either high on the scale or divided by its mean. */
+const isBright = ({ frame, level, noise, peak }: Profile): boolean => {
+  const normalised = frame.info.bitpix < 0 && Math.abs(level - 1) < 0.3;
+  return (
+    level > 8 * noise &&
+    (normalised || level > LIT_SHARE * fullScaleOf(frame.info, peak))
+  );
+};
+
+/** Whether an unlit frame is a bias or a dark, where its exposure tells. */
+const unlitType = ({ frame: { info } }: Profile): MasterType | null => {
+  if (info.exposureSec === null) return null;
+  if (info.exposureSec >= LONGEST_BIAS_SEC) return 'dark';
+  return info.exposureSec <= SHORTEST_DARK_SEC ? 'bias' : null;
+};
+
+const looksLike = (found: FrameType, chosen: MasterType): Phrase => ({
+  key: 'checks.looksLike',
+  values: { found: typeName(found), chosen: typeName(chosen) },
+});
+
+const headerSays = (found: FrameType, chosen: MasterType): Phrase => ({
+  ...looksLike(found, chosen),
+  key: 'checks.headerSays',
+});
+
+/** Why a whole set seems not to be of the chosen type, if it does. */
+export const doubtSet = (chosen: MasterType, set: Profile[]): Phrase | null => {
+  if (set.length === 0) return null;
+  const stated = expectedType(set, chosen);
+  if (stated && stated !== chosen) return headerSays(stated, chosen);
+  if (chosen === 'flat') return null;
+  if (set.every(isBright)) return looksLike('flat', chosen);
+  return chosen === 'bias' && set.every((one) => unlitType(one) === 'dark')
+    ? looksLike('dark', chosen)
+    : null;
+};
+
+/** What a file's pixels and exposure make it look like. */
+export interface Likeness {
+  stated: FrameType | null;
+  /** The types that it could be, the likeliest first. */
+  plausible: FrameType[];
+}
+
+export const judgeLikeness = async (
+  frame: Frame,
+  job: Job,
+): Promise<Likeness> => {
+  const profile = await profileFrame(frame);
+  const plausible = async (): Promise<FrameType[]> => {
+    if (isBright(profile)) return ['flat'];
+    const { level, noise, peak } = profile;
+    const flatness = (await measureFlatness(frame, job)) ?? 1;
+    if (flatness < VIGNETTED && (1 - flatness) * level > 3 * noise) {
+      return ['flat'];
+    }
+    const type = unlitType(profile);
+    const unlit: FrameType[] = type ? [type] : ['dark', 'bias'];
+    return level > UNLIT_SHARE * fullScaleOf(frame.info, peak)
+      ? [...unlit, 'flat']
+      : unlit;
+  };
+  return { stated: frame.info.imageType, plausible: await plausible() };
+};
+
+/** Why a file seems not to be a master of the chosen type, if it does. */
+export const doubtMaster = (
+  chosen: MasterType,
+  { stated, plausible }: Likeness,
+): Phrase | null => {
+  if (stated && stated !== chosen) return headerSays(stated, chosen);
+  return plausible.includes(chosen) ? null : looksLike(plausible[0]!, chosen);
+};

@@ -1,0 +1,43 @@
+import { selectRank } from '@/imaging/statistics';
+
+const MOST_PAIRS = 16384;
+const PAIRS_FOR_FENCE = 1024;
+// Nine tenths of Gaussian differences lie within 1.64σ, so this is 4.1σ.
+const FENCE_PER_90TH = 2.5;
+
+/**
+ * One pixel's noise, from differences of same-colour neighbours. A clipped
+ * root mean square, because a median sticks to the steps of a quantised frame.
+ */
+export function neighbourNoise(values: Float32Array, width: number): number {
+  // Odd, so that the walk meets every cell of a mosaic.
+  const stride = Math.ceil(values.length / MOST_PAIRS) | 1;
+  const gaps = new Float32Array(Math.ceil(values.length / stride));
+  let count = 0;
+  let smallest = Infinity;
+  for (let i = 0; i < values.length; i += stride) {
+    if ((i % width) + 2 >= width) continue;
+    const step = values[i]! - values[i + 2]!;
+    if (step !== step) continue;
+    const gap = step < 0 ? -step : step;
+    if (gap > 0 && gap < smallest) smallest = gap;
+    gaps[count++] = gap;
+  }
+  if (smallest === Infinity) return 0;
+
+  const few = new Float32Array(Math.min(count, PAIRS_FOR_FENCE));
+  for (let i = 0; i < few.length; i++) {
+    few[i] = gaps[Math.floor((i * count) / few.length)]!;
+  }
+  const fence =
+    FENCE_PER_90TH * selectRank(few, Math.floor(0.9 * few.length)) || smallest;
+  let squares = 0;
+  let kept = 0;
+  for (let i = 0; i < count; i++) {
+    const gap = gaps[i]!;
+    if (gap > fence) continue;
+    squares += gap * gap;
+    kept++;
+  }
+  return Math.sqrt(squares / kept / 2);
+}

@@ -1,0 +1,92 @@
+import { median } from '@/imaging/statistics';
+
+import { GRID } from './frame-sample';
+import type { Profile } from './profile';
+import type { Check } from './verdict';
+import { rounded, verdictOf } from './verdict';
+
+// So that a set which drifts as a whole is kept.
+const TIMES_USUAL = 5;
+const TILE_FLOOR_SIGMAS = 0.5;
+const NOISE_FLOOR = 0.1;
+
+/** The figure that a frame has to pass to stand out from its set. */
+export const outlierLimit = (figures: number[], floor: number): number =>
+  Math.max(floor, TIMES_USUAL * median(figures));
+
+export const medianGrid = (grids: number[][]): number[] =>
+  grids[0]!.map((_, tile) => median(grids.map((grid) => grid[tile]!)));
+
+/** The largest size among the values that are not NaN. */
+export const worstOf = (values: number[]): number =>
+  values.reduce((worst, value) => Math.max(worst, Math.abs(value) || 0), 0);
+
+/** Tiles of a few pixels say nothing that could be held against a frame. */
+export const canCompare = ([first]: Profile[]): boolean =>
+  first !== undefined &&
+  first.frame.info.width >= 2 * GRID.columns &&
+  first.frame.info.height >= 2 * GRID.rows;
+
+/** Noise makes every exposure unique, so equal tiles mean one exposure. */
+export const twiceCheck: Check = (set) => {
+  const seen = new Map<string, Profile>();
+  return set.map((profile) => {
+    const { tiles, noise, frame } = profile;
+    const key = noise > 0 ? `${noise} ${tiles.join()}` : frame.file.name;
+    const first = seen.get(key);
+    if (first) return verdictOf('twice', { name: first.frame.file.name });
+    seen.set(key, profile);
+    return null;
+  });
+};
+
+/** Bias and dark frames differ from one another by noise alone. */
+export const darknessCheck: Check = (set) => {
+  const sigma = median(set.map(({ noise }) => noise));
+  if (!canCompare(set) || sigma === 0) return [];
+  const usual = medianGrid(set.map(({ tiles }) => tiles));
+  const figures = set.map(({ tiles, noise }) => {
+    const gaps = tiles.map((tile, index) => tile - usual[index]!);
+    const shift = median(gaps) || 0;
+    return {
+      shift,
+      level: Math.abs(shift),
+      tile: worstOf(gaps),
+      // With the level taken off, a leak shows in a drifting set too.
+      patch: worstOf(gaps.map((gap) => gap - shift)),
+      noise: Math.abs(noise / sigma - 1),
+    };
+  });
+  const limitOf = (name: keyof (typeof figures)[number], floor: number) =>
+    outlierLimit(
+      figures.map((figure) => figure[name]),
+      floor,
+    );
+  const { width, height } = set[0]!.frame.info;
+  const levelLimit = limitOf('level', sigma);
+  const tileLimit = limitOf('tile', TILE_FLOOR_SIGMAS * sigma);
+  const patchLimit = limitOf('patch', TILE_FLOOR_SIGMAS * sigma);
+  // A small frame's noise is itself known only roughly.
+  const noiseLimit = limitOf(
+    'noise',
+    Math.max(NOISE_FLOOR, 5 / Math.sqrt(width * height)),
+  );
+
+  return figures.map(({ shift, level, tile, patch, noise }, index) => {
+    if (patch > patchLimit && patch > level) {
+      return verdictOf('leak', { counts: rounded(patch) });
+    }
+    if (level > levelLimit || tile > tileLimit) {
+      return verdictOf(
+        'level',
+        { counts: rounded(level) },
+        shift < 0 ? 'checks.reasons.lowLevel' : undefined,
+      );
+    }
+    if (noise <= noiseLimit) return null;
+    return verdictOf('noise', {
+      found: rounded(set[index]!.noise),
+      usual: rounded(sigma),
+    });
+  });
+};

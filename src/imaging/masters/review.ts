@@ -1,0 +1,128 @@
+import type { Frame } from '@/fits/frame';
+import type { MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import { sizeText } from '@/imaging/calibration/masters';
+import type { Job } from '@/imaging/job';
+
+import {
+  evennessCheck,
+  exposureNote,
+  saturationCheck,
+  setFullScale,
+} from './flat-checks';
+import { HEADER_CHECKS, typeCheck, warmthNote } from './header-checks';
+import { doubtSet } from './likeness';
+import { majorityOf } from './majority';
+import { darknessCheck, twiceCheck } from './pixel-checks';
+import type { Candidate, Profile } from './profile';
+import { isProfile } from './profile';
+import type { Subtraction } from './subtraction';
+import { planSubtraction } from './subtraction';
+import type { Check, Verdict } from './verdict';
+import { verdictOf } from './verdict';
+
+export interface Review {
+  /** One for each candidate, in order. */
+  verdicts: Verdict[];
+  /** The camera's ceiling, for flats. */
+  fullScale: number | null;
+  subtraction: Subtraction | null;
+  /** About the set as a whole. */
+  warnings: Phrase[];
+}
+
+/** Each check sees only the frames that the earlier ones let through. */
+const sift = (
+  set: Profile[],
+  checks: Check[],
+  found = new Map<Candidate, Verdict>(),
+): Profile[] =>
+  checks.reduce((rest, check) => {
+    const verdicts = rest.length > 0 ? check(rest) : [];
+    return rest.filter((profile, index) => {
+      const verdict = verdicts[index];
+      if (verdict) found.set(profile, verdict);
+      return !verdict;
+    });
+  }, set);
+
+const sizeOf = ({ frame }: Profile): string => sizeText(frame.info);
+
+const siftHeaders = (
+  type: MasterType,
+  set: Profile[],
+  found?: Map<Candidate, Verdict>,
+): Profile[] => {
+  // Stray lights, however many, do not set the size.
+  const usual = majorityOf(sift(set, [typeCheck(type)]).map(sizeOf))!;
+  const sizeCheck: Check = (all) =>
+    all.map((profile) =>
+      sizeOf(profile) === usual
+        ? null
+        : verdictOf('size', { found: sizeOf(profile), usual }),
+    );
+  return sift(
+    set,
+    [sizeCheck, twiceCheck, typeCheck(type), ...HEADER_CHECKS[type]],
+    found,
+  );
+};
+
+/** The first frame whose header speaks for the set. */
+export const typicalFrame = (
+  type: MasterType,
+  set: Profile[],
+): Profile | undefined => siftHeaders(type, set)[0];
+
+/** The master type that most headers state. */
+export const statedType = (candidates: Candidate[]): MasterType | null =>
+  majorityOf(
+    candidates
+      .filter(isProfile)
+      .map(
+        ({ frame }) =>
+          MASTER_TYPES.find((type) => type === frame.info.imageType) ?? null,
+      ),
+  );
+
+/** Judges frames for a master. Throws when `bias`, which only flats take, does not fit them. */
+export const reviewSet = async (
+  type: MasterType,
+  candidates: Candidate[],
+  bias: Frame | null,
+  job: Job,
+): Promise<Review> => {
+  const found = new Map<Candidate, Verdict>();
+  const alike = siftHeaders(type, candidates.filter(isProfile), found);
+  const review: Review = {
+    verdicts: [],
+    fullScale: null,
+    subtraction: null,
+    warnings: [],
+  };
+  await job.checkpoint();
+
+  const [first] = alike;
+  if (first && type === 'flat') {
+    review.fullScale = setFullScale(alike);
+    review.subtraction = bias && (await planSubtraction(first.frame, bias, job));
+    const evenness = evennessCheck(review.subtraction?.tiles ?? null);
+    const note = exposureNote(review.fullScale);
+    sift(alike, [saturationCheck, evenness, note], found);
+    if (!bias && !first.frame.info.biasRemoved) {
+      review.warnings.push({ key: 'checks.noBias' });
+    }
+  } else {
+    sift(alike, [darknessCheck, ...(type === 'dark' ? [warmthNote] : [])], found);
+  }
+  const doubt = doubtSet(type, alike);
+  if (doubt) review.warnings.unshift(doubt);
+
+  review.verdicts = candidates.map((candidate) =>
+    isProfile(candidate)
+      ? (found.get(candidate) ?? verdictOf('good'))
+      : verdictOf('unreadable', { cause: candidate.cause }),
+  );
+  return review;
+};

@@ -1,0 +1,38 @@
+import type { Frame } from '@/fits/frame';
+import type { Phrase } from '@/i18n/phrase';
+import type { Calibration } from '@/imaging/calibration/calibration';
+import { planCalibration } from '@/imaging/calibration/plan';
+import type { Job } from '@/imaging/job';
+
+import { GRID } from './frame-sample';
+import { profileFrame } from './profile';
+
+/** A bias or dark-flat, in the counts and row order of the flats that it comes off. */
+export interface Subtraction {
+  calibration: Calibration;
+  tiles: number[];
+  planeLevels: number[];
+  notes: Phrase[];
+}
+
+/** Null where the flats have had their bias removed already. */
+export const planSubtraction = async (
+  flat: Frame,
+  bias: Frame,
+  job: Job,
+): Promise<Subtraction | null> => {
+  const { calibration, notes } = await planCalibration(flat, { bias }, job);
+  const [master] = calibration.subtract;
+  if (!master) return null;
+  const { scale, flipped } = master;
+  const { tiles, planes } = await profileFrame(bias);
+  const { columns, rows } = GRID;
+  const turned = (tile: number): number =>
+    tile + (rows - 1 - 2 * Math.floor(tile / columns)) * columns;
+  return {
+    calibration,
+    notes,
+    tiles: tiles.map((_, tile) => scale * tiles[flipped ? turned(tile) : tile]!),
+    planeLevels: planes.map(({ level }) => scale * level),
+  };
+};

@@ -1,0 +1,61 @@
+import type { Phrase } from '@/i18n/phrase';
+
+import type { Profile } from './profile';
+
+export const FEWEST_FRAMES = 3;
+
+/** A `spoiled` frame is left out unless the user insists; an `unusable` one always. */
+const SEVERITIES = {
+  good: 'good',
+  warmth: 'note',
+  dim: 'note',
+  bright: 'note',
+  type: 'spoiled',
+  gain: 'spoiled',
+  offset: 'spoiled',
+  binning: 'spoiled',
+  pattern: 'spoiled',
+  rowOrder: 'spoiled',
+  exposure: 'spoiled',
+  filter: 'spoiled',
+  twice: 'spoiled',
+  level: 'spoiled',
+  leak: 'spoiled',
+  noise: 'spoiled',
+  saturated: 'spoiled',
+  unlit: 'spoiled',
+  uneven: 'spoiled',
+  size: 'unusable',
+  unreadable: 'unusable',
+} as const;
+
+export type Finding = keyof typeof SEVERITIES;
+export type Severity = (typeof SEVERITIES)[Finding];
+
+export interface Verdict {
+  finding: Finding;
+  severity: Severity;
+  reason: Phrase;
+}
+
+export const verdictOf = (
+  finding: Finding,
+  values?: Phrase['values'],
+  key: Phrase['key'] = `checks.reasons.${finding}`,
+): Verdict => ({
+  finding,
+  severity: SEVERITIES[finding],
+  reason: { key, values },
+});
+
+export const isKeptByDefault = ({ severity }: Verdict): boolean =>
+  severity === 'good' || severity === 'note';
+
+/** Judges frames against one another: a verdict for each that it faults, in order. */
+export type Check = (set: Profile[]) => (Verdict | null)[];
+
+/** For a sentence: three significant figures, and whole counts above that. */
+export const rounded = (value: number): number =>
+  Math.abs(value) >= 100 ? Math.round(value) : Number(value.toPrecision(3));
+
+export const tenths = (value: number): number => Math.round(10 * value) / 10;
