@@ -4,11 +4,13 @@ import { calibrate } from './calibrate';
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
 import { info } from './info';
+import { master } from './master';
 import { stack } from './stack';
 
 const COMMANDS = new Map<string, Command>([
   ['info', info],
   ['calibrate', calibrate],
+  ['master', master],
   ['stack', stack],
 ]);
 

@@ -1,16 +1,15 @@
 import { parseArgs } from 'node:util';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
+import { COMBINE_METHODS } from '@/imaging/combine-method';
 import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
 import { MASTER_METHOD } from '@/imaging/masters/build-master';
 
-import { readChoice, readCombineFlags } from './combine-flags';
 import type { Command } from './command';
-import { inEnglish, print, UsageError } from './command';
+import { inEnglish, print } from './command';
+import { readChoice, readKappa, readOut, TEXT } from './flags';
 import { nodeFile, withNodeOutput } from './node-files';
 import { withThreads } from './threads';
-
-const TEXT = { type: 'string' } as const;
 
 export const master: Command = async (args) => {
   const { values, positionals } = parseArgs({
@@ -25,17 +24,17 @@ export const master: Command = async (args) => {
       out: TEXT,
     },
   });
-  const { out, bias, threads } = values;
-  if (!out) throw new UsageError('--out FILE is needed');
+  const { out, bias, threads, combine = MASTER_METHOD } = values;
   const order = {
-    type: readChoice('type', values.type, MASTER_TYPES),
-    ...readCombineFlags(values, MASTER_METHOD),
+    type: readChoice('type', MASTER_TYPES, values.type),
+    method: readChoice('combine', COMBINE_METHODS, combine),
+    kappa: readKappa(values.kappa),
     files: positionals.map(nodeFile),
     bias: bias ? nodeFile(bias) : null,
   };
   const inputs = bias ? [bias, ...positionals] : positionals;
   const { used, excluded, warnings } = await withThreads(threads, (job) =>
-    withNodeOutput(out, inputs, (sink) =>
+    withNodeOutput(readOut(out), inputs, (sink) =>
       buildMasterFromFiles(order, sink, job),
     ),
   );

@@ -1,13 +1,15 @@
 import { median } from '@/imaging/statistics';
 
 import { fullScaleOf, NARROW_CEILINGS } from './full-scale';
-import { canCompare, medianGrid, outlierLimit, worstOf } from './pixel-checks';
+import { canCompare, medianGrid, outlierLimit, worstGap } from './pixel-checks';
 import type { Profile } from './profile';
 import { meanOf } from './tiles';
 import type { Check } from './verdict';
 import { tenths, verdictOf } from './verdict';
 
 const TILE_FLOOR = 0.01;
+// Below this one twilight star can fill a tile; dew and gradients span many.
+const SMALL_FRAME_PIXELS = 100_000;
 const MOST_SATURATED = 0.01;
 const WELL_EXPOSED = { from: 0.2, to: 0.8 } as const;
 /** Shares of the set's level: no use at all, and too dark to blame on dew. */
@@ -75,9 +77,10 @@ export const evennessCheck =
     );
     const lit = shapes.filter((shape) => shape !== null);
     const usual = lit.length > 0 ? medianGrid(lit) : [];
-    // Against the frame's level, not the tile's: a black corner is all noise.
+    const { width, height } = set[0]!.frame.info;
+    const spared = width * height < SMALL_FRAME_PIXELS ? 3 : 0;
     const figures = shapes.map((shape) =>
-      shape ? worstOf(shape.map((tile, index) => tile - usual[index]!)) : NaN,
+      shape ? worstGap(shape, usual, spared) : NaN,
     );
     const limit = outlierLimit(figures, TILE_FLOOR);
 

@@ -19,7 +19,10 @@ export const fullScaleOf = ({ bitpix }: FrameInfo, peak: number): number => {
   const narrow = NARROW_CEILINGS.find(
     ({ counts }) => peak <= counts && peak >= AT_CEILING * counts,
   );
-  return narrow?.counts ?? 2 ** Math.max(16, Math.ceil(Math.log2(Math.max(peak, 1) + 1))) - 1;
+  return (
+    narrow?.counts ??
+    2 ** Math.max(16, Math.ceil(Math.log2(Math.max(peak, 1) + 1))) - 1
+  );
 };
 
 export interface Highlights {

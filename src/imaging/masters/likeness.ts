@@ -3,6 +3,7 @@ import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
+import { findStars } from '@/imaging/stack/stars/find-stars';
 
 import { fullScaleOf } from './full-scale';
 import { expectedType, typeName } from './header-checks';
@@ -12,6 +13,8 @@ import { profileFrame } from './profile';
 // Above any camera's pedestal, as a share of full scale.
 const LIT_SHARE = 0.15;
 const UNLIT_SHARE = 0.05;
+// A clump of hot pixels or a cosmic ray can pass for one or two.
+const FEWEST_STARS = 8;
 const VIGNETTED = 0.95;
 const LONGEST_BIAS_SEC = 1;
 const SHORTEST_DARK_SEC = 0.002;
@@ -67,6 +70,8 @@ export const judgeLikeness = async (
 ): Promise<Likeness> => {
   const profile = await profileFrame(frame);
   const plausible = async (): Promise<FrameType[]> => {
+    const stars = await findStars(frame, 'quick', job);
+    if (stars.length >= FEWEST_STARS) return ['light'];
     if (isBright(profile)) return ['flat'];
     const { level, noise, peak } = profile;
     const flatness = (await measureFlatness(frame, job)) ?? 1;

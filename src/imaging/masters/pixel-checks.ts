@@ -17,9 +17,12 @@ export const outlierLimit = (figures: number[], floor: number): number =>
 export const medianGrid = (grids: number[][]): number[] =>
   grids[0]!.map((_, tile) => median(grids.map((grid) => grid[tile]!)));
 
-/** The largest size among the values that are not NaN. */
-export const worstOf = (values: number[]): number =>
-  values.reduce((worst, value) => Math.max(worst, Math.abs(value) || 0), 0);
+/** How far a grid lies from the usual one at its worst tile, after `spared` worse ones. */
+export const worstGap = (grid: number[], usual: number[], spared = 0): number =>
+  Float64Array.from(
+    grid,
+    (tile, index) => Math.abs(tile - usual[index]!) || 0,
+  ).sort()[grid.length - 1 - spared]!;
 
 /** Tiles of a few pixels say nothing that could be held against a frame. */
 export const canCompare = ([first]: Profile[]): boolean =>
@@ -44,16 +47,24 @@ export const twiceCheck: Check = (set) => {
 export const darknessCheck: Check = (set) => {
   const sigma = median(set.map(({ noise }) => noise));
   if (!canCompare(set) || sigma === 0) return [];
-  const usual = medianGrid(set.map(({ tiles }) => tiles));
-  const figures = set.map(({ tiles, noise }) => {
-    const gaps = tiles.map((tile, index) => tile - usual[index]!);
-    const shift = median(gaps) || 0;
+  const grids = set.map(({ tiles }) => tiles);
+  const levels = grids.map(median);
+  // With the level taken off, a leak shows in a drifting set too.
+  const reliefs = grids.map((grid, index) =>
+    grid.map((tile) => tile - levels[index]!),
+  );
+  const usual = {
+    grid: medianGrid(grids),
+    level: median(levels),
+    relief: medianGrid(reliefs),
+  };
+  const figures = set.map(({ tiles, noise }, index) => {
+    const shift = levels[index]! - usual.level;
     return {
       shift,
       level: Math.abs(shift),
-      tile: worstOf(gaps),
-      // With the level taken off, a leak shows in a drifting set too.
-      patch: worstOf(gaps.map((gap) => gap - shift)),
+      tile: worstGap(tiles, usual.grid),
+      patch: worstGap(reliefs[index]!, usual.relief),
       noise: Math.abs(noise / sigma - 1),
     };
   });

@@ -1,4 +1,4 @@
-import { explainFault, Fault, isFault } from '@/fits/fault';
+import { Fault, isFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';

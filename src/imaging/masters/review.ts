@@ -106,7 +106,8 @@ export const reviewSet = async (
   const [first] = alike;
   if (first && type === 'flat') {
     review.fullScale = setFullScale(alike);
-    review.subtraction = bias && (await planSubtraction(first.frame, bias, job));
+    review.subtraction =
+      bias && (await planSubtraction(first.frame, bias, job));
     const evenness = evennessCheck(review.subtraction?.tiles ?? null);
     const note = exposureNote(review.fullScale);
     sift(alike, [saturationCheck, evenness, note], found);
@@ -114,7 +115,11 @@ export const reviewSet = async (
       review.warnings.push({ key: 'checks.noBias' });
     }
   } else {
-    sift(alike, [darknessCheck, ...(type === 'dark' ? [warmthNote] : [])], found);
+    sift(
+      alike,
+      [darknessCheck, ...(type === 'dark' ? [warmthNote] : [])],
+      found,
+    );
   }
   const doubt = doubtSet(type, alike);
   if (doubt) review.warnings.unshift(doubt);

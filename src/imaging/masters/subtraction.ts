@@ -32,7 +32,9 @@ export const planSubtraction = async (
   return {
     calibration,
     notes,
-    tiles: tiles.map((_, tile) => scale * tiles[flipped ? turned(tile) : tile]!),
+    tiles: tiles.map(
+      (_, tile) => scale * tiles[flipped ? turned(tile) : tile]!,
+    ),
     planeLevels: planes.map(({ level }) => scale * level),
   };
 };

@@ -22,7 +22,8 @@ const mean = (values) => values.reduce((a, b) => a + b, 0) / values.length;
 const worstError = (flat, response) => {
   const level = mean(response);
   return flat.reduce(
-    (worst, value, i) => Math.max(worst, Math.abs((value * level) / response[i] - 1)),
+    (worst, value, i) =>
+      Math.max(worst, Math.abs((value * level) / response[i] - 1)),
     0,
   );
 };
@@ -37,7 +38,9 @@ test('a dark stays in counts and says what it is made of', async () => {
   const { info, cards, planes } = await build('dark', files);
   const raw = await Promise.all(files.map(readWhole));
   expect(planes[0]).toEqual(
-    planes[0].map((_, i) => raw.map((one) => one.planes[0][i]).sort((a, b) => a - b)[1]),
+    planes[0].map(
+      (_, i) => raw.map((one) => one.planes[0][i]).sort((a, b) => a - b)[1],
+    ),
   );
   expect(info).toMatchObject({
     bitpix: -32,
@@ -52,7 +55,12 @@ test('a dark stays in counts and says what it is made of', async () => {
 
 test('fading sky flats give the response, without their stars', async () => {
   const files = times(7, (n) => camera.skyFlat(40000 * 0.8 ** n));
-  const bias = (await build('bias', times(5, () => camera.bias()))).file;
+  const bias = (
+    await build(
+      'bias',
+      times(5, () => camera.bias()),
+    )
+  ).file;
   const { planes, cards, used, info } = await build('flat', files, { bias });
   expect(used).toEqual(files);
   expect(mean(planes[0])).toBeCloseTo(1, 6);
@@ -69,7 +77,9 @@ test('a 0–1 bias stored the other way up gives the same flat', async () => {
   const [counts] = (await readWhole(bias)).planes;
   const foreign = memoryFits(
     camera.sensor,
-    counts.map((_, i) => counts[(127 - Math.floor(i / 192)) * 192 + (i % 192)] / 65535),
+    counts.map(
+      (_, i) => counts[(127 - Math.floor(i / 192)) * 192 + (i % 192)] / 65535,
+    ),
     { bitpix: -32, cards: { ROWORDER: 'BOTTOM-UP' } },
   );
   const plain = await build('flat', files, { bias });
@@ -82,16 +92,23 @@ test('a dark-flat takes hot pixels out of long flats', async () => {
   const exposure = { exposureSec: 10 };
   const files = times(5, () => camera.flat(exposure));
   const errorWith = async (bias) =>
-    worstError((await build('flat', files, { bias })).planes[0], camera.sensor.response);
+    worstError(
+      (await build('flat', files, { bias })).planes[0],
+      camera.sensor.response,
+    );
   expect(await errorWith(camera.bias())).toBeGreaterThan(0.1);
   expect(await errorWith(camera.dark(exposure))).toBeLessThan(0.02);
 });
 
 test('a Bayer flat keeps its mosaic', async () => {
   const colour = createCamera({ width: 96, height: 64, pattern: 'GRBG' });
-  const { info, planes } = await build('flat', times(3, () => colour.flat()), {
-    bias: colour.bias(),
-  });
+  const { info, planes } = await build(
+    'flat',
+    times(3, () => colour.flat()),
+    {
+      bias: colour.bias(),
+    },
+  );
   expect(info).toMatchObject({ bayerPattern: 'GRBG', channels: 1 });
   expect(planes[0][1] / planes[0][0]).toBeCloseTo(0.7, 1);
 });
@@ -101,26 +118,40 @@ test('three planes keep their own levels', async () => {
   const files = await Promise.all(
     times(4, async (n) => {
       const planes = await Promise.all(
-        [300, 500, 700].map((biasLevel) => readWhole(camera.bias({ biasLevel }))),
+        [300, 500, 700].map((biasLevel) =>
+          readWhole(camera.bias({ biasLevel })),
+        ),
       );
-      return memoryFits(shape, planes.flatMap((one) => [...one.planes[0]]), {
-        name: `${n}.fits`,
-      });
+      return memoryFits(
+        shape,
+        planes.flatMap((one) => [...one.planes[0]]),
+        {
+          name: `${n}.fits`,
+        },
+      );
     }),
   );
   const { planes, used } = await build('bias', files, { method: 'sigma' });
   expect(used).toHaveLength(4);
-  expect(planes.map((plane) => Math.round(mean(plane)))).toEqual([300, 500, 700]);
+  expect(planes.map((plane) => Math.round(mean(plane)))).toEqual([
+    300, 500, 700,
+  ]);
 });
 
-test.each([3, 5, 7])('sigma-clip of %d frames drops a cosmic ray at no cost in noise', async (count) => {
-  const hit = (value, x, y) => value + (x === 0 && y === 0 ? 3000 : 0);
-  const files = [camera.bias({ alter: hit }), ...times(count - 1, () => camera.bias())];
-  const [pixels] = (await build('bias', files, { method: 'sigma' })).planes;
-  expect(Math.abs(pixels[0] - 500)).toBeLessThan(20);
-  const noise = Math.sqrt(mean(pixels.map((value) => (value - 500) ** 2)));
-  expect(noise / (8 / Math.sqrt(count))).toBeCloseTo(1, 1);
-});
+test.each([3, 5, 7])(
+  'sigma-clip of %d frames drops a cosmic ray at no cost in noise',
+  async (count) => {
+    const hit = (value, x, y) => value + (x === 0 && y === 0 ? 3000 : 0);
+    const files = [
+      camera.bias({ alter: hit }),
+      ...times(count - 1, () => camera.bias()),
+    ];
+    const [pixels] = (await build('bias', files, { method: 'sigma' })).planes;
+    expect(Math.abs(pixels[0] - 500)).toBeLessThan(20);
+    const noise = Math.sqrt(mean(pixels.map((value) => (value - 500) ** 2)));
+    expect(noise / (8 / Math.sqrt(count))).toBeCloseTo(1, 1);
+  },
+);
 
 test('a spoiled frame is left out and not counted', async () => {
   const light = camera.light();
@@ -134,14 +165,32 @@ test.each([
   ['too-few-frames', 'dark', () => [...darks(2), camera.light()], {}],
   ['too-few-frames', 'dark', () => [], {}],
   ['bad-input', 'dark', () => darks(3), { bias: camera.bias() }],
-  ['too-few-frames', 'flat', () => times(3, () => camera.flat({ level: 0 })), { bias: camera.bias() }],
-  ['size-mismatch', 'flat', () => times(3, () => camera.flat()), { bias: createCamera().bias() }],
-  ['cancelled', 'dark', () => darks(3), { job: createJob({ signal: { aborted: true } }) }],
-])('fails with %s (%#), leaving no file open', async (code, type, make, order) => {
-  const files = make();
-  await expect(build(type, files, order)).rejects.toMatchObject({ code });
-  expect(files.filter((file) => file.openCount > 0)).toEqual([]);
-});
+  [
+    'too-few-frames',
+    'flat',
+    () => times(3, () => camera.flat({ level: 0 })),
+    { bias: camera.bias() },
+  ],
+  [
+    'size-mismatch',
+    'flat',
+    () => times(3, () => camera.flat()),
+    { bias: createCamera().bias() },
+  ],
+  [
+    'cancelled',
+    'dark',
+    () => darks(3),
+    { job: createJob({ signal: { aborted: true } }) },
+  ],
+])(
+  'fails with %s (%#), leaving no file open',
+  async (code, type, make, order) => {
+    const files = make();
+    await expect(build(type, files, order)).rejects.toMatchObject({ code });
+    expect(files.filter((file) => file.openCount > 0)).toEqual([]);
+  },
+);
 
 describe('figures', () => {
   const measure = async (file, type) =>
@@ -149,9 +198,18 @@ describe('figures', () => {
 
   test('of a dark, in counts or as 0–1', async () => {
     const { file, planes } = await build('dark', darks(9), { method: 'mean' });
-    const unit = memoryFits(camera.sensor, planes[0].map((v) => v / 65535), { bitpix: -32 });
-    const hotPixels = camera.sensor.darkCurrent.filter((rate) => rate > 1).length;
-    for (const figures of [await measure(file, 'dark'), await measure(unit, 'dark')]) {
+    const unit = memoryFits(
+      camera.sensor,
+      planes[0].map((v) => v / 65535),
+      { bitpix: -32 },
+    );
+    const hotPixels = camera.sensor.darkCurrent.filter(
+      (rate) => rate > 1,
+    ).length;
+    for (const figures of [
+      await measure(file, 'dark'),
+      await measure(unit, 'dark'),
+    ]) {
       expect(figures.level).toBeCloseTo(512, 0);
       expect(figures.noise).toBeCloseTo(Math.sqrt(64 + 12) / 3, 0);
       expect(Math.abs(figures.hotPixels - hotPixels)).toBeLessThanOrEqual(2);
@@ -159,7 +217,10 @@ describe('figures', () => {
   });
 
   test('of a flat with a dead column', async () => {
-    const flat = camera.flat({ biasLevel: 0, alter: (v, x) => (x === 0.25 ? 5 : v) });
+    const flat = camera.flat({
+      biasLevel: 0,
+      alter: (v, x) => (x === 0.25 ? 5 : v),
+    });
     const { cornerFalloff, deadPixels } = await measure(flat, 'flat');
     // 30% at the very corner; the patches lie a tenth of the way in.
     expect(cornerFalloff).toBeCloseTo(0.3 * 0.9 ** 2, 1);

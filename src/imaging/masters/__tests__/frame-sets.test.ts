@@ -9,7 +9,9 @@ const setsOf = async (headers) => {
       memoryFrame({ width: 1, height: 1 }, [0], { name, cards }),
     ),
   );
-  return groupIntoSets(frames).map((set) => set.map(({ file }) => file.name).join(''));
+  return groupIntoSets(frames).map((set) =>
+    set.map(({ file }) => file.name).join(''),
+  );
 };
 
 test('a night falls into bias, darks by exposure, flats by filter, then lights', async () => {
@@ -31,7 +33,10 @@ test('a night falls into bias, darks by exposure, flats by filter, then lights',
 test('two set points are two sets, and a drift is one', async () => {
   const dark = (name, tempC) => [name, { IMAGETYP: 'Dark', 'CCD-TEMP': tempC }];
   expect(
-    await setsOf([...times(2, () => dark('c', -10)), ...times(6, (n) => dark('w', 2 * n))]),
+    await setsOf([
+      ...times(2, () => dark('c', -10)),
+      ...times(6, (n) => dark('w', 2 * n)),
+    ]),
   ).toEqual(['cc', 'wwwwww']);
 });
 

@@ -61,7 +61,10 @@ describe.each([null, 'RGGB'])('one spoiled frame, mosaic %s', (pattern) => {
 
 describe('no good frame is left out, in 20 seeds', () => {
   const SETS = {
-    'bias frames': (camera, count) => ['bias', times(count, () => camera.bias())],
+    'bias frames': (camera, count) => [
+      'bias',
+      times(count, () => camera.bias()),
+    ],
     'an uncooled camera that warms by 8 °C': (camera, count) => [
       'dark',
       times(count, (n) => {
@@ -71,7 +74,9 @@ describe('no good frame is left out, in 20 seeds', () => {
     ],
     'a coarse 12-bit bias': (camera, count) => [
       'bias',
-      times(count, () => camera.bias({ alter: (v) => 16 * Math.round(v / 16) })),
+      times(count, () =>
+        camera.bias({ alter: (v) => 16 * Math.round(v / 16) }),
+      ),
     ],
     'sky flats that fade to a quarter': (camera, count) => [
       'flat',
@@ -99,7 +104,10 @@ describe('a set', () => {
     const files = times(3, () => camera.bias());
     const copy = new MemoryFile('copy.fits', files[1].bytes);
     const { verdicts } = await review('bias', [...files, copy]);
-    expect(verdicts.map(({ finding }) => finding)).toEqual([...good(3), 'twice']);
+    expect(verdicts.map(({ finding }) => finding)).toEqual([
+      ...good(3),
+      'twice',
+    ]);
     expect(verdicts[3].reason.values).toEqual({ name: files[1].name });
   });
 
@@ -127,7 +135,10 @@ describe('a set', () => {
 
   test('is not outvoted by stray lights', async () => {
     const other = createCamera({ width: 96 });
-    const files = [...times(4, () => other.light()), ...times(3, () => camera.dark())];
+    const files = [
+      ...times(4, () => other.light()),
+      ...times(3, () => camera.dark()),
+    ];
     expect((await findings('dark', files)).slice(4)).toEqual(good(3));
     expect(statedType(await profileFiles(files, createJob()))).toBe('dark');
   });
@@ -145,7 +156,11 @@ describe('a set', () => {
       camera.dark({ cards: { 'CCD-TEMP': -7, EXPTIME: 65 } }),
       ...times(3, () => camera.dark()),
     ];
-    expect(await findings('dark', files)).toEqual(['good', 'warmth', ...good(3)]);
+    expect(await findings('dark', files)).toEqual([
+      'good',
+      'warmth',
+      ...good(3),
+    ]);
   });
 
   test('shows a leak even while it drifts', async () => {
@@ -155,15 +170,23 @@ describe('a set', () => {
         alter: (value, x) => value + (n === 3 && x < 0.1 ? 40 : 0),
       }),
     );
-    expect(await findings('dark', files)).toEqual([...good(3), 'leak', ...good(3)]);
+    expect(await findings('dark', files)).toEqual([
+      ...good(3),
+      'leak',
+      ...good(3),
+    ]);
   });
 
   test('of constant or tiny frames is kept', async () => {
     for (const side of [1, 3, 40]) {
       const files = [7, 7, 90].map((value, n) =>
-        memoryFits({ width: side, height: side }, Array(side * side).fill(value), {
-          name: `${n}.fits`,
-        }),
+        memoryFits(
+          { width: side, height: side },
+          Array(side * side).fill(value),
+          {
+            name: `${n}.fits`,
+          },
+        ),
       );
       expect(await findings('bias', files)).toEqual(good(3));
     }
@@ -206,11 +229,16 @@ describe('flats and full scale', () => {
     [60000, 'checks.reasons.bright', { percent: 83 }],
   ])('at %d counts get a note', async (level, key, values) => {
     const { verdicts } = await review('flat', flats({ level }));
-    expect(verdicts[0]).toMatchObject({ severity: 'note', reason: { key, values } });
+    expect(verdicts[0]).toMatchObject({
+      severity: 'note',
+      reason: { key, values },
+    });
   });
 
   test('say so when no bias is subtracted', async () => {
-    expect((await review('flat', flats())).warnings).toEqual([{ key: 'checks.noBias' }]);
+    expect((await review('flat', flats())).warnings).toEqual([
+      { key: 'checks.noBias' },
+    ]);
     expect((await review('flat', flats(), camera.bias())).warnings).toEqual([]);
   });
 });

@@ -1,0 +1,204 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { createCamera, times } from '@testing/calibration-sets';
+
+import { inspectFrame } from '@/fits/frame';
+import { createJob } from '@/imaging/job';
+import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
+import { judgeLikeness } from '@/imaging/masters/likeness';
+
+import { nodeFile, withNodeOutput } from '../engine/node-files';
+import {
+  astropy,
+  engine,
+  fitsverify,
+  FRAMES,
+  needsFrames,
+  scratchFolder,
+  siril,
+} from './peers';
+
+const folder = scratchFolder();
+const put = (file) => {
+  const path = join(folder, file.name);
+  writeFileSync(path, file.bytes);
+  return path;
+};
+const master = (type, name, paths, ...flags) => {
+  const out = join(folder, name);
+  const { status, results } = engine(
+    'master',
+    '--type',
+    type,
+    '--out',
+    out,
+    ...flags,
+    ...paths,
+  );
+  return { out, status, ...results[0] };
+};
+
+/** For each case, the share of pixels further than float32 rounding from numpy's. */
+const DISAGREEMENT = `
+from astropy.stats import sigma_clip
+shares = []
+for case in args:
+    cube = np.array([fits.getdata(path) for path in case['paths']], dtype=np.float64)
+    if case['type'] == 'flat':
+        cube -= fits.getdata(case['bias'])
+        cube /= cube.mean(axis=(1, 2), keepdims=True)
+    if case['method'] == 'sigma':
+        expected = sigma_clip(cube, sigma=2.5, maxiters=2, cenfunc='mean', axis=0).mean(axis=0).data
+    else:
+        expected = getattr(np, case['method'])(cube, axis=0)
+    if case['type'] == 'flat':
+        expected /= expected.mean()
+    shares.append(float(np.mean(np.abs(fits.getdata(case['out']) / expected - 1) > 4e-7)))
+print(json.dumps(shares))
+`;
+
+test('masters agree with numpy and astropy, from 3 to 200 frames', async () => {
+  const camera = createCamera({
+    width: 97,
+    height: 65,
+    hotPixels: 10,
+    pattern: 'RGGB',
+  });
+  const bias = put(camera.bias());
+  const shot = {
+    dark: times(200, () => put(camera.dark())),
+    flat: times(200, (n) => put(camera.flat({ level: 30000 - 40 * n }))),
+  };
+  const cases = [];
+  for (const type of ['dark', 'flat']) {
+    for (const count of [3, 4, 5, 8, 9, 16, 21, 33, 64, 101, 200]) {
+      // With seven frames or fewer, astropy's clip can reject nothing.
+      for (const method of [
+        'median',
+        'mean',
+        ...(count > 7 ? ['sigma'] : []),
+      ]) {
+        const paths = shot[type].slice(0, count);
+        const out = join(folder, `${type}-${method}-${count}.fits`);
+        const order = {
+          type,
+          method,
+          kappa: 2.5,
+          files: paths.map(nodeFile),
+          bias: type === 'flat' ? nodeFile(bias) : null,
+        };
+        const { excluded } = await withNodeOutput(out, [], (sink) =>
+          buildMasterFromFiles(order, sink, createJob()),
+        );
+        assert.deepEqual(excluded, []);
+        cases.push({ type, method, paths, bias, out });
+      }
+    }
+  }
+  for (let first = 0; first < cases.length; first += 15) {
+    const batch = cases.slice(first, first + 15);
+    astropy(DISAGREEMENT, batch).forEach((share, n) => {
+      // A sample that lies on the clip's very edge may round either way.
+      const most = batch[n].method === 'sigma' ? 0.001 : 0;
+      assert.ok(share <= most, `${batch[n].out}: ${share}`);
+    });
+  }
+});
+
+test('masters pass fitsverify, and Siril calibrates with them as we do', () => {
+  const camera = createCamera({ seed: 7 });
+  const shoot = (type) =>
+    times(5, (n) => put(camera[type]({ name: `s-${type}-${n}.fit` })));
+  const bias = master(
+    'bias',
+    '偏置 100%.fit',
+    shoot('bias'),
+    '--combine',
+    'sigma',
+  );
+  const dark = master('dark', 'dark.fit', shoot('dark'));
+  const flat = master('flat', 'flat.fit', shoot('flat'), '--bias', bias.out);
+  for (const { out, used, warnings } of [bias, dark, flat]) {
+    assert.deepEqual([used.length, warnings], [5, []]);
+    assert.match(fitsverify(out), /^verification OK/);
+  }
+
+  const [light] = times(2, (n) =>
+    put(camera.light({ name: `f_0000${n + 1}.fit` })),
+  );
+  const ours = join(folder, 'ours.fit');
+  engine(
+    'calibrate',
+    '--dark',
+    dark.out,
+    '--flat',
+    flat.out,
+    '--out',
+    ours,
+    light,
+  );
+  siril(folder, ['preprocess f_ -dark=dark -flat=flat']);
+  const worst = astropy(
+    `ratio = fits.getdata(args[0]).astype(float) / fits.getdata(args[1])
+print(np.abs(ratio / np.median(ratio) - 1).max())`,
+    [join(folder, 'pp_f_00001.fit'), ours],
+  );
+  assert.ok(worst < 0.001, `${worst}`);
+});
+
+test('a failed job names its cause and leaves no file', () => {
+  const camera = createCamera({ seed: 9, width: 64, height: 48 });
+  const paths = [camera.bias(), camera.bias(), camera.light()].map(put);
+  const { status, error, message, out } = master('bias', 'none.fits', paths);
+  assert.deepEqual(
+    [status, error, existsSync(out)],
+    [1, 'too-few-frames', false],
+  );
+  assert.match(message, /not 2.*Light_3\.fits.*it is a light/);
+});
+
+test(
+  'ten real darks are all kept, and a light among them is not',
+  needsFrames,
+  () => {
+    const darks = join(FRAMES, 'oscaar-tres1/dark');
+    const paths = readdirSync(darks).map((name) => join(darks, name));
+    const light = join(FRAMES, 'oscaar-tres1/light/tres1-060.fit');
+    const { out, used, excluded, warnings } = master('dark', 'oscaar.fits', [
+      light,
+      ...paths,
+    ]);
+    assert.deepEqual(
+      [used, excluded.map(({ file }) => file), warnings],
+      [paths, [light], []],
+    );
+    assert.match(fitsverify(out), /^verification OK/);
+    assert.deepEqual(
+      astropy(DISAGREEMENT, [{ type: 'dark', method: 'median', paths, out }]),
+      [0],
+    );
+  },
+);
+
+test("other makers' files look like what they are", needsFrames, async () => {
+  for (const [path, type] of [
+    ['siril-masters/oscaar-dark.fit', 'dark'],
+    ['oscaar-tres1/dark/tres1-011d.fit', 'dark'],
+    ['feder-masters/combined_bias.fit', 'bias'],
+    ['feder-masters/combined_dark_90.000.fit', 'dark'],
+    ['feder-masters/combined_flat_filter_r.fit', 'flat'],
+    ['oscaar-tres1/light/tres1-060.fit', 'light'],
+    ['als-m27/Light_1069.fits', 'light'],
+    ['amateur/panoptes-canon-bayer.fits', 'light'],
+  ]) {
+    const frame = await inspectFrame(nodeFile(join(FRAMES, path)));
+    assert.equal(
+      (await judgeLikeness(frame, createJob())).plausible[0],
+      type,
+      path,
+    );
+  }
+});
