@@ -140,7 +140,8 @@ test('masters pass fitsverify, and Siril calibrates with them as we do', () => {
     ours,
     light,
   );
-  siril(folder, ['preprocess f_ -dark=dark -flat=flat']);
+  // As -dark, Siril would also paint over the hot pixels; as -bias it only subtracts.
+  siril(folder, ['preprocess f_ -bias=dark -flat=flat']);
   const worst = astropy(
     `ratio = fits.getdata(args[0]).astype(float) / fits.getdata(args[1])
 print(np.abs(ratio / np.median(ratio) - 1).max())`,

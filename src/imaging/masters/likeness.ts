@@ -13,8 +13,9 @@ import { profileFrame } from './profile';
 // Above any camera's pedestal, as a share of full scale.
 const LIT_SHARE = 0.15;
 const UNLIT_SHARE = 0.05;
-// A clump of hot pixels or a cosmic ray can pass for one or two.
-const FEWEST_STARS = 8;
+const FEWEST_STARS = 5;
+// Clumps of hot pixels and cosmic rays hold less light for their peak.
+const STAR_FLUX_PER_PEAK = 4;
 const VIGNETTED = 0.95;
 const LONGEST_BIAS_SEC = 1;
 const SHORTEST_DARK_SEC = 0.002;
@@ -71,7 +72,10 @@ export const judgeLikeness = async (
   const profile = await profileFrame(frame);
   const plausible = async (): Promise<FrameType[]> => {
     const stars = await findStars(frame, 'quick', job);
-    if (stars.length >= FEWEST_STARS) return ['light'];
+    const wide = stars.filter(
+      ({ flux, peak }) => flux >= STAR_FLUX_PER_PEAK * peak,
+    );
+    if (wide.length >= FEWEST_STARS) return ['light'];
     if (isBright(profile)) return ['flat'];
     const { level, noise, peak } = profile;
     const flatness = (await measureFlatness(frame, job)) ?? 1;

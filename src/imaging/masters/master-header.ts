@@ -3,6 +3,7 @@ import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { inheritCards } from '@/fits/output-cards';
+import { calibrationCards } from '@/imaging/calibration/cards';
 import type { CombineMethod } from '@/imaging/combine-method';
 
 const IMAGE_TYPES = {
@@ -27,18 +28,17 @@ export interface MasterFacts {
   subtracted: Frame | null;
 }
 
-const subtractionCards = (subtracted: Frame | null): HeaderCard[] => {
-  if (!subtracted) return [makeCard('CALIBBIA', 'none', 'nothing subtracted')];
-  const isDark = subtracted.info.imageType === 'dark';
-  const name = subtracted.file.name.replace(/^.*\//, '');
-  return [
-    makeCard(isDark ? 'CALIBDRK' : 'CALIBBIA', name, 'subtracted'),
-    makeCard('CALSTAT', isDark ? 'BD' : 'B', 'calibration applied'),
-  ];
+const subtractionCards = ({
+  reference,
+  subtracted,
+}: MasterFacts): HeaderCard[] => {
+  if (!subtracted) return [makeCard('HISTORY', 'No bias was subtracted')];
+  const type = subtracted.info.imageType === 'dark' ? 'dark' : 'bias';
+  return calibrationCards(reference, { [type]: subtracted }, [type]);
 };
 
 export const masterCards = (facts: MasterFacts): HeaderCard[] => {
-  const { type, reference, count, method, kappa, tempC, subtracted } = facts;
+  const { type, reference, count, method, kappa, tempC } = facts;
   return inheritCards(
     reference.cards.filter(
       ({ key }) =>
@@ -52,7 +52,7 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
       ...(tempC === null
         ? []
         : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),
-      ...(type === 'flat' ? subtractionCards(subtracted) : []),
+      ...(type === 'flat' ? subtractionCards(facts) : []),
     ],
   );
 };

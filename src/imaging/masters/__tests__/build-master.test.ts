@@ -65,7 +65,7 @@ test('fading sky flats give the response, without their stars', async () => {
   expect(used).toEqual(files);
   expect(mean(planes[0])).toBeCloseTo(1, 6);
   expect(worstError(planes[0], camera.sensor.response)).toBeLessThan(0.03);
-  expect(findText(cards, 'CALIBBIA')).toBe('master.fits');
+  expect(findText(cards, 'CALIBIAS')).toBe('master.fits');
   expect(info.biasRemoved).toBe(true);
 });
 
