@@ -2,6 +2,7 @@ const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@testing/(.*)$': '<rootDir>/testing/$1',
+    '\\.css$': '<rootDir>/testing/empty.js',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -1,1 +1,49 @@
-export const common = {};
+export const common = {
+  rail: {
+    library: 'Library',
+    stacks: 'Stacks',
+    masters: 'Masters',
+    settings: 'Settings',
+  },
+  back: 'Back',
+  progress: 'Progress',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  dismiss: 'Dismiss',
+  undo: 'Undo',
+  retry: 'Try again',
+  save: 'Save',
+  share: 'Share',
+  rename: 'Rename',
+  remove: 'Remove',
+  name: 'Name',
+  unknown: 'unknown',
+  interrupted: 'Interrupted',
+  less: 'Decrease {{label}}',
+  more: 'Increase {{label}}',
+  range: 'Enter a number from {{min}} to {{max}}',
+  colour: { mono: 'mono', rgb: 'RGB', bayer: 'Bayer {{pattern}}' },
+  type: { light: 'Light', bias: 'Bias', dark: 'Dark', flat: 'Flat' },
+  method: {
+    label: 'Combine method',
+    median: 'Median',
+    mean: 'Mean',
+    sigma: 'Sigma-clip',
+    kappa: 'Sigma κ',
+  },
+  stage: {
+    reading: 'Reading',
+    checking: 'Checking',
+    calibrating: 'Calibrating',
+    aligning: 'Aligning',
+    combining: 'Combining',
+    measuring: 'Measuring',
+  },
+  unreadableRecords_one:
+    '{{count}} stored record could not be read. It has been left as it is.',
+  unreadableRecords_other:
+    '{{count}} stored records could not be read. They have been left as they are.',
+  recordsNotSaved:
+    'Your latest changes are not stored yet. Free some space and try again.',
+};

@@ -2,4 +2,23 @@ export const files = {
   cannotShare: 'Sharing is not available here – save the file instead',
   saveRefused: 'The file could not be saved there – choose another place',
   dialogRefused: 'The file browser could not be opened – try again',
+  access: { ok: 'ok', stale: 'relink needed' },
+  relink: 'Relink',
+  relinkFolder: 'Relink folder',
+  relinked_one: '{{count}} file relinked',
+  relinked_other: '{{count}} files relinked',
+  noneInFolder: 'None of the missing files is in that folder',
+  emptyFolder: 'That folder holds no FITS files',
+  otherFrame: {
+    title: 'This looks like another frame',
+    message: 'Before: {{was}}\nPicked: {{picked}}',
+    accept: 'Relink anyway',
+  },
+  saved: 'Saved as {{name}}',
+  source: { files: 'Add files', folder: 'Add folder', library: 'From Library' },
+  fromLibrary: {
+    title: 'Add from the Library',
+    add_one: 'Add {{count}} frame',
+    add_other: 'Add {{count}} frames',
+  },
 };

@@ -4,4 +4,23 @@ export const files: typeof english = {
   cannotShare: '此处无法分享 – 请改为保存文件',
   saveRefused: '无法保存到该位置 – 请另选一个位置',
   dialogRefused: '无法打开文件浏览器 – 请重试',
+  access: { ok: '正常', stale: '需要重新链接' },
+  relink: '重新链接',
+  relinkFolder: '按文件夹重新链接',
+  relinked_one: '已重新链接 {{count}} 个文件',
+  relinked_other: '已重新链接 {{count}} 个文件',
+  noneInFolder: '该文件夹中没有任何丢失的文件',
+  emptyFolder: '该文件夹中没有 FITS 文件',
+  otherFrame: {
+    title: '这似乎是另一帧',
+    message: '原来：{{was}}\n所选：{{picked}}',
+    accept: '仍然链接',
+  },
+  saved: '已保存为 {{name}}',
+  source: { files: '添加文件', folder: '添加文件夹', library: '从图库添加' },
+  fromLibrary: {
+    title: '从图库添加',
+    add_one: '添加 {{count}} 帧',
+    add_other: '添加 {{count}} 帧',
+  },
 };

@@ -1,0 +1,1 @@
+export { RailTabs as default } from '@/templates/RailTabs';

@@ -1,0 +1,32 @@
+import { i18n } from '@/i18n';
+import { fileRecords } from '@/stores/files.store';
+import { masterRecords } from '@/stores/masters.store';
+import { projectRecords } from '@/stores/projects.store';
+import { useStorageHealth } from '@/stores/record-storage';
+import { currentSettings, settingsRecords } from '@/stores/settings.store';
+import { viewRecords } from '@/stores/views.store';
+
+import { forgetFiles } from './housekeeping';
+
+const STORES = [
+  settingsRecords,
+  fileRecords,
+  viewRecords,
+  masterRecords,
+  projectRecords,
+];
+
+/** Everything that has to be true before the first screen shows. */
+export const launch = async (): Promise<void> => {
+  useStorageHealth.setState({ unreadable: 0 });
+  await Promise.all(STORES.map((store) => store.load()));
+  await i18n.changeLanguage(currentSettings().language);
+  for (const { id, status } of projectRecords.all()) {
+    if (status === 'running')
+      projectRecords.patch(id, {
+        status: 'failed',
+        error: { key: 'common.interrupted' },
+      });
+  }
+  await forgetFiles(fileRecords.all().map(({ id }) => id));
+};

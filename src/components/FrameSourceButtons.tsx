@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { FrameSource } from '@/actions/frame-sources';
+import { fileRecords } from '@/stores/files.store';
+
+import { ActionButton } from './ActionButton';
+
+const ICONS = {
+  files: 'file-plus-outline',
+  folder: 'folder-plus-outline',
+  library: 'image-multiple-outline',
+} as const;
+
+interface FrameSourceButtonsProps {
+  onChoose: (source: FrameSource) => Promise<unknown>;
+  disabled?: boolean;
+}
+
+export const FrameSourceButtons = ({
+  onChoose,
+  disabled,
+}: FrameSourceButtonsProps): ReactNode => {
+  const { t } = useTranslation();
+  const hasRecents = fileRecords.use(({ byId }) =>
+    Object.values(byId).some(({ lastOpenedAt }) => lastOpenedAt),
+  );
+  const sources: FrameSource[] = hasRecents
+    ? ['files', 'folder', 'library']
+    : ['files', 'folder'];
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {sources.map((source) => (
+        <ActionButton
+          key={source}
+          icon={ICONS[source]}
+          label={t(`files.source.${source}`)}
+          disabled={disabled}
+          onPress={() => onChoose(source)}
+        />
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+interface RowCardProps {
+  title: string;
+  /** The grey second line. */
+  detail?: string;
+  /** An icon or a thumbnail. */
+  picture?: ReactNode;
+  /** Further lines, under the second. */
+  children?: ReactNode;
+  /** Chips, at the end of the part that is tapped. */
+  status?: ReactNode;
+  /** Controls of their own, before and after the part that is tapped. */
+  before?: ReactNode;
+  after?: ReactNode;
+  onPress?: () => unknown;
+}
+
+const BODY = 'min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pr-3';
+
+export const RowCard = ({
+  title,
+  detail,
+  picture,
+  children,
+  status,
+  before,
+  after,
+  onPress,
+}: RowCardProps): ReactNode => {
+  const body = (
+    <>
+      {picture}
+      <View className="flex-1">
+        <Words kind="strong" numberOfLines={1} ellipsizeMode="middle">
+          {title}
+        </Words>
+        {!!detail && (
+          <Words kind="caption" tone="dim">
+            {detail}
+          </Words>
+        )}
+        {children}
+      </View>
+      {status}
+    </>
+  );
+  return (
+    <View
+      className={`mb-1.5 flex-row items-center rounded-lg bg-card ${before ? '' : 'pl-3'}`}
+    >
+      {before}
+      {onPress ? (
+        <Tappable
+          label={title}
+          accessibilityHint={detail}
+          onPress={onPress}
+          className={BODY}
+        >
+          {body}
+        </Tappable>
+      ) : (
+        <View className={BODY}>{body}</View>
+      )}
+      {after}
+    </View>
+  );
+};

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AccessChip } from '@/components/AccessChip';
+import { ActionButton } from '@/components/ActionButton';
+import { Dialog } from '@/components/Dialog';
+import { RowCard } from '@/components/RowCard';
+import { TickBox } from '@/components/TickBox';
+import type { FrameType } from '@/fits/frame-info';
+import { FRAME_TYPES } from '@/fits/frame-info';
+import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import { fileRecords } from '@/stores/files.store';
+import { recentsOf } from '@/stores/library.store';
+
+interface LibraryChooserProps {
+  type: FrameType | null;
+  onAnswer: (ids: string[] | null) => void;
+}
+
+export const LibraryChooser = ({
+  type,
+  onAnswer,
+}: LibraryChooserProps): ReactNode => {
+  const { t } = useTranslation();
+  const [recents] = useState(() => recentsOf(fileRecords.use.getState().byId));
+  // Masters and stacks carry a type too, but are not raw frames.
+  const idsOf = (wanted: FrameType | null): Set<string> =>
+    new Set(
+      recents
+        .filter(
+          ({ info }) =>
+            wanted &&
+            info.imageType === wanted &&
+            (info.combinedCount ?? 1) <= 1,
+        )
+        .map(({ id }) => id),
+    );
+  const [first, setFirst] = useState(() => idsOf(type));
+  const [ticked, setTicked] = useState(first);
+  const tickType = (wanted: FrameType): void => {
+    setFirst(idsOf(wanted));
+    setTicked(idsOf(wanted));
+  };
+  const toggle = (id: string): void => {
+    const next = new Set(ticked);
+    if (!next.delete(id)) next.add(id);
+    setTicked(next);
+  };
+  const rows = [
+    ...recents.filter(({ id }) => first.has(id)),
+    ...recents.filter(({ id }) => !first.has(id)),
+  ];
+  const chosen = rows
+    .filter(({ id }) => ticked.has(id))
+    .sort((a, b) => Number(a.displayName > b.displayName) - 0.5);
+
+  return (
+    <Dialog
+      title={t('files.fromLibrary.title')}
+      layout="tall"
+      onClose={() => onAnswer(null)}
+    >
+      <View className="flex-1">
+        <FlashList
+          key={rows[0]?.id}
+          data={rows}
+          extraData={ticked}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: { id, displayName, info, accessState } }) => (
+            <RowCard
+              title={displayName}
+              detail={joinFacts([
+                info.imageType && t(`common.type.${info.imageType}`),
+                formatSize(info),
+                formatExposure(info.exposureSec),
+                info.filter,
+              ])}
+              before={
+                <TickBox
+                  label={displayName}
+                  ticked={ticked.has(id)}
+                  onChange={() => toggle(id)}
+                />
+              }
+              status={
+                accessState === 'stale' && <AccessChip state={accessState} />
+              }
+              onPress={() => toggle(id)}
+            />
+          )}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        {FRAME_TYPES.filter((each) => idsOf(each).size > 0).map((each) => (
+          <ActionButton
+            key={each}
+            label={`${t(`common.type.${each}`)} ×${idsOf(each).size}`}
+            onPress={() => tickType(each)}
+          />
+        ))}
+        <ActionButton
+          fill="go"
+          className="ml-auto"
+          label={t('files.fromLibrary.add', { count: chosen.length })}
+          disabled={chosen.length === 0}
+          onPress={() => onAnswer(chosen.map(({ id }) => id))}
+        />
+      </View>
+    </Dialog>
+  );
+};

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph } from '@/components/Glyph';
+import { Tappable } from '@/components/Tappable';
+import { Words } from '@/components/Words';
+import { usePhrase } from '@/i18n/use-phrase';
+import { clearNotice, useNotice } from '@/stores/notice.store';
+
+export const NoticePill = (): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { bottom } = useSafeAreaInsets();
+  const notice = useNotice((state) => state.notice);
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(clearNotice, notice.undo ? 6000 : 3000);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  if (!notice) return null;
+
+  const undo = (): void => {
+    notice.undo?.();
+    clearNotice();
+  };
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="absolute min-h-11 max-w-[60%] flex-row items-center gap-2 self-center rounded-3xl bg-raised px-4"
+      style={{
+        bottom: bottom + 12,
+        pointerEvents: notice.undo ? 'auto' : 'none',
+      }}
+    >
+      <Glyph name="check-circle" size={20} tone="good" />
+      <Words numberOfLines={2} className="shrink py-1">
+        {say(notice.phrase)}
+      </Words>
+      {notice.undo && (
+        <Tappable
+          label={t('common.undo')}
+          onPress={undo}
+          className="items-center justify-center"
+        >
+          <Words kind="strong" tone="good">
+            {t('common.undo')}
+          </Words>
+        </Tappable>
+      )}
+    </View>
+  );
+};

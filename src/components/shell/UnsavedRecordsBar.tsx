@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { ActionButton } from '@/components/ActionButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { flushRecords, useStorageHealth } from '@/stores/record-storage';
+
+export const UnsavedRecordsBar = (): ReactNode => {
+  const { t } = useTranslation();
+  const saveFailed = useStorageHealth((health) => health.saveFailed);
+  return (
+    saveFailed && (
+      <SafeAreaView edges={['left', 'right', 'bottom']}>
+        <InlineMessage phrase={{ key: 'common.recordsNotSaved' }}>
+          <ActionButton label={t('common.retry')} onPress={flushRecords} />
+        </InlineMessage>
+      </SafeAreaView>
+    )
+  );
+};

@@ -1,0 +1,65 @@
+import type { TFunction } from 'i18next';
+
+import type { FrameInfo } from '@/fits/frame-info';
+import type { FrameShape } from '@/fits/shape';
+
+/** Stands for a value that the header does not give. */
+export const UNKNOWN = '–';
+
+/** At most `decimals` places, always with "." and never NaN. */
+export const formatNumber = (value: number | null, decimals = 2): string =>
+  value === null || !Number.isFinite(value)
+    ? UNKNOWN
+    : String(Number(value.toFixed(decimals)));
+
+const withUnit = (
+  value: number | null,
+  decimals: number,
+  unit: string,
+): string => {
+  const text = formatNumber(value, decimals);
+  return text === UNKNOWN ? text : text + unit;
+};
+
+export const formatPercent = (share: number | null, decimals = 0): string =>
+  withUnit(share === null ? null : 100 * share, decimals, '%');
+
+export const formatExposure = (seconds: number | null): string =>
+  withUnit(seconds, seconds !== null && seconds < 1 ? 6 : 2, ' s');
+
+export const formatTemperature = (celsius: number | null): string =>
+  withUnit(celsius, 1, ' °C');
+
+export const formatSize = ({
+  width,
+  height,
+}: Pick<FrameShape, 'width' | 'height'>): string => `${width}×${height}`;
+
+export const formatShape = (shape: FrameShape): string =>
+  `${formatSize(shape)}×${shape.channels}`;
+
+export const formatColour = (
+  t: TFunction,
+  { bayerPattern, colourFormat }: FrameInfo,
+): string => t(`common.colour.${colourFormat}`, { pattern: bayerPattern });
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** Local time as 2027-01-06 21:30, which reads the same in both languages. */
+export const formatMoment = (iso: string): string => {
+  const time = new Date(iso);
+  const day = [time.getFullYear(), time.getMonth() + 1, time.getDate()]
+    .map(twoDigits)
+    .join('-');
+  return `${day} ${twoDigits(time.getHours())}:${twoDigits(time.getMinutes())}`;
+};
+
+export const formatDuration = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${twoDigits(Math.floor(seconds % 60))}`;
+
+export const joinFacts = (facts: (string | null | false)[]): string =>
+  facts.filter((fact) => fact && fact !== UNKNOWN).join(' · ');
+
+/** NaN unless it is a number. Some phones' decimal keypads offer only a comma. */
+export const parseTyped = (text: string): number =>
+  text.trim() === '' ? NaN : Number(text.replace(',', '.'));

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { BAYER_PATTERNS } from '@/fits/bayer';
+import type { FrameInfo } from '@/fits/frame-info';
+import { FRAME_TYPES } from '@/fits/frame-info';
+import { BITPIX_VALUES } from '@/fits/shape';
+
+import { createRecordStore } from './record-store';
+
+const maybeNumber = z.number().nullable();
+const maybeText = z.string().nullable();
+
+const frameInfo = z.object({
+  width: z.int(),
+  height: z.int(),
+  channels: z.literal([1, 3]),
+  bitpix: z.literal(BITPIX_VALUES),
+  bzero: z.number(),
+  bscale: z.number(),
+  exposureSec: maybeNumber,
+  gain: maybeNumber,
+  offset: maybeNumber,
+  binning: maybeNumber,
+  ccdTempC: maybeNumber,
+  filter: maybeText,
+  camera: maybeText,
+  dateObs: maybeText,
+  bayerPattern: z.enum(BAYER_PATTERNS).nullable(),
+  colourFormat: z.enum(['mono', 'rgb', 'bayer']),
+  imageType: z.enum(FRAME_TYPES).nullable(),
+  rowOrder: z.enum(['top-down', 'bottom-up']).nullable(),
+  combinedCount: maybeNumber,
+  biasRemoved: z.boolean(),
+}) satisfies z.ZodType<FrameInfo>;
+
+const fileRecord = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  uri: z.string(),
+  bookmark: maybeText,
+  sizeBytes: z.number(),
+  /** Null for a file that is not listed in the Library. */
+  lastOpenedAt: z.iso.datetime().nullable(),
+  accessState: z.enum(['ok', 'stale']),
+  /** As the header has it. Cards would fill Android's storage, so they are read when shown. */
+  info: frameInfo,
+  patternByHand: z.enum([...BAYER_PATTERNS, 'mono']).nullable(),
+});
+
+export type FileRecord = z.infer<typeof fileRecord>;
+
+export const fileRecords = createRecordStore('file', fileRecord);
+
+export const useFileRecord = (
+  id: string | null | undefined,
+): FileRecord | undefined =>
+  fileRecords.use(({ byId }) => (id ? byId[id] : undefined));

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { MASTER_TYPES } from '@/fits/frame-info';
+
+import { createRecordStore } from './record-store';
+
+// Size, exposure and the like are in the file record's summary.
+const masterRecord = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.enum(MASTER_TYPES),
+  fileRefId: z.string(),
+  sourceCount: z.number().nullable(),
+  createdAt: z.iso.datetime(),
+});
+
+export type MasterRecord = z.infer<typeof masterRecord>;
+
+export const masterRecords = createRecordStore('master', masterRecord);

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+import type { Phrase } from '@/i18n/phrase';
+
+interface Notice {
+  phrase: Phrase;
+  undo?: () => void;
+}
+
+export const useNotice = create<{ notice: Notice | null }>(() => ({
+  notice: null,
+}));
+
+/** Confirms something for a few seconds. Errors stay inline instead. */
+export const showNotice = (phrase: Phrase, undo?: () => void): void =>
+  useNotice.setState({ notice: { phrase, undo } });
+
+export const clearNotice = (): void => useNotice.setState({ notice: null });

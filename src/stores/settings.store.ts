@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+
+import { LANGUAGES } from '@/i18n';
+import { KAPPA } from '@/imaging/combine-method';
+
+import { createRecordStore } from './record-store';
+
+const settingsRecord = z.object({
+  id: z.literal('app'),
+  language: z.enum(LANGUAGES),
+  defaultGamma: z.number().positive(),
+  autoTarget: z.number().gt(0).lt(1),
+  defaultKappa: z.number().positive(),
+  memoryGuard: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsRecord>;
+
+const FIRST_LAUNCH: Settings = {
+  id: 'app',
+  language: getLocales()[0].languageCode === 'zh' ? 'zh' : 'en',
+  defaultGamma: 1,
+  autoTarget: 0.15,
+  defaultKappa: KAPPA.initial,
+  memoryGuard: true,
+};
+
+export const settingsRecords = createRecordStore('settings', settingsRecord);
+
+export const currentSettings = (): Settings =>
+  settingsRecords.find('app') ?? FIRST_LAUNCH;
+
+export const useSetting = <K extends keyof Settings>(name: K): Settings[K] =>
+  settingsRecords.use(({ byId }) => (byId.app ?? FIRST_LAUNCH)[name]);

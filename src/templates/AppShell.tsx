@@ -1,0 +1,64 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { launch } from '@/actions/launch';
+import { NoticePill } from '@/components/shell/NoticePill';
+import { QuestionDialog } from '@/components/shell/QuestionDialog';
+import { UnsavedRecordsBar } from '@/components/shell/UnsavedRecordsBar';
+import { colours } from '@/helpers/theme';
+import { i18n } from '@/i18n';
+import { prepareDisplay } from '@/services/display.service';
+import { useQuestion } from '@/stores/question.store';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colours.page },
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+export const AppShell = (): ReactNode => {
+  const [fontsLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const [launched, setLaunched] = useState(false);
+  const question = useQuestion((state) => state.question);
+  const ready = launched && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    prepareDisplay();
+    void launch().finally(() => setLaunched(true));
+  }, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.page }}>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider value={THEME}>
+          <StatusBar hidden style="light" />
+          <View className="flex-1" aria-hidden={question !== null}>
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                animation: 'fade',
+                title: 'FieldStack',
+              }}
+            />
+          </View>
+          <UnsavedRecordsBar />
+          <NoticePill />
+          {question && <QuestionDialog question={question} />}
+        </ThemeProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+};

@@ -1,0 +1,61 @@
+import { memoryFits } from '@testing/frames';
+import { files } from '@testing/memory-files';
+import { freshInstall, renderApp } from '@testing/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+jest.mock('@/services/files.service', () => require('@testing/memory-files'));
+
+const frame = (cards) =>
+  memoryFits({ width: 4, height: 2 }, [1, 2, 3, 4, 5, 6, 7, 8], { cards })
+    .bytes;
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+const openBoth = async () => {
+  files.put('a.fits', frame({ EXPTIME: 120 }));
+  files.put('b.fits', frame({ EXPTIME: 0.5, BAYERPAT: 'GRBG' }));
+  files.queuePick('a.fits', 'b.fits');
+  await renderApp();
+  press('Open FITS');
+  await screen.findByText('b.fits');
+};
+
+beforeEach(freshInstall);
+
+test('starts empty', async () => {
+  await renderApp();
+  expect(
+    screen.getByText('No files yet. Open a FITS file to start.'),
+  ).toBeOnTheScreen();
+});
+
+test('lists every picked file once, with its facts', async () => {
+  await openBoth();
+  files.put('notes.fits', new TextEncoder().encode('clear skies'));
+  files.queuePick('a.fits', 'notes.fits');
+  press('Open FITS');
+  await screen.findByText('notes.fits: Not a FITS file');
+  for (const words of ['a.fits', '120 s', 'mono', '0.5 s', 'Bayer GRBG']) {
+    expect(screen.getAllByText(words)).toHaveLength(1);
+  }
+  expect(screen.getAllByText('4×2')).toHaveLength(2);
+});
+
+test('removing a row keeps the file, and can be undone', async () => {
+  await openBoth();
+  fireEvent(
+    screen.getByRole('button', { name: 'a.fits' }),
+    'accessibilityAction',
+  );
+  expect(screen.queryByText('a.fits')).toBeNull();
+  expect(files.userFiles()).toHaveLength(2);
+  press('Undo');
+  expect(screen.getByText('a.fits')).toBeOnTheScreen();
+});
+
+test('a denied file says so and asks for a relink', async () => {
+  await openBoth();
+  files.deny('a.fits');
+  press('a.fits');
+  await screen.findByText('a.fits: Access denied – choose the file again');
+  expect(screen.getByText('relink needed')).toBeOnTheScreen();
+});

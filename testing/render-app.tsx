@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { files } from '@testing/memory-files';
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { useLibrary } from '@/stores/library.store';
+import { clearNotice } from '@/stores/notice.store';
+import { flushRecords } from '@/stores/record-storage';
+
+/** Call it in `beforeEach`. The test file mocks the file service with `@testing/memory-files`. */
+export const freshInstall = async () => {
+  await flushRecords();
+  await AsyncStorage.clear();
+  files.reset();
+  clearNotice();
+  useLibrary.setState(useLibrary.getInitialState());
+};
+
+/** Launches the whole app, real routes included, on what is stored. */
+export const renderApp = async (initialUrl = '/') => {
+  await flushRecords();
+  renderRouter('./app', { initialUrl });
+  // The router's helper fakes the timers, which jobs need.
+  jest.useRealTimers();
+  await screen.findAllByRole('button', {}, { timeout: 30000 });
+};
