@@ -8,6 +8,7 @@ export const NARROW_CEILINGS = [
 
 // Takes in 65504, 65520 and 65532, where cameras that shift their bits stop.
 const AT_CEILING = 0.999;
+const SATURATION_SAMPLES = 16384;
 
 /**
  * The camera's own ceiling, judged from the brightest pixel seen. A narrow one
@@ -25,38 +26,29 @@ export const fullScaleOf = ({ bitpix }: FrameInfo, peak: number): number => {
   );
 };
 
-export interface Highlights {
-  peak: number;
-  /** Of the pixels, 0–1. */
-  saturatedShare: number;
-}
-
-export function measureHighlights(
+/** The share of pixels at the camera's ceiling. */
+export function measureSaturation(
   info: FrameInfo,
   planes: Float32Array[],
-  noise: number,
-): Highlights {
-  let peak = -Infinity;
-  for (const plane of planes) {
-    for (let i = 0; i < plane.length; i++) {
-      const value = plane[i]!;
-      if (value > peak) peak = value;
-    }
-  }
+  { peak, noise }: { peak: number; noise: number },
+): number {
   const fullScale = fullScaleOf(info, peak);
   const atCeiling = peak >= AT_CEILING * fullScale && peak <= fullScale;
   // Many DSLRs clip a little under 14 bits: their pixels pile up on one value.
   const mayPileUp = noise > 20 && peak > 0.8 * 16383;
-  if (!atCeiling && !mayPileUp) return { peak, saturatedShare: 0 };
+  if (!atCeiling && !mayPileUp) return 0;
 
   const from = atCeiling ? AT_CEILING * fullScale : peak;
   let saturated = 0;
+  let seen = 0;
   for (const plane of planes) {
-    for (let i = 0; i < plane.length; i++) if (plane[i]! >= from) saturated++;
+    // Odd, so that the walk meets every cell of a mosaic.
+    const stride = Math.floor(plane.length / SATURATION_SAMPLES) | 1;
+    for (let i = 0, end = plane.length; i < end; i += stride) {
+      if (plane[i]! >= from) saturated++;
+    }
+    seen += Math.ceil(plane.length / stride);
   }
-  return {
-    peak,
-    // The brightest pixel alone is no pile, however small the frame.
-    saturatedShare: (saturated - 1) / (planes.length * planes[0]!.length),
-  };
+  // The brightest pixel alone is no pile, however small the frame.
+  return saturated > 1 ? saturated / seen : 0;
 }

@@ -1,6 +1,6 @@
 import { selectRank } from '@/imaging/statistics';
 
-const MOST_PAIRS = 16384;
+const MOST_PAIRS = 8192;
 const PAIRS_FOR_FENCE = 1024;
 // Nine tenths of Gaussian differences lie within 1.64σ, so this is 4.1σ.
 const FENCE_PER_90TH = 2.5;

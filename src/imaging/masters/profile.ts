@@ -7,18 +7,19 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 
 import { sampleFrame } from './frame-sample';
-import type { Highlights } from './full-scale';
-import { measureHighlights } from './full-scale';
+import { measureSaturation } from './full-scale';
 import { neighbourNoise } from './noise';
-import { meanOf, tileMeans } from './tiles';
+import { meanOf, measureTiles } from './tiles';
 
 /** What a small sample says of one frame, in its own counts. */
-export interface Profile extends Highlights {
+export interface Profile {
   frame: Frame;
   /** Trimmed tile means, the planes averaged. */
   tiles: number[];
   level: number;
   noise: number;
+  peak: number;
+  saturatedShare: number;
   planes: { level: number; noise: number }[];
 }
 
@@ -35,8 +36,8 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
   const sample = await sampleFrame(frame);
   const planes = sample.planes.map((plane) => {
     const noise = neighbourNoise(plane, sample.width);
-    const tiles = tileMeans(sample, plane, noise);
-    return { tiles, noise, level: meanOf(tiles) };
+    const { means: tiles, peak } = measureTiles(sample, plane, noise);
+    return { tiles, noise, peak, level: meanOf(tiles) };
   });
   const level = meanOf(planes.map((plane) => plane.level));
   if (Number.isNaN(level)) {
@@ -45,15 +46,20 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
     throw fault;
   }
   const noise = meanOf(planes.map((plane) => plane.noise));
+  const peak = Math.max(...planes.map((plane) => plane.peak));
   return {
     frame,
+    peak,
     level,
     noise,
     tiles: planes[0]!.tiles.map((_, tile) =>
       meanOf(planes.map(({ tiles }) => tiles[tile]!)),
     ),
     planes: planes.map(({ level, noise }) => ({ level, noise })),
-    ...measureHighlights(frame.info, sample.planes, noise),
+    saturatedShare: measureSaturation(frame.info, sample.planes, {
+      peak,
+      noise,
+    }),
   };
 };
 
