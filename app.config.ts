@@ -6,6 +6,22 @@ const BLACK = '#000000';
 /** A development build loads its code from Metro, which takes the network. */
 const isDevelopment = process.env.FIELDSTACK_DEV === '1';
 
+const FITS_UTI = 'gov.nasa.gsfc.fits';
+// Android knows no FITS type of its own, so most apps call these files octet streams.
+const FITS_MIME_TYPES = [
+  'application/fits',
+  'image/fits',
+  'application/octet-stream',
+];
+
+/** Libraries and the project template ask for these. */
+const UNUSED_PERMISSIONS = [
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 const config: ExpoConfig = {
   name: 'FieldStack',
   slug: 'fieldstack',
@@ -20,6 +36,30 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // Without this an iPad allows every orientation, for Split View.
     requireFullScreen: true,
+    infoPlist: {
+      LSSupportsOpeningDocumentsInPlace: true,
+      RCTAsyncStorageExcludeFromBackup: true,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'FITS',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Default',
+          LSItemContentTypes: [FITS_UTI],
+        },
+      ],
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: FITS_UTI,
+          UTTypeDescription: 'FITS',
+          // Not public.image, or AirDrop would offer the file to Photos.
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': ['fits', 'fit', 'fts'],
+            'public.mime-type': ['application/fits', 'image/fits'],
+          },
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
@@ -28,11 +68,36 @@ const config: ExpoConfig = {
       backgroundColor: BLACK,
     },
     allowBackup: false,
-    blockedPermissions: isDevelopment ? [] : ['android.permission.INTERNET'],
+    blockedPermissions: UNUSED_PERMISSIONS.filter(
+      (name) => !(isDevelopment && name === 'INTERNET'),
+    ).map((name) => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: FITS_MIME_TYPES.map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    // Android only: on iOS this would add a share extension, which copies files.
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: FITS_MIME_TYPES,
+          multipleShareMimeTypes: FITS_MIME_TYPES,
+        },
+      },
+    ],
+    './plugins/with-landscape',
+    './plugins/with-no-transfer',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-screen-orientation', { initialOrientation: 'LANDSCAPE' }],
     [

@@ -194,8 +194,8 @@ class MemoryFiles implements FileAccess {
   }
 
   async releaseAllBut(inUse: FileLocation[], dropped: FileLocation[] = []) {
-    this.claims.settle([...inUse, ...dropped]);
-    const needed = new Set(this.claims.neededWith(inUse).map(uriOf));
+    this.claims.record(inUse, dropped);
+    const needed = new Set(this.claims.needed().map(uriOf));
     for (const location of this.ownFiles()) {
       if (!needed.has(location.uri)) this.remove(location);
     }

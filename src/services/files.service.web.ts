@@ -1,7 +1,7 @@
 import { Fault } from '@/fits/fault';
 
 import type { FileAccess, FileLocation } from './file-access';
-import { Claims } from './files/claims';
+import { claims } from './files/claims';
 import { createTurns } from './files/in-turn';
 import {
   FITS_EXTENSIONS,
@@ -11,6 +11,7 @@ import {
   isFitsName,
   isHidden,
 } from './files/names';
+import { claimAsKept, ownFolderOf, parseOwnUri } from './files/own-address';
 import { blobSource } from './files/web/blob-source';
 import { rethrowAsFault, unlessDismissed } from './files/web/faults';
 import {
@@ -21,15 +22,13 @@ import {
 import {
   fileOfHandle,
   fitsHandlesIn,
-  forgetHandlesBut,
+  forgetUnusedHandles,
   rememberHandle,
 } from './files/web/handles';
 import {
   createOwnOutput,
   ownFile,
-  ownUri,
-  parseOwnUri,
-  removeOwnFilesBut,
+  removeUnusedOwnFiles,
 } from './files/web/own-files';
 
 const FITS_TYPES: FilePickerAcceptType[] = [
@@ -43,7 +42,6 @@ const FITS_TYPES: FilePickerAcceptType[] = [
 const DOWNLOAD_GRACE_MS = 60_000;
 const TAB_LOCK = 'fieldstack-tab';
 
-const claims = new Claims();
 // A release must not fall between the making of a reference and its claim.
 const inTurn = createTurns();
 
@@ -137,16 +135,14 @@ export const files: FileAccess = {
   open: async (location) => blobSource(await fileOf(location)),
 
   createOutput: (name, folder) =>
-    inTurn(() => createOwnOutput(name, folder, claims)).catch(rethrowAsFault),
+    createOwnOutput(name, folder).catch(rethrowAsFault),
 
-  ownFolderOf: ({ uri }) => parseOwnUri(uri)?.folder ?? null,
+  ownFolderOf,
 
   async keep(location) {
-    const own = parseOwnUri(location.uri);
-    if (own?.folder !== 'temporary') return location;
+    if (ownFolderOf(location) !== 'temporary') return location;
     await fileOf(location);
-    claims.settle([location]);
-    return claims.add({ ...location, uri: ownUri('kept', own.id) });
+    return claimAsKept(location);
   },
 
   async save(location, name) {
@@ -157,7 +153,7 @@ export const files: FileAccess = {
       return { displayName: suggestedName, location: null };
     }
     // The dialog empties the file that is chosen, which could be this very one.
-    const contents = parseOwnUri(location.uri)
+    const contents = ownFolderOf(location)
       ? file
       : new Blob([await file.arrayBuffer().catch(rethrowAsFault)]);
     const target = await unlessDismissed(
@@ -184,16 +180,12 @@ export const files: FileAccess = {
     );
   },
 
-  releaseAllBut(inUse, dropped = []) {
-    claims.settle([...inUse, ...dropped]);
+  releaseAllBut(inUse, dropped) {
+    claims.record(inUse, dropped);
     return inTurn(async () => {
       // Another tab's picks and outputs are not in this one's records.
       if (!(await isOnlyTab())) return;
-      const needed = new Set(claims.neededWith(inUse).map(({ uri }) => uri));
-      await Promise.allSettled([
-        forgetHandlesBut(needed),
-        removeOwnFilesBut(needed),
-      ]);
+      await Promise.allSettled([forgetUnusedHandles(), removeUnusedOwnFiles()]);
     });
   },
 };

@@ -21,4 +21,8 @@ export const files = {
     add_one: 'Add {{count}} frame',
     add_other: 'Add {{count}} frames',
   },
+  foldersUnavailable:
+    'This build cannot open folders – choose the files instead',
+  notSeekable:
+    'That app only streams the file – save it to this device and open it there',
 };

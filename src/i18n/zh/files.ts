@@ -23,4 +23,6 @@ export const files: typeof english = {
     add_one: '添加 {{count}} 帧',
     add_other: '添加 {{count}} 帧',
   },
+  foldersUnavailable: '此版本无法打开文件夹 – 请直接选择文件',
+  notSeekable: '该应用只能以数据流方式提供文件 – 请先保存到本机再打开',
 };

@@ -1,7 +1,8 @@
 import type { FileLocation } from '@/services/file-access';
 
-/** What has been handed out since launch and may not have a record yet. */
+/** Which files the app needs: those in its records, and those on their way there. */
 export class Claims {
+  private recorded: FileLocation[] = [];
   private readonly unrecorded = new Map<string, FileLocation>();
 
   add(location: FileLocation): FileLocation {
@@ -9,13 +10,25 @@ export class Claims {
     return location;
   }
 
-  /** From now on the records alone decide whether these are needed. */
-  settle(locations: FileLocation[]): void {
-    for (const { uri } of locations) this.unrecorded.delete(uri);
+  drop({ uri }: FileLocation): void {
+    this.unrecorded.delete(uri);
+  }
+
+  /** From now on the records alone decide about the files in either list. */
+  record(inUse: FileLocation[], dropped: FileLocation[] = []): void {
+    this.recorded = inUse;
+    dropped.forEach((location) => this.drop(location));
+    for (const location of inUse) {
+      // A file picked again may bring a new grant that its record lacks so far.
+      const claimed = this.unrecorded.get(location.uri);
+      if (claimed?.bookmark === location.bookmark) this.drop(location);
+    }
   }
 
   /** Ask just before releasing: a pick may have finished in the meantime. */
-  neededWith(inUse: FileLocation[]): FileLocation[] {
-    return [...inUse, ...this.unrecorded.values()];
+  needed(): FileLocation[] {
+    return [...this.recorded, ...this.unrecorded.values()];
   }
 }
+
+export const claims = new Claims();

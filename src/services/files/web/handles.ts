@@ -10,6 +10,7 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { Fault } from '@/fits/fault';
 import type { FileLocation } from '@/services/file-access';
+import { claims } from '@/services/files/claims';
 import { createTurns } from '@/services/files/in-turn';
 import { isFitsName, isHidden } from '@/services/files/names';
 
@@ -57,8 +58,9 @@ export const fileOfHandle = async (uri: string): Promise<File> => {
   return handle.getFile();
 };
 
-export const forgetHandlesBut = async (needed: Set<string>): Promise<void> => {
+export const forgetUnusedHandles = async (): Promise<void> => {
   const uris = await keys<string>(store);
+  const needed = new Set(claims.needed().map(({ uri }) => uri));
   await delMany(
     uris.filter((uri) => !needed.has(uri)),
     store,

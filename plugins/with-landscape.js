@@ -1,0 +1,11 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
+/** Expo's "landscape" means one way up on Android; a cable decides which way a phone lies. */
+module.exports = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
+      mod.modResults,
+    );
+    activity.$['android:screenOrientation'] = 'sensorLandscape';
+    return mod;
+  });

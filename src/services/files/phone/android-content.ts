@@ -1,0 +1,106 @@
+import { File } from 'expo-file-system';
+
+import { Fault, isFault, toFault } from '@/fits/fault';
+import type { ByteSource } from '@/fits/file';
+import type { FileLocation } from '@/services/file-access';
+import { isFitsName, isHidden } from '@/services/files/names';
+
+import type { AndroidModule, ContentRow } from './device-module';
+import { deviceModule } from './device-module';
+import type { NativeFile } from './ranged-source';
+import { openReadOnly, rangedSource } from './ranged-source';
+
+const FOLDER_MIME_TYPE = 'vnd.android.document/directory';
+
+/** Expo passes a Java exception on as text, led by its class. */
+export const contentFault = (error: unknown): Fault => {
+  if (isFault(error)) return error;
+  const text = String(error);
+  if (text.includes('SecurityException')) return new Fault('denied');
+  // Providers use the second for a document or a card that they no longer know.
+  return /(FileNotFound|IllegalArgument)Exception/.test(text)
+    ? new Fault('moved')
+    : toFault(error);
+};
+
+const openNative = async (uri: string): Promise<NativeFile> => {
+  const module = deviceModule<AndroidModule>();
+  // expo-file-system reads only documents, and lets their descriptors be collected.
+  if (!module) return openReadOnly(new File(uri));
+  const { descriptor, size } = await module.openFile(uri);
+  return {
+    size,
+    readUpTo: (offset, length) => module.readFile(descriptor, offset, length),
+    close: () => module.closeFile(descriptor),
+  };
+};
+
+export const openContent = async (uri: string): Promise<ByteSource> => {
+  const file = await openNative(uri).catch((error) =>
+    Promise.reject(contentFault(error)),
+  );
+  const source = rangedSource(file, () =>
+    openNative(uri)
+      .then((again) => again.close())
+      .then(() => new Fault('io'), contentFault),
+  );
+  if (source.size >= 0) return source;
+  await source.close();
+  throw new Fault('io', { key: 'files.notSeekable' });
+};
+
+export const locateContent = (
+  uri: string,
+  details: { name?: string | null; size?: string | number | null } = {},
+): FileLocation => ({
+  displayName: details.name ?? lastWordOf(uri),
+  uri,
+  bookmark: null,
+  sizeBytes: Number(details.size ?? 0),
+});
+
+const lastWordOf = (uri: string): string => {
+  const word = uri.split(/\/|%2F|%3A/i).pop() ?? uri;
+  try {
+    return decodeURIComponent(word);
+  } catch {
+    // Another app wrote this address, with a bare "%".
+    return word;
+  }
+};
+
+/** A file that cannot be asked about keeps a name from its address, and opening it tells why. */
+export const describeContent = async (uri: string): Promise<FileLocation> => {
+  const rows = await deviceModule<AndroidModule>()
+    ?.query(uri)
+    .catch((): ContentRow[] => []);
+  return locateContent(uri, rows?.[0]);
+};
+
+/** `tree` is content://PROVIDER/tree/ID, as the folder dialog gives it. */
+export const fitsFilesIn = (
+  module: AndroidModule,
+  tree: string,
+): Promise<FileLocation[]> => {
+  const [, provider, rootId = ''] =
+    /^(content:\/\/[^/]+)\/tree\/([^/]+)/.exec(tree) ?? [];
+  const walk = async (folderId: string): Promise<FileLocation[]> => {
+    const found: FileLocation[] = [];
+    for (const row of await module.query(
+      `${tree}/document/${folderId}/children`,
+    )) {
+      const id = encodeURIComponent(row.id ?? '');
+      const name = row.name ?? '';
+      if (row.mimeType === FOLDER_MIME_TYPE) {
+        if (!isHidden(name)) found.push(...(await walk(id)));
+      } else if (isFitsName(name)) {
+        found.push({
+          ...locateContent(`${provider}/document/${id}`, row),
+          bookmark: tree,
+        });
+      }
+    }
+    return found;
+  };
+  return walk(rootId).catch((error) => Promise.reject(contentFault(error)));
+};

@@ -1,0 +1,42 @@
+import { requireOptionalNativeModule } from 'expo';
+
+// The two sides of modules/fieldstack-device.
+
+export interface IosModule {
+  startAccess(
+    bookmark: string,
+    child: string,
+  ): Promise<{ token: string; uri: string; renewedBookmark?: string }>;
+  stopAccess(token: string): Promise<void>;
+  takeIncoming(): Promise<{ uri: string; bookmark?: string }[]>;
+  excludeFromBackup(uri: string): Promise<void>;
+  freeMemory(): Promise<number>;
+}
+
+export type ContentRow = Record<
+  'id' | 'name' | 'size' | 'mimeType',
+  string | null
+>;
+
+export interface AndroidModule {
+  query(uri: string): Promise<ContentRow[]>;
+  /** The size of a pipe is -1. */
+  openFile(uri: string): Promise<{ descriptor: number; size: number }>;
+  readFile(
+    descriptor: number,
+    offset: number,
+    length: number,
+  ): Promise<Uint8Array>;
+  closeFile(descriptor: number): Promise<void>;
+  truncateFile(uri: string, size: number): Promise<void>;
+  listGrants(): Promise<string[]>;
+  takeGrant(uri: string): Promise<void>;
+  shareContent(uri: string, mimeType: string): Promise<void>;
+  isFromRecents(): Promise<boolean>;
+  freeMemory(): Promise<number>;
+}
+
+/** Null in a build that lacks the module. */
+export const deviceModule = <
+  Side extends IosModule | AndroidModule,
+>(): Side | null => requireOptionalNativeModule<Side>('FieldStackDevice');

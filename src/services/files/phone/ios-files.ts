@@ -1,0 +1,176 @@
+import {
+  isKnownType,
+  pick,
+  pickDirectory,
+  releaseSecureAccess,
+  saveDocuments,
+} from '@react-native-documents/picker';
+import { Directory, File } from 'expo-file-system';
+
+import { Fault } from '@/fits/fault';
+import type { FileLocation } from '@/services/file-access';
+import { FITS_EXTENSIONS, isFitsName, isHidden } from '@/services/files/names';
+
+import type { IosModule } from './device-module';
+import { deviceModule } from './device-module';
+import { shareFileUri, unlessDismissed } from './dialogs';
+import { childBookmark, nameIn, plainUri, startAccess } from './ios-access';
+import { openReadOnly, sourceOf } from './ranged-source';
+import type { UserFiles } from './user-files';
+
+/** Asked by extension, since fitness apps claim ".fit" for a type of their own. */
+const fitsTypes = (): string[] => [
+  ...new Set(
+    FITS_EXTENSIONS.map(
+      (value) =>
+        isKnownType({ kind: 'extension', value }).UTType ?? 'public.data',
+    ),
+  ),
+];
+
+const locate = (
+  uri: string,
+  bookmark: string | null,
+  size: number | null,
+): FileLocation => ({
+  displayName: nameIn(uri),
+  uri: plainUri(uri),
+  bookmark,
+  sizeBytes: size ?? 0,
+});
+
+type Picked = { uri: string; bookmarkStatus: string; bookmark?: string };
+
+/** The dialog leaves its picks open. Those that cannot be reopened stay so until the app quits. */
+const closePicks = async (picked: Picked[]): Promise<void> => {
+  if (!deviceModule()) return;
+  await releaseSecureAccess(
+    picked.filter(({ bookmark }) => bookmark).map(({ uri }) => uri),
+  );
+};
+
+const fitsFilesIn = async (
+  directory: Directory,
+  bookmark: string | undefined,
+  path = '',
+): Promise<FileLocation[]> => {
+  // Listing blocks the thread, so let the screen draw between folders.
+  await new Promise((resolve) => setTimeout(resolve));
+  const found: FileLocation[] = [];
+  for (const entry of directory.list()) {
+    const { name } = entry;
+    if (entry instanceof File) {
+      if (!isFitsName(name)) continue;
+      found.push(
+        locate(
+          entry.uri,
+          bookmark ? childBookmark(bookmark, path + name) : null,
+          entry.size,
+        ),
+      );
+    } else if (!isHidden(name)) {
+      found.push(...(await fitsFilesIn(entry, bookmark, `${path}${name}/`)));
+    }
+  }
+  return found;
+};
+
+/** A file that cannot be reached keeps a size of 0, and opening it tells why. */
+const withSize = async (location: FileLocation): Promise<FileLocation> => {
+  const access = await startAccess(location).catch(() => null);
+  const sizeBytes = access?.file.size ?? 0;
+  await access?.stop();
+  return { ...location, sizeBytes };
+};
+
+export const iosFiles: UserFiles = {
+  async pickFiles({ multiple }) {
+    const picked: (Picked & { size: number | null })[] =
+      (await unlessDismissed(
+        pick({
+          mode: 'open',
+          requestLongTermAccess: true,
+          allowMultiSelection: multiple,
+          type: fitsTypes(),
+        }),
+      )) ?? [];
+    await closePicks(picked);
+    return picked.map(({ uri, bookmark = null, size }) =>
+      locate(uri, bookmark, size),
+    );
+  },
+
+  async pickFolder() {
+    const folder: Picked | null = await unlessDismissed(
+      pickDirectory({ requestLongTermAccess: true }),
+    );
+    if (!folder) return null;
+    try {
+      return await fitsFilesIn(new Directory(folder.uri), folder.bookmark);
+    } catch {
+      throw new Fault('denied');
+    } finally {
+      await closePicks([folder]);
+    }
+  },
+
+  async open(location, onRenewed) {
+    const { file, current, stop } = await startAccess(location);
+    let opened;
+    try {
+      opened = openReadOnly(file);
+    } catch {
+      await stop();
+      throw new Fault('denied');
+    }
+    if (
+      current.uri !== location.uri ||
+      current.bookmark !== location.bookmark
+    ) {
+      onRenewed?.(current);
+    }
+    const source = sourceOf(opened, file);
+    return { ...source, close: () => source.close().then(stop) };
+  },
+
+  async share(location) {
+    const { file, stop } = await startAccess(location);
+    await shareFileUri(file.uri).finally(stop);
+  },
+
+  async save(file, name) {
+    // The dialog has no other way to be told a name.
+    const ownName = file.name;
+    if (name !== ownName) file.rename(name);
+    try {
+      const saved = await unlessDismissed(
+        saveDocuments({ sourceUris: [file.uri], copy: true }),
+        'files.saveRefused',
+      );
+      if (!saved) return null;
+      const [{ uri, error }] = saved;
+      if (error) throw new Fault('io', { key: 'files.saveRefused' });
+      // iOS gives no access to an exported copy.
+      return { displayName: nameIn(uri), location: null };
+    } finally {
+      if (name !== ownName && file.exists) file.rename(ownName);
+    }
+  },
+
+  async receive(link) {
+    const module = deviceModule<IosModule>();
+    const alone = link.startsWith('file://')
+      ? [{ uri: link, bookmark: null }]
+      : [];
+    const arrived = module ? await module.takeIncoming() : alone;
+    const locations: FileLocation[] = [];
+    for (const { uri, bookmark = null } of arrived) {
+      locations.push(await withSize(locate(uri, bookmark, null)));
+    }
+    return locations;
+  },
+
+  // A bookmark costs nothing once its record is gone. What AirDrop put in the
+  // Inbox may be the user's only copy, so that stays too.
+  releaseUnused: async () => undefined,
+};
