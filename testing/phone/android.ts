@@ -1,0 +1,171 @@
+import type { AndroidModule } from '@/services/files/phone/device-module';
+
+import type { SaveAnswer, StoredFile, System } from './system';
+import { cancelled, nameOf, pathOf, USER_ROOT } from './system';
+
+const STORAGE = 'content://com.android.externalstorage.documents';
+/** Another app's FileProvider: its addresses are not documents. */
+const OTHER_APP = 'content://org.example.capture.files/frames/';
+
+const idOf = (path: string) =>
+  `primary:${path.replace(USER_ROOT, '').replace(/\/$/, '')}`;
+
+export const documentUri = (path: string) =>
+  `${STORAGE}/document/${encodeURIComponent(idOf(path))}`;
+
+/** As Expo words an exception from Kotlin. */
+const javaError = (exception: string) =>
+  new Error(`Call to function has been rejected.\n→ Caused by: ${exception}`);
+
+const pathBehind = (system: System, uri: string) => {
+  const tree = /^.*\/tree\/[^/]+/.exec(uri)?.[0];
+  const id = /\/document\/([^/]+)/.exec(uri)?.[1] ?? uri.replace(OTHER_APP, '');
+  const path = USER_ROOT + decodeURIComponent(id).replace('primary:', '');
+  const grant = tree ?? uri;
+  const isGranted = system.offers.has(grant) || system.grants.includes(grant);
+  if (!isGranted || system.denied.has(path)) {
+    throw javaError('java.lang.SecurityException: Permission Denial');
+  }
+  return path;
+};
+
+export const contentFile = (system: System, uri: string) => {
+  const file = system.disk.get(pathBehind(system, uri));
+  if (file) return file;
+  throw javaError(
+    uri.includes('/tree/')
+      ? 'java.lang.IllegalArgumentException: Failed to determine if it is a child'
+      : 'java.io.FileNotFoundException: open failed: ENOENT',
+  );
+};
+
+const takeGrant = (system: System, uri: string) => {
+  if (!system.offers.get(uri))
+    throw javaError(
+      'java.lang.SecurityException: No persistable permission grants found',
+    );
+  const limit = system.apiLevel >= 30 ? 512 : 128;
+  system.grants = [...system.grants.filter((held) => held !== uri), uri].slice(
+    -limit,
+  );
+};
+
+/** As another app does with a VIEW or SEND intent. Gives the address. */
+export const handOverOnAndroid = (system: System, path: string) => {
+  const uri = OTHER_APP + encodeURIComponent(path.replace(USER_ROOT, ''));
+  system.offers.set(uri, false);
+  return uri;
+};
+
+/** The native side of the picker library. */
+export const androidPicker = (system: System) => {
+  type Options = {
+    mode: string;
+    requestLongTermAccess?: boolean;
+    allowMultiSelection?: boolean;
+  };
+  const offer = (uri: string, { mode, requestLongTermAccess }: Options) => {
+    system.offers.set(uri, mode === 'open');
+    if (requestLongTermAccess) takeGrant(system, uri);
+    return uri;
+  };
+  let saving: SaveAnswer & { source: string; target: string };
+
+  return {
+    async pick(options: Options) {
+      const paths = system.picks.shift();
+      if (!paths) throw cancelled();
+      return paths
+        .slice(0, options.allowMultiSelection ? undefined : 1)
+        .map((path) => ({
+          uri: offer(documentUri(path), options),
+          name: nameOf(path),
+          size: system.disk.get(USER_ROOT + path)!.bytes.length,
+        }));
+    },
+    async pickDirectory(options: Options) {
+      const path = system.folderPicks.shift();
+      if (!path) throw cancelled();
+      return {
+        uri: offer(
+          `${STORAGE}/tree/${encodeURIComponent(idOf(path))}`,
+          options,
+        ),
+      };
+    },
+    async releaseLongTermAccess(uris: string[]) {
+      system.grants = system.grants.filter((uri) => !uris.includes(uri));
+    },
+    async saveDocument({
+      sourceUris,
+      fileName,
+    }: {
+      sourceUris: string[];
+      fileName: string;
+    }) {
+      const answer = system.saves.shift();
+      if (!answer) throw cancelled();
+      saving = {
+        ...answer,
+        source: sourceUris[0]!,
+        target: USER_ROOT + (answer.path ?? fileName),
+      };
+      system.offers.set(documentUri(saving.target), !answer.offersNoGrant);
+      return { uri: documentUri(saving.target) };
+    },
+    async writeDocuments({ uri }: { uri: string }) {
+      if (saving.isFull)
+        throw new Error('write failed: ENOSPC (No space left on device)');
+      const { bytes } = system.disk.get(pathOf(saving.source))!;
+      // The library opens with "w", which since Android 10 does not truncate.
+      const tail =
+        system.disk.get(saving.target)?.bytes.subarray(bytes.length) ?? [];
+      system.disk.set(saving.target, {
+        bytes: Uint8Array.from([...bytes, ...tail]),
+      });
+      return [{ uri, name: nameOf(saving.target), error: null }];
+    },
+  };
+};
+
+export const androidModule = (system: System): AndroidModule => {
+  const descriptors: StoredFile[] = [];
+  const rowOf = (path: string) => ({
+    id: idOf(path),
+    name: nameOf(path.replace(/\/$/, '')),
+    size: system.disk.get(path)?.bytes.length.toString() ?? null,
+    mimeType: path.endsWith('/')
+      ? 'vnd.android.document/directory'
+      : 'application/octet-stream',
+  });
+
+  return {
+    async query(uri) {
+      const path = pathBehind(system, uri);
+      return (
+        uri.endsWith('/children') ? system.childrenOf(`${path}/`) : [path]
+      ).map(rowOf);
+    },
+    async openFile(uri) {
+      const file = contentFile(system, uri);
+      system.openHandles++;
+      return {
+        descriptor: descriptors.push(file) - 1,
+        size: system.pipes.has(uri) ? -1 : file.bytes.length,
+      };
+    },
+    readFile: async (descriptor, offset, length) =>
+      system.read(descriptors[descriptor]!, offset, length),
+    closeFile: async () => void system.openHandles--,
+    async truncateFile(uri, size) {
+      const file = contentFile(system, uri);
+      file.bytes = file.bytes.slice(0, size);
+    },
+    listGrants: async () => [...system.grants],
+    takeGrant: async (uri) => takeGrant(system, uri),
+    shareContent: async (uri) =>
+      void system.shared.push(pathBehind(system, uri)),
+    isFromRecents: async () => system.isFromRecents,
+    freeMemory: async () => system.freeMemory,
+  };
+};

@@ -1,0 +1,108 @@
+// The state of a pretend phone. The fakes beside this file stand in for native
+// code only: the libraries' own JavaScript runs for real.
+
+export const USER_ROOT = '/var/mobile/Files/';
+
+export interface StoredFile {
+  bytes: Uint8Array;
+  /** Its card has been pulled, so open descriptors fail too. */
+  isUnplugged?: boolean;
+}
+
+export type SaveAnswer = {
+  path?: string;
+  isFull?: boolean;
+  offersNoGrant?: boolean;
+};
+
+export class System {
+  hasModule = true;
+  freeMemory = 3e9;
+  isDiskFull = false;
+  longestRead = Infinity;
+  /** iOS changes this at each update of the app. */
+  container = '/app/1/';
+  readonly disk = new Map<string, StoredFile>();
+  readonly directories = new Set<string>();
+  readonly denied = new Set<string>();
+  readonly picks: string[][] = [];
+  readonly folderPicks: string[] = [];
+  readonly saves: SaveAnswer[] = [];
+  readonly shared: string[] = [];
+  openHandles = 0;
+
+  /** iOS: the paths being accessed, once for each start. */
+  scopes: string[] = [];
+  readonly bookmarks: { path: string; file?: StoredFile }[] = [];
+  readonly excludedFromBackup: string[] = [];
+  handedOver: { uri: string; bookmark?: string }[] = [];
+
+  /** Android: addresses readable until the app closes, and whether each may be made to last. */
+  readonly offers = new Map<string, boolean>();
+  /** Oldest first. */
+  grants: string[] = [];
+  apiLevel = 34;
+  isFromRecents = false;
+  readonly pipes = new Set<string>();
+  sharePayloads: { value: string }[] = [];
+
+  constructor(readonly os: string) {}
+
+  pathsUnder(folder: string) {
+    return [...this.disk.keys()].filter((path) => path.startsWith(folder));
+  }
+
+  childrenOf(folder: string) {
+    const names = [...this.disk.keys(), ...this.directories]
+      .filter((path) => path.startsWith(folder) && path !== folder)
+      .map((path) => /^[^/]+\/?/.exec(path.slice(folder.length))![0]);
+    // No system promises an order.
+    return [...new Set(names)].reverse().map((name) => folder + name);
+  }
+
+  removeUnder(folder: string) {
+    this.pathsUnder(folder).forEach((path) => this.disk.delete(path));
+    for (const path of this.directories) {
+      if (path.startsWith(folder)) this.directories.delete(path);
+    }
+  }
+
+  move(from: string, to: string) {
+    if (this.disk.has(to)) throw new Error('Destination already exists');
+    this.disk.set(to, this.disk.get(from)!);
+    this.disk.delete(from);
+  }
+
+  read(file: StoredFile, offset: number, length: number) {
+    if (file.isUnplugged) throw new Error('pread failed: EIO (I/O error)');
+    return file.bytes.slice(
+      offset,
+      offset + Math.min(length, this.longestRead),
+    );
+  }
+
+  quitApp() {
+    this.scopes = [];
+    this.offers.clear();
+    this.openHandles = 0;
+  }
+}
+
+export const nameOf = (path: string) => path.split('/').pop()!;
+
+/** As the picker library rejects. */
+export const cancelled = () =>
+  Object.assign(new Error('user canceled the document picker'), {
+    code: 'OPERATION_CANCELED',
+  });
+
+/** Foundation leaves some punctuation bare that JavaScript would escape. */
+export const fileUri = (path: string) =>
+  `file://${encodeURI(path).replace(/[#?]/g, encodeURIComponent)}`;
+
+export const pathOf = (uri: string) => {
+  // java.net.URI, which expo-file-system uses on Android, refuses these.
+  if (/[[\]^| ]/.test(uri))
+    throw new Error(`Illegal character in path: ${uri}`);
+  return decodeURIComponent(new URL(uri).pathname).replace(/^\/private/, '');
+};
