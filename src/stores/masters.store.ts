@@ -11,6 +11,8 @@ const masterRecord = z.object({
   type: z.enum(MASTER_TYPES),
   fileRefId: z.string(),
   sourceCount: z.number().nullable(),
+  /** One source frame's noise, known only of a master built here. */
+  frameNoise: z.number().optional(),
   createdAt: z.iso.datetime(),
 });
 

@@ -1,7 +1,7 @@
 import type { checks as english } from '@/i18n/en/checks';
 
 export const checks: typeof english = {
-  types: { light: '亮场', bias: '偏置场', dark: '暗场', flat: '平场' },
+  types: { light: '亮场', bias: '偏置帧', dark: '暗场', flat: '平场' },
   findings: {
     good: '正常',
     warmth: '温度偏差',
@@ -52,12 +52,12 @@ export const checks: typeof english = {
     unreadable: '{{cause}}',
   },
   noPixels: '所有像素均缺失',
-  noLight: '这张平场不比偏置场更亮',
-  noBias: '未减去偏置场或暗平场，四角会有 1–9% 的误差',
-  biasForFlatsOnly: '只有平场需要减去偏置场；暗场本身已包含偏置',
-  tooFew: '制作主帧至少需要 {{fewest}} 张可用帧，目前只有 {{usable}} 张',
+  noLight: '这张平场不比偏置帧更亮',
+  noBias: '未减去偏置帧或暗平场，四角会有 1–9% 的误差',
+  biasForFlatsOnly: '只有平场需要减去偏置帧；暗场本身已包含偏置',
+  tooFew: '制作主校准帧至少需要 {{fewest}} 张可用帧，目前只有 {{usable}} 张',
   tooFewBecause:
-    '制作主帧至少需要 {{fewest}} 张可用帧，目前只有 {{usable}} 张。第一张被排除的帧：{{first}}',
+    '制作主校准帧至少需要 {{fewest}} 张可用帧，目前只有 {{usable}} 张。第一张被排除的帧：{{first}}',
   headerSays: '文件头标明这是{{found}}，而不是{{chosen}}',
   looksLike: '这看起来是{{found}}，而不是{{chosen}}',
 };

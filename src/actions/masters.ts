@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+
+import type { MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+import type { MasterRecord } from '@/stores/masters.store';
+import { masterRecords } from '@/stores/masters.store';
+import { projectRecords } from '@/stores/projects.store';
+import { askText, askToConfirm } from '@/stores/question.store';
+import { newId } from '@/stores/record-store';
+
+import { forgetFiles } from './housekeeping';
+import { isUnsaved } from './outputs';
+
+const withoutExtension = (name: string): string =>
+  name.replace(/(?!^)\.(fits?|fts)$/i, '');
+
+export const addMaster = (
+  file: FileRecord,
+  type: MasterType,
+  facts: Partial<Pick<MasterRecord, 'name' | 'frameNoise'>> = {},
+): string => {
+  const id = newId();
+  masterRecords.put({
+    id,
+    name: withoutExtension(file.displayName),
+    type,
+    fileRefId: file.id,
+    sourceCount: file.info.combinedCount,
+    createdAt: new Date().toISOString(),
+    ...facts,
+  });
+  return id;
+};
+
+export const showMaster = (id: string): void =>
+  router.navigate(`/master/${id}`);
+
+export const showBuilder = (type?: MasterType): void =>
+  router.navigate(type ? `/builder?type=${type}` : '/builder');
+
+export const renameMaster = async ({
+  id,
+  name,
+}: MasterRecord): Promise<void> => {
+  const typed = await askText({
+    title: { key: 'common.rename' },
+    label: { key: 'common.name' },
+    initial: name,
+  });
+  if (typed) masterRecords.patch(id, { name: typed });
+};
+
+/** Removes the record once the user agrees. A file of the user's is never touched. */
+export const removeMaster = async ({
+  id,
+  name,
+  type,
+  fileRefId,
+}: MasterRecord): Promise<boolean> => {
+  const file = fileRecords.find(fileRefId);
+  const unsaved = file !== undefined && isUnsaved(file);
+  const users = () =>
+    projectRecords.all().filter(({ slots }) => slots[type].masterId === id);
+  const projects = users()
+    .map((project) => `“${project.name}”`)
+    .join(', ');
+  const fate: Phrase = {
+    key: unsaved ? 'masters.removal.onlyCopy' : 'masters.removal.fileStays',
+  };
+  const agreed = await askToConfirm(
+    { key: 'masters.removal.title', values: { name } },
+    projects
+      ? { key: 'masters.removal.inUse', values: { fate, projects } }
+      : fate,
+    { key: 'common.remove' },
+  );
+  if (!agreed) return false;
+  for (const project of users()) {
+    // As the user's own choice, so that no other master slips in unseen.
+    const none = { masterId: null, chosenByUser: true };
+    projectRecords.patch(project.id, {
+      slots: { ...project.slots, [type]: none },
+    });
+  }
+  masterRecords.remove(id);
+  await forgetFiles([fileRefId]);
+  return true;
+};
