@@ -7,7 +7,7 @@ import type { Profile } from './profile';
 import type { Check, Finding } from './verdict';
 import { tenths, verdictOf } from './verdict';
 
-const WARMTH_TOLERANCE_C = 2;
+export const WARMTH_TOLERANCE_C = 2;
 
 export const typeName = (type: FrameType): Phrase => ({
   key: `checks.types.${type}`,

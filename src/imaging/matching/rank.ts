@@ -1,0 +1,98 @@
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+
+import type { Match } from './match';
+import { FITS, matchMaster } from './match';
+import type { Target, TraitName } from './traits';
+
+export interface Candidate {
+  type: MasterType;
+  info: FrameInfo;
+}
+
+export type Ranked<T> = Match & { master: T };
+
+// Each outweighs all those below it together.
+const HARM: Record<TraitName, number> = {
+  camera: 64,
+  binning: 32,
+  filter: 16,
+  exposure: 16,
+  date: 8,
+  gain: 4,
+  offset: 2,
+  temperature: 1,
+};
+
+const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
+
+/** Compared in order; lower is better. */
+const faultsOf = ({ fit, findings, master }: Ranked<Candidate>): number[] => [
+  FITS.indexOf(fit),
+  ...(['differs', 'unknown'] as const).map((wanted) =>
+    sum(
+      findings.map(({ trait, state }) => (state === wanted ? HARM[trait] : 0)),
+    ),
+  ),
+  // Of two that fit a flat, the dark-flat also takes off its hot pixels.
+  Number(master.type !== 'dark'),
+  Math.round(2 * sum(findings.map(({ gap }) => gap))),
+  -(master.info.combinedCount ?? 0),
+];
+
+const rank = <T extends Candidate>(masters: T[], target: Target): Ranked<T>[] =>
+  masters
+    .map((master) => {
+      const ranked = {
+        master,
+        ...matchMaster(master.type, master.info, target),
+      };
+      return { ranked, faults: faultsOf(ranked) };
+    })
+    .sort(
+      (a, b) =>
+        a.faults.map((fault, i) => fault - b.faults[i]!).find(Boolean) ?? 0,
+    )
+    .map(({ ranked }) => ranked);
+
+/** The masters of one type, best first for these lights. Equals keep their order. */
+export const rankForLights = <T extends Candidate>(
+  type: MasterType,
+  masters: readonly T[],
+  lights: readonly FrameInfo[],
+): Ranked<T>[] =>
+  rank(
+    masters.filter((master) => master.type === type),
+    { kind: 'lights', frames: lights },
+  );
+
+/** The biases and darks that could come off these flats, best first. */
+export const rankForFlats = <T extends Candidate>(
+  masters: readonly T[],
+  flats: readonly FrameInfo[],
+): Ranked<T>[] =>
+  rank(
+    masters.filter(
+      ({ type, info }) =>
+        type === 'bias' || (type === 'dark' && !info.biasRemoved),
+    ),
+    { kind: 'flats', frames: flats },
+  );
+
+// A dark is a dark-flat only if both state the exposure. So short a one minds no temperature.
+const suitsFlats = ({ master, fit, findings }: Ranked<Candidate>): boolean =>
+  fit !== 'other-size' &&
+  findings.every(
+    ({ trait, state }) => state !== 'differs' || trait === 'temperature',
+  ) &&
+  (master.type === 'bias' ||
+    findings.some(
+      ({ trait, state }) => trait === 'exposure' && state === 'agrees',
+    ));
+
+/** The bias or dark-flat to preselect for these flats, if any is known to do no harm. */
+export const bestForFlats = <T extends Candidate>(
+  masters: readonly T[],
+  flats: readonly FrameInfo[],
+): T | null =>
+  (flats.length > 0 && rankForFlats(masters, flats).find(suitsFlats)?.master) ||
+  null;

@@ -1,0 +1,174 @@
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import { WARMTH_TOLERANCE_C } from '@/imaging/masters/header-checks';
+import { majorityOf, sameExposure } from '@/imaging/masters/majority';
+import { tenths } from '@/imaging/masters/verdict';
+import { median } from '@/imaging/statistics';
+
+/** The frames that a master is for: lights or, for a flat's bias, flats. */
+export interface Target {
+  kind: 'lights' | 'flats';
+  /** The first gives the size. */
+  frames: readonly FrameInfo[];
+}
+
+export type TraitName =
+  | 'camera'
+  | 'binning'
+  | 'filter'
+  | 'exposure'
+  | 'gain'
+  | 'offset'
+  | 'temperature'
+  | 'date';
+
+export interface Finding {
+  trait: TraitName;
+  state: 'agrees' | 'unknown' | 'differs';
+  /** How far apart the two are, to order masters that are otherwise equal. */
+  gap: number;
+  /** Null when they agree. */
+  reason: Phrase | null;
+}
+
+/** Null where the target does not state the trait, and so asks nothing. */
+type Trait = (master: FrameInfo, target: Target) => Finding | null;
+
+const DAY_MS = 86_400_000;
+
+const unknown = (trait: TraitName): Finding => ({
+  trait,
+  state: 'unknown',
+  gap: 0,
+  reason: { key: `matching.unknown.${trait}` },
+});
+
+const found = (
+  trait: TraitName,
+  gap: number,
+  reason: Phrase | null,
+): Finding => ({
+  trait,
+  state: reason ? 'differs' : 'agrees',
+  gap,
+  reason,
+});
+
+const stated = <T>(
+  { frames }: Target,
+  read: (info: FrameInfo) => T | null,
+): T[] => frames.map(read).filter((value) => value !== null);
+
+const sameWords = (a: string, b: string): boolean =>
+  a.trim().toLowerCase() === b.trim().toLowerCase();
+
+/** A setting has to agree with every frame, since the master comes off them all. */
+const setting =
+  <T extends string | number>(
+    trait: Exclude<TraitName, 'temperature' | 'date'>,
+    read: (info: FrameInfo) => T | null,
+    agree: (own: T, wanted: T) => boolean = Object.is,
+    show: (value: T) => string = String,
+  ): Trait =>
+  (master, target) => {
+    const values = stated(target, read);
+    const own = read(master);
+    if (values.length === 0) return null;
+    if (own === null) return unknown(trait);
+    const others = values.filter((value) => !agree(own, value));
+    const wanted = majorityOf(others);
+    if (wanted === null) return found(trait, 0, null);
+    const frames: Phrase =
+      others.length === values.length
+        ? { key: `matching.all.${target.kind}` }
+        : {
+            key: `matching.some.${target.kind}`,
+            values: { count: others.length },
+          };
+    const ratio = Math.abs(Math.log(Number(own) / Number(wanted)));
+    return found(
+      trait,
+      others.length / values.length + (Math.tanh(ratio) || 0),
+      {
+        key: `matching.differs.${trait}`,
+        values: { own: show(own), wanted: show(wanted), frames },
+      },
+    );
+  };
+
+// Against the median, since an uncooled camera drifts through the night.
+const temperature: Trait = (master, target) => {
+  const values = stated(target, (info) => info.ccdTempC);
+  if (values.length === 0) return null;
+  if (master.ccdTempC === null) return unknown('temperature');
+  const warmer = master.ccdTempC - median(values);
+  const gap = Math.abs(warmer);
+  return found(
+    'temperature',
+    gap / WARMTH_TOLERANCE_C,
+    gap > WARMTH_TOLERANCE_C + 1e-6
+      ? {
+          key: warmer > 0 ? 'matching.warmer' : 'matching.cooler',
+          values: { degrees: tenths(gap) },
+        }
+      : null,
+  );
+};
+
+// FITS dates are UTC, and Date.parse would take one with no zone as local.
+const timeOf = ({ dateObs }: FrameInfo): number | null => {
+  const [, day, time = '12:00'] =
+    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d))?/.exec(dateObs ?? '') ?? [];
+  const parsed = Date.parse(`${day}T${time}Z`);
+  return Number.isNaN(parsed) ? null : parsed;
+};
+
+const date: Trait = (master, target) => {
+  const times = stated(target, timeOf);
+  const own = timeOf(master);
+  if (times.length === 0) return null;
+  if (own === null) return unknown('date');
+  const later = (own - median(times)) / DAY_MS;
+  const gap = Math.abs(later);
+  return found(
+    'date',
+    gap,
+    gap > 1
+      ? {
+          key: later > 0 ? 'matching.later' : 'matching.earlier',
+          values: { count: Math.max(1, Number(gap.toFixed(gap < 2 ? 1 : 0))) },
+        }
+      : null,
+  );
+};
+
+const CAMERA = [
+  setting('camera', (info) => info.camera, sameWords),
+  setting('binning', (info) => info.binning),
+];
+const READOUT = [
+  setting('gain', (info) => info.gain),
+  setting('offset', (info) => info.offset),
+];
+
+/** What each type has to share with its target, the most harmful difference first. */
+export const TRAITS: Record<MasterType, Trait[]> = {
+  bias: [...CAMERA, ...READOUT],
+  dark: [
+    ...CAMERA,
+    setting(
+      'exposure',
+      (info) => info.exposureSec,
+      sameExposure,
+      (seconds) => `${Number(seconds.toPrecision(4))} s`,
+    ),
+    ...READOUT,
+    temperature,
+  ],
+  flat: [
+    ...CAMERA,
+    setting('filter', (info) => info.filter, sameWords),
+    date,
+    ...READOUT,
+  ],
+};
