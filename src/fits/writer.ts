@@ -6,6 +6,8 @@ import type { RowRange } from './frame';
 import { structureCards } from './output-cards';
 import type { FrameShape } from './shape';
 
+const OPENING_BYTES = 'SIMPLE  ='.length;
+
 export interface FloatImageWriter {
   /** Missing pixels are written as 0: one NaN spoils all of Siril's statistics. */
   writeRows(rows: RowRange, values: Float32Array): Promise<void>;
@@ -49,8 +51,10 @@ export const createFloatImageWriter = (
         dataOffset + pixelBytes,
         new Uint8Array(paddedToBlock(pixelBytes) - pixelBytes),
       );
-      // The header goes last, so that a half-written file is not a FITS file.
-      await sink.write(0, header(maximum));
+      // The opening word goes last, so that a half-written file is not a FITS file.
+      const bytes = header(maximum);
+      await sink.write(OPENING_BYTES, bytes.slice(OPENING_BYTES));
+      await sink.write(0, bytes.slice(0, OPENING_BYTES));
     },
   };
 };
