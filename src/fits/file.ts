@@ -8,6 +8,8 @@ export interface ByteSource {
    * `truncated` Fault. Reads may overlap in time.
    */
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** As `read`, for a source that can fill the caller's array without a copy. */
+  readInto?(offset: number, target: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -70,17 +70,33 @@ export const withFrame = async <T>(
 export const inspectFrame = (file: FrameFile): Promise<Frame> =>
   withFrame(file, async ({ source, ...frame }) => frame);
 
+const rowBytes = ({ info }: Frame): number =>
+  info.width * bytesPerSample(info.bitpix);
+
+const offsetOf = (frame: Frame, { plane, first }: RowRange): number =>
+  frame.dataOffset + (plane * frame.info.height + first) * rowBytes(frame);
+
 /** Rows as the file stores them. */
 export const readStoredRows = (
   frame: OpenFrame,
-  { plane, first, count }: RowRange,
-): Promise<Uint8Array> => {
-  const { width, height, bitpix } = frame.info;
-  const rowBytes = width * bytesPerSample(bitpix);
-  return naming(frame.file, () =>
-    frame.source.read(
-      frame.dataOffset + (plane * height + first) * rowBytes,
-      count * rowBytes,
+  rows: RowRange,
+): Promise<Uint8Array> =>
+  naming(frame.file, () =>
+    frame.source.read(offsetOf(frame, rows), rows.count * rowBytes(frame)),
+  );
+
+/** As `readStoredRows`, into the start of `target`. */
+export const readStoredRowsInto = async (
+  frame: OpenFrame,
+  rows: RowRange,
+  target: Uint8Array,
+): Promise<void> => {
+  const { file, source } = frame;
+  if (!source.readInto) return target.set(await readStoredRows(frame, rows));
+  await naming(file, () =>
+    source.readInto!(
+      offsetOf(frame, rows),
+      target.subarray(0, rows.count * rowBytes(frame)),
     ),
   );
 };

@@ -9,7 +9,57 @@ export interface SampleEncoding {
   blank: number | null;
 }
 
-export const bytesPerSample = (bitpix: Bitpix): number => Math.abs(bitpix) / 8;
+export function bytesPerSample(bitpix: Bitpix): number {
+  'worklet';
+  return Math.abs(bitpix) / 8;
+}
+
+/** `decodeSamples` without its tables, which a worker does not share. */
+export function decodeByView(
+  bytes: Uint8Array,
+  { bitpix, bzero, bscale, blank }: SampleEncoding,
+  out: Float32Array | Float64Array,
+): void {
+  'worklet';
+  const count = bytes.length / bytesPerSample(bitpix);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (bitpix > 0) {
+    for (let i = 0; i < count; i++) {
+      const raw =
+        bitpix === 8
+          ? bytes[i]!
+          : bitpix === 16
+            ? view.getInt16(2 * i)
+            : view.getInt32(4 * i);
+      out[i] = raw === blank ? NaN : bzero + bscale * raw;
+    }
+  } else {
+    for (let i = 0; i < count; i++) {
+      const raw =
+        bitpix === -32 ? view.getFloat32(4 * i) : view.getFloat64(8 * i);
+      // Infinity less itself is NaN.
+      out[i] = bzero + bscale * raw + (raw - raw);
+    }
+  }
+}
+
+const wordTables = new Map<string, Float64Array>();
+const KEPT_TABLES = 4;
+
+/** The physical value of each 16-bit sample, by its bytes as a Uint16Array reads them. Shared: never change it. */
+export const wordTable = (encoding: SampleEncoding): Float64Array => {
+  const key = [encoding.bzero, encoding.bscale, encoding.blank].join();
+  let table = wordTables.get(key);
+  if (!table) {
+    const words = new Uint16Array(65536);
+    for (let word = 0; word < 65536; word++) words[word] = word;
+    table = new Float64Array(65536);
+    decodeByView(new Uint8Array(words.buffer), encoding, table);
+    if (wordTables.size === KEPT_TABLES) wordTables.clear();
+    wordTables.set(key, table);
+  }
+  return table;
+};
 
 /**
  * Big-endian samples to physical values. Missing and infinite pixels become
@@ -17,29 +67,16 @@ export const bytesPerSample = (bitpix: Bitpix): number => Math.abs(bitpix) / 8;
  */
 export function decodeSamples<T extends Float32Array | Float64Array>(
   bytes: Uint8Array,
-  { bitpix, bzero, bscale, blank }: SampleEncoding,
+  encoding: SampleEncoding,
   out: T,
 ): T {
-  const count = bytes.length / bytesPerSample(bitpix);
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (bitpix === 16) {
-    const words = new Uint16Array(bytes.buffer, bytes.byteOffset, count);
-    for (let i = 0; i < count; i++) {
-      const word = words[i]!;
-      const raw = ((word << 24) >> 16) | (word >> 8);
-      out[i] = raw === blank ? NaN : bzero + bscale * raw;
-    }
-  } else if (bitpix > 0) {
-    for (let i = 0; i < count; i++) {
-      const raw = bitpix === 8 ? bytes[i]! : view.getInt32(4 * i);
-      out[i] = raw === blank ? NaN : bzero + bscale * raw;
-    }
-  } else {
-    for (let i = 0; i < count; i++) {
-      const raw =
-        bitpix === -32 ? view.getFloat32(4 * i) : view.getFloat64(8 * i);
-      out[i] = raw - raw === 0 ? bzero + bscale * raw : NaN;
-    }
+  if (encoding.bitpix !== 16) {
+    decodeByView(bytes, encoding, out);
+    return out;
   }
+  const table = wordTable(encoding);
+  const count = bytes.length / 2;
+  const words = new Uint16Array(bytes.buffer, bytes.byteOffset, count);
+  for (let i = 0; i < count; i++) out[i] = table[words[i]!]!;
   return out;
 }

@@ -9,8 +9,8 @@ import type { FrameShape } from './shape';
 const OPENING_BYTES = 'SIMPLE  ='.length;
 
 export interface FloatImageWriter {
-  /** Missing pixels are written as 0: one NaN spoils all of Siril's statistics. */
-  writeRows(rows: RowRange, values: Float32Array): Promise<void>;
+  /** Takes big-endian floats, none of them NaN: one spoils all of Siril's statistics. */
+  writeRows(rows: RowRange, bytes: Uint8Array, highest: number): Promise<void>;
   finish(): Promise<void>;
 }
 
@@ -30,19 +30,15 @@ export const createFloatImageWriter = (
     ]);
   const dataOffset = header(0).length;
   let maximum = -Infinity;
+  let written = Promise.resolve();
 
   return {
-    async writeRows({ plane, first, count }, values) {
-      const view = new DataView(new ArrayBuffer(4 * count * width));
-      for (let i = 0; i < count * width; i++) {
-        const value = values[i]! - values[i]! === 0 ? values[i]! : 0;
-        if (value > maximum) maximum = value;
-        view.setFloat32(4 * i, value);
-      }
-      await sink.write(
-        dataOffset + 4 * (plane * height + first) * width,
-        new Uint8Array(view.buffer),
-      );
+    writeRows({ plane, first }, bytes, highest) {
+      maximum = Math.max(maximum, Math.fround(highest));
+      const offset = dataOffset + 4 * (plane * height + first) * width;
+      // Strips finish at any time, and a sink takes one write at a time.
+      written = written.then(() => sink.write(offset, bytes));
+      return written;
     },
 
     async finish() {

@@ -23,6 +23,12 @@ export const mosaicAround = (
   };
 };
 
+/** The index of a neighbour, mirrored at the edges. */
+function mirror(at: number, length: number): number {
+  'worklet';
+  return Math.max(0, Math.min(Math.abs(at), 2 * length - 2 - at));
+}
+
 /**
  * Bilinear red, green and blue planes of `tile`. `mosaic` holds the pixels of
  * `held`, which includes `mosaicAround(tile)`; `pattern` is the whole frame's.
@@ -33,41 +39,52 @@ export function debayerTile(
   held: Tile,
   tile: Tile,
   pattern: BayerPattern,
+  into?: Float32Array[],
 ): Float32Array[] {
-  const planes = [0, 1, 2].map(
-    () => new Float32Array(tile.width * tile.height),
-  );
-  const mirror = (at: number, length: number): number =>
-    Math.max(0, Math.min(Math.abs(at), 2 * length - 2 - at));
-  for (let y = 0; y < tile.height; y++) {
-    const heldY = tile.y + y - held.y;
-    const [above, row, below] = [-1, 0, 1].map(
-      (step) => held.width * mirror(heldY + step, held.height),
-    ) as [number, number, number];
+  'worklet';
+  const { width, height } = tile;
+  const planes = into ?? [0, 1, 2].map(() => new Float32Array(width * height));
+  const green = planes[1]!;
+  const start = tile.x - held.x;
+  const last = held.width - 1;
+  const before = mirror(start - 1, held.width);
+  const beyond = mirror(last + 1, held.width);
+  const heldRow = (y: number): Float32Array =>
+    mosaic.subarray(held.width * mirror(tile.y - held.y + y, held.height));
+
+  for (let y = 0; y < height; y++) {
+    const above = heldRow(y - 1);
+    const row = heldRow(y);
+    const below = heldRow(y + 1);
     const colours = (tile.y + y) & 1 ? pattern.slice(2) : pattern.slice(0, 2);
+    // Of red and blue, the one that this row records and the one that it lacks.
     const own = planes[colours.includes('R') ? 0 : 2]!;
     const other = planes[colours.includes('R') ? 2 : 0]!;
-    const green = planes[1]!;
-    for (let x = 0; x < tile.width; x++) {
-      const at = tile.x + x - held.x;
-      const left = at > 0 ? at - 1 : mirror(at - 1, held.width);
-      const right = at < held.width - 1 ? at + 1 : mirror(at + 1, held.width);
-      const across = mosaic[row + left]! + mosaic[row + right]!;
-      const upright = mosaic[above + at]! + mosaic[below + at]!;
-      const out = y * tile.width + x;
-      if (colours[(tile.x + x) & 1] === 'G') {
-        green[out] = mosaic[row + at]!;
-        own[out] = across / 2;
-        other[out] = upright / 2;
+    let onGreen = colours[tile.x & 1] === 'G';
+    // The window slides, so each pixel is read once for each of three rows.
+    let left = row[before]!;
+    let leftPair = above[before]! + below[before]!;
+    let centre = row[start]!;
+    let pair = above[start]! + below[start]!;
+    let next = start;
+    for (let out = y * width, end = out + width; out < end; out++) {
+      next = next < last ? next + 1 : beyond;
+      const right = row[next]!;
+      const rightPair = above[next]! + below[next]!;
+      if (onGreen) {
+        green[out] = centre;
+        own[out] = (left + right) / 2;
+        other[out] = pair / 2;
       } else {
-        own[out] = mosaic[row + at]!;
-        green[out] = (across + upright) / 4;
-        other[out] =
-          (mosaic[above + left]! +
-            mosaic[below + left]! +
-            (mosaic[above + right]! + mosaic[below + right]!)) /
-          4;
+        own[out] = centre;
+        green[out] = (left + right + pair) / 4;
+        other[out] = (leftPair + rightPair) / 4;
       }
+      onGreen = !onGreen;
+      left = centre;
+      centre = right;
+      leftPair = pair;
+      pair = rightPair;
     }
   }
   return planes;

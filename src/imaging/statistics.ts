@@ -9,6 +9,7 @@ export function selectRank(
   rank: number,
   count: number = values.length,
 ): number {
+  'worklet';
   let low = 0;
   let high = count - 1;
   while (low < high) {
@@ -36,6 +37,7 @@ export function medianInPlace(
   values: Samples,
   count: number = values.length,
 ): number {
+  'worklet';
   if (count === 0) return NaN;
   const middle = count >> 1;
   const upper = selectRank(values, middle, count);

@@ -1,3 +1,4 @@
+import { closeSync, fstatSync, openSync, readSync, writeSync } from 'node:fs';
 import { open, rename, rm, stat } from 'node:fs/promises';
 
 import type { FaultCode } from '@/fits/fault';
@@ -15,26 +16,38 @@ const CAUSES: Record<string, FaultCode> = {
   ENOSPC: 'disk-full',
 };
 
-const rethrow = (error: NodeJS.ErrnoException): never => {
-  const code = CAUSES[error.code ?? ''];
-  throw code ? new Fault(code) : toFault(error);
+// Blocking calls: the runner has no interface to keep free, and a hop to Node's own threads costs more than a cached read.
+const attempt = async <T>(call: () => T): Promise<T> => {
+  try {
+    return call();
+  } catch (error) {
+    const code = CAUSES[(error as NodeJS.ErrnoException).code ?? ''];
+    throw code ? new Fault(code) : toFault(error);
+  }
 };
 
 export const nodeFile = (path: string): FrameFile => ({
   name: path,
   async open() {
-    const handle = await open(path, 'r').catch(rethrow);
+    const file = await attempt(() => openSync(path, 'r'));
+    const readInto = async (
+      offset: number,
+      target: Uint8Array,
+    ): Promise<void> => {
+      const read = await attempt(() =>
+        readSync(file, target, 0, target.length, offset),
+      );
+      if (read < target.length) throw new Fault('truncated');
+    };
     return {
-      size: (await handle.stat()).size,
+      size: fstatSync(file).size,
+      readInto,
       async read(offset, length) {
         const bytes = new Uint8Array(length);
-        const { bytesRead } = await handle
-          .read(bytes, 0, length, offset)
-          .catch(rethrow);
-        if (bytesRead < length) throw new Fault('truncated');
+        await readInto(offset, bytes);
         return bytes;
       },
-      close: () => handle.close(),
+      close: async () => closeSync(file),
     };
   },
 });
@@ -65,10 +78,10 @@ export const withNodeOutput = async <T>(
   try {
     const result = await write({
       async write(offset, bytes) {
-        const { bytesWritten } = await handle
-          .write(bytes, 0, bytes.length, offset)
-          .catch(rethrow);
-        if (bytesWritten < bytes.length) throw new Fault('disk-full');
+        const written = await attempt(() =>
+          writeSync(handle.fd, bytes, 0, bytes.length, offset),
+        );
+        if (written < bytes.length) throw new Fault('disk-full');
       },
       readBack: nodeFile(partial).open,
     }).finally(() => handle.close());

@@ -1,9 +1,19 @@
 import type { Frame, OpenFrame, RowRange } from '@/fits/frame';
-import { readRows, withFrame } from '@/fits/frame';
-import type { Calibration } from '@/imaging/calibration/calibration';
+import { readRows, readStoredRows, withFrame } from '@/fits/frame';
+import { wordTable } from '@/fits/samples';
+import type {
+  AppliedFlat,
+  Calibration,
+  SubtractedMaster,
+} from '@/imaging/calibration/calibration';
 import { FLAT_FLOOR } from '@/imaging/calibration/calibration';
 
-/** What a calibration does to some rows, whichever frame they come from. */
+import type { CalibrateBlock } from './kernels/compile';
+import { compileKernel } from './kernels/compile';
+import { calibrateKernel } from './kernels/generate';
+import { DIALECT, usesTable } from './kernels/samples';
+
+/** What a calibration does to some rows of any frame: (stored − offset) × gain. */
 export interface Correction {
   rows: RowRange;
   offset: Float32Array | null;
@@ -27,43 +37,78 @@ const readMasterRows = (
     return turned;
   });
 
+/** A master's missing pixel takes nothing off. */
+const readOffset = async (
+  masters: SubtractedMaster[],
+  rows: RowRange,
+): Promise<Float32Array | null> => {
+  let offset: Float32Array | null = null;
+  for (const master of masters) {
+    const values = await readMasterRows(master, rows);
+    const { scale } = master;
+    const { length } = values;
+    if (offset) {
+      for (let i = 0; i < length; i++) offset[i]! += scale * values[i]! || 0;
+    } else {
+      offset = values;
+      // Searching is native, and far cheaper than the loop that it mostly saves.
+      if (scale === 1 && !values.includes(NaN)) continue;
+      for (let i = 0; i < length; i++) offset[i] = scale * values[i]! || 0;
+    }
+  }
+  return offset;
+};
+
+const readGain = async (
+  flat: AppliedFlat,
+  rows: RowRange,
+): Promise<Float32Array> => {
+  const { width } = flat.frame.info;
+  const gain = await readMasterRows(flat, rows);
+  for (let y = 0; y < rows.count; y++) {
+    for (let column = 0; column < 2; column++) {
+      const mean =
+        flat.cellMeans[4 * rows.plane + 2 * ((rows.first + y) & 1) + column]!;
+      const floor = mean > 0 ? FLAT_FLOOR * mean : Infinity;
+      for (let i = y * width + column, end = (y + 1) * width; i < end; i += 2) {
+        const value = gain[i]!;
+        gain[i] = value >= floor ? mean / value : 1;
+      }
+    }
+  }
+  return gain;
+};
+
 /** Read it once for all the frames that need the same rows. */
 export const readCorrection = async (
   { subtract, flat }: Calibration,
   rows: RowRange,
-): Promise<Correction> => {
-  let offset: Float32Array | null = null;
-  for (const master of subtract) {
-    const values = await readMasterRows(master, rows);
-    offset ??= new Float32Array(values.length);
-    for (let i = 0; i < values.length; i++)
-      offset[i]! += master.scale * values[i]! || 0;
-  }
-  if (!flat) return { rows, offset, gain: null };
-  const { width } = flat.frame.info;
-  const gain = await readMasterRows(flat, rows);
-  for (let y = 0; y < rows.count; y++) {
-    const cells = 4 * rows.plane + 2 * ((rows.first + y) & 1);
-    for (let x = 0; x < width; x++) {
-      const share = gain[y * width + x]! / flat.cellMeans[cells + (x & 1)]!;
-      gain[y * width + x] = share >= FLAT_FLOOR ? 1 / share : 1;
-    }
-  }
-  return { rows, offset, gain };
-};
+): Promise<Correction> => ({
+  rows,
+  offset: await readOffset(subtract, rows),
+  gain: flat && (await readGain(flat, rows)),
+});
 
 /** `correction.rows` of a frame, calibrated, with NaN for missing pixels. */
 export const readCorrectedRows = async (
   frame: OpenFrame,
   { rows, offset, gain }: Correction,
-  out?: Float32Array,
+  out: Float32Array = new Float32Array(rows.count * frame.info.width),
 ): Promise<Float32Array> => {
-  const values = await readRows(frame, rows, out);
-  if (!offset && !gain) return values;
-  for (let i = 0; i < rows.count * frame.info.width; i++)
-    values[i] =
-      (values[i]! - (offset ? offset[i]! : 0)) * (gain ? gain[i]! : 1);
-  return values;
+  if (!offset && !gain) return readRows(frame, rows, out);
+  const { encoding } = frame;
+  const spec = { dialect: DIALECT, encoding, offset: !!offset, gain: !!gain };
+  compileKernel<CalibrateBlock>(calibrateKernel(spec))({
+    buffer: (await readStoredRows(frame, rows)).buffer,
+    starts: [0],
+    table: usesTable(spec) ? wordTable(encoding) : null,
+    offset,
+    gain,
+    correctionStarts: [0],
+    columns: rows.count * frame.info.width,
+    out,
+  });
+  return out;
 };
 
 export const readCalibratedRows = async (

@@ -1,17 +1,21 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
-import { inspectFrame, readRows, withFrame } from '@/fits/frame';
+import type { Frame } from '@/fits/frame';
+import { inspectFrame } from '@/fits/frame';
 import { LIMITS } from '@/fits/limits';
 import type { FrameShape } from '@/fits/shape';
 import { sameSize } from '@/fits/shape';
 import { createFloatImageWriter } from '@/fits/writer';
+import type { Calibration } from '@/imaging/calibration/calibration';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
-import { debayerTile, mosaicAround } from '@/imaging/debayer';
 import type { Job } from '@/imaging/job';
-import { medianInPlace } from '@/imaging/statistics';
+import { inLanes } from '@/imaging/pool/lanes';
+import { IN_PLACE } from '@/imaging/pool/pool';
 
-import { readCalibratedRows } from './calibrated-rows';
-import { stripRowsFor } from './memory';
+import { createStripLoader } from './load-strip';
+import { planStrips } from './memory';
+import { withOpenFiles } from './open-files';
+import { calibratesApart } from './plan-kernels';
 import type { CombineRequest } from './request';
 
 export interface CombineResult {
@@ -20,160 +24,174 @@ export interface CombineResult {
   mean: number;
 }
 
-const meanOf = (values: number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
+const mastersOf = ({ subtract, flat }: Calibration = NO_CALIBRATION): {
+  frame: Frame;
+}[] => [...subtract, ...(flat ? [flat] : [])];
 
-const combinePixel = (
-  values: number[],
-  { method, kappa, background }: CombineRequest,
-  channel: number,
-): number => {
-  if (values.length === 0) return 0;
-  if (method === 'median') return medianInPlace(values);
-  if (method === 'mean') return meanOf(values);
-  let kept = values;
-  if (background && kappa * kappa >= values.length - 1) {
-    const centre = medianInPlace(values);
-    const reach = Math.max(
-      2 * kappa * background.noise[channel]! +
-        Math.max(centre - background.levels[channel]!, 0) / 2,
-      Math.min(...values.map((value) => Math.abs(value - centre))),
-    );
-    kept = values.filter((value) => Math.abs(value - centre) <= reach);
+const check = ({ inputs, calibration }: CombineRequest): void => {
+  const [reference] = inputs;
+  if (!reference) throw new Fault('too-few-frames');
+  if (inputs.length > LIMITS.framesPerJob) {
+    throw new Fault('too-large', {
+      key: 'faults.manyFrames',
+      values: { frames: inputs.length, limit: LIMITS.framesPerJob },
+    });
   }
-  for (let pass = 0; pass < 2; pass++) {
-    const mean = meanOf(kept);
-    const reach =
-      kappa * Math.sqrt(meanOf(kept.map((value) => (value - mean) ** 2)));
-    kept = kept.filter((value) => Math.abs(value - mean) <= reach);
+  for (const { frame } of [...inputs, ...mastersOf(calibration)]) {
+    if (!sameSize(frame.info, reference.frame.info))
+      throw Object.assign(new Fault('size-mismatch'), {
+        fileName: frame.file.name,
+      });
   }
-  return meanOf(kept);
 };
 
-/** Calibrates, debayers, shifts and combines frames into one float FITS file. */
+const stripsOf = (
+  request: CombineRequest,
+  threads: number,
+): { rows: number; lanes: number } => {
+  const {
+    inputs,
+    calibration,
+    debayer,
+    method,
+    stripRows = Infinity,
+  } = request;
+  const dys = inputs.map(({ dy = 0 }) => dy);
+  const { rows, lanes } = planStrips(
+    {
+      shape: inputs[0]!.frame.info,
+      bitpix: inputs
+        .map(({ frame }) => frame.info.bitpix)
+        .reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a)),
+      frames: inputs.length,
+      masters: mastersOf(calibration).length,
+      debayer: !!debayer,
+      method,
+      threads,
+    },
+    {
+      spread: Math.max(...dys) - Math.min(...dys),
+      calibratesApart: calibratesApart(request),
+    },
+  );
+  return { rows: Math.min(rows, stripRows), lanes };
+};
+
+const writeStrips = async (
+  request: CombineRequest,
+  sink: ByteSink,
+  job: Job,
+  onProgress: (share: number) => void,
+): Promise<CombineResult> => {
+  const { width, height, channels } = request.inputs[0]!.frame.info;
+  const shape: FrameShape = {
+    width,
+    height,
+    channels: request.debayer ? 3 : channels,
+  };
+  const writer = createFloatImageWriter(sink, shape, request.cards);
+  const loadStrip = createStripLoader(request, job);
+  const { rows: stripRows, lanes } = stripsOf(request, job.pool.threads);
+  const stripsPerPlane = Math.ceil(height / stripRows);
+  const strips = channels * stripsPerPlane;
+  // Added up in row order at the end, whatever order the strips finish in.
+  const rowSums = new Float64Array(shape.channels * height);
+  let finished = 0;
+
+  // Only what stays on this runtime can be filled again: a worklet runtime would see the old bytes.
+  let room = new Uint8Array(0);
+  const allocate = (length: number): Uint8Array => {
+    if (job.pool !== IN_PLACE || room.length < length)
+      room = new Uint8Array(length);
+    return room;
+  };
+
+  await inLanes(strips, lanes, async (n) => {
+    const first = (n % stripsPerPlane) * stripRows;
+    const rows = {
+      plane: Math.floor(n / stripsPerPlane),
+      first,
+      count: Math.min(stripRows, height - first),
+    };
+    const planes = await job.pool.run(
+      'combineStrip',
+      () => loadStrip(rows, allocate),
+      job.checkpoint,
+    );
+    for (const [colour, made] of planes.entries()) {
+      const plane = rows.plane + colour;
+      rowSums.set(made.rowSums, plane * height + first);
+      await writer.writeRows({ ...rows, plane }, made.bytes, made.maximum);
+    }
+    onProgress(++finished / strips);
+  });
+  await writer.finish();
+  return {
+    shape,
+    mean: rowSums.reduce((a, b) => a + b) / (width * rowSums.length),
+  };
+};
+
+const combineOnce = (
+  request: CombineRequest,
+  sink: ByteSink,
+  job: Job,
+  onProgress: (share: number) => void,
+): Promise<CombineResult> =>
+  withOpenFiles((keepOpen) => {
+    const opened = <T extends { frame: Frame }>(part: T): T => ({
+      ...part,
+      frame: keepOpen(part.frame),
+    });
+    const { subtract, flat } = request.calibration ?? NO_CALIBRATION;
+    const calibration = {
+      subtract: subtract.map(opened),
+      flat: flat && opened(flat),
+    };
+    return writeStrips(
+      { ...request, calibration, inputs: request.inputs.map(opened) },
+      sink,
+      job,
+      onProgress,
+    );
+  });
+
+/** Calibrates, debayers, shifts and combines frames into one float FITS file. Pixels that none covers are 0. */
 export const combineFrames = async (
   request: CombineRequest,
   sink: ByteSink,
   job: Job,
 ): Promise<CombineResult> => {
-  const { inputs, calibration = NO_CALIBRATION, debayer, method } = request;
-  if (inputs.length === 0) throw new Fault('too-few-frames');
-  if (inputs.length > LIMITS.framesPerJob)
-    throw new Fault('too-large', {
-      key: 'faults.manyFrames',
-      values: { frames: inputs.length, limit: LIMITS.framesPerJob },
+  check(request);
+  const total = request.inputs.length;
+  // Normalising costs about as much as one more frame.
+  const combining = request.normalise ? total / (total + 1) : 1;
+  const report = (fraction: number): void =>
+    job.report({
+      stage: 'combining',
+      done: Math.floor(fraction * total),
+      total,
+      fraction,
     });
-  const { info } = inputs[0]!.frame;
-  const { width, height } = info;
-  for (const used of [...inputs, ...calibration.subtract, calibration.flat])
-    if (used && !sameSize(used.frame.info, info))
-      throw new Fault('size-mismatch');
-  const shape: FrameShape = {
-    width,
-    height,
-    channels: debayer ? 3 : info.channels,
-  };
-  const step = Math.min(
-    request.stripRows ?? 64,
-    stripRowsFor({
-      shape,
-      bitpix: -32,
-      frames: inputs.length,
-      masters: 0,
-      debayer: !!debayer,
-      method,
-      threads: 1,
-    }),
+
+  report(0);
+  const result = await combineOnce(request, sink, job, (share) =>
+    report(share * combining),
   );
-  const writer = createFloatImageWriter(sink, shape, request.cards);
-  let sum = 0;
-  for (let plane = 0; plane < info.channels; plane++) {
-    for (let first = 0; first < height; first += step) {
-      const count = Math.min(step, height - first);
-      const strips = [];
-      for (const { frame, dx = 0, dy = 0, scale = 1, levelOffsets } of inputs) {
-        await job.checkpoint();
-        const y = Math.max(0, first + dy);
-        const tile = {
-          x: 0,
-          y,
-          width,
-          height: Math.min(height, first + count + dy) - y,
-        };
-        if (tile.height <= 0) continue;
-        const held = debayer ? mosaicAround(tile, info) : tile;
-        const values = await withFrame(frame, (open) =>
-          readCalibratedRows(open, calibration, {
-            plane,
-            first: held.y,
-            count: held.height,
-          }),
-        );
-        strips.push({
-          planes: debayer ? debayerTile(values, held, tile, debayer) : [values],
-          dx,
-          top: y - dy - first,
-          scale,
-          levelOffsets,
-        });
-      }
-      for (let colour = 0; colour < (debayer ? 3 : 1); colour++) {
-        const out = new Float32Array(count * width);
-        for (let y = 0; y < count; y++) {
-          await job.checkpoint();
-          for (let x = 0; x < width; x++) {
-            const values = [];
-            for (const { planes, dx, top, scale, levelOffsets } of strips) {
-              const value = planes[colour]![(y - top) * width + x + dx]!;
-              if (x + dx >= 0 && x + dx < width && value - value === 0)
-                values.push(
-                  value * scale + (levelOffsets?.[plane + colour] ?? 0),
-                );
-            }
-            sum += out[y * width + x] = combinePixel(
-              values,
-              request,
-              plane + colour,
-            );
-          }
-        }
-        await writer.writeRows({ plane: plane + colour, first, count }, out);
-      }
-      const fraction =
-        (plane * height + first + count) / (info.channels * height);
-      job.report({
-        stage: 'combining',
-        done: Math.floor(fraction * inputs.length),
-        total: inputs.length,
-        fraction,
-      });
-    }
-  }
-  await writer.finish();
-  const mean = sum / (width * height * shape.channels);
-  if (request.normalise) {
-    if (!(mean > 0)) throw new Fault('bad-input');
-    const rewriter = createFloatImageWriter(sink, shape, request.cards);
-    await withFrame(
-      await inspectFrame({ name: '', open: () => sink.readBack() }),
-      async (open) => {
-        for (let plane = 0; plane < shape.channels; plane++) {
-          for (let first = 0; first < height; first += step) {
-            await job.checkpoint();
-            const rows = {
-              plane,
-              first,
-              count: Math.min(step, height - first),
-            };
-            await rewriter.writeRows(
-              rows,
-              (await readRows(open, rows)).map((value) => value / mean),
-            );
-          }
-        }
-      },
-    );
-    await rewriter.finish();
-  }
-  return { shape, mean };
+  if (!request.normalise) return result;
+
+  if (!(result.mean > 0)) throw new Fault('bad-input');
+  const frame = await inspectFrame({ name: '', open: () => sink.readBack() });
+  await combineOnce(
+    {
+      inputs: [{ frame, scale: 1 / result.mean }],
+      method: 'mean',
+      kappa: request.kappa,
+      cards: request.cards,
+    },
+    sink,
+    job,
+    (share) => report(1 - (1 - share) * (1 - combining)),
+  );
+  return result;
 };

@@ -4,6 +4,8 @@ import type { Frame } from '@/fits/frame';
 import type { Calibration } from '@/imaging/calibration/calibration';
 import type { CombineMethod } from '@/imaging/combine-method';
 
+import type { Dialect } from './kernels/samples';
+
 export interface CombineInput {
   frame: Frame;
   /** Output pixel (x, y) is this frame's stored pixel (x + dx, y + dy). Whole pixels. */
@@ -36,4 +38,6 @@ export interface CombineRequest {
   cards: HeaderCard[];
   /** At most this many rows a strip. The result does not depend on it. */
   stripRows?: number;
+  /** Lets a test run another engine's kernels. */
+  dialect?: Dialect;
 }

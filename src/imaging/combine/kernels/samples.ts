@@ -1,0 +1,131 @@
+import type { SampleEncoding } from '@/fits/samples';
+import { bytesPerSample } from '@/fits/samples';
+
+/**
+ * A JIT is fastest without branches and on one buffer. An interpreter pays for
+ * each operation, so it gets branches, lookup tables and a view for each frame.
+ */
+export type Dialect = 'jit' | 'interpreter';
+
+export const DIALECT: Dialect =
+  'HermesInternal' in globalThis ? 'interpreter' : 'jit';
+
+/** sample = (stored − offset) × gain × scale + level, less the terms that a job has no use for. */
+export interface SampleSpec {
+  dialect: Dialect;
+  /** Null for native floats. */
+  encoding: SampleEncoding | null;
+  offset?: boolean;
+  gain?: boolean;
+  scale?: boolean;
+  level?: boolean;
+  /** The frames are shifted, so each meets its own offset and gain. */
+  shifted?: boolean;
+}
+
+/** Samples that are small integers, never missing: sums of their squares are exact. */
+export const isWhole = ({
+  encoding,
+  offset,
+  gain,
+  scale,
+  level,
+}: SampleSpec): boolean =>
+  encoding !== null &&
+  (encoding.bitpix === 8 || encoding.bitpix === 16) &&
+  encoding.bscale === 1 &&
+  encoding.blank === null &&
+  [0, 32768, -128].includes(encoding.bzero) &&
+  !(offset || gain || scale || level);
+
+const GETTERS = {
+  8: 'getUint8',
+  16: 'getInt16',
+  32: 'getInt32',
+  '-32': 'getFloat32',
+  '-64': 'getFloat64',
+};
+
+/** Source that reads samples: declarations before the loops, and expressions at pixel `i`. */
+export interface SampleReader {
+  setUp: string;
+  /** Run once a pixel, before its samples are read. */
+  atPixel: string;
+  sample(k: number | 'k'): string;
+}
+
+export const usesTable = ({ dialect, encoding }: SampleSpec): boolean =>
+  dialect === 'interpreter' && encoding?.bitpix === 16;
+
+/** Reads frames 0 to `unrolled` − 1 through locals, and frame `k` of any number through the block's lists. */
+export const sampleReader = (
+  spec: SampleSpec,
+  unrolled: number,
+): SampleReader => {
+  const { dialect, encoding } = spec;
+  const locals = new Map<string, string>();
+  const atPixel = new Set<string>();
+  const local = (name: string, value: string): string => {
+    locals.set(name, value);
+    return name;
+  };
+  const entry = (list: string, k: number | 'k'): string =>
+    k === 'k'
+      ? `${local(list, `block.${list}`)}[k]`
+      : local(list + k, `block.${list}[${k}]`);
+
+  const element = (array: string, starts: string, k: number | 'k'): string =>
+    dialect === 'jit' || k === 'k'
+      ? `${array}[i + ${entry(starts, k)}]`
+      : `${local(array + k, `${array}.subarray(block.${starts}[${k}])`)}[i]`;
+
+  const stored = (k: number | 'k'): string => {
+    if (!encoding)
+      return element(
+        local('floats', 'new Float32Array(block.buffer)'),
+        'starts',
+        k,
+      );
+    if (usesTable(spec))
+      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer)'), 'starts', k)}]`;
+    const { bitpix, bzero, bscale, blank } = encoding;
+    const size = bytesPerSample(bitpix);
+    const start =
+      k === 'k'
+        ? `${size} * ${entry('starts', k)}`
+        : local(`start${k}`, `${size} * block.starts[${k}]`);
+    atPixel.add(`var byte = ${size} * i;`);
+    let value = `${local('view', 'new DataView(block.buffer)')}.${GETTERS[bitpix]}(byte + ${start})`;
+    if (blank !== null && bitpix > 0)
+      value = `((${local('raw', '0')} = ${value}) === ${blank} ? NaN : raw)`;
+    if (bscale !== 1) value = `${value} * ${bscale}`;
+    return bzero === 0 ? value : `${value} + ${bzero}`;
+  };
+
+  const correction = (name: 'offset' | 'gain', k: number | 'k'): string => {
+    const array = local(name, `block.${name}`);
+    if (spec.shifted || unrolled < 2)
+      return element(array, 'correctionStarts', k);
+    atPixel.add(`var ${name}Here = ${element(array, 'correctionStarts', 0)};`);
+    return `${name}Here`;
+  };
+
+  const sample = (k: number | 'k'): string => {
+    let value = stored(k);
+    if (spec.offset) value = `${value} - ${correction('offset', k)}`;
+    if (spec.gain) value = `(${value}) * ${correction('gain', k)}`;
+    if (spec.scale) value = `(${value}) * ${entry('scales', k)}`;
+    return spec.level ? `${value} + ${entry('levels', k)}` : value;
+  };
+
+  // Writing each sample once gathers the locals that they need.
+  if (unrolled === 0) sample('k');
+  for (let k = 0; k < unrolled; k++) sample(k);
+  return {
+    setUp: [...locals]
+      .map(([name, value]) => `var ${name} = ${value};`)
+      .join('\n'),
+    atPixel: [...atPixel].join('\n'),
+    sample,
+  };
+};

@@ -1,0 +1,44 @@
+import { Fault } from '@/fits/fault';
+import type { ByteSource } from '@/fits/file';
+import type { Frame } from '@/fits/frame';
+
+/** iOS allows an app 256. */
+const KEPT_OPEN = 128;
+
+/**
+ * Runs `work` with `keepOpen`, whose frames stay open from their first read to
+ * its end. Past the limit a frame is returned as it is, to be opened for each read.
+ */
+export const withOpenFiles = async <T>(
+  work: (keepOpen: (frame: Frame) => Frame) => Promise<T>,
+): Promise<T> => {
+  const opened: Promise<ByteSource>[] = [];
+  let room = KEPT_OPEN;
+  let ended = false;
+
+  const keepOpen = (frame: Frame): Frame => {
+    if (room-- <= 0) return frame;
+    let opening: Promise<ByteSource> | undefined;
+    const open = async (): Promise<ByteSource> => {
+      if (ended) throw new Fault('cancelled');
+      if (!opening) opened.push((opening = frame.file.open()));
+      const source = await opening;
+      return {
+        size: source.size,
+        read: source.read.bind(source),
+        readInto: source.readInto?.bind(source),
+        close: async () => {},
+      };
+    };
+    return { ...frame, file: { name: frame.file.name, open } };
+  };
+
+  try {
+    return await work(keepOpen);
+  } finally {
+    ended = true;
+    await Promise.allSettled(
+      opened.map(async (source) => (await source).close()),
+    );
+  }
+};

@@ -1,0 +1,1 @@
+require(require('./bundle').bundled('tools/engine/main.ts'));
