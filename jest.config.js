@@ -3,6 +3,9 @@ const shared = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@testing/(.*)$': '<rootDir>/testing/$1',
     '\\.css$': '<rootDir>/testing/empty.js',
+    // The source, as Metro takes it: the compiled copy has lost its worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -4,6 +4,7 @@ import type { HeaderCard } from './cards';
 import { findNumber, findText, findValue } from './cards';
 import type { FrameFile } from './file';
 import type { Bitpix, FrameShape } from './shape';
+import { badCard } from './shape';
 
 export const MASTER_TYPES = ['bias', 'dark', 'flat'] as const;
 export const FRAME_TYPES = ['light', ...MASTER_TYPES] as const;
@@ -41,6 +42,15 @@ const TYPE_WORDS: [FrameType, RegExp][] = [
   ['flat', /flat/i],
   ['light', /light|object|science/i],
 ];
+
+// Past this, a scaled 32-bit integer would not fit a float.
+const LARGEST_SCALING = 1e28;
+
+const readScaling = (cards: HeaderCard[], key: string): number | null => {
+  const value = findNumber(cards, key);
+  if (Math.abs(value ?? 0) > LARGEST_SCALING) throw badCard(key);
+  return value;
+};
 
 const readType = (value: string): FrameType | undefined =>
   TYPE_WORDS.find(([, words]) => words.test(value))?.[0];
@@ -98,8 +108,8 @@ export const describeFrame = (
 ): FrameInfo => ({
   ...shape,
   bitpix,
-  bzero: findNumber(cards, 'BZERO') ?? 0,
-  bscale: findNumber(cards, 'BSCALE') ?? 1,
+  bzero: readScaling(cards, 'BZERO') ?? 0,
+  bscale: readScaling(cards, 'BSCALE') ?? 1,
   exposureSec: findNumber(cards, 'EXPTIME', 'EXPOSURE', 'EXP'),
   gain: findNumber(cards, 'GAIN', 'ISO', 'ISOSPEED'),
   offset: findNumber(cards, 'OFFSET', 'BLKLEVEL'),

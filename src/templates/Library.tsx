@@ -11,12 +11,11 @@ import {
 } from '@/actions/library';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
-import { Columns } from '@/components/library/Columns';
+import { ColumnHeadings } from '@/components/library/ColumnHeadings';
 import { LibraryProblems } from '@/components/library/LibraryProblems';
 import { RecentRow } from '@/components/library/RecentRow';
 import { Page } from '@/components/Page';
 import { RoundAction } from '@/components/RoundAction';
-import { Words } from '@/components/Words';
 import { fileRecords } from '@/stores/files.store';
 import { recentsOf, useLibrary } from '@/stores/library.store';
 
@@ -66,13 +65,7 @@ export const Library = (): ReactNode => {
         />
       ) : (
         <View className="flex-1 gap-1">
-          <Columns
-            cell={(column) => (
-              <Words kind="caption" tone="dim" numberOfLines={1}>
-                {t(`library.column.${column}`)}
-              </Words>
-            )}
-          />
+          <ColumnHeadings />
           <FlashList
             data={recents}
             keyExtractor={({ id }) => id}

@@ -1,36 +1,32 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-const COLUMNS = [
-  'name',
-  'size',
-  'exposure',
-  'colour',
-  'opened',
-  'access',
-] as const;
-export type Column = (typeof COLUMNS)[number];
+const FACTS = ['size', 'exposure', 'colour', 'opened', 'access'] as const;
+export type Fact = (typeof FACTS)[number];
 
-const WIDTHS: Record<Column, string> = {
-  name: 'flex-1 flex-row items-center gap-2',
-  size: 'w-[72px] lg:w-28',
-  exposure: 'w-14 lg:w-24',
-  colour: 'w-14 md:w-20 lg:w-28',
-  opened: 'w-[70px] lg:w-32',
-  access: 'w-14 items-end lg:w-28',
+const WIDTHS: Record<Fact, string> = {
+  size: 'flex-[5]',
+  exposure: 'flex-[4]',
+  colour: 'flex-[5]',
+  opened: 'flex-[7]',
+  access: 'flex-[5] items-end',
 };
 
-/** The Library's six columns, so that rows and their headings line up. */
-export const Columns = ({
-  cell,
-}: {
-  cell: (column: Column) => ReactNode;
-}): ReactNode => (
-  <View className="flex-row items-center gap-1.5 px-3">
-    {COLUMNS.map((column) => (
-      <View key={column} className={WIDTHS[column]}>
-        {cell(column)}
-      </View>
-    ))}
+interface ColumnsProps {
+  name: ReactNode;
+  fact: (fact: Fact) => ReactNode;
+}
+
+/** The Library's six columns. Capture programs write long names, so on a phone the name has a line to itself. */
+export const Columns = ({ name, fact }: ColumnsProps): ReactNode => (
+  <View className="flex-1 gap-0.5 lg:flex-row lg:items-center lg:gap-3">
+    <View className="lg:flex-1">{name}</View>
+    <View className="flex-row items-center gap-1 lg:w-[500px]">
+      {FACTS.map((column) => (
+        <View key={column} className={WIDTHS[column]}>
+          {fact(column)}
+        </View>
+      ))}
+    </View>
   </View>
 );

@@ -20,7 +20,7 @@ import {
 } from '@/helpers/format';
 import type { RecentFile } from '@/stores/library.store';
 
-import type { Column } from './Columns';
+import type { Fact } from './Columns';
 import { Columns } from './Columns';
 
 const RemoveBackdrop = (): ReactNode => {
@@ -48,29 +48,19 @@ export const RecentRow = ({ file }: { file: RecentFile }): ReactNode => {
     opened: formatMoment(file.lastOpenedAt),
   };
 
-  const cell = (column: Column): ReactNode => {
-    if (column === 'access') return <AccessChip state={file.accessState} />;
-    if (column === 'name') {
-      return (
-        <>
-          <Glyph
-            name={
-              info.imageType ? FRAME_GLYPHS[info.imageType] : 'image-outline'
-            }
-            size={20}
-          />
-          <Words kind="strong" numberOfLines={2} className="flex-1">
-            {file.displayName}
-          </Words>
-        </>
-      );
-    }
-    return (
+  const name = (
+    <Words kind="strong" numberOfLines={1} ellipsizeMode="middle">
+      {file.displayName}
+    </Words>
+  );
+  const fact = (column: Fact): ReactNode =>
+    column === 'access' ? (
+      <AccessChip state={file.accessState} />
+    ) : (
       <Words kind="caption" tone="dim">
         {facts[column]}
       </Words>
     );
-  };
 
   return (
     <View className="mb-1.5">
@@ -100,9 +90,14 @@ export const RecentRow = ({ file }: { file: RecentFile }): ReactNode => {
             ]}
             onAccessibilityAction={() => removeFromRecents(file)}
             onPress={() => swiping.current || openRecent(file.id)}
-            className="justify-center py-2"
+            className="min-h-14 flex-row items-center gap-3 px-3 py-1.5"
           >
-            <Columns cell={cell} />
+            <Glyph
+              name={
+                info.imageType ? FRAME_GLYPHS[info.imageType] : 'image-outline'
+              }
+            />
+            <Columns name={name} fact={fact} />
           </Tappable>
         </View>
       </Swipeable>

@@ -7,7 +7,7 @@ export const settings = {
   autoTarget: 'Auto-stretch target background',
   autoTargetNote: 'How bright Auto stretch makes the sky.',
   defaultKappa: 'Default sigma κ',
-  defaultKappaNote: 'For new masters and projects. Lower rejects more.',
+  defaultKappaNote: 'For new jobs. Lower rejects more.',
   guard: 'Memory guard',
   guardNote: 'Warns before a stack that needs over 40% of free memory.',
   on: 'On',
