@@ -41,7 +41,7 @@ const serveWebBuild = async () => {
   return server;
 };
 
-const findChromium = () =>
+export const findChromium = () =>
   process.env.CHROMIUM ??
   process.env.PATH.split(delimiter)
     .map((folder) => join(folder, 'chromium'))

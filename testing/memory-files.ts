@@ -39,6 +39,7 @@ class MemoryFiles implements FileAccess {
   private picks: (Target[] | Fault)[] = [];
   private folderPicks: string[] = [];
   private saves: ({ path?: string; lasting?: boolean } | Fault | null)[] = [];
+  private handedOver = new Map<string, Target[]>();
   private claims = new Claims();
   private outputCount = 0;
 
@@ -139,6 +140,17 @@ class MemoryFiles implements FileAccess {
           !uri.slice(prefix.length).split('/').some(isHidden),
       ),
     );
+  }
+
+  /** Gives the link that the app would be opened with. */
+  handOver(...targets: Target[]) {
+    const link = `handed-over://${this.handedOver.size}`;
+    this.handedOver.set(link, targets);
+    return link;
+  }
+
+  async receive(link: string) {
+    return this.grant(this.handedOver.get(link) ?? []);
   }
 
   async open(location: FileLocation) {

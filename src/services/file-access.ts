@@ -29,6 +29,8 @@ export interface FileAccess {
   pickFiles(options: { multiple: boolean }): Promise<FileLocation[]>;
   /** The FITS files in a folder and its subfolders, or null if dismissed. */
   pickFolder(): Promise<FileLocation[] | null>;
+  /** The files that another app handed over with a link; none for any other link. */
+  receive(link: string, isLaunch: boolean): Promise<FileLocation[]>;
   /** `onRenewed` hears of a reference that has to replace the stored one. */
   open(
     location: FileLocation,

@@ -8,6 +8,7 @@ import { shareFileUri } from './files/phone/dialogs';
 import {
   createOwnOutput,
   moveToKept,
+  named,
   openOwnFile,
   ownFile,
   removeUnusedOwnFiles,
@@ -49,6 +50,11 @@ export const files: FileAccess = {
     return found && inNameOrder(found);
   },
 
+  receive: (link, isLaunch) =>
+    withFaults(async () =>
+      inNameOrder(await userFiles.receive(link, isLaunch)),
+    ),
+
   open(location, onRenewed) {
     const own = parseOwnUri(location.uri);
     return withFaults(() =>
@@ -84,7 +90,11 @@ export const files: FileAccess = {
   share(location) {
     const own = parseOwnUri(location.uri);
     return withFaults(() =>
-      own ? shareFileUri(ownFile(own.id).uri) : userFiles.share(location),
+      own
+        ? shareFileUri(
+            named(ownFile(own.id), fitsFileName(location.displayName)).uri,
+          )
+        : userFiles.share(location),
     );
   },
 

@@ -132,6 +132,9 @@ export const files: FileAccess = {
     );
   },
 
+  // Browsers hand no files to a page.
+  receive: async () => [],
+
   open: async (location) => blobSource(await fileOf(location)),
 
   createOutput: (name, folder) =>

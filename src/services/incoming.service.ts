@@ -1,15 +1,24 @@
-import type { FileLocation } from './file-access';
-import { inNameOrder } from './files/names';
-import { userFiles } from './files/phone/platform';
+export interface IncomingLink {
+  url: string;
+  /** The app was started by this link. */
+  isLaunch: boolean;
+}
 
-/** iOS hands several files over one link at a time. */
-const GATHER_MS = 200;
+const waiting: IncomingLink[] = [];
+let listener: ((link: IncomingLink) => void) | null = null;
 
-/** The files that another app handed over with a link; none for any other link. */
-export const filesBehindLink = async (
-  link: string,
-  isLaunch: boolean,
-): Promise<FileLocation[]> => {
-  await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
-  return inNameOrder(await userFiles.receive(link, isLaunch));
+/** On a cold start the link comes before the records are loaded, and waits. */
+export const announceLink = (link: IncomingLink): void => {
+  if (listener) listener(link);
+  else waiting.push(link);
+};
+
+export const listenForLinks = (
+  onLink: (link: IncomingLink) => void,
+): (() => void) => {
+  listener = onLink;
+  waiting.splice(0).forEach(onLink);
+  return () => {
+    listener = null;
+  };
 };

@@ -9,6 +9,7 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { openIncomingFiles } from '@/actions/incoming';
 import { launch } from '@/actions/launch';
 import { NoticePill } from '@/components/shell/NoticePill';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
@@ -38,6 +39,7 @@ export const AppShell = (): ReactNode => {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+  useEffect(() => (ready ? openIncomingFiles() : undefined), [ready]);
   if (!ready) return null;
 
   return (

@@ -8,12 +8,7 @@ import {
 } from '@testing/reading-contract';
 import { Platform } from 'react-native';
 
-import type { FileLocation } from '@/services/file-access';
-
 const FRAME = patterned(10);
-
-const receive = (link: string, isLaunch = false): Promise<FileLocation[]> =>
-  require('@/services/incoming.service').filesBehindLink(link, isLaunch);
 
 const putMany = (phone: Phone, folder: string, count: number) =>
   Array.from({ length: count }, (_, i) => {
@@ -29,7 +24,10 @@ const pickMany = (phone: Phone, folder: string, count: number) => {
 test('a handed-over file is read in place', async () => {
   const phone = new Phone();
   phone.put('猎户座 100%.fits', FRAME);
-  const [location] = await receive(phone.handOver('猎户座 100%.fits'), true);
+  const [location] = await phone.files.receive(
+    phone.handOver('猎户座 100%.fits'),
+    true,
+  );
 
   expect(location).toMatchObject({
     displayName: '猎户座 100%.fits',
@@ -40,16 +38,16 @@ test('a handed-over file is read in place', async () => {
 });
 
 test('other links bring no files', async () => {
-  new Phone();
+  const phone = new Phone();
   const links = [
     'fieldstack://settings',
     'https://example.org/a.fits',
     '%',
     '',
   ];
-  expect(await Promise.all(links.map((link) => receive(link)))).toEqual(
-    links.map(() => []),
-  );
+  expect(
+    await Promise.all(links.map((link) => phone.files.receive(link, false))),
+  ).toEqual(links.map(() => []));
 });
 
 const iosTests = () => {
@@ -86,7 +84,9 @@ const iosTests = () => {
     const links = putMany(phone, 'night', 3).map((path) =>
       phone.handOver(path),
     );
-    const batches = await Promise.all(links.map((link) => receive(link)));
+    const batches = await Promise.all(
+      links.map((link) => phone.files.receive(link, false)),
+    );
     phone.relaunch();
 
     expect(batches.map(({ length }) => length)).toEqual([3, 0, 0]);
@@ -97,7 +97,7 @@ const iosTests = () => {
     const phone = new Phone();
     const path = '/app/1/Documents/Inbox/a.fits';
     phone.system.disk.set(path, { bytes: FRAME });
-    const [location] = await receive(phone.handOver(path));
+    const [location] = await phone.files.receive(phone.handOver(path), false);
     await phone.files.releaseAllBut([], [location!]);
 
     expect(phone.files.ownFolderOf(location!)).toBeNull();
@@ -195,10 +195,12 @@ const androidTests = () => {
     phone.system.sharePayloads = [...uris, 'some words'].map((value) => ({
       value,
     }));
-    const found = await receive('fieldstack://expo-sharing');
+    const found = await phone.files.receive('fieldstack://expo-sharing', false);
 
     expect(found.map(({ uri }) => uri)).toEqual(uris);
-    expect(await receive('fieldstack://expo-sharing')).toEqual([]);
+    expect(
+      await phone.files.receive('fieldstack://expo-sharing', false),
+    ).toEqual([]);
     phone.relaunch();
     await assertFault(phone.files.open(found[0]!), 'denied');
   });
@@ -207,8 +209,8 @@ const androidTests = () => {
     const phone = new Phone({ isFromRecents: true });
     phone.put('a.fits', FRAME);
     const link = phone.handOver('a.fits');
-    expect(await receive(link, true)).toEqual([]);
-    expect(await receive(link, false)).toHaveLength(1);
+    expect(await phone.files.receive(link, true)).toEqual([]);
+    expect(await phone.files.receive(link, false)).toHaveLength(1);
   });
 
   test('a file that is only streamed is refused with that cause', async () => {

@@ -15,6 +15,7 @@ import type { IosModule } from './device-module';
 import { deviceModule } from './device-module';
 import { shareFileUri, unlessDismissed } from './dialogs';
 import { childBookmark, nameIn, plainUri, startAccess } from './ios-access';
+import { named } from './own-files';
 import { openReadOnly, sourceOf } from './ranged-source';
 import type { UserFiles } from './user-files';
 
@@ -139,22 +140,15 @@ export const iosFiles: UserFiles = {
   },
 
   async save(file, name) {
-    // The dialog has no other way to be told a name.
-    const ownName = file.name;
-    if (name !== ownName) file.rename(name);
-    try {
-      const saved = await unlessDismissed(
-        saveDocuments({ sourceUris: [file.uri], copy: true }),
-        'files.saveRefused',
-      );
-      if (!saved) return null;
-      const [{ uri, error }] = saved;
-      if (error) throw new Fault('io', { key: 'files.saveRefused' });
-      // iOS gives no access to an exported copy.
-      return { displayName: nameIn(uri), location: null };
-    } finally {
-      if (name !== ownName && file.exists) file.rename(ownName);
-    }
+    const saved = await unlessDismissed(
+      saveDocuments({ sourceUris: [named(file, name).uri], copy: true }),
+      'files.saveRefused',
+    );
+    if (!saved) return null;
+    const [{ uri, error }] = saved;
+    if (error) throw new Fault('io', { key: 'files.saveRefused' });
+    // The library keeps no access to an exported copy.
+    return { displayName: nameIn(uri), location: null };
   },
 
   async receive(link) {

@@ -59,6 +59,12 @@ export const ownFile = (id: string): File => {
   return file;
 };
 
+/** The share sheet, and iOS's save dialog, have no other way to be told a name. */
+export const named = (file: File, name: string): File => {
+  if (file.name !== name) file.rename(name);
+  return file;
+};
+
 export const openOwnFile = (id: string): ByteSource => {
   const file = ownFile(id);
   return sourceOf(openReadOnly(file), file);

@@ -25,8 +25,10 @@ export const chooseWithInput = (
 /** A File has no path, and two folders may hold frames of one name, size and date. */
 export const rememberChosen = async (file: File): Promise<FileLocation> => {
   const start = await file.slice(0, FINGERPRINT_BYTES).arrayBuffer();
-  const [fingerprint] = new BigUint64Array(
-    await crypto.subtle.digest('SHA-256', start),
+  // FNV-1a, since crypto.subtle is missing from a page served over plain HTTP.
+  const fingerprint = new Uint8Array(start).reduce(
+    (hash, byte) => Math.imul(hash ^ byte, 0x01000193),
+    0x811c9dc5,
   );
   const uri = `chosen:${encodeURIComponent(file.name)}/${file.size}-${fingerprint}`;
   chosenFiles.set(uri, file);
