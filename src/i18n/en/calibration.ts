@@ -29,7 +29,8 @@ export const calibration = {
   darkLooksBiasFree:
     'The dark goes below zero, so its bias seems to have been removed – choose a master bias as well',
   biasTakenTwice:
-    'These lights have already had a bias removed, and the dark takes it off again',
+    'These lights have already had a bias removed, and the dark would take it off again – set the dark to None',
+  appliedBefore: 'These lights have been calibrated with a {{master}} before',
   darkStrength:
     'The dark does not fit these lights: its hot pixels show in them at {{percent}}% strength. Check its camera, exposure, gain and temperature',
   flatAlone:

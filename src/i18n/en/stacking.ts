@@ -4,11 +4,16 @@ export const stacking = {
   noTwoAlike: 'No 2 included lights match. {{reason}}',
   otherSize: 'Size mismatch: {{size}}, the reference is {{wanted}}',
   otherPattern: 'Colour mismatch: {{pattern}}, the reference is {{wanted}}',
+  blank: 'All of its pixels are missing',
+  oneLeft: 'Fewer than 2 lights can be used. {{name}}: {{reason}}',
   fewStars: 'Too few stars to align ({{found}} found, {{least}} needed)',
   noMatch:
     'Its stars do not match the reference: rotated, flipped or another target',
+  poorFrame: 'Too few stars to align: it shows hardly any of the reference’s',
+  poorReference:
+    'The first light has too few stars: it shows hardly any of this one’s',
   starlessReference:
     'The first light, {{name}}, has too few stars to align on ({{found}} found, {{least}} needed). Untick it, or set alignment to none',
   noneAligned:
-    'No other light could be aligned to the first, {{reference}}. {{name}}: {{reason}}',
+    'No other light could be aligned to the first, {{reference}}; untick it if it is the odd one out. {{name}}: {{reason}}',
 };

@@ -25,7 +25,8 @@ export const calibration: typeof english = {
   scaledDown: '待校准帧的数值范围为 0 到 1，{{master}}已除以 {{factor}}',
   darkIsBiasFree: '暗场已扣除偏置，因此两者都会减去',
   darkLooksBiasFree: '暗场含有负值，似乎已扣除偏置 – 请同时选择主偏置场',
-  biasTakenTwice: '这些亮场已扣除偏置，暗场会再扣除一次',
+  biasTakenTwice: '这些亮场已扣除偏置，暗场会再扣除一次 – 请将暗场设为“无”',
+  appliedBefore: '这些亮场此前已用{{master}}校准过',
   darkStrength:
     '暗场与这些亮场不匹配：其热像素在亮场中的强度为 {{percent}}%。请核对相机、曝光、增益和温度',
   flatAlone: '只用平场而没有暗场或偏置场，四角会过亮 – 请添加其中之一',

@@ -12,6 +12,13 @@ const RECORDS = {
   flat: { key: 'CALIBFLT', steps: 'F' },
 } as const;
 
+const stepsOf = (light: Frame): string =>
+  findText(light.cards, 'CALSTAT') ?? '';
+
+/** The header says that such a master has been applied to this light before. */
+export const wasApplied = (light: Frame, type: MasterType): boolean =>
+  stepsOf(light).includes(RECORDS[type].steps.slice(-1));
+
 /** A card naming each master used, and the CALSTAT that other programs read. */
 export const calibrationCards = (
   light: Frame,
@@ -20,8 +27,7 @@ export const calibrationCards = (
 ): HeaderCard[] => {
   if (used.length === 0) return [];
   const steps =
-    (findText(light.cards, 'CALSTAT') ?? '') +
-    used.map((type) => RECORDS[type].steps).join('');
+    stepsOf(light) + used.map((type) => RECORDS[type].steps).join('');
   return [
     ...used.map((type) =>
       makeCard(

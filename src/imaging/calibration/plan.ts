@@ -1,9 +1,12 @@
+import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
-import type { MasterType } from '@/fits/frame-info';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
+import { warnOfDifferences } from '@/imaging/matching/match';
 
 import type { Calibration } from './calibration';
+import { wasApplied } from './cards';
 import { measureDarkStrength } from './dark-strength';
 import { prepareFlat } from './flat-means';
 import type { MasterFrames } from './masters';
@@ -39,6 +42,9 @@ const describe = (used: MasterType[], biasSpare: boolean): Phrase => {
     : formula;
 };
 
+const looksBiasFree = (dark: SurveyedFrame): boolean =>
+  dark.frame.info.biasRemoved || dark.negative > BIAS_FREE_NEGATIVES;
+
 const lacksBias = (dark: SurveyedFrame, bias: SurveyedFrame): boolean =>
   dark.frame.info.biasRemoved ||
   dark.level * scaleBetween(dark, bias) < bias.level / 2;
@@ -52,12 +58,16 @@ const choosePedestals = async (
     const frame = masters[type];
     return frame ? [{ ...(await surveyMaster(frame, job)), type }] : [];
   };
-  const darks = await survey('dark');
-  if (light.info.biasRemoved) return darks;
   const biases = await survey('bias');
-  const [dark] = darks;
+  const darks = await survey('dark');
   const [bias] = biases;
-  return dark && bias && !lacksBias(dark, bias) ? darks : [...biases, ...darks];
+  const [dark] = darks;
+  const biasFree = dark && (bias ? lacksBias(dark, bias) : looksBiasFree(dark));
+  if (!light.info.biasRemoved)
+    return dark && !biasFree ? darks : [...biases, ...darks];
+  if (dark && !biasFree)
+    throw new Fault('bad-input', { key: 'calibration.biasTakenTwice' });
+  return darks;
 };
 
 const doubtDark = async (
@@ -67,13 +77,8 @@ const doubtDark = async (
   job: Job,
 ): Promise<Phrase[]> => {
   const doubts: Phrase[] = [];
-  const biasFree =
-    dark.frame.info.biasRemoved || dark.negative > BIAS_FREE_NEGATIVES;
-  if (light.frame.info.biasRemoved) {
-    if (!biasFree) doubts.push({ key: 'calibration.biasTakenTwice' });
-  } else if (alone && biasFree) {
+  if (alone && !light.frame.info.biasRemoved && looksBiasFree(dark))
     doubts.push({ key: 'calibration.darkLooksBiasFree' });
-  }
   const strength = await measureDarkStrength(light, dark, job);
   if (
     strength !== null &&
@@ -87,11 +92,12 @@ const doubtDark = async (
   return doubts;
 };
 
-/** How these masters apply to this frame and to others like it. */
+/** How these masters apply to this frame, and so to all of `lights`. */
 export const planCalibration = async (
   frame: Frame,
   masters: MasterFrames,
   job: Job,
+  lights: readonly FrameInfo[] = [frame.info],
 ): Promise<CalibrationPlan> => {
   const fault = findMasterFault(frame.info, masters);
   if (fault) throw fault;
@@ -102,6 +108,9 @@ export const planCalibration = async (
   const record = (type: MasterType, flipped: boolean, scale = 1): void => {
     const values = { master: masterName(type) };
     used.push(type);
+    warnings.push(...warnOfDifferences(type, masters[type]!.info, lights));
+    if (wasApplied(frame, type))
+      warnings.push({ key: 'calibration.appliedBefore', values });
     if (flipped) notes.push({ key: 'calibration.turnedOver', values });
     if (scale === 1) return;
     notes.push({

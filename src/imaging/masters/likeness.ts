@@ -73,7 +73,7 @@ export const judgeLikeness = async (
   const plausible = async (): Promise<FrameType[]> => {
     const stars = await findStars(frame, 'quick', job);
     const wide = stars.filter(
-      ({ flux, peak }) => flux >= STAR_FLUX_PER_PEAK * peak,
+      ({ flux, level }) => flux >= STAR_FLUX_PER_PEAK * level,
     );
     if (wide.length >= FEWEST_STARS) return ['light'];
     if (isBright(profile)) return ['flat'];

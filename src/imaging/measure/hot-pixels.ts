@@ -7,8 +7,9 @@ import { forEachStrip } from './strips';
 import { surveyFrame } from './survey';
 
 const HOT_SIGMAS = 8;
-// A star spills more than this share of its peak into the four pixels beside it.
+// A star spills more than this share of its peak into the pixels beside it.
 const MOST_SPILL = 0.1;
+const SPILL_SIGMAS = 2.5;
 const MARGIN = 5;
 
 /** How far a pixel stands above those of its colour, 2 and 4 steps to either side. */
@@ -20,18 +21,16 @@ export const excessAt = (values: Float32Array, i: number, step = 1): number =>
 export const countHotPixels = (frame: Frame, job: Job): Promise<number> =>
   withFrame(frame, async (open) => {
     const { width } = frame.info;
-    const threshold = HOT_SIGMAS * (await surveyFrame(open, job)).noise;
+    const { noise } = await surveyFrame(open, job);
+    const threshold = HOT_SIGMAS * noise;
     const isHot = (values: Float32Array, i: number): boolean => {
       const excess = excessAt(values, i);
-      const spill =
-        excessAt(values, i - 1, width) +
-        excessAt(values, i + 1, width) +
-        excessAt(values, i - width) +
-        excessAt(values, i + width);
-      // At the frame's edge the spill is unknown.
-      return (
-        excess > threshold &&
-        !(spill / 4 > MOST_SPILL * excess + threshold / HOT_SIGMAS)
+      if (!(excess > threshold)) return false;
+      const most = 2 * (MOST_SPILL * excess + SPILL_SIGMAS * noise);
+      // At the frame's edge a spill is unknown, and does not count.
+      return !(
+        excessAt(values, i - width) + excessAt(values, i + width) > most ||
+        excessAt(values, i - 1, width) + excessAt(values, i + 1, width) > most
       );
     };
     let hot = 0;

@@ -37,15 +37,19 @@ export const surveyFrame = async (
   for (let n = 0; n < rows; n++) {
     await job.checkpoint();
     const at = Math.floor(((n + 0.5) * height * channels) / rows);
-    const row = await readRows(frame, {
+    const first = at % height;
+    const count = first + 2 < height ? 3 : 1;
+    const band = await readRows(frame, {
       plane: Math.floor(at / height),
-      first: at % height,
-      count: 1,
+      first,
+      count,
     });
+    // Across rows as well as columns, so that banding counts as noise.
+    const like = (count - 1) * width + 2;
     for (let x = 0; x < width; x += stride) {
-      const value = row[x]!;
+      const value = band[x]!;
       if (value === value) values.push(value);
-      const difference = Math.abs(value - row[x + 2]!);
+      const difference = Math.abs(value - band[x + like]!);
       if (difference === difference) differences.push(difference);
     }
   }

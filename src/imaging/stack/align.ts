@@ -7,8 +7,23 @@ import { findStars } from './stars/find-stars';
 import type { Offset } from './stars/match-stars';
 import { FEWEST_MATCHES, matchStars } from './stars/match-stars';
 
+const FAR_MORE = 4;
+
 /** Whole pixels, or why no shift will do. */
 export type Placement = Offset | { reason: Phrase };
+
+const explainMiss = (found: number, guides: number): Phrase => {
+  if (found < FEWEST_MATCHES)
+    return {
+      key: 'stacking.fewStars',
+      values: { found, least: FEWEST_MATCHES },
+    };
+  // Under cloud, cosmic rays alone can pass for a few stars.
+  if (found > FAR_MORE * guides) return { key: 'stacking.poorReference' };
+  return {
+    key: guides > FAR_MORE * found ? 'stacking.poorFrame' : 'stacking.noMatch',
+  };
+};
 
 /** Finds the reference's stars, and gives what places other frames against them. */
 export const createAligner = async (
@@ -38,14 +53,6 @@ export const createAligner = async (
         };
       found = stars.length;
     }
-    return {
-      reason:
-        found < FEWEST_MATCHES
-          ? {
-              key: 'stacking.fewStars',
-              values: { found, least: FEWEST_MATCHES },
-            }
-          : { key: 'stacking.noMatch' },
-    };
+    return { reason: explainMiss(found, guides.length) };
   };
 };

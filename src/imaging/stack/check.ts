@@ -20,6 +20,11 @@ export interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
   info: FrameInfo;
 }
 
+export interface SkippedLight {
+  index: number;
+  reason: Phrase;
+}
+
 /** Lights are named by their place in the list that was checked. */
 export interface StackCheck {
   /** Why the stack cannot start. */
@@ -27,7 +32,7 @@ export interface StackCheck {
   reference: number;
   /** The reference comes first. */
   usable: number[];
-  skipped: { index: number; reason: Phrase }[];
+  skipped: SkippedLight[];
 }
 
 export const findCountFault = (count: number): Fault | null => {
@@ -98,7 +103,7 @@ export const checkStack = (
   );
   const reference = Math.max(0, partnered);
   const usable = [reference];
-  const skipped: StackCheck['skipped'] = [];
+  const skipped: SkippedLight[] = [];
   lights.forEach((light, index) => {
     if (index === reference) return;
     const reason = findMisfit(light, lights[reference]!);

@@ -18,7 +18,7 @@ export type Search = 'quick' | 'thorough';
 const MOST_STARS = 150;
 const LEAST_SEPARATION = 10;
 const RISE_SIGMAS = 5;
-// Of a star's peak, what the nearest pixel that is read still shows.
+// Of a star's level, what the nearest pixel that is read still shows.
 const RISE_SHARE = 0.25;
 const STRETCH = 48;
 const MARGIN = STAR_REACH + 4;
@@ -71,7 +71,7 @@ const scanRow = (
 
 const brightestApart = (stars: Star[]): Star[] => {
   const kept: Star[] = [];
-  for (const star of stars.sort((a, b) => b.flux - a.flux)) {
+  for (const star of stars.sort((a, b) => b.brightness - a.brightness)) {
     const { x, y } = star;
     let apart = true;
     for (let n = 0; n < kept.length && apart; n++) {
@@ -104,7 +104,7 @@ export const findStars = (
     const keepBrightest = (): void => {
       stars = brightestApart(stars);
       if (stars.length < MOST_STARS) return;
-      const faintest = Math.min(...stars.map(({ peak }) => peak));
+      const faintest = Math.min(...stars.map(({ level }) => level));
       rise = Math.max(rise, RISE_SHARE * faintest);
     };
 

@@ -18,6 +18,7 @@ const MATCH_RADIUS = 2;
 // The few stars of a thinner overlap can agree by chance.
 const LEAST_OVERLAP = 0.2;
 const STILL_RADIUS = 0.3;
+const CLEAR_MOVE = 3;
 const VOTE_ROW = 1 << 17;
 
 const medianOffset = (offsets: Offset[]): Offset => ({
@@ -69,7 +70,7 @@ const findOffset = (
   reference: Point[],
   stars: Point[],
   { width, height }: FrameShape,
-): Offset | null => {
+): (Offset & { scatter: number }) | null => {
   const guides = reference.slice(0, GUIDE_STARS);
   const pairUp = ({ dx, dy }: Offset): Offset[] =>
     guides.flatMap(({ x, y }) => {
@@ -88,7 +89,13 @@ const findOffset = (
   const overlap = (1 - Math.abs(dx) / width) * (1 - Math.abs(dy) / height);
   return matches.length >= Math.max(FEWEST_MATCHES, shared / 2) &&
     overlap >= LEAST_OVERLAP
-    ? { dx, dy }
+    ? {
+        dx,
+        dy,
+        scatter: median(
+          matches.map((match) => Math.hypot(match.dx - dx, match.dy - dy)),
+        ),
+      }
     : null;
 };
 
@@ -101,11 +108,14 @@ export const matchStars = (
   // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
   const moved = (points: Point[], others: Point[]): Point[] =>
     points.filter(({ x, y }) => !nearest(others, x, y, STILL_RADIUS));
-  const movedGuides = moved(reference, stars);
-  return (
-    findOffset(movedGuides, moved(stars, reference), shape) ??
-    (movedGuides.length < reference.length
-      ? findOffset(reference, stars, shape)
-      : null)
+  const moving = findOffset(
+    moved(reference, stars),
+    moved(stars, reference),
+    shape,
   );
+  // In a frame that has not moved, those left are only the stars measured worst.
+  return moving &&
+    Math.hypot(moving.dx, moving.dy) > CLEAR_MOVE * moving.scatter
+    ? moving
+    : findOffset(reference, stars, shape);
 };

@@ -6,19 +6,28 @@ import type { Band } from './band';
 export interface Star {
   x: number;
   y: number;
-  /** Above the local sky, as is the flux. */
-  peak: number;
+  /** Its second-brightest pixel above the local sky: the brightest may be hot. */
+  level: number;
   flux: number;
+  /** Grows with its flux, but slowly with its size: a knot of nebula is large and dim. */
+  brightness: number;
 }
 
 /** How far a star may reach from its brightest pixel. */
 export const STAR_REACH = 40;
-const SKY_RADIUS = 16;
+const SKY_RADIUS = 28;
 const PEAK_SIGMAS = 8;
 const OUTLINE = { sigmas: 3, share: 0.3 };
-// Two opposite neighbours of the sharpest real star hold more than this of its peak.
-const LEAST_SPILL = 0.1;
+// The sharpest real star lights three pixels around it with this share of its peak.
+const LEAST_SPILL = 0.05;
+// Debayering spreads a hot green pixel to four.
+const FEWEST_LIT = { mono: 3, bayer: 3, rgb: 5 };
 const MOST_ELONGATION = 4;
+// So many pixels far above a star's level are a brighter star; fewer are hot.
+const OUTSHINING = { times: 2, pixels: 3 };
+// The last four join a mosaic's red pixels, which in a nebula stand far above the rest.
+const STEP_X = [-1, 0, 1, -1, 1, -1, 0, 1, -2, 2, 0, 0];
+const STEP_Y = [-1, -1, -1, 0, 0, 1, 1, 1, 0, 0, -2, 2];
 const SEEN = 1;
 const QUEUED = 2;
 
@@ -30,8 +39,9 @@ export const createStarMeter = (
 ): ((x: number, y: number) => Star | null) => {
   const marks = new Uint8Array(width * height);
   const radius = Math.min(SKY_RADIUS, 2 * (Math.min(width, height) >> 3));
+  const steps = colourFormat === 'bayer' ? 12 : 8;
   const ring: number[] = [];
-  // One sky for each cell of a mosaic, which levels its colours.
+  // One sky for each cell of a mosaic, which levels its colours, stated or not.
   const skies = [0, 0, 0, 0];
 
   const skyAround = (x: number, y: number): number => {
@@ -50,38 +60,34 @@ export const createStarMeter = (
     at(y * width + x) - skies[2 * (y & 1) + (x & 1)]!;
 
   const inside = (x: number, y: number): boolean =>
-    x > 0 && y > 0 && x < width - 1 && y < height - 1;
+    x > 1 && y > 1 && x < width - 2 && y < height - 2;
 
   const isWide = (x: number, y: number, peak: number): boolean => {
     const least = Math.max(LEAST_SPILL * peak, OUTLINE.sigmas * noise);
-    return (
-      excess(x - 1, y) + excess(x + 1, y) > least &&
-      excess(x, y - 1) + excess(x, y + 1) > least &&
-      // Debayering spreads a hot green pixel sideways, but not to its corners.
-      (colourFormat !== 'rgb' ||
-        excess(x - 1, y - 1) +
-          excess(x + 1, y + 1) +
-          excess(x + 1, y - 1) +
-          excess(x - 1, y + 1) >
-          least)
-    );
+    let lit = 0;
+    for (let step = 0; step < 8; step++)
+      if (excess(x + STEP_X[step]!, y + STEP_Y[step]!) > least) lit++;
+    return lit >= FEWEST_LIT[colourFormat];
   };
 
   /** The whole outline gives the centre, since a clipped or defocused star has no one peak. */
-  const trace = (peakX: number, peakY: number, peak: number): Star | null => {
-    const outline = Math.max(OUTLINE.sigmas * noise, OUTLINE.share * peak);
+  const trace = (peakX: number, peakY: number, level: number): Star | null => {
+    const outline = Math.max(OUTLINE.sigmas * noise, OUTLINE.share * level);
     const queue = [peakY * width + peakX];
     marks[queue[0]!] = QUEUED;
     let [flux, sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0, 0];
     let whole = true;
-    let outshone = false;
-    for (let n = 0; n < queue.length && !outshone; n++) {
+    let brighter = 0;
+    for (let n = 0; n < queue.length && brighter < OUTSHINING.pixels; n++) {
       const x = queue[n]! % width;
       const y = (queue[n]! - x) / width;
-      const value = excess(x, y);
+      let value = excess(x, y);
       const u = x - peakX;
       const v = y - peakY;
-      outshone = value > 2 * peak;
+      if (value > OUTSHINING.times * level) {
+        value = level;
+        brighter++;
+      }
       flux += value;
       sumX += value * u;
       sumY += value * v;
@@ -92,16 +98,17 @@ export const createStarMeter = (
         whole = false;
         break;
       }
-      for (let row = y - 1; row <= y + 1; row++) {
-        for (let column = x - 1; column <= x + 1; column++) {
-          const index = row * width + column;
-          if (marks[index]! < QUEUED && excess(column, row) > outline) {
-            marks[index]! += QUEUED;
-            queue.push(index);
-          }
+      for (let step = 0; step < steps; step++) {
+        const column = x + STEP_X[step]!;
+        const row = y + STEP_Y[step]!;
+        const index = row * width + column;
+        if (marks[index]! < QUEUED && excess(column, row) > outline) {
+          marks[index]! += QUEUED;
+          queue.push(index);
         }
       }
     }
+    const outshone = brighter === OUTSHINING.pixels;
     // The wing of a brighter star leaves that star to be found by its own peak.
     for (const index of queue)
       marks[index] = outshone ? marks[index]! & SEEN : SEEN;
@@ -114,35 +121,44 @@ export const createStarMeter = (
     const mean = (across + down) / 2 + 1 / 12;
     const stretch = Math.hypot((across - down) / 2, sumXY / flux - u * v);
     if (mean + stretch > MOST_ELONGATION ** 2 * (mean - stretch)) return null;
-    return { x: peakX + u, y: peakY + v, peak, flux };
+    return {
+      x: peakX + u,
+      y: peakY + v,
+      level,
+      flux,
+      brightness: flux / queue.length ** 0.8,
+    };
   };
 
   return (seedX, seedY) => {
     if (marks[seedY * width + seedX]) return null;
     const sky = skyAround(seedX, seedY);
-    let peak = at(seedY * width + seedX) - sky;
-    if (!(peak > OUTLINE.sigmas * noise)) return null;
-    skies.fill(sky);
-    for (let cell = 1; cell < 4 && colourFormat === 'bayer'; cell++) {
+    if (!(at(seedY * width + seedX) - sky > OUTLINE.sigmas * noise))
+      return null;
+    skies[2 * (seedY & 1) + (seedX & 1)] = sky;
+    for (let cell = 1; cell < 4; cell++) {
       const [x, y] = [seedX + (cell & 1), seedY + (cell >> 1)];
       skies[2 * (y & 1) + (x & 1)] = skyAround(x, y);
     }
+    let peak = 0;
+    let second = 0;
     let peakX = seedX;
     let peakY = seedY;
     for (let y = seedY - 1; y <= seedY + 1; y++) {
       for (let x = seedX - 1; x <= seedX + 1; x++) {
         const value = excess(x, y);
         if (value > peak) {
+          second = peak;
           peak = value;
           peakX = x;
           peakY = y;
-        }
+        } else if (value > second) second = value;
       }
     }
     return peak > PEAK_SIGMAS * noise &&
       inside(peakX, peakY) &&
       isWide(peakX, peakY, peak)
-      ? trace(peakX, peakY, peak)
+      ? trace(peakX, peakY, second)
       : null;
   };
 };

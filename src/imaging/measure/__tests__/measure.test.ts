@@ -1,0 +1,80 @@
+import { memoryFrame } from '@testing/frames';
+import { createNight } from '@testing/lights';
+
+import { inspectFrame, withFrame } from '@/fits/frame';
+import { MemoryFile } from '@/fits/memory-file';
+import { calibrateLight } from '@/imaging/calibration/calibrate-light';
+import { createJob } from '@/imaging/job';
+import { measureFlatness } from '@/imaging/measure/flatness';
+import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import { surveyFrame } from '@/imaging/measure/survey';
+import { expose } from '@/imaging/simulation/sensor';
+
+const job = createJob();
+const figures = async (frame) => [
+  await countHotPixels(frame, job),
+  await measureFlatness(frame, job),
+];
+
+test.each([null, 'RGGB'])(
+  'calibration takes away hot pixels and vignetting, with mosaic %s',
+  async (pattern) => {
+    const night = createNight(
+      { width: 800, height: 600, pattern, dustMotes: 0 },
+      { stars: 300 },
+    );
+    const light = night.shoot();
+    const [hot, flatness] = await figures(await inspectFrame(light));
+    expect(hot).toBeGreaterThanOrEqual(56);
+    expect(hot).toBeLessThanOrEqual(60);
+    // The corner patches lose 0.81 × 30% of the sky, above a pedestal of 512.
+    const sky = pattern ? 825 : 1000;
+    expect(flatness).toBeCloseTo((512 + 0.757 * sky) / (512 + sky), 2);
+
+    const sink = new MemoryFile('out.fits');
+    await calibrateLight(
+      light,
+      { dark: night.dark(), flat: night.flat() },
+      sink,
+      job,
+    );
+    const [hotAfter, flatnessAfter] = await figures(await inspectFrame(sink));
+    expect(hotAfter).toBeLessThanOrEqual(2);
+    expect(flatnessAfter).toBeCloseTo(1, 2);
+  },
+);
+
+test('a dark’s hot pixels, level and noise are its sensor’s', async () => {
+  const { sensor } = createNight({ width: 800, height: 600, hotPixels: 200 });
+  const dark = await memoryFrame(
+    sensor,
+    expose(sensor, { seed: 1, exposureSec: 60 }),
+  );
+  expect(await countHotPixels(dark, job)).toBe(
+    sensor.darkCurrent.filter((rate) => rate > 1).length,
+  );
+  const { level, noise } = await withFrame(dark, (open) =>
+    surveyFrame(open, job),
+  );
+  expect(level).toBe(512);
+  expect(noise / Math.sqrt(64 + 12)).toBeCloseTo(1, 1);
+});
+
+test.each([
+  [20, 7, 1],
+  [20, 0, null],
+  [20, NaN, null],
+  [1, 7, null],
+])(
+  'a frame %d a side of all %d has no hot pixels',
+  async (side, value, flatness) => {
+    const frame = await memoryFrame(
+      { width: side, height: side },
+      Array(side * side).fill(value),
+      {
+        bitpix: -32,
+      },
+    );
+    expect(await figures(frame)).toEqual([0, flatness]);
+  },
+);

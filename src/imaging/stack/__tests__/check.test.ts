@@ -1,0 +1,81 @@
+import { say } from '@testing/lights';
+
+import { makeCard } from '@/fits/cards';
+import { describeFrame } from '@/fits/frame-info';
+import { checkStack } from '@/imaging/stack/check';
+
+const light = (width, cards = {}, patternByHand = null) => ({
+  info: describeFrame(
+    Object.entries(cards).map(([key, value]) => makeCard(key, value)),
+    { width, height: 20, channels: 1 },
+    16,
+  ),
+  patternByHand,
+});
+const RGGB = { BAYERPAT: 'RGGB' };
+
+const check = (lights, masters = {}) => {
+  const { blocker, usable, skipped } = checkStack(lights, masters);
+  return blocker
+    ? say(blocker.phrase)
+    : {
+        usable,
+        skipped: skipped.map(({ index, reason }) => [index, say(reason)]),
+      };
+};
+
+test('Start needs two lights of one size', () => {
+  expect(check([])).toBe('Include at least 2 lights');
+  expect(check([light(30)])).toBe('Include at least 2 lights');
+  expect(check([light(30), light(40)])).toContain(
+    'Size mismatch: 40×20, the reference is 30×20',
+  );
+});
+
+test('the first light is the reference, even where another size is commoner', () => {
+  expect(
+    check([30, 40, 40, 40, 30].map((width) => light(width))).usable,
+  ).toEqual([0, 4]);
+});
+
+test('a first light that no other fits is skipped, and masters go by the next', () => {
+  const lights = [light(30), light(40), light(40)];
+  expect(check(lights, { dark: light(40) })).toEqual({
+    usable: [1, 2],
+    skipped: [[0, 'Size mismatch: 30×20, the reference is 40×20']],
+  });
+  expect(check(lights, { dark: light(30) })).toContain(
+    'Calibration size mismatch',
+  );
+});
+
+test('another mosaic is skipped; an unstated one only from another camera', () => {
+  expect(
+    check([
+      light(30, { ...RGGB, INSTRUME: 'MC', ROWORDER: 'TOP-DOWN' }),
+      light(30, { BAYERPAT: 'GRBG' }),
+      light(30),
+      light(30, { INSTRUME: 'MM' }),
+      light(30, { ...RGGB, ROWORDER: 'BOTTOM-UP' }),
+    ]),
+  ).toEqual({
+    usable: [0, 2, 4],
+    skipped: [
+      [1, 'Colour mismatch: GRBG, the reference is RGGB'],
+      [3, 'Colour mismatch: mono, the reference is RGGB'],
+    ],
+  });
+});
+
+test('a pattern set by hand on the reference outranks every header', () => {
+  expect(
+    check([light(30, {}, 'BGGR'), light(30, RGGB), light(30)]).usable,
+  ).toEqual([0, 1, 2]);
+});
+
+test('more lights than the limit are refused', () => {
+  expect(check(Array(1000).fill(light(30))).usable).toHaveLength(1000);
+  expect(check(Array(1001).fill(light(30)))).toBe(
+    'Too many frames: 1001. The limit is 1000 a job',
+  );
+});

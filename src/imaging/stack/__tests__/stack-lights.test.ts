@@ -1,0 +1,179 @@
+import { memoryFits } from '@testing/frames';
+import { createNight, say, stackInMemory } from '@testing/lights';
+
+import { findText } from '@/fits/cards';
+import { createJob } from '@/imaging/job';
+
+const night = createNight({ width: 200, height: 160 });
+const overcast = (light) => light.map(() => 3000);
+const failure = (...request) =>
+  stackInMemory(...request).then(
+    () => null,
+    (fault) => [fault.code, say(fault.phrase)],
+  );
+const plain = (values, options?) =>
+  memoryFits({ width: values.length, height: 1 }, values, options);
+
+test('the header keeps the reference’s true cards and records the stack', async () => {
+  const colour = { ...night.sensor, pattern: 'RGGB' };
+  const cards = {
+    OBJECT: 'M 27',
+    NCOMBINE: 9,
+    XBAYROFF: 0,
+    DATAMIN: 3,
+    ROWORDER: 'TOP-DOWN',
+  };
+  const flatName = `平场 🌙 it's 100% ${'long '.repeat(20)}.fits`;
+  const stack = await stackInMemory(
+    [cards, { OBJECT: 'other' }].map((each) =>
+      memoryFits(colour, night.counts(), { cards: each }),
+    ),
+    {
+      masters: {
+        dark: night.dark(),
+        flat: memoryFits(colour, night.sensor.response, {
+          name: flatName,
+          bitpix: -32,
+        }),
+      },
+    },
+  );
+  const values = (...keys) => keys.map((key) => findText(stack.cards, key));
+  expect(
+    values(
+      'OBJECT',
+      'ROWORDER',
+      'NCOMBINE',
+      'STACKMTH',
+      'CALIBDRK',
+      'CALIBFLT',
+    ),
+  ).toEqual([
+    'M 27',
+    'TOP-DOWN',
+    '2',
+    'sigma',
+    'dark.fits',
+    flatName.replace('平场 🌙', '?? ?'),
+  ]);
+  expect(
+    values('BAYERPAT', 'XBAYROFF', 'DATAMIN', 'BZERO', 'CALIBIAS'),
+  ).toEqual(Array(5).fill(null));
+  expect(stack.info).toMatchObject({ bitpix: -32, channels: 3 });
+});
+
+test('lights of another size are skipped and named, even the first', async () => {
+  const odd = plain([1, 2], { name: 'odd.fits' });
+  const { frames, skipped } = await stackInMemory([
+    odd,
+    night.shoot(),
+    night.shoot(3, 1),
+  ]);
+  expect(frames).toMatchObject([
+    { index: 1, dx: 0, dy: 0 },
+    { index: 2, dx: 3, dy: 1 },
+  ]);
+  expect(skipped).toMatchObject([{ file: 'odd.fits', index: 0 }]);
+});
+
+test('a starless first light is named as the cause', async () => {
+  const first = night.shoot(0, 0, overcast);
+  expect(await failure([first, night.shoot(), night.shoot()])).toEqual([
+    'too-few-frames',
+    expect.stringContaining(
+      `The first light, ${first.name}, has too few stars`,
+    ),
+  ]);
+});
+
+test('one usable frame is a failure, with the other’s reason', async () => {
+  const second = night.shoot(0, 0, overcast);
+  expect(await failure([night.shoot(), second])).toEqual([
+    'too-few-frames',
+    expect.stringContaining(`${second.name}: Too few stars`),
+  ]);
+});
+
+test('too many lights are refused before any is opened', async () => {
+  const file = { name: 'light.fits', open: jest.fn() };
+  expect((await failure(Array(1001).fill(file)))[0]).toBe('too-large');
+  expect(file.open).not.toHaveBeenCalled();
+});
+
+test('without alignment a mean is the plain mean of the pixels that are there', async () => {
+  const lights = [
+    [10, 20, NaN],
+    [30, NaN, NaN],
+  ].map((values) => plain(values, { bitpix: -32 }));
+  const { planes } = await stackInMemory(lights, {
+    alignment: 'none',
+    method: 'mean',
+  });
+  expect([...planes[0]]).toEqual([20, 20, 0]);
+});
+
+test.each([
+  [[10, 20], 8, [2570, 5140]],
+  [[2570 / 65535, 5140 / 65535], -32, [2570, 5140]],
+])(
+  'a light of %j is brought to the reference’s counts',
+  async (values, bitpix, expected) => {
+    const { planes } = await stackInMemory(
+      [plain(expected), plain(values, { bitpix })],
+      {
+        alignment: 'none',
+        method: 'mean',
+      },
+    );
+    expect([...planes[0]].map(Math.round)).toEqual(expected);
+  },
+);
+
+test.each([[[7]], [[7, 7, 7]], [[NaN, 3]]])(
+  'frames of %j give a message or a plain result',
+  async (values) => {
+    const lights = [0, 1, 2].map(() => plain(values, { bitpix: -32 }));
+    expect((await failure(lights))[1]).toContain('too few stars');
+    for (const method of ['sigma', 'median']) {
+      const { planes } = await stackInMemory(lights, {
+        alignment: 'none',
+        method,
+      });
+      expect([...planes[0]]).toEqual(values.map((value) => value || 0));
+    }
+  },
+);
+
+test('a light that is blank all over is not counted', async () => {
+  const lights = [
+    [5, 6],
+    [NaN, NaN],
+    [5, 6],
+  ].map((values) => plain(values, { bitpix: -32 }));
+  const { info, skipped } = await stackInMemory(lights, { alignment: 'none' });
+  expect([info.combinedCount, skipped.map(({ index }) => index)]).toEqual([
+    2,
+    [1],
+  ]);
+});
+
+test('progress goes forward through its stages, each to n of N', async () => {
+  const reports = [];
+  await stackInMemory(
+    [night.shoot(), night.shoot(1, 1), night.shoot(2, 2)],
+    { masters: { dark: night.dark() } },
+    createJob({ onProgress: (progress) => reports.push(progress) }),
+  );
+  const last = new Map(
+    reports.map(({ stage, done, total }) => [stage, `${done}/${total}`]),
+  );
+  expect([...last]).toEqual([
+    ['reading', '3/3'],
+    ['calibrating', '1/1'],
+    ['aligning', '3/3'],
+    ['combining', '3/3'],
+  ]);
+  const fractions = reports.map(({ fraction }) => fraction);
+  expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
+  expect(fractions.at(-1)).toBe(1);
+});

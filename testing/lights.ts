@@ -1,0 +1,75 @@
+import { MemoryFile } from '@/fits/memory-file';
+import { i18n } from '@/i18n';
+import { sayPhrase } from '@/i18n/phrase';
+import { createJob } from '@/imaging/job';
+import { createSensor, expose } from '@/imaging/simulation/sensor';
+import { createSky, renderSky } from '@/imaging/simulation/sky';
+import { stackLights } from '@/imaging/stack/stack-lights';
+
+import { memoryFits, readWhole } from './frames';
+
+export const say = (phrase) => sayPhrase(i18n.t, phrase);
+
+/** A simulated camera under one sky. `light` and `counts` options edit an exposure. */
+export const createNight = (sensorOptions = {}, skyOptions = {}) => {
+  const sensor = createSensor({
+    seed: 1,
+    width: 320,
+    height: 240,
+    ...sensorOptions,
+  });
+  const sky = createSky(sensor, { seed: 2, stars: 80, ...skyOptions });
+  let shots = 0;
+  const counts = (dx = 0, dy = 0, edit = (light) => light) =>
+    expose(sensor, {
+      seed: 100 + shots++,
+      exposureSec: 60,
+      light: edit(renderSky(sensor, sky, dx, dy)),
+    });
+  return {
+    sensor,
+    sky,
+    counts,
+    shoot: (dx = 0, dy = 0, edit?) =>
+      memoryFits(sensor, counts(dx, dy, edit), { name: `light${shots}.fits` }),
+    /** Masters with no noise of their own. */
+    dark: () =>
+      memoryFits(
+        sensor,
+        sensor.darkCurrent.map((rate) => 500 + 60 * rate),
+        { name: 'dark.fits', bitpix: -32 },
+      ),
+    flat: () =>
+      memoryFits(sensor, sensor.response, { name: 'flat.fits', bitpix: -32 }),
+  };
+};
+
+export const stackRequest = (lights, options = {}) => ({
+  lights,
+  masters: {},
+  alignment: 'translation',
+  method: 'sigma',
+  kappa: 2.5,
+  ...options,
+});
+
+/** The result of a stack together with the file that it wrote. */
+export const stackInMemory = async (
+  lights,
+  options = {},
+  job = createJob(),
+) => {
+  const sink = new MemoryFile('stack.fits');
+  const result = await stackLights(stackRequest(lights, options), sink, job);
+  return {
+    ...result,
+    ...(await readWhole(sink)),
+    offsets: result.frames.map(({ dx, dy }) => [dx, dy]),
+  };
+};
+
+export const turnOver = (values, width) =>
+  values.map(
+    (_, i) =>
+      values[values.length - width * (Math.floor(i / width) + 1) + (i % width)],
+  );

@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { planSampleNight } from '@/imaging/simulation/sample-night';
+
+import {
+  astropy,
+  engine,
+  fitsverify,
+  FRAMES,
+  needsFrames,
+  readTable,
+  scratchFolder,
+  siril,
+} from './peers';
+
+const folder = scratchFolder();
+const DARK = join(FRAMES, 'siril-masters/oscaar-dark.fit');
+
+const stack = (name, ...args) => {
+  const out = join(folder, name);
+  const { status, results } = engine('stack', '--out', out, ...args);
+  return { out, status, ...results[0] };
+};
+
+const measuredSet = (set) =>
+  readTable('OFFSETS.tsv')
+    .filter(({ path }) => path.startsWith(set))
+    .map(({ path, dx, dy }) => ({
+      file: join(FRAMES, path),
+      dx: Number(dx),
+      dy: Number(dy),
+    }));
+
+for (const [set, ...flags] of [
+  ['oscaar-tres1'],
+  ['oscaar-tres1', '--dark', DARK],
+  ['als-m27'],
+]) {
+  test(
+    `${set} ${flags[0] ?? 'alone'} aligns as sep and astroalign do`,
+    needsFrames,
+    () => {
+      const measured = measuredSet(set);
+      const files = measured.map(({ file }) => file);
+      const { frames, out } = stack('aligned.fits', ...flags, ...files);
+      assert.deepEqual(
+        frames.map(({ file }) => file),
+        files,
+      );
+      frames.forEach(({ file, dx, dy }, n) =>
+        assert.ok(
+          Math.hypot(dx - measured[n].dx, dy - measured[n].dy) < 1,
+          `${file}: ${dx}, ${dy}`,
+        ),
+      );
+      assert.match(fitsverify(out), /^verification OK/);
+    },
+  );
+}
+
+test(
+  'a first light with only cosmic rays is named as the cause',
+  needsFrames,
+  () => {
+    const lights = measuredSet('oscaar-tres1')
+      .slice(0, 3)
+      .map(({ file }) => file);
+    const capped = join(FRAMES, 'oscaar-tres1/dark/tres1-011d.fit');
+    const { status, message, out } = stack('starless.fits', capped, ...lights);
+    assert.equal(status, 1);
+    assert.match(message, /first light.* has too few stars/);
+    assert.ok(!existsSync(out));
+  },
+);
+
+test('real lights stack as numpy and astropy stack them', needsFrames, () => {
+  const files = measuredSet('oscaar-tres1').map(({ file }) => file);
+  const runs = Object.fromEntries(
+    ['mean', 'median', 'sigma'].map((method) => [
+      method,
+      stack(`${method}.fits`, '--combine', method, '--dark', DARK, ...files),
+    ]),
+  );
+  const errors = astropy(
+    `
+from astropy.stats import sigma_clip
+dark = 65535 * fits.getdata(args["dark"]).astype(float)
+cube, skies = [], []
+for frame in args["runs"]["mean"]["frames"]:
+    light = fits.getdata(frame["file"]) - dark
+    padded = np.pad(light, 100, constant_values=np.nan)
+    cube.append(np.roll(padded, (-frame["dy"], -frame["dx"]), (0, 1))[100:-100, 100:-100])
+    skies.append(np.median(light))
+cube = np.array(cube)
+levelled = cube + (skies[0] - np.array(skies))[:, None, None]
+clipped = sigma_clip(levelled, 2.5, maxiters=2, cenfunc="mean", axis=0).mean(0).filled(np.nan)
+clipped[np.isfinite(cube).sum(0) < 8] = np.nan
+expected = {"mean": np.nanmean(cube, 0), "median": np.nanmedian(levelled, 0), "sigma": clipped}
+print(json.dumps({
+    method: np.nanpercentile(abs(fits.getdata(run["out"]) - expected[method]), [95, 100]).tolist()
+    for method, run in args["runs"].items()}))`,
+    { dark: DARK, runs },
+  );
+  assert.ok(errors.mean[1] < 0.02, `mean ${errors.mean}`);
+  // Our sky medians come from a sample. One frame's noise is 50 counts.
+  assert.ok(errors.median[1] < 3, `median ${errors.median}`);
+  assert.ok(errors.sigma[0] < 2, `sigma ${errors.sigma}`);
+});
+
+test('a colour stack passes fitsverify and has the same values in astropy and Siril', () => {
+  const write = ({ name, encode }) => {
+    const path = join(
+      folder,
+      name.replace('sample', `暗场 🌙 'it' 100% ${'x'.repeat(70)}`),
+    );
+    writeFileSync(path, encode());
+    return path;
+  };
+  const night = planSampleNight();
+  const named = (type) => night.filter(({ name }) => name.includes(type));
+  const { out } = stack(
+    'colour.fit',
+    '--dark',
+    write(named('dark')[0]),
+    ...named('light').slice(0, 3).map(write),
+  );
+  assert.match(fitsverify(out), /^verification OK/);
+
+  siril(folder, ['load colour', 'save resaved']);
+  const seen = astropy(
+    `
+ours, header = fits.getdata(args["out"], header=True)
+theirs = 65535 * fits.getdata(args["resaved"]).astype(float)
+print(json.dumps({
+    "shape": ours.shape, "count": header["NCOMBINE"], "mosaic": "BAYERPAT" in header,
+    "peak": bool(np.float32(header["DATAMAX"]) == ours.max()),
+    "same": bool(np.allclose(ours, theirs, rtol=1e-6, atol=1e-3))}))`,
+    { out, resaved: join(folder, 'resaved.fit') },
+  );
+  assert.deepEqual(seen, {
+    shape: [3, 480, 720],
+    count: 3,
+    mosaic: false,
+    peak: true,
+    same: true,
+  });
+});
