@@ -6,12 +6,12 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
-import { projectRecords } from '@/stores/projects.store';
 import { askText, askToConfirm } from '@/stores/question.store';
 import { newId } from '@/stores/record-store';
 
 import { forgetFiles } from './housekeeping';
 import { isUnsaved } from './outputs';
+import { emptySlotsOf, projectsUsingMaster } from './slots';
 
 const withoutExtension = (name: string): string =>
   name.replace(/(?!^)\.(fits?|fts)$/i, '');
@@ -56,14 +56,11 @@ export const renameMaster = async ({
 export const removeMaster = async ({
   id,
   name,
-  type,
   fileRefId,
 }: MasterRecord): Promise<boolean> => {
   const file = fileRecords.find(fileRefId);
   const unsaved = file !== undefined && isUnsaved(file);
-  const users = () =>
-    projectRecords.all().filter(({ slots }) => slots[type].masterId === id);
-  const projects = users()
+  const projects = projectsUsingMaster(id)
     .map((project) => `“${project.name}”`)
     .join(', ');
   const fate: Phrase = {
@@ -77,13 +74,7 @@ export const removeMaster = async ({
     { key: 'common.remove' },
   );
   if (!agreed) return false;
-  for (const project of users()) {
-    // As the user's own choice, so that no other master slips in unseen.
-    const none = { masterId: null, chosenByUser: true };
-    projectRecords.patch(project.id, {
-      slots: { ...project.slots, [type]: none },
-    });
-  }
+  emptySlotsOf(id);
   masterRecords.remove(id);
   await forgetFiles([fileRefId]);
   return true;

@@ -1,27 +1,34 @@
 import { z } from 'zod';
 
+import { MASTER_TYPES } from '@/fits/frame-info';
 import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { ALIGNMENTS } from '@/imaging/stack/alignment';
 
 import { storedPhrase } from './phrase-schema';
 import { createRecordStore } from './record-store';
 
-const slot = z.object({
-  masterId: z.string().nullable(),
-  /** The user's own choice, None included, is never overridden. */
-  chosenByUser: z.boolean(),
+const stackResult = z.object({
+  fileRefId: z.string(),
+  stacked: z.int(),
+  skipped: z.array(
+    z.object({ fileRefId: z.string(), name: z.string(), reason: storedPhrase }),
+  ),
 });
 
 const projectRecord = z.object({
   id: z.string(),
   name: z.string(),
   lights: z.array(z.object({ fileRefId: z.string(), included: z.boolean() })),
-  slots: z.object({ bias: slot, dark: slot, flat: slot }),
-  alignment: z.enum(['none', 'translation']),
+  /** The user's own choices: a master's id, or null for None. Other slots fill themselves. */
+  chosenMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string().nullable()),
+  alignment: z.enum(ALIGNMENTS),
   combine: z.enum(COMBINE_METHODS),
   kappa: z.number(),
   status: z.enum(['draft', 'running', 'done', 'failed']),
+  /** Why the last run failed, until the project is changed or run again. */
   error: storedPhrase.nullable(),
-  resultFileRefId: z.string().nullable(),
+  /** Of the last run that finished. */
+  result: stackResult.nullable(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
@@ -30,10 +37,8 @@ export type ProjectRecord = z.infer<typeof projectRecord>;
 
 export const projectRecords = createRecordStore('project', projectRecord);
 
-export const fileIdsOfProject = ({
-  lights,
-  resultFileRefId,
-}: ProjectRecord): string[] => [
-  ...lights.map(({ fileRefId }) => fileRefId),
-  ...(resultFileRefId ? [resultFileRefId] : []),
-];
+export const useProjectRecord = (id: string): ProjectRecord | undefined =>
+  projectRecords.use(({ byId }) => byId[id]);
+
+export const fileIdsOfProject = ({ lights, result }: ProjectRecord): string[] =>
+  [...lights, ...(result ? [result] : [])].map(({ fileRefId }) => fileRefId);

@@ -1,0 +1,50 @@
+import { isFault } from '@/fits/fault';
+import type { Phrase } from '@/i18n/phrase';
+import { fileRecords } from '@/stores/files.store';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { askChoice } from '@/stores/question.store';
+
+import { checkAccess } from './files';
+import { isUnsaved, saveOutput } from './outputs';
+
+/** Under the project's name as it is now. False if the dialog is dismissed. */
+export const saveResult = async ({
+  name,
+  result,
+}: ProjectRecord): Promise<boolean> =>
+  result !== null && saveOutput(result.fileRefId, name);
+
+/** Whether the app has the only copy of this project's result. */
+export const holdsUnsavedResult = async ({
+  result,
+}: ProjectRecord): Promise<boolean> => {
+  const file = result && fileRecords.find(result.fileRefId);
+  return (
+    !!file && isUnsaved(file) && !isFault(await checkAccess(file.id), 'moved')
+  );
+};
+
+/** True once an unsaved result is saved, or the user has given it up. */
+export const settleUnsavedResult = async (
+  project: ProjectRecord,
+  title: Phrase,
+  intent: 'replace' | 'delete',
+): Promise<boolean> => {
+  const answer = await askChoice({
+    title,
+    message: { key: `projects.unsaved.${intent}Message` },
+    choices: [
+      {
+        value: 'lose',
+        label: { key: `projects.unsaved.${intent}` },
+        fill: 'stop',
+      },
+      {
+        value: 'save',
+        label: { key: 'projects.unsaved.saveFirst' },
+        fill: 'go',
+      },
+    ],
+  });
+  return answer === 'save' ? saveResult(project) : answer === 'lose';
+};

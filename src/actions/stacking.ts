@@ -1,0 +1,113 @@
+import { explainFault, isFault } from '@/fits/fault';
+import type { Job, JobStatus } from '@/imaging/job';
+import { stackLights } from '@/imaging/stack/stack-lights';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/projects.store';
+import { flushRecords } from '@/stores/record-storage';
+import { useStackRun } from '@/stores/stack-run.store';
+
+import { frameFileOf } from './files';
+import { forgetFiles } from './housekeeping';
+import { runJob } from './jobs';
+import { passMemoryGuard } from './memory-guard';
+import { writeOutput } from './outputs';
+import { masterFilesOf, setupOf } from './project-setup';
+import { holdsUnsavedResult, settleUnsavedResult } from './results';
+
+const stack = async (
+  project: ProjectRecord,
+  job: Job,
+): Promise<ProjectRecord['result']> => {
+  const { included, masters } = setupOf(project);
+  const request = {
+    lights: included.map(frameFileOf),
+    masters: masterFilesOf(masters),
+    alignment: project.alignment,
+    method: project.combine,
+    kappa: project.kappa,
+  };
+  const { record, result } = await writeOutput(
+    project.name,
+    'temporary',
+    async (sink) => {
+      const stacked = await stackLights(request, sink, job);
+      // A cancel during the last strip still leaves no file.
+      await job.checkpoint();
+      return stacked;
+    },
+  );
+  return {
+    fileRefId: record.id,
+    stacked: result.frames.length,
+    skipped: result.skipped.map(({ index, file, reason }) => ({
+      fileRefId: included[index]!.id,
+      name: file,
+      reason,
+    })),
+  };
+};
+
+const run = async (project: ProjectRecord): Promise<void> => {
+  const { id } = project;
+  const controller = new AbortController();
+  const mark = (change: Partial<ProjectRecord>): void =>
+    projectRecords.patch(id, {
+      error: null,
+      updatedAt: new Date().toISOString(),
+      ...change,
+    });
+  const onStatus = (status: JobStatus): void =>
+    useStackRun.setState({ run: { projectId: id, controller, status } });
+  try {
+    const result = await runJob(
+      async (job) => {
+        mark({ status: 'running' });
+        // Stored first, so that the next launch knows of a run that was killed.
+        await flushRecords();
+        return stack(project, job);
+      },
+      { signal: controller.signal, onStatus },
+    );
+    mark({ status: 'done', result });
+  } catch (error) {
+    mark(
+      isFault(error, 'cancelled')
+        ? { status: 'draft' }
+        : { status: 'failed', error: explainFault(error) },
+    );
+  } finally {
+    useStackRun.setState({ run: null });
+  }
+  // The earlier result goes only now that another has taken its place.
+  await forgetFiles(project.result ? [project.result.fileRefId] : []);
+};
+
+const readyProject = (id: string): ProjectRecord | undefined => {
+  const project = projectRecords.find(id);
+  return project && !useStackRun.getState().run && !setupOf(project).blocker
+    ? project
+    : undefined;
+};
+
+/** Asks what has to be asked, then runs to the end. How the run ended is in the project's record. */
+export const startStack = async (id: string): Promise<void> => {
+  const project = readyProject(id);
+  if (!project || !(await passMemoryGuard(project))) return;
+  const mayReplace =
+    !(await holdsUnsavedResult(project)) ||
+    (await settleUnsavedResult(
+      project,
+      { key: 'projects.unsaved.title' },
+      'replace',
+    ));
+  // Asked again, since a second tap may have got here first.
+  const current = mayReplace && readyProject(id);
+  if (current) await run(current);
+};
+
+export const cancelStack = (): void =>
+  useStackRun.getState().run?.controller.abort();
+
+/** The reason stays in view on the project's screen. */
+export const leaveFailure = (id: string): void =>
+  projectRecords.patch(id, { status: 'draft' });
