@@ -79,6 +79,18 @@ const nameStale = ([first, ...others]: FileRecord[]): Phrase | null =>
       }
     : null;
 
+/** Newest first. */
+export const listMasters = (
+  filesById = fileRecords.use.getState().byId,
+  mastersById = masterRecords.use.getState().byId,
+): ListedMaster[] =>
+  Object.values(mastersById)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .flatMap((master) => {
+      const file = filesById[master.fileRefId];
+      return file ? [{ ...master, file, info: infoOf(file) }] : [];
+    });
+
 export const setupOf = (
   project: ProjectRecord,
   filesById = fileRecords.use.getState().byId,
@@ -105,12 +117,7 @@ export const setupOf = (
     fitting.skipped.map(({ index, reason }) => [included[index], reason]),
   );
 
-  const library = Object.values(mastersById)
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .flatMap((master) => {
-      const file = filesById[master.fileRefId];
-      return file ? [{ ...master, file, info: infoOf(file) }] : [];
-    });
+  const library = listMasters(filesById, mastersById);
   const infos = usable.map(infoOf);
   const slot = (type: MasterType): Slot =>
     fillSlot(type, project.chosenMasters[type], library, infos);
