@@ -11,7 +11,7 @@ import { inSteps } from './steps';
 import type { Texture } from './texture';
 import { packTexture } from './texture';
 
-const TILE_SIDE = 256;
+export const TILE_SIDE = 256;
 const READ_BYTES = 1 << 21;
 
 /** The tiles of the frame's fixed grid that `area` touches, nearest its centre first. */

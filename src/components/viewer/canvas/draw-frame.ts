@@ -1,0 +1,115 @@
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
+
+import type { Levels } from '@/imaging/preview/stretch';
+
+import type { Layer } from './layer';
+import type { Stage, View } from './viewport';
+
+// All in `float`: on a phone's GPU `half` has 11 bits. Codes cannot be
+// interpolated byte by byte, so blending comes after the stretch.
+const STRETCH = Skia.RuntimeEffect.Make(`
+uniform shader codes;
+uniform float2 size;
+uniform float channels;
+uniform float blended;
+uniform float3 black;
+uniform float3 slope;
+uniform float power;
+
+float codeAt(float2 texel) {
+  float3 bytes = floor(float3(codes.eval(texel).rgb) * 255.0 + 0.5);
+  return bytes.r + bytes.g * 256.0 + bytes.b * 65536.0;
+}
+
+float3 stretched(float2 pixel) {
+  float2 texel = clamp(pixel, float2(0.0), size - 1.0) + 0.5;
+  float3 code = float3(codeAt(texel));
+  if (channels > 1.0) {
+    code.g = codeAt(texel + float2(0.0, size.y));
+    code.b = codeAt(texel + float2(0.0, 2.0 * size.y));
+  }
+  float3 level = saturate((code - black) * slope) * step(0.5, code);
+  return pow(level, float3(power));
+}
+
+half4 main(float2 at) {
+  if (blended == 0.0) return half4(half3(stretched(floor(at))), 1.0);
+  float2 corner = floor(at - 0.5);
+  float2 part = at - 0.5 - corner;
+  float3 upper = mix(stretched(corner), stretched(corner + float2(1.0, 0.0)), part.x);
+  float3 lower = mix(stretched(corner + float2(0.0, 1.0)), stretched(corner + 1.0), part.x);
+  return half4(half3(mix(upper, lower, part.y)), 1.0);
+}`)!;
+
+export interface Scene {
+  overview: Layer;
+  /** Full-resolution pixels, drawn over the overview from the zoom `tilesFrom` up. */
+  tiles: Layer[];
+  tilesFrom: number;
+  /** The first stored row is at the bottom. */
+  flipped: boolean;
+  stage: Stage;
+  pixelRatio: number;
+}
+
+function drawLayer(
+  canvas: SkCanvas,
+  layer: Layer,
+  { blacks, whites, gamma }: Levels,
+  blended: boolean,
+): void {
+  'worklet';
+  const { width, height, origin, unit } = layer;
+  const shader = STRETCH.makeShaderWithChildren(
+    [
+      width,
+      height,
+      layer.channels,
+      blended ? 1 : 0,
+      ...blacks.map((black) => (black - origin) / unit + 1),
+      ...blacks.map((black, channel) => unit / (whites[channel]! - black)),
+      1 / gamma,
+    ],
+    [layer.codes],
+  );
+  const paint = Skia.Paint();
+  // Smoothed edges would show as seams between tiles.
+  paint.setAntiAlias(false);
+  paint.setShader(shader);
+  canvas.save();
+  canvas.translate(layer.x, layer.y);
+  canvas.scale(layer.step, layer.step);
+  canvas.drawRect({ x: 0, y: 0, width, height }, paint);
+  canvas.restore();
+  paint.dispose();
+  shader.dispose();
+}
+
+/** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
+export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
+  'worklet';
+  const { stage, pixelRatio } = scene;
+  const { zoom } = view;
+  const onDevicePixel = (points: number) =>
+    Math.round(points * pixelRatio) / pixelRatio;
+
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  canvas.translate(
+    onDevicePixel(stage.width / 2 - view.x * zoom),
+    onDevicePixel(stage.height / 2 - view.y * zoom),
+  );
+  canvas.scale(zoom, zoom);
+  if (scene.flipped) {
+    canvas.translate(0, stage.frame.height);
+    canvas.scale(1, -1);
+  }
+  canvas.clipRect({ x: 0, y: 0, ...stage.frame }, ClipOp.Intersect, false);
+  drawLayer(canvas, scene.overview, levels, true);
+  if (zoom >= scene.tilesFrom)
+    scene.tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}

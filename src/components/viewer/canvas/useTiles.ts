@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Frame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
+import type { Tile } from '@/imaging/debayer';
+import { createJob } from '@/imaging/job';
+import { readTiles, TILE_SIDE, tilesIn } from '@/imaging/preview/tiles';
+
+import type { Layer } from './layer';
+import { toLayer } from './layer';
+import type { Stage, View } from './viewport';
+import { confine } from './viewport';
+
+/** Tiles held beyond those in view: 19 MB in colour. */
+const SPARE_TILES = 24;
+const NO_TILES: Layer[] = [];
+
+interface Held {
+  frame: Frame;
+  layer: Layer;
+}
+
+/** The stored pixels in view, rounded out to tiles so that it seldom changes. */
+function areaInView(view: View, stage: Stage, flipped: boolean): Tile {
+  'worklet';
+  const span = (centre: number, points: number) => {
+    const reach = points / view.zoom / 2;
+    const from = Math.floor((centre - reach) / TILE_SIDE) * TILE_SIDE;
+    return [from, Math.ceil((centre + reach) / TILE_SIDE) * TILE_SIDE - from];
+  };
+  const [x, width] = span(view.x, stage.width);
+  const [y, height] = span(
+    flipped ? stage.frame.height - view.y : view.y,
+    stage.height,
+  );
+  return { x, y, width, height } as Tile;
+}
+
+const samePlace = (a: Tile, b: Tile): boolean => a.x === b.x && a.y === b.y;
+
+/** The frame's full-resolution tiles that are in view, read as they come into it from the zoom `from` up. */
+export const useTiles = (
+  frame: Frame,
+  view: SharedValue<View>,
+  stage: Stage,
+  from: number,
+  onFault: (error: unknown) => void,
+): Layer[] => {
+  const [area, setArea] = useState<Tile | null>(null);
+  const [shown, setShown] = useState({ frame, tiles: NO_TILES });
+  const held = useRef<Held[]>([]);
+  const flipped = frame.info.rowOrder === 'bottom-up';
+
+  useAnimatedReaction(
+    () => {
+      const now = confine(view.value, stage);
+      return now.zoom >= from ? areaInView(now, stage, flipped) : null;
+    },
+    (next, previous) => {
+      if (JSON.stringify(next) !== JSON.stringify(previous))
+        scheduleOnRN(setArea, next);
+    },
+  );
+
+  useEffect(() => {
+    if (!area) return;
+    const wanted = tilesIn(area, frame.info);
+    const isWanted = (tile: Held): boolean =>
+      tile.frame === frame && wanted.some((it) => samePlace(it, tile.layer));
+    const inView = held.current.filter(isWanted);
+    const spare = held.current.filter((tile) => !isWanted(tile));
+    held.current = [...spare.slice(-SPARE_TILES), ...inView];
+    const show = (): void =>
+      setShown({
+        frame,
+        tiles: held.current.filter(isWanted).map(({ layer }) => layer),
+      });
+    show();
+
+    const missing = wanted.filter(
+      (tile) => !inView.some(({ layer }) => samePlace(layer, tile)),
+    );
+    if (missing.length === 0) return;
+    const leaving = new AbortController();
+    const { signal } = leaving;
+    withFrame(frame, (open) =>
+      readTiles(open, missing, createJob({ signal }), (texture) => {
+        if (signal.aborted) return;
+        held.current.push({ frame, layer: toLayer(texture) });
+        show();
+      }),
+    ).catch((error) => signal.aborted || onFault(error));
+    return () => leaving.abort();
+  }, [frame, area, onFault]);
+
+  return shown.frame === frame ? shown.tiles : NO_TILES;
+};

@@ -1,0 +1,77 @@
+/** 800%: eight points to a side of a frame's pixel. */
+export const MOST_ZOOM = 8;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The canvas, in points, and the frame on it, in pixels. */
+export interface Stage extends Size {
+  frame: Size;
+  /** Points along the bottom that a panel hides, from under which the picture can be pulled. */
+  covered: number;
+}
+
+/** The place in the upright frame that is at the stage's centre. A zoom of 0 is fit, on any stage. */
+export type View = { zoom: number; x: number; y: number };
+
+export function fitZoom({ width, height, frame }: Stage): number {
+  'worklet';
+  return Math.min(width / frame.width, height / frame.height, MOST_ZOOM);
+}
+
+/** The nearest view that is between fit and 800% and keeps the picture on the stage. */
+export function confine(view: View, stage: Stage): View {
+  'worklet';
+  const zoom = Math.min(MOST_ZOOM, Math.max(view.zoom, fitZoom(stage)));
+  const hold = (at: number, length: number, room: number, extra: number) => {
+    const reach = room / zoom / 2;
+    const least = Math.min(length / 2, reach);
+    const most = Math.max(length / 2, length - reach + extra / zoom);
+    return Math.min(most, Math.max(least, at));
+  };
+  return {
+    zoom,
+    x: hold(view.x, stage.frame.width, stage.width, 0),
+    y: hold(view.y, stage.frame.height, stage.height, stage.covered),
+  };
+}
+
+export function panBy(view: View, stage: Stage, by: Point): View {
+  'worklet';
+  const { zoom, x, y } = confine(view, stage);
+  return confine({ zoom, x: x - by.x / zoom, y: y - by.y / zoom }, stage);
+}
+
+/** Zooms by `factor` and keeps what is under `focus` there. */
+export function zoomBy(
+  view: View,
+  stage: Stage,
+  factor: number,
+  focus: Point,
+): View {
+  'worklet';
+  const from = confine(view, stage);
+  const { zoom } = confine({ ...from, zoom: from.zoom * factor }, stage);
+  const shift = 1 / from.zoom - 1 / zoom;
+  const x = from.x + (focus.x - stage.width / 2) * shift;
+  const y = from.y + (focus.y - stage.height / 2) * shift;
+  return confine({ zoom, x, y }, stage);
+}
+
+/** Fit, 100%, 800% and round again. */
+export function nextStop(view: View, stage: Stage, focus: Point): View {
+  'worklet';
+  const { zoom } = confine(view, stage);
+  const stop = zoom < 0.99 ? 1 : zoom < MOST_ZOOM - 0.01 ? MOST_ZOOM : 0;
+  if (stop > 0)
+    return { ...zoomBy(view, stage, stop / zoom, focus), zoom: stop };
+  const { width, height } = stage.frame;
+  return { zoom: fitZoom(stage), x: width / 2, y: height / 2 };
+}
