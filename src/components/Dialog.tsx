@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlyphButton } from './GlyphButton';
+import { useHardwareBack } from './use-hardware-back';
 import { Words } from './Words';
 
 interface DialogProps {
@@ -27,13 +27,7 @@ export const Dialog = ({
 }: DialogProps): ReactNode => {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    }).remove;
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View

@@ -63,3 +63,11 @@ export const joinFacts = (facts: (string | null | false)[]): string =>
 /** NaN unless it is a number. Some phones' decimal keypads offer only a comma. */
 export const parseTyped = (text: string): number =>
   text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+
+/** A pixel value: whole counts, or four digits of a small one. */
+export const formatLevel = (value: number): string =>
+  Math.abs(value) >= 1000 && Math.abs(value) < 1e9
+    ? formatNumber(value, 0)
+    : Number.isFinite(value)
+      ? String(Number(value.toPrecision(4)))
+      : UNKNOWN;

@@ -11,8 +11,15 @@ const viewRecord = z.object({
   wbR: z.number(),
   wbG: z.number(),
   wbB: z.number(),
+  /** No slider has been moved, so the stretch follows the auto-stretch setting. */
+  isAuto: z.boolean(),
+  /** The physical values that black and highlight count from 0 to 1. */
+  scale: z.object({ min: z.number(), max: z.number() }),
+  /** 0 is fit. */
   zoom: z.number(),
   histLog: z.boolean(),
+  /** The histogram covers the full range, not the black–highlight window. */
+  histFull: z.boolean(),
 });
 
 export type ViewRecord = z.infer<typeof viewRecord>;

@@ -2,7 +2,7 @@ import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, sampleCount } from './distribution';
 import type { Range } from './picture';
 import type { Stretch } from './stretch';
-import { gainsOf, physicalAt } from './stretch';
+import { physicalAt } from './stretch';
 
 export const HISTOGRAM_BINS = 256;
 
@@ -52,11 +52,10 @@ const quantumOf = (channel: Distribution): number => {
 export const histogramOf = (
   channels: Distribution[],
   scale: Range,
-  stretch: Stretch,
+  gains: number[],
   axis: Axis,
-): number[][] => {
-  const gains = gainsOf(stretch, channels.length);
-  return channels.map((channel, index) => {
+): number[][] =>
+  channels.map((channel, index) => {
     const start = physicalAt(axis.from, gains[index]!, scale);
     const end = physicalAt(axis.to, gains[index]!, scale);
     const width = (end - start) / HISTOGRAM_BINS;
@@ -75,4 +74,3 @@ export const histogramOf = (
       return (count * width) / span;
     });
   });
-};

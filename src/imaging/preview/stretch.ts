@@ -70,11 +70,7 @@ export const physicalAt = (
 ): number => min + (level * (max - min)) / gain;
 
 /** A stretch in physical values, which hold whatever the range: what each channel shows as black and as white. */
-export interface Levels {
-  blacks: number[];
-  whites: number[];
-  gamma: number;
-}
+export type Levels = { blacks: number[]; whites: number[]; gamma: number };
 
 export const levelsOf = (
   stretch: Stretch,
@@ -91,14 +87,16 @@ export const levelsOf = (
   };
 };
 
-/** The stretch over `to` that shows the channels' `medians` as `stretch` does over `from`. */
+/** The stretch over `to` that shows the channels' `medians` as `stretch` does over `from`. The whole range stays whole. */
 export const rescaleStretch = (
   stretch: Stretch,
   from: Range,
   to: Range,
   medians: number[],
 ): Stretch => {
-  if (from.min === to.min && from.max === to.max) return stretch;
+  const wholeRange = stretch.black === 0 && stretch.highlight === 1;
+  if (wholeRange || (from.min === to.min && from.max === to.max))
+    return stretch;
   const carry = (level: number): number =>
     normalise(physicalAt(level, 1, from), to);
   let carried = adjustStretch(stretch, 'highlight', carry(stretch.highlight));

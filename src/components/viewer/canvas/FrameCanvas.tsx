@@ -1,5 +1,5 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,11 +10,11 @@ import { PREVIEW_SIDE } from '@/imaging/preview/picture';
 import type { Levels } from '@/imaging/preview/stretch';
 
 import { drawFrame } from './draw-frame';
-import type { Camera } from './useCamera';
-import { useGestures } from './useGestures';
-import type { Look } from './useLooks';
-import { useTiles } from './useTiles';
-import { useWheel } from './useWheel';
+import type { Camera } from './use-camera';
+import { useGestures } from './use-gestures';
+import type { Look } from './use-looks';
+import { useTiles } from './use-tiles';
+import { useWheel } from './use-wheel';
 import type { Point, Stage } from './viewport';
 import { confine, zoomBy } from './viewport';
 
@@ -36,7 +36,7 @@ const StagedFrame = ({
   stage,
   onTap,
   onFault,
-}: FrameCanvasProps & { stage: Stage }): ReactElement => {
+}: FrameCanvasProps & { stage: Stage }): ReactNode => {
   const { view } = camera;
   const { width, height, rowOrder } = frame.info;
   // A frame within the preview's size is shown from its own pixels at any zoom.
@@ -79,7 +79,7 @@ const StagedFrame = ({
 };
 
 /** A frame that fills its parent, to pinch and drag. Gestures and `levels` reach it without a render. */
-export const FrameCanvas = (props: FrameCanvasProps): ReactElement => {
+export const FrameCanvas = (props: FrameCanvasProps): ReactNode => {
   const { covered = 0, label } = props;
   const { width, height } = props.look.frame.info;
   const [size, setSize] = useState({ width: 0, height: 0 });

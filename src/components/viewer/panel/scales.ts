@@ -1,14 +1,27 @@
+import { formatNumber } from '@/helpers/format';
 import type { Sky } from '@/imaging/preview/auto-stretch';
 import type { Stretch } from '@/imaging/preview/stretch';
 import { clamp, GAIN, GAMMA } from '@/imaging/preview/stretch';
 
 export type StretchKey = keyof Stretch;
 
+const DECIMALS: Record<StretchKey, number> = {
+  black: 6,
+  highlight: 6,
+  gamma: 2,
+  wbR: 3,
+  wbG: 3,
+  wbB: 3,
+};
+export const STRETCH_KEYS = Object.keys(DECIMALS) as StretchKey[];
+
+export const formatStretch = (stretch: Stretch, key: StretchKey): string =>
+  formatNumber(stretch[key], DECIMALS[key]);
+
 /** How a slider's travel, 0–1, maps to a value. */
-export interface SliderScale {
+interface SliderScale {
   min: number;
   max: number;
-  decimals: number;
   toPosition(value: number): number;
   toValue(position: number): number;
   /** One small step up (1) or down (−1). */
@@ -35,7 +48,6 @@ const finestAround = (
   return {
     min,
     max,
-    decimals,
     toPosition,
     toValue,
     nudge(value, direction) {
@@ -48,7 +60,7 @@ const finestAround = (
 
 const GAMMA_SCALE: SliderScale = {
   // Logarithmic throughout, with 1 in the middle.
-  ...finestAround(0, GAMMA.min / 100, GAMMA, 2),
+  ...finestAround(0, GAMMA.min / 100, GAMMA, DECIMALS.gamma),
   nudge: (value, direction) =>
     (Math.round(value / GAMMA_NUDGE) + direction) * GAMMA_NUDGE,
 };
@@ -57,9 +69,14 @@ export const scaleFor = (key: StretchKey, sky: Sky): SliderScale => {
   if (key === 'gamma') return GAMMA_SCALE;
   const noise = Math.max(sky.spread, 1e-5);
   if (key === 'black' || key === 'highlight')
-    return finestAround(sky.median, 2 * noise, { min: 0, max: 1 }, 6);
+    return finestAround(
+      sky.median,
+      2 * noise,
+      { min: 0, max: 1 },
+      DECIMALS[key],
+    );
   // A gain is finest where it levels the sky, over the change that tints it by its noise.
   const levelled = sky.gains[['wbR', 'wbG', 'wbB'].indexOf(key)] ?? 1;
   const reach = clamp((4 * levelled * noise) / (sky.median || 1), 0.01, 0.5);
-  return finestAround(levelled, reach, GAIN, 3);
+  return finestAround(levelled, reach, GAIN, DECIMALS[key]);
 };

@@ -167,12 +167,7 @@ describe('the histogram', () => {
       const x = (value - scale.min) / (scale.max - scale.min);
       expected[Math.min(255, Math.floor(256 * x))]++;
     }
-    const [counts] = histogramOf(
-      first.channels,
-      scale,
-      plainStretch(1),
-      FULL_AXIS,
-    );
+    const [counts] = histogramOf(first.channels, scale, [1], FULL_AXIS);
     expect(counts.map(Math.round)).toEqual(expected);
   });
 
@@ -182,7 +177,7 @@ describe('the histogram', () => {
       ({ random }) => 16 * Math.round(100 + 6 * random.normal()),
     );
     const { first, scale, auto } = await look(FIELD, values);
-    const [counts] = histogramOf(first.channels, scale, auto, windowAxis(auto));
+    const [counts] = histogramOf(first.channels, scale, [1], windowAxis(auto));
     expect(Math.min(...counts.slice(20, 200))).toBeGreaterThan(0);
   });
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { UseWheel } from './useWheel';
+import type { UseWheel } from './use-wheel';
 
 const PIXELS_TO_DOUBLE = 300;
 const PIXELS_A_LINE = 33;

@@ -58,10 +58,12 @@ const lookAt = async (
 
 /** A quick picture of each file, then the full one. `fail` reports a later fault with them. */
 export const useLooks = (
-  files: FrameFile[],
+  given: FrameFile[],
 ): Looks & { fail: (error: unknown) => void } => {
-  const [state, setState] = useState({ ...NOTHING_YET, files });
-  if (state.files !== files) setState({ ...NOTHING_YET, files });
+  const [state, setState] = useState({ ...NOTHING_YET, files: given });
+  const { files } = state;
+  if (given.length !== files.length || given.some((it, i) => it !== files[i]))
+    setState({ ...NOTHING_YET, files: given });
 
   const fail = useCallback(
     (error: unknown) => setState((now) => ({ ...now, fault: toFault(error) })),

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { setPatternByHand } from '@/actions/viewer';
+import { Dialog } from '@/components/Dialog';
+import { OptionBar } from '@/components/OptionBar';
+import { Words } from '@/components/Words';
+import { BAYER_PATTERNS } from '@/fits/bayer';
+import { formatColour } from '@/helpers/format';
+import type { FileRecord } from '@/stores/files.store';
+
+interface PatternDialogProps {
+  record: FileRecord;
+  onClose: () => void;
+}
+
+export const PatternDialog = ({
+  record: { id, info, patternByHand },
+  onClose,
+}: PatternDialogProps): ReactNode => {
+  const { t } = useTranslation();
+  const stated = info.bayerPattern ?? 'mono';
+  const current = patternByHand ?? stated;
+  return (
+    <Dialog title={t('viewer.pattern.title')} onClose={onClose}>
+      <Words tone="dim">
+        {t('viewer.pattern.note', { stated: formatColour(t, info) })}
+      </Words>
+      <OptionBar
+        label={t('viewer.pattern.title')}
+        options={[
+          { value: 'mono' as const, label: t('common.colour.mono') },
+          ...BAYER_PATTERNS.map((value) => ({ value, label: value })),
+        ]}
+        value={current}
+        onChange={(pattern) => {
+          if (pattern !== current)
+            setPatternByHand(id, pattern === stated ? null : pattern);
+          onClose();
+        }}
+      />
+    </Dialog>
+  );
+};

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { needsRelink } from '@/actions/files';
+import { relinkFile } from '@/actions/relink';
+import { ActionButton } from '@/components/ActionButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { useAttempt } from '@/components/use-attempt';
+import type { Fault } from '@/fits/fault';
+
+interface RefusalProps {
+  fileId: string;
+  fault: Fault;
+  onRetry: () => void;
+}
+
+/** Why the file does not show, with what may mend that. */
+export const Refusal = ({
+  fileId,
+  fault,
+  onRetry,
+}: RefusalProps): ReactNode => {
+  const { t } = useTranslation();
+  const { failure, attempt } = useAttempt();
+  const relink = async (): Promise<void> => {
+    if (await relinkFile(fileId)) onRetry();
+  };
+  return (
+    <View className="w-full max-w-xl flex-1 justify-center gap-2 self-center p-4">
+      <InlineMessage phrase={fault.phrase}>
+        {needsRelink(fault) && (
+          <ActionButton
+            icon="link-variant"
+            fill="go"
+            label={t('files.relink')}
+            onPress={() => attempt(relink)}
+          />
+        )}
+        <ActionButton label={t('common.retry')} onPress={onRetry} />
+      </InlineMessage>
+      {failure && <InlineMessage phrase={failure} />}
+    </View>
+  );
+};

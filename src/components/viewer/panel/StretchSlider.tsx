@@ -1,0 +1,84 @@
+import Slider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { ViewControl } from '@/actions/viewer';
+import { GlyphButton } from '@/components/GlyphButton';
+import { colours } from '@/helpers/theme';
+
+import type { StretchKey } from './scales';
+import { scaleFor } from './scales';
+
+interface StretchSliderProps {
+  control: ViewControl;
+  name: StretchKey;
+  onType: () => void;
+}
+
+const TRACKS: Partial<Record<StretchKey, string>> = {
+  wbR: colours['channel-red'],
+  wbG: colours['channel-green'],
+  wbB: colours['channel-blue'],
+};
+
+export const StretchSlider = ({
+  control,
+  name,
+  onType,
+}: StretchSliderProps): ReactNode => {
+  const { t } = useTranslation();
+  const label = t(`viewer.stretch.${name}.name`);
+  const sky = useStore(control.store, (state) => state.sky);
+  const scale = useMemo(() => scaleFor(name, sky), [name, sky]);
+  // While a finger holds the thumb, the slider is not told where the thumb is.
+  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  const position = useStore(
+    control.store,
+    ({ stretch }) => grabbedAt ?? scale.toPosition(stretch[name]),
+  );
+  const slide = (to: number): void => control.adjust(name, scale.toValue(to));
+  const nudge = (direction: number): void => {
+    const { stretch } = control.store.getState();
+    control.adjust(name, scale.nudge(stretch[name], direction));
+    control.keep();
+  };
+
+  return (
+    <View className="flex-row items-center">
+      <GlyphButton
+        icon="minus"
+        label={t('common.less', { label })}
+        onPress={() => nudge(-1)}
+      />
+      <Slider
+        accessibilityLabel={label}
+        tapToSeek
+        value={position}
+        onSlidingStart={() => setGrabbedAt(position)}
+        onValueChange={slide}
+        onSlidingComplete={(to) => {
+          slide(to);
+          control.keep();
+          setGrabbedAt(null);
+        }}
+        minimumTrackTintColor={TRACKS[name] ?? colours.good}
+        maximumTrackTintColor={colours.outline}
+        thumbTintColor={colours.dim}
+        style={{ flex: 1, height: 44 }}
+      />
+      <GlyphButton
+        icon="plus"
+        label={t('common.more', { label })}
+        onPress={() => nudge(1)}
+      />
+      <GlyphButton
+        icon="keyboard-outline"
+        label={t('viewer.type', { label })}
+        onPress={onType}
+      />
+    </View>
+  );
+};

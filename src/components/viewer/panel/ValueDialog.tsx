@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ViewControl } from '@/actions/viewer';
+import { ActionButton } from '@/components/ActionButton';
+import { BlackInput } from '@/components/BlackInput';
+import { Dialog } from '@/components/Dialog';
+import { Words } from '@/components/Words';
+import { parseTyped } from '@/helpers/format';
+
+import type { StretchKey } from './scales';
+import { formatStretch, scaleFor } from './scales';
+
+interface ValueDialogProps {
+  control: ViewControl;
+  name: StretchKey;
+  onClose: () => void;
+}
+
+/** At the top of the screen, because a landscape keyboard hides the panel. */
+export const ValueDialog = ({
+  control,
+  name,
+  onClose,
+}: ValueDialogProps): ReactNode => {
+  const { t } = useTranslation();
+  const { stretch, sky } = control.store.getState();
+  const { min, max } = scaleFor(name, sky);
+  const label = t(`viewer.stretch.${name}.name`);
+  const [text, setText] = useState(formatStretch(stretch, name));
+  const value = parseTyped(text);
+  const valid = value >= min && value <= max;
+  const submit = (): void => {
+    if (!valid) return;
+    control.adjust(name, value);
+    control.keep();
+    onClose();
+  };
+  return (
+    <Dialog title={label} layout="top" onClose={onClose}>
+      <View className="flex-row items-center gap-2">
+        <BlackInput
+          autoFocus
+          label={label}
+          inputMode="decimal"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+          className="w-36"
+        />
+        <Words
+          role={valid ? undefined : 'alert'}
+          kind="caption"
+          tone={valid ? 'dim' : 'bad'}
+          className="flex-1"
+        >
+          {t('common.range', { min, max })}
+        </Words>
+        <ActionButton
+          label={t('common.done')}
+          fill="go"
+          disabled={!valid}
+          onPress={submit}
+        />
+      </View>
+    </Dialog>
+  );
+};

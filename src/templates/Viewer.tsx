@@ -1,0 +1,96 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { frameFileOf, infoOf } from '@/actions/files';
+import { EmptyState } from '@/components/EmptyState';
+import { GlyphButton } from '@/components/GlyphButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { AdjustableFrame } from '@/components/viewer/AdjustableFrame';
+import type { Look } from '@/components/viewer/canvas/use-looks';
+import { useLooks } from '@/components/viewer/canvas/use-looks';
+import { HeaderSheet } from '@/components/viewer/HeaderSheet';
+import { Notices } from '@/components/viewer/Notices';
+import { PatternDialog } from '@/components/viewer/PatternDialog';
+import { Reading } from '@/components/viewer/Reading';
+import { Refusal } from '@/components/viewer/Refusal';
+import { TopBar } from '@/components/viewer/TopBar';
+import { formatLevel } from '@/helpers/format';
+import type { Phrase } from '@/i18n/phrase';
+import type { FileRecord } from '@/stores/files.store';
+import { useFileRecord } from '@/stores/files.store';
+
+const explainFlatLook = ({ range, clipping }: Look): Phrase | null => {
+  if (!clipping || range.min < range.max) return null;
+  return range.min === range.max
+    ? { key: 'viewer.constant', values: { value: formatLevel(range.min) } }
+    : { key: 'viewer.noValues' };
+};
+
+const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
+  const { t } = useTranslation();
+  const [file, setFile] = useState(() => frameFileOf(record));
+  const reopen = (): void => setFile(frameFileOf(record));
+  if (file.patternByHand !== record.patternByHand) reopen();
+  const { looks, fault, fail } = useLooks([file]);
+  const look = fault ? undefined : looks[0];
+  const flatLook = look && explainFlatLook(look);
+  const info = look?.frame.info ?? infoOf(record);
+  const [overlay, setOverlay] = useState<'header' | 'pattern' | null>(null);
+  const close = (): void => setOverlay(null);
+
+  return (
+    <View className="flex-1 bg-black">
+      <View className="flex-1" aria-hidden={overlay !== null}>
+        <TopBar name={record.displayName} info={info}>
+          {info.channels === 1 && (
+            <GlyphButton
+              icon="checkerboard"
+              label={t('viewer.pattern.title')}
+              onPress={() => setOverlay('pattern')}
+            />
+          )}
+          <GlyphButton
+            icon="text-box-outline"
+            label={t('viewer.header.title')}
+            disabled={!look}
+            onPress={() => setOverlay('header')}
+          />
+        </TopBar>
+        <View className="flex-1">
+          {fault ? (
+            <Refusal fileId={record.id} fault={fault} onRetry={reopen} />
+          ) : look ? (
+            <AdjustableFrame fileId={record.id} look={look} onFault={fail} />
+          ) : (
+            <Reading />
+          )}
+          <Notices>
+            {flatLook && <InlineMessage tone="warn" phrase={flatLook} />}
+          </Notices>
+        </View>
+      </View>
+      {overlay === 'pattern' && (
+        <PatternDialog record={record} onClose={close} />
+      )}
+      {overlay === 'header' && look && (
+        <HeaderSheet cards={look.frame.cards} onClose={close} />
+      )}
+    </View>
+  );
+};
+
+export const Viewer = (): ReactNode => {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const record = useFileRecord(id);
+  if (record) return <FileViewer key={id} record={record} />;
+  return (
+    <View className="flex-1 bg-black">
+      <TopBar name="" />
+      <EmptyState icon="image-off-outline" message={t('viewer.forgotten')} />
+    </View>
+  );
+};
