@@ -15,6 +15,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/**/*.test.tsx', '**/__tests__/**/*.phone.test.ts'],
+  testEnvironment: '<rootDir>/testing/phone-environment.js',
   setupFiles: ['<rootDir>/testing/phone-setup.js'],
   transformIgnorePatterns: [
     'node_modules/(?!(.*react-native|@?expo|@gorhom|@shopify|nativewind|nanoid|standard-navigation))',

@@ -1,4 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
+require('@shopify/react-native-skia/jestSetup');
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -22,3 +23,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
