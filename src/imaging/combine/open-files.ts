@@ -37,8 +37,8 @@ export const withOpenFiles = async <T>(
     return await work(keepOpen);
   } finally {
     ended = true;
-    await Promise.allSettled(
-      opened.map(async (source) => (await source).close()),
-    );
+    // A file that failed to open has already thrown from `work`.
+    for (const opening of opened)
+      await opening.then((source) => source.close()).catch(() => {});
   }
 };
