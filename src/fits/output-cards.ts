@@ -31,7 +31,13 @@ export const inheritCards = (
   added: readonly HeaderCard[],
 ): HeaderCard[] => {
   const taken = new Set(added.map(({ key }) => key));
-  const kept = reference.filter(({ key, kind }) => {
+  // EPOCH is EQUINOX's old name, which fitsverify warns of.
+  const modern = reference.some(({ key }) => key === 'EQUINOX')
+    ? reference.filter(({ key }) => key !== 'EPOCH')
+    : reference.map((card) =>
+        card.key === 'EPOCH' ? { ...card, key: 'EQUINOX' } : card,
+      );
+  const kept = modern.filter(({ key, kind }) => {
     if (kind === 'commentary') return true;
     if (STORAGE_KEY.test(key) || taken.has(key)) return false;
     taken.add(key);
