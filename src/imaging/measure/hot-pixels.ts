@@ -9,7 +9,7 @@ import { surveyFrame } from './survey';
 const HOT_SIGMAS = 8;
 // A star spills more than this share of its peak into the pixels beside it.
 const MOST_SPILL = 0.1;
-const SPILL_SIGMAS = 2.5;
+const SPILL_SIGMAS = 1.8;
 const MARGIN = 5;
 
 /** How far a pixel stands above those of its colour, 2 and 4 steps to either side. */
@@ -25,7 +25,10 @@ export const countHotPixels = (frame: Frame, job: Job): Promise<number> =>
     const threshold = HOT_SIGMAS * noise;
     const isHot = (values: Float32Array, i: number): boolean => {
       const excess = excessAt(values, i);
-      if (!(excess > threshold)) return false;
+      const onFlank =
+        values[i - 2 * width]! > values[i]! ||
+        values[i + 2 * width]! > values[i]!;
+      if (onFlank || !(excess > threshold)) return false;
       const most = 2 * (MOST_SPILL * excess + SPILL_SIGMAS * noise);
       // At the frame's edge a spill is unknown, and does not count.
       return !(
