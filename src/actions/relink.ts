@@ -69,6 +69,35 @@ export const relinkFile = async (id: string): Promise<boolean> => {
   return accepted;
 };
 
+interface Match {
+  location: FileLocation;
+  info: FrameInfo;
+}
+
+/** With no time stamp, a name and a header may fit another night's frame just as well. */
+const soleMatch = async (
+  record: FileRecord,
+  namesakes: FileLocation[],
+): Promise<Match | undefined> => {
+  const matches: Match[] = [];
+  for (const location of namesakes) {
+    const info = await readInfoAt(location).catch(() => null);
+    if (info && isSameFrame(record.info, info))
+      matches.push({ location, info });
+  }
+  if (record.info.dateObs !== null) return matches[0];
+  const hasRival = fileRecords
+    .all()
+    .some(
+      ({ uri, displayName, info }) =>
+        uri !== record.uri &&
+        uri !== matches[0]?.location.uri &&
+        displayName === record.displayName &&
+        isSameFrame(record.info, info),
+    );
+  return matches.length === 1 && !hasRival ? matches[0] : undefined;
+};
+
 /** Relinks every lost file that one folder holds under the same name with the same header. */
 export const relinkFolder = async (): Promise<void> => {
   const found = await files.pickFolder();
@@ -91,13 +120,10 @@ export const relinkFolder = async (): Promise<void> => {
         !needsRelink(await checkAccess(record.id)))
     )
       continue;
-    for (const location of namesakes) {
-      const info = await readInfoAt(location).catch(() => null);
-      if (!info || !isSameFrame(record.info, info)) continue;
-      pointAt(record, location, info);
-      count++;
-      break;
-    }
+    const match = await soleMatch(record, namesakes);
+    if (!match) continue;
+    pointAt(record, match.location, match.info);
+    count++;
   }
   if (count === 0) throw new Fault('bad-input', { key: 'files.noneInFolder' });
   showNotice({ key: 'files.relinked', values: { count } });

@@ -80,3 +80,23 @@ test("one folder relinks all that moved there, but not another night's namesake"
     'moved',
   ]);
 });
+
+test.each([
+  [['mon'], ['mon'], 'ok'],
+  [['mon'], ['mon', 'tue'], 'stale'],
+  [['mon', 'tue'], ['tue'], 'stale'],
+])(
+  'undated namesakes known from %j and found in %j end %s',
+  async (known, found, state) => {
+    const { bytes } = memoryFits({ width: 2, height: 1 }, [1, 2]);
+    for (const night of known) {
+      await registerFile(files.put(`old/${night}/1.fits`, bytes));
+      files.remove(`old/${night}/1.fits`);
+    }
+    for (const night of found) files.put(`new/${night}/1.fits`, bytes);
+
+    files.queueFolderPick('new');
+    await relinkFolder().catch(() => {});
+    expect(fileRecords.all()[0].accessState).toBe(state);
+  },
+);
