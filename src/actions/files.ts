@@ -53,8 +53,10 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
     patternByHand,
     async open() {
       const source = await files
-        .open(fileRecords.find(id) ?? record, ({ uri, bookmark }) =>
-          fileRecords.patch(id, { uri, bookmark }),
+        .open(
+          fileRecords.find(id) ?? record,
+          ({ uri, bookmark, displayName }) =>
+            fileRecords.patch(id, { uri, bookmark, displayName }),
         )
         .catch(noteLoss);
       setAccess(id, 'ok');

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pickNew } from '@testing/file-contract';
+import { memoryFits } from '@testing/frames';
+import { Phone } from '@testing/phone/phone';
+import { Platform } from 'react-native';
+
+// The actions and records over the phone's real file service, across launches.
+
+const { bytes } = memoryFits({ width: 2, height: 1 }, [1, 2]);
+const isIos = Platform.OS === 'ios';
+
+const launchOn = async (phone: Phone) => {
+  await require('@/stores/record-storage').flushRecords();
+  phone.relaunch();
+  await require('../launch').launch();
+  const { fileRecords } = require('@/stores/files.store');
+  return {
+    ...require('../files'),
+    ...require('../outputs'),
+    fileRecords,
+    list: (id, listed = true) =>
+      fileRecords.patch(id, {
+        lastOpenedAt: listed ? new Date().toISOString() : null,
+      }),
+  };
+};
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+});
+
+test('a saved output opens after a relaunch, and its removal leaves the saved file', async () => {
+  const phone = new Phone();
+  let app = await launchOn(phone);
+  const { id } = (
+    await app.writeOutput('stack', 'temporary', (sink) => sink.write(0, bytes))
+  ).record;
+  app.list(id);
+  phone.queueSave('M31.fits');
+  expect(await app.saveOutput(id)).toBe(true);
+
+  phone.clearTemporary();
+  app = await launchOn(phone);
+  expect(await app.checkAccess(id)).toBeNull();
+  expect(phone.ownFileCount()).toBe(isIos ? 1 : 0);
+
+  app.list(id, false);
+  await launchOn(phone);
+  expect(phone.ownFileCount()).toBe(0);
+  expect(phone.system.grants).toEqual([]);
+  expect(phone.read('M31.fits')).toEqual(bytes);
+});
+
+test('a moved file is followed on iOS and needs a relink on Android', async () => {
+  const phone = new Phone();
+  let app = await launchOn(phone);
+  const { id } = await app.registerFile(await pickNew(phone, 'a.fits', bytes));
+  app.list(id);
+  phone.move('a.fits', 'sorted/b.fits');
+  await app.checkAccess(id);
+
+  app = await launchOn(phone);
+  expect(app.fileRecords.find(id)).toMatchObject(
+    isIos
+      ? {
+          accessState: 'ok',
+          displayName: 'b.fits',
+          uri: expect.stringContaining('sorted/b.fits'),
+        }
+      : { accessState: 'stale' },
+  );
+});
