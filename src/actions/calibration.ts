@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
+import type { FrameInfo } from '@/fits/frame-info';
 import { calibrateLight } from '@/imaging/calibration/calibrate-light';
 import { inspectMasters } from '@/imaging/calibration/masters';
 import type { CalibrationPlan } from '@/imaging/calibration/plan';
@@ -19,6 +20,8 @@ import { masterFilesOf } from './project-setup';
 
 export interface CalibrationInput {
   light: FileRecord;
+  /** All that are to be stacked, of which `light` is the first. */
+  lights: FrameInfo[];
   masters: ListedMaster[];
 }
 
@@ -38,13 +41,14 @@ export const showCalibrationPreview = (projectId: string): void =>
   router.navigate(`/calibration/${projectId}`);
 
 export const planFor = async (
-  { light, masters }: CalibrationInput,
+  { light, lights, masters }: CalibrationInput,
   job: Job,
 ): Promise<CalibrationPlan> =>
   planCalibration(
     await inspectFrame(frameFileOf(light)),
     await inspectMasters(masterFilesOf(masters)),
     job,
+    lights,
   );
 
 const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {

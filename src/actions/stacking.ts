@@ -1,6 +1,7 @@
 import { explainFault, isFault } from '@/fits/fault';
 import type { Job, JobStatus } from '@/imaging/job';
 import { stackLights } from '@/imaging/stack/stack-lights';
+import { showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
 import { flushRecords } from '@/stores/record-storage';
@@ -9,6 +10,7 @@ import { useStackRun } from '@/stores/stack-run.store';
 import { frameFileOf } from './files';
 import { forgetFiles } from './housekeeping';
 import { runJob } from './jobs';
+import { showInViewer } from './library';
 import { passMemoryGuard } from './memory-guard';
 import { writeOutput } from './outputs';
 import { masterFilesOf, setupOf } from './project-setup';
@@ -17,7 +19,7 @@ import { holdsUnsavedResult, settleUnsavedResult } from './results';
 const stack = async (
   project: ProjectRecord,
   job: Job,
-): Promise<ProjectRecord['result']> => {
+): Promise<NonNullable<ProjectRecord['result']>> => {
   const { included, masters } = setupOf(project);
   const request = {
     lights: included.map(frameFileOf),
@@ -47,6 +49,17 @@ const stack = async (
   };
 };
 
+// Long enough to see the count reach its end.
+const FINISHED_MS = 600;
+
+const present = async (name: string, fileId: string): Promise<void> => {
+  const watched = (): boolean => useStackRun.getState().watched;
+  if (watched())
+    await new Promise((resolve) => setTimeout(resolve, FINISHED_MS));
+  if (watched()) showInViewer(fileId);
+  else showNotice({ key: 'projects.progress.finished', values: { name } });
+};
+
 const run = async (project: ProjectRecord): Promise<void> => {
   const { id } = project;
   const controller = new AbortController();
@@ -69,6 +82,7 @@ const run = async (project: ProjectRecord): Promise<void> => {
       { signal: controller.signal, onStatus },
     );
     mark({ status: 'done', result });
+    await present(project.name, result.fileRefId);
   } catch (error) {
     mark(
       isFault(error, 'cancelled')

@@ -6,6 +6,7 @@ import type { FrameSource } from '@/actions/frame-sources';
 import { fileRecords } from '@/stores/files.store';
 
 import { ActionButton } from './ActionButton';
+import { GlyphButton } from './GlyphButton';
 
 const ICONS = {
   files: 'file-plus-outline',
@@ -16,11 +17,14 @@ const ICONS = {
 interface FrameSourceButtonsProps {
   onChoose: (source: FrameSource) => Promise<unknown>;
   disabled?: boolean;
+  /** Icons alone, to fit on a list's heading. */
+  compact?: boolean;
 }
 
 export const FrameSourceButtons = ({
   onChoose,
   disabled,
+  compact,
 }: FrameSourceButtonsProps): ReactNode => {
   const { t } = useTranslation();
   const hasRecents = fileRecords.use(({ byId }) =>
@@ -29,10 +33,12 @@ export const FrameSourceButtons = ({
   const sources: FrameSource[] = hasRecents
     ? ['files', 'folder', 'library']
     : ['files', 'folder'];
+  const Button = compact ? GlyphButton : ActionButton;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {sources.map((source) => (
-        <ActionButton
+        <Button
+          className="bg-raised"
           key={source}
           icon={ICONS[source]}
           label={t(`files.source.${source}`)}

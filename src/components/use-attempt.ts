@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { explainFault, isFault } from '@/fits/fault';
 import type { Phrase } from '@/i18n/phrase';
 
-interface Attempt {
+export interface Attempt {
   /** Why the last attempt failed, to show inline. */
   failure: Phrase | null;
   attempt(work: () => Promise<unknown>): Promise<void>;

@@ -42,3 +42,8 @@ export const useProjectRecord = (id: string): ProjectRecord | undefined =>
 
 export const fileIdsOfProject = ({ lights, result }: ProjectRecord): string[] =>
   [...lights, ...(result ? [result] : [])].map(({ fileRefId }) => fileRefId);
+
+export const useProjectOfResult = (fileId: string): ProjectRecord | undefined =>
+  projectRecords.use(({ byId }) =>
+    Object.values(byId).find(({ result }) => result?.fileRefId === fileId),
+  );

@@ -8,7 +8,14 @@ export interface StackRun {
   status: JobStatus;
 }
 
-/** One stack runs at a time, whatever screen is shown. */
-export const useStackRun = create<{ run: StackRun | null }>(() => ({
+interface StackRunState {
+  /** One stack runs at a time, whatever screen is shown. */
+  run: StackRun | null;
+  /** Its progress is on screen. */
+  watched: boolean;
+}
+
+export const useStackRun = create<StackRunState>(() => ({
   run: null,
+  watched: false,
 }));

@@ -8,6 +8,9 @@ import { frameFileOf, infoOf } from '@/actions/files';
 import { EmptyState } from '@/components/EmptyState';
 import { GlyphButton } from '@/components/GlyphButton';
 import { InlineMessage } from '@/components/InlineMessage';
+import { ResultSummary } from '@/components/result/ResultSummary';
+import { ResultTools } from '@/components/result/ResultTools';
+import { useAttempt } from '@/components/use-attempt';
 import { AdjustableFrame } from '@/components/viewer/AdjustableFrame';
 import type { Look } from '@/components/viewer/canvas/use-looks';
 import { useLooks } from '@/components/viewer/canvas/use-looks';
@@ -39,12 +42,14 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
   const flatLook = look && explainFlatLook(look);
   const info = look?.frame.info ?? infoOf(record);
   const [overlay, setOverlay] = useState<'header' | 'pattern' | null>(null);
+  const { failure, attempt, clearFailure } = useAttempt();
   const close = (): void => setOverlay(null);
 
   return (
     <View className="flex-1 bg-black">
       <View className="flex-1" aria-hidden={overlay !== null}>
         <TopBar name={record.displayName} info={info}>
+          <ResultTools file={record} attempt={attempt} />
           {info.channels === 1 && (
             <GlyphButton
               icon="checkerboard"
@@ -68,6 +73,10 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
             <Reading />
           )}
           <Notices>
+            {failure && (
+              <InlineMessage phrase={failure} onDismiss={clearFailure} />
+            )}
+            <ResultSummary file={record} />
             {flatLook && <InlineMessage tone="warn" phrase={flatLook} />}
           </Notices>
         </View>

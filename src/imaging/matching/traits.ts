@@ -59,7 +59,10 @@ const stated = <T>(
   read: (info: FrameInfo) => T | null,
 ): T[] => frames.map(read).filter((value) => value !== null);
 
-const sameWords = (a: string, b: string): boolean =>
+export const showSeconds = (seconds: number): string =>
+  `${Number(seconds.toPrecision(4))} s`;
+
+export const sameWords = (a: string, b: string): boolean =>
   a.trim().toLowerCase() === b.trim().toLowerCase();
 
 /** A setting has to agree with every frame, since the master comes off them all. */
@@ -156,12 +159,7 @@ export const TRAITS: Record<MasterType, Trait[]> = {
   bias: [...CAMERA, ...READOUT],
   dark: [
     ...CAMERA,
-    setting(
-      'exposure',
-      (info) => info.exposureSec,
-      sameExposure,
-      (seconds) => `${Number(seconds.toPrecision(4))} s`,
-    ),
+    setting('exposure', (info) => info.exposureSec, sameExposure, showSeconds),
     ...READOUT,
     temperature,
   ],

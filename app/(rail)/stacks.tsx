@@ -1,0 +1,1 @@
+export { Stacks as default } from '@/templates/Stacks';

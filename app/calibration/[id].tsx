@@ -1,0 +1,1 @@
+export { CalibrationPreview as default } from '@/templates/CalibrationPreview';

@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+
+import type { FrameSource } from '@/actions/frame-sources';
+import { addLights, includeLights } from '@/actions/lights';
+import type { ProjectSetup } from '@/actions/project-setup';
+import { FrameSourceButtons } from '@/components/FrameSourceButtons';
+import { InlineMessage } from '@/components/InlineMessage';
+import { TickBox } from '@/components/TickBox';
+import type { Attempt } from '@/components/use-attempt';
+import { Words } from '@/components/Words';
+import { colours } from '@/helpers/theme';
+import type { Phrase } from '@/i18n/phrase';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+import { LightRow } from './LightRow';
+
+interface LightListProps {
+  project: ProjectRecord;
+  setup: ProjectSetup;
+  attempt: Attempt['attempt'];
+}
+
+export const LightList = ({
+  project,
+  setup: { lights, included },
+  attempt,
+}: LightListProps): ReactNode => {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const [refusals, setRefusals] = useState<Phrase[]>([]);
+  const add = async (source: FrameSource): Promise<void> => {
+    setAdding(true);
+    await attempt(async () => setRefusals(await addLights(project.id, source)));
+    setAdding(false);
+  };
+  const empty = lights.length === 0;
+
+  return (
+    <View className="flex-1 gap-1.5">
+      <View className="min-h-12 flex-row items-center">
+        {!empty && (
+          <TickBox
+            label={t('projects.lights.all')}
+            ticked={included.length === lights.length}
+            onChange={(ticked) => includeLights(project.id, ticked)}
+          />
+        )}
+        <View className="flex-1">
+          <Words kind="heading" numberOfLines={1}>
+            {t('projects.lights.title')}
+          </Words>
+          {!empty && (
+            <Words kind="caption" tone="dim" numberOfLines={1}>
+              {t('projects.lights.ticked', {
+                ticked: included.length,
+                total: lights.length,
+              })}
+            </Words>
+          )}
+        </View>
+        {adding ? (
+          <ActivityIndicator
+            aria-label={t('common.stage.reading')}
+            color={colours.good}
+          />
+        ) : (
+          !empty && <FrameSourceButtons compact onChoose={add} />
+        )}
+      </View>
+      {refusals.length > 0 && (
+        <ScrollView
+          className="max-h-[45%] shrink-0 grow-0"
+          contentContainerClassName="gap-1.5"
+        >
+          {refusals.map((phrase, index) => (
+            <InlineMessage
+              key={index}
+              phrase={phrase}
+              onDismiss={index === 0 ? () => setRefusals([]) : undefined}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {empty ? (
+        <ScrollView
+          className="rounded-xl border border-dashed border-outline"
+          contentContainerClassName="grow items-center justify-center gap-3 p-3"
+        >
+          <Words tone="dim" className="text-center">
+            {t('projects.lights.empty')}
+          </Words>
+          <FrameSourceButtons disabled={adding} onChoose={add} />
+        </ScrollView>
+      ) : (
+        <FlashList
+          data={lights}
+          keyExtractor={({ file }) => file.id}
+          renderItem={({ item }) => (
+            <LightRow project={project} light={item} attempt={attempt} />
+          )}
+        />
+      )}
+    </View>
+  );
+};

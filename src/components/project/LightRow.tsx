@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showInViewer } from '@/actions/library';
+import { includeLights, otherKindOf, removeLight } from '@/actions/lights';
+import { regainFile } from '@/actions/project-access';
+import type { SetupLight } from '@/actions/project-setup';
+import { AccessChip } from '@/components/AccessChip';
+import { FrameThumbnail } from '@/components/FrameThumbnail';
+import { GlyphButton } from '@/components/GlyphButton';
+import { RowCard } from '@/components/RowCard';
+import { TickBox } from '@/components/TickBox';
+import type { Attempt } from '@/components/use-attempt';
+import { Words } from '@/components/Words';
+import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import type { Phrase } from '@/i18n/phrase';
+import { usePhrase } from '@/i18n/use-phrase';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+interface LightRowProps {
+  project: ProjectRecord;
+  light: SetupLight;
+  attempt: Attempt['attempt'];
+}
+
+const remarkOn = (
+  { file, misfit }: SetupLight,
+  { result }: ProjectRecord,
+): Phrase | null => {
+  const reason = result?.skipped.find(
+    ({ fileRefId }) => fileRefId === file.id,
+  )?.reason;
+  return (
+    misfit ??
+    (reason
+      ? { key: 'projects.lights.skipped', values: { reason } }
+      : otherKindOf(file.info))
+  );
+};
+
+export const LightRow = ({
+  project,
+  light,
+  attempt,
+}: LightRowProps): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { file, included } = light;
+  const { displayName: name, info } = file;
+  const stale = file.accessState === 'stale';
+  const remark = remarkOn(light, project);
+  return (
+    <RowCard
+      title={name}
+      detail={joinFacts([
+        formatSize(info),
+        formatExposure(info.exposureSec),
+        info.filter,
+      ])}
+      picture={<FrameThumbnail fileId={file.id} size={40} />}
+      before={
+        <TickBox
+          label={t('projects.lights.include', { name })}
+          ticked={included}
+          onChange={(ticked) => includeLights(project.id, ticked, file.id)}
+        />
+      }
+      after={
+        <GlyphButton
+          icon="close"
+          tone="dim"
+          label={t('projects.lights.remove', { name })}
+          onPress={() => removeLight(project.id, file)}
+          className="-ml-3"
+        />
+      }
+      onPress={() =>
+        stale
+          ? attempt(() => regainFile(project.id, file.id))
+          : showInViewer(file.id)
+      }
+    >
+      {stale && <AccessChip state="stale" />}
+      {remark && (
+        <Words kind="caption" tone="warn">
+          {say(remark)}
+        </Words>
+      )}
+    </RowCard>
+  );
+};

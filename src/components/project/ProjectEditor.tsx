@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
+
+import { planFor, showCalibrationPreview } from '@/actions/calibration';
+import { checkProjectFiles } from '@/actions/project-access';
+import { renameProject } from '@/actions/projects';
+import { startStack } from '@/actions/stacking';
+import { goBack } from '@/components/BackButton';
+import { GlyphButton } from '@/components/GlyphButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { Page } from '@/components/Page';
+import { ResultButton } from '@/components/result/ResultButton';
+import { RoundAction } from '@/components/RoundAction';
+import { useAttempt } from '@/components/use-attempt';
+import type { MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/projects.store';
+import { useStackRun } from '@/stores/stack-run.store';
+
+import { LightList } from './LightList';
+import { Readiness } from './Readiness';
+import { SetupPanel } from './SetupPanel';
+import { SlotDialog } from './SlotDialog';
+import { useCalibrationJob } from './use-calibration-job';
+import { useSetup } from './use-setup';
+
+// Files are moved in another app, so they are checked on each return from one.
+const useFileChecks = (id: string): void =>
+  useEffect(() => {
+    let controller: AbortController | undefined;
+    const check = (): void => {
+      controller?.abort();
+      controller = new AbortController();
+      void checkProjectFiles(id, controller.signal);
+    };
+    check();
+    const listener = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && check(),
+    );
+    return () => {
+      listener.remove();
+      controller?.abort();
+    };
+  }, [id]);
+
+export const ProjectEditor = ({
+  project,
+}: {
+  project: ProjectRecord;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const { id, name } = project;
+  const setup = useSetup(project);
+  const plan = useCalibrationJob(planFor, setup);
+  const { failure, attempt, clearFailure } = useAttempt();
+  const [openSlot, setOpenSlot] = useState<MasterType | null>(null);
+  const busyWith = projectRecords.find(
+    useStackRun(({ run }) => run?.projectId ?? null),
+  );
+  useFileChecks(id);
+
+  const busy: Phrase | undefined = busyWith && {
+    key: 'projects.start.busy',
+    values: { name: busyWith.name },
+  };
+  const blocker = setup.blocker ?? busy ?? null;
+
+  return (
+    <>
+      <View className="flex-1" aria-hidden={openSlot !== null}>
+        <Page
+          title={name}
+          onBack={goBack}
+          tools={
+            <>
+              <GlyphButton
+                icon="pencil-outline"
+                tone="dim"
+                label={t('common.rename')}
+                onPress={() => renameProject(project)}
+              />
+              <ResultButton project={project} />
+            </>
+          }
+          actions={
+            <>
+              <RoundAction
+                icon="compare"
+                fill="raised"
+                label={t('projects.preview.title')}
+                disabled={!plan.result?.used.length}
+                onPress={() => showCalibrationPreview(id)}
+              />
+              <RoundAction
+                icon="play"
+                label={t('projects.start.label')}
+                disabled={blocker !== null || !plan.result}
+                onPress={() => attempt(() => startStack(id))}
+              />
+            </>
+          }
+        >
+          {failure && (
+            <InlineMessage phrase={failure} onDismiss={clearFailure} />
+          )}
+          <View className="flex-1 flex-row gap-3">
+            <LightList project={project} setup={setup} attempt={attempt} />
+            <SetupPanel
+              project={project}
+              setup={setup}
+              onOpenSlot={setOpenSlot}
+            />
+          </View>
+          <Readiness
+            project={project}
+            setup={setup}
+            plan={plan}
+            blocker={blocker}
+            attempt={attempt}
+          />
+        </Page>
+      </View>
+      {openSlot && (
+        <SlotDialog
+          projectId={id}
+          setup={setup}
+          type={openSlot}
+          onClose={() => setOpenSlot(null)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isUnsaved } from '@/actions/outputs';
+import { renameProject, showProject } from '@/actions/projects';
+import { DotChip } from '@/components/DotChip';
+import { FrameThumbnail } from '@/components/FrameThumbnail';
+import { Glyph } from '@/components/Glyph';
+import { GlyphButton } from '@/components/GlyphButton';
+import { RowCard } from '@/components/RowCard';
+import { Words } from '@/components/Words';
+import { formatMoment, formatPercent, joinFacts } from '@/helpers/format';
+import { usePhrase } from '@/i18n/use-phrase';
+import { useFileRecord } from '@/stores/files.store';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { useStackRun } from '@/stores/stack-run.store';
+
+const TONES = {
+  draft: 'dim',
+  running: 'warn',
+  done: 'good',
+  failed: 'bad',
+} as const;
+
+interface ProjectRowProps {
+  project: ProjectRecord;
+  onDelete: () => Promise<void>;
+}
+
+export const ProjectRow = ({
+  project,
+  onDelete,
+}: ProjectRowProps): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { id, name, lights, status, error, updatedAt } = project;
+  const progress = useStackRun(({ run }) =>
+    run?.projectId === id && status === 'running'
+      ? formatPercent(run.status.fraction)
+      : null,
+  );
+  const resultFile = useFileRecord(project.result?.fileRefId);
+  const result = resultFile?.accessState === 'ok' ? resultFile : undefined;
+  const cover = result?.id ?? lights[0]?.fileRefId;
+
+  return (
+    <RowCard
+      title={name}
+      detail={joinFacts([
+        t('projects.count', { count: lights.length }),
+        formatMoment(updatedAt),
+      ])}
+      picture={
+        cover ? (
+          <FrameThumbnail fileId={cover} size={44} />
+        ) : (
+          <View className="size-11 items-center justify-center rounded-md bg-black">
+            <Glyph name="layers-triple-outline" tone="dim" />
+          </View>
+        )
+      }
+      status={
+        <View className="items-end gap-0.5">
+          <DotChip
+            label={joinFacts([t(`projects.status.${status}`), progress])}
+            tone={TONES[status]}
+          />
+          {result && isUnsaved(result) && (
+            <DotChip label={t('projects.result.unsaved')} tone="warn" />
+          )}
+        </View>
+      }
+      after={
+        <>
+          <GlyphButton
+            icon="pencil-outline"
+            tone="dim"
+            label={t('projects.renameNamed', { name })}
+            onPress={() => renameProject(project)}
+          />
+          <GlyphButton
+            icon="trash-can-outline"
+            tone="dim"
+            label={t('projects.deleteNamed', { name })}
+            disabled={status === 'running'}
+            onPress={onDelete}
+          />
+        </>
+      }
+      onPress={() => showProject(id)}
+    >
+      {status === 'failed' && error && (
+        <Words kind="caption" tone="bad" numberOfLines={1}>
+          {say(error)}
+        </Words>
+      )}
+    </RowCard>
+  );
+};

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ListedMaster } from '@/actions/project-setup';
+import { AccessChip } from '@/components/AccessChip';
+import { DotChip } from '@/components/DotChip';
+import { Glyph } from '@/components/Glyph';
+import { RowCard } from '@/components/RowCard';
+import { formatSize, joinFacts } from '@/helpers/format';
+import { usePhrase } from '@/i18n/use-phrase';
+import type { Ranked } from '@/imaging/matching/rank';
+
+import { describeSettings, FIT_TONES } from './slot-words';
+
+interface RankedMasterRowProps {
+  match: Ranked<ListedMaster>;
+  /** There are lights to match it against. */
+  judged: boolean;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export const RankedMasterRow = ({
+  match,
+  judged,
+  chosen,
+  onPress,
+}: RankedMasterRowProps): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { name, type, info, file, sourceCount: count } = match.master;
+  return (
+    <RowCard
+      title={name}
+      detail={joinFacts([
+        count !== null && t('masters.frames', { count }),
+        formatSize(info),
+        describeSettings(t, type, info),
+      ])}
+      picture={
+        <Glyph
+          name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+          tone={chosen ? 'good' : 'dim'}
+        />
+      }
+      status={
+        <View className="max-w-[45%] items-end gap-0.5">
+          {judged &&
+            match.reasons.map((reason) => (
+              <DotChip
+                key={reason.key}
+                label={say(reason)}
+                tone={
+                  reason.key.startsWith('matching.unknown')
+                    ? 'dim'
+                    : FIT_TONES[match.fit]
+                }
+              />
+            ))}
+          {file.accessState === 'stale' && <AccessChip state="stale" />}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+};

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/Glyph';
+import { Words } from '@/components/Words';
+import type { Phrase } from '@/i18n/phrase';
+import { usePhrase } from '@/i18n/use-phrase';
+
+/** A warning or a note in small type, where there may be several. */
+export const Remark = ({
+  phrase,
+  tone,
+}: {
+  phrase: Phrase;
+  tone: 'warn' | 'dim';
+}): ReactNode => {
+  const say = usePhrase();
+  return (
+    <View className="flex-row gap-2">
+      <Glyph
+        name={tone === 'warn' ? 'alert' : 'information-outline'}
+        size={16}
+        tone={tone}
+      />
+      <Words
+        kind="caption"
+        tone={tone === 'warn' ? 'ink' : 'dim'}
+        className="flex-1"
+      >
+        {say(phrase)}
+      </Words>
+    </View>
+  );
+};

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { ProjectSetup } from '@/actions/project-setup';
+import { OptionBar } from '@/components/OptionBar';
+import { Words } from '@/components/Words';
+import type { MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+import { SlotRow } from './SlotRow';
+import { StackOptions } from './StackOptions';
+
+const SECTIONS = ['calibration', 'options'] as const;
+const TALL_ENOUGH_FOR_BOTH = 640;
+
+interface SetupPanelProps {
+  project: ProjectRecord;
+  setup: ProjectSetup;
+  onOpenSlot: (type: MasterType) => void;
+}
+
+export const SetupPanel = ({
+  project,
+  setup,
+  onOpenSlot,
+}: SetupPanelProps): ReactNode => {
+  const { t } = useTranslation();
+  const tall = useWindowDimensions().height >= TALL_ENOUGH_FOR_BOTH;
+  const [shown, setShown] = useState<(typeof SECTIONS)[number]>('calibration');
+  const content = {
+    calibration: MASTER_TYPES.map((type) => (
+      <SlotRow
+        key={type}
+        setup={setup}
+        type={type}
+        onPress={() => onOpenSlot(type)}
+      />
+    )),
+    options: <StackOptions project={project} />,
+  };
+
+  return (
+    <View className="flex-1 gap-1.5">
+      {!tall && (
+        <OptionBar
+          label={t('projects.setup')}
+          options={SECTIONS.map((value) => ({
+            value,
+            label: t(`projects.${value}`),
+          }))}
+          value={shown}
+          onChange={setShown}
+        />
+      )}
+      <ScrollView key={shown} keyboardShouldPersistTaps="handled">
+        {tall
+          ? SECTIONS.map((section) => (
+              <View key={section}>
+                <Words kind="heading" className="pb-[18px] pt-3">
+                  {t(`projects.${section}`)}
+                </Words>
+                {content[section]}
+              </View>
+            ))
+          : content[shown]}
+      </ScrollView>
+    </View>
+  );
+};

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { chooseMasterFile } from '@/actions/master-files';
+import { showBuilder } from '@/actions/masters';
+import type { ProjectSetup } from '@/actions/project-setup';
+import { chooseForSlot } from '@/actions/slots';
+import { ActionButton } from '@/components/ActionButton';
+import { Dialog } from '@/components/Dialog';
+import { InlineMessage } from '@/components/InlineMessage';
+import { useAttempt } from '@/components/use-attempt';
+import { Words } from '@/components/Words';
+import type { MasterType } from '@/fits/frame-info';
+import { usePhrase } from '@/i18n/use-phrase';
+import { masterName } from '@/imaging/calibration/masters';
+
+import { RankedMasterRow } from './RankedMasterRow';
+import { describeSettings, unmatchedLight } from './slot-words';
+
+interface SlotDialogProps {
+  projectId: string;
+  setup: ProjectSetup;
+  type: MasterType;
+  onClose: () => void;
+}
+
+export const SlotDialog = ({
+  projectId,
+  setup,
+  type,
+  onClose,
+}: SlotDialogProps): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { failure, attempt, clearFailure } = useAttempt();
+  const { ranked, filled, automatic } = setup.slots[type];
+  const wanting = unmatchedLight(setup, type);
+  const settings = wanting && describeSettings(t, type, wanting);
+  const named = { type: say(masterName(type)) };
+
+  const choose = (masterId: string | null | undefined): void => {
+    chooseForSlot(projectId, type, masterId);
+    onClose();
+  };
+  const chooseFile = async (): Promise<void> => {
+    const masterId = await chooseMasterFile(type);
+    if (masterId) choose(masterId);
+  };
+  const build = (): void => {
+    onClose();
+    showBuilder(type);
+  };
+
+  return (
+    <Dialog
+      title={t(`projects.slot.title.${type}`)}
+      layout="tall"
+      onClose={onClose}
+    >
+      <View className="flex-row flex-wrap gap-1.5">
+        <ActionButton
+          icon="file-outline"
+          label={t('masters.choose')}
+          onPress={() => attempt(chooseFile)}
+        />
+        <ActionButton
+          icon="cancel"
+          label={t('projects.slot.none')}
+          onPress={() => choose(null)}
+        />
+        {!automatic && (
+          <ActionButton
+            icon="auto-fix"
+            label={t('projects.slot.automatic')}
+            onPress={() => choose(undefined)}
+          />
+        )}
+      </View>
+      <ScrollView contentContainerClassName="gap-2">
+        {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
+        {wanting && (
+          <InlineMessage
+            tone="warn"
+            phrase={{
+              key: `projects.slot.shoot.${type}`,
+              values: {
+                settings: settings
+                  ? { key: 'projects.slot.like', values: { settings } }
+                  : '',
+              },
+            }}
+          >
+            <ActionButton
+              fill="go"
+              label={t('projects.slot.build', named)}
+              onPress={build}
+            />
+          </InlineMessage>
+        )}
+        <Words kind="strong">{t('projects.slot.built')}</Words>
+        <View>
+          {ranked.length === 0 && (
+            <Words tone="dim">{t('projects.slot.noneBuilt', named)}</Words>
+          )}
+          {ranked.map((match) => (
+            <RankedMasterRow
+              key={match.master.id}
+              match={match}
+              judged={setup.usable.length > 0}
+              chosen={match === filled}
+              onPress={() => choose(match.master.id)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </Dialog>
+  );
+};

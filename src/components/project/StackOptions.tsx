@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { editProject } from '@/actions/projects';
+import { CombineFields } from '@/components/CombineFields';
+import { Field } from '@/components/Field';
+import { OptionBar } from '@/components/OptionBar';
+import { Words } from '@/components/Words';
+import { formatNumber, joinFacts } from '@/helpers/format';
+import { ALIGNMENTS } from '@/imaging/stack/alignment';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+export const describeOptions = (
+  t: TFunction,
+  { alignment, combine, kappa }: ProjectRecord,
+): string =>
+  joinFacts([
+    t(
+      alignment === 'none'
+        ? 'projects.alignment.unaligned'
+        : 'projects.alignment.translation',
+    ),
+    t(`common.method.${combine}`) +
+      (combine === 'sigma' ? ` κ ${formatNumber(kappa)}` : ''),
+  ]);
+
+export const StackOptions = ({
+  project,
+}: {
+  project: ProjectRecord;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const { id } = project;
+  return (
+    <View className="gap-2">
+      <Field label={t('projects.alignment.label')}>
+        <OptionBar
+          label={t('projects.alignment.label')}
+          options={ALIGNMENTS.map((value) => ({
+            value,
+            label: t(`projects.alignment.${value}`),
+          }))}
+          value={project.alignment}
+          onChange={(alignment) => editProject(id, () => ({ alignment }))}
+        />
+      </Field>
+      <CombineFields
+        method={project.combine}
+        kappa={project.kappa}
+        onMethod={(combine) => editProject(id, () => ({ combine }))}
+        onKappa={(kappa) => editProject(id, () => ({ kappa }))}
+      />
+      <Words kind="caption" tone="dim">
+        {t('projects.output')}
+      </Words>
+    </View>
+  );
+};

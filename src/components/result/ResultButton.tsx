@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showInViewer } from '@/actions/library';
+import { isUnsaved } from '@/actions/outputs';
+import { Glyph } from '@/components/Glyph';
+import { Tappable } from '@/components/Tappable';
+import { Words } from '@/components/Words';
+import { useFileRecord } from '@/stores/files.store';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+import { SavedChip } from './SavedChip';
+
+/** Opens a project's last result, unless the system has cleared it. */
+export const ResultButton = ({
+  project,
+}: {
+  project: ProjectRecord;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const file = useFileRecord(project.result?.fileRefId);
+  if (!file || (file.accessState === 'stale' && isUnsaved(file))) return null;
+  return (
+    <Tappable
+      label={t('projects.result.open')}
+      onPress={() => showInViewer(file.id)}
+      className="flex-row items-center gap-2 rounded-lg bg-raised px-3"
+    >
+      <Glyph name="image-outline" size={20} />
+      <Words kind="strong">{t('projects.result.open')}</Words>
+      <SavedChip file={file} />
+    </Tappable>
+  );
+};

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isUnsaved } from '@/actions/outputs';
+import { AccessChip } from '@/components/AccessChip';
+import { DotChip } from '@/components/DotChip';
+import type { FileRecord } from '@/stores/files.store';
+
+export const SavedChip = ({ file }: { file: FileRecord }): ReactNode => {
+  const { t } = useTranslation();
+  if (isUnsaved(file))
+    return <DotChip label={t('projects.result.unsaved')} tone="warn" />;
+  if (file.accessState === 'stale') return <AccessChip state="stale" />;
+  return <DotChip label={t('projects.result.saved')} tone="good" />;
+};

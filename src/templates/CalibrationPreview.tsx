@@ -1,0 +1,130 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { previewCalibration } from '@/actions/calibration';
+import { ActionButton } from '@/components/ActionButton';
+import { goBack } from '@/components/BackButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import { JobProgress } from '@/components/JobProgress';
+import { OptionBar } from '@/components/OptionBar';
+import { Page } from '@/components/Page';
+import { Remark } from '@/components/project/Remark';
+import { useCalibrationJob } from '@/components/project/use-calibration-job';
+import { useSetup } from '@/components/project/use-setup';
+import { SummaryCard } from '@/components/SummaryCard';
+import { FramePicture } from '@/components/viewer/FramePicture';
+import { Words } from '@/components/Words';
+import { formatPercent } from '@/helpers/format';
+import { usePhrase } from '@/i18n/use-phrase';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { useProjectRecord } from '@/stores/projects.store';
+
+const SIDES = ['raw', 'calibrated'] as const;
+
+const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const setup = useSetup(project);
+  const { result, failure, status, retry } = useCalibrationJob(
+    previewCalibration,
+    setup,
+  );
+  const [shown, setShown] = useState(1);
+  const [light] = setup.usable;
+  if (!light) return <Redirect href={`/project/${project.id}`} />;
+
+  if (!result) {
+    return (
+      <Page title={t('projects.preview.title')} onBack={goBack}>
+        <View className="w-full max-w-xl flex-1 justify-center self-center pb-10">
+          {status && <JobProgress status={status} />}
+          {failure && (
+            <InlineMessage phrase={failure}>
+              <ActionButton label={t('common.retry')} onPress={retry} />
+            </InlineMessage>
+          )}
+        </View>
+      </Page>
+    );
+  }
+
+  const { plan, files, figures } = result;
+  return (
+    <Page
+      title={t('projects.preview.title')}
+      onBack={goBack}
+      tools={
+        <View className="w-60">
+          <OptionBar
+            label={t('projects.preview.shown')}
+            options={SIDES.map((side, value) => ({
+              value,
+              label: t(`projects.preview.${side}`),
+            }))}
+            value={shown}
+            onChange={setShown}
+          />
+        </View>
+      }
+    >
+      <View className="flex-1 flex-row gap-3 pb-3">
+        <View className="flex-1 overflow-hidden rounded-xl bg-black">
+          <FramePicture
+            files={files}
+            shown={shown}
+            label={t(`projects.preview.picture.${SIDES[shown]!}`, {
+              name: light.displayName,
+            })}
+            onTap={() => setShown(1 - shown)}
+          />
+        </View>
+        <ScrollView
+          className="w-60 shrink-0 grow-0"
+          contentContainerClassName="gap-2"
+        >
+          <SummaryCard
+            figures={[
+              {
+                label: t('projects.preview.hotPixels'),
+                value: figures.map(({ hotPixels }) => hotPixels).join(' → '),
+              },
+              {
+                label: t('projects.preview.flatness'),
+                value: figures
+                  .map(({ flatness }) => formatPercent(flatness))
+                  .join(' → '),
+              },
+            ]}
+          >
+            <Words kind="caption" tone="dim">
+              {t('projects.preview.flatnessNote')}
+            </Words>
+          </SummaryCard>
+          <View>
+            <Words kind="strong">{say(plan.formula)}</Words>
+            <Words
+              kind="caption"
+              tone="dim"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {light.displayName}
+            </Words>
+          </View>
+          {plan.warnings.map((phrase, index) => (
+            <Remark key={index} phrase={phrase} tone="warn" />
+          ))}
+          <Remark phrase={{ key: 'projects.preview.hint' }} tone="dim" />
+        </ScrollView>
+      </View>
+    </Page>
+  );
+};
+
+export const CalibrationPreview = (): ReactNode => {
+  const project = useProjectRecord(useLocalSearchParams<{ id: string }>().id);
+  return project ? <Preview project={project} /> : <Redirect href="/stacks" />;
+};

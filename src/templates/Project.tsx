@@ -1,0 +1,19 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ProjectEditor } from '@/components/project/ProjectEditor';
+import { useProjectRecord } from '@/stores/projects.store';
+import { useStackRun } from '@/stores/stack-run.store';
+
+import { StackFailure, StackProgress } from './StackProgress';
+
+/** The project's state picks the screen, so that one left mid-run is found as it now is. */
+export const Project = (): ReactNode => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const project = useProjectRecord(id);
+  const running = useStackRun(({ run }) => run?.projectId === id);
+  if (!project) return <Redirect href="/stacks" />;
+  if (running) return <StackProgress project={project} />;
+  if (project.status === 'failed') return <StackFailure project={project} />;
+  return <ProjectEditor key={id} project={project} />;
+};

@@ -1,0 +1,82 @@
+import { useFocusEffect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { cancelStack, leaveFailure } from '@/actions/stacking';
+import { ActionButton } from '@/components/ActionButton';
+import { goBack } from '@/components/BackButton';
+import { CancelAction } from '@/components/CancelAction';
+import { EmptyState } from '@/components/EmptyState';
+import { InlineMessage } from '@/components/InlineMessage';
+import { JobProgress } from '@/components/JobProgress';
+import { Page } from '@/components/Page';
+import { describeOptions } from '@/components/project/StackOptions';
+import { Words } from '@/components/Words';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { useStackRun } from '@/stores/stack-run.store';
+
+const watch = (): (() => void) => {
+  useStackRun.setState({ watched: true });
+  return () => useStackRun.setState({ watched: false });
+};
+
+export const StackProgress = ({
+  project,
+}: {
+  project: ProjectRecord;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const status = useStackRun(({ run }) => run?.status);
+  useFocusEffect(watch);
+  if (!status) return null;
+  return (
+    <Page
+      title={project.name}
+      onBack={goBack}
+      actions={
+        project.status === 'running' ? (
+          <CancelAction fraction={status.fraction} onCancel={cancelStack} />
+        ) : (
+          <View />
+        )
+      }
+    >
+      <ScrollView contentContainerClassName="w-full max-w-xl grow justify-center gap-3 self-center pb-10">
+        <Words tone="dim">{describeOptions(t, project)}</Words>
+        <JobProgress status={status} />
+        <Words kind="caption" tone="dim">
+          {t('projects.progress.note')}
+        </Words>
+      </ScrollView>
+    </Page>
+  );
+};
+
+export const StackFailure = ({
+  project: { id, name, error },
+}: {
+  project: ProjectRecord;
+}): ReactNode => {
+  const { t } = useTranslation();
+  return (
+    <Page title={name} onBack={goBack}>
+      <EmptyState
+        icon="layers-off-outline"
+        message={t('projects.progress.failed')}
+      >
+        {error && (
+          <View className="w-full max-w-lg">
+            <InlineMessage phrase={error} />
+          </View>
+        )}
+        <ActionButton
+          icon="arrow-left"
+          fill="go"
+          label={t('projects.progress.back')}
+          onPress={() => leaveFailure(id)}
+        />
+      </EmptyState>
+    </Page>
+  );
+};
