@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '@testing/memory-files';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
+import { useBuilder } from '@/stores/builder.store';
 import { useLibrary } from '@/stores/library.store';
 import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
@@ -12,6 +13,7 @@ export const freshInstall = async () => {
   await AsyncStorage.clear();
   files.reset();
   clearNotice();
+  useBuilder.setState(useBuilder.getInitialState());
   useLibrary.setState(useLibrary.getInitialState());
 };
 

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 
+import { Fault } from '@/fits/fault';
+import { inspectFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
+import type { JobOptions } from '@/imaging/job';
+import { createJob } from '@/imaging/job';
+import type { MasterFigures } from '@/imaging/masters/figures';
+import { measureMaster } from '@/imaging/masters/figures';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
@@ -9,8 +15,10 @@ import { masterRecords } from '@/stores/masters.store';
 import { askText, askToConfirm } from '@/stores/question.store';
 import { newId } from '@/stores/record-store';
 
+import { checkAccess, frameFileOf } from './files';
 import { forgetFiles } from './housekeeping';
 import { isUnsaved } from './outputs';
+import { relinkFile } from './relink';
 import { emptySlotsOf, projectsUsingMaster } from './slots';
 
 const withoutExtension = (name: string): string =>
@@ -32,6 +40,39 @@ export const addMaster = (
     ...facts,
   });
   return id;
+};
+
+/** `name`, numbered if another master has it. */
+export const unusedMasterName = (name: string): string => {
+  const taken = new Set(masterRecords.all().map((master) => master.name));
+  let unused = name;
+  for (let n = 2; taken.has(unused); n++) unused = `${name}_${n}`;
+  return unused;
+};
+
+export const checkMasters = async (): Promise<void> => {
+  for (const { fileRefId } of masterRecords.all()) await checkAccess(fileRefId);
+};
+
+export const measureMasterFile = async (
+  fileId: string,
+  type: MasterType,
+  signal: JobOptions['signal'],
+): Promise<MasterFigures> => {
+  const file = fileRecords.find(fileId);
+  if (!file) throw new Fault('moved');
+  const frame = await inspectFrame(frameFileOf(file));
+  return measureMaster(frame, type, createJob({ signal }));
+};
+
+export const relinkMaster = async ({
+  id,
+  fileRefId,
+}: MasterRecord): Promise<boolean> => {
+  if (!(await relinkFile(fileRefId))) return false;
+  const sourceCount = fileRecords.find(fileRefId)?.info.combinedCount ?? null;
+  masterRecords.patch(id, { sourceCount });
+  return true;
 };
 
 export const showMaster = (id: string): void =>

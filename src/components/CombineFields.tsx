@@ -11,6 +11,7 @@ import { OptionBar } from './OptionBar';
 interface CombineFieldsProps {
   method: CombineMethod;
   kappa: number;
+  disabled?: boolean;
   onMethod: (method: CombineMethod) => void;
   onKappa: (kappa: number) => void;
 }
@@ -18,6 +19,7 @@ interface CombineFieldsProps {
 export const CombineFields = ({
   method,
   kappa,
+  disabled,
   onMethod,
   onKappa,
 }: CombineFieldsProps): ReactNode => {
@@ -33,6 +35,7 @@ export const CombineFields = ({
           label={t('common.method.label')}
           options={options}
           value={method}
+          disabled={disabled}
           onChange={onMethod}
         />
       </Field>

@@ -12,6 +12,8 @@ interface RowCardProps {
   picture?: ReactNode;
   /** Further lines, under the second. */
   children?: ReactNode;
+  /** On the title's line, which leaves the lines below their full width. */
+  chip?: ReactNode;
   /** Chips, at the end of the part that is tapped. */
   status?: ReactNode;
   /** Controls of their own, before and after the part that is tapped. */
@@ -27,6 +29,7 @@ export const RowCard = ({
   detail,
   picture,
   children,
+  chip,
   status,
   before,
   after,
@@ -36,9 +39,17 @@ export const RowCard = ({
     <>
       {picture}
       <View className="flex-1">
-        <Words kind="strong" numberOfLines={1} ellipsizeMode="middle">
-          {title}
-        </Words>
+        <View className="flex-row items-center gap-2">
+          <Words
+            kind="strong"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="flex-1"
+          >
+            {title}
+          </Words>
+          {chip}
+        </View>
         {!!detail && (
           <Words kind="caption" tone="dim">
             {detail}

@@ -56,6 +56,7 @@ export const checks = {
   noLight: 'This flat is no brighter than the bias',
   noBias:
     'No bias or dark-flat is subtracted, which leaves the corners 1–9% off',
+  biasDiffers: 'What is subtracted differs from the flats: {{reason}}',
   biasForFlatsOnly: 'Only flats have a bias subtracted; a dark includes it',
   tooFew: 'A master needs at least {{fewest}} usable frames, not {{usable}}',
   tooFewBecause:

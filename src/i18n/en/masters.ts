@@ -10,8 +10,10 @@ export const masters = {
   frames_one: '{{count}} frame',
   frames_other: '{{count}} frames',
   gain: 'gain {{gain}}',
+  offset: 'offset {{offset}}',
+  binning: 'bin {{binning}}',
   unsaved: 'Unsaved',
-  added: '{{name}} added',
+  lost: 'Lost',
   askType: {
     title: 'What kind of master is this?',
     message: 'The header of {{name}} does not say. It looks like a {{likely}}.',
@@ -28,8 +30,6 @@ export const masters = {
     gone: 'This master has been removed',
     cleared:
       'The system cleared this master before it was saved. Build it again.',
-    notSaved: 'Not saved yet. It waits in Masters until you save it.',
-    discard: 'Discard',
     type: 'Type',
     count: 'Frames',
     size: 'Dimensions',
@@ -42,7 +42,6 @@ export const masters = {
     file: 'File',
   },
   figures: {
-    title: 'Figures',
     level: 'Level',
     noise: 'Noise',
     frameNoise: 'Noise of one frame',
@@ -61,8 +60,7 @@ export const masters = {
     title: 'Master builder',
     build: 'Build',
     clear: 'Clear the frames',
-    type: 'Type',
-    empty: 'Add at least 3 frames',
+    empty: 'Add at least {{fewest}} frames',
     advice: {
       any: 'Pick bias, dark or flat frames, or a folder from the night. Each frame is checked against the rest.',
       bias: 'Cap on, shortest exposure, at the gain and offset of your lights. 20 to 30 are better than 3.',
@@ -70,17 +68,16 @@ export const masters = {
       flat: 'Even light at 20–80% of full scale, before you refocus or turn the camera. One set for each filter.',
     },
     ticked: '{{ticked}} of {{total}} ticked',
-    leftOut: '{{count}} left out',
     needType: 'The headers give no type. Choose one.',
     needFrames: 'Tick at least {{fewest}} frames to build.',
     use: 'Use {{name}}',
-    drop: 'Remove {{name}}',
     level: 'level {{level}}',
     fullScale: '{{share}} of full scale',
     bias: 'Bias or dark-flat',
+    noBiasYet:
+      'There is no master bias yet. Build one first, or choose a file.',
     none: 'None',
     built: 'Master built. It waits in Masters to be saved.',
-    busy: 'A master is still being built.',
     sets: {
       title: '{{count}} sets found – take one',
       untyped: 'No stated type',

@@ -54,6 +54,7 @@ export const checks: typeof english = {
   noPixels: '所有像素均缺失',
   noLight: '这张平场不比偏置帧更亮',
   noBias: '未减去偏置帧或暗平场，四角会有 1–9% 的误差',
+  biasDiffers: '所减去的主帧与平场不一致：{{reason}}',
   biasForFlatsOnly: '只有平场需要减去偏置帧；暗场本身已包含偏置',
   tooFew: '制作主校准帧至少需要 {{fewest}} 张可用帧，目前只有 {{usable}} 张',
   tooFewBecause:

@@ -1,19 +1,19 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
+import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { combineFrames } from '@/imaging/combine/combine-frames';
+import { meanOfCells, sumCells } from '@/imaging/combine/frame-sums';
 import type { Background } from '@/imaging/combine/request';
 import type { CombineMethod } from '@/imaging/combine-method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { median } from '@/imaging/statistics';
 
-import { frameMean } from './frame-mean';
 import { masterCards } from './master-header';
 import type { Profile } from './profile';
-import { typicalFrame } from './review';
 import type { Subtraction } from './subtraction';
-import { FEWEST_FRAMES, tenths } from './verdict';
+import { FEWEST_FRAMES } from './verdict';
 
 export interface MasterRecipe {
   type: MasterType;
@@ -32,6 +32,9 @@ export interface BuiltMaster {
 export const MASTER_METHOD: CombineMethod = 'median';
 
 const MEANS_SHARE_OF_TIME = 0.2;
+
+const frameMean = async (frame: Frame, job: Job): Promise<number> =>
+  meanOfCells(await sumCells(frame, job));
 
 /** One over each flat's own mean, so that fading flats can outvote a star. */
 const levellingScales = async (
@@ -96,7 +99,6 @@ export const buildMaster = async (
     ? await levellingScales(recipe, partOfJob(job, 0, head))
     : null;
   const background = backgroundOf(recipe, scales);
-  const tempC = median(frames.map(({ frame }) => frame.info.ccdTempC ?? NaN));
 
   await combineFrames(
     {
@@ -108,11 +110,9 @@ export const buildMaster = async (
       normalise: isFlat,
       cards: masterCards({
         type,
-        reference: (typicalFrame(type, frames) ?? frames[0]!).frame,
-        count: frames.length,
+        frames,
         method,
         kappa,
-        tempC: Number.isNaN(tempC) ? null : tenths(tempC),
         subtracted: subtraction?.calibration.subtract[0]?.frame ?? null,
       }),
     },

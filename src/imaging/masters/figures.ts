@@ -18,7 +18,8 @@ export type MasterFigures =
       level: number;
       noise: number;
       hotPixels: number;
-      unitScaled: boolean;
+      /** What the stored values were multiplied by. */
+      scale: number;
     }
   | {
       kind: 'flat';
@@ -70,6 +71,6 @@ export const measureMaster = async (
     level: scale * level,
     noise: scale * noise,
     hotPixels: await countHotPixels(frame, job),
-    unitScaled,
+    scale,
   };
 };

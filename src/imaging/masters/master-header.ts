@@ -1,10 +1,15 @@
 import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
-import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import type { MasterType } from '@/fits/frame-info';
 import { inheritCards } from '@/fits/output-cards';
 import { calibrationCards } from '@/imaging/calibration/cards';
 import type { CombineMethod } from '@/imaging/combine-method';
+import { median } from '@/imaging/statistics';
+
+import type { Profile } from './profile';
+import { alikeFrames } from './review';
+import { tenths } from './verdict';
 
 const IMAGE_TYPES = {
   bias: 'Master Bias',
@@ -17,28 +22,35 @@ const SUPERSEDED = /^(FRAME|FRAMETYP|STACKCNT|NIMAGES|SNAPSHOT|LIVETIME)$/;
 // In counts, which a flat no longer is.
 const IN_COUNTS = /^(BUNIT|PEDESTAL|SATURATE|CBLACK|CWHITE)$/;
 
-export interface MasterFacts {
+interface MasterFacts {
   type: MasterType;
-  reference: Frame;
-  count: number;
+  frames: Profile[];
   method: CombineMethod;
   kappa: number;
-  /** The set's median, where the headers state any. */
-  tempC: number | null;
   subtracted: Frame | null;
 }
 
-const subtractionCards = ({
-  reference,
-  subtracted,
-}: MasterFacts): HeaderCard[] => {
+/** A frame ticked against its verdict does not speak for the set. */
+const referenceOf = (type: MasterType, frames: Profile[]): Frame =>
+  (alikeFrames(type, frames)[0] ?? frames[0]!).frame;
+
+/** NaN where no header states one. */
+const temperatureOf = (frames: Profile[]): number =>
+  tenths(median(frames.map(({ frame }) => frame.info.ccdTempC ?? NaN)));
+
+const subtractionCards = (
+  reference: Frame,
+  subtracted: Frame | null,
+): HeaderCard[] => {
   if (!subtracted) return [makeCard('HISTORY', 'No bias was subtracted')];
   const type = subtracted.info.imageType === 'dark' ? 'dark' : 'bias';
   return calibrationCards(reference, { [type]: subtracted }, [type]);
 };
 
 export const masterCards = (facts: MasterFacts): HeaderCard[] => {
-  const { type, reference, count, method, kappa, tempC } = facts;
+  const { type, frames, method, kappa, subtracted } = facts;
+  const reference = referenceOf(type, frames);
+  const tempC = temperatureOf(frames);
   return inheritCards(
     reference.cards.filter(
       ({ key }) =>
@@ -46,13 +58,13 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
     ),
     [
       makeCard('IMAGETYP', IMAGE_TYPES[type]),
-      makeCard('NCOMBINE', count, 'frames combined'),
+      makeCard('NCOMBINE', frames.length, 'frames combined'),
       makeCard('STACKMTH', method, 'combine method'),
       ...(method === 'sigma' ? [makeCard('KAPPA', kappa, 'clip limit')] : []),
-      ...(tempC === null
+      ...(Number.isNaN(tempC)
         ? []
         : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),
-      ...(type === 'flat' ? subtractionCards(facts) : []),
+      ...(type === 'flat' ? subtractionCards(reference, subtracted) : []),
     ],
   );
 };
@@ -60,12 +72,14 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
 /** Such as master_dark_120s_gain100_-10C, with no extension. */
 export const defaultMasterName = (
   type: MasterType,
-  { exposureSec, gain, ccdTempC, filter, dateObs }: FrameInfo,
+  frames: Profile[],
 ): string => {
+  const { exposureSec, gain, filter, dateObs } = referenceOf(type, frames).info;
+  const tempC = temperatureOf(frames);
   const exposure =
     exposureSec === null ? null : `${Number(exposureSec.toPrecision(4))}s`;
   const gainPart = gain === null ? null : `gain${gain}`;
-  const temperature = ccdTempC === null ? null : `${Math.round(ccdTempC)}C`;
+  const temperature = Number.isNaN(tempC) ? null : `${Math.round(tempC)}C`;
   // Flats belong to one night; bias and darks last for months.
   const night = /^\d{4}-\d\d-\d\d/.exec(dateObs ?? '')?.[0];
   const parts = {

@@ -18,7 +18,7 @@ import { darknessCheck, twiceCheck } from './pixel-checks';
 import type { Candidate, Profile } from './profile';
 import { isProfile } from './profile';
 import type { Subtraction } from './subtraction';
-import { planSubtraction } from './subtraction';
+import { doubtBias, planSubtraction } from './subtraction';
 import type { Check, Verdict } from './verdict';
 import { verdictOf } from './verdict';
 
@@ -49,7 +49,8 @@ const sift = (
 
 const sizeOf = ({ frame }: Profile): string => sizeText(frame.info);
 
-const siftHeaders = (
+/** The frames whose headers agree with the set's. `found` hears why the others do not. */
+export const alikeFrames = (
   type: MasterType,
   set: Profile[],
   found?: Map<Candidate, Verdict>,
@@ -68,12 +69,6 @@ const siftHeaders = (
     found,
   );
 };
-
-/** The first frame whose header speaks for the set. */
-export const typicalFrame = (
-  type: MasterType,
-  set: Profile[],
-): Profile | undefined => siftHeaders(type, set)[0];
 
 /** The master type that most headers state. */
 export const statedType = (candidates: Candidate[]): MasterType | null =>
@@ -94,7 +89,7 @@ export const reviewSet = async (
   job: Job,
 ): Promise<Review> => {
   const found = new Map<Candidate, Verdict>();
-  const alike = siftHeaders(type, candidates.filter(isProfile), found);
+  const alike = alikeFrames(type, candidates.filter(isProfile), found);
   const review: Review = {
     verdicts: [],
     fullScale: null,
@@ -111,6 +106,8 @@ export const reviewSet = async (
     const evenness = evennessCheck(review.subtraction?.tiles ?? null);
     const note = exposureNote(review.fullScale);
     sift(alike, [saturationCheck, evenness, note], found);
+    if (bias && review.subtraction)
+      review.warnings.push(...doubtBias(bias, alike));
     if (!bias && !first.frame.info.biasRemoved) {
       review.warnings.push({ key: 'checks.noBias' });
     }

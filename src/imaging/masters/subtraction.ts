@@ -3,8 +3,10 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Calibration } from '@/imaging/calibration/calibration';
 import { planCalibration } from '@/imaging/calibration/plan';
 import type { Job } from '@/imaging/job';
+import { matchMaster } from '@/imaging/matching/match';
 
 import { GRID } from './frame-sample';
+import type { Profile } from './profile';
 import { profileFrame } from './profile';
 
 /** A bias or dark-flat, in the counts and row order of the flats that it comes off. */
@@ -38,3 +40,14 @@ export const planSubtraction = async (
     planeLevels: planes.map(({ level }) => scale * level),
   };
 };
+
+/** One warning for each stated difference between a bias or dark-flat and its flats. */
+export const doubtBias = ({ info }: Frame, flats: Profile[]): Phrase[] =>
+  matchMaster(info.imageType === 'dark' ? 'dark' : 'bias', info, {
+    kind: 'flats',
+    frames: flats.map(({ frame }) => frame.info),
+  }).findings.flatMap(({ state, reason }): Phrase[] =>
+    state === 'differs' && reason
+      ? [{ key: 'checks.biasDiffers', values: { reason } }]
+      : [],
+  );

@@ -1,4 +1,5 @@
 import { createCamera, times } from '@testing/calibration-sets';
+import { expectCleanFailures } from '@testing/faults';
 import { memoryFits, readWhole } from '@testing/frames';
 
 import { findText } from '@/fits/cards';
@@ -6,8 +7,11 @@ import { inspectFrame } from '@/fits/frame';
 import { MemoryFile } from '@/fits/memory-file';
 import { createJob } from '@/imaging/job';
 import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
+import { buildMaster } from '@/imaging/masters/build-master';
 import { measureMaster } from '@/imaging/masters/figures';
 import { defaultMasterName } from '@/imaging/masters/master-header';
+import { profileFiles } from '@/imaging/masters/profile';
+import { planSubtraction } from '@/imaging/masters/subtraction';
 
 const build = async (type, files, { job = createJob(), ...order } = {}) => {
   const file = new MemoryFile('master.fits');
@@ -50,7 +54,9 @@ test('a dark stays in counts and says what it is made of', async () => {
     biasRemoved: false,
   });
   expect(findText(cards, 'STACKMTH')).toBe('median');
-  expect(defaultMasterName('dark', info)).toBe('master_dark_60s_gain100_-10C');
+  expect(
+    defaultMasterName('dark', await profileFiles(files, createJob())),
+  ).toBe('master_dark_60s_gain100_-10C');
 });
 
 test('fading sky flats give the response, without their stars', async () => {
@@ -191,6 +197,33 @@ test.each([
     expect(files.filter((file) => file.openCount > 0)).toEqual([]);
   },
 );
+
+test('a fault at any read or write of a build gives its cause and no master', async () => {
+  const tiny = createCamera({
+    width: 24,
+    height: 16,
+    hotPixels: 0,
+    dustMotes: 0,
+  });
+  const [bias, ...flats] = [tiny.bias(), ...times(3, () => tiny.flat())];
+  await expectCleanFailures(async ({ file, sink, job }) => {
+    const profiles = await profileFiles(flats, createJob());
+    const subtraction = await planSubtraction(
+      profiles[0].frame,
+      await inspectFrame(file(bias)),
+      job,
+    );
+    const frames = profiles.map((one) => ({
+      ...one,
+      frame: { ...one.frame, file: file(one.frame.file) },
+    }));
+    await buildMaster(
+      { type: 'flat', frames, method: 'median', kappa: 2.5, subtraction },
+      sink,
+      job,
+    );
+  });
+});
 
 describe('figures', () => {
   const measure = async (file, type) =>

@@ -235,6 +235,13 @@ describe('flats and full scale', () => {
     });
   });
 
+  test('say so when the dark is no dark-flat', async () => {
+    const { warnings } = await review('flat', flats(), camera.dark());
+    expect(warnings.map(({ values }) => values.reason.key)).toEqual([
+      'matching.differs.exposure',
+    ]);
+  });
+
   test('say so when no bias is subtracted', async () => {
     expect((await review('flat', flats())).warnings).toEqual([
       { key: 'checks.noBias' },

@@ -1,0 +1,1 @@
+export { Masters as default } from '@/templates/Masters';

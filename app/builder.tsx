@@ -1,0 +1,1 @@
+export { MasterBuilder as default } from '@/templates/MasterBuilder';

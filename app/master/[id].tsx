@@ -1,0 +1,1 @@
+export { MasterDetail as default } from '@/templates/MasterDetail';

@@ -1,0 +1,81 @@
+import { explainFault } from '@/fits/fault';
+import { inspectFrame } from '@/fits/frame';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import { createJob } from '@/imaging/job';
+import type { Candidate } from '@/imaging/masters/profile';
+import { isProfile } from '@/imaging/masters/profile';
+import type { Review } from '@/imaging/masters/review';
+import { alikeFrames, reviewSet, statedType } from '@/imaging/masters/review';
+import { bestForFlats } from '@/imaging/matching/rank';
+import type { BuilderFrame } from '@/stores/builder.store';
+import { useBuilder } from '@/stores/builder.store';
+
+import { frameFileOf } from './files';
+import type { ListedMaster } from './project-setup';
+import { listMasters } from './project-setup';
+
+/** The headers of the flats that belong together, which a bias has to fit. */
+export const flatInfos = (frames: BuilderFrame[]): FrameInfo[] =>
+  alikeFrames(
+    'flat',
+    frames.map(({ candidate }) => candidate).filter(isProfile),
+  ).map(({ frame }) => frame.info);
+
+const biasForDraft = (): ListedMaster | null => {
+  const { frames, biasId, biasByUser } = useBuilder.getState();
+  const masters = listMasters();
+  const chosen = masters.find(({ id }) => id === biasId);
+  if (biasByUser && (chosen || biasId === null)) return chosen ?? null;
+  const flats = flatInfos(frames);
+  const inReach = masters.filter(({ file }) => file.accessState === 'ok');
+  return bestForFlats(inReach, flats) ?? bestForFlats(masters, flats);
+};
+
+// A bias that cannot be used blocks the build, but the frames still get their verdicts.
+const reviewWith = async (
+  type: MasterType,
+  candidates: Candidate[],
+  bias: ListedMaster | null,
+): Promise<{ review: Review; biasFault: Phrase | null }> => {
+  const job = createJob();
+  try {
+    const frame = bias && (await inspectFrame(frameFileOf(bias.file)));
+    return {
+      review: await reviewSet(type, candidates, frame, job),
+      biasFault: null,
+    };
+  } catch (error) {
+    const review = await reviewSet(type, candidates, null, job);
+    return {
+      review: { ...review, warnings: [] },
+      biasFault: explainFault(error),
+    };
+  }
+};
+
+let latestReview = 0;
+
+/** Brings the type, the bias and the verdicts up to date with the draft. */
+export const reviewDraft = async (): Promise<void> => {
+  const mine = ++latestReview;
+  const draft = useBuilder.getState();
+  const candidates = draft.frames.map(({ candidate }) => candidate);
+  const type = draft.typeByUser ? draft.type : statedType(candidates);
+  const bias = type === 'flat' ? biasForDraft() : null;
+  useBuilder.setState({ type, biasId: bias?.id ?? null, reviewing: true });
+
+  const outcome =
+    type && candidates.length > 0
+      ? await reviewWith(type, candidates, bias)
+      : { review: null, biasFault: null };
+  if (mine !== latestReview) return;
+  useBuilder.setState(({ frames }) => ({
+    ...outcome,
+    reviewing: false,
+    frames: frames.map((frame, index) => ({
+      ...frame,
+      verdict: outcome.review?.verdicts[index] ?? null,
+    })),
+  }));
+};

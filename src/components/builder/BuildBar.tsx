@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { buildDraft } from '@/actions/builder';
+import { CancelAction } from '@/components/CancelAction';
+import { RoundAction } from '@/components/RoundAction';
+import { Words } from '@/components/Words';
+import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
+import { canBuild, isTicked, useBuilder } from '@/stores/builder.store';
+
+/** Build or Cancel, beside what will be built or why it cannot be. */
+export const BuildBar = (): ReactNode => {
+  const { t } = useTranslation();
+  const running = useBuilder((state) => state.running);
+  const ready = useBuilder(canBuild);
+  const type = useBuilder((state) => state.type);
+  const total = useBuilder((state) => state.frames.length);
+  const ticked = useBuilder((state) => state.frames.filter(isTicked).length);
+  const lack = ticked < FEWEST_FRAMES ? 'needFrames' : !type && 'needType';
+
+  return (
+    <View className="flex-row items-center gap-2 pb-2">
+      <View className="flex-1" aria-live="polite">
+        {total > 0 && (
+          <Words kind="strong">
+            {t('masters.builder.ticked', { ticked, total })}
+          </Words>
+        )}
+        {total > 0 && lack && (
+          <Words kind="caption" tone="warn">
+            {t(`masters.builder.${lack}`, { fewest: FEWEST_FRAMES })}
+          </Words>
+        )}
+      </View>
+      {running ? (
+        <CancelAction
+          fraction={running.status.fraction}
+          onCancel={running.cancel}
+        />
+      ) : (
+        <RoundAction
+          icon="layers-triple"
+          label={t('masters.builder.build')}
+          disabled={!ready}
+          onPress={buildDraft}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { FRAME_GLYPHS } from '@/components/frame-glyphs';
+import { InlineMessage } from '@/components/InlineMessage';
+import { JobProgress } from '@/components/JobProgress';
+import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
+import type { BuilderFrame } from '@/stores/builder.store';
+import { useBuilder } from '@/stores/builder.store';
+
+import { FrameRow } from './FrameRow';
+
+// Among 200 frames, the few that need a look come first.
+const PLACES = { spoiled: 0, unusable: 1, note: 2, good: 3 };
+const placeOf = ({ verdict }: BuilderFrame): number =>
+  PLACES[verdict?.severity ?? 'good'];
+
+const SetMessages = (): ReactNode => {
+  const review = useBuilder((state) => state.review);
+  const warnings = review?.warnings ?? [];
+  const notes = review?.subtraction?.notes ?? [];
+  return [...warnings, ...notes].map((phrase, index) => (
+    <View key={index} className="mb-1.5">
+      <InlineMessage
+        phrase={phrase}
+        tone={index < warnings.length ? 'warn' : 'dim'}
+      />
+    </View>
+  ));
+};
+
+const Progress = (): ReactNode => {
+  const status = useBuilder((state) => state.running?.status);
+  return status && <JobProgress status={status} />;
+};
+
+export const FrameList = (): ReactNode => {
+  const { t } = useTranslation();
+  const frames = useBuilder((state) => state.frames);
+  const type = useBuilder((state) => state.type);
+  const failure = useBuilder((state) => state.failure);
+  const biasFault = useBuilder((state) => state.biasFault);
+  const busy = useBuilder((state) => state.running !== null);
+  const sorted = useMemo(
+    () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
+    [frames],
+  );
+
+  return (
+    <View className="flex-1 gap-1.5">
+      <Progress />
+      {failure && (
+        <InlineMessage
+          phrase={failure}
+          onDismiss={() => useBuilder.setState({ failure: null })}
+        />
+      )}
+      {biasFault && <InlineMessage phrase={biasFault} />}
+      {frames.length > 0 && (
+        <FlashList
+          data={sorted}
+          keyExtractor={({ key }) => key}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={SetMessages}
+          renderItem={({ item }) => <FrameRow frame={item} />}
+        />
+      )}
+      {frames.length === 0 && !busy && (
+        <EmptyState
+          icon={type ? FRAME_GLYPHS[type] : 'layers-plus'}
+          message={t('masters.builder.empty', { fewest: FEWEST_FRAMES })}
+          note={t(`masters.builder.advice.${type ?? 'any'}`)}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { tickFrame } from '@/actions/builder';
+import { showInViewer } from '@/actions/library';
+import { DotChip } from '@/components/DotChip';
+import { FrameThumbnail } from '@/components/FrameThumbnail';
+import { Glyph } from '@/components/Glyph';
+import { shootingFacts } from '@/components/masters/master-facts';
+import { RowCard } from '@/components/RowCard';
+import { TickBox } from '@/components/TickBox';
+import { Words } from '@/components/Words';
+import { formatLevel, formatPercent, joinFacts } from '@/helpers/format';
+import { usePhrase } from '@/i18n/use-phrase';
+import { isProfile } from '@/imaging/masters/profile';
+import type { BuilderFrame } from '@/stores/builder.store';
+import { canTick, isTicked, useBuilder } from '@/stores/builder.store';
+
+const TONES = {
+  good: 'good',
+  note: 'warn',
+  spoiled: 'bad',
+  unusable: 'bad',
+} as const;
+
+export const FrameRow = ({ frame }: { frame: BuilderFrame }): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const type = useBuilder((state) => state.type);
+  const fullScale = useBuilder((state) => state.review?.fullScale);
+  const busy = useBuilder((state) => state.running !== null);
+  const { key, name, file, candidate, verdict } = frame;
+  const profile = isProfile(candidate) ? candidate : null;
+  const reason = isProfile(candidate)
+    ? verdict?.severity !== 'good' && verdict?.reason
+    : candidate.cause;
+
+  return (
+    <RowCard
+      title={name}
+      detail={joinFacts([
+        file && shootingFacts(t, file.info, type),
+        profile &&
+          t('masters.builder.level', {
+            level: formatLevel(profile.level),
+          }),
+        profile &&
+          !!fullScale &&
+          t('masters.builder.fullScale', {
+            share: formatPercent(profile.level / fullScale),
+          }),
+      ])}
+      before={
+        <TickBox
+          label={t('masters.builder.use', { name })}
+          ticked={isTicked(frame)}
+          disabled={busy || !canTick(frame)}
+          onChange={(ticked) => tickFrame(key, ticked)}
+        />
+      }
+      picture={
+        profile ? (
+          <FrameThumbnail fileId={key} />
+        ) : (
+          <View className="w-11 items-center">
+            <Glyph name="file-alert-outline" tone="dim" size={28} />
+          </View>
+        )
+      }
+      chip={
+        verdict && (
+          <DotChip
+            label={t(`checks.findings.${verdict.finding}`)}
+            tone={TONES[verdict.severity]}
+          />
+        )
+      }
+      onPress={file ? () => showInViewer(file.id) : undefined}
+    >
+      {reason && (
+        <Words kind="caption" tone={TONES[verdict?.severity ?? 'unusable']}>
+          {say(reason)}
+        </Words>
+      )}
+    </RowCard>
+  );
+};

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Dialog } from '@/components/Dialog';
+import { FRAME_GLYPHS } from '@/components/frame-glyphs';
+import { Glyph } from '@/components/Glyph';
+import { shootingFacts } from '@/components/masters/master-facts';
+import { RowCard } from '@/components/RowCard';
+import { formatSize, joinFacts } from '@/helpers/format';
+import type { SetOffer } from '@/stores/builder.store';
+
+export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
+  const { t } = useTranslation();
+  const all = sets.flat();
+  return (
+    <Dialog
+      title={t('masters.builder.sets.title', { count: sets.length })}
+      onClose={() => answer(null)}
+    >
+      <ScrollView className="grow-0">
+        {sets.map((set) => {
+          const { id, info } = set[0]!;
+          const { imageType: type, offset, binning, dateObs } = info;
+          return (
+            <RowCard
+              key={id}
+              title={joinFacts([
+                type
+                  ? t(`common.type.${type}`)
+                  : t('masters.builder.sets.untyped'),
+                t('masters.frames', { count: set.length }),
+              ])}
+              detail={joinFacts([
+                shootingFacts(t, info, type),
+                offset !== null && t('masters.offset', { offset }),
+                formatSize(info),
+                binning !== null &&
+                  binning > 1 &&
+                  t('masters.binning', { binning }),
+                dateObs && dateObs.slice(0, 10),
+              ])}
+              picture={
+                <Glyph
+                  name={type ? FRAME_GLYPHS[type] : 'help'}
+                  tone={type === 'light' ? 'dim' : 'ink'}
+                />
+              }
+              status={<Glyph name="chevron-right" tone="dim" />}
+              onPress={() => answer(set)}
+            />
+          );
+        })}
+        <ActionButton
+          label={t('masters.builder.sets.takeAll', { count: all.length })}
+          onPress={() => answer(all)}
+        />
+      </ScrollView>
+    </Dialog>
+  );
+};

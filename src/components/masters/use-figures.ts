@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+
+import { measureMasterFile } from '@/actions/masters';
+import type { Fault } from '@/fits/fault';
+import { toFault } from '@/fits/fault';
+import type { MasterType } from '@/fits/frame-info';
+import type { MasterFigures } from '@/imaging/masters/figures';
+
+interface Measured {
+  figures?: MasterFigures;
+  fault?: Fault;
+}
+
+/** Read from the file, so that they are true of it even after a relink. A new `version` reads again. */
+export const useFigures = (
+  fileId: string,
+  type: MasterType,
+  version: number,
+): Measured => {
+  const [measured, setMeasured] = useState<Measured>({});
+  useEffect(() => {
+    const signal = { aborted: false };
+    setMeasured({});
+    void measureMasterFile(fileId, type, signal)
+      .then(
+        (figures) => ({ figures }),
+        (error: unknown) => ({ fault: toFault(error) }),
+      )
+      .then((result) => signal.aborted || setMeasured(result));
+    return () => {
+      signal.aborted = true;
+    };
+  }, [fileId, type, version]);
+  return measured;
+};

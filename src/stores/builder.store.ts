@@ -1,0 +1,98 @@
+import { create } from 'zustand';
+
+import type { MasterType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { CombineMethod } from '@/imaging/combine-method';
+import type { JobStatus } from '@/imaging/job';
+import { MASTER_METHOD } from '@/imaging/masters/build-master';
+import type { Candidate, Profile } from '@/imaging/masters/profile';
+import { isProfile } from '@/imaging/masters/profile';
+import type { Review } from '@/imaging/masters/review';
+import type { Verdict } from '@/imaging/masters/verdict';
+import { FEWEST_FRAMES, isKeptByDefault } from '@/imaging/masters/verdict';
+
+import type { FileRecord } from './files.store';
+
+export interface BuilderFrame {
+  /** The file record's id or, for a file too broken to have one, its name. */
+  key: string;
+  name: string;
+  file: FileRecord | null;
+  candidate: Candidate;
+  /** Null until the type is known. */
+  verdict: Verdict | null;
+  /** The user's word, which outranks the verdict. */
+  tickedByUser?: boolean;
+}
+
+/** The master being put together. It outlives its screen, and is never stored. */
+export interface Draft {
+  type: MasterType | null;
+  typeByUser: boolean;
+  frames: BuilderFrame[];
+  review: Review | null;
+  method: CombineMethod;
+  /** Null for the default in Settings. */
+  kappa: number | null;
+  biasId: string | null;
+  biasByUser: boolean;
+  /** Why the chosen bias cannot be used. */
+  biasFault: Phrase | null;
+  failure: Phrase | null;
+  /** The master last built from it. */
+  builtId: string | null;
+}
+
+export interface SetOffer {
+  sets: FileRecord[][];
+  answer(taken: FileRecord[] | null): void;
+}
+
+interface BuilderState extends Draft {
+  offer: SetOffer | null;
+  running: { status: JobStatus; cancel(): void } | null;
+  reviewing: boolean;
+  onScreen: boolean;
+}
+
+export const EMPTY_DRAFT: Draft = {
+  type: null,
+  typeByUser: false,
+  frames: [],
+  review: null,
+  method: MASTER_METHOD,
+  kappa: null,
+  biasId: null,
+  biasByUser: false,
+  biasFault: null,
+  failure: null,
+  builtId: null,
+};
+
+export const useBuilder = create<BuilderState>(() => ({
+  ...EMPTY_DRAFT,
+  offer: null,
+  running: null,
+  reviewing: false,
+  onScreen: false,
+}));
+
+export const canTick = ({ candidate, verdict }: BuilderFrame): boolean =>
+  isProfile(candidate) && verdict?.severity !== 'unusable';
+
+export const isTicked = (frame: BuilderFrame): boolean =>
+  canTick(frame) &&
+  (frame.tickedByUser ?? (!frame.verdict || isKeptByDefault(frame.verdict)));
+
+export const tickedProfiles = (frames: BuilderFrame[]): Profile[] =>
+  frames
+    .filter(isTicked)
+    .map(({ candidate }) => candidate)
+    .filter(isProfile);
+
+export const canBuild = (state: BuilderState): boolean =>
+  state.review !== null &&
+  !state.reviewing &&
+  !state.running &&
+  !state.biasFault &&
+  tickedProfiles(state.frames).length >= FEWEST_FRAMES;

@@ -1,0 +1,73 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addFrames, clearDraft, enterBuilder } from '@/actions/builder';
+import { goBack } from '@/components/BackButton';
+import { BiasDialog } from '@/components/builder/BiasDialog';
+import { BuildBar } from '@/components/builder/BuildBar';
+import { BuildOptions } from '@/components/builder/BuildOptions';
+import { FrameList } from '@/components/builder/FrameList';
+import { SetsDialog } from '@/components/builder/SetsDialog';
+import { FrameSourceButtons } from '@/components/FrameSourceButtons';
+import { GlyphButton } from '@/components/GlyphButton';
+import { Page } from '@/components/Page';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import { useBuilder } from '@/stores/builder.store';
+
+export const MasterBuilder = (): ReactNode => {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ type?: string }>();
+  const askedType = MASTER_TYPES.find((type) => type === params.type) ?? null;
+  const offer = useBuilder((state) => state.offer);
+  const busy = useBuilder((state) => state.running !== null);
+  const hasFrames = useBuilder((state) => state.frames.length > 0);
+  const [choosingBias, setChoosingBias] = useState(false);
+
+  useEffect(() => {
+    void enterBuilder(askedType);
+    return () => useBuilder.getState().offer?.answer(null);
+  }, [askedType]);
+  useFocusEffect(
+    useCallback(() => {
+      useBuilder.setState({ onScreen: true });
+      return () => useBuilder.setState({ onScreen: false });
+    }, []),
+  );
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" aria-hidden={offer !== null || choosingBias}>
+        <Page
+          title={t('masters.builder.title')}
+          onBack={goBack}
+          tools={
+            <>
+              {hasFrames && (
+                <GlyphButton
+                  icon="playlist-remove"
+                  label={t('masters.builder.clear')}
+                  disabled={busy}
+                  onPress={() => clearDraft(askedType)}
+                />
+              )}
+              <FrameSourceButtons disabled={busy} onChoose={addFrames} />
+            </>
+          }
+        >
+          <View className="flex-1 flex-row gap-3">
+            <FrameList />
+            <View className="w-60 lg:w-80">
+              <BuildOptions onChooseBias={() => setChoosingBias(true)} />
+              <BuildBar />
+            </View>
+          </View>
+        </Page>
+      </View>
+      {offer && <SetsDialog {...offer} />}
+      {choosingBias && <BiasDialog onClose={() => setChoosingBias(false)} />}
+    </View>
+  );
+};

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { chooseMasterFile } from '@/actions/master-files';
+import { checkMasters, showBuilder, showMaster } from '@/actions/masters';
+import { EmptyState } from '@/components/EmptyState';
+import { FRAME_GLYPHS } from '@/components/frame-glyphs';
+import { InlineMessage } from '@/components/InlineMessage';
+import { MasterRow } from '@/components/masters/MasterRow';
+import { OptionBar } from '@/components/OptionBar';
+import { Page } from '@/components/Page';
+import { RoundAction } from '@/components/RoundAction';
+import { useAttempt } from '@/components/use-attempt';
+import type { MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import { useBuilder } from '@/stores/builder.store';
+import { masterRecords } from '@/stores/masters.store';
+
+const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
+  const { t } = useTranslation();
+  const status = useBuilder((state) => state.running?.status);
+  return (
+    <RoundAction
+      icon={status ? 'layers-triple' : 'plus'}
+      label={status ? t(`common.stage.${status.stage}`) : t('masters.new')}
+      progress={status?.fraction}
+      onPress={() => showBuilder(type)}
+    />
+  );
+};
+
+export const Masters = (): ReactNode => {
+  const { t } = useTranslation();
+  const { failure, attempt, clearFailure } = useAttempt();
+  const [filter, setFilter] = useState<MasterType | 'all'>('all');
+  const byId = masterRecords.use((records) => records.byId);
+  const hasAny = Object.keys(byId).length > 0;
+  const type = hasAny && filter !== 'all' ? filter : undefined;
+  const shown = useMemo(
+    () =>
+      Object.values(byId)
+        .filter((master) => !type || master.type === type)
+        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+    [byId, type],
+  );
+  useFocusEffect(useCallback(() => void checkMasters(), []));
+
+  const chooseFile = async (): Promise<void> => {
+    const id = await chooseMasterFile();
+    if (!id) return;
+    setFilter('all');
+    showMaster(id);
+  };
+
+  return (
+    <Page
+      title={t('common.rail.masters')}
+      tools={
+        hasAny && (
+          <OptionBar
+            label={t('masters.filter')}
+            options={[
+              { value: 'all' as const, label: t('masters.all') },
+              ...MASTER_TYPES.map((value) => ({
+                value,
+                label: t(`common.type.${value}`),
+              })),
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        )
+      }
+      actions={
+        <>
+          <RoundAction
+            icon="file-import-outline"
+            fill="raised"
+            label={t('masters.choose')}
+            onPress={() => attempt(chooseFile)}
+          />
+          <NewMaster type={type} />
+        </>
+      }
+    >
+      {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
+      {shown.length > 0 ? (
+        <FlashList
+          data={shown}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <MasterRow master={item} />}
+        />
+      ) : (
+        <EmptyState
+          icon={type ? FRAME_GLYPHS[type] : 'layers-triple-outline'}
+          message={
+            type
+              ? t('masters.noneOfType', { type: t(`checks.types.${type}`) })
+              : t('masters.empty')
+          }
+          note={t(
+            type ? `masters.builder.advice.${type}` : 'masters.emptyNote',
+          )}
+        />
+      )}
+    </Page>
+  );
+};
