@@ -84,8 +84,12 @@ const run = async (project: ProjectRecord): Promise<void> => {
     mark({ status: 'done', result });
     await present(project.name, result.fileRefId);
   } catch (error) {
+    // A file lost before the run began blocks Start, as it would have if known.
+    const blocked =
+      useStackRun.getState().run?.status.stage === 'reading' &&
+      setupOf(project).stale.length > 0;
     mark(
-      isFault(error, 'cancelled')
+      blocked || isFault(error, 'cancelled')
         ? { status: 'draft' }
         : { status: 'failed', error: explainFault(error) },
     );
@@ -122,6 +126,9 @@ export const startStack = async (id: string): Promise<void> => {
 export const cancelStack = (): void =>
   useStackRun.getState().run?.controller.abort();
 
-/** The reason stays in view on the project's screen. */
-export const leaveFailure = (id: string): void =>
-  projectRecords.patch(id, { status: 'draft' });
+/** The reason stays on the project's screen, unless that already asks for a relink. */
+export const leaveFailure = (project: ProjectRecord): void =>
+  projectRecords.patch(project.id, {
+    status: 'draft',
+    error: setupOf(project).stale.length > 0 ? null : project.error,
+  });

@@ -54,11 +54,12 @@ export const StackProgress = ({
 };
 
 export const StackFailure = ({
-  project: { id, name, error },
+  project,
 }: {
   project: ProjectRecord;
 }): ReactNode => {
   const { t } = useTranslation();
+  const { name, error } = project;
   return (
     <Page title={name} onBack={goBack}>
       <EmptyState
@@ -74,7 +75,7 @@ export const StackFailure = ({
           icon="arrow-left"
           fill="go"
           label={t('projects.progress.back')}
-          onPress={() => leaveFailure(id)}
+          onPress={() => leaveFailure(project)}
         />
       </EmptyState>
     </Page>

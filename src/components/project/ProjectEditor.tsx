@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 
 import { planFor, showCalibrationPreview } from '@/actions/calibration';
-import { checkProjectFiles } from '@/actions/project-access';
 import { renameProject } from '@/actions/projects';
 import { startStack } from '@/actions/stacking';
 import { goBack } from '@/components/BackButton';
@@ -25,27 +24,8 @@ import { Readiness } from './Readiness';
 import { SetupPanel } from './SetupPanel';
 import { SlotDialog } from './SlotDialog';
 import { useCalibrationJob } from './use-calibration-job';
+import { useFileChecks } from './use-file-checks';
 import { useSetup } from './use-setup';
-
-// Files are moved in another app, so they are checked on each return from one.
-const useFileChecks = (id: string): void =>
-  useEffect(() => {
-    let controller: AbortController | undefined;
-    const check = (): void => {
-      controller?.abort();
-      controller = new AbortController();
-      void checkProjectFiles(id, controller.signal);
-    };
-    check();
-    const listener = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && check(),
-    );
-    return () => {
-      listener.remove();
-      controller?.abort();
-    };
-  }, [id]);
 
 export const ProjectEditor = ({
   project,

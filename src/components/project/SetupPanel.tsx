@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ProjectSetup } from '@/actions/project-setup';
-import { OptionBar } from '@/components/OptionBar';
+import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
@@ -45,15 +45,26 @@ export const SetupPanel = ({
   return (
     <View className="flex-1 gap-1.5">
       {!tall && (
-        <OptionBar
-          label={t('projects.setup')}
-          options={SECTIONS.map((value) => ({
-            value,
-            label: t(`projects.${value}`),
-          }))}
-          value={shown}
-          onChange={setShown}
-        />
+        <View role="tablist" className="flex-row">
+          {SECTIONS.map((section) => (
+            <Tappable
+              key={section}
+              role="tab"
+              aria-selected={section === shown}
+              label={t(`projects.${section}`)}
+              onPress={() => setShown(section)}
+              className={`h-12 flex-1 items-center justify-center border-b-2 ${section === shown ? 'border-good' : 'border-raised'}`}
+            >
+              <Words
+                kind="heading"
+                role={undefined}
+                tone={section === shown ? 'ink' : 'dim'}
+              >
+                {t(`projects.${section}`)}
+              </Words>
+            </Tappable>
+          ))}
+        </View>
       )}
       <ScrollView key={shown} keyboardShouldPersistTaps="handled">
         {tall

@@ -16,6 +16,7 @@ import { usePhrase } from '@/i18n/use-phrase';
 import { masterName } from '@/imaging/calibration/masters';
 
 import { RankedMasterRow } from './RankedMasterRow';
+import { Remark } from './Remark';
 import { describeSettings, unmatchedLight } from './slot-words';
 
 interface SlotDialogProps {
@@ -77,26 +78,30 @@ export const SlotDialog = ({
           />
         )}
       </View>
-      <ScrollView contentContainerClassName="gap-2">
+      <ScrollView contentContainerClassName="gap-1">
         {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
         {wanting && (
-          <InlineMessage
-            tone="warn"
-            phrase={{
-              key: `projects.slot.shoot.${type}`,
-              values: {
-                settings: settings
-                  ? { key: 'projects.slot.like', values: { settings } }
-                  : '',
-              },
-            }}
-          >
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <Remark
+                tone="warn"
+                phrase={{
+                  key: `projects.slot.shoot.${type}`,
+                  values: {
+                    settings: settings
+                      ? { key: 'projects.slot.like', values: { settings } }
+                      : '',
+                  },
+                }}
+              />
+            </View>
             <ActionButton
               fill="go"
+              icon="hammer-wrench"
               label={t('projects.slot.build', named)}
               onPress={build}
             />
-          </InlineMessage>
+          </View>
         )}
         <Words kind="strong">{t('projects.slot.built')}</Words>
         <View>

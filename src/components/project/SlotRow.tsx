@@ -8,7 +8,6 @@ import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { Glyph } from '@/components/Glyph';
-import { GlyphButton } from '@/components/GlyphButton';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
@@ -51,13 +50,18 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
   const chip = (): ReactNode => {
     if (filled?.master.file.accessState === 'stale')
       return <AccessChip state="stale" />;
-    if (wanting)
-      return <DotChip label={t('projects.slot.noMatch')} tone="warn" />;
-    if (match?.fit !== 'full') return null;
+    if (!match)
+      return (
+        wanting && <DotChip label={t('projects.slot.noMatch')} tone="warn" />
+      );
+    const label =
+      match.fit === 'full' && automatic
+        ? 'auto'
+        : (`fit.${match.fit}` as const);
     return (
       <DotChip
-        label={t(automatic ? 'projects.slot.auto' : 'matching.matches')}
-        tone="good"
+        label={t(`projects.slot.${label}`)}
+        tone={FIT_TONES[match.fit]}
       />
     );
   };
@@ -84,21 +88,19 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
           >
             {detail}
           </Words>
-          {match && match.fit !== 'full' && (
-            <Words kind="caption" tone={FIT_TONES[match.fit]} numberOfLines={2}>
-              {joinFacts(reasons ?? [])}
-            </Words>
-          )}
         </View>
       </Tappable>
       {wanting && (
-        <GlyphButton
-          icon="plus-box-outline"
-          tone="good"
+        <Tappable
           label={t('projects.slot.build', { type: say(masterName(type)) })}
           onPress={() => showBuilder(type)}
-          className="self-stretch"
-        />
+          className="w-12 items-center justify-center self-stretch"
+        >
+          <Glyph name="hammer-wrench" size={18} tone="good" />
+          <Words kind="caption" tone="good" numberOfLines={1}>
+            {t('masters.builder.build')}
+          </Words>
+        </Tappable>
       )}
     </View>
   );

@@ -23,14 +23,16 @@ export const describeSettings = (
     trait: 'filter' | 'gain' | 'offset' | 'binning',
   ): string | false =>
     info[trait] !== null && t(`projects.slot.${trait}`, { value: info[trait] });
-  return joinFacts([
+  const facts = [
     type === 'dark' && formatExposure(info.exposureSec),
     type === 'flat' && labelled('filter'),
     labelled('gain'),
     labelled('offset'),
     info.binning !== 1 && labelled('binning'),
     type === 'dark' && formatTemperature(info.ccdTempC),
-  ]);
+  ];
+  // No line may end between a number and its unit.
+  return joinFacts(facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
 };
 
 /** Why a slot can do without a master that matches, or null if it should have one. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import type { CalibrationInput } from '@/actions/calibration';
@@ -42,9 +43,13 @@ export const useCalibrationJob = <T>(
     ),
   ]);
 
+  const current = state.key === key ? state : {};
+  // Behind another screen, unfinished work would only slow that one down.
+  const wanted = useIsFocused() || current.result !== undefined;
+
   useEffect(() => {
     const given = input.current;
-    if (!given) return;
+    if (!given || !wanted) return;
     const controller = new AbortController();
     const { signal } = controller;
     const show = (next: typeof state): void => {
@@ -58,7 +63,7 @@ export const useCalibrationJob = <T>(
       (error: unknown) => show({ failure: explainFault(error) }),
     );
     return () => controller.abort();
-  }, [key, work]);
+  }, [key, wanted, work]);
 
-  return { ...(state.key === key && state), retry: () => setTries(tries + 1) };
+  return { ...current, retry: () => setTries(tries + 1) };
 };

@@ -36,7 +36,6 @@ export const projects = {
     willSkipMany:
       '{{count}} lights will be skipped, such as {{name}}. {{reason}}',
   },
-  setup: 'Calibration or options',
   calibration: 'Calibration',
   options: 'Options',
   alignment: {
@@ -51,6 +50,12 @@ export const projects = {
     none: 'None',
     automatic: 'Automatic',
     auto: 'Matches · auto',
+    fit: {
+      full: 'Matches',
+      unknown: 'Partly unknown',
+      differs: 'Differs',
+      'other-size': 'Different size',
+    },
     noMatch: 'No match',
     spare: 'Not needed with a dark',
     calibrated: 'The lights are already calibrated',

@@ -31,7 +31,6 @@ export const projects: typeof english = {
     willSkip: '将跳过 {{name}}。{{reason}}',
     willSkipMany: '将跳过 {{name}} 等 {{count}} 张亮场。{{reason}}',
   },
-  setup: '校准或选项',
   calibration: '校准',
   options: '选项',
   alignment: {
@@ -46,6 +45,12 @@ export const projects: typeof english = {
     none: '不使用',
     automatic: '自动选择',
     auto: '匹配 · 自动',
+    fit: {
+      full: '匹配',
+      unknown: '部分未知',
+      differs: '不一致',
+      'other-size': '尺寸不同',
+    },
     noMatch: '无匹配',
     spare: '已有暗场，无需偏置场',
     calibrated: '亮场已经校准过',

@@ -1,0 +1,89 @@
+import { memoryFits } from '@testing/frames';
+import { createNight } from '@testing/lights';
+
+const SETTINGS = {
+  INSTRUME: 'Test camera',
+  EXPTIME: 60,
+  GAIN: 100,
+  'CCD-TEMP': -10,
+};
+
+/** A simulated night on the user's disk. Each call resolves to the paths that it wrote. */
+export const nightOnDisk = (disk, sensorOptions = {}) => {
+  const { sensor, counts } = createNight({ hotPixels: 60, ...sensorOptions });
+  const put = async (path, values, cards, bitpix = 16) => {
+    await disk.put(
+      path,
+      memoryFits(sensor, values, { cards: { ...SETTINGS, ...cards }, bitpix })
+        .bytes,
+    );
+    return path;
+  };
+  const light = (path, values) => put(path, values, { IMAGETYP: 'Light' });
+  return {
+    counts,
+    light,
+    async lights(count) {
+      const paths = [];
+      for (let n = 1; n <= count; n++)
+        paths.push(
+          await light(
+            `night/light_${n}.fits`,
+            counts((n * 3) % 7, (n * 5) % 9),
+          ),
+        );
+      return paths;
+    },
+    dark: (path = 'dark.fits', cards = {}) =>
+      put(
+        path,
+        sensor.darkCurrent.map((rate) => 500 + 60 * rate),
+        { IMAGETYP: 'Master Dark', NCOMBINE: 20, ...cards },
+        -32,
+      ),
+    flat: (path = 'flat.fits') =>
+      put(
+        path,
+        sensor.response,
+        { IMAGETYP: 'Master Flat', NCOMBINE: 20, EXPTIME: 1 },
+        -32,
+      ),
+  };
+};
+
+export const addLights = async ({ disk, tap, control }, paths) => {
+  disk.queuePick(...paths);
+  await tap('Add files');
+  await control('checkbox', `Include ${paths[0].split('/').pop()}`).waitFor();
+};
+
+export const newProject = async (app, name, paths = []) => {
+  await app.goTo('Stacks');
+  await app.tap('New project');
+  await app.control('textbox', 'Name').fill(name);
+  await app.tap('Done');
+  await app.see('Include at least 2 lights');
+  if (paths.length > 0) await addLights(app, paths);
+};
+
+export const chooseMasterFile = async ({ disk, tap, page }, type, path) => {
+  await tap(`Master ${type}`);
+  disk.queuePick(path);
+  await tap('Choose master file');
+  await page.getByRole('dialog').first().waitFor({ state: 'detached' });
+};
+
+/** Presses Start and waits until the Viewer has read the whole result. */
+export const stack = async ({ tap, see }) => {
+  await tap('Start');
+  await see(/Clipped high/);
+};
+
+/** Makes every read wait, as on a slow card, so that a run can be caught midway. */
+export const slowReads = (page, delayMs) =>
+  page.evaluate(`{
+    const read = (window.fastRead ??= Blob.prototype.arrayBuffer);
+    Blob.prototype.arrayBuffer = function () {
+      return new Promise((resolve) => setTimeout(resolve, ${delayMs})).then(() => read.call(this));
+    };
+  }`);

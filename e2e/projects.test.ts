@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+
+import { appTest } from './app';
+import {
+  addLights,
+  chooseMasterFile,
+  newProject,
+  nightOnDisk,
+} from './project-steps';
+
+const startIsDisabled = ({ control }) =>
+  control('button', 'Start').isDisabled();
+const slotText = async ({ control }, type) =>
+  (await control('button', `Master ${type}`).innerText()).replace(/\s+/g, ' ');
+
+appTest('acceptance 8: start rules', async (app) => {
+  const { disk, see, control } = app;
+  const [first, second] = await nightOnDisk(disk).lights(2);
+  const smaller = nightOnDisk(disk, { width: 160, height: 120 });
+  await newProject(app, 'M 27', [first]);
+  assert.ok(await startIsDisabled(app));
+
+  await addLights(app, [await smaller.light('small.fits', smaller.counts())]);
+  await see(
+    'No 2 included lights match. Size mismatch: 160×120, the reference is 320×240',
+  );
+  assert.ok(await startIsDisabled(app));
+
+  await addLights(app, [second]);
+  await see(/^small\.fits will be skipped\. Size mismatch/);
+  await see('No calibration');
+  assert.ok(!(await startIsDisabled(app)));
+  await control('checkbox', 'Include light_2.fits').click();
+  await see(/^No 2 included lights match/);
+  await control('checkbox', 'Include light_2.fits').click();
+
+  await chooseMasterFile(app, 'dark', await smaller.dark());
+  await see(
+    'Calibration size mismatch: the dark is 160×120, the frames are 320×240',
+  );
+  assert.ok(await startIsDisabled(app));
+});
+
+appTest(
+  'masters are ranked with reasons, and a full match fills its slot',
+  async (app) => {
+    const { disk, page, tap, see } = app;
+    const night = nightOnDisk(disk);
+    const lights = await night.lights(2);
+    await newProject(app, 'First', lights);
+    assert.match(
+      await slotText(app, 'dark'),
+      /No match Shoot at 60 s · gain 100 · -10 °C/,
+    );
+    for (const path of [
+      await night.dark('gain.fits', { GAIN: 0 }),
+      await night.dark('right.fits'),
+      await nightOnDisk(disk, { width: 160 }).dark('narrow.fits'),
+      await night.dark('nameless.fits', { INSTRUME: '' }),
+      await night.dark('warm.fits', { 'CCD-TEMP': -2 }),
+    ])
+      await chooseMasterFile(app, 'dark', path);
+    await see('The dark differs from the lights: 8 °C warmer');
+    assert.ok(!(await startIsDisabled(app)));
+    await tap('Back');
+
+    await newProject(app, 'Second', lights);
+    await see('light − dark');
+    assert.match(await slotText(app, 'dark'), /Matches · auto right/);
+    await tap('Master dark');
+    const rows = await page
+      .getByRole('dialog')
+      .getByRole('button')
+      .filter({ hasText: '20 frames' })
+      .allInnerTexts();
+    assert.deepEqual(
+      rows
+        .map((row) => row.split('\n'))
+        .map((lines) => [lines[1], lines.at(-1)]),
+      [
+        ['right', 'Matches'],
+        ['nameless', 'Camera unknown'],
+        ['warm', '8 °C warmer'],
+        ['gain', 'Gain 0, lights are 100'],
+        ['narrow', 'Different size'],
+      ],
+    );
+
+    await tap('None');
+    await app.relaunch();
+    await app.goTo('Stacks');
+    await tap('Second');
+    await see('No calibration');
+  },
+);
+
+appTest(
+  'the calibration preview shows one light before and after',
+  async (app) => {
+    const { disk, page, tap, see, text, control } = app;
+    const night = nightOnDisk(disk);
+    await newProject(app, 'M 27', await night.lights(1));
+    await chooseMasterFile(app, 'dark', await night.dark());
+    await chooseMasterFile(app, 'flat', await night.flat());
+    await tap('Preview calibration');
+
+    const pair = async (pattern) =>
+      (await text(pattern).innerText()).match(/\d+/g).map(Number);
+    // The simulated sensor has 60 hot pixels, and vignetting.
+    const [hotBefore, hotAfter] = await pair(/^\d+ → \d+$/);
+    assert.ok(
+      hotBefore >= 50 && hotAfter < hotBefore / 4,
+      `${hotBefore} → ${hotAfter}`,
+    );
+    const [flatBefore, flatAfter] = await pair(/^\d+% → \d+%$/);
+    assert.ok(
+      flatBefore < 90 && Math.abs(flatAfter - 100) <= 1,
+      `${flatBefore} → ${flatAfter}`,
+    );
+
+    const calibrated = control('img', 'light_1.fits, calibrated');
+    const after = await calibrated.screenshot();
+    await calibrated.click();
+    const before = await control('img', 'light_1.fits, raw').screenshot();
+    assert.ok(!before.equals(after));
+
+    await tap('Back');
+    await see('Lights');
+    await page.waitForTimeout(500);
+    assert.deepEqual((await disk.appStorage()).files, {});
+  },
+);
+
+appTest(
+  'moved lights block Start by name until they are relinked or unticked',
+  async (app) => {
+    const { disk, tap, see, control } = app;
+    await newProject(app, 'M 27', await nightOnDisk(disk).lights(4));
+    await see('No calibration');
+    for (const n of [2, 3, 4])
+      await disk.move(`night/light_${n}.fits`, `card/light_${n}.fits`);
+    await tap('Start');
+    await see('light_2.fits and 2 more: File no longer accessible – relink');
+    assert.ok(await startIsDisabled(app));
+
+    disk.queuePick('card/light_2.fits');
+    await tap('Relink');
+    await control('checkbox', 'Include light_3.fits').click();
+    await see('light_4.fits: File no longer accessible – relink');
+    disk.queueFolderPick('card');
+    await tap('Relink folder');
+    await see('2 files relinked');
+    await see('No calibration');
+    assert.ok(!(await startIsDisabled(app)));
+  },
+);
