@@ -54,7 +54,7 @@ appTest('acceptance 5: stale file', async (app) => {
 
   await tap('M31.fits');
   await see(STALE);
-  await see('File no longer accessible – relink');
+  await see('M31.fits: File no longer accessible – relink');
   disk.queuePick('sorted/M31.fits');
   await tap('Relink');
   await inViewer(app);
