@@ -138,6 +138,7 @@ appTest('a spoiled frame is unticked, and can be ticked again', async (app) => {
   await tap('Back');
   await see('5 of 7 ticked');
   await tap('Build');
+  await see('Unsaved');
   assert.equal(await figure(app, 'Frames'), '5');
 });
 
