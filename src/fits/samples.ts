@@ -37,8 +37,9 @@ export function decodeByView(
     for (let i = 0; i < count; i++) {
       const raw =
         bitpix === -32 ? view.getFloat32(4 * i) : view.getFloat64(8 * i);
-      // Infinity less itself is NaN.
-      out[i] = bzero + bscale * raw + (raw - raw);
+      const value = bzero + bscale * raw;
+      // What no 32-bit float can hold counts as missing.
+      out[i] = value * value < 1.15e77 ? value : NaN;
     }
   }
 }
