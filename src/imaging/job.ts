@@ -38,19 +38,20 @@ export interface JobOptions {
   signal?: { readonly aborted: boolean };
   onProgress?: (progress: Progress) => void;
   pool?: Pool;
+  /** How long work may keep the interface waiting. */
+  timeSliceMs?: number;
 }
-
-const TIME_SLICE_MS = 30;
 
 export const createJob = ({
   signal,
   onProgress,
   pool = IN_PLACE,
+  timeSliceMs = 30,
 }: JobOptions = {}): Job => {
   let sliceStart = Date.now();
   return {
     async checkpoint() {
-      if (Date.now() - sliceStart >= TIME_SLICE_MS) {
+      if (Date.now() - sliceStart >= timeSliceMs) {
         await new Promise((resolve) => setTimeout(resolve, 0));
         sliceStart = Date.now();
       }

@@ -43,7 +43,7 @@ export const withThreads = async <T>(
       `--threads takes a whole number from 1 to ${MOST_THREADS}`,
     );
   return work(
-    createJob({
+    createJob({ timeSliceMs: Infinity,
       pool: threads === 1 ? IN_PLACE : createWorkerPool(threads, startWorker),
     }),
   );

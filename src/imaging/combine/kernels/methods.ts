@@ -25,6 +25,9 @@ interface Unrolled {
 /** Beyond these, a network costs more than selecting among the samples near the mean. */
 const LONGEST_NETWORK = { jit: 64, interpreter: 32 };
 
+/** From this many frames, noise alone puts a sample beyond κσ in too many pixels for a test first to pay. */
+const MOSTLY_REJECTS = 32;
+
 export const each = (
   count: number,
   write: (v: string, k: number) => string,
@@ -130,28 +133,37 @@ const medianByWindow = (pixel: Unrolled): string => {
     }`;
 };
 
-/** Each pass takes its rejects back out of the sums, so most samples cost two comparisons. */
+/** Whether a sample may lie beyond κσ, without a root: (v − mean)² > κ²σ², expanded and a little generous. */
+const mayReject = (count: number, kappa: number): string => `(
+  t = 2 * result,
+  reach = ${kappa ** 2 / count} * (${1 - 1e-12} * squares - sum * result) - result * result,
+  ${each(count, (v) => `${v} * (${v} - t) > reach`, ' || ')}
+)`;
+
+/** Each pass takes its rejects back out of the sums. */
 const clip = (pixel: Unrolled, kappa: number): string => {
   const { count, whole } = pixel;
-  // Below this share of the squares, a float's spread is lost in their rounding.
-  const doubt = whole
-    ? ''
-    : 'if (!(spread > 1e-10 * squares)) { result = NaN; break; }';
+  // Below this share of the squares, a sum of floats is lost in their rounding.
+  const requirePrecise = (part: string): string =>
+    whole ? '' : `if (!(${part} > 1e-10 * squares)) { result = NaN; break; }`;
+  const keepAll = `keptSum = sum; keptSquares = squares; kept = ${count};`;
   return `
     ${readMoments(pixel)}
-    keptSum = sum; keptSquares = squares; kept = ${count};
     result = sum / ${count};
-    for (pass = 0; pass < 2; pass++) {
-      spread = (keptSquares * kept - keptSum * keptSum) / kept;
-      ${doubt}
-      reach = ${TIE_MARGIN * kappa} * sqrt(spread / kept);
-      low = result - reach;
-      high = result + reach;
-      keptSum = sum; keptSquares = squares; kept = ${count};
-      ${each(count, (v) => `if (${v} < low || ${v} > high) { keptSum -= ${v}; keptSquares -= ${v} * ${v}; kept--; }`)}
-      if (kept === ${count} && pass === 0) break;
-      result = keptSum / kept;
-      ${whole ? '' : 'if (!(keptSquares > 1e-10 * squares)) { result = NaN; break; }'}
+    if (${count < MOSTLY_REJECTS ? mayReject(count, kappa) : true}) {
+      ${keepAll}
+      for (pass = 0; pass < 2; pass++) {
+        spread = (keptSquares * kept - keptSum * keptSum) / kept;
+        ${requirePrecise('spread')}
+        reach = ${TIE_MARGIN * kappa} * sqrt(spread / kept);
+        low = result - reach;
+        high = result + reach;
+        ${keepAll}
+        ${each(count, (v) => `if (${v} < low || ${v} > high) { keptSum -= ${v}; keptSquares -= ${v} * ${v}; kept--; }`)}
+        ${requirePrecise('keptSquares')}
+        result = keptSum / kept;
+        if (kept === ${count}) break;
+      }
     }`;
 };
 

@@ -72,11 +72,15 @@ export const sampleReader = (
   const entry = (list: string, k: number | 'k'): string =>
     k === 'k'
       ? `${local(list, `block.${list}`)}[k]`
-      : local(list + k, `block.${list}[${k}]`);
+      : local(list + k, `+block.${list}[${k}]`);
+
+  // `+` and `| 0` tell a JIT a number's type once, ahead of the loops.
+  const index = (list: string, k: number | 'k'): string =>
+    k === 'k' ? entry(list, k) : local(list + k, `block.${list}[${k}] | 0`);
 
   const element = (array: string, starts: string, k: number | 'k'): string =>
     dialect === 'jit' || k === 'k'
-      ? `${array}[i + ${entry(starts, k)}]`
+      ? `${array}[i + ${index(starts, k)} | 0]`
       : `${local(array + k, `${array}.subarray(block.${starts}[${k}])`)}[i]`;
 
   const stored = (k: number | 'k'): string => {
@@ -93,9 +97,9 @@ export const sampleReader = (
     const start =
       k === 'k'
         ? `${size} * ${entry('starts', k)}`
-        : local(`start${k}`, `${size} * block.starts[${k}]`);
+        : local(`start${k}`, `${size} * block.starts[${k}] | 0`);
     atPixel.add(`var byte = ${size} * i;`);
-    let value = `${local('view', 'new DataView(block.buffer)')}.${GETTERS[bitpix]}(byte + ${start})`;
+    let value = `${local('view', 'new DataView(block.buffer)')}.${GETTERS[bitpix]}(byte + ${start}${dialect === 'jit' ? ' | 0' : ''})`;
     if (blank !== null && bitpix > 0)
       value = `((${local('raw', '0')} = ${value}) === ${blank} ? NaN : raw)`;
     if (bscale !== 1) value = `${value} * ${bscale}`;
