@@ -193,3 +193,13 @@ export const expectedPlanes = async (request) => {
     }),
   );
 };
+
+/** The pixels that differ by more than float32's rounding. */
+export const wrongPixels = (planes, expected) =>
+  expected.flatMap((plane, channel) =>
+    plane.flatMap((value, i) =>
+      Math.abs(planes[channel][i] - value) <= 1e-3 + 4e-7 * Math.abs(value)
+        ? []
+        : [{ channel, i, expected: value, found: planes[channel][i] }],
+    ),
+  );

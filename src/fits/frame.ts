@@ -29,7 +29,7 @@ const naming = async <T>(
     return await work();
   } catch (error) {
     const fault = toFault(error);
-    fault.fileName ??= file.name;
+    if (file.name) fault.fileName ??= file.name;
     throw fault;
   }
 };

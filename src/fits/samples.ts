@@ -9,6 +9,9 @@ export interface SampleEncoding {
   blank: number | null;
 }
 
+/** About the largest 32-bit float. A sample beyond it counts as missing. */
+export const LARGEST_SAMPLE = 3.4e38;
+
 export function bytesPerSample(bitpix: Bitpix): number {
   'worklet';
   return Math.abs(bitpix) / 8;
@@ -34,12 +37,12 @@ export function decodeByView(
       out[i] = raw === blank ? NaN : bzero + bscale * raw;
     }
   } else {
+    const most = LARGEST_SAMPLE;
     for (let i = 0; i < count; i++) {
       const raw =
         bitpix === -32 ? view.getFloat32(4 * i) : view.getFloat64(8 * i);
       const value = bzero + bscale * raw;
-      // What no 32-bit float can hold counts as missing.
-      out[i] = value * value < 1.15e77 ? value : NaN;
+      out[i] = value < most && value > -most ? value : NaN;
     }
   }
 }

@@ -9,6 +9,7 @@ import type { FrameShape } from './shape';
 const OPENING_BYTES = 'SIMPLE  ='.length;
 
 export interface FloatImageWriter {
+  readonly dataOffset: number;
   /** Takes big-endian floats, none of them NaN: one spoils all of Siril's statistics. */
   writeRows(rows: RowRange, bytes: Uint8Array, highest: number): Promise<void>;
   finish(): Promise<void>;
@@ -33,6 +34,8 @@ export const createFloatImageWriter = (
   let written = Promise.resolve();
 
   return {
+    dataOffset,
+
     writeRows({ plane, first }, bytes, highest) {
       maximum = Math.max(maximum, Math.fround(highest));
       const offset = dataOffset + 4 * (plane * height + first) * width;

@@ -26,7 +26,7 @@ export const mosaicAround = (
 /** The index of a neighbour, mirrored at the edges. */
 function mirror(at: number, length: number): number {
   'worklet';
-  return Math.max(0, Math.min(Math.abs(at), 2 * length - 2 - at));
+  return length > 1 ? Math.min(Math.abs(at), 2 * length - 2 - at) : 0;
 }
 
 /**

@@ -43,7 +43,8 @@ export const withThreads = async <T>(
       `--threads takes a whole number from 1 to ${MOST_THREADS}`,
     );
   return work(
-    createJob({ timeSliceMs: Infinity,
+    createJob({
+      timeSliceMs: Infinity,
       pool: threads === 1 ? IN_PLACE : createWorkerPool(threads, startWorker),
     }),
   );

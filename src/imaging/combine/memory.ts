@@ -27,9 +27,9 @@ interface Layout {
   calibratesApart: boolean;
 }
 
-interface Strips {
+export interface Strips {
   rows: number;
-  /** How many are held at once. */
+  /** How many are held at once. One alone is combined in place. */
   lanes: number;
 }
 
@@ -48,7 +48,7 @@ const heldBytes = (
   layout: Layout,
   { rows, lanes }: Strips,
 ): number => {
-  const { shape, bitpix, frames, masters, debayer, threads } = load;
+  const { shape, bitpix, frames, masters, debayer } = load;
   const heldRows = rows + (debayer ? 2 : 0);
   const frameSamples = shape.width * heldRows;
   const correctedRows = Math.min(
@@ -65,7 +65,7 @@ const heldBytes = (
     (layout.calibratesApart ? 4 * frames * frameSamples : 0) +
     (debayer ? 4 * SAMPLES_PER_STEP : 0);
   // A worklet runtime copies what crosses into it, or out of it, twice.
-  const copies = threads > 1 ? 3 : 1;
+  const copies = lanes > 1 ? 3 : 1;
   const keptCorrections =
     masters > 0 ? 2 * correction + 16 * PIXELS_PER_RUN : 0;
   return lanes * (copies * (sent + returned) + working) + keptCorrections;
@@ -96,7 +96,7 @@ export const planStrips = (load: CombineLoad, layout: Layout): Strips => {
     heldBytes(load, layout, strips) > BUDGET_BYTES &&
     strips.rows * strips.lanes > 1
   ) {
-    if (strips.rows > 2 || strips.lanes === 1) strips.rows--;
+    if (strips.rows > ROWS.fewest / 2 || strips.lanes === 1) strips.rows--;
     else strips.lanes--;
   }
   return strips;

@@ -41,3 +41,8 @@ export interface CombineRequest {
   /** Lets a test run another engine's kernels. */
   dialect?: Dialect;
 }
+
+export const mastersOf = (calibration?: Calibration): { frame: Frame }[] => [
+  ...(calibration?.subtract ?? []),
+  ...(calibration?.flat ? [calibration.flat] : []),
+];

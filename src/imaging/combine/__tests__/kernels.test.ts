@@ -2,6 +2,7 @@ import {
   combineInMemory,
   expectedPlanes,
   randomRequest,
+  wrongPixels,
 } from '@testing/combine-cases';
 
 import { COMBINE_METHODS } from '@/imaging/combine-method';
@@ -28,14 +29,7 @@ describe.each(COMBINE_METHODS)('%s', (method) => {
       const expected = await expectedPlanes(request);
       for (const dialect of ['jit', 'interpreter']) {
         const { planes } = await combineInMemory({ ...request, dialect });
-        const wrong = expected.flatMap((plane, channel) =>
-          plane.flatMap((value, i) =>
-            Math.abs(planes[channel][i] - value) <=
-            1e-3 + 4e-7 * Math.abs(value)
-              ? []
-              : [{ channel, i, expected: value, found: planes[channel][i] }],
-          ),
-        );
+        const wrong = wrongPixels(planes, expected);
         expect({ seed, dialect, wrong }).toEqual({ seed, dialect, wrong: [] });
       }
     }

@@ -6,9 +6,7 @@
 import type { MethodSpec } from './methods';
 import { each, METHOD_LOCALS, methodSource } from './methods';
 import type { SampleSpec } from './samples';
-import { isWhole, sampleReader, usesTable } from './samples';
-
-const FLOAT_MAX = 3.4e38;
+import { isPresent, isWhole, sampleReader, usesTable } from './samples';
 
 /** Calibrates the `block.columns` samples of one frame into `block.out`. */
 export const calibrateKernel = (spec: SampleSpec): string => {
@@ -19,7 +17,7 @@ export const calibrateKernel = (spec: SampleSpec): string => {
     var out = block.out, value;
     for (var i = 0, end = block.columns; i < end; i++) {
       ${reader.atPixel}
-      out[i] = ${isFloat ? `(value = ${reader.sample(0)}) - value === 0 ? value : NaN` : reader.sample(0)};
+      out[i] = ${isFloat ? `(value = ${reader.sample(0)}, ${isPresent('value')}) ? value : NaN` : reader.sample(0)};
     }
   };`;
 };
@@ -34,10 +32,10 @@ const plainPixel = (spec: SampleSpec): string => {
       ${reader.atPixel}
       for (var k = 0, count = 0; k < frames; k++) {
         var value = ${reader.sample('k')};
-        if (value - value === 0) values[count++] = value;
+        if (${isPresent('value')}) values[count++] = value;
       }
       value = combinePixel(values, count, rule);
-      return value < ${FLOAT_MAX} && value > -${FLOAT_MAX} ? value : 0;
+      return ${isPresent('value')} ? value : 0;
     };
   }`;
 };
@@ -122,7 +120,7 @@ export const combineKernel = ({
       1,
       `${atPixel}
       ${methodSource({ count: unrolled, dialect: samples.dialect, whole, sample }, rule)}
-      if (!(result < ${FLOAT_MAX} && result > -${FLOAT_MAX})) result = plainPixel(i);
+      if (!(${isPresent('result')})) result = +plainPixel(i);
       ${store(0)}`,
     )
   );

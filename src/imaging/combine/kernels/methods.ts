@@ -9,6 +9,7 @@ import { clipCanReject, TIE_MARGIN } from '@/imaging/combine/pixel';
 import type { Comparator } from './network';
 import { medianNetwork, middleRanks, sortingNetwork } from './network';
 import type { Dialect } from './samples';
+import { isPresent } from './samples';
 
 export interface MethodSpec extends Omit<PixelRule, 'sky'> {
   hasSky: boolean;
@@ -89,12 +90,11 @@ const medianByNetwork = (pixel: Unrolled): string => {
       ${exchanges(network, dialect === 'jit' ? SMALL_INTEGERS : BRANCHING)}
       result = (${lower} + ${upper}) / 2;`;
   }
-  // `sum - sum` is 0, or NaN when a sample is missing.
   if (dialect === 'interpreter') {
     return `
       ${readAndSum(pixel)}
       ${exchanges(network, BRANCHING)}
-      result = (${lower} + ${upper}) / 2 + (sum - sum);`;
+      result = ${isPresent('sum')} ? (${lower} + ${upper}) / 2 : NaN;`;
   }
   return `
     sum = ${each(count, (_, k) => `(singles[${k}] = ${sample(k)})`, ' + ')};
@@ -102,7 +102,7 @@ const medianByNetwork = (pixel: Unrolled): string => {
     ${exchanges(network, ANY_INTEGERS)}
     singleBits[0] = ${sortable(lower!)};
     singleBits[1] = ${sortable(upper!)};
-    result = (singles[0] + singles[1]) / 2 + (sum - sum);`;
+    result = ${isPresent('sum')} ? (singles[0] + singles[1]) / 2 : NaN;`;
 };
 
 /** Selects among the few samples near the mean, and widens that window when the median is not in it. */

@@ -1,5 +1,5 @@
 import type { SampleEncoding } from '@/fits/samples';
-import { bytesPerSample } from '@/fits/samples';
+import { bytesPerSample, LARGEST_SAMPLE } from '@/fits/samples';
 
 /**
  * A JIT is fastest without branches and on one buffer. An interpreter pays for
@@ -37,6 +37,10 @@ export const isWhole = ({
   encoding.blank === null &&
   [0, 32768, -128].includes(encoding.bzero) &&
   !(offset || gain || scale || level);
+
+/** Source for whether a value is neither missing nor too large. */
+export const isPresent = (name: string): string =>
+  `${name} < ${LARGEST_SAMPLE} && ${name} > -${LARGEST_SAMPLE}`;
 
 const GETTERS = {
   8: 'getUint8',

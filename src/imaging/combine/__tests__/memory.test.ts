@@ -1,0 +1,52 @@
+import { execFileSync } from 'node:child_process';
+
+import { bundled } from '../../../../tools/engine/bundle';
+import { estimateCombineBytes } from '../memory';
+
+const load = (width, frames, more = {}) => ({
+  shape: { width, height: 400, channels: 1 },
+  bitpix: 16,
+  frames,
+  masters: 0,
+  debayer: false,
+  method: 'sigma',
+  threads: 1,
+  ...more,
+});
+
+test.each([
+  ['a master', load(6248, 20, { method: 'median' })],
+  ['a mean of floats', load(6248, 10, { method: 'mean', bitpix: -32 })],
+  ['a colour stack', load(6248, 10, { masters: 2, debayer: true })],
+  ['a stack on threads', load(6248, 30, { masters: 2, threads: 4 })],
+])(
+  'the buffers of %s stay under the estimate, which is not far above',
+  (_, job) => {
+    const peak = Number(
+      execFileSync(
+        process.execPath,
+        [bundled('testing/memory-program.ts'), JSON.stringify(job)],
+        { encoding: 'utf8' },
+      ),
+    );
+    expect(peak).toBeLessThan(estimateCombineBytes(job));
+    expect(peak).toBeGreaterThan(estimateCombineBytes(job) / 8);
+  },
+);
+
+test('200 flats of 61 MP stay under 200 MB, and a mean needs less', () => {
+  const shape = { width: 9576, height: 6388, channels: 1 };
+  expect(
+    estimateCombineBytes(
+      load(0, 200, {
+        shape,
+        masters: 1,
+        bitpix: -32,
+        threads: 8,
+      }),
+    ),
+  ).toBeLessThan(200e6);
+  expect(
+    estimateCombineBytes(load(0, 10, { shape, method: 'mean' })),
+  ).toBeLessThan(estimateCombineBytes(load(0, 10, { shape })));
+});
