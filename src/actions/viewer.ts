@@ -112,6 +112,7 @@ export const openView = (
     setRange(range) {
       const { stretch, isAuto, scale: from } = store.getState();
       const scale = scaleOf(range);
+      if (scale.min === from.min && scale.max === from.max) return keep();
       const sky = measureSky(channels, scale);
       replace(
         isAuto

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,8 @@ import type { Look } from '@/components/viewer/canvas/use-looks';
 import { useLooks } from '@/components/viewer/canvas/use-looks';
 import { HeaderSheet } from '@/components/viewer/HeaderSheet';
 import { Notices } from '@/components/viewer/Notices';
+import type { TypedValue } from '@/components/viewer/panel/ValueDialog';
+import { ValueDialog } from '@/components/viewer/panel/ValueDialog';
 import { PatternDialog } from '@/components/viewer/PatternDialog';
 import { Reading } from '@/components/viewer/Reading';
 import { Refusal } from '@/components/viewer/Refusal';
@@ -41,12 +43,16 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
   const look = fault ? undefined : looks[0];
   const flatLook = look && explainFlatLook(look);
   const info = look?.frame.info ?? infoOf(record);
-  const [overlay, setOverlay] = useState<'header' | 'pattern' | null>(null);
   const { failure, attempt, clearFailure } = useAttempt();
+  const [overlay, setOverlay] = useState<
+    'header' | 'pattern' | TypedValue | null
+  >(null);
   const close = (): void => setOverlay(null);
 
   return (
     <View className="flex-1 bg-black">
+      {/* From iOS 26, a drag to the right anywhere would go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View className="flex-1" aria-hidden={overlay !== null}>
         <TopBar name={record.displayName} info={info}>
           <ResultTools file={record} attempt={attempt} />
@@ -68,7 +74,12 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
           {fault ? (
             <Refusal fileId={record.id} fault={fault} onRetry={reopen} />
           ) : look ? (
-            <AdjustableFrame fileId={record.id} look={look} onFault={fail} />
+            <AdjustableFrame
+              fileId={record.id}
+              look={look}
+              onFault={fail}
+              onType={setOverlay}
+            />
           ) : (
             <Reading />
           )}
@@ -81,6 +92,9 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
           </Notices>
         </View>
       </View>
+      {overlay && typeof overlay === 'object' && (
+        <ValueDialog {...overlay} onClose={close} />
+      )}
       {overlay === 'pattern' && (
         <PatternDialog record={record} onClose={close} />
       )}

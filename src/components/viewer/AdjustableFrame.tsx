@@ -13,11 +13,13 @@ import { useLevels } from './canvas/use-levels';
 import type { Look } from './canvas/use-looks';
 import { fitZoom } from './canvas/viewport';
 import { ControlPanel } from './panel/ControlPanel';
+import type { TypedValue } from './panel/ValueDialog';
 
 interface AdjustableFrameProps {
   fileId: string;
   look: Look;
   onFault: (error: unknown) => void;
+  onType: (value: TypedValue) => void;
 }
 
 const levelsIn = ({ stretch, scale, sky }: ViewState): Levels =>
@@ -28,6 +30,7 @@ export const AdjustableFrame = ({
   fileId,
   look,
   onFault,
+  onType,
 }: AdjustableFrameProps): ReactNode => {
   const { t } = useTranslation();
   const [control] = useState(() => openView(fileId, look.channels, look.range));
@@ -65,6 +68,7 @@ export const AdjustableFrame = ({
         {...{ control, camera }}
         clipping={look.clipping}
         onCover={setCovered}
+        onType={(name) => onType({ control, name })}
       />
     </>
   );

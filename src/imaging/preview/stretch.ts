@@ -94,9 +94,7 @@ export const rescaleStretch = (
   to: Range,
   medians: number[],
 ): Stretch => {
-  const wholeRange = stretch.black === 0 && stretch.highlight === 1;
-  if (wholeRange || (from.min === to.min && from.max === to.max))
-    return stretch;
+  if (stretch.black === 0 && stretch.highlight === 1) return stretch;
   const carry = (level: number): number =>
     normalise(physicalAt(level, 1, from), to);
   let carried = adjustStretch(stretch, 'highlight', carry(stretch.highlight));

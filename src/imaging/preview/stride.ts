@@ -41,13 +41,16 @@ export const readStride = async (
     const { plane, dx, dy } = sites.find((site) => site.channel === channel)!;
     return { values, plane, dy, columns: across.map((x) => x + dx) };
   });
-  const readLine = (y: number): Promise<void>[] =>
-    lines.map(async ({ values, plane, dy, columns }) => {
-      const first = down[y]! + dy;
-      const row = await readStoredRows(frame, { plane, first, count: 1 });
+  const readLine = (y: number): Promise<void>[] => {
+    // Two colours of a mosaic share a row.
+    const rows: Promise<Uint8Array>[] = [];
+    return lines.map(async ({ values, plane, dy, columns }) => {
+      const wanted = { plane, first: down[y]! + dy, count: 1 };
+      const row = await (rows[plane + dy] ??= readStoredRows(frame, wanted));
       readColumns(row, columns, values.subarray(y * width));
       widenRange(range, values, y * width, (y + 1) * width);
     });
+  };
 
   for (let top = 0; top < height; top += READS_AT_ONCE) {
     const count = Math.min(READS_AT_ONCE, height - top);

@@ -9,10 +9,6 @@ export interface Layer extends Omit<Texture, 'texels'> {
   codes: SkShader;
 }
 
-/**
- * A layer is never disposed of: the UI thread may still be drawing it, so it
- * goes when the last picture that uses it is collected.
- */
 export const toLayer = ({ texels, ...place }: Texture): Layer => {
   const { width, height, channels } = place;
   const image = imageFromPixels(texels, width, height * channels);
@@ -24,4 +20,13 @@ export const toLayer = ({ texels, ...place }: Texture): Layer => {
   );
   image.dispose();
   return { ...place, codes };
+};
+
+/** The UI thread may draw a layer for a moment after it has left the scene. */
+const GRACE_MS = 2000;
+
+/** Frees layers that have left the scene, sooner than the collectors of two threads would. */
+export const releaseLayers = (layers: Layer[]): void => {
+  if (layers.length > 0)
+    setTimeout(() => layers.forEach(({ codes }) => codes.dispose()), GRACE_MS);
 };

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,13 +10,12 @@ import { createJob } from '@/imaging/job';
 import { readTiles, TILE_SIDE, tilesIn } from '@/imaging/preview/tiles';
 
 import type { Layer } from './layer';
-import { toLayer } from './layer';
+import { releaseLayers, toLayer } from './layer';
 import type { Stage, View } from './viewport';
 import { confine } from './viewport';
 
 /** Tiles held beyond those in view: 19 MB in colour. */
 const SPARE_TILES = 24;
-const NO_TILES: Layer[] = [];
 
 interface Held {
   frame: Frame;
@@ -50,7 +49,7 @@ export const useTiles = (
   onFault: (error: unknown) => void,
 ): Layer[] => {
   const [area, setArea] = useState<Tile | null>(null);
-  const [shown, setShown] = useState({ frame, tiles: NO_TILES });
+  const [shown, setShown] = useState<Held[]>([]);
   const held = useRef<Held[]>([]);
   const flipped = frame.info.rowOrder === 'bottom-up';
 
@@ -68,20 +67,21 @@ export const useTiles = (
   useEffect(() => {
     if (!area) return;
     const wanted = tilesIn(area, frame.info);
-    const isWanted = (tile: Held): boolean =>
-      tile.frame === frame && wanted.some((it) => samePlace(it, tile.layer));
-    const inView = held.current.filter(isWanted);
-    const spare = held.current.filter((tile) => !isWanted(tile));
-    held.current = [...spare.slice(-SPARE_TILES), ...inView];
-    const show = (): void =>
-      setShown({
-        frame,
-        tiles: held.current.filter(isWanted).map(({ layer }) => layer),
-      });
+    // Another frame's tiles count as in view too, so that a switch back to it is at once.
+    const inView = ({ layer }: Held): boolean =>
+      wanted.some((tile) => samePlace(tile, layer));
+    const spare = held.current.filter((tile) => !inView(tile));
+    const dropped = spare.splice(0, spare.length - SPARE_TILES);
+    held.current = [...spare, ...held.current.filter(inView)];
+    const show = (): void => setShown(held.current.filter(inView));
     show();
+    releaseLayers(dropped.map(({ layer }) => layer));
 
     const missing = wanted.filter(
-      (tile) => !inView.some(({ layer }) => samePlace(layer, tile)),
+      (tile) =>
+        !held.current.some(
+          (it) => it.frame === frame && samePlace(it.layer, tile),
+        ),
     );
     if (missing.length === 0) return;
     const leaving = new AbortController();
@@ -96,5 +96,13 @@ export const useTiles = (
     return () => leaving.abort();
   }, [frame, area, onFault]);
 
-  return shown.frame === frame ? shown.tiles : NO_TILES;
+  useEffect(
+    () => () => releaseLayers(held.current.splice(0).map(({ layer }) => layer)),
+    [],
+  );
+
+  return useMemo(
+    () => shown.filter((it) => it.frame === frame).map(({ layer }) => layer),
+    [shown, frame],
+  );
 };

@@ -16,7 +16,6 @@ import { HistogramToggles } from './HistogramToggles';
 import type { StretchKey } from './scales';
 import { StretchSlider } from './StretchSlider';
 import { StretchTabs } from './StretchTabs';
-import { ValueDialog } from './ValueDialog';
 import { ZoomButton } from './ZoomButton';
 
 interface ControlPanelProps {
@@ -25,6 +24,7 @@ interface ControlPanelProps {
   clipping: Clipping | null;
   /** Hears how many points at the bottom of the picture the panel hides. */
   onCover: (points: number) => void;
+  onType: (name: StretchKey) => void;
 }
 
 const MARGIN = 6;
@@ -34,83 +34,74 @@ export const ControlPanel = ({
   camera,
   clipping,
   onCover,
+  onType,
 }: ControlPanelProps): ReactNode => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, MARGIN);
   const [folded, setFolded] = useState(false);
   const [chosen, setChosen] = useState<StretchKey>('black');
-  const [typing, setTyping] = useState(false);
   const toggleFold = (): void => {
     if (!folded) onCover(0);
     setFolded(!folded);
   };
 
   return (
-    <>
-      <View
-        pointerEvents="box-none"
-        className="absolute items-center"
-        style={{
-          bottom,
-          left: insets.left + MARGIN,
-          right: insets.right + MARGIN,
-        }}
-      >
-        <View pointerEvents="box-none" className="w-full max-w-5xl gap-1.5">
-          <View className="flex-row self-end rounded-xl bg-card/90">
-            <ZoomButton camera={camera} />
-            <GlyphButton
-              icon={folded ? 'tune-variant' : 'chevron-down'}
-              label={t(folded ? 'viewer.unfold' : 'viewer.fold')}
-              onPress={toggleFold}
-            />
-          </View>
-          {!folded && (
-            <View
-              role="group"
-              aria-label={t('viewer.controls')}
-              className="rounded-xl bg-card/90 px-1.5 pb-1.5"
-              onLayout={({ nativeEvent }) =>
-                onCover(nativeEvent.layout.height + bottom)
-              }
-            >
-              <Figures channels={control.channels} clipping={clipping} />
-              <View className="flex-row gap-1">
-                <Histogram control={control} />
-                <HistogramToggles control={control} />
-                <View className="shrink grow-[3] basis-[330px] gap-0.5">
-                  <StretchTabs {...{ control, chosen }} onChoose={setChosen} />
-                  <StretchSlider
-                    key={chosen}
-                    control={control}
-                    name={chosen}
-                    onType={() => setTyping(true)}
-                  />
-                </View>
-                <View className="gap-0.5">
-                  <ActionButton
-                    fill="go"
-                    label={t('viewer.auto')}
-                    onPress={control.autoStretch}
-                  />
-                  <ActionButton
-                    label={t('viewer.reset')}
-                    onPress={control.reset}
-                  />
-                </View>
+    <View
+      pointerEvents="box-none"
+      className="absolute items-center"
+      style={{
+        bottom,
+        left: insets.left + MARGIN,
+        right: insets.right + MARGIN,
+      }}
+    >
+      <View pointerEvents="box-none" className="w-full max-w-5xl gap-1.5">
+        <View className="flex-row self-end rounded-xl bg-card/85">
+          <ZoomButton camera={camera} />
+          <GlyphButton
+            icon={folded ? 'tune-variant' : 'chevron-down'}
+            label={t(folded ? 'viewer.unfold' : 'viewer.fold')}
+            onPress={toggleFold}
+          />
+        </View>
+        {!folded && (
+          <View
+            role="group"
+            aria-label={t('viewer.controls')}
+            className="rounded-xl bg-card/85 px-1.5 pb-1.5"
+            onLayout={({ nativeEvent }) =>
+              onCover(nativeEvent.layout.height + bottom)
+            }
+          >
+            <Figures channels={control.channels} clipping={clipping} />
+            <View className="flex-row gap-1">
+              <Histogram control={control} />
+              <HistogramToggles control={control} />
+              <View className="shrink grow-[3] basis-[330px] gap-0.5">
+                <StretchTabs {...{ control, chosen }} onChoose={setChosen} />
+                <StretchSlider
+                  key={chosen}
+                  control={control}
+                  name={chosen}
+                  onType={() => onType(chosen)}
+                />
+              </View>
+              <View className="gap-0.5">
+                <ActionButton
+                  fill="go"
+                  label={t('viewer.auto')}
+                  onPress={control.autoStretch}
+                />
+                <ActionButton
+                  label={t('viewer.reset')}
+                  onPress={control.reset}
+                />
               </View>
             </View>
-          )}
-        </View>
+          </View>
+        )}
       </View>
-      {typing && (
-        <ValueDialog
-          control={control}
-          name={chosen}
-          onClose={() => setTyping(false)}
-        />
-      )}
-    </>
+    </View>
   );
 };

@@ -18,6 +18,11 @@ interface StretchSliderProps {
   onType: () => void;
 }
 
+/** With no step, Android's slider has only 128 places. */
+const STEP = 0.001;
+/** `style` sizes only a wrapper; a bare layout prop reaches the native slider, which takes the touches. */
+const TRACK_BOX = { minHeight: 44 };
+
 const TRACKS: Partial<Record<StretchKey, string>> = {
   wbR: colours['channel-red'],
   wbG: colours['channel-green'],
@@ -39,7 +44,6 @@ export const StretchSlider = ({
     control.store,
     ({ stretch }) => grabbedAt ?? scale.toPosition(stretch[name]),
   );
-  const slide = (to: number): void => control.adjust(name, scale.toValue(to));
   const nudge = (direction: number): void => {
     const { stretch } = control.store.getState();
     control.adjust(name, scale.nudge(stretch[name], direction));
@@ -56,18 +60,19 @@ export const StretchSlider = ({
       <Slider
         accessibilityLabel={label}
         tapToSeek
+        step={STEP}
         value={position}
         onSlidingStart={() => setGrabbedAt(position)}
-        onValueChange={slide}
-        onSlidingComplete={(to) => {
-          slide(to);
+        onValueChange={(to) => control.adjust(name, scale.toValue(to))}
+        onSlidingComplete={() => {
           control.keep();
           setGrabbedAt(null);
         }}
         minimumTrackTintColor={TRACKS[name] ?? colours.good}
         maximumTrackTintColor={colours.outline}
         thumbTintColor={colours.dim}
-        style={{ flex: 1, height: 44 }}
+        style={{ flex: 1, height: TRACK_BOX.minHeight }}
+        {...TRACK_BOX}
       />
       <GlyphButton
         icon="plus"

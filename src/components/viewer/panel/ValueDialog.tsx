@@ -13,10 +13,9 @@ import { parseTyped } from '@/helpers/format';
 import type { StretchKey } from './scales';
 import { formatStretch, scaleFor } from './scales';
 
-interface ValueDialogProps {
+export interface TypedValue {
   control: ViewControl;
   name: StretchKey;
-  onClose: () => void;
 }
 
 /** At the top of the screen, because a landscape keyboard hides the panel. */
@@ -24,7 +23,7 @@ export const ValueDialog = ({
   control,
   name,
   onClose,
-}: ValueDialogProps): ReactNode => {
+}: TypedValue & { onClose: () => void }): ReactNode => {
   const { t } = useTranslation();
   const { stretch, sky } = control.store.getState();
   const { min, max } = scaleFor(name, sky);

@@ -1,0 +1,116 @@
+import Slider from '@react-native-community/slider';
+import { Picture, Skia } from '@shopify/react-native-skia';
+import { memoryFits } from '@testing/frames';
+import { fill } from '@testing/preview';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { i18n } from '@/i18n';
+
+import { AdjustableFrame } from '../AdjustableFrame';
+import * as canvas from '../canvas/FrameCanvas';
+import { useLooks } from '../canvas/use-looks';
+import { FramePicture } from '../FramePicture';
+import * as panel from '../panel/ControlPanel';
+
+// Unlike the screens' tests, these run the real Reanimated and play what it records.
+const STAGE = { width: 64, height: 32 };
+const SHAPE = { width: 8, height: 4 };
+
+const show = async (element) => {
+  render(
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>{element}</I18nextProvider>
+    </GestureHandlerRootView>,
+  );
+  const picture = await screen.findByRole(
+    'img',
+    { name: /^Picture/ },
+    { timeout: 30000 },
+  );
+  fireEvent(picture, 'layout', { nativeEvent: { layout: STAGE } });
+};
+
+const greyAt = (x, y) => {
+  const surface = Skia.Surface.Make(STAGE.width, STAGE.height);
+  surface
+    .getCanvas()
+    .drawPicture(screen.UNSAFE_getByType(Picture).props.picture.value);
+  return surface.makeImageSnapshot().readPixels()[
+    4 * (STAGE.width * (8 * y + 4) + 8 * x + 4)
+  ];
+};
+const greyBecomes = (x, y, level) =>
+  waitFor(() => expect(greyAt(x, y)).toBe(Math.round(255 * level)), {
+    timeout: 30000,
+  });
+
+test('a slider changes the picture with no read, no new image and no render of the screen', async () => {
+  const file = memoryFits(
+    SHAPE,
+    fill(SHAPE, ({ x, y }) => 100 * (8 * y + x)),
+  );
+  const renderScreen = jest.fn();
+  const Screen = () => {
+    renderScreen();
+    const { looks, fail } = useLooks([file]);
+    return (
+      looks[0] && <AdjustableFrame fileId="a" look={looks[0]} onFault={fail} />
+    );
+  };
+  const spies = [
+    renderScreen,
+    jest.spyOn(canvas, 'FrameCanvas'),
+    jest.spyOn(panel, 'ControlPanel'),
+    jest.spyOn(file, 'read'),
+    jest.spyOn(Skia.Image, 'MakeImage'),
+  ];
+  await show(<Screen />);
+  await screen.findByText(/Clipped high/, {}, { timeout: 30000 });
+  fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
+  await greyBecomes(0, 1, 8 / 31);
+  for (const spy of spies) {
+    expect(spy).toHaveBeenCalled();
+    spy.mockClear();
+  }
+
+  const slider = () => screen.UNSAFE_getByType(Slider);
+  fireEvent(slider(), 'slidingStart');
+  for (const position of [0.6, 0.8, 1])
+    fireEvent(slider(), 'valueChange', position);
+  fireEvent(slider(), 'slidingComplete');
+  await greyBecomes(0, 1, (8 / 31) ** (1 / 5));
+  for (const spy of spies) expect(spy).not.toHaveBeenCalled();
+});
+
+test('two frames in one picture each have their own stretch', async () => {
+  const frame = (sky, starAt) =>
+    memoryFits(
+      SHAPE,
+      fill(
+        SHAPE,
+        ({ x, y }) => sky + (x + 8 * y === starAt ? 900 : 10 * (x % 3)),
+      ),
+    );
+  const files = [frame(5000, 0), frame(40, 3)];
+  const Switch = () => {
+    const [shown, setShown] = useState(0);
+    Switch.set = setShown;
+    return <FramePicture files={files} shown={shown} label="Picture" />;
+  };
+  await show(<Switch />);
+  await greyBecomes(0, 0, 1);
+  await greyBecomes(1, 2, 0.15);
+  act(() => Switch.set(1));
+  await greyBecomes(3, 0, 1);
+  await greyBecomes(1, 2, 0.15);
+});
