@@ -44,20 +44,23 @@ const setAccess = (
 /** A record's file for the pixel code. Every use keeps its access state true. */
 export const frameFileOf = (record: FileRecord): FrameFile => {
   const { id, displayName, patternByHand } = record;
-  const noteLoss = (error: unknown): never => {
-    if (needsRelink(error)) setAccess(id, 'stale');
-    throw error;
-  };
   return {
     name: displayName,
     patternByHand,
     async open() {
+      const location = fileRecords.find(id) ?? record;
+      let openedUri = location.uri;
+      const noteLoss = (error: unknown): never => {
+        // An output that was saved meanwhile has moved, and its record with it.
+        if (needsRelink(error) && fileRecords.find(id)?.uri === openedUri)
+          setAccess(id, 'stale');
+        throw error;
+      };
       const source = await files
-        .open(
-          fileRecords.find(id) ?? record,
-          ({ uri, bookmark, displayName }) =>
-            fileRecords.patch(id, { uri, bookmark, displayName }),
-        )
+        .open(location, ({ uri, bookmark, displayName }) => {
+          openedUri = uri;
+          fileRecords.patch(id, { uri, bookmark, displayName });
+        })
         .catch(noteLoss);
       setAccess(id, 'ok');
       return {
