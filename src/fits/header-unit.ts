@@ -20,8 +20,11 @@ export const readText = async (
   offset: number,
   length: number,
 ): Promise<string> =>
-  String.fromCharCode(
-    ...(await source.read(offset, Math.min(length, source.size - offset))),
+  // A spread would walk the bytes through an iterator, several times slower.
+  Reflect.apply(
+    String.fromCharCode,
+    null,
+    await source.read(offset, Math.min(length, source.size - offset)),
   );
 
 /** The cards from `start` up to END, and where their data begins. */
