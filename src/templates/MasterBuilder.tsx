@@ -44,17 +44,17 @@ export const MasterBuilder = (): ReactNode => {
           title={t('masters.builder.title')}
           onBack={goBack}
           tools={
-            <>
-              {hasFrames && (
+            hasFrames && (
+              <>
                 <GlyphButton
                   icon="playlist-remove"
                   label={t('masters.builder.clear')}
                   disabled={busy}
                   onPress={() => clearDraft(askedType)}
                 />
-              )}
-              <FrameSourceButtons disabled={busy} onChoose={addFrames} />
-            </>
+                <FrameSourceButtons disabled={busy} onChoose={addFrames} />
+              </>
+            )
           }
         >
           <View className="flex-1 flex-row gap-3">

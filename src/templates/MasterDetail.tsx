@@ -37,7 +37,9 @@ const MasterPage = ({
   const { fileRefId, type, name } = master;
   const file = useFileRecord(fileRefId);
   const [relinks, setRelinks] = useState(0);
-  const { figures, fault } = useFigures(fileRefId, type, relinks);
+  // Saving moves the file, and a relink may only grant it again.
+  const version = `${file?.uri} ${relinks}`;
+  const { figures, fault } = useFigures(fileRefId, type, version);
   const pictured = useMemo(() => {
     const record = fileRecords.find(fileRefId);
     return record ? [frameFileOf(record)] : [];
@@ -71,14 +73,14 @@ const MasterPage = ({
               onPress={() => showInViewer(fileRefId)}
             />
           )}
-          {!fault && unsaved && (
+          {unsaved && !cleared && (
             <RoundAction
               icon="content-save"
               label={t('common.save')}
               onPress={() => attempt(() => saveMaster(master, overBuilder))}
             />
           )}
-          {fault && file && !cleared && (
+          {fault && file && !unsaved && (
             <RoundAction
               icon="link-variant"
               label={t('files.relink')}
@@ -101,7 +103,7 @@ const MasterPage = ({
             </View>
           ) : (
             <FramePicture
-              key={relinks}
+              key={version}
               files={pictured}
               label={t('masters.detail.picture', { name })}
             />

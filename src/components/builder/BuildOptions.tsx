@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -25,6 +26,7 @@ export const BuildOptions = ({
   const kappa = useBuilder((state) => state.kappa);
   const biasId = useBuilder((state) => state.biasId);
   const busy = useBuilder((state) => state.running !== null);
+  const scroller = useRef<ScrollView>(null);
   const defaultKappa = useSetting('defaultKappa');
   const biasName =
     masterRecords.use(({ byId }) => byId[biasId ?? '']?.name) ??
@@ -32,6 +34,11 @@ export const BuildOptions = ({
 
   return (
     <ScrollView
+      ref={scroller}
+      // On a phone, κ appears below the fold.
+      onContentSizeChange={() =>
+        method === 'sigma' && scroller.current?.scrollToEnd()
+      }
       className="flex-1"
       contentContainerClassName="gap-2"
       keyboardShouldPersistTaps="handled"

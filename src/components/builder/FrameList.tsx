@@ -4,8 +4,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { addFrames } from '@/actions/builder';
 import { EmptyState } from '@/components/EmptyState';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
+import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { InlineMessage } from '@/components/InlineMessage';
 import { JobProgress } from '@/components/JobProgress';
 import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
@@ -74,7 +76,9 @@ export const FrameList = (): ReactNode => {
           icon={type ? FRAME_GLYPHS[type] : 'layers-plus'}
           message={t('masters.builder.empty', { fewest: FEWEST_FRAMES })}
           note={t(`masters.builder.advice.${type ?? 'any'}`)}
-        />
+        >
+          <FrameSourceButtons onChoose={addFrames} />
+        </EmptyState>
       )}
     </View>
   );

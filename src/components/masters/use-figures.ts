@@ -15,7 +15,7 @@ interface Measured {
 export const useFigures = (
   fileId: string,
   type: MasterType,
-  version: number,
+  version: string,
 ): Measured => {
   const [measured, setMeasured] = useState<Measured>({});
   useEffect(() => {

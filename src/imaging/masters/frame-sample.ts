@@ -6,8 +6,8 @@ export const GRID = { columns: 12, rows: 8 } as const;
 
 // A tile's mean is then good to about 0.03σ, far under the checks' floors.
 const SAMPLES_PER_TILE = 1024;
-const RUN_PIXELS = 32;
-const RUNS_PER_TILE = 4;
+const RUN_PIXELS = 64;
+const RUNS_PER_TILE = 2;
 
 /** A small picture sewn from runs all over a frame. Every pixel keeps its place in the mosaic. */
 export interface FrameSample {
@@ -32,6 +32,24 @@ const spreadRuns = (count: number, length: number, extent: number): Runs =>
         ),
         length,
       };
+
+/** Moves the runs of each row to the front of `rows`. */
+function gather(
+  rows: Uint8Array,
+  { starts, length }: Runs,
+  rowBytes: number,
+  size: number,
+): Uint8Array {
+  const runBytes = length * size;
+  let filled = 0;
+  for (let row = 0; row < rows.length; row += rowBytes) {
+    for (let run = 0; run < starts.length; run++, filled += runBytes) {
+      const from = row + starts[run]! * size;
+      rows.copyWithin(filled, from, from + runBytes);
+    }
+  }
+  return rows.subarray(0, filled);
+}
 
 /** About 100,000 pixels a plane, whatever the frame's size. */
 export const sampleFrame = (target: Frame): Promise<FrameSample> =>
@@ -58,16 +76,10 @@ export const sampleFrame = (target: Frame): Promise<FrameSample> =>
         ),
       );
       const sewn = new Uint8Array(width * height * size);
-      let filled = 0;
-      for (const band of bands) {
-        for (let row = 0; row < down.length; row++) {
-          for (const start of across.starts) {
-            const from = (row * info.width + start) * size;
-            sewn.set(band.subarray(from, from + across.length * size), filled);
-            filled += across.length * size;
-          }
-        }
-      }
+      bands.forEach((band, index) => {
+        const bytes = gather(band, across, info.width * size, size);
+        sewn.set(bytes, index * bytes.length);
+      });
       planes.push(
         decodeSamples(sewn, encoding, new Float32Array(width * height)),
       );

@@ -8,8 +8,15 @@ const CELLS = 4;
 
 /** The mean of the values that are not NaN; NaN of none. */
 export const meanOf = (values: readonly number[]): number => {
-  const known = values.filter((value) => value === value);
-  return known.reduce((sum, value) => sum + value, 0) / known.length;
+  let sum = 0;
+  let known = 0;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i]!;
+    if (value !== value) continue;
+    sum += value;
+    known++;
+  }
+  return sum / known;
 };
 
 /** One cell of the mosaic within one tile: every second pixel of every second row. */

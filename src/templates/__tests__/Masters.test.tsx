@@ -18,10 +18,14 @@ jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 const camera = createCamera({ width: 96, height: 64, hotPixels: 12 });
 const SLOW = { timeout: 20000 };
 const see = (words) => screen.findByText(words, {}, SLOW);
-const press = async (name, role = 'button') =>
-  fireEvent.press(
-    await screen.findByRole(role, { name, disabled: false }, SLOW),
+const press = async (name, role = 'button') => {
+  const control = await screen.findByRole(
+    role,
+    { name, disabled: false },
+    SLOW,
   );
+  await act(async () => fireEvent.press(control));
+};
 const pick = (frames) =>
   files.queuePick(...frames.map(({ name, bytes }) => files.put(name, bytes)));
 
