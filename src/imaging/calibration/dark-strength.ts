@@ -9,7 +9,7 @@ import { scaleBetween } from './units';
 
 const BAND_SAMPLES = 1 << 15;
 const MOST_BANDS = 32;
-const ENOUGH_PIXELS = 200;
+const ENOUGH_PIXELS = 100;
 const FEWEST_PIXELS = 8;
 // In the light's noise, so that each ratio is good to a few per cent.
 const HOT_SIGMAS = 15;

@@ -2,8 +2,8 @@ import type { OpenFrame, RowRange } from '@/fits/frame';
 import { readRows } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
-// About 20 ms of decoding on an interpreter.
-const STRIP_SAMPLES = 1 << 18;
+// About 10 ms of decoding on an interpreter.
+const STRIP_SAMPLES = 1 << 17;
 
 /**
  * Hands over every row once, in physical values. `margin` more rows lie before

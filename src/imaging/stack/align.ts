@@ -3,7 +3,7 @@ import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 
-import { findStars } from './stars/find-stars';
+import { findStars, MOST_STARS } from './stars/find-stars';
 import type { Offset } from './stars/match-stars';
 import { FEWEST_MATCHES, matchStars } from './stars/match-stars';
 
@@ -30,7 +30,9 @@ export const createAligner = async (
   reference: Frame,
   job: Job,
 ): Promise<(frame: Frame) => Promise<Placement>> => {
-  const guides = await findStars(reference, 'thorough', job);
+  let guides = await findStars(reference, 'quick', job);
+  if (guides.length < MOST_STARS)
+    guides = await findStars(reference, 'thorough', job);
   if (guides.length < FEWEST_MATCHES) {
     throw new Fault('too-few-frames', {
       key: 'stacking.starlessReference',
@@ -43,7 +45,7 @@ export const createAligner = async (
   }
   return async (frame) => {
     let found = 0;
-    for (const search of ['quick', 'thorough'] as const) {
+    for (const search of ['glance', 'quick', 'thorough'] as const) {
       const stars = await findStars(frame, search, job);
       const offset = matchStars(guides, stars, frame.info);
       if (offset)

@@ -14,7 +14,7 @@ import { noiseOfDifferences } from '@/imaging/measure/survey';
 import { medianInPlace } from '@/imaging/statistics';
 
 const ROW_PAIRS = 20;
-const CELLS_PER_ROW = 256;
+const CELLS_PER_ROW = 128;
 
 /** The most that a background meter holds at once. */
 export const backgroundBytes = ({ width, channels }: FrameInfo): number =>

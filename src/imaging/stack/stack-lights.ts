@@ -50,8 +50,8 @@ const inspectLights = async (
   const frames: Frame[] = [];
   for (const file of files) {
     await job.checkpoint();
-    const frame = await inspectFrame(file);
-    frames.push(frame);
+    // A thousand headers' cards would weigh as much as the strips.
+    frames.push({ ...(await inspectFrame(file)), cards: [] });
     reportFrames(job, 'reading', frames.length, files.length);
   }
   return frames;
@@ -76,7 +76,7 @@ export const stackLights = async (
     masters,
   );
   if (check.blocker) throw check.blocker;
-  const reference = frames[check.reference]!;
+  const reference = await inspectFrame(files[check.reference]!);
 
   const lights = check.usable.map((index) => ({
     index,

@@ -44,6 +44,17 @@ test.each([null, 'RGGB'])(
   },
 );
 
+test('the shot noise of a bright nebula makes no hot pixels', async () => {
+  const night = createNight(
+    { hotPixels: 0 },
+    { stars: 0, background: [0, 20, 0] },
+  );
+  night.sky.nebula = [{ x: 160, y: 120, sigma: 25, peak: [0, 40000, 0] }];
+  expect(
+    await countHotPixels(await inspectFrame(night.shoot()), job),
+  ).toBeLessThanOrEqual(1);
+});
+
 test('a dark’s hot pixels, level and noise are its sensor’s', async () => {
   const { sensor } = createNight({ width: 800, height: 600, hotPixels: 200 });
   const dark = await memoryFrame(

@@ -190,6 +190,18 @@ test.each([14, 80, 2500])(
   },
 );
 
+test('clumps of hot pixels vouch for no flipped or overcast frame', async () => {
+  const night = nightOf(1, {}, { brightest: 4000 });
+  hotClumps(night);
+  const others = [(light) => light.reverse(), (light) => light.fill(1000)];
+  expect(
+    await place(
+      night.shoot(),
+      others.map((edit) => night.shoot(0, 0, edit)),
+    ),
+  ).toEqual([expect.any(String), expect.any(String)]);
+});
+
 test('a frame through thin cloud aligns, and one through thick cloud says why not', async () => {
   const night = nightOf(1);
   const cloud = (share) => (light) =>
@@ -215,7 +227,7 @@ test('stars are centred to a tenth of a pixel, across the seam of two bands too'
   }));
   night.sky.stars = truth;
   const frame = await memoryFrame(night.sensor, night.counts());
-  for (const search of ['quick', 'thorough']) {
+  for (const search of ['glance', 'quick', 'thorough']) {
     const found = (await findStars(frame, search, createJob())).sort(
       (a, b) => a.x - b.x,
     );

@@ -6,8 +6,8 @@ export interface Band {
   height: number;
   /** A pixel's value, less BZERO: stars are differences. */
   at(index: number): number;
-  /** The first of every second pixel from `start` that passes `level`, or one from `end` on. */
-  nextAbove(start: number, end: number, level: number): number;
+  /** The first of every `step`th pixel from `start` that passes `level`, or one from `end` on. */
+  nextAbove(start: number, end: number, step: number, level: number): number;
 }
 
 export const openBand = (
@@ -30,11 +30,11 @@ export const openBand = (
         const word = words[index]!;
         return bscale * (((word << 24) >> 16) | (word >> 8));
       },
-      nextAbove(start, end, level) {
+      nextAbove(start, end, step, level) {
         const held = words;
         const stored = level / bscale;
         let i = start;
-        for (; i < end; i += 2) {
+        for (; i < end; i += step) {
           const word = held[i]!;
           if ((((word << 24) >> 16) | (word >> 8)) > stored) break;
         }
@@ -53,9 +53,9 @@ export const openBand = (
     width,
     height,
     at,
-    nextAbove(start, end, level) {
+    nextAbove(start, end, step, level) {
       let i = start;
-      while (i < end && !(at(i) > level)) i += 2;
+      while (i < end && !(at(i) > level)) i += step;
       return i;
     },
   };

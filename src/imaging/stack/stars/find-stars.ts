@@ -1,6 +1,6 @@
 import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
-import { readStoredRows, withFrame } from '@/fits/frame';
+import { readStoredRowsInto, withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
@@ -11,16 +11,16 @@ import { openBand } from './band';
 import type { Star } from './measure-star';
 import { createStarMeter, STAR_REACH } from './measure-star';
 
-/** A quick search reads one pixel in four, and may miss stars both faint and sharp. */
-export type Search = 'quick' | 'thorough';
+/** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
+export type Search = 'glance' | 'quick' | 'thorough';
 
 // More than are matched, since the order of brightness varies between frames.
-const MOST_STARS = 150;
+export const MOST_STARS = 150;
 const LEAST_SEPARATION = 10;
 const RISE_SIGMAS = 5;
 // Of a star's level, what the nearest pixel that is read still shows.
 const RISE_SHARE = 0.25;
-const STRETCH = 48;
+const STRETCH = 32;
 const MARGIN = STAR_REACH + 4;
 const BAND_SAMPLES = 1 << 21;
 
@@ -28,41 +28,74 @@ const BAND_SAMPLES = 1 << 21;
 const bandRows = (width: number): number =>
   2 * Math.ceil(BAND_SAMPLES / width / 2);
 
-/** The most that one search holds at once. */
-export const starSearchBytes = ({ width, height, bitpix }: FrameInfo): number =>
-  width *
-  Math.min(height, bandRows(width) + 2 * MARGIN) *
-  (2 * bytesPerSample(bitpix) + 1);
+const heldRows = ({ width, height }: FrameInfo): number =>
+  Math.min(height, bandRows(width) + 2 * MARGIN);
 
-/** Calls `found` for each peak among every second pixel of a row that stands `rise` above the sky beside it. */
+/** The most that one search holds at once: a band, its copy while it is read, and its marks. */
+export const starSearchBytes = (info: FrameInfo): number =>
+  info.width * heldRows(info) * (2 * bytesPerSample(info.bitpix) + 1);
+
+/** The brightest pixel of the same colour among those that a glance has passed over. */
+const brightestBeside = (
+  { width, height, at }: Band,
+  start: number,
+): number => {
+  const row = Math.floor(start / width);
+  const column = start - row * width;
+  let best = start;
+  let highest = at(start);
+  for (
+    let y = Math.max(row - 2, 2 + (row & 1));
+    y <= row + 2 && y < height - 2;
+    y += 2
+  ) {
+    for (
+      let x = Math.max(column - 2, 2 + (column & 1));
+      x <= column + 2 && x < width - 2;
+      x += 2
+    ) {
+      const value = at(y * width + x);
+      if (value > highest) {
+        highest = value;
+        best = y * width + x;
+      }
+    }
+  }
+  return best;
+};
+
+/** Calls `found` for each peak among every `step`th pixel of a row that stands `rise` above the sky beside it. */
 const scanRow = (
-  { width, at, nextAbove }: Band,
+  band: Band,
   firstX: number,
   y: number,
+  step: number,
   rise: number,
-  found: (x: number, y: number) => void,
+  found: (index: number) => void,
 ): void => {
-  const rowStart = y * width;
-  const rowEnd = rowStart + width - 2 - ((width - firstX) & 1);
-  let start = rowStart + 2 + firstX;
-  let before = at(start - 2);
+  const { width, at, nextAbove } = band;
+  const down = step * width;
+  const stretch = step * STRETCH;
+  let start = y * width + step + firstX;
+  const rowEnd = start + step * Math.floor((width - 1 - step - firstX) / step);
+  let before = at(start - step);
   while (start < rowEnd) {
-    const end = start + STRETCH < rowEnd ? start + STRETCH : rowEnd;
+    const end = start + stretch < rowEnd ? start + stretch : rowEnd;
     const after = at(end);
     const level = (after < before || before !== before ? after : before) + rise;
     for (
-      let i = nextAbove(start, end, level);
+      let i = nextAbove(start, end, step, level);
       i < end;
-      i = nextAbove(i + 2, end, level)
+      i = nextAbove(i + step, end, step, level)
     ) {
       const value = at(i);
       if (
-        value >= at(i + 2) &&
-        value > at(i - 2) &&
-        value > at(i - 2 * width) &&
-        value >= at(i + 2 * width)
+        value >= at(i + step) &&
+        value > at(i - step) &&
+        value > at(i - down) &&
+        value >= at(i + down)
       )
-        found(i - rowStart, y);
+        found(step > 2 ? brightestBeside(band, i) : i);
     }
     start = end;
     before = after;
@@ -95,10 +128,11 @@ export const findStars = (
   job: Job,
 ): Promise<Star[]> =>
   withFrame(frame, async (open) => {
-    const { width, height, channels, bayerPattern, colourFormat } = frame.info;
+    const { width, height, channels, bitpix, bayerPattern, colourFormat } =
+      frame.info;
     const { noise } = await surveyFrame(open, job);
     const green = bayerPattern && channelAt(bayerPattern, 0, 0) !== 1 ? 1 : 0;
-    const cells = search === 'quick' ? [green] : [0, 1, 2, 3];
+    const cells = search === 'thorough' ? [0, 1, 2, 3] : [green];
     let stars: Star[] = [];
     let rise = RISE_SIGMAS * noise;
     const keepBrightest = (): void => {
@@ -108,27 +142,34 @@ export const findStars = (
       rise = Math.max(rise, RISE_SHARE * faintest);
     };
 
-    const step = bandRows(width);
-    for (let first = 0; first < height; first += step) {
+    const step = search === 'glance' ? 4 : 2;
+    const ownRows = bandRows(width);
+    const rowBytes = width * bytesPerSample(bitpix);
+    const room = new Uint8Array(rowBytes * heldRows(frame.info));
+    for (let first = 0; first < height; first += ownRows) {
       const top = Math.max(0, first - MARGIN);
-      const count = Math.min(height, first + step + MARGIN) - top;
-      const rows = { plane: channels >> 1, first: top, count };
+      const count = Math.min(height, first + ownRows + MARGIN) - top;
+      await readStoredRowsInto(
+        open,
+        { plane: channels >> 1, first: top, count },
+        room,
+      );
       const band = openBand(
-        await readStoredRows(open, rows),
+        room.subarray(0, count * rowBytes),
         frame.encoding,
         width,
       );
       const measure = createStarMeter(band, colourFormat, noise);
-      const found = (x: number, y: number): void => {
-        const star = measure(x, y);
+      const found = (index: number): void => {
+        const star = measure(index % width, Math.floor(index / width));
         if (star) stars.push({ ...star, y: top + star.y });
       };
-      const end = Math.min(first + step, height - 2);
-      for (let y = Math.max(2, first); y < end; y++) {
-        if (y % 16 === 2) await job.checkpoint();
+      const end = Math.min(first + ownRows, height - step);
+      for (let y = Math.max(step, first); y < end; y++) {
+        if (y % 8 === 4) await job.checkpoint();
         for (const cell of cells)
-          if (cell >> 1 === (y & 1))
-            scanRow(band, cell & 1, y - top, rise, found);
+          if (cell >> 1 === y % step)
+            scanRow(band, cell & 1, y - top, step, rise, found);
         if (stars.length >= 2 * MOST_STARS) keepBrightest();
       }
     }

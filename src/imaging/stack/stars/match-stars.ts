@@ -1,10 +1,7 @@
 import type { FrameShape } from '@/fits/shape';
 import { median } from '@/imaging/statistics';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Star } from './measure-star';
 
 /** A star at (x, y) in the reference lies at (x + dx, y + dy) in the frame. */
 export interface Offset {
@@ -19,6 +16,7 @@ const MATCH_RADIUS = 2;
 const LEAST_OVERLAP = 0.2;
 const STILL_RADIUS = 0.3;
 const CLEAR_MOVE = 3;
+const CLUMP_AREA = 9;
 const VOTE_ROW = 1 << 17;
 
 const medianOffset = (offsets: Offset[]): Offset => ({
@@ -27,7 +25,7 @@ const medianOffset = (offsets: Offset[]): Offset => ({
 });
 
 /** The offset that most pairs of stars share, however far it is. */
-const vote = (guides: Point[], stars: Point[]): Offset => {
+const vote = (guides: Star[], stars: Star[]): Offset => {
   const boxes = new Map<number, Offset[]>();
   let winner: Offset[] = [];
   for (const guide of guides) {
@@ -49,12 +47,12 @@ const vote = (guides: Point[], stars: Point[]): Offset => {
 };
 
 const nearest = (
-  stars: Point[],
+  stars: Star[],
   x: number,
   y: number,
   radius: number,
-): Point | null => {
-  let found: Point | null = null;
+): Star | null => {
+  let found: Star | null = null;
   let least = radius * radius;
   for (let n = 0; n < stars.length; n++) {
     const star = stars[n]!;
@@ -67,8 +65,8 @@ const nearest = (
 };
 
 const findOffset = (
-  reference: Point[],
-  stars: Point[],
+  reference: Star[],
+  stars: Star[],
   { width, height }: FrameShape,
 ): (Offset & { scatter: number }) | null => {
   const guides = reference.slice(0, GUIDE_STARS);
@@ -80,7 +78,7 @@ const findOffset = (
   if (Math.min(guides.length, stars.length) < FEWEST_MATCHES) return null;
   const matches = pairUp(vote(guides, stars.slice(0, GUIDE_STARS)));
   const { dx, dy } = medianOffset(matches);
-  const landing = (points: Point[], sign: number): number =>
+  const landing = (points: Star[], sign: number): number =>
     points.filter((point) => {
       const [x, y] = [point.x + sign * dx, point.y + sign * dy];
       return x >= 0 && y >= 0 && x < width && y < height;
@@ -99,14 +97,23 @@ const findOffset = (
     : null;
 };
 
+/** Whether the brightest stars too wide to be clumps of hot pixels have left their places. */
+const onlyClumpsStayed = (reference: Star[], stars: Star[]): boolean => {
+  const wide = reference
+    .filter(({ area }) => area > CLUMP_AREA)
+    .slice(0, 2 * FEWEST_MATCHES);
+  const stayed = wide.filter(({ x, y }) => nearest(stars, x, y, MATCH_RADIUS));
+  return wide.length >= FEWEST_MATCHES && stayed.length < wide.length / 4;
+};
+
 /** The shift between two lists of stars, brightest first; null if no shift joins them. */
 export const matchStars = (
-  reference: Point[],
-  stars: Point[],
+  reference: Star[],
+  stars: Star[],
   shape: FrameShape,
 ): Offset | null => {
   // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
-  const moved = (points: Point[], others: Point[]): Point[] =>
+  const moved = (points: Star[], others: Star[]): Star[] =>
     points.filter(({ x, y }) => !nearest(others, x, y, STILL_RADIUS));
   const moving = findOffset(
     moved(reference, stars),
@@ -114,8 +121,9 @@ export const matchStars = (
     shape,
   );
   // In a frame that has not moved, those left are only the stars measured worst.
-  return moving &&
-    Math.hypot(moving.dx, moving.dy) > CLEAR_MOVE * moving.scatter
-    ? moving
-    : findOffset(reference, stars, shape);
+  if (moving && Math.hypot(moving.dx, moving.dy) > CLEAR_MOVE * moving.scatter)
+    return moving;
+  const offset = findOffset(reference, stars, shape);
+  const still = offset && Math.hypot(offset.dx, offset.dy) < STILL_RADIUS;
+  return still && onlyClumpsStayed(reference, stars) ? null : offset;
 };

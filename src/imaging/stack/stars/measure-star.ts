@@ -9,6 +9,8 @@ export interface Star {
   /** Its second-brightest pixel above the local sky: the brightest may be hot. */
   level: number;
   flux: number;
+  /** The pixels within its outline. */
+  area: number;
   /** Grows with its flux, but slowly with its size: a knot of nebula is large and dim. */
   brightness: number;
 }
@@ -16,6 +18,7 @@ export interface Star {
 /** How far a star may reach from its brightest pixel. */
 export const STAR_REACH = 40;
 const SKY_RADIUS = 28;
+const NOISE_PER_DIFFERENCE = 0.75;
 const PEAK_SIGMAS = 8;
 const OUTLINE = { sigmas: 3, share: 0.3 };
 // The sharpest real star lights three pixels around it with this share of its peak.
@@ -35,26 +38,37 @@ const QUEUED = 2;
 export const createStarMeter = (
   { width, height, at }: Band,
   colourFormat: FrameInfo['colourFormat'],
-  noise: number,
+  skyNoise: number,
 ): ((x: number, y: number) => Star | null) => {
   const marks = new Uint8Array(width * height);
   const radius = Math.min(SKY_RADIUS, 2 * (Math.min(width, height) >> 3));
   const steps = colourFormat === 'bayer' ? 12 : 8;
+  let noise = skyNoise;
   const ring: number[] = [];
   // One sky for each cell of a mosaic, which levels its colours, stated or not.
   const skies = [0, 0, 0, 0];
 
-  const skyAround = (x: number, y: number): number => {
+  const difference = (index: number): number => {
+    const step = at(index) - at(index < 2 ? index + 2 : index - 2);
+    return step < 0 ? -step : step;
+  };
+
+  const medianAround = (x: number, y: number, read = at): number => {
     let count = 0;
     for (let v = y - radius, n = 0; n < 3; v += radius, n++) {
       for (let u = x - radius, m = 0; m < 3; u += radius, m++) {
         if (u < 0 || v < 0 || u >= width || v >= height) continue;
-        const value = at(v * width + u);
+        const value = read(v * width + u);
         if (value === value && (n !== 1 || m !== 1)) ring[count++] = value;
       }
     }
     return medianInPlace(ring, count);
   };
+
+  /** Bright nebula is noisier than the sky. Eight differences tell only roughly, so this errs low. */
+  const noiseAround = (x: number, y: number): number =>
+    Math.max(skyNoise, NOISE_PER_DIFFERENCE * medianAround(x, y, difference)) ||
+    skyNoise;
 
   const excess = (x: number, y: number): number =>
     at(y * width + x) - skies[2 * (y & 1) + (x & 1)]!;
@@ -126,19 +140,21 @@ export const createStarMeter = (
       y: peakY + v,
       level,
       flux,
+      area: queue.length,
       brightness: flux / queue.length ** 0.8,
     };
   };
 
   return (seedX, seedY) => {
     if (marks[seedY * width + seedX]) return null;
-    const sky = skyAround(seedX, seedY);
+    const sky = medianAround(seedX, seedY);
+    noise = noiseAround(seedX, seedY);
     if (!(at(seedY * width + seedX) - sky > OUTLINE.sigmas * noise))
       return null;
     skies[2 * (seedY & 1) + (seedX & 1)] = sky;
     for (let cell = 1; cell < 4; cell++) {
       const [x, y] = [seedX + (cell & 1), seedY + (cell >> 1)];
-      skies[2 * (y & 1) + (x & 1)] = skyAround(x, y);
+      skies[2 * (y & 1) + (x & 1)] = medianAround(x, y);
     }
     let peak = 0;
     let second = 0;

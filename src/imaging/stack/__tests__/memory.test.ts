@@ -1,0 +1,76 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { stackRequest } from '@testing/lights';
+
+import { inspectFrame } from '@/fits/frame';
+import { createJob } from '@/imaging/job';
+import { estimateStackMemory } from '@/imaging/stack/memory';
+import { stackLights } from '@/imaging/stack/stack-lights';
+
+import { frameSet } from '../../../../tools/bench/case';
+import { syntheticFiles } from '../../../../tools/bench/frames';
+
+setFlagsFromString('--expose-gc');
+const collectGarbage = runInNewContext('gc');
+
+const held = () => {
+  const { arrayBuffers, heapUsed } = process.memoryUsage();
+  return arrayBuffers + heapUsed;
+};
+
+test.each([
+  ['mono', 26, { bitpix: -32 }],
+  ['Bayer', 6, { pattern: 'RGGB' }],
+])(
+  'a %s stack of %d MP holds less than its estimate, and no whole frame',
+  async (_, megapixels, format) => {
+    const set = frameSet('light', megapixels, 3, format);
+    const lights = syntheticFiles(set);
+    const [dark, flat] = ['masterDark', 'masterFlat'].map(
+      (kind) => syntheticFiles({ ...set, kind, count: 1, bitpix: -32 })[0],
+    );
+    const { info } = await inspectFrame(lights[0]);
+    const estimate = estimateStackMemory({
+      lights: [info, info, info],
+      masters: 2,
+      method: 'sigma',
+      threads: 1,
+    });
+
+    collectGarbage();
+    const before = held();
+    let peak = 0;
+    let reads = 0;
+    let largestRead = 0;
+    const watched = (file) => ({
+      name: file.name,
+      async open() {
+        const source = await file.open();
+        return {
+          ...source,
+          read(offset, length) {
+            // A collection is slow, so not at every read.
+            if (reads++ % 150 === 0 || length > largestRead) {
+              collectGarbage();
+              peak = Math.max(peak, held() - before);
+            }
+            largestRead = Math.max(largestRead, length);
+            return source.read(offset, length);
+          },
+        };
+      },
+    });
+    await stackLights(
+      stackRequest(lights.map(watched), {
+        masters: { dark: watched(dark), flat: watched(flat) },
+      }),
+      { write: async () => {} },
+      createJob(),
+    );
+    // The estimate also leaves room for garbage.
+    expect(peak).toBeLessThan(estimate / 2);
+    expect(peak).toBeGreaterThan(estimate / 20);
+    expect(largestRead).toBeLessThan(info.width * info.height);
+  },
+);
