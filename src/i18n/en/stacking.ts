@@ -4,6 +4,8 @@ export const stacking = {
   noTwoAlike: 'No 2 included lights match. {{reason}}',
   otherSize: 'Size mismatch: {{size}}, the reference is {{wanted}}',
   otherPattern: 'Colour mismatch: {{pattern}}, the reference is {{wanted}}',
+  unstatedMosaic:
+    'These lights seem to come from a colour camera, but state no Bayer pattern, so they were stacked as mono. Open the first light, set its pattern and stack again',
   blank: 'All of its pixels are missing',
   oneLeft: 'Fewer than 2 lights can be used. {{name}}: {{reason}}',
   fewStars: 'Too few stars to align ({{found}} found, {{least}} needed)',

@@ -6,6 +6,8 @@ export const stacking: typeof english = {
   noTwoAlike: '勾选的亮场中没有 2 张相互匹配。{{reason}}',
   otherSize: '尺寸不匹配：{{size}}，参考帧为 {{wanted}}',
   otherPattern: '色彩格式不匹配：{{pattern}}，参考帧为 {{wanted}}',
+  unstatedMosaic:
+    '这些亮场似乎来自彩色相机，但未注明拜耳阵列，因此按单色叠加。请打开第一张亮场，设置阵列后重新叠加',
   blank: '所有像素均缺失',
   oneLeft: '可用的亮场不足 2 张。{{name}}：{{reason}}',
   fewStars: '星点太少，无法对齐（找到 {{found}} 颗，至少需要 {{least}} 颗）',

@@ -18,6 +18,7 @@ import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS, findCountFault } from './check';
 import { levelSkies, placeLights, reportFrames } from './place-lights';
 import type { Offset } from './stars/match-stars';
+import { hidesMosaic } from './unstated-mosaic';
 
 export interface StackRequest {
   /** The included lights, in the project's order. */
@@ -92,6 +93,8 @@ export const stackLights = async (
     lights.map(({ frame }) => frame.info),
   );
   if (chosen > 0) reportFrames(planning, 'calibrating', chosen, chosen);
+  if (await hidesMosaic(reference, job))
+    warnings.push({ key: 'stacking.unstatedMosaic' });
   const { placed, skipped } = await placeLights(
     lights,
     calibration,

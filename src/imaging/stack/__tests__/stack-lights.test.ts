@@ -76,6 +76,24 @@ test('lights of another size are skipped and named, even the first', async () =>
   expect(skipped).toMatchObject([{ file: 'odd.fits', index: 0 }]);
 });
 
+test.each([
+  [null, 0],
+  ['RGGB', 1],
+  ['GBRG', 1],
+])(
+  'lights of mosaic %s that state none get %d warning',
+  async (pattern, count) => {
+    const { sensor, counts } = createNight({ pattern });
+    const lights = [0, 3].map((dx) =>
+      memoryFits({ ...sensor, pattern: null }, counts(dx)),
+    );
+    const { warnings } = await stackInMemory(lights);
+    expect(warnings.map(say)).toEqual(
+      Array(count).fill(expect.stringContaining('colour camera')),
+    );
+  },
+);
+
 test('a starless first light is named as the cause', async () => {
   const first = night.shoot(0, 0, overcast);
   expect(await failure([first, night.shoot(), night.shoot()])).toEqual([
