@@ -1,5 +1,7 @@
+import type { BayerPattern } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
+import type { Background } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
 
 import { createBackgroundMeter } from './background';
@@ -12,16 +14,27 @@ export const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   const { info, file } = frame;
   if (info.colourFormat !== 'mono' || file.patternByHand) return false;
   if (Math.min(info.width, info.height) < LEAST_SIDE) return false;
-  // The greens lie on one diagonal or on the other.
-  for (const bayerPattern of ['RGGB', 'GRBG'] as const) {
-    const measure = await createBackgroundMeter(
-      { ...info, bayerPattern },
-      NO_CALIBRATION,
-      job,
-    );
-    const { levels, noise } = await measure(frame);
-    if (Math.max(...levels) - Math.min(...levels) > Math.max(...noise))
-      return true;
-  }
-  return false;
+  const measureAs = async (bayerPattern: BayerPattern): Promise<Background> =>
+    (
+      await createBackgroundMeter(
+        { ...info, bayerPattern },
+        NO_CALIBRATION,
+        job,
+      )
+    )(frame);
+  // Between them, the red and blue of these two patterns cover all four cells.
+  const {
+    levels: [topLeft, , bottomRight],
+    noise,
+  } = await measureAs('RGGB');
+  const {
+    levels: [topRight, , bottomLeft],
+  } = await measureAs('GRBG');
+  const differ = (a = NaN, b = NaN): boolean =>
+    Math.abs(a - b) > Math.max(...noise);
+  // Banding alternates one way only.
+  return (
+    (differ(topLeft, topRight) || differ(bottomLeft, bottomRight)) &&
+    (differ(topLeft, bottomLeft) || differ(topRight, bottomRight))
+  );
 };
