@@ -117,6 +117,6 @@ export const removeMaster = async ({
   if (!agreed) return false;
   emptySlotsOf(id);
   masterRecords.remove(id);
-  await forgetFiles([fileRefId]);
+  void forgetFiles([fileRefId]);
   return true;
 };

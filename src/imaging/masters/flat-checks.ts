@@ -18,8 +18,11 @@ const DARK = 0.2;
 // A 14-bit DSLR's 2048 is the highest pedestal in use.
 const HIGHEST_PEDESTAL = 0.15;
 
+export const setPeak = (set: Profile[]): number =>
+  Math.max(...set.map(({ peak }) => peak));
+
 export const setFullScale = (set: Profile[]): number =>
-  fullScaleOf(set[0]!.frame.info, Math.max(...set.map(({ peak }) => peak)));
+  fullScaleOf(set[0]!.frame.info, setPeak(set));
 
 export const saturationCheck: Check = (set) =>
   set.map(({ saturatedShare }) =>
@@ -93,9 +96,9 @@ export const evennessCheck =
   };
 
 export const exposureNote =
-  (fullScale: number): Check =>
+  (fullScale: number, peak: number): Check =>
   (set) =>
-    set.map(({ level, peak }) => {
+    set.map(({ level }) => {
       const percent = Math.round((100 * level) / fullScale);
       if (percent > 100 * WELL_EXPOSED.to) {
         return verdictOf('bright', { percent });

@@ -10,6 +10,7 @@ import {
   exposureNote,
   saturationCheck,
   setFullScale,
+  setPeak,
 } from './flat-checks';
 import { HEADER_CHECKS, typeCheck, warmthNote } from './header-checks';
 import { doubtSet } from './likeness';
@@ -104,7 +105,7 @@ export const reviewSet = async (
     review.subtraction =
       bias && (await planSubtraction(first.frame, bias, job));
     const evenness = evennessCheck(review.subtraction?.tiles ?? null);
-    const note = exposureNote(review.fullScale);
+    const note = exposureNote(review.fullScale, setPeak(alike));
     sift(alike, [saturationCheck, evenness, note], found);
     if (bias && review.subtraction)
       review.warnings.push(...doubtBias(bias, alike));
