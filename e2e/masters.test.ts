@@ -142,6 +142,35 @@ appTest('a spoiled frame is unticked, and can be ticked again', async (app) => {
   assert.equal(await figure(app, 'Frames'), '5');
 });
 
+appTest(
+  'a master built from a project leads back to it, and fills its slot',
+  async (app) => {
+    const { see, tap, disk, goTo, page, control } = app;
+    disk.queuePick(
+      ...(await putAll(
+        app,
+        times(2, () => camera.light()),
+      )),
+    );
+    disk.queuePick(
+      ...(await putAll(
+        app,
+        times(3, () => camera.dark()),
+      )),
+    );
+    await goTo('Stacks');
+    await tap('New project');
+    await tap('Done');
+    await tap('Add files');
+    await page.getByRole('button', { name: /^Build.*dark/i }).click();
+    assert.ok(await control('radio', 'Dark').isChecked());
+    await tap('Add files');
+    await buildAndSave(app);
+    await see('Start');
+    await see(DARK);
+  },
+);
+
 appTest('a dismissed or failed save loses nothing', async (app) => {
   const { see, tap, disk, relaunch, goTo, control, text } = app;
   await startWith(

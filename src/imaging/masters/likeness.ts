@@ -1,3 +1,4 @@
+import { isFault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -89,6 +90,29 @@ export const judgeLikeness = async (
       : unlit;
   };
   return { stated: frame.info.imageType, plausible: await plausible() };
+};
+
+const kindOf = (type: FrameType): FrameType =>
+  type === 'bias' ? 'dark' : type;
+
+/** The other type that a set's headers state, where its pixels bear them out. */
+export const provenOtherType = async (
+  chosen: MasterType,
+  set: Profile[],
+  job: Job,
+): Promise<FrameType | null> => {
+  const stated = expectedType(set, chosen);
+  if (!stated || kindOf(stated) === kindOf(chosen)) return null;
+  // Twilight flats have stars too.
+  if (chosen === 'flat' && isBright(set[0]!)) return null;
+  try {
+    const { plausible } = await judgeLikeness(set[0]!.frame, job);
+    return kindOf(plausible[0]!) === kindOf(stated) ? stated : null;
+  } catch (error) {
+    // A frame that has gone proves nothing; the build will name it.
+    if (isFault(error) && error.code !== 'cancelled') return null;
+    throw error;
+  }
 };
 
 /** Why a file seems not to be a master of the chosen type, if it does. */

@@ -12,8 +12,13 @@ import {
   setFullScale,
   setPeak,
 } from './flat-checks';
-import { HEADER_CHECKS, typeCheck, warmthNote } from './header-checks';
-import { doubtSet } from './likeness';
+import {
+  HEADER_CHECKS,
+  typeCheck,
+  typeName,
+  warmthNote,
+} from './header-checks';
+import { doubtSet, provenOtherType } from './likeness';
 import { majorityOf } from './majority';
 import { darknessCheck, twiceCheck } from './pixel-checks';
 import type { Candidate, Profile } from './profile';
@@ -118,6 +123,11 @@ export const reviewSet = async (
       [darknessCheck, ...(type === 'dark' ? [warmthNote] : [])],
       found,
     );
+  }
+  const otherType = await provenOtherType(type, alike, job);
+  if (otherType) {
+    const verdict = verdictOf('type', { found: typeName(otherType) });
+    alike.forEach((profile) => found.set(profile, verdict));
   }
   const doubt = doubtSet(type, alike);
   if (doubt) review.warnings.unshift(doubt);

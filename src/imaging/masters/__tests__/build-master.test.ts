@@ -11,6 +11,7 @@ import { buildMaster } from '@/imaging/masters/build-master';
 import { measureMaster } from '@/imaging/masters/figures';
 import { defaultMasterName } from '@/imaging/masters/master-header';
 import { profileFiles } from '@/imaging/masters/profile';
+import { planSubtraction } from '@/imaging/masters/subtraction';
 
 const build = async (type, files, { job = createJob(), ...order } = {}) => {
   const file = new MemoryFile('master.fits');
@@ -204,17 +205,20 @@ test('a fault at any read or write of a build gives its cause and no master', as
     hotPixels: 0,
     dustMotes: 0,
   });
-  const profiles = await profileFiles(
-    times(3, () => tiny.dark()),
-    createJob(),
-  );
+  const [bias, ...flats] = [tiny.bias(), ...times(3, () => tiny.flat())];
   await expectCleanFailures(async ({ file, sink, job }) => {
+    const profiles = await profileFiles(flats, createJob());
+    const subtraction = await planSubtraction(
+      profiles[0].frame,
+      await inspectFrame(file(bias)),
+      job,
+    );
     const frames = profiles.map((one) => ({
       ...one,
       frame: { ...one.frame, file: file(one.frame.file) },
     }));
     await buildMaster(
-      { type: 'dark', frames, method: 'median', kappa: 2.5, subtraction: null },
+      { type: 'flat', frames, method: 'median', kappa: 2.5, subtraction },
       sink,
       job,
     );

@@ -150,6 +150,19 @@ describe('a set', () => {
     expect(warnings.map(({ key }) => key)).toEqual(['checks.headerSays']);
   });
 
+  test.each([
+    ['light', 'dark'],
+    ['flat', 'bias'],
+    ['dark', 'flat'],
+  ])('of true %ss makes no master %s', async (shot, type) => {
+    expect(
+      await findings(
+        type,
+        times(3, () => camera[shot]()),
+      ),
+    ).toEqual(Array(3).fill('type'));
+  });
+
   test('treats a missing card as unknown, and warmth as a note', async () => {
     const files = [
       camera.dark({ cards: { GAIN: null, EXPTIME: null, ...NO_TYPE } }),
