@@ -3,6 +3,8 @@ import type { BayerPattern } from './bayer';
 /** An open, read-only file. Every failure is a Fault. */
 export interface ByteSource {
   readonly size: number;
+  /** Each read has a high cost of its own, whatever its length. */
+  readonly prefersLongReads?: boolean;
   /**
    * Exactly `length` bytes in a fresh array that fills its own buffer, or a
    * `truncated` Fault. Reads may overlap in time.

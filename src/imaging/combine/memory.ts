@@ -4,6 +4,7 @@ import type { CombineMethod } from '@/imaging/combine-method';
 import { lanesFor } from '@/imaging/pool/lanes';
 
 import { READS_AT_ONCE } from './load-strip';
+import { readAheadBytes } from './read-ahead';
 import { SAMPLES_PER_STEP } from './strip';
 import { PIXELS_PER_RUN } from './strip-corrections';
 
@@ -48,7 +49,7 @@ const heldBytes = (
   layout: Layout,
   { rows, lanes }: Strips,
 ): number => {
-  const { shape, bitpix, frames, masters, debayer } = load;
+  const { shape, bitpix, frames, masters, debayer, threads } = load;
   const heldRows = rows + (debayer ? 2 : 0);
   const frameSamples = shape.width * heldRows;
   const correctedRows = Math.min(
@@ -64,11 +65,14 @@ const heldBytes = (
     Math.min(frames, READS_AT_ONCE) * frameSamples * bytesPerSample(bitpix) +
     (layout.calibratesApart ? 4 * frames * frameSamples : 0) +
     (debayer ? 4 * SAMPLES_PER_STEP : 0);
-  // A worklet runtime copies what crosses into it, or out of it, twice.
-  const copies = lanes > 1 ? 3 : 1;
+  // A worklet runtime copies what crosses into it, or out of it, twice. A browser moves it, but is read ahead.
+  const forPlatform = Math.max(
+    lanes > 1 ? 2 * lanes * (sent + returned) : 0,
+    threads > 1 ? readAheadBytes(frames + masters) : 0,
+  );
   const keptCorrections =
     masters > 0 ? 2 * correction + 16 * PIXELS_PER_RUN : 0;
-  return lanes * (copies * (sent + returned) + working) + keptCorrections;
+  return lanes * (sent + returned + working) + forPlatform + keptCorrections;
 };
 
 const wantedStrips = ({

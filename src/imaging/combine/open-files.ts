@@ -2,6 +2,8 @@ import { Fault } from '@/fits/fault';
 import type { ByteSource } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 
+import { readingAhead } from './read-ahead';
+
 /** iOS allows an app 256. */
 const KEPT_OPEN = 128;
 
@@ -13,15 +15,23 @@ export const withOpenFiles = async <T>(
   work: (keepOpen: (frame: Frame) => Frame) => Promise<T>,
 ): Promise<T> => {
   const opened: Promise<ByteSource>[] = [];
-  let room = KEPT_OPEN;
+  let kept = 0;
   let ended = false;
 
   const keepOpen = (frame: Frame): Frame => {
-    if (room-- <= 0) return frame;
+    if (kept === KEPT_OPEN) return frame;
+    kept++;
     let opening: Promise<ByteSource> | undefined;
     const open = async (): Promise<ByteSource> => {
       if (ended) throw new Fault('cancelled');
-      if (!opening) opened.push((opening = frame.file.open()));
+      if (!opening) {
+        opening = frame.file
+          .open()
+          .then((source) =>
+            source.prefersLongReads ? readingAhead(source, kept) : source,
+          );
+        opened.push(opening);
+      }
       const source = await opening;
       return {
         size: source.size,

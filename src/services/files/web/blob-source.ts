@@ -36,6 +36,7 @@ export const blobSource = (blob: Blob): ByteSource => {
 
   return {
     size: blob.size,
+    prefersLongReads: true,
     async read(offset, length) {
       const end = offset + length;
       if (end > blob.size) throw new Fault('truncated');

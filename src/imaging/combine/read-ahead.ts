@@ -1,0 +1,45 @@
+import type { ByteSource } from '@/fits/file';
+
+const LONGEST_CHUNK = 4e6;
+const ALL_CHUNKS = 80e6;
+/** Strips that are read at once may lie on both sides of a chunk's end. */
+const CHUNKS_A_FILE = 2;
+
+const chunkBytes = (files: number): number =>
+  Math.floor(Math.min(LONGEST_CHUNK, ALL_CHUNKS / (CHUNKS_A_FILE * files)));
+
+export const readAheadBytes = (files: number): number =>
+  CHUNKS_A_FILE * files * chunkBytes(files);
+
+/** Serves short reads that move through one of a job's `files` from a few long ones. */
+export const readingAhead = (source: ByteSource, files: number): ByteSource => {
+  const size = chunkBytes(files);
+  const chunks = new Map<number, Promise<Uint8Array>>();
+  const chunkAt = (start: number): Promise<Uint8Array> => {
+    const chunk =
+      chunks.get(start) ??
+      source.read(start, Math.min(size, source.size - start));
+    chunks.set(start, chunk);
+    if (chunks.size > CHUNKS_A_FILE) chunks.delete(chunks.keys().next().value!);
+    return chunk;
+  };
+
+  return {
+    size: source.size,
+    close: () => source.close(),
+    async read(offset, length) {
+      const end = offset + length;
+      if (length > size / 2 || end > source.size)
+        return source.read(offset, length);
+      const bytes = new Uint8Array(length);
+      for (let start = offset - (offset % size); start < end; start += size) {
+        const part = (await chunkAt(start)).subarray(
+          Math.max(0, offset - start),
+          end - start,
+        );
+        bytes.set(part, Math.max(0, start - offset));
+      }
+      return bytes;
+    },
+  };
+};
