@@ -204,13 +204,15 @@ appTest('cancel leaves no file, and the frames stay', async (app) => {
   await see('3 of 3 ticked');
   await page.evaluate(`{
     const read = Blob.prototype.arrayBuffer;
+    const held = new Promise((resolve) => (window.letReadsGo = resolve));
     Blob.prototype.arrayBuffer = function () {
-      return new Promise((resolve) => setTimeout(resolve, 1500)).then(() => read.call(this));
+      return held.then(() => read.call(this));
     };
   }`);
   await tap('Build');
   await see('Time left');
   await tap('Cancel');
+  await page.evaluate('letReadsGo()');
   await see('Build');
   await see('3 of 3 ticked');
   assert.equal(await page.getByRole('alert').count(), 0);

@@ -11,16 +11,13 @@ import { isProfile, profileFiles } from './profile';
 import { reviewSet } from './review';
 import { FEWEST_FRAMES, isKeptByDefault } from './verdict';
 
-export interface MasterOrder extends Pick<
-  MasterRecipe,
-  'type' | 'method' | 'kappa'
-> {
+interface MasterOrder extends Pick<MasterRecipe, 'type' | 'method' | 'kappa'> {
   files: FrameFile[];
   /** A master bias or dark-flat, for flats. */
   bias: FrameFile | null;
 }
 
-export interface MasterReport {
+interface MasterReport {
   used: FrameFile[];
   excluded: { file: FrameFile; reason: Phrase }[];
   warnings: Phrase[];

@@ -24,7 +24,7 @@ export interface MasterRecipe {
   subtraction: Subtraction | null;
 }
 
-export interface BuiltMaster {
+interface BuiltMaster {
   /** One frame's noise, in the master's units. */
   frameNoise: number;
 }

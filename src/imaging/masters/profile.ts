@@ -23,7 +23,7 @@ export interface Profile {
   planes: { level: number; noise: number }[];
 }
 
-export interface UnreadableFrame {
+interface UnreadableFrame {
   cause: Phrase;
 }
 

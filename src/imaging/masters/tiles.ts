@@ -26,7 +26,7 @@ interface Patch {
   rows: number;
 }
 
-export interface Tiles {
+interface Tiles {
   /** Row by row; NaN where a tile has no pixels. */
   means: number[];
   peak: number;

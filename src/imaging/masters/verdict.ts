@@ -30,7 +30,7 @@ const SEVERITIES = {
 } as const;
 
 export type Finding = keyof typeof SEVERITIES;
-export type Severity = (typeof SEVERITIES)[Finding];
+type Severity = (typeof SEVERITIES)[Finding];
 
 export interface Verdict {
   finding: Finding;
