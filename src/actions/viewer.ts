@@ -9,7 +9,7 @@ import { medianOf } from '@/imaging/preview/distribution';
 import type { Axis } from '@/imaging/preview/histogram';
 import { windowAxis } from '@/imaging/preview/histogram';
 import type { Range } from '@/imaging/preview/picture';
-import type { Stretch } from '@/imaging/preview/stretch';
+import type { Stretch, StretchKey } from '@/imaging/preview/stretch';
 import {
   adjustStretch,
   plainStretch,
@@ -40,7 +40,7 @@ export interface ViewControl {
   store: StoreApi<ViewState>;
   channels: Distribution[];
   /** For each move of a slider; `keep` stores the result. */
-  adjust(key: keyof Stretch, value: number): void;
+  adjust(key: StretchKey, value: number): void;
   keep(choices?: Partial<Choices>): void;
   autoStretch(): void;
   reset(): void;

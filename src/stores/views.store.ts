@@ -11,6 +11,7 @@ const viewRecord = z.object({
   wbR: z.number(),
   wbG: z.number(),
   wbB: z.number(),
+  fromZero: z.boolean(),
   /** No slider has been moved, so the stretch follows the auto-stretch setting. */
   isAuto: z.boolean(),
   /** The physical values that black and highlight count from 0 to 1. */

@@ -22,6 +22,7 @@ import { PatternDialog } from '@/components/viewer/PatternDialog';
 import { Reading } from '@/components/viewer/Reading';
 import { Refusal } from '@/components/viewer/Refusal';
 import { TopBar } from '@/components/viewer/TopBar';
+import type { FrameFile } from '@/fits/file';
 import { formatLevel } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
 import type { FileRecord } from '@/stores/files.store';
@@ -36,10 +37,13 @@ const explainFlatLook = ({ range, clipping }: Look): Phrase | null => {
 
 const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
   const { t } = useTranslation();
-  const [file, setFile] = useState(() => frameFileOf(record));
-  const reopen = (): void => setFile(frameFileOf(record));
-  if (file.patternByHand !== record.patternByHand) reopen();
+  const open = (): [FrameFile, string] => [frameFileOf(record), record.uri];
+  const [[file, openedAt], setFile] = useState(open);
+  const reopen = (): void => setFile(open());
   const { looks, fault, fail } = useLooks([file]);
+  // Saving a result moves it, which can cut short a read.
+  const hasMoved = fault !== null && openedAt !== record.uri;
+  if (hasMoved || file.patternByHand !== record.patternByHand) reopen();
   const look = fault ? undefined : looks[0];
   const flatLook = look && explainFlatLook(look);
   const info = look?.frame.info ?? infoOf(record);

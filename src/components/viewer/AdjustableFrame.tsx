@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ViewState } from '@/actions/viewer';
+import type { ViewControl, ViewState } from '@/actions/viewer';
 import { keepZoom, openView } from '@/actions/viewer';
 import type { Levels } from '@/imaging/preview/stretch';
 import { levelsOf } from '@/imaging/preview/stretch';
@@ -22,8 +22,10 @@ interface AdjustableFrameProps {
   onType: (value: TypedValue) => void;
 }
 
-const levelsIn = ({ stretch, scale, sky }: ViewState): Levels =>
-  levelsOf(stretch, scale, sky.gains.length);
+const levelsIn = (
+  { stretch, scale }: ViewState,
+  { channels }: ViewControl,
+): Levels => levelsOf(stretch, scale, channels.length);
 
 /** The picture under its control panel, as the file was last left. */
 export const AdjustableFrame = ({
@@ -35,7 +37,7 @@ export const AdjustableFrame = ({
   const { t } = useTranslation();
   const [control] = useState(() => openView(fileId, look.channels, look.range));
   const opened = control.store.getInitialState();
-  const [levels, show] = useLevels(levelsIn(opened));
+  const [levels, show] = useLevels(levelsIn(opened, control));
   const camera = useCamera(look.frame.info, opened.zoom);
   const [covered, setCovered] = useState(0);
 
@@ -43,7 +45,7 @@ export const AdjustableFrame = ({
     () =>
       control.store.subscribe((state, before) => {
         if (state.stretch !== before.stretch || state.scale !== before.scale)
-          show(levelsIn(state), state.scale !== before.scale);
+          show(levelsIn(state, control), state.scale !== before.scale);
       }),
     [control, show],
   );

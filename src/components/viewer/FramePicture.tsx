@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { InlineMessage } from '@/components/InlineMessage';
 import { explainFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
-import { autoStretch, measureSky } from '@/imaging/preview/auto-stretch';
-import { levelsOf, scaleOf } from '@/imaging/preview/stretch';
+import { autoLevels } from '@/imaging/preview/auto-stretch';
 import { useSetting } from '@/stores/settings.store';
 
 import { FrameCanvas } from './canvas/FrameCanvas';
@@ -33,11 +32,10 @@ const AutoStretched = ({
   onFault: (error: unknown) => void;
 }): ReactNode => {
   const target = useSetting('autoTarget');
-  const wanted = useMemo(() => {
-    const scale = scaleOf(look.range);
-    const stretch = autoStretch(measureSky(look.channels, scale), target);
-    return levelsOf(stretch, scale, look.channels.length);
-  }, [look, target]);
+  const wanted = useMemo(
+    () => autoLevels(look.frame.info, look.channels, look.range, target),
+    [look, target],
+  );
   const [levels, show] = useLevels(wanted);
   const before = useRef(look.frame);
   useEffect(() => {

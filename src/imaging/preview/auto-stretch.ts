@@ -1,15 +1,19 @@
+import type { FrameInfo } from '@/fits/frame-info';
+
 import type { Distribution } from './distribution';
 import { countBelow, medianOf, quantile, sampleCount } from './distribution';
 import type { Range } from './picture';
-import type { Stretch } from './stretch';
+import type { ChannelScale, Levels, Stretch, WhiteBalance } from './stretch';
 import {
+  channelScales,
   clamp,
   GAIN,
   GAMMA,
   LEAST_WINDOW,
-  normalise,
-  physicalAt,
+  levelsOf,
+  NO_BALANCE,
   plainStretch,
+  scaleOf,
 } from './stretch';
 
 /** How bright auto stretch shows the median. */
@@ -17,12 +21,15 @@ export const AUTO_TARGET = { min: 0.05, max: 0.4, initial: 0.15 } as const;
 
 const BLACK_MADS = 2.8;
 const HIGHLIGHT_SHARE = 0.9995;
+/** By how much gains from the minimum may exceed those from zero before stars look tinted. */
+const MOST_TINT = 1.2;
+const FLAT_BRIGHTEST = 0.6;
 /** Less than this share of the range is the rounding of the search below. */
 const NEGLIGIBLE = 1e-11;
 
 /** All channels together, 0–1 over the frame's range, after white balance. */
 export interface Sky {
-  gains: number[];
+  balance: WhiteBalance;
   median: number;
   /** The median absolute deviation, or the mean one where that is 0. */
   spread: number;
@@ -43,6 +50,23 @@ const levellingGains = (medians: number[]): number[] => {
   );
 };
 
+const balanceOf = (channels: Distribution[], scale: Range): WhiteBalance => {
+  if (channels.length === 1) return NO_BALANCE;
+  const medians = channels.map(medianOf);
+  const imbalance = (pivot: number): number =>
+    (Math.max(...medians) - pivot) / (Math.min(...medians) - pivot);
+  // A stack's minimum lies just under its weakest sky, and levelling from there
+  // would multiply that colour many times. The samples decide, so that the
+  // choice stands when the true minimum arrives.
+  const lowest = Math.min(...channels.map(({ levels }) => levels[0]!));
+  const fromZero = lowest > 0 && imbalance(lowest) > MOST_TINT * imbalance(0);
+  const pivot = fromZero ? 0 : scale.min;
+  const [wbR = 1, wbG = 1, wbB = 1] = levellingGains(
+    medians.map((median) => median - pivot),
+  );
+  return { wbR, wbG, wbB, fromZero };
+};
+
 /** The least value from 0 that more than `rank` samples are counted within. */
 const searchRank =
   (countWithin: (value: number) => number) =>
@@ -57,32 +81,35 @@ const searchRank =
   };
 
 export const measureSky = (channels: Distribution[], scale: Range): Sky => {
-  const gains = levellingGains(
-    channels.map((channel) => normalise(medianOf(channel), scale)),
-  );
-  const sum = (part: (channel: Distribution, gain: number) => number): number =>
-    channels.reduce((total, channel, i) => total + part(channel, gains[i]!), 0);
+  const balance = balanceOf(channels, scale);
+  const scales = channelScales(balance, scale, channels.length);
+  const sum = (
+    part: (channel: Distribution, by: ChannelScale) => number,
+  ): number =>
+    channels.reduce(
+      (total, channel, i) => total + part(channel, scales[i]!),
+      0,
+    );
   const total = sum(sampleCount);
-  if (total === 0) return { gains, median: 0, spread: 0, brightest: 1 };
+  if (total === 0) return { balance, median: 0, spread: 0, brightest: 1 };
 
   const below = (level: number): number =>
-    sum((channel, gain) => countBelow(channel, physicalAt(level, gain, scale)));
+    sum((channel, { toValue }) => countBelow(channel, toValue(level)));
   const median = quantile(0.5, total, searchRank(below));
   const within = (reach: number): number =>
     below(median + reach) - below(median - reach);
   const meanDeviation = (): number =>
-    sum(({ levels, below: ranks }, gain) =>
+    sum(({ levels, below: ranks }, { toLevel }) =>
       levels.reduce(
         (deviation, value, i) =>
           deviation +
-          (ranks[i + 1]! - ranks[i]!) *
-            Math.abs(gain * normalise(value, scale) - median),
+          (ranks[i + 1]! - ranks[i]!) * Math.abs(toLevel(value) - median),
         0,
       ),
     ) / total;
   const spread = quantile(0.5, total, searchRank(within)) || meanDeviation();
   return {
-    gains,
+    balance,
     median,
     spread: spread < NEGLIGIBLE ? 0 : spread,
     brightest: quantile(HIGHLIGHT_SHARE, total, searchRank(below)),
@@ -91,9 +118,7 @@ export const measureSky = (channels: Distribution[], scale: Range): Sky => {
 
 /** The stretch that shows a neutral sky at the brightness `target`. */
 export const autoStretch = (sky: Sky, target: number): Stretch => {
-  const { median, spread, brightest } = sky;
-  const [wbR = 1, wbG = 1, wbB = 1] = sky.gains.length === 3 ? sky.gains : [];
-  const balance = { wbR, wbG, wbB };
+  const { balance, median, spread, brightest } = sky;
   // With no spread, black would fall on the median itself.
   let black = spread > 0 ? median - BLACK_MADS * spread : 0;
   black = clamp(black, 0, 1 - LEAST_WINDOW);
@@ -114,4 +139,23 @@ export const autoStretch = (sky: Sky, target: number): Stretch => {
   if (wanted > 1)
     black = clamp((median - share) / (1 - share), black, 1 - LEAST_WINDOW);
   return { black, highlight, gamma, ...balance };
+};
+
+/** For a picture with no controls. A flat has no sky, and stretched like one it would dazzle. */
+export const autoLevels = (
+  { imageType }: FrameInfo,
+  channels: Distribution[],
+  range: Range,
+  target: number,
+): Levels => {
+  const scale = scaleOf(range);
+  const sky = measureSky(channels, scale);
+  const stretch = autoStretch(sky, target);
+  if (imageType === 'flat' && sky.brightest > stretch.black) {
+    stretch.black = Math.max(0, sky.median - 2 * BLACK_MADS * sky.spread);
+    stretch.highlight =
+      stretch.black + (sky.brightest - stretch.black) / FLAT_BRIGHTEST;
+    stretch.gamma = 1;
+  }
+  return levelsOf(stretch, scale, channels.length);
 };

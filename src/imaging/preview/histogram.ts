@@ -1,8 +1,6 @@
 import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, sampleCount } from './distribution';
-import type { Range } from './picture';
-import type { Stretch } from './stretch';
-import { physicalAt } from './stretch';
+import type { ChannelScale, Stretch } from './stretch';
 
 export const HISTOGRAM_BINS = 256;
 
@@ -51,13 +49,12 @@ const quantumOf = (channel: Distribution): number => {
 /** Samples a bin for each channel, after white balance. The full axis holds every sample. */
 export const histogramOf = (
   channels: Distribution[],
-  scale: Range,
-  gains: number[],
+  scales: ChannelScale[],
   axis: Axis,
 ): number[][] =>
   channels.map((channel, index) => {
-    const start = physicalAt(axis.from, gains[index]!, scale);
-    const end = physicalAt(axis.to, gains[index]!, scale);
+    const start = scales[index]!.toValue(axis.from);
+    const end = scales[index]!.toValue(axis.to);
     const width = (end - start) / HISTOGRAM_BINS;
     // A bin about as fine as the data counts over whole quanta, or it would draw a comb.
     const quantum = quantumOf(channel);

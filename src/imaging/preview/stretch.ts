@@ -1,14 +1,23 @@
 import type { Range } from './picture';
 
-/** v = clamp((x·gain − black) / (highlight − black)), shown as v^(1/gamma); x is 0–1 over the frame's range. */
-export interface Stretch {
-  black: number;
-  highlight: number;
-  gamma: number;
+export interface WhiteBalance {
   wbR: number;
   wbG: number;
   wbB: number;
+  /** The gains multiply physical values, not what lies above the frame's minimum. */
+  fromZero: boolean;
 }
+
+/** v = clamp((x·gain − black) / (highlight − black)), shown as v^(1/gamma); x is 0–1 over the frame's range. */
+export interface Stretch extends WhiteBalance {
+  black: number;
+  highlight: number;
+  gamma: number;
+}
+
+export type StretchKey = Exclude<keyof Stretch, 'fromZero'>;
+
+export const GAIN_KEYS = ['wbR', 'wbG', 'wbB'] as const;
 
 export const GAMMA = { min: 0.2, max: 5 } as const;
 export const GAIN = { min: 0.25, max: 4 } as const;
@@ -18,23 +27,24 @@ export const LEAST_WINDOW = 0.001001;
 export const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 
+export const NO_BALANCE: WhiteBalance = {
+  wbR: 1,
+  wbG: 1,
+  wbB: 1,
+  fromZero: false,
+};
+
 export const plainStretch = (gamma: number): Stretch => ({
   black: 0,
   highlight: 1,
   gamma,
-  wbR: 1,
-  wbG: 1,
-  wbB: 1,
+  ...NO_BALANCE,
 });
-
-/** One gain for each of a frame's channels: a mono frame has no white balance. */
-export const gainsOf = (stretch: Stretch, channels: number): number[] =>
-  channels === 1 ? [1] : [stretch.wbR, stretch.wbG, stretch.wbB];
 
 /** Sets one value within its limits. Black and highlight push each other along. */
 export const adjustStretch = (
   stretch: Stretch,
-  key: keyof Stretch,
+  key: StretchKey,
   value: number,
 ): Stretch => {
   if (key === 'black') {
@@ -62,12 +72,28 @@ export const scaleOf = ({ min, max }: Range): Range => {
 export const normalise = (value: number, { min, max }: Range): number =>
   (value - min) / (max - min);
 
-/** The physical value that a channel with this gain shows at `level`, 0–1. */
-export const physicalAt = (
-  level: number,
-  gain: number,
-  { min, max }: Range,
-): number => min + (level * (max - min)) / gain;
+export const physicalAt = (level: number, { min, max }: Range): number =>
+  min + level * (max - min);
+
+/** Between a channel's physical values and the levels, 0–1, that black and highlight are set in. */
+export interface ChannelScale {
+  toLevel(value: number): number;
+  toValue(level: number): number;
+}
+
+/** One for each of a frame's channels. A mono frame has no white balance. */
+export const channelScales = (
+  balance: WhiteBalance,
+  scale: Range,
+  channels: number,
+): ChannelScale[] => {
+  const pivot = balance.fromZero ? 0 : scale.min;
+  const gains = channels === 1 ? [1] : GAIN_KEYS.map((key) => balance[key]);
+  return gains.map((gain) => ({
+    toLevel: (value) => normalise(pivot + (value - pivot) * gain, scale),
+    toValue: (level) => pivot + (physicalAt(level, scale) - pivot) / gain,
+  }));
+};
 
 /** A stretch in physical values, which hold whatever the range: what each channel shows as black and as white. */
 export type Levels = { blacks: number[]; whites: number[]; gamma: number };
@@ -77,9 +103,9 @@ export const levelsOf = (
   scale: Range,
   channels: number,
 ): Levels => {
-  const gains = gainsOf(stretch, channels);
+  const scales = channelScales(stretch, scale, channels);
   const at = (level: number): number[] =>
-    [0, 1, 2].map((channel) => physicalAt(level, gains[channel] ?? 1, scale));
+    [0, 1, 2].map((channel) => scales[channel % channels]!.toValue(level));
   return {
     blacks: at(stretch.black),
     whites: at(stretch.highlight),
@@ -96,11 +122,11 @@ export const rescaleStretch = (
 ): Stretch => {
   if (stretch.black === 0 && stretch.highlight === 1) return stretch;
   const carry = (level: number): number =>
-    normalise(physicalAt(level, 1, from), to);
+    normalise(physicalAt(level, from), to);
   let carried = adjustStretch(stretch, 'highlight', carry(stretch.highlight));
   carried = adjustStretch(carried, 'black', carry(stretch.black));
-  if (medians.length === 1) return carried;
-  return (['wbR', 'wbG', 'wbB'] as const).reduce((result, key, channel) => {
+  if (medians.length === 1 || stretch.fromZero) return carried;
+  return GAIN_KEYS.reduce((result, key, channel) => {
     const median = medians[channel]!;
     const gain =
       carry(stretch[key] * normalise(median, from)) / normalise(median, to);

@@ -1,10 +1,9 @@
 import type { OpenFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
-import { autoStretch, measureSky } from './auto-stretch';
+import { autoLevels } from './auto-stretch';
 import { measureChannels } from './distribution';
 import { stepWithin } from './picture';
-import { levelsOf, scaleOf } from './stretch';
 import { readStride } from './stride';
 
 /** Opaque 8-bit RGBA, the right way up. */
@@ -27,10 +26,13 @@ export const readThumbnail = async (
   const step = stepWithin(frame.info, THUMBNAIL_SIDE);
   const picture = await readStride(frame, step, job);
   const { width, height, planes } = picture;
-  const scale = scaleOf(picture.range);
-  const sky = measureSky(await measureChannels(picture, job, BINS), scale);
-  const stretch = autoStretch(sky, TARGET);
-  const { blacks, whites, gamma } = levelsOf(stretch, scale, planes.length);
+  const channels = await measureChannels(picture, job, BINS);
+  const { blacks, whites, gamma } = autoLevels(
+    frame.info,
+    channels,
+    picture.range,
+    TARGET,
+  );
 
   const flipped = frame.info.rowOrder === 'bottom-up';
   const pixels = new Uint8ClampedArray(4 * width * height).fill(255);

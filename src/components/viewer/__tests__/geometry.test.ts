@@ -41,7 +41,7 @@ describe('a slider', () => {
     median: 0.03,
     spread: 0.0002,
     brightest: 0.2,
-    gains: [1.6, 1, 2],
+    balance: { wbR: 1.6, wbG: 1, wbB: 2 },
   };
 
   it.each([

@@ -7,8 +7,8 @@ import type { Levels } from '@/imaging/preview/stretch';
 const EASE = { duration: 500 };
 
 /**
- * The shader's levels. White balance is relative to the frame's minimum, so
- * colours can shift when the true one is found; `eased` hides that step.
+ * The shader's levels. Where white balance counts from the frame's minimum,
+ * colours shift a little when the true one is found; `eased` hides the step.
  */
 export const useLevels = (
   initial: Levels,

@@ -9,11 +9,11 @@ import { ActionButton } from '@/components/ActionButton';
 import { GlyphButton } from '@/components/GlyphButton';
 import type { Camera } from '@/components/viewer/canvas/use-camera';
 import type { Clipping } from '@/imaging/preview/full-pass';
+import type { StretchKey } from '@/imaging/preview/stretch';
 
 import { Figures } from './Figures';
 import { Histogram } from './Histogram';
 import { HistogramToggles } from './HistogramToggles';
-import type { StretchKey } from './scales';
 import { StretchSlider } from './StretchSlider';
 import { StretchTabs } from './StretchTabs';
 import { ZoomButton } from './ZoomButton';
@@ -57,7 +57,7 @@ export const ControlPanel = ({
       }}
     >
       <View pointerEvents="box-none" className="w-full max-w-5xl gap-1.5">
-        <View className="flex-row self-end rounded-xl bg-card/85">
+        <View className="flex-row self-end rounded-xl bg-card/90">
           <ZoomButton camera={camera} />
           <GlyphButton
             icon={folded ? 'tune-variant' : 'chevron-down'}
@@ -69,7 +69,7 @@ export const ControlPanel = ({
           <View
             role="group"
             aria-label={t('viewer.controls')}
-            className="rounded-xl bg-card/85 px-1.5 pb-1.5"
+            className="rounded-xl bg-card/90 px-1.5 pb-1.5"
             onLayout={({ nativeEvent }) =>
               onCover(nativeEvent.layout.height + bottom)
             }

@@ -51,7 +51,7 @@ export const Histogram = ({ control }: Props): ReactNode => {
       accessible
       role="img"
       aria-label={t('viewer.histogram.label')}
-      className="grow-[2] basis-36 rounded-lg border border-outline bg-black/60 px-2 pt-1"
+      className="grow-[2] basis-36 rounded-lg border border-outline bg-black/60 px-2 pb-0.5 pt-1"
     >
       <View
         className="flex-1"
@@ -64,7 +64,7 @@ export const Histogram = ({ control }: Props): ReactNode => {
       <View className="flex-row justify-between">
         {[axis.from, axis.to].map((level, end) => (
           <Words key={end} kind="caption" tone="dim">
-            {formatLevel(physicalAt(level, 1, scale))}
+            {formatLevel(physicalAt(level, scale))}
           </Words>
         ))}
       </View>

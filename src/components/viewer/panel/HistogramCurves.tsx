@@ -8,7 +8,7 @@ import type { ViewControl } from '@/actions/viewer';
 import { colours } from '@/helpers/theme';
 import type { Axis } from '@/imaging/preview/histogram';
 import { histogramOf } from '@/imaging/preview/histogram';
-import { gainsOf } from '@/imaging/preview/stretch';
+import { channelScales } from '@/imaging/preview/stretch';
 
 interface HistogramCurvesProps {
   control: ViewControl;
@@ -28,14 +28,20 @@ export const HistogramCurves = ({
   axis,
   size: { width, height },
 }: HistogramCurvesProps): ReactNode => {
-  const gains = useStore(
+  const balance = useStore(
     store,
-    useShallow(({ stretch }) => gainsOf(stretch, channels.length)),
+    useShallow(({ stretch: { wbR, wbG, wbB, fromZero } }) => ({
+      wbR,
+      wbG,
+      wbB,
+      fromZero,
+    })),
   );
   const scale = useStore(store, (state) => state.scale);
   const histLog = useStore(store, (state) => state.histLog);
 
-  const heights = histogramOf(channels, scale, gains, axis).map((counts) =>
+  const scales = channelScales(balance, scale, channels.length);
+  const heights = histogramOf(channels, scales, axis).map((counts) =>
     histLog ? counts.map(Math.log1p) : counts,
   );
   const tallest = Math.max(...heights.flat()) || 1;

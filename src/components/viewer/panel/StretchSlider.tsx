@@ -8,8 +8,8 @@ import { useStore } from 'zustand';
 import type { ViewControl } from '@/actions/viewer';
 import { GlyphButton } from '@/components/GlyphButton';
 import { colours } from '@/helpers/theme';
+import type { StretchKey } from '@/imaging/preview/stretch';
 
-import type { StretchKey } from './scales';
 import { scaleFor } from './scales';
 
 interface StretchSliderProps {

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import type { ViewControl } from '@/actions/viewer';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
+import type { StretchKey } from '@/imaging/preview/stretch';
 
-import type { StretchKey } from './scales';
 import { formatStretch, STRETCH_KEYS } from './scales';
 
 interface StretchTabsProps {

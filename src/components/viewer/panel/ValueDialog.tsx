@@ -9,8 +9,8 @@ import { BlackInput } from '@/components/BlackInput';
 import { Dialog } from '@/components/Dialog';
 import { Words } from '@/components/Words';
 import { parseTyped } from '@/helpers/format';
+import type { StretchKey } from '@/imaging/preview/stretch';
 
-import type { StretchKey } from './scales';
 import { formatStretch, scaleFor } from './scales';
 
 export interface TypedValue {

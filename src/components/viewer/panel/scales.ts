@@ -1,9 +1,7 @@
 import { formatNumber } from '@/helpers/format';
 import type { Sky } from '@/imaging/preview/auto-stretch';
-import type { Stretch } from '@/imaging/preview/stretch';
+import type { Stretch, StretchKey } from '@/imaging/preview/stretch';
 import { clamp, GAIN, GAMMA } from '@/imaging/preview/stretch';
-
-export type StretchKey = keyof Stretch;
 
 const DECIMALS: Record<StretchKey, number> = {
   black: 6,
@@ -76,7 +74,7 @@ export const scaleFor = (key: StretchKey, sky: Sky): SliderScale => {
       DECIMALS[key],
     );
   // A gain is finest where it levels the sky, over the change that tints it by its noise.
-  const levelled = sky.gains[['wbR', 'wbG', 'wbB'].indexOf(key)] ?? 1;
+  const levelled = sky.balance[key];
   const reach = clamp((4 * levelled * noise) / (sky.median || 1), 0.01, 0.5);
   return finestAround(levelled, reach, GAIN, DECIMALS[key]);
 };
