@@ -32,7 +32,7 @@ const FIRST_LOOK_SAMPLES = 600_000;
 const strideOf = ({ info }: OpenFrame): number => {
   const { period, channels } = layoutOf(info);
   const finest = stepWithin(info, PREVIEW_SIDE);
-  if (finest === period) return finest;
+  if (Math.max(info.width, info.height) <= PREVIEW_SIDE) return finest;
   const step = Math.sqrt(
     (info.width * info.height * channels) / FIRST_LOOK_SAMPLES,
   );

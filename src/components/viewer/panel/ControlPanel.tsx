@@ -78,7 +78,7 @@ export const ControlPanel = ({
             <View className="flex-row gap-1">
               <Histogram control={control} />
               <HistogramToggles control={control} />
-              <View className="shrink grow-[3] basis-[330px] gap-0.5">
+              <View className="grow-[3] basis-[320px] gap-0.5">
                 <StretchTabs {...{ control, chosen }} onChoose={setChosen} />
                 <StretchSlider
                   key={chosen}

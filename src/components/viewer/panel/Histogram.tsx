@@ -51,7 +51,7 @@ export const Histogram = ({ control }: Props): ReactNode => {
       accessible
       role="img"
       aria-label={t('viewer.histogram.label')}
-      className="grow-[2] basis-36 rounded-lg border border-outline bg-black/60 px-2 pb-0.5 pt-1"
+      className="min-w-0 shrink grow-[2] basis-36 rounded-lg border border-outline bg-black/60 px-2 pb-0.5 pt-1"
     >
       <View
         className="flex-1"
