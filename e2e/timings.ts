@@ -59,7 +59,7 @@ const master = async (app) => {
   await app.page.waitForTimeout(3000);
   const building = await seconds(async () => {
     await app.tap('Build');
-    await untilShown(app, /Noise of one frame/);
+    await untilShown(app, /Save/);
   });
   const args = ['master', '--type', 'dark', ...frames];
   await compare('Median master, 12 MP × 15: Build to result', building, args);

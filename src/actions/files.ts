@@ -65,6 +65,7 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
       setAccess(id, 'ok');
       return {
         size: source.size,
+        prefersLongReads: source.prefersLongReads,
         read: (offset, length) => source.read(offset, length).catch(noteLoss),
         close: () => source.close(),
       };

@@ -17,6 +17,16 @@ export function bytesPerSample(bitpix: Bitpix): number {
   return Math.abs(bitpix) / 8;
 }
 
+/** The commonest case after 16 bits, in a loop that tests nothing else. */
+function decodeFloats(view: DataView, out: Float32Array | Float64Array): void {
+  'worklet';
+  for (let i = 0, count = view.byteLength / 4; i < count; i++) {
+    const value = view.getFloat32(4 * i);
+    // Infinity less itself is NaN.
+    out[i] = value - value + value;
+  }
+}
+
 /** `decodeSamples` without its tables, which a worker does not share. */
 export function decodeByView(
   bytes: Uint8Array,
@@ -26,6 +36,8 @@ export function decodeByView(
   'worklet';
   const count = bytes.length / bytesPerSample(bitpix);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (bitpix === -32 && bzero === 0 && bscale === 1)
+    return decodeFloats(view, out);
   if (bitpix > 0) {
     for (let i = 0; i < count; i++) {
       const raw =

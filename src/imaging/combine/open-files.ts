@@ -27,9 +27,7 @@ export const withOpenFiles = async <T>(
       if (!opening) {
         opening = frame.file
           .open()
-          .then((source) =>
-            source.prefersLongReads ? readingAhead(source, kept) : source,
-          );
+          .then((source) => readingAhead(source, kept));
         opened.push(opening);
       }
       const source = await opening;

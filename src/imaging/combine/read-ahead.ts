@@ -11,8 +11,9 @@ const chunkBytes = (files: number): number =>
 export const readAheadBytes = (files: number): number =>
   CHUNKS_A_FILE * files * chunkBytes(files);
 
-/** Serves short reads that move through one of a job's `files` from a few long ones. */
+/** Serves short reads that move through one of a job's `files` from a few long ones, where the source prefers that. */
 export const readingAhead = (source: ByteSource, files: number): ByteSource => {
+  if (!source.prefersLongReads) return source;
   const size = chunkBytes(files);
   const chunks = new Map<number, Promise<Uint8Array>>();
   const chunkAt = (start: number): Promise<Uint8Array> => {

@@ -1,5 +1,6 @@
 import type { OpenFrame, RowRange } from '@/fits/frame';
 import { readRows } from '@/fits/frame';
+import { readingAhead } from '@/imaging/combine/read-ahead';
 import type { Job } from '@/imaging/job';
 
 // About 10 ms of decoding on an interpreter.
@@ -18,6 +19,7 @@ export const forEachStrip = async (
   const { width, height, channels } = frame.info;
   const step = Math.min(height, Math.ceil(STRIP_SAMPLES / width) + 4 * margin);
   const buffer = new Float32Array((step + 2 * margin) * width);
+  const ahead = { ...frame, source: readingAhead(frame.source, 1) };
   for (let plane = 0; plane < channels; plane++) {
     for (let first = 0; first < height; first += step) {
       await job.checkpoint();
@@ -25,7 +27,7 @@ export const forEachStrip = async (
       const top = Math.max(0, first - margin);
       const held = Math.min(height, first + count + margin) - top;
       const values = buffer.subarray(0, held * width);
-      await readRows(frame, { plane, first: top, count: held }, values);
+      await readRows(ahead, { plane, first: top, count: held }, values);
       visit(values, { plane, first, count }, top);
     }
   }

@@ -6,7 +6,7 @@ test('overlapping short reads give the file’s bytes from a few long reads', as
   const bytes = Uint8Array.from({ length: 1_000_003 }, (_, i) => (i * i) % 251);
   const source = await new MemoryFile('frame.fits', bytes).open();
   const read = jest.spyOn(source, 'read');
-  const ahead = readingAhead(source, 100);
+  const ahead = readingAhead({ ...source, prefersLongReads: true }, 100);
   for (let offset = 3; offset + 30_000 <= bytes.length; offset += 10_000)
     expect(
       Buffer.compare(

@@ -5,8 +5,9 @@
  */
 import type { MethodSpec } from './methods';
 import { each, METHOD_LOCALS, methodSource } from './methods';
+import { pairedMean } from './paired-mean';
 import type { SampleSpec } from './samples';
-import { isPresent, isWhole, sampleReader, usesTable } from './samples';
+import { isPresent, isWhole, sampleReader } from './samples';
 
 /** Calibrates the `block.columns` samples of one frame into `block.out`. */
 export const calibrateKernel = (spec: SampleSpec): string => {
@@ -40,51 +41,28 @@ const plainPixel = (spec: SampleSpec): string => {
   }`;
 };
 
-const store = (offset: number): string => `
+const store = (pixel: string, n: number): string => `${pixel}
   if (result > maximum) maximum = result;
   rowSum += result;
-  out.setFloat32(${offset ? `at + ${offset}` : 'at'}, result);`;
+  out.setFloat32(${n > 0 ? `at + ${4 * n}` : 'at'}, result);`;
 
-/** Visits a block's pixels, `step` at a time, with `i` counting in those steps. */
+/** Visits a block. Each turn makes the neighbouring `pixels`, each leaving its `result`, and `i` counts turns. */
 const overBlock = (
   setUp: string,
-  step: number,
-  pixels: string,
+  pixels: string[],
 ): string => `return function (block) {
   ${setUp}
   var out = block.out, maximum = -Infinity, result;
   for (var row = 0; row < block.rows; row++) {
-    var i = row * block.stride / ${step} | 0, end = i + block.columns / ${step} | 0;
+    var i = row * block.stride / ${pixels.length} | 0, end = i + block.columns / ${pixels.length} | 0;
     var at = 4 * (block.outStart + row * block.outStride), rowSum = 0;
-    for (; i < end; i++, at += ${4 * step}) {
-      ${pixels}
+    for (; i < end; i++, at += ${4 * pixels.length}) {
+      ${pixels.map(store).join('\n')}
     }
     block.rowSums[row] += rowSum;
   }
   return maximum;
 };`;
-
-/**
- * The mean of 16-bit frames, two pixels a read. Their high bytes are summed
- * side by side in one number and their low bytes in another, so no sample is
- * ever decoded. `signs` makes the high bytes unsigned, and takes 2³¹ off the word.
- */
-const pairedMean = (count: number, bzero: number): string => {
-  const pixel = (half: string): string =>
-    `result = (256 * (highs ${half}) + (lows ${half}) + ${count * (bzero - 32768)}) / ${count};`;
-  return overBlock(
-    `var signs = 0x80800080 | 0;
-    ${each(count, (v, k) => `var ${v}, pairs${k} = new Int32Array(block.buffer, 2 * block.starts[${k}]);`)}`,
-    2,
-    `var words = ${each(count, (v, k) => `(${v} = pairs${k}[i] ^ signs)`, ' + ')} + ${count * 2 ** 31};
-    var highs = ${each(count, (v) => `(${v} & 0x00ff00ff)`, ' + ')};
-    var lows = (words - highs) / 256;
-    ${pixel('& 65535')}
-    ${store(0)}
-    ${pixel('>>> 16')}
-    ${store(4)}`,
-  );
-};
 
 export interface KernelSpec {
   samples: SampleSpec;
@@ -102,26 +80,21 @@ export const combineKernel = ({
   unrolled,
   paired,
 }: KernelSpec): string => {
+  const { dialect, encoding } = samples;
   const whole = isWhole(samples);
   const plain = 'var plainPixel = plainPixelOf(block);';
   if (unrolled === 0)
-    return (
-      plainPixel(samples) +
-      overBlock(plain, 1, `result = plainPixel(i); ${store(0)}`)
-    );
-  if (rule.method === 'mean' && whole && paired && usesTable(samples))
-    return pairedMean(unrolled, samples.encoding!.bzero);
+    return plainPixel(samples) + overBlock(plain, ['result = plainPixel(i);']);
+  if (rule.method === 'mean' && whole && paired && encoding?.bitpix === 16) {
+    const { setUp, pixels } = pairedMean(unrolled, dialect, encoding.bzero);
+    return overBlock(setUp, pixels);
+  }
 
   const { setUp, atPixel, sample } = sampleReader(samples, unrolled);
-  return (
-    plainPixel(samples) +
-    overBlock(
-      `${setUp} ${plain} ${METHOD_LOCALS} var ${each(unrolled, (v) => v, ', ')};`,
-      1,
-      `${atPixel}
-      ${methodSource({ count: unrolled, dialect: samples.dialect, whole, sample }, rule)}
-      if (!(${isPresent('result')})) result = +plainPixel(i);
-      ${store(0)}`,
-    )
-  );
+  const pixel = `
+    ${atPixel}
+    ${methodSource({ count: unrolled, dialect, whole, sample }, rule)}
+    if (!(${isPresent('result')})) result = +plainPixel(i);`;
+  const locals = `${setUp} ${plain} ${METHOD_LOCALS} var ${each(unrolled, (v) => v, ', ')};`;
+  return plainPixel(samples) + overBlock(locals, [pixel]);
 };
