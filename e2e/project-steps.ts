@@ -34,6 +34,18 @@ export const nightOnDisk = (disk, sensorOptions = {}) => {
         );
       return paths;
     },
+    async darks(count) {
+      const paths = [];
+      for (let n = 1; n <= count; n++)
+        paths.push(
+          await put(
+            `darks/${n}.fits`,
+            counts(0, 0, (sky) => sky.fill(0)),
+            { IMAGETYP: 'Dark' },
+          ),
+        );
+      return paths;
+    },
     dark: (path = 'dark.fits', cards = {}) =>
       put(
         path,
@@ -79,11 +91,13 @@ export const stack = async ({ tap, see }) => {
   await see(/Clipped high/);
 };
 
-/** Makes every read wait, as on a slow card, so that a run can be caught midway. */
-export const slowReads = (page, delayMs) =>
+/** Once a run is combining, every read waits as on a slow card, so that it can be caught midway. */
+export const slowCombining = (page) =>
   page.evaluate(`{
-    const read = (window.fastRead ??= Blob.prototype.arrayBuffer);
+    const read = Blob.prototype.arrayBuffer;
+    let delayMs = 0;
     Blob.prototype.arrayBuffer = function () {
-      return new Promise((resolve) => setTimeout(resolve, ${delayMs})).then(() => read.call(this));
+      if (document.body.textContent.includes('Combining')) delayMs = 600;
+      return new Promise((resolve) => setTimeout(resolve, delayMs)).then(() => read.call(this));
     };
   }`);

@@ -50,7 +50,7 @@ appTest(
     await newProject(app, 'First', lights);
     assert.match(
       await slotText(app, 'dark'),
-      /No match Shoot at 60 s · gain 100 · -10 °C/,
+      /No match Shoot with 60 s · gain 100 · -10 °C/,
     );
     for (const path of [
       await night.dark('gain.fits', { GAIN: 0 }),
@@ -95,6 +95,24 @@ appTest(
 );
 
 appTest(
+  'with no match the builder is offered, and its master fills the slot',
+  async (app) => {
+    const { disk, tap, see } = app;
+    const night = nightOnDisk(disk);
+    await newProject(app, 'M 27', await night.lights(2));
+    await tap('Build a master dark');
+    await see('Master builder');
+    disk.queuePick(...(await night.darks(3)));
+    await tap('Add files');
+    await tap('Build');
+    disk.queueSave();
+    await tap('Save');
+    await see('light − dark');
+    assert.match(await slotText(app, 'dark'), /Matches · auto master_dark_60s/);
+  },
+);
+
+appTest(
   'the calibration preview shows one light before and after',
   async (app) => {
     const { disk, page, tap, see, text, control } = app;
@@ -127,7 +145,7 @@ appTest(
     await tap('Back');
     await see('Lights');
     await page.waitForTimeout(500);
-    assert.deepEqual((await disk.appStorage()).files, {});
+    assert.deepEqual((await disk.appStorage()).files, []);
   },
 );
 
@@ -139,7 +157,8 @@ appTest(
     await see('No calibration');
     for (const n of [2, 3, 4])
       await disk.move(`night/light_${n}.fits`, `card/light_${n}.fits`);
-    await tap('Start');
+    await tap('Back');
+    await tap('M 27');
     await see('light_2.fits and 2 more: File no longer accessible – relink');
     assert.ok(await startIsDisabled(app));
 

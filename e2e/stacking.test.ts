@@ -9,11 +9,11 @@ import {
   chooseMasterFile,
   newProject,
   nightOnDisk,
-  slowReads,
+  slowCombining,
   stack,
 } from './project-steps';
 
-const ownFiles = async (disk) => Object.keys((await disk.appStorage()).files);
+const ownFiles = async (disk) => (await disk.appStorage()).files;
 const readSaved = async (disk, path) =>
   readWhole(new MemoryFile(path, await disk.read(path)));
 const cardOf = ({ cards }, wanted) =>
@@ -25,11 +25,19 @@ const save = async ({ disk, tap, see }, path?) => {
   await see(/^Saved as /);
 };
 
-const fullStack = async (app, name) => {
-  const night = nightOnDisk(app.disk);
-  await newProject(app, name, await night.lights(10));
-  await chooseMasterFile(app, 'dark', await night.dark());
-  await chooseMasterFile(app, 'flat', await night.flat());
+const shootNight = async (disk) => {
+  const night = nightOnDisk(disk);
+  return {
+    lights: await night.lights(10),
+    dark: await night.dark(),
+    flat: await night.flat(),
+  };
+};
+
+const fullStack = async (app, name, { lights, dark, flat }) => {
+  await newProject(app, name, lights);
+  await chooseMasterFile(app, 'dark', dark);
+  await chooseMasterFile(app, 'flat', flat);
   await app.see('(light − dark) / flat');
   await app.tap('Start');
   await app.page.waitForFunction(() =>
@@ -41,15 +49,19 @@ const fullStack = async (app, name) => {
 };
 
 const startSlowly = async (app) => {
-  await newProject(app, 'M 27', await nightOnDisk(app.disk).lights(6));
+  await newProject(
+    app,
+    'M 27',
+    await nightOnDisk(app.disk, { height: 640 }).lights(6),
+  );
   await app.see('No calibration');
-  await slowReads(app.page, 40);
+  await slowCombining(app.page);
   await app.tap('Start');
-  await app.see('Aligning');
+  await app.see('Combining');
 };
 
 appTest('acceptance 9: full stack', async (app) => {
-  await fullStack(app, 'M 27');
+  await fullStack(app, 'M 27', await shootNight(app.disk));
   await app.see('Saved');
   await app.tap('Header');
   const row = app.page.getByText('NCOMBINE', { exact: true }).locator('..');
@@ -67,7 +79,6 @@ appTest('acceptance 9: full stack', async (app) => {
 
 appTest('acceptance 10: cancel', async (app) => {
   await startSlowly(app);
-  await app.see('Combining');
   assert.notDeepEqual(await ownFiles(app.disk), []);
   await app.tap('Cancel');
   await app.control('button', 'Start').waitFor();
@@ -85,6 +96,8 @@ appTest('acceptance 12: airplane mode', async (app) => {
     memoryFits(large, ramp, { cards: { EXPTIME: 120 } }).bytes,
   );
 
+  const night = await shootNight(disk);
+
   // First offline, so that nothing has been fetched for it beforehand.
   await context.setOffline(true);
   disk.queuePick('large.fits');
@@ -93,11 +106,11 @@ appTest('acceptance 12: airplane mode', async (app) => {
     await see(words);
   await app.control('img', /^Histogram/).waitFor();
   await tap('Back');
-  await fullStack(app, 'offline');
+  await fullStack(app, 'offline', night);
 
   await context.setOffline(false);
   await app.relaunch();
-  await fullStack(app, 'online');
+  await fullStack(app, 'online', night);
   assert.ok(
     Buffer.from(await disk.read('online.fits')).equals(
       await disk.read('offline.fits'),
@@ -192,5 +205,5 @@ appTest('an unsaved result is never lost without a word', async (app) => {
   await tap('Save it first');
   await see('Create a stack project');
   assert.equal(cardOf(await readSaved(disk, 'M 27.fits'), 'NCOMBINE'), '3');
-  assert.equal(Object.keys(await disk.list()).length, 4);
+  assert.equal((await disk.list()).length, 4);
 });

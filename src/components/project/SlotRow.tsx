@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { showBuilder } from '@/actions/masters';
 import type { ProjectSetup } from '@/actions/project-setup';
@@ -8,6 +7,7 @@ import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { Glyph } from '@/components/Glyph';
+import { RowCard } from '@/components/RowCard';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
@@ -45,7 +45,6 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
         ]));
   // With no lights there is nothing to match.
   const match = setup.usable.length > 0 ? filled : null;
-  const reasons = match?.reasons.map(say);
 
   const chip = (): ReactNode => {
     if (filled?.master.file.accessState === 'stale')
@@ -67,41 +66,28 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
   };
 
   return (
-    <View className="mb-1.5 flex-row items-center rounded-lg bg-card">
-      <Tappable
-        label={t(`projects.slot.title.${type}`)}
-        accessibilityHint={joinFacts([detail, ...(reasons ?? [])])}
-        onPress={onPress}
-        className={`min-h-14 flex-1 flex-row items-center gap-2.5 py-1.5 pl-3 ${wanting ? '' : 'pr-3'}`}
-      >
+    <RowCard
+      title={t(`projects.slot.title.${type}`)}
+      detail={detail}
+      picture={
         <Glyph name={FRAME_GLYPHS[type]} tone={filled ? 'ink' : 'dim'} />
-        <View className="flex-1">
-          <View className="flex-row items-center justify-between gap-2">
-            <Words kind="strong">{t(`common.type.${type}`)}</Words>
-            {chip()}
-          </View>
-          <Words
-            kind="caption"
-            tone="dim"
-            numberOfLines={filled ? 1 : undefined}
-            ellipsizeMode="middle"
+      }
+      chip={chip()}
+      after={
+        wanting && (
+          <Tappable
+            label={t('projects.slot.build', { type: say(masterName(type)) })}
+            onPress={() => showBuilder(type)}
+            className="-ml-2 w-11 items-center justify-center self-stretch"
           >
-            {detail}
-          </Words>
-        </View>
-      </Tappable>
-      {wanting && (
-        <Tappable
-          label={t('projects.slot.build', { type: say(masterName(type)) })}
-          onPress={() => showBuilder(type)}
-          className="w-12 items-center justify-center self-stretch"
-        >
-          <Glyph name="hammer-wrench" size={18} tone="good" />
-          <Words kind="caption" tone="good" numberOfLines={1}>
-            {t('masters.builder.build')}
-          </Words>
-        </Tappable>
-      )}
-    </View>
+            <Glyph name="hammer-wrench" size={18} tone="good" />
+            <Words kind="caption" tone="good" numberOfLines={1}>
+              {t('masters.builder.build')}
+            </Words>
+          </Tappable>
+        )
+      }
+      onPress={onPress}
+    />
   );
 };

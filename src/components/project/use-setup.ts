@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import type { ProjectSetup } from '@/actions/project-setup';
 import { setupOf } from '@/actions/project-setup';
@@ -6,8 +6,28 @@ import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 
+const SETTLE_MS = 150;
+
+// A moved folder changes hundreds of records one by one, too often to redraw for each.
+const watchFiles = (onChange: () => void): (() => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = fileRecords.use.subscribe(() => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      onChange();
+    }, SETTLE_MS);
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
+};
+
 export const useSetup = (project: ProjectRecord): ProjectSetup => {
-  const files = fileRecords.use(({ byId }) => byId);
+  const files = useSyncExternalStore(
+    watchFiles,
+    () => fileRecords.use.getState().byId,
+  );
   const masters = masterRecords.use(({ byId }) => byId);
   return useMemo(
     () => setupOf(project, files, masters),

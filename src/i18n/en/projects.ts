@@ -68,7 +68,7 @@ export const projects = {
       flat: 'No flat matches. Shoot 20 of even light before you refocus or turn the camera{{settings}}.',
     },
     like: ': {{settings}}',
-    shootAt: 'Shoot at {{settings}}',
+    shootAt: 'Shoot with {{settings}}',
     gain: 'gain {{value}}',
     offset: 'offset {{value}}',
     binning: 'bin {{value}}',

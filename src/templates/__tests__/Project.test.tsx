@@ -1,0 +1,136 @@
+import { files } from '@testing/memory-files';
+import { putFrame, putMaster, putProject } from '@testing/projects';
+import { freshInstall, renderApp } from '@testing/render-app';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+
+import { launch } from '@/actions/launch';
+import { changeSettings } from '@/actions/settings';
+import { projectRecords } from '@/stores/projects.store';
+
+jest.mock('@/services/files.service', () => require('@testing/memory-files'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+
+const PATIENT = { timeout: 20000 };
+const see = (words) => screen.findByText(words, {}, PATIENT);
+const press = async (name, role = 'button') => {
+  const control = await screen.findByRole(
+    role,
+    { name, disabled: false },
+    PATIENT,
+  );
+  await act(async () => fireEvent.press(control));
+};
+const enterName = async (name) => {
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await press('Done');
+};
+
+beforeEach(async () => {
+  await freshInstall();
+  await launch();
+});
+
+test('a project is created, renamed and deleted under any name, and its files stay', async () => {
+  const name = `猎户座 🌌 "M42"/it's 100% {{name}} $t(common.save)`;
+  changeSettings({ defaultKappa: 3 });
+  await renderApp('/stacks');
+  await see('Create a stack project');
+  await press('New project');
+  await enterName('First');
+  files.queuePick(putFrame('a.fits'), putFrame('b.fits'));
+  await press('Add files');
+  await see('Translation · Sigma-clip κ 3');
+  expect(screen.getAllByText('16×12 · 60 s')).toHaveLength(2);
+
+  await press('Rename');
+  await enterName(name);
+  await press('Back');
+  await see(/^2 lights · /);
+  await press(`Delete ${name}`);
+  await see(`Delete ${name}?`);
+  await press('Delete');
+  await see('Create a stack project');
+  expect(files.userFiles()).toHaveLength(2);
+});
+
+test('a master that comes later fills its slot, and another can be chosen', async () => {
+  await renderApp(`/project/${await putProject()}`);
+  await see('Shoot with 60 s · gain 100');
+  await act(async () => {
+    await putMaster('dark', 'right.fits');
+    await putMaster('dark', 'long.fits', { EXPTIME: 120 });
+    await putMaster('bias', 'bias.fits');
+  });
+  await see('light − dark · the bias is not needed');
+  expect(screen.getAllByText('Matches · auto')).toHaveLength(2);
+
+  await press('Master dark');
+  await press('long');
+  await see(
+    'The dark differs from the lights: Exposure 120 s, lights are 60 s',
+  );
+  expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+});
+
+test('a failure gives its reason, and the mended project stacks and shares', async () => {
+  const id = await putProject();
+  await renderApp(`/project/${id}`);
+  files.diskBytes = 100;
+  await press('Start');
+  await see('The stack failed');
+  await see('Not enough storage – free some space and try again');
+  await press('Back to project');
+  await see(/^The last run failed\. Not enough storage/);
+
+  files.diskBytes = Infinity;
+  await press('Start');
+  await see('3 lights stacked');
+  files.canShare = false;
+  await press('Share');
+  await see('Sharing is not available here – save the file instead');
+  files.canShare = true;
+  await press('Share');
+  expect(files.shared).toMatchObject([{ displayName: 'M 27.fits' }]);
+  expect(screen.getByText('Unsaved')).toBeOnTheScreen();
+});
+
+test('Cancel is felt, and returns to the draft', async () => {
+  const id = await putProject();
+  await renderApp(`/project/${id}`);
+  await see('No calibration');
+  files.userFiles().forEach((file) => files.slow(file, 300));
+  await press('Start');
+  await press('Cancel');
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  await waitFor(
+    () => expect(projectRecords.find(id).status).toBe('draft'),
+    PATIENT,
+  );
+  await see('Lights');
+  expect(files.ownFiles()).toEqual([]);
+});
+
+test('the calibration preview switches, and leaves no file behind', async () => {
+  await putMaster('dark', 'dark.fits');
+  await renderApp(`/project/${await putProject()}`);
+  await press('Preview calibration');
+  await screen.findByLabelText('light1.fits, calibrated', {}, PATIENT);
+  await press('Raw', 'radio');
+  await screen.findByLabelText('light1.fits, raw');
+  expect(files.ownFiles()).toHaveLength(1);
+  await press('Back');
+  await waitFor(() => expect(files.ownFiles()).toEqual([]));
+});
+
+test('a list of 500 lights draws only those in view', async () => {
+  await renderApp(`/project/${await putProject('Long night', 500)}`);
+  await see('500 of 500');
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(60);
+  await press('Include all lights', 'checkbox');
+  await see('0 of 500');
+  await see('Include at least 2 lights');
+});

@@ -1,0 +1,51 @@
+import { registerFile } from '@/actions/files';
+import { addLights } from '@/actions/lights';
+import { addMaster } from '@/actions/masters';
+import { addProject, editProject } from '@/actions/projects';
+import { useQuestion } from '@/stores/question.store';
+
+import { memoryFits } from './frames';
+import { files } from './memory-files';
+
+const CAMERA = { EXPTIME: 60, GAIN: 100 };
+
+/** A small frame on the user's disk, about `level` counts bright. */
+export const putFrame = (path, { level = 1000, width = 16, ...cards } = {}) =>
+  files.put(
+    path,
+    memoryFits(
+      { width, height: 12 },
+      Array.from({ length: width * 12 }, (_, i) => level + (i % 5)),
+      { cards: { ...CAMERA, ...cards } },
+    ).bytes,
+  );
+
+export const putMaster = async (type, path, options = {}) =>
+  addMaster(
+    await registerFile(putFrame(path, { level: 100, ...options })),
+    type,
+  );
+
+/** A project of starless lights named light1.fits and on, which it does not align. */
+export const putProject = async (name = 'M 27', count = 3, cards = {}) => {
+  const id = addProject(name);
+  files.queuePick(
+    ...Array.from({ length: count }, (_, n) =>
+      putFrame(`light${n + 1}.fits`, cards),
+    ),
+  );
+  await addLights(id, 'files');
+  editProject(id, () => ({ alignment: 'none' }));
+  return id;
+};
+
+/** Gives the next question this answer, and resolves to that question. */
+export const answerNext = (value) =>
+  new Promise((resolve) => {
+    const stop = useQuestion.subscribe(({ question }) => {
+      if (!question) return;
+      stop();
+      question.answer(value);
+      resolve(question);
+    });
+  });
