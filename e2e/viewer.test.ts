@@ -204,7 +204,7 @@ appTest(
 appTest(
   'a large frame shows its true pixels as sharp squares at 800%',
   async (app) => {
-    const { page } = app;
+    const { page, control } = app;
     const viewer = viewerOf(app);
     const shape = { width: 2048, height: 1200 };
     // Each pixel tells where it is stored, and differs from its neighbours.
@@ -253,6 +253,22 @@ appTest(
     await viewer.zoomIs(800);
     await page.mouse.dblclick(...centre, { delay: 30 });
     await viewer.zoomIs(Math.round(100 * (box.height / shape.height)));
+
+    const touches = await app.context.newCDPSession(page);
+    const pinch = (type, ...reaches) =>
+      touches.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: reaches.map((reach, id) => ({
+          id,
+          x: centre[0] + reach,
+          y: centre[1],
+        })),
+      });
+    await pinch('touchStart', -4, 4);
+    for (let reach = 8; reach < 300; reach *= 1.3)
+      await pinch('touchMove', -reach, reach);
+    await pinch('touchEnd');
+    await control('button', /^Zoom [1-8]\d\d%$/).waitFor();
   },
 );
 

@@ -92,6 +92,40 @@ test('a slider changes the picture with no read, no new image and no render of t
   for (const spy of spies) expect(spy).not.toHaveBeenCalled();
 });
 
+test('the picture shows before the whole file is read, and stays as it is when the true range arrives', async () => {
+  const shape = { width: 1100, height: 550 };
+  const values = fill(
+    shape,
+    ({ x }) => 1000 + 100 * [0, 3, 3, 3, 4, 5, 6, 7][Math.floor(x / 137.5)],
+  );
+  // Off the stride.
+  values.set([0, 65535], 1100);
+  const file = memoryFits(shape, values);
+  const read = file.read.bind(file);
+  let finishReading;
+  const allowed = new Promise((resolve) => (finishReading = resolve));
+  file.read = async (offset, length) => {
+    if (length > 100_000) await allowed;
+    return read(offset, length);
+  };
+  const Screen = () => {
+    const { looks, fail } = useLooks([file]);
+    return (
+      looks[0] && <AdjustableFrame fileId="b" look={looks[0]} onFault={fail} />
+    );
+  };
+  const greys = () => [3, 4, 5, 6].map((x) => greyAt(x, 2));
+  await show(<Screen />);
+  expect(screen.getByText('Counting clipped pixels…')).toBeOnTheScreen();
+  const before = greys();
+  expect(new Set(before).size).toBe(4);
+
+  finishReading();
+  await screen.findByText(/Clipped high/, {}, { timeout: 30000 });
+  await act(() => new Promise((resolve) => setTimeout(resolve, 700)));
+  expect(greys()).toEqual(before);
+});
+
 test('two frames in one picture each have their own stretch', async () => {
   const frame = (sky, starAt) =>
     memoryFits(

@@ -39,7 +39,7 @@ export const ZoomButton = ({
       className="min-w-[76px] flex-row items-center justify-center gap-1 pl-2"
     >
       <Glyph name="magnify" size={18} tone="dim" />
-      <Words kind="strong">{percent}%</Words>
+      <Words kind="strong">{percent > 0 && `${percent}%`}</Words>
     </Tappable>
   );
 };
