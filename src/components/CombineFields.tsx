@@ -47,6 +47,7 @@ export const CombineFields = ({
             min={KAPPA.min}
             max={KAPPA.max}
             step={0.1}
+            disabled={disabled}
             onChange={onKappa}
           />
         </Field>

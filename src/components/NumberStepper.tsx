@@ -15,6 +15,7 @@ interface NumberStepperProps {
   min: number;
   max: number;
   step: number;
+  disabled?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -25,6 +26,7 @@ export const NumberStepper = ({
   min,
   max,
   step,
+  disabled,
   onChange,
 }: NumberStepperProps): ReactNode => {
   const { t } = useTranslation();
@@ -42,13 +44,14 @@ export const NumberStepper = ({
         <GlyphButton
           icon="minus"
           label={t('common.less', { label })}
-          disabled={value <= min}
+          disabled={disabled || value <= min}
           onPress={() => nudge(-step)}
           className={button}
         />
         <BlackInput
           label={label}
           inputMode="decimal"
+          readOnly={disabled}
           value={typed ?? formatNumber(value, 4)}
           onChangeText={(text) => {
             setTyped(text);
@@ -60,7 +63,7 @@ export const NumberStepper = ({
         <GlyphButton
           icon="plus"
           label={t('common.more', { label })}
-          disabled={value >= max}
+          disabled={disabled || value >= max}
           onPress={() => nudge(step)}
           className={button}
         />

@@ -29,10 +29,10 @@ export const SummaryCard = ({
     )}
     {figures.map(({ label, value }) => (
       <View key={label} className="flex-row justify-between gap-3">
-        <Words tone="dim" className="shrink">
+        <Words tone="dim" className="max-w-[75%]">
           {label}
         </Words>
-        <Words kind="strong" className="shrink text-right">
+        <Words kind="strong" className="flex-1 text-right">
           {value}
         </Words>
       </View>
