@@ -10,6 +10,7 @@ import { encodeRawFile } from '@/imaging/simulation/raw-file';
 import { FRAMES, needsFrames } from '../tools/compare/peers';
 import { appTest, SCREENS } from './app';
 import { eventually, keepDrawings, readCanvas } from './canvas';
+import { viewerOf } from './viewer-steps';
 
 const frameOf = (shape, valueAt, cards = {}, bitpix = 16) =>
   encodeRawFile({ channels: 1, ...shape }, fill(shape, valueAt), cards, bitpix);
@@ -24,32 +25,6 @@ const monoLight = () =>
         : 8000 + x / 10 + 400 * random.uniform(),
     { EXPTIME: 120 },
   ));
-
-const viewerOf = ({ page, disk, tap, see, control }) => {
-  const picture = page.getByRole('img', { name: /^Picture of/ });
-  return {
-    picture,
-    pixels: () => readCanvas(picture),
-    async open(contents, name = 'light.fits') {
-      await keepDrawings(page);
-      await disk.put(name, contents);
-      await disk.queuePick(name);
-      await tap('Open FITS');
-      await see(/Clipped high/);
-    },
-    async type(values) {
-      for (const [name, value] of Object.entries(values)) {
-        await control('tab', name).click();
-        await tap(`Type ${name}`);
-        await control('textbox', name).fill(String(value));
-        await tap('Done');
-      }
-    },
-    valueOf: async (name) =>
-      Number((await control('tab', name).innerText()).split('\n').at(-1)),
-    zoomIs: (percent) => control('button', `Zoom ${percent}%`).waitFor(),
-  };
-};
 
 const assertNear = (actual, expected, tolerance, what = '') =>
   assert.ok(

@@ -14,7 +14,7 @@ export interface Clipping {
   high: number;
 }
 
-export interface FullPass {
+interface FullPass {
   /** The mean of each block. Its range is the whole frame's. */
   picture: Picture;
   clipping: Clipping;

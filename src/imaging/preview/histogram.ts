@@ -2,7 +2,7 @@ import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, sampleCount } from './distribution';
 import type { ChannelScale, Stretch } from './stretch';
 
-export const HISTOGRAM_BINS = 256;
+const HISTOGRAM_BINS = 256;
 
 /** The part of 0–1 that a histogram covers. */
 export interface Axis {

@@ -12,7 +12,7 @@ import type { Texture } from './texture';
 import { packTexture } from './texture';
 
 /** What a few rows tell. Its statistics stand: single pixels have the noise that shows at 100%. */
-export interface FirstLook {
+interface FirstLook {
   texture: Texture;
   channels: Distribution[];
   /** Of the samples taken; the frame's own may be wider. */
@@ -20,7 +20,7 @@ export interface FirstLook {
 }
 
 /** What only every pixel tells. */
-export interface FullLook {
+interface FullLook {
   texture: Texture;
   range: Range;
   clipping: Clipping;

@@ -17,7 +17,7 @@ export interface Stretch extends WhiteBalance {
 
 export type StretchKey = Exclude<keyof Stretch, 'fromZero'>;
 
-export const GAIN_KEYS = ['wbR', 'wbG', 'wbB'] as const;
+const GAIN_KEYS = ['wbR', 'wbG', 'wbB'] as const;
 
 export const GAMMA = { min: 0.2, max: 5 } as const;
 export const GAIN = { min: 0.25, max: 4 } as const;

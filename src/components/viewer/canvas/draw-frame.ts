@@ -42,7 +42,7 @@ half4 main(float2 at) {
   return half4(half3(mix(upper, lower, part.y)), 1.0);
 }`)!;
 
-export interface Scene {
+interface Scene {
   overview: Layer;
   /** Full-resolution pixels, drawn over the overview from the zoom `tilesFrom` up. */
   tiles: Layer[];

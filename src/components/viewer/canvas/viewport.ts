@@ -1,5 +1,5 @@
 /** 800%: eight points to a side of a frame's pixel. */
-export const MOST_ZOOM = 8;
+const MOST_ZOOM = 8;
 
 interface Size {
   width: number;
