@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { LANGUAGES } from '@/i18n';
 import { KAPPA } from '@/imaging/combine-method';
+import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
 
 import { createRecordStore } from './record-store';
 
@@ -21,7 +22,7 @@ const FIRST_LAUNCH: Settings = {
   id: 'app',
   language: getLocales()[0].languageCode === 'zh' ? 'zh' : 'en',
   defaultGamma: 1,
-  autoTarget: 0.15,
+  autoTarget: AUTO_TARGET.initial,
   defaultKappa: KAPPA.initial,
   memoryGuard: true,
 };

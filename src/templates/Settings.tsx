@@ -10,11 +10,13 @@ import { Page } from '@/components/Page';
 import { Words } from '@/components/Words';
 import { LANGUAGES } from '@/i18n';
 import { KAPPA } from '@/imaging/combine-method';
+import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
+import { GAMMA } from '@/imaging/preview/stretch';
 import { useSetting } from '@/stores/settings.store';
 
 const NUMBERS = {
-  defaultGamma: { min: 0.2, max: 5, step: 0.1 },
-  autoTarget: { min: 0.05, max: 0.4, step: 0.01 },
+  defaultGamma: { ...GAMMA, step: 0.1 },
+  autoTarget: { min: AUTO_TARGET.min, max: AUTO_TARGET.max, step: 0.01 },
   defaultKappa: { min: KAPPA.min, max: KAPPA.max, step: 0.1 },
 };
 
