@@ -80,7 +80,7 @@ appTest('acceptance 9: full stack', async (app) => {
 appTest('acceptance 10: cancel', async (app) => {
   await startSlowly(app);
   assert.notDeepEqual(await ownFiles(app.disk), []);
-  await app.tap('Cancel');
+  await app.control('button', 'Cancel').dblclick({ delay: 80 });
   await app.control('button', 'Start').waitFor();
   assert.deepEqual(await ownFiles(app.disk), []);
   await app.tap('Back');

@@ -1,14 +1,16 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
+import { majorityOf } from '@/imaging/masters/majority';
+import { sameWords } from '@/imaging/matching/traits';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
+import type { ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
 
 import { explainRefusal } from './files';
 import type { FrameSource } from './frame-sources';
 import { chooseFrames } from './frame-sources';
-import { forgetFiles } from './housekeeping';
+import { setupOf } from './project-setup';
 import { editProject } from './projects';
 
 /** What the header shows a frame to be, if not a single light. */
@@ -26,13 +28,66 @@ export const otherKindOf = ({
     : null;
 };
 
-const isSingleLight = (file: FileRecord | undefined): boolean =>
-  !!file && !otherKindOf(file.info);
+interface Arrival {
+  lights: ProjectRecord['lights'];
+  notice: Phrase | null;
+}
 
-/**
- * Resolves to why any file was not added. Beside single lights, calibration
- * frames and earlier stacks come unticked or, from a folder, not at all.
- */
+/** A night's folder holds more than one stack's frames: only its single lights come, ticked if of one filter. */
+const admitFolder = (
+  fresh: FileRecord[],
+  singles: FileRecord[],
+  ticked: FileRecord[],
+): Arrival => {
+  const filter = majorityOf(
+    (ticked.length > 0 ? ticked : singles).map(({ info }) => info.filter),
+    sameWords,
+  );
+  const lights = singles.map(({ id, info }) => ({
+    fileRefId: id,
+    included: !filter || !info.filter || sameWords(info.filter, filter),
+  }));
+  const count = fresh.length - singles.length;
+  if (filter && lights.some(({ included }) => !included))
+    return {
+      lights,
+      notice: { key: 'projects.lights.otherFilters', values: { filter } },
+    };
+  return {
+    lights,
+    notice:
+      count > 0 ? { key: 'projects.lights.leftOut', values: { count } } : null,
+  };
+};
+
+const admit = (
+  project: ProjectRecord,
+  found: FileRecord[],
+  source: FrameSource,
+): Arrival => {
+  const held = new Set(project.lights.map(({ fileRefId }) => fileRefId));
+  const fresh = found.filter(({ id }) => !held.has(id));
+  if (fresh.length === 0 && found.length > 0)
+    return { lights: [], notice: { key: 'projects.lights.alreadyIn' } };
+  const { included: ticked } = setupOf(project);
+  // Where no header says single light, the capture program has mislabelled them all.
+  const anySingle = [...ticked, ...fresh].some(
+    ({ info }) => !otherKindOf(info),
+  );
+  const belongs = ({ info }: FileRecord): boolean =>
+    !anySingle || !otherKindOf(info);
+  return source === 'folder'
+    ? admitFolder(fresh, fresh.filter(belongs), ticked)
+    : {
+        lights: fresh.map((file) => ({
+          fileRefId: file.id,
+          included: belongs(file),
+        })),
+        notice: null,
+      };
+};
+
+/** Resolves to the reasons why files could not be read. */
 export const addLights = async (
   id: string,
   source: FrameSource,
@@ -40,33 +95,10 @@ export const addLights = async (
   const intake = await chooseFrames(source, 'light');
   const project = projectRecords.find(id);
   if (!intake || !project) return [];
-  const held = new Set(project.lights.map(({ fileRefId }) => fileRefId));
-  const fresh = intake.records.filter((file) => !held.has(file.id));
-  const anySingle = [...held, ...fresh.map((file) => file.id)]
-    .map(fileRecords.find)
-    .some(isSingleLight);
-  const belongs = (file: FileRecord): boolean =>
-    !anySingle || isSingleLight(file);
-  const added = source === 'folder' ? fresh.filter(belongs) : fresh;
-  const count = fresh.length - added.length;
-
-  if (added.length > 0) {
-    editProject(id, ({ lights }) => ({
-      lights: [
-        ...lights,
-        ...added.map((file) => ({
-          fileRefId: file.id,
-          included: belongs(file),
-        })),
-      ],
-    }));
-  }
-  if (count > 0) {
-    showNotice({ key: 'projects.lights.leftOut', values: { count } });
-    await forgetFiles(fresh.map((file) => file.id));
-  } else if (fresh.length === 0 && intake.records.length > 0) {
-    showNotice({ key: 'projects.lights.alreadyIn' });
-  }
+  const { lights, notice } = admit(project, intake.records, source);
+  if (lights.length > 0)
+    editProject(id, () => ({ lights: [...project.lights, ...lights] }));
+  if (notice) showNotice(notice);
   return intake.refused.map(explainRefusal);
 };
 

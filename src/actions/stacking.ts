@@ -49,13 +49,14 @@ const stack = async (
   };
 };
 
-// Long enough to see the count reach its end.
-const FINISHED_MS = 600;
+// Long enough to see the count reach its end, and for a double tap on Cancel not to land on Start.
+const linger = (): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, 500));
+
+const watched = (): boolean => useStackRun.getState().watched;
 
 const present = async (name: string, fileId: string): Promise<void> => {
-  const watched = (): boolean => useStackRun.getState().watched;
-  if (watched())
-    await new Promise((resolve) => setTimeout(resolve, FINISHED_MS));
+  if (watched()) await linger();
   if (watched()) showInViewer(fileId);
   else showNotice({ key: 'projects.progress.finished', values: { name } });
 };
@@ -93,6 +94,7 @@ const run = async (project: ProjectRecord): Promise<void> => {
         ? { status: 'draft' }
         : { status: 'failed', error: explainFault(error) },
     );
+    if (controller.signal.aborted && watched()) await linger();
   } finally {
     useStackRun.setState({ run: null });
   }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinFacts } from '@/helpers/format';
+
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
@@ -16,6 +18,8 @@ interface RowCardProps {
   chip?: ReactNode;
   /** Chips, at the end of the part that is tapped. */
   status?: ReactNode;
+  /** What the chips say, for screen readers, which hear no text inside a button. */
+  spoken?: (string | null | false)[];
   /** Controls of their own, before and after the part that is tapped. */
   before?: ReactNode;
   after?: ReactNode;
@@ -31,6 +35,7 @@ export const RowCard = ({
   children,
   chip,
   status,
+  spoken = [],
   before,
   after,
   onPress,
@@ -68,7 +73,7 @@ export const RowCard = ({
       {onPress ? (
         <Tappable
           label={title}
-          accessibilityHint={detail}
+          accessibilityHint={joinFacts([detail ?? null, ...spoken])}
           onPress={onPress}
           className={BODY}
         >

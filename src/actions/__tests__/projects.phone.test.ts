@@ -108,6 +108,23 @@ describe('lights', () => {
     );
   });
 
+  test('from a folder of several filters are ticked for one of them', async () => {
+    const id = addProject('M 27');
+    ['R', 'G', 'G'].forEach((FILTER, n) =>
+      putFrame(`night/${n}.fits`, { FILTER }),
+    );
+    files.queueFolderPick('night');
+    await addLights(id, 'folder');
+    expect(lightsOf(id).map(([, included]) => included)).toEqual([
+      false,
+      true,
+      true,
+    ]);
+    expect(say(useNotice.getState().notice.phrase)).toBe(
+      'Only the lights through filter G are ticked',
+    );
+  });
+
   test('picked by hand are all listed, once, with the doubtful unticked', async () => {
     const id = addProject('M 27');
     const night = putNight();

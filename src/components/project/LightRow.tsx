@@ -58,6 +58,7 @@ export const LightRow = ({
         info.filter,
       ])}
       picture={<FrameThumbnail fileId={file.id} size={40} />}
+      spoken={[stale && t('files.access.stale'), remark && say(remark)]}
       before={
         <TickBox
           label={t('projects.lights.include', { name })}

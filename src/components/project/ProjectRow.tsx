@@ -42,6 +42,7 @@ export const ProjectRow = ({
   );
   const resultFile = useFileRecord(project.result?.fileRefId);
   const result = resultFile?.accessState === 'ok' ? resultFile : undefined;
+  const unsaved = !!result && isUnsaved(result);
   const cover = result?.id ?? lights[0]?.fileRefId;
 
   return (
@@ -66,11 +67,15 @@ export const ProjectRow = ({
             label={joinFacts([t(`projects.status.${status}`), progress])}
             tone={TONES[status]}
           />
-          {result && isUnsaved(result) && (
+          {unsaved && (
             <DotChip label={t('projects.result.unsaved')} tone="warn" />
           )}
         </View>
       }
+      spoken={[
+        t(`projects.status.${status}`),
+        unsaved && t('projects.result.unsaved'),
+      ]}
       after={
         <>
           <GlyphButton

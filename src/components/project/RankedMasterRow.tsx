@@ -61,6 +61,10 @@ export const RankedMasterRow = ({
           {file.accessState === 'stale' && <AccessChip state="stale" />}
         </View>
       }
+      spoken={[
+        chosen && t('projects.slot.inUse'),
+        ...(judged ? match.reasons.map(say) : []),
+      ]}
       onPress={onPress}
     />
   );

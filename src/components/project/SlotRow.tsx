@@ -73,6 +73,7 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
         <Glyph name={FRAME_GLYPHS[type]} tone={filled ? 'ink' : 'dim'} />
       }
       chip={chip()}
+      spoken={match?.reasons.map(say)}
       after={
         wanting && (
           <Tappable

@@ -31,6 +31,7 @@ export const projects = {
     skipped: 'Skipped last time. {{reason}}',
     leftOut_one: '{{count}} calibration frame or stack left out',
     leftOut_other: '{{count}} calibration frames or stacks left out',
+    otherFilters: 'Only the lights through filter {{filter}} are ticked',
     alreadyIn: 'Already in this project',
     willSkip: '{{name}} will be skipped. {{reason}}',
     willSkipMany:
@@ -56,6 +57,7 @@ export const projects = {
       differs: 'Differs',
       'other-size': 'Different size',
     },
+    inUse: 'In use',
     noMatch: 'No match',
     spare: 'Not needed with a dark',
     calibrated: 'The lights are already calibrated',
