@@ -8,7 +8,7 @@ import { inspectMasters } from '@/imaging/calibration/masters';
 import type { CalibrationPlan } from '@/imaging/calibration/plan';
 import { planCalibration } from '@/imaging/calibration/plan';
 import type { Job } from '@/imaging/job';
-import { measureFlatness } from '@/imaging/measure/flatness';
+import { measureSkyFlatness } from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
 import type { FileRecord } from '@/stores/files.store';
 
@@ -55,7 +55,7 @@ const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {
   const frame = await inspectFrame(file);
   return {
     hotPixels: await countHotPixels(frame, job),
-    flatness: await measureFlatness(frame, job),
+    flatness: await measureSkyFlatness(frame, job),
   };
 };
 

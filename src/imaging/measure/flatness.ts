@@ -6,6 +6,7 @@ import { median } from '@/imaging/statistics';
 const PATCH_SHARE = 0.1;
 const MOST_ROWS = 24;
 const MOST_COLUMNS = 128;
+const AROUND_CENTRE = [0.27, 0.5, 0.73];
 
 const mean = (values: number[]): number =>
   values.reduce((a, b) => a + b) / values.length;
@@ -40,16 +41,41 @@ const patchLevels = async (
   return patches.map((cells) => mean(cells.map(median)));
 };
 
+const cornersOver = async (
+  frame: OpenFrame,
+  centre: number,
+  job: Job,
+): Promise<number | null> => {
+  const corners = mean([
+    ...(await patchLevels(frame, 0, [0, 1], job)),
+    ...(await patchLevels(frame, 1, [0, 1], job)),
+  ]);
+  return centre > 0 && corners === corners ? corners / centre : null;
+};
+
 /** The corners' level as a share of the centre's; null where the centre has no light. */
 export const measureFlatness = (
   frame: Frame,
   job: Job,
 ): Promise<number | null> =>
+  withFrame(frame, async (open) =>
+    cornersOver(open, mean(await patchLevels(open, 0.5, [0.5], job)), job),
+  );
+
+/**
+ * The same for a light, whose target sits in the centre. The sky there is the
+ * darkest pair of patches facing each other across it, in which a gradient cancels.
+ */
+export const measureSkyFlatness = (
+  frame: Frame,
+  job: Job,
+): Promise<number | null> =>
   withFrame(frame, async (open) => {
-    const centre = mean(await patchLevels(open, 0.5, [0.5], job));
-    const corners = mean([
-      ...(await patchLevels(open, 0, [0, 1], job)),
-      ...(await patchLevels(open, 1, [0, 1], job)),
-    ]);
-    return centre > 0 && corners === corners ? corners / centre : null;
+    const levels: number[] = [];
+    for (const down of AROUND_CENTRE)
+      levels.push(...(await patchLevels(open, down, AROUND_CENTRE, job)));
+    const pairs = levels.map(
+      (level, i) => (level + levels[levels.length - 1 - i]!) / 2,
+    );
+    return cornersOver(open, Math.min(...pairs), job);
   });

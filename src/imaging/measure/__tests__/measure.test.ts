@@ -5,7 +5,10 @@ import { inspectFrame, withFrame } from '@/fits/frame';
 import { MemoryFile } from '@/fits/memory-file';
 import { calibrateLight } from '@/imaging/calibration/calibrate-light';
 import { createJob } from '@/imaging/job';
-import { measureFlatness } from '@/imaging/measure/flatness';
+import {
+  measureFlatness,
+  measureSkyFlatness,
+} from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
 import { surveyFrame } from '@/imaging/measure/survey';
 import { expose } from '@/imaging/simulation/sensor';
@@ -43,6 +46,24 @@ test.each([null, 'RGGB'])(
     expect(flatnessAfter).toBeCloseTo(1, 2);
   },
 );
+
+test('a nebula in the centre is not taken for vignetting', async () => {
+  const night = createNight({ width: 720, height: 480 }, { nebula: true });
+  const [light, calibrated] = [night.shoot(), new MemoryFile('out.fits')];
+  await calibrateLight(
+    light,
+    { dark: night.dark(), flat: night.flat() },
+    calibrated,
+    job,
+  );
+  const [before, after] = await Promise.all(
+    [light, calibrated].map(async (file) =>
+      measureSkyFlatness(await inspectFrame(file), job),
+    ),
+  );
+  expect(before).toBeLessThan(0.9);
+  expect(after).toBeCloseTo(1, 2);
+});
 
 test('the shot noise of a bright nebula makes no hot pixels', async () => {
   const night = createNight(
