@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+
+import { readWhole } from '@testing/frames';
+
+import { findText } from '@/fits/cards';
+import { MemoryFile } from '@/fits/memory-file';
+import { i18n } from '@/i18n';
+
+import { appTest, SCREENS } from './app';
+
+// Controls that are too small for a glove, have no name, or run off the side.
+const FIND_BAD_CONTROLS = `[...document.querySelectorAll('button, input, [role=tab], [role=radio], [role=checkbox]')]
+  .filter((node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'))
+  .filter((node) => {
+    const { left, right, width, height } = node.getBoundingClientRect();
+    return !node.ariaLabel || width < 43.5 || height < 43.5 || left < -1 || right > innerWidth + 1;
+  })
+  .map((node) => node.ariaLabel ?? node.outerHTML.slice(0, 200))`;
+
+/** The README's walk. Its screenshots land in e2e/output. */
+const firstNight = (size, language) => async (app) => {
+  const { page, disk, tap, goTo, see, control } = app;
+  const t = i18n.getFixedT(language);
+  const startOf = (key) =>
+    new RegExp(`^${t(key, { count: 1 }).split(/[\d{]/)[0]}`);
+  const pictureShown = () => see(startOf('viewer.clipped.high'));
+  let step = 10;
+  const look = async (name) => {
+    // Thumbnails and fades.
+    await page.waitForTimeout(500);
+    await app.shoot(`${size}-${language}-${step++}-${name}`);
+    assert.deepEqual(await page.evaluate(FIND_BAD_CONTROLS), [], name);
+    assert.doesNotMatch(
+      await page.locator('body').innerText(),
+      /NaN|undefined|Infinity|{{/,
+    );
+  };
+  const save = async (path) => {
+    disk.queueSave(path);
+    await tap(t('common.save'));
+    await see(t('files.saved', { name: path }));
+  };
+
+  await look('empty');
+  await tap(t('library.samples'));
+  await pictureShown();
+  await look('viewer');
+  await tap(t('common.back'));
+  await look('library');
+
+  await goTo(t('common.rail.masters'));
+  await look('no-masters');
+  for (const type of ['bias', 'dark', 'flat']) {
+    await tap(t('masters.new'));
+    await tap(t('files.source.library'));
+    await tap(`${t(`common.type.${type}`)} ×5`);
+    if (type === 'flat') await look('from-library');
+    await tap(t('files.fromLibrary.add', { count: 5 }));
+    await see(t('masters.builder.ticked', { ticked: 5, total: 5 }));
+    if (type === 'flat') await look('builder');
+    await tap(t('masters.builder.build'));
+    await see(
+      t(
+        type === 'flat'
+          ? 'masters.figures.falloff'
+          : 'masters.figures.hotPixels',
+      ),
+    );
+    if (type === 'flat') await look('built');
+    await save(`${type}.fits`);
+  }
+  await look('masters');
+
+  await goTo(t('common.rail.stacks'));
+  await tap(t('projects.new'));
+  await control('textbox', t('common.name')).fill('猎户座 🔭 "M42" 1/2 50%');
+  await tap(t('common.done'));
+  await look('new-project');
+  await tap(t('files.source.library'));
+  await tap(t('files.fromLibrary.add', { count: 6 }));
+  await see(/\(.+ − .+\) \/ /);
+  await look('project');
+  await tap(t('projects.start.label'));
+  await pictureShown();
+  await look('result');
+  await save('stack.fits');
+  await tap(t('common.back'));
+  await tap(t('common.back'));
+  await look('stacks');
+  await goTo(t('common.rail.settings'));
+  await look('settings');
+
+  const { info, cards } = await readWhole(
+    new MemoryFile('stack.fits', await disk.read('stack.fits')),
+  );
+  assert.deepEqual(
+    [
+      info.channels,
+      info.combinedCount,
+      findText(cards, 'CALIBDRK'),
+      findText(cards, 'CALIBFLT'),
+    ],
+    [3, 6, 'dark.fits', 'flat.fits'],
+  );
+};
+
+for (const [size, screen] of Object.entries(SCREENS)) {
+  for (const locale of ['en', 'zh']) {
+    appTest(
+      `the sample night, from first launch to a saved stack: ${size}, ${locale}`,
+      firstNight(size, locale),
+      { screen, locale },
+    );
+  }
+}
