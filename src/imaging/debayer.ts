@@ -49,28 +49,30 @@ export function debayerTile(
   const last = held.width - 1;
   const before = mirror(start - 1, held.width);
   const beyond = mirror(last + 1, held.width);
-  const heldRow = (y: number): Float32Array =>
-    mosaic.subarray(held.width * mirror(tile.y - held.y + y, held.height));
+  const rowStart = (y: number): number =>
+    held.width * mirror(tile.y - held.y + y, held.height);
+  const redRows = pattern.indexOf('R') >> 1;
+  const greenParity = pattern[0] === 'G' ? 0 : 1;
 
   for (let y = 0; y < height; y++) {
-    const above = heldRow(y - 1);
-    const row = heldRow(y);
-    const below = heldRow(y + 1);
-    const colours = (tile.y + y) & 1 ? pattern.slice(2) : pattern.slice(0, 2);
+    const above = rowStart(y - 1);
+    const row = rowStart(y);
+    const below = rowStart(y + 1);
+    const hasRed = ((tile.y + y) & 1) === redRows;
     // Of red and blue, the one that this row records and the one that it lacks.
-    const own = planes[colours.includes('R') ? 0 : 2]!;
-    const other = planes[colours.includes('R') ? 2 : 0]!;
-    let onGreen = colours[tile.x & 1] === 'G';
+    const own = planes[hasRed ? 0 : 2]!;
+    const other = planes[hasRed ? 2 : 0]!;
+    let onGreen = ((tile.x + tile.y + y) & 1) === greenParity;
     // The window slides, so each pixel is read once for each of three rows.
-    let left = row[before]!;
-    let leftPair = above[before]! + below[before]!;
-    let centre = row[start]!;
-    let pair = above[start]! + below[start]!;
+    let left = mosaic[row + before]!;
+    let leftPair = mosaic[above + before]! + mosaic[below + before]!;
+    let centre = mosaic[row + start]!;
+    let pair = mosaic[above + start]! + mosaic[below + start]!;
     let next = start;
     for (let out = y * width, end = out + width; out < end; out++) {
       next = next < last ? next + 1 : beyond;
-      const right = row[next]!;
-      const rightPair = above[next]! + below[next]!;
+      const right = mosaic[row + next]!;
+      const rightPair = mosaic[above + next]! + mosaic[below + next]!;
       if (onGreen) {
         green[out] = centre;
         own[out] = (left + right) / 2;

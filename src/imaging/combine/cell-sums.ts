@@ -1,6 +1,15 @@
 import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, decodeByView } from '@/fits/samples';
 
+/** The pixels that are not missing in one cell of the 2×2 mosaic. */
+export interface CellSum {
+  sum: number;
+  count: number;
+}
+
+/** One row's even columns, then its odd ones. */
+export type ColumnSums = CellSum[];
+
 export interface StoredRows {
   bytes: Uint8Array;
   encoding: SampleEncoding;
@@ -29,47 +38,76 @@ function addPairs(
   sums[1]! += 256 * (highs >>> 16) + (lows >>> 16) - 32768 * (to - from);
 }
 
-/** For each row: the sums of its even and of its odd columns, then how many of each are not missing. */
+function sumPairs(
+  bytes: Uint8Array,
+  { bzero, bscale }: SampleEncoding,
+): ColumnSums {
+  'worklet';
+  const count = bytes.length / 4;
+  const pairs = new Int32Array(bytes.buffer, bytes.byteOffset, count);
+  const sums = [0, 0];
+  for (let from = 0; from < count; from += 256)
+    addPairs(pairs, from, Math.min(count, from + 256), sums);
+  return sums.map((sum) => ({ sum: bscale * sum + bzero * count, count }));
+}
+
+/** Null for a row with a missing pixel. */
+function sumFloats(
+  bytes: Uint8Array,
+  { bzero, bscale }: SampleEncoding,
+): ColumnSums | null {
+  'worklet';
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let even = 0;
+  let odd = 0;
+  for (let at = 0, end = bytes.length; at < end; at += 8) {
+    even += view.getFloat32(at);
+    odd += view.getFloat32(at + 4);
+  }
+  const count = bytes.length / 8;
+  return Number.isFinite(even + odd)
+    ? [even, odd].map((sum) => ({ sum: bscale * sum + bzero * count, count }))
+    : null;
+}
+
+function sumPresent(
+  bytes: Uint8Array,
+  encoding: SampleEncoding,
+  values: Float64Array,
+): ColumnSums {
+  'worklet';
+  decodeByView(bytes, encoding, values);
+  return [0, 1].map((column) => {
+    let sum = 0;
+    let count = 0;
+    for (let x = column; x < values.length; x += 2) {
+      const value = values[x]!;
+      if (value === value) {
+        sum += value;
+        count++;
+      }
+    }
+    return { sum, count };
+  });
+}
+
 export function* sumColumns({
   bytes,
   encoding,
   width,
-}: StoredRows): Generator<void, number[][]> {
+}: StoredRows): Generator<void, ColumnSums[]> {
   'worklet';
-  const { bitpix, bzero, bscale, blank } = encoding;
+  const { bitpix, blank } = encoding;
   const rowBytes = width * bytesPerSample(bitpix);
   const values = new Float64Array(width);
-  const rows: number[][] = [];
+  const rows: ColumnSums[] = [];
   for (let start = 0; start < bytes.length; start += rowBytes) {
-    const row = [0, 0, 0, 0];
-    if (bitpix === 16 && blank === null && width % 2 === 0) {
-      const count = width / 2;
-      const pairs = new Int32Array(bytes.buffer, start, count);
-      for (let from = 0; from < count; from += 256)
-        addPairs(pairs, from, Math.min(count, from + 256), row);
-      rows.push([
-        bscale * row[0]! + bzero * count,
-        bscale * row[1]! + bzero * count,
-        count,
-        count,
-      ]);
-    } else {
-      decodeByView(bytes.subarray(start, start + rowBytes), encoding, values);
-      for (let column = 0; column < 2; column++) {
-        let sum = 0;
-        let count = 0;
-        for (let x = column; x < width; x += 2) {
-          const value = values[x]!;
-          if (value === value) {
-            sum += value;
-            count++;
-          }
-        }
-        row[column] = sum;
-        row[column + 2] = count;
-      }
-      rows.push(row);
-    }
+    const row = bytes.subarray(start, start + rowBytes);
+    let sums: ColumnSums | null = null;
+    if (width % 2 === 0 && bitpix === 16 && blank === null)
+      sums = sumPairs(row, encoding);
+    if (width % 2 === 0 && bitpix === -32) sums = sumFloats(row, encoding);
+    rows.push(sums ?? sumPresent(row, encoding, values));
     yield;
   }
   return rows;

@@ -3,13 +3,7 @@ import { readStoredRows, withFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
-import type { StoredRows } from './cell-sums';
-
-/** The pixels that are not missing in one cell of the 2×2 mosaic. */
-export interface CellSum {
-  sum: number;
-  count: number;
-}
+import type { CellSum, ColumnSums, StoredRows } from './cell-sums';
 
 const SAMPLES_PER_READ = 500_000;
 
@@ -23,7 +17,7 @@ export const sumCells = (frame: Frame, job: Job): Promise<CellSum[]> =>
       count: 0,
     }));
     for (let plane = 0; plane < channels; plane++) {
-      const parts: number[][][] = [];
+      const parts: ColumnSums[][] = [];
       await inLanes(
         Math.ceil(height / step),
         lanesFor(job.pool.threads),
@@ -44,8 +38,8 @@ export const sumCells = (frame: Frame, job: Job): Promise<CellSum[]> =>
       parts.flat().forEach((row, y) => {
         for (const column of [0, 1]) {
           const cell = cells[4 * plane + 2 * (y & 1) + column]!;
-          cell.sum += row[column]!;
-          cell.count += row[column + 2]!;
+          cell.sum += row[column]!.sum;
+          cell.count += row[column]!.count;
         }
       });
     }

@@ -3,6 +3,7 @@ import type { Bitpix, FrameShape } from '@/fits/shape';
 import type { CombineMethod } from '@/imaging/combine-method';
 import { lanesFor } from '@/imaging/pool/lanes';
 
+import { DIALECT } from './kernels/samples';
 import { READS_AT_ONCE } from './load-strip';
 import { readAheadBytes } from './read-ahead';
 import { SAMPLES_PER_STEP } from './strip';
@@ -35,9 +36,12 @@ export interface Strips {
 }
 
 const WORST_LAYOUT: Layout = { spread: Infinity, calibratesApart: true };
-const BUDGET_BYTES = 150e6;
-/** Buffers that are done with, but that the engine has yet to collect. */
-const GARBAGE_BYTES = 48e6;
+const BUDGET_BYTES = 140e6;
+/** Each thread's own heap, and the buffers that it is done with but has yet to collect. */
+const RUNTIME_BYTES = {
+  jit: { main: 104e6, worker: 56e6 },
+  interpreter: { main: 32e6, worker: 24e6 },
+}[DIALECT];
 const TABLE_BYTES = 8 * 65536;
 
 // Small strips stay in the processor's cache and end soon after a cancel; too few rows cost a read each.
@@ -108,7 +112,8 @@ export const planStrips = (load: CombineLoad, layout: Layout): Strips => {
 
 /** The most that `combineFrames` holds at once, however the frames turn out to be shifted. */
 export const estimateCombineBytes = (load: CombineLoad): number =>
-  GARBAGE_BYTES +
+  RUNTIME_BYTES.main +
+  (load.threads > 1 ? load.threads * RUNTIME_BYTES.worker : 0) +
   Math.max(
     Math.min(BUDGET_BYTES, heldBytes(load, WORST_LAYOUT, wantedStrips(load))),
     heldBytes(load, WORST_LAYOUT, { rows: 1, lanes: 1 }),
