@@ -39,7 +39,7 @@ const WORST_LAYOUT: Layout = { spread: Infinity, calibratesApart: true };
 const BUDGET_BYTES = 140e6;
 /** Each thread's own heap, and the buffers that it is done with but has yet to collect. */
 const RUNTIME_BYTES = {
-  jit: { main: 104e6, worker: 56e6 },
+  jit: { main: 104e6, worker: 40e6 },
   interpreter: { main: 32e6, worker: 24e6 },
 }[DIALECT];
 const TABLE_BYTES = 8 * 65536;
