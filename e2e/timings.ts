@@ -6,7 +6,7 @@ import { join, resolve } from 'node:path';
 
 import { namesIn, syntheticFiles } from '../tools/bench/frames';
 import { openApp, stopBrowser } from './app';
-import { chooseMasterFile, newProject } from './project-steps';
+import { addLights, chooseMasterFile, newProject } from './project-steps';
 
 const SENSOR = { width: 4144, height: 2822, bitpix: 16, pattern: null };
 const folder = mkdtempSync(join(tmpdir(), 'fieldstack-timings-'));
@@ -92,9 +92,61 @@ const stack = async (app) => {
   ]);
 };
 
+/** The gaps between the frames that the page draws during `gesture`. */
+const printSmoothness = async ({ page }, name, gesture) => {
+  await page.evaluate(`{
+    window.drawn = [];
+    const note = (time) => { drawn.push(time); requestAnimationFrame(note); };
+    requestAnimationFrame(note);
+  }`);
+  await gesture();
+  const times = await page.evaluate('drawn');
+  const gaps = times
+    .slice(1)
+    .map((time, n) => time - times[n])
+    .sort((a, b) => a - b);
+  const [usual, longest] = [gaps[gaps.length >> 1], gaps.at(-1)].map(
+    Math.round,
+  );
+  console.log(`| ${name} | ${usual} ms a frame, at most ${longest} | | |`);
+};
+
+const sliderDrag = async (app) => {
+  const { page, disk, tap, see, control } = app;
+  disk.queuePick(...(await putFrames(app, { kind: 'light', pattern: 'RGGB' })));
+  await tap('Open FITS');
+  await see(/Clipped high/);
+  await control('tab', 'Gamma').click();
+  const { x, y, width, height } = await control(
+    'slider',
+    'Gamma',
+  ).boundingBox();
+  await page.mouse.move(x + 0.2 * width, y + height / 2);
+  await page.mouse.down();
+  await printSmoothness(app, 'Dragging Gamma on 12 MP Bayer', () =>
+    page.mouse.move(x + 0.8 * width, y + height / 2, { steps: 60 }),
+  );
+};
+
+const longList = async (app) => {
+  const lights = await putFrames(app, {
+    kind: 'light',
+    count: 500,
+    width: 320,
+    height: 200,
+  });
+  await newProject(app, 'Timing');
+  const adding = await seconds(() => addLights(app, lights));
+  console.log(`| Adding 500 lights | ${adding.toFixed(2)} s | | |`);
+  await app.control('checkbox', `Include ${lights[0]}`).hover();
+  await printSmoothness(app, 'Scrolling through them', async () => {
+    for (let turn = 0; turn < 60; turn++) await app.page.mouse.wheel(0, 200);
+  });
+};
+
 const main = async () => {
   console.log('| Job | Screens | Runner | Ratio |\n| --- | --- | --- | --- |');
-  for (const job of [master, stack]) {
+  for (const job of [master, stack, sliderDrag, longList]) {
     const app = await openApp();
     await job(app);
     if (app.problems.length > 0) throw new Error(app.problems.join('\n'));
