@@ -154,5 +154,3 @@ export const fileDialogs = (page: Page) => {
     clearAppFiles: () => onDisk('clearAppFiles'),
   };
 };
-
-export type FileDialogs = ReturnType<typeof fileDialogs>;

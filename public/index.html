@@ -16,6 +16,9 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid green;
+      }
     </style>
   </head>
   <body>

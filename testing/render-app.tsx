@@ -23,5 +23,7 @@ export const renderApp = async (initialUrl = '/') => {
   renderRouter('./app', { initialUrl });
   // The router's helper fakes the timers, which jobs need.
   jest.useRealTimers();
+  // Jobs and lists update the screen in their own time, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button', {}, { timeout: 30000 });
 };

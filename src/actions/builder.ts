@@ -172,17 +172,11 @@ export const buildDraft = async (): Promise<void> => {
   };
   await reporting(async () => {
     const name = unusedMasterName(defaultMasterName(type, recipe.frames));
-    const { record, result } = await withProgress(async (job) => {
-      const output = await writeOutput(name, 'temporary', (sink) =>
+    const { record, result } = await withProgress((job) =>
+      writeOutput(name, 'temporary', job, (sink) =>
         buildMaster(recipe, sink, job),
-      );
-      // A cancel that came while the file was being closed still counts.
-      await job.checkpoint().catch(async (error: unknown) => {
-        await forgetFiles([output.record.id]);
-        throw error;
-      });
-      return output;
-    });
+      ),
+    );
     const builtId = addMaster(record, type, { name, ...result });
     setState({ builtId });
     if (getState().onScreen) router.push(`/master/${builtId}?built=1`);

@@ -71,6 +71,7 @@ export const previewCalibration = async (
   const { record, result } = await writeOutput(
     light.displayName,
     'temporary',
+    job,
     (sink) =>
       calibrateLight(raw, masterFilesOf(masters), sink, {
         ...job,

@@ -125,8 +125,9 @@ const putRecords = (read: ReadFile[]): FileRecord[] => {
 /** The record of one file, or a Fault that says why it cannot be opened. */
 export const registerFile = async (
   location: FileLocation,
+  info?: FrameInfo,
 ): Promise<FileRecord> =>
-  putRecords([{ ...location, info: await readInfoAt(location) }])[0]!;
+  putRecords([{ ...location, info: info ?? (await readInfoAt(location)) }])[0]!;
 
 export const registerFiles = async (
   locations: FileLocation[],

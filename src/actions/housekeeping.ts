@@ -1,5 +1,6 @@
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
+import { useBuilder } from '@/stores/builder.store';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import { fileIdsOfProject, projectRecords } from '@/stores/projects.store';
@@ -22,12 +23,13 @@ export const releaseUnusedFiles = async (
     await files.releaseAllBut(fileRecords.all(), dropped).catch(() => {});
 };
 
-/** Drops those of these file records that the Library, masters and projects do not use. */
+/** Drops those of these file records that the Library, masters, projects and the builder do not use. */
 export const forgetFiles = async (ids: string[]): Promise<void> => {
   if (!recordsAreComplete()) return;
   const used = new Set([
     ...masterRecords.all().map(({ fileRefId }) => fileRefId),
     ...projectRecords.all().flatMap(fileIdsOfProject),
+    ...useBuilder.getState().frames.map(({ file }) => file?.id),
   ]);
   const unused = ids.filter(
     (id) => !used.has(id) && !fileRecords.find(id)?.lastOpenedAt,

@@ -102,10 +102,12 @@ export const makeSampleFrames = (): Promise<void> =>
     try {
       const night = planSampleNight();
       for (const { name, encode } of night) {
-        await job.checkpoint();
         records.push(
-          (await writeOutput(name, 'kept', (sink) => sink.write(0, encode())))
-            .record,
+          (
+            await writeOutput(name, 'kept', job, (sink) =>
+              sink.write(0, encode()),
+            )
+          ).record,
         );
         useLibrary.setState({ sampleProgress: records.length / night.length });
       }

@@ -12,7 +12,7 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
-import { askText, askToConfirm } from '@/stores/question.store';
+import { askName, askToConfirm } from '@/stores/question.store';
 import { newId } from '@/stores/record-store';
 
 import { checkAccess, frameFileOf } from './files';
@@ -85,11 +85,7 @@ export const renameMaster = async ({
   id,
   name,
 }: MasterRecord): Promise<void> => {
-  const typed = await askText({
-    title: { key: 'common.rename' },
-    label: { key: 'common.name' },
-    initial: name,
-  });
+  const typed = await askName(name);
   if (typed) masterRecords.patch(id, { name: typed });
 };
 

@@ -1,5 +1,6 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
+import type { Job } from '@/imaging/job';
 import type { OwnFolder } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
@@ -13,12 +14,17 @@ import { releaseUnusedFiles } from './housekeeping';
 export const writeOutput = async <T>(
   name: string,
   folder: OwnFolder,
+  job: Job,
   write: (sink: ByteSink) => Promise<T>,
 ): Promise<{ record: FileRecord; result: T }> => {
   const output = await files.createOutput(name, folder);
   try {
     const result = await write(output);
-    return { result, record: await registerFile(await output.finish()) };
+    const location = await output.finish();
+    const info = await readInfoAt(location);
+    // Closing a large file takes a while, and a cancel meanwhile still counts.
+    await job.checkpoint();
+    return { result, record: await registerFile(location, info) };
   } catch (error) {
     // The first failure is the one to report; the next launch sweeps up what stays.
     await output.discard().catch(() => {});

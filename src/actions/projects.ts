@@ -4,7 +4,7 @@ import type { Phrase } from '@/i18n/phrase';
 import { STACK_DEFAULTS } from '@/imaging/stack/alignment';
 import type { ProjectRecord } from '@/stores/projects.store';
 import { fileIdsOfProject, projectRecords } from '@/stores/projects.store';
-import { askText, askToConfirm } from '@/stores/question.store';
+import { askName, askToConfirm } from '@/stores/question.store';
 import { newId } from '@/stores/record-store';
 import { currentSettings } from '@/stores/settings.store';
 
@@ -40,11 +40,7 @@ export const addProject = (name: string): string => {
 };
 
 export const createProject = async (suggestedName: string): Promise<void> => {
-  const name = await askText({
-    title: { key: 'projects.new' },
-    label: { key: 'common.name' },
-    initial: suggestedName,
-  });
+  const name = await askName(suggestedName, { key: 'projects.new' });
   if (name) showProject(addProject(name));
 };
 
@@ -52,11 +48,7 @@ export const renameProject = async ({
   id,
   name,
 }: ProjectRecord): Promise<void> => {
-  const typed = await askText({
-    title: { key: 'common.rename' },
-    label: { key: 'common.name' },
-    initial: name,
-  });
+  const typed = await askName(name);
   if (typed) projectRecords.patch(id, { name: typed });
 };
 

@@ -31,13 +31,9 @@ const stack = async (
   const { record, result } = await writeOutput(
     project.name,
     'temporary',
+    job,
     (sink) => stackLights(request, sink, job),
   );
-  // A cancel that came while the file was being closed still leaves none.
-  await job.checkpoint().catch(async (cancelled: unknown) => {
-    await forgetFiles([record.id]);
-    throw cancelled;
-  });
   return {
     fileRefId: record.id,
     stacked: result.frames.length,

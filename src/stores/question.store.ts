@@ -10,9 +10,8 @@ interface ChoiceQuestion<T extends string = string> {
   choices: { value: T; label: Phrase; fill?: Fill }[];
 }
 
-interface TextQuestion {
+interface NameQuestion {
   title: Phrase;
-  label: Phrase;
   initial: string;
 }
 
@@ -20,7 +19,7 @@ type Answered<T> = { answer(value: T | null): void };
 
 export type Question =
   | ({ kind: 'choice' } & ChoiceQuestion & Answered<string>)
-  | ({ kind: 'text' } & TextQuestion & Answered<string>)
+  | ({ kind: 'text' } & NameQuestion & Answered<string>)
   | ({ kind: 'library'; type: FrameType | null } & Answered<string[]>);
 
 export const useQuestion = create<{ question: Question | null }>(() => ({
@@ -62,8 +61,11 @@ export const askToConfirm = async (
     choices: [{ value: 'yes', label, fill }],
   })) !== null;
 
-export const askText = (question: TextQuestion): Promise<string | null> =>
-  ask((answer) => ({ kind: 'text', ...question, answer }));
+export const askName = (
+  initial: string,
+  title: Phrase = { key: 'common.rename' },
+): Promise<string | null> =>
+  ask((answer) => ({ kind: 'text', title, initial, answer }));
 
 /** Ids of Library files; those of `type` start out ticked. */
 export const askLibraryFrames = (

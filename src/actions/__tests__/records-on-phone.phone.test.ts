@@ -4,6 +4,8 @@ import { memoryFits } from '@testing/frames';
 import { Phone } from '@testing/phone/phone';
 import { Platform } from 'react-native';
 
+import { createJob } from '@/imaging/job';
+
 // The actions and records over the phone's real file service, across launches.
 
 const { bytes } = memoryFits({ width: 2, height: 1 }, [1, 2]);
@@ -34,7 +36,9 @@ test('a saved output opens after a relaunch, and its removal leaves the saved fi
   const phone = new Phone();
   let app = await launchOn(phone);
   const { id } = (
-    await app.writeOutput('stack', 'temporary', (sink) => sink.write(0, bytes))
+    await app.writeOutput('stack', 'temporary', createJob(), (sink) =>
+      sink.write(0, bytes),
+    )
   ).record;
   app.list(id);
   phone.queueSave('M31.fits');

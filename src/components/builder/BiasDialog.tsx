@@ -8,18 +8,13 @@ import { flatInfos } from '@/actions/builder-review';
 import { listMasters } from '@/actions/project-setup';
 import { ActionButton } from '@/components/ActionButton';
 import { Dialog } from '@/components/Dialog';
-import { FRAME_GLYPHS } from '@/components/frame-glyphs';
-import { Glyph } from '@/components/Glyph';
-import { RowCard } from '@/components/RowCard';
+import { RankedMasterRow } from '@/components/masters/RankedMasterRow';
 import { Words } from '@/components/Words';
-import { joinFacts } from '@/helpers/format';
-import { usePhrase } from '@/i18n/use-phrase';
 import { rankForFlats } from '@/imaging/matching/rank';
 import { useBuilder } from '@/stores/builder.store';
 
 export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
   const { t } = useTranslation();
-  const say = usePhrase();
   const { frames, biasId } = useBuilder.getState();
   const [ranked] = useState(() =>
     rankForFlats(listMasters(), flatInfos(frames)),
@@ -32,21 +27,13 @@ export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
   return (
     <Dialog title={t('masters.builder.bias')} onClose={onClose}>
       <ScrollView className="grow-0">
-        {ranked.map(({ master, fit, reasons }) => (
-          <RowCard
-            key={master.id}
-            title={master.name}
-            detail={joinFacts([
-              t(`common.type.${master.type}`),
-              ...reasons.map(say),
-            ])}
-            picture={<Glyph name={FRAME_GLYPHS[master.type]} />}
-            status={master.id === biasId && <Glyph name="check" tone="good" />}
-            onPress={
-              fit === 'other-size'
-                ? undefined
-                : closing(() => chooseBias(master.id))
-            }
+        {ranked.map((match) => (
+          <RankedMasterRow
+            key={match.master.id}
+            match={match}
+            judged={frames.length > 0}
+            chosen={match.master.id === biasId}
+            onPress={closing(() => chooseBias(match.master.id))}
           />
         ))}
         {ranked.length === 0 && (
@@ -55,7 +42,7 @@ export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
       </ScrollView>
       <View className="flex-row flex-wrap justify-end gap-2">
         <ActionButton
-          label={t('masters.builder.none')}
+          label={t('common.none')}
           onPress={closing(() => chooseBias(null))}
         />
         <ActionButton

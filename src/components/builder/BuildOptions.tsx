@@ -30,7 +30,7 @@ export const BuildOptions = ({
   const defaultKappa = useSetting('defaultKappa');
   const biasName =
     masterRecords.use(({ byId }) => byId[biasId ?? '']?.name) ??
-    t('masters.builder.none');
+    t('common.none');
 
   return (
     <ScrollView

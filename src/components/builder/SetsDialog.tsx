@@ -34,11 +34,12 @@ export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
               ])}
               detail={joinFacts([
                 shootingFacts(t, info, type),
-                offset !== null && t('masters.offset', { offset }),
+                offset !== null &&
+                  t('common.setting.offset', { value: offset }),
                 formatSize(info),
                 binning !== null &&
                   binning > 1 &&
-                  t('masters.binning', { binning }),
+                  t('common.setting.binning', { value: binning }),
                 dateObs && dateObs.slice(0, 10),
               ])}
               picture={

@@ -12,7 +12,7 @@ export const MasterChip = ({ file }: { file?: FileRecord }): ReactNode => {
     return <AccessChip state={file?.accessState ?? 'stale'} />;
   }
   return file.accessState === 'ok' ? (
-    <DotChip label={t('masters.unsaved')} tone="warn" />
+    <DotChip label={t('common.unsaved')} tone="warn" />
   ) : (
     <DotChip label={t('masters.lost')} tone="bad" />
   );

@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { FrameInfo, FrameType } from '@/fits/frame-info';
+import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
 import {
   formatExposure,
   formatMoment,
   formatTemperature,
   joinFacts,
 } from '@/helpers/format';
+import type { Tone } from '@/helpers/theme';
+import type { Fit } from '@/imaging/matching/match';
 import type { MasterRecord } from '@/stores/masters.store';
 
 /** The day that the frames were shot or, failing that, that the master came in. */
@@ -23,7 +25,37 @@ export const shootingFacts = (
 ): string =>
   joinFacts([
     formatExposure(exposureSec),
-    gain !== null && t('masters.gain', { gain }),
+    gain !== null && t('common.setting.gain', { value: gain }),
     formatTemperature(ccdTempC),
     type !== 'bias' && type !== 'dark' && filter,
   ]);
+
+export const FIT_TONES = {
+  full: 'good',
+  unknown: 'dim',
+  differs: 'warn',
+  'other-size': 'bad',
+} as const satisfies Record<Fit, Tone>;
+
+/** The settings that a master of this type shares with its lights, where they are stated. */
+export const describeSettings = (
+  t: TFunction,
+  type: MasterType,
+  info: FrameInfo,
+): string => {
+  const labelled = (
+    trait: 'filter' | 'gain' | 'offset' | 'binning',
+  ): string | false =>
+    info[trait] !== null &&
+    t(`common.setting.${trait}`, { value: info[trait] });
+  const facts = [
+    type === 'dark' && formatExposure(info.exposureSec),
+    type === 'flat' && labelled('filter'),
+    labelled('gain'),
+    labelled('offset'),
+    info.binning !== 1 && labelled('binning'),
+    type === 'dark' && formatTemperature(info.ccdTempC),
+  ];
+  // No line may end between a number and its unit.
+  return joinFacts(facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
+};

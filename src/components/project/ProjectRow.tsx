@@ -67,15 +67,10 @@ export const ProjectRow = ({
             label={joinFacts([t(`projects.status.${status}`), progress])}
             tone={TONES[status]}
           />
-          {unsaved && (
-            <DotChip label={t('projects.result.unsaved')} tone="warn" />
-          )}
+          {unsaved && <DotChip label={t('common.unsaved')} tone="warn" />}
         </View>
       }
-      spoken={[
-        t(`projects.status.${status}`),
-        unsaved && t('projects.result.unsaved'),
-      ]}
+      spoken={[t(`projects.status.${status}`), unsaved && t('common.unsaved')]}
       after={
         <>
           <GlyphButton

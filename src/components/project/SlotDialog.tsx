@@ -9,15 +9,16 @@ import { chooseForSlot } from '@/actions/slots';
 import { ActionButton } from '@/components/ActionButton';
 import { Dialog } from '@/components/Dialog';
 import { InlineMessage } from '@/components/InlineMessage';
+import { describeSettings } from '@/components/masters/master-facts';
+import { RankedMasterRow } from '@/components/masters/RankedMasterRow';
 import { useAttempt } from '@/components/use-attempt';
 import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { usePhrase } from '@/i18n/use-phrase';
 import { masterName } from '@/imaging/calibration/masters';
 
-import { RankedMasterRow } from './RankedMasterRow';
 import { Remark } from './Remark';
-import { describeSettings, unmatchedLight } from './slot-words';
+import { unmatchedLight } from './slot-words';
 
 interface SlotDialogProps {
   projectId: string;
@@ -67,7 +68,7 @@ export const SlotDialog = ({
         />
         <ActionButton
           icon="cancel"
-          label={t('projects.slot.none')}
+          label={t('common.none')}
           onPress={() => choose(null)}
         />
         {!automatic && (

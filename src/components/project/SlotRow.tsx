@@ -7,6 +7,7 @@ import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { Glyph } from '@/components/Glyph';
+import { describeSettings, FIT_TONES } from '@/components/masters/master-facts';
 import { RowCard } from '@/components/RowCard';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
@@ -15,12 +16,7 @@ import { joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { masterName } from '@/imaging/calibration/masters';
 
-import {
-  describeSettings,
-  excuseFor,
-  FIT_TONES,
-  unmatchedLight,
-} from './slot-words';
+import { excuseFor, unmatchedLight } from './slot-words';
 
 interface SlotRowProps {
   setup: ProjectSetup;
@@ -39,10 +35,7 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
     filled?.master.name ??
     (settings
       ? t('projects.slot.shootAt', { settings })
-      : joinFacts([
-          t('projects.slot.none'),
-          excuse && t(`projects.slot.${excuse}`),
-        ]));
+      : joinFacts([t('common.none'), excuse && t(`projects.slot.${excuse}`)]));
   // With no lights there is nothing to match.
   const match = setup.usable.length > 0 ? filled : null;
 

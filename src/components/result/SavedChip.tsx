@@ -9,7 +9,7 @@ import type { FileRecord } from '@/stores/files.store';
 export const SavedChip = ({ file }: { file: FileRecord }): ReactNode => {
   const { t } = useTranslation();
   if (isUnsaved(file))
-    return <DotChip label={t('projects.result.unsaved')} tone="warn" />;
+    return <DotChip label={t('common.unsaved')} tone="warn" />;
   if (file.accessState === 'stale') return <AccessChip state="stale" />;
   return <DotChip label={t('projects.result.saved')} tone="good" />;
 };

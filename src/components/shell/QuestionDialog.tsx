@@ -45,7 +45,7 @@ const ChoiceDialog = ({
 };
 
 const TextDialog = ({
-  question: { title, label, initial, answer },
+  question: { title, initial, answer },
 }: Props<'text'>): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
@@ -55,11 +55,11 @@ const TextDialog = ({
   };
   return (
     <Dialog title={say(title)} layout="top" onClose={() => answer(null)}>
-      <Field label={say(label)}>
+      <Field label={t('common.name')}>
         <View className="flex-row gap-2">
           <BlackInput
             autoFocus
-            label={say(label)}
+            label={t('common.name')}
             value={text}
             maxLength={LONGEST_NAME}
             onChangeText={setText}

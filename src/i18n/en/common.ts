@@ -26,6 +26,14 @@ export const common = {
   less: 'Decrease {{label}}',
   more: 'Increase {{label}}',
   range: 'Enter a number from {{min}} to {{max}}',
+  none: 'None',
+  unsaved: 'Unsaved',
+  setting: {
+    gain: 'gain {{value}}',
+    offset: 'offset {{value}}',
+    binning: 'bin {{value}}',
+    filter: 'filter {{value}}',
+  },
   colour: { mono: 'mono', rgb: 'RGB', bayer: 'Bayer {{pattern}}' },
   type: { light: 'Light', bias: 'Bias', dark: 'Dark', flat: 'Flat' },
   method: {

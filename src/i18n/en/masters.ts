@@ -9,10 +9,6 @@ export const masters = {
   all: 'All',
   frames_one: '{{count}} frame',
   frames_other: '{{count}} frames',
-  gain: 'gain {{gain}}',
-  offset: 'offset {{offset}}',
-  binning: 'bin {{binning}}',
-  unsaved: 'Unsaved',
   lost: 'Lost',
   askType: {
     title: 'What kind of master is this?',
@@ -76,7 +72,6 @@ export const masters = {
     bias: 'Bias or dark-flat',
     noBiasYet:
       'There is no master bias yet. Build one first, or choose a file.',
-    none: 'None',
     built: 'Master built. It waits in Masters to be saved.',
     sets: {
       title: '{{count}} sets found – take one',

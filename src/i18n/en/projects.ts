@@ -48,7 +48,6 @@ export const projects = {
   output: 'Output: 32-bit float',
   slot: {
     title: { bias: 'Master bias', dark: 'Master dark', flat: 'Master flat' },
-    none: 'None',
     automatic: 'Automatic',
     auto: 'Matches · auto',
     fit: {
@@ -71,10 +70,6 @@ export const projects = {
     },
     like: ': {{settings}}',
     shootAt: 'Shoot with {{settings}}',
-    gain: 'gain {{value}}',
-    offset: 'offset {{value}}',
-    binning: 'bin {{value}}',
-    filter: 'filter {{value}}',
   },
   start: {
     label: 'Start',
@@ -114,7 +109,6 @@ export const projects = {
   },
   result: {
     open: 'Result',
-    unsaved: 'Unsaved',
     saved: 'Saved',
     cleared: 'The system has cleared the unsaved result. Start the stack again',
     stacked: '{{stacked}} lights stacked',

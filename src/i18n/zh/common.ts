@@ -28,8 +28,16 @@ export const common: typeof english = {
   less: '减小{{label}}',
   more: '增大{{label}}',
   range: '请输入 {{min}} 到 {{max}} 之间的数',
+  none: '不使用',
+  unsaved: '未保存',
+  setting: {
+    gain: '增益 {{value}}',
+    offset: '偏移 {{value}}',
+    binning: '像素合并 {{value}}',
+    filter: '滤镜 {{value}}',
+  },
   colour: { mono: '单色', rgb: 'RGB', bayer: '拜耳 {{pattern}}' },
-  type: { light: '亮场', bias: '偏置', dark: '暗场', flat: '平场' },
+  type: { light: '亮场', bias: '偏置场', dark: '暗场', flat: '平场' },
   method: {
     label: '合成方法',
     median: '中值',

@@ -11,10 +11,6 @@ export const masters: typeof english = {
   all: '全部',
   frames_one: '{{count}} 帧',
   frames_other: '{{count}} 帧',
-  gain: '增益 {{gain}}',
-  offset: '偏移 {{offset}}',
-  binning: 'Bin {{binning}}',
-  unsaved: '未保存',
   lost: '已丢失',
   askType: {
     title: '这是哪种主校准帧？',
@@ -75,7 +71,6 @@ export const masters: typeof english = {
     fullScale: '满量程的 {{share}}',
     bias: '偏置或暗平场',
     noBiasYet: '还没有主偏置帧。请先制作一个，或选择文件。',
-    none: '无',
     built: '制作完成，请到主校准帧列表中保存。',
     sets: {
       title: '找到 {{count}} 组帧，请选择一组',

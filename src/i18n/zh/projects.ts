@@ -43,7 +43,6 @@ export const projects: typeof english = {
   output: '输出：32 位浮点',
   slot: {
     title: { bias: '主偏置场', dark: '主暗场', flat: '主平场' },
-    none: '不使用',
     automatic: '自动选择',
     auto: '匹配 · 自动',
     fit: {
@@ -66,10 +65,6 @@ export const projects: typeof english = {
     },
     like: '：{{settings}}',
     shootAt: '拍摄参数：{{settings}}',
-    gain: '增益 {{value}}',
-    offset: '偏移 {{value}}',
-    binning: '像素合并 {{value}}',
-    filter: '滤镜 {{value}}',
   },
   start: {
     label: '开始',
@@ -107,7 +102,6 @@ export const projects: typeof english = {
   },
   result: {
     open: '结果',
-    unsaved: '未保存',
     saved: '已保存',
     cleared: '未保存的结果已被系统清理，请重新开始叠加',
     stacked: '已叠加 {{stacked}} 张亮场',

@@ -4,10 +4,13 @@ import { files } from '@testing/memory-files';
 import { freshInstall } from '@testing/render-app';
 
 import { registerFile } from '@/actions/files';
+import { forgetFiles } from '@/actions/housekeeping';
 import { launch } from '@/actions/launch';
 import { writeOutput } from '@/actions/outputs';
 import { changeSettings } from '@/actions/settings';
+import { createJob } from '@/imaging/job';
 
+import { useBuilder } from '../builder.store';
 import { fileRecords } from '../files.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
 import { currentSettings } from '../settings.store';
@@ -47,8 +50,11 @@ test.each([
   ['from a later version', '{"version":2,"record":{}}'],
 ])('a record %s costs only itself, and stays as it is', async (_how, text) => {
   const id = await addRecent('a.fits');
-  const { record } = await writeOutput('master.fits', 'kept', (sink) =>
-    sink.write(0, bytes),
+  const { record } = await writeOutput(
+    'master.fits',
+    'kept',
+    createJob(),
+    (sink) => sink.write(0, bytes),
   );
   await flushRecords();
   await AsyncStorage.setItem(`file:${record.id}`, text);
@@ -87,9 +93,34 @@ test('a failed write is reported, and made again', async () => {
   expect(currentSettings().defaultKappa).toBe(3);
 });
 
+test("a frame in the builder's draft is not forgotten", async () => {
+  const file = await registerFile(files.put('dark.fits', bytes));
+  useBuilder.setState({ frames: [{ file }] });
+  await forgetFiles([file.id]);
+  useBuilder.setState({ frames: [] });
+  expect(fileRecords.all()).toEqual([file]);
+});
+
+test('a cancel while an output is being closed leaves no file', async () => {
+  const signal = { aborted: false };
+  const writing = writeOutput(
+    'a.fits',
+    'temporary',
+    createJob({ signal }),
+    async (sink) => {
+      await sink.write(0, bytes);
+      signal.aborted = true;
+    },
+  );
+  await expect(writing).rejects.toMatchObject({ code: 'cancelled' });
+  expect([...files.ownFiles(), ...fileRecords.all()]).toEqual([]);
+});
+
 test('a launch sweeps up what nothing uses', async () => {
   await registerFile(files.put('unused.fits', bytes));
-  await writeOutput('orphan.fits', 'temporary', (sink) => sink.write(0, bytes));
+  await writeOutput('orphan.fits', 'temporary', createJob(), (sink) =>
+    sink.write(0, bytes),
+  );
   await relaunch();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(files.ownFiles()).toEqual([]);

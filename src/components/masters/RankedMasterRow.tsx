@@ -11,7 +11,7 @@ import { formatSize, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { Ranked } from '@/imaging/matching/rank';
 
-import { describeSettings, FIT_TONES } from './slot-words';
+import { describeSettings, FIT_TONES } from './master-facts';
 
 interface RankedMasterRowProps {
   match: Ranked<ListedMaster>;
