@@ -96,6 +96,9 @@ const config: ExpoConfig = {
         },
       },
     ],
+    // Built with Xcode 27, an app that has no scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/with-dark-navigation',
     './plugins/with-landscape',
     './plugins/with-no-transfer',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],

@@ -144,12 +144,25 @@ describe('Android', () => {
     expect(activity.$['android:launchMode']).toBe('singleTask');
   });
 
+  test('has no light bar under the navigation buttons', () => {
+    expect(read('android/app/src/main/res/values/styles.xml')).toMatch(
+      /"android:enforceNavigationBarContrast"[^>]*>false</,
+    );
+  });
+
   test('is landscape, either way up', () => {
     expect(activity.$['android:screenOrientation']).toBe('sensorLandscape');
   });
 });
 
 describe('iOS', () => {
+  test('starts in a scene, as the iOS 27 SDK demands', () => {
+    expect(JSON.stringify(info.UIApplicationSceneManifest)).toContain(
+      'EXExpoAppSceneDelegate',
+    );
+    expect(read('ios/FieldStack/AppDelegate.swift')).not.toContain('UIWindow(');
+  });
+
   test('opens FITS files in place', () => {
     const [type] = info.UTImportedTypeDeclarations;
     expect(type.UTTypeTagSpecification['public.filename-extension']).toEqual(
