@@ -1,13 +1,31 @@
 import { Fault } from '@/fits/fault';
 import type { FrameType } from '@/fits/frame-info';
+import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { fileRecords } from '@/stores/files.store';
-import { askLibraryFrames } from '@/stores/question.store';
+import { askLibraryFrames, askToConfirm } from '@/stores/question.store';
 
 import type { Intake } from './files';
 import { registerFiles } from './files';
 
 export type FrameSource = 'files' | 'folder' | 'library';
+
+/** Any number of files; none if the user backs out. */
+export const pickFrames = async (): Promise<FileLocation[]> => {
+  let isFleeting = false;
+  const picked = await files.pickFiles({
+    multiple: true,
+    onFleeting: () => (isFleeting = true),
+  });
+  if (!isFleeting || picked.length === 1) return picked;
+  const agreed = await askToConfirm(
+    { key: 'files.fleeting.title' },
+    { key: 'files.fleeting.message', values: { count: picked.length } },
+    { key: 'files.fleeting.accept' },
+    'go',
+  );
+  return agreed ? picked : [];
+};
 
 /** Frames for a master or a stack; null if the user backs out. */
 export const chooseFrames = async (
@@ -24,7 +42,7 @@ export const chooseFrames = async (
     );
   }
   if (source === 'files') {
-    const picked = await files.pickFiles({ multiple: true });
+    const picked = await pickFrames();
     return picked.length > 0 ? registerFiles(picked) : null;
   }
   const found = await files.pickFolder();

@@ -4,7 +4,6 @@ import { explainFault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { planSampleNight } from '@/imaging/simulation/sample-night';
 import type { FileLocation } from '@/services/file-access';
-import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { LibraryProblem } from '@/stores/library.store';
@@ -17,6 +16,7 @@ import {
   needsRelink,
   registerFiles,
 } from './files';
+import { pickFrames } from './frame-sources';
 import { writeOutput } from './outputs';
 import { relinkFile, relinkFolder } from './relink';
 
@@ -53,9 +53,7 @@ export const openLocations = async (
 };
 
 export const openFromPicker = (): Promise<void> =>
-  reporting(async () =>
-    openLocations(await files.pickFiles({ multiple: true })),
-  );
+  reporting(async () => openLocations(await pickFrames()));
 
 export const openRecent = async (id: string): Promise<void> => {
   const fault = await checkAccess(id);

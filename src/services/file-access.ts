@@ -24,9 +24,15 @@ export interface SavedFile {
   location: FileLocation | null;
 }
 
+interface PickOptions {
+  multiple: boolean;
+  /** Heard where access to some of the picked files will end when the app closes. */
+  onFleeting?: () => void;
+}
+
 /** The device's files. Failures are Faults; a dismissed dialog is not a failure. */
 export interface FileAccess {
-  pickFiles(options: { multiple: boolean }): Promise<FileLocation[]>;
+  pickFiles(options: PickOptions): Promise<FileLocation[]>;
   /** The FITS files in a folder and its subfolders, or null if dismissed. */
   pickFolder(): Promise<FileLocation[] | null>;
   /** The files that another app handed over with a link; none for any other link. */

@@ -75,3 +75,23 @@ test('a moved file is followed on iOS and needs a relink on Android', async () =
       : { accessState: 'stale' },
   );
 });
+
+test('a pick that Android will forget is added only with consent', async () => {
+  const phone = new Phone({ apiLevel: 29 });
+  await launchOn(phone);
+  const { pickFrames } = require('../frame-sources');
+  const { useQuestion } = require('@/stores/question.store');
+  const pick = async (count, answer) => {
+    const names = Array.from({ length: count }, (_, i) => `${count}/${i}.fits`);
+    names.forEach((name) => phone.put(name, bytes));
+    phone.queuePick(...names);
+    const stop = useQuestion.subscribe(({ question }) =>
+      question?.answer(answer),
+    );
+    return (await pickFrames().finally(stop)).length;
+  };
+
+  expect(await pick(20, null)).toBe(20);
+  expect(await pick(130, null)).toBe(isIos ? 130 : 0);
+  expect(await pick(131, 'yes')).toBe(131);
+});

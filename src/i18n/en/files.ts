@@ -14,6 +14,12 @@ export const files = {
     message: 'Before: {{was}}\nPicked: {{picked}}',
     accept: 'Relink anyway',
   },
+  fleeting: {
+    title: 'These files will need relinking',
+    message:
+      'Android will not remember these {{count}} files once FieldStack closes. “Add folder”, in a stack or a master, remembers any number.',
+    accept: 'Add anyway',
+  },
   saved: 'Saved as {{name}}',
   source: { files: 'Add files', folder: 'Add folder', library: 'From Library' },
   fromLibrary: {

@@ -16,6 +16,12 @@ export const files: typeof english = {
     message: '原来：{{was}}\n所选：{{picked}}',
     accept: '仍然链接',
   },
+  fleeting: {
+    title: '这些文件之后需要重新链接',
+    message:
+      'FieldStack 关闭后，Android 不会保留这 {{count}} 个文件的访问权限。在叠加项目或主校准帧中使用“添加文件夹”则不受数量限制。',
+    accept: '仍然添加',
+  },
   saved: '已保存为 {{name}}',
   source: { files: '添加文件', folder: '添加文件夹', library: '从图库添加' },
   fromLibrary: {

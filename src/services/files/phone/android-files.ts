@@ -56,15 +56,18 @@ const urisBehind = (link: string): string[] => {
 };
 
 export const androidFiles: UserFiles = {
-  async pickFiles({ multiple }) {
+  async pickFiles({ multiple, onFleeting }) {
     // Any type, since Android has none for FITS. The library would take a grant
     // for each file, whatever the limit, so it is not asked to.
     const picked = await unlessDismissed(
       pick({ mode: 'open', allowMultiSelection: multiple }),
     );
     if (!picked) return [];
-    return (await hold(picked.map((file) => locateContent(file.uri, file))))
-      .locations;
+    const { locations, isLasting } = await hold(
+      picked.map((file) => locateContent(file.uri, file)),
+    );
+    if (!isLasting) onFleeting?.();
+    return locations;
   },
 
   async pickFolder() {
