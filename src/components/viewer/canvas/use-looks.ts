@@ -12,7 +12,7 @@ import type { Range } from '@/imaging/preview/picture';
 import { takeFirstLook, takeFullLook } from '@/imaging/preview/preview';
 
 import type { Layer } from './layer';
-import { toLayer } from './layer';
+import { releaseLayers, toLayer } from './layer';
 
 /** What is known of a frame so far. */
 export interface Look {
@@ -72,14 +72,19 @@ export const useLooks = (
   useEffect(() => {
     const leaving = new AbortController();
     const { signal } = leaving;
+    const overviews: Layer[] = [];
     lookAt(files, signal, (index, look) => {
-      if (signal.aborted) return;
+      if (signal.aborted) return releaseLayers([look.overview]);
+      releaseLayers(overviews.splice(index, 1, look.overview));
       setState((now) => ({
         ...now,
         looks: Object.assign([...now.looks], { [index]: look }),
       }));
     }).catch((error) => signal.aborted || fail(error));
-    return () => leaving.abort();
+    return () => {
+      leaving.abort();
+      releaseLayers(overviews);
+    };
   }, [files, fail]);
 
   return { looks: state.looks, fault: state.fault, fail };
