@@ -24,6 +24,7 @@ const openLink = async ({ url, isLaunch }: IncomingLink): Promise<void> => {
     useLibrary.setState({ problems: [{ phrase: explainFault(error) }] });
   }
   // The new rows, and the reasons for any refusal, are in the Library.
+  if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 };
 

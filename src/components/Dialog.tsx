@@ -42,6 +42,7 @@ export const Dialog = ({
       <View
         role="dialog"
         aria-modal
+        onAccessibilityEscape={onClose}
         aria-label={title}
         className={`w-full shrink gap-2 rounded-2xl border border-outline bg-page px-4 pb-3 pt-1 ${layout === 'tall' ? 'max-h-[640px] max-w-2xl flex-1' : 'max-w-lg'}`}
       >

@@ -7,6 +7,7 @@ import { usePhrase } from '@/i18n/use-phrase';
 
 import { Glyph } from './Glyph';
 import { GlyphButton } from './GlyphButton';
+import { useAnnouncement } from './use-announcement';
 import { Words } from './Words';
 
 const ICONS = {
@@ -31,7 +32,8 @@ export const InlineMessage = ({
   onDismiss,
 }: InlineMessageProps): ReactNode => {
   const { t } = useTranslation();
-  const say = usePhrase();
+  const words = usePhrase()(phrase);
+  useAnnouncement(tone === 'bad' ? words : null);
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
@@ -39,7 +41,7 @@ export const InlineMessage = ({
     >
       <Glyph name={ICONS[tone]} size={18} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Words className="shrink grow basis-40 py-1">{say(phrase)}</Words>
+        <Words className="shrink grow basis-40 py-1">{words}</Words>
         {children}
       </View>
       {onDismiss && (

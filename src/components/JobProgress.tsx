@@ -20,7 +20,7 @@ export const JobProgress = ({ status }: { status: JobStatus }): ReactNode => {
   return (
     <SummaryCard>
       <View className="flex-row justify-between">
-        <Words kind="heading" aria-live="polite">
+        <Words kind="heading" className="shrink" aria-live="polite">
           {t(`common.stage.${stage}`)}
         </Words>
         <Words tone="dim">{formatPercent(fraction)}</Words>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from './BackButton';
@@ -43,10 +43,7 @@ export const Page = ({
         </Words>
         {tools}
       </View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, flexDirection: 'row' }}
-      >
+      <View className="flex-1 flex-row">
         <View className={`flex-1 gap-2 pl-4 ${actions ? '' : 'pr-4'}`}>
           {children}
         </View>
@@ -55,7 +52,7 @@ export const Page = ({
             {actions}
           </View>
         )}
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 };

@@ -32,7 +32,7 @@ export const ProgressRing = ({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(100 * fraction)}
-      className="absolute -rotate-90"
+      style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}
     >
       <Svg width={size} height={size}>
         <Circle {...circle} stroke={colours.outline} />

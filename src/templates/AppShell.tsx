@@ -6,14 +6,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { openIncomingFiles } from '@/actions/incoming';
 import { launch } from '@/actions/launch';
+import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
 import { UnsavedRecordsBar } from '@/components/shell/UnsavedRecordsBar';
+import { UnderDialog } from '@/components/UnderDialog';
 import { colours } from '@/helpers/theme';
 import { i18n } from '@/i18n';
 import { prepareDisplay } from '@/services/display.service';
@@ -47,18 +48,22 @@ export const AppShell = (): ReactNode => {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider value={THEME}>
           <StatusBar hidden style="light" />
-          <View className="flex-1" aria-hidden={question !== null}>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                animation: 'fade',
-                title: 'FieldStack',
-              }}
-            />
-          </View>
-          <UnsavedRecordsBar />
-          <NoticePill />
-          {question && <QuestionDialog question={question} />}
+          <KeyboardLift>
+            <UnderDialog covered={question !== null}>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  animation: 'fade',
+                  title: 'FieldStack',
+                  // From iOS 26, a drag to the right on a picture or a slider would go back.
+                  fullScreenGestureEnabled: false,
+                }}
+              />
+            </UnderDialog>
+            <UnsavedRecordsBar />
+            <NoticePill />
+            {question && <QuestionDialog question={question} />}
+          </KeyboardLift>
         </ThemeProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

@@ -14,6 +14,7 @@ import { SetsDialog } from '@/components/builder/SetsDialog';
 import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Page } from '@/components/Page';
+import { UnderDialog } from '@/components/UnderDialog';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { useBuilder } from '@/stores/builder.store';
 
@@ -39,7 +40,7 @@ export const MasterBuilder = (): ReactNode => {
 
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={offer !== null || choosingBias}>
+      <UnderDialog covered={offer !== null || choosingBias}>
         <Page
           title={t('masters.builder.title')}
           onBack={goBack}
@@ -65,7 +66,7 @@ export const MasterBuilder = (): ReactNode => {
             </View>
           </View>
         </Page>
-      </View>
+      </UnderDialog>
       {offer && <SetsDialog {...offer} />}
       {choosingBias && <BiasDialog onClose={() => setChoosingBias(false)} />}
     </View>

@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { GlyphButton } from '@/components/GlyphButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import { ResultSummary } from '@/components/result/ResultSummary';
 import { ResultTools } from '@/components/result/ResultTools';
+import { UnderDialog } from '@/components/UnderDialog';
 import { useAttempt } from '@/components/use-attempt';
 import { AdjustableFrame } from '@/components/viewer/AdjustableFrame';
 import type { Look } from '@/components/viewer/canvas/use-looks';
@@ -55,9 +56,7 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
 
   return (
     <View className="flex-1 bg-black">
-      {/* From iOS 26, a drag to the right anywhere would go back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <View className="flex-1" aria-hidden={overlay !== null}>
+      <UnderDialog covered={overlay !== null}>
         <TopBar name={record.displayName} info={info}>
           <ResultTools file={record} attempt={attempt} />
           {info.channels === 1 && (
@@ -95,7 +94,7 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
             {flatLook && <InlineMessage tone="warn" phrase={flatLook} />}
           </Notices>
         </View>
-      </View>
+      </UnderDialog>
       {overlay && typeof overlay === 'object' && (
         <ValueDialog {...overlay} onClose={close} />
       )}

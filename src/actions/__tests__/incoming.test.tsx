@@ -2,7 +2,7 @@ import { memoryFits } from '@testing/frames';
 import { files } from '@testing/memory-files';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { router } from 'expo-router';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { fileRecords } from '@/stores/files.store';
 
@@ -53,4 +53,24 @@ test('any other link changes nothing', async () => {
   await act(async () => {});
   expect(navigate).not.toHaveBeenCalled();
   expect(fileRecords.all()).toEqual([]);
+});
+
+test('several files close the screens over the Library', async () => {
+  await renderApp('/builder');
+  follow(
+    files.handOver(files.put('a.fits', bytes), files.put('b.fits', bytes)),
+  );
+
+  await screen.findByRole('button', { name: 'b.fits' }, SLOW);
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('a question goes with the screen that asked it', async () => {
+  await renderApp('/stacks');
+  fireEvent.press(screen.getAllByRole('button', { name: 'New project' })[0]);
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  follow(files.handOver(files.put('a.fits', bytes)));
+
+  await screen.findByRole('button', { name: 'Header' }, SLOW);
+  expect(screen.queryByLabelText('Name')).toBeNull();
 });

@@ -12,6 +12,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { Page } from '@/components/Page';
 import { ResultButton } from '@/components/result/ResultButton';
 import { RoundAction } from '@/components/RoundAction';
+import { UnderDialog } from '@/components/UnderDialog';
 import { useAttempt } from '@/components/use-attempt';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -51,7 +52,7 @@ export const ProjectEditor = ({
 
   return (
     <>
-      <View className="flex-1" aria-hidden={openSlot !== null}>
+      <UnderDialog covered={openSlot !== null}>
         <Page
           title={name}
           onBack={goBack}
@@ -103,7 +104,7 @@ export const ProjectEditor = ({
             attempt={attempt}
           />
         </Page>
-      </View>
+      </UnderDialog>
       {openSlot && (
         <SlotDialog
           projectId={id}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
+import { useAnnouncement } from '@/components/use-announcement';
 import { Words } from '@/components/Words';
 import { usePhrase } from '@/i18n/use-phrase';
 import { clearNotice, useNotice } from '@/stores/notice.store';
@@ -15,6 +16,7 @@ export const NoticePill = (): ReactNode => {
   const say = usePhrase();
   const { bottom } = useSafeAreaInsets();
   const notice = useNotice((state) => state.notice);
+  useAnnouncement(notice && say(notice.phrase));
   useEffect(() => {
     if (!notice) return;
     const timer = setTimeout(clearNotice, notice.undo ? 6000 : 3000);
@@ -29,7 +31,6 @@ export const NoticePill = (): ReactNode => {
   return (
     <View
       role="status"
-      aria-live="polite"
       className="absolute min-h-11 max-w-[60%] flex-row items-center gap-2 self-center rounded-3xl bg-raised px-4"
       style={{
         bottom: bottom + 12,

@@ -1,5 +1,6 @@
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -83,6 +84,13 @@ export const QuestionDialog = ({
 }: {
   question: Question;
 }): ReactNode => {
+  // A file handed over or a job that ends can take away the screen that asked.
+  const path = usePathname();
+  const [askedOn] = useState(path);
+  useEffect(() => {
+    if (path !== askedOn) question.answer(null);
+  }, [path, askedOn, question]);
+
   if (question.kind === 'choice') return <ChoiceDialog question={question} />;
   if (question.kind === 'text') return <TextDialog question={question} />;
   return <LibraryChooser type={question.type} onAnswer={question.answer} />;

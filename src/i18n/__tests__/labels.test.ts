@@ -36,3 +36,15 @@ test("a user's text stays text inside a label", () => {
     }),
   ).toBe(`${name}: Not a FITS file`);
 });
+
+// Hermes has no Intl.PluralRules, so i18next asks every language for both English forms.
+test('each count has both forms in both languages', () => {
+  const stems = (labels, form) =>
+    flatten(labels)
+      .flatMap(([key]) =>
+        key.endsWith(form) ? key.slice(0, -form.length) : [],
+      )
+      .sort();
+  expect(stems(en, '_one')).toEqual(stems(en, '_other'));
+  expect(stems(zh, '_one')).toEqual(stems(en, '_other'));
+});
