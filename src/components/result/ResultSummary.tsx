@@ -25,7 +25,7 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
       className={`max-w-full self-start rounded-lg bg-card/90 ${anySkipped ? '' : 'py-1.5 pr-3'}`}
     >
       <View className="flex-row items-center gap-3 pl-3">
-        <Words kind="caption" className="shrink grow">
+        <Words kind="caption" className="mr-auto shrink">
           {joinFacts([
             t('projects.result.stacked', { stacked }),
             anySkipped &&
