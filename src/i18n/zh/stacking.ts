@@ -7,15 +7,19 @@ export const stacking: typeof english = {
   otherSize: '尺寸不匹配：{{size}}，参考帧为 {{wanted}}',
   otherPattern: '色彩格式不匹配：{{pattern}}，参考帧为 {{wanted}}',
   unstatedMosaic:
-    '这些亮场似乎来自彩色相机，但未注明拜耳阵列，因此按单色叠加。请打开第一张亮场，设置阵列后重新叠加',
+    '这些亮场似乎来自彩色相机，但未注明拜耳阵列，因此按单色叠加。请打开第一张亮场并设置阵列',
+  notALight: '文件头标明它是{{type}}，而不是亮场',
   blank: '所有像素均缺失',
   oneLeft: '可用的亮场不足 2 张。{{name}}：{{reason}}',
-  fewStars: '星点太少，无法对齐（找到 {{found}} 颗，至少需要 {{least}} 颗）',
+  fewStars:
+    '星点太少，无法对齐（找到 {{found}} 颗，至少需要 {{least}} 颗）：可能有云、结露或星点拖线',
+  sparseMatch:
+    '它的 {{found}} 颗星点中与参考帧匹配的太少：可能星点太暗，或画面已旋转、翻转或是另一个目标',
   noMatch: '星点与参考帧不匹配：画面可能已旋转、翻转或是另一个目标',
   poorFrame: '星点太少，无法对齐：几乎看不到参考帧中的星点',
   poorReference: '第一张亮场的星点太少：几乎看不到此帧中的星点',
   starlessReference:
-    '第一张亮场 {{name}} 的星点太少，无法作为对齐基准（找到 {{found}} 颗，至少需要 {{least}} 颗）。请取消勾选它，或将对齐设为“无”',
+    '第一张亮场 {{name}} 的星点太少，无法作为对齐基准（找到 {{found}} 颗，至少需要 {{least}} 颗，拖线的星点不计）。请取消勾选它，或将对齐设为“无”',
   noneAligned:
     '没有其他亮场能与第一张 {{reference}} 对齐；若问题出在它，请取消勾选。{{name}}：{{reason}}',
 };

@@ -20,9 +20,11 @@ const explainMiss = (found: number, guides: number): Phrase => {
     };
   // Under cloud, cosmic rays alone can pass for a few stars.
   if (found > FAR_MORE * guides) return { key: 'stacking.poorReference' };
-  return {
-    key: guides > FAR_MORE * found ? 'stacking.poorFrame' : 'stacking.noMatch',
-  };
+  if (guides > FAR_MORE * found) return { key: 'stacking.poorFrame' };
+  // Of so few stars, two good frames may well show different ones.
+  return Math.min(found, guides) < FAR_MORE * FEWEST_MATCHES
+    ? { key: 'stacking.sparseMatch', values: { found } }
+    : { key: 'stacking.noMatch' };
 };
 
 /** Finds the reference's stars, and gives what places other frames against them. */

@@ -16,7 +16,10 @@ const MATCH_RADIUS = 2;
 const LEAST_OVERLAP = 0.2;
 const STILL_RADIUS = 0.3;
 const CLEAR_MOVE = 3;
+const BRIGHTEST = 2 * FEWEST_MATCHES;
 const CLUMP_AREA = 9;
+// The sharpest stars have skirts of 3%, and well-sampled ones of 15%.
+const SKIRT = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
 const VOTE_ROW = 1 << 17;
 
 const medianOffset = (offsets: Offset[]): Offset => ({
@@ -97,13 +100,23 @@ const findOffset = (
     : null;
 };
 
-/** Whether the brightest stars too wide to be clumps of hot pixels have left their places. */
+/** Whether what kept its place is hard-edged, or the brightest stars too wide to be clumps have left theirs. */
 const onlyClumpsStayed = (reference: Star[], stars: Star[]): boolean => {
+  const stayed = reference.filter(({ x, y }) =>
+    nearest(stars, x, y, MATCH_RADIUS),
+  );
+  const skirts = stayed.map(({ skirt }) => skirt);
+  const hardEdged =
+    median(skirts) < SKIRT.none &&
+    median(skirts.slice(0, BRIGHTEST)) < SKIRT.sharpStar &&
+    skirts.filter((skirt) => skirt > SKIRT.plainStar).length < FEWEST_MATCHES;
   const wide = reference
     .filter(({ area }) => area > CLUMP_AREA)
-    .slice(0, 2 * FEWEST_MATCHES);
-  const stayed = wide.filter(({ x, y }) => nearest(stars, x, y, MATCH_RADIUS));
-  return wide.length >= FEWEST_MATCHES && stayed.length < wide.length / 4;
+    .slice(0, BRIGHTEST);
+  const wideLeft =
+    wide.length >= FEWEST_MATCHES &&
+    wide.filter((star) => stayed.includes(star)).length < wide.length / 4;
+  return hardEdged || wideLeft;
 };
 
 /** The shift between two lists of stars, brightest first; null if no shift joins them. */

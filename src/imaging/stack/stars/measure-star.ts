@@ -13,6 +13,8 @@ export interface Star {
   area: number;
   /** Grows with its flux, but slowly with its size: a knot of nebula is large and dim. */
   brightness: number;
+  /** The light just outside its outline, as a share of `level`. Hot pixels spill none. */
+  skirt: number;
 }
 
 /** How far a star may reach from its brightest pixel. */
@@ -25,6 +27,12 @@ const OUTLINE = { sigmas: 3, share: 0.3 };
 const LEAST_SPILL = 0.05;
 // Debayering spreads a hot green pixel to four.
 const FEWEST_LIT = { mono: 3, bayer: 3, rgb: 5 };
+// Each pixel counts up to this share, so that one weak member does not give a clump a skirt.
+const MOST_SPILL = 0.1;
+// From `sigmas` up, even the sharpest star has such a skirt, and lights this share of it.
+const LEAST_SKIRT = { sigmas: 30, share: 0.02 };
+const LEAST_LIT = { sigmas: 80, share: 0.4 };
+const LIT_SIGMAS = 2;
 const MOST_ELONGATION = 4;
 // So many pixels far above a star's level are a brighter star; fewer are hot.
 const OUTSHINING = { times: 2, pixels: 3 };
@@ -92,6 +100,10 @@ export const createStarMeter = (
     let [flux, sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0, 0];
     let whole = true;
     let brighter = 0;
+    let spill = 0;
+    let beside = 0;
+    let lit = 0;
+    const mostSpill = Math.max(MOST_SPILL * level, OUTLINE.sigmas * noise);
     for (let n = 0; n < queue.length && brighter < OUTSHINING.pixels; n++) {
       const x = queue[n]! % width;
       const y = (queue[n]! - x) / width;
@@ -116,9 +128,15 @@ export const createStarMeter = (
         const column = x + STEP_X[step]!;
         const row = y + STEP_Y[step]!;
         const index = row * width + column;
-        if (marks[index]! < QUEUED && excess(column, row) > outline) {
+        if (marks[index]! >= QUEUED) continue;
+        const light = excess(column, row);
+        if (light > outline) {
           marks[index]! += QUEUED;
           queue.push(index);
+        } else if (step < 8 && light === light) {
+          spill += light < mostSpill ? light : mostSpill;
+          beside++;
+          if (light > LIT_SIGMAS * noise) lit++;
         }
       }
     }
@@ -127,6 +145,11 @@ export const createStarMeter = (
     for (const index of queue)
       marks[index] = outshone ? marks[index]! & SEEN : SEEN;
     if (outshone || !whole) return null;
+    const skirt = spill / beside / level;
+    const isClump =
+      (level > LEAST_SKIRT.sigmas * noise && skirt < LEAST_SKIRT.share) ||
+      (level > LEAST_LIT.sigmas * noise && lit < LEAST_LIT.share * beside);
+    if (isClump) return null;
 
     const [u, v] = [sumX / flux, sumY / flux];
     const across = sumXX / flux - u * u;
@@ -142,6 +165,7 @@ export const createStarMeter = (
       flux,
       area: queue.length,
       brightness: flux / queue.length ** 0.8,
+      skirt,
     };
   };
 
