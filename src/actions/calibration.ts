@@ -10,6 +10,7 @@ import { planCalibration } from '@/imaging/calibration/plan';
 import type { Job } from '@/imaging/job';
 import { measureSkyFlatness } from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import { warnOfUnstatedMosaic } from '@/imaging/stack/unstated-mosaic';
 import type { FileRecord } from '@/stores/files.store';
 
 import { frameFileOf } from './files';
@@ -43,13 +44,17 @@ export const showCalibrationPreview = (projectId: string): void =>
 export const planFor = async (
   { light, lights, masters }: CalibrationInput,
   job: Job,
-): Promise<CalibrationPlan> =>
-  planCalibration(
-    await inspectFrame(frameFileOf(light)),
+): Promise<CalibrationPlan> => {
+  const frame = await inspectFrame(frameFileOf(light));
+  const plan = await planCalibration(
+    frame,
     await inspectMasters(masterFilesOf(masters)),
     job,
     lights,
   );
+  plan.warnings.push(...(await warnOfUnstatedMosaic(frame, job)));
+  return plan;
+};
 
 const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {
   const frame = await inspectFrame(file);

@@ -71,7 +71,8 @@ export const parseCards = (lines: string[]): HeaderCard[] => {
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)([ED][+-]?\d+)?$/i;
 
 export const parseNumber = (text: string): number | null => {
-  const trimmed = text.trim();
+  // Windows programs may write the decimal mark of the user's language.
+  const trimmed = text.trim().replace(',', '.');
   const value = NUMBER.test(trimmed) ? Number(trimmed.replace(/D/i, 'E')) : NaN;
   return Number.isFinite(value) ? value : null;
 };

@@ -44,7 +44,13 @@ const formatCard = (card: HeaderCard): string[] => {
     : `HIERARCH ${key} = `;
   const lines =
     card.kind === 'literal' && isLiteral(value)
-      ? [lead + value.toUpperCase().padStart(30 - lead.length)]
+      ? [
+          lead +
+            value
+              .toUpperCase()
+              .replace(',', '.')
+              .padStart(30 - lead.length),
+        ]
       : formatString(lead, value);
   if (card.comment)
     lines.push(`${lines.pop()} / ${ascii(card.comment)}`.slice(0, CARD_BYTES));

@@ -1,7 +1,7 @@
 import type { BayerPattern } from './bayer';
 import { BAYER_PATTERNS, shiftPattern } from './bayer';
 import type { HeaderCard } from './cards';
-import { findNumber, findText, findValue } from './cards';
+import { findNumber, findText, findValue, parseNumber } from './cards';
 import type { FrameFile } from './file';
 import type { Bitpix, FrameShape } from './shape';
 import { badCard } from './shape';
@@ -35,6 +35,7 @@ export interface FrameInfo extends FrameShape {
   biasRemoved: boolean;
 }
 
+const TYPE_KEYS = ['IMAGETYP', 'FRAME', 'FRAMETYP'];
 // In this order, so that a dark-flat is a dark.
 const TYPE_WORDS: [FrameType, RegExp][] = [
   ['dark', /dark/i],
@@ -50,6 +51,17 @@ const readScaling = (cards: HeaderCard[], key: string): number | null => {
   const value = findNumber(cards, key);
   if (Math.abs(value ?? 0) > LARGEST_SCALING) throw badCard(key);
   return value;
+};
+
+// Drivers report a setting that they lack as −1, and a missing sensor as absolute zero.
+const readSetting = (text: string): number | null => {
+  const value = parseNumber(text.replace(/^\s*ISO/i, ''));
+  return value === -1 ? null : value;
+};
+
+const readTemperature = (text: string): number | null => {
+  const value = parseNumber(text);
+  return value !== null && value > -273 ? value : null;
 };
 
 const readType = (value: string): FrameType | undefined =>
@@ -93,6 +105,16 @@ const readCombinedCount = (cards: HeaderCard[]): number | null => {
   );
 };
 
+const readBiasRemoved = (cards: HeaderCard[]): boolean => {
+  // The bias leaves a light or a flat with its dark.
+  const steps =
+    findValue(cards, TYPE_KEYS, readType) === 'dark' ? /B/i : /[BD]/i;
+  return (
+    cards.some(({ key, value }) => key === 'SUBBIAS' && value !== 'F') ||
+    steps.test(findText(cards, 'CALSTAT') ?? '')
+  );
+};
+
 const colourOf = (
   channels: number,
   pattern: BayerPattern | null,
@@ -111,20 +133,22 @@ export const describeFrame = (
   bzero: readScaling(cards, 'BZERO') ?? 0,
   bscale: readScaling(cards, 'BSCALE') ?? 1,
   exposureSec: findNumber(cards, 'EXPTIME', 'EXPOSURE', 'EXP'),
-  gain: findNumber(cards, 'GAIN', 'ISO', 'ISOSPEED'),
-  offset: findNumber(cards, 'OFFSET', 'BLKLEVEL'),
+  gain: findValue(cards, ['GAIN', 'ISO', 'ISOSPEED'], readSetting),
+  offset: findValue(cards, ['OFFSET', 'BLKLEVEL'], readSetting),
   binning: findNumber(cards, 'XBINNING', 'BINX'),
-  ccdTempC: findNumber(cards, 'CCD-TEMP', 'CCD_TEMP', 'CCDTEMP', 'TEMPERAT'),
+  ccdTempC: findValue(
+    cards,
+    ['CCD-TEMP', 'CCD_TEMP', 'CCDTEMP', 'TEMPERAT'],
+    readTemperature,
+  ),
   filter: findText(cards, 'FILTER'),
   camera: findText(cards, 'INSTRUME'),
   dateObs: findText(cards, 'DATE-OBS'),
   ...colourOf(shape.channels, readPattern(cards, shape.height)),
-  imageType: findValue(cards, ['IMAGETYP', 'FRAME', 'FRAMETYP'], readType),
+  imageType: findValue(cards, TYPE_KEYS, readType),
   rowOrder: readRowOrder(cards),
   combinedCount: readCombinedCount(cards),
-  biasRemoved:
-    cards.some(({ key, value }) => key === 'SUBBIAS' && value !== 'F') ||
-    /B/i.test(findText(cards, 'CALSTAT') ?? ''),
+  biasRemoved: readBiasRemoved(cards),
 });
 
 export const withPatternByHand = (
@@ -137,3 +161,11 @@ export const withPatternByHand = (
         ...colourOf(info.channels, pattern === 'mono' ? null : pattern),
       }
     : info;
+
+/** DATE-OBS in milliseconds. FITS dates are UTC, and Date.parse would take one with no zone as local. */
+export const timeOf = ({ dateObs }: FrameInfo): number | null => {
+  const [, day, time = '12:00'] =
+    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d))?/.exec(dateObs ?? '') ?? [];
+  const parsed = Date.parse(`${day}T${time}Z`);
+  return Number.isNaN(parsed) ? null : parsed;
+};

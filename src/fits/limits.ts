@@ -1,3 +1,5 @@
+import { Fault } from './fault';
+
 /** Each lies well above what cameras and capture programs produce. */
 export const LIMITS = {
   megapixels: 250,
@@ -5,3 +7,11 @@ export const LIMITS = {
   headerCards: 36_000,
   framesPerJob: 1000,
 } as const;
+
+export const findFrameLimitFault = (frames: number): Fault | null =>
+  frames > LIMITS.framesPerJob
+    ? new Fault('too-large', {
+        key: 'faults.manyFrames',
+        values: { frames, limit: LIMITS.framesPerJob },
+      })
+    : null;

@@ -22,6 +22,17 @@ export const structureCards = (
   ];
 };
 
+/** How many frames were combined, and how. Only sigma-clip has a κ. */
+export const combineCards = (
+  frames: number,
+  method: string,
+  kappa: number,
+): HeaderCard[] => [
+  makeCard('NCOMBINE', frames, 'frames combined'),
+  makeCard('STACKMTH', method, 'combine method'),
+  ...(method === 'sigma' ? [makeCard('KAPPA', kappa, 'clip limit')] : []),
+];
+
 export const withoutBayerCards = (cards: readonly HeaderCard[]): HeaderCard[] =>
   cards.filter(({ key }) => !BAYER_KEY.test(key));
 

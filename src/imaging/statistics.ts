@@ -50,3 +50,16 @@ export function medianInPlace(
 /** The median of the values that are not NaN. */
 export const median = (values: ArrayLike<number>): number =>
   medianInPlace(Float64Array.from(values).filter((value) => value === value));
+
+/** The mean of the values that are not NaN; NaN of none. */
+export const meanOf = (values: readonly number[]): number => {
+  let sum = 0;
+  let known = 0;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i]!;
+    if (value !== value) continue;
+    sum += value;
+    known++;
+  }
+  return sum / known;
+};

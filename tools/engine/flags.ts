@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { KAPPA } from '@/imaging/combine-method';
 
@@ -25,6 +27,8 @@ export const readKappa = (text: string | undefined): number => {
 
 export const readOut = (path: string | undefined): string => {
   if (!path) throw new UsageError('--out names the file to write');
+  if (statSync(path, { throwIfNoEntry: false })?.isDirectory())
+    throw new UsageError(`--out ${path} is a folder; name a file`);
   return path;
 };
 
@@ -32,6 +36,8 @@ export const readMasters = (
   flags: Partial<Record<keyof typeof MASTER_FLAGS, string>>,
 ): { masters: MasterFiles; paths: string[] } => {
   const given = Object.entries(flags).filter(([flag]) => flag in MASTER_FLAGS);
+  const unnamed = given.find(([, path]) => !path);
+  if (unnamed) throw new UsageError(`--${unnamed[0]} names a master file`);
   return {
     masters: Object.fromEntries(
       given.map(([type, path]) => [type, nodeFile(path)]),

@@ -7,7 +7,7 @@ import { MASTER_METHOD } from '@/imaging/masters/build-master';
 
 import type { Command } from './command';
 import { inEnglish, print } from './command';
-import { readChoice, readKappa, readOut, TEXT } from './flags';
+import { readChoice, readKappa, readMasters, readOut, TEXT } from './flags';
 import { nodeFile, withNodeOutput } from './node-files';
 import { withThreads } from './threads';
 
@@ -24,17 +24,17 @@ export const master: Command = async (args) => {
       out: TEXT,
     },
   });
-  const { out, bias, threads, combine = MASTER_METHOD } = values;
+  const { out, threads, combine = MASTER_METHOD } = values;
+  const { masters, paths } = readMasters(values);
   const order = {
     type: readChoice('type', MASTER_TYPES, values.type),
     method: readChoice('combine', COMBINE_METHODS, combine),
     kappa: readKappa(values.kappa),
     files: positionals.map(nodeFile),
-    bias: bias ? nodeFile(bias) : null,
+    bias: masters.bias ?? null,
   };
-  const inputs = bias ? [bias, ...positionals] : positionals;
   const { used, excluded, warnings } = await withThreads(threads, (job) =>
-    withNodeOutput(readOut(out), inputs, (sink) =>
+    withNodeOutput(readOut(out), [...positionals, ...paths], (sink) =>
       buildMasterFromFiles(order, sink, job),
     ),
   );

@@ -38,6 +38,11 @@ test.each([
   ['STACKCNT= 12', 'combinedCount', 12],
   ['HISTORY ImageIntegration.numberOfImages: 40', 'combinedCount', 40],
   ["CALSTAT = 'BM'", 'biasRemoved', true],
+  ["CALSTAT = 'DF'", 'biasRemoved', true],
+  ['EXPTIME = 3,5', 'exposureSec', 3.5],
+  ["ISOSPEED= 'ISO 800'", 'gain', 800],
+  ['GAIN    = -1', 'gain', null],
+  ['CCD-TEMP= -273.15', 'ccdTempC', null],
   ["CALSTAT = 'M'", 'biasRemoved', false],
   ["SUBBIAS = 'ccd=<CCDData>'", 'biasRemoved', true],
 ])('%s gives %s %p', async (line, field, value) => {

@@ -33,6 +33,9 @@ export const calibration = {
   appliedBefore: 'These lights have been calibrated with a {{master}} before',
   darkStrength:
     'The dark does not fit these lights: its hot pixels show in them at {{percent}}% strength. Check its camera, exposure, gain and temperature',
+  tooBright:
+    'The {{master}} is brighter than these frames, so the sky comes out below zero. Check its type, offset and bit depth',
+  otherType: 'The header of the {{master}} says it is a {{stated}}',
   flatAlone:
     'A flat with no dark or bias leaves the corners too bright – add one of them',
 };

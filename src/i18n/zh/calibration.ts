@@ -29,5 +29,8 @@ export const calibration: typeof english = {
   appliedBefore: '这些亮场此前已用{{master}}校准过',
   darkStrength:
     '暗场与这些亮场不匹配：其热像素在亮场中的强度为 {{percent}}%。请核对相机、曝光、增益和温度',
+  tooBright:
+    '{{master}}比待校准帧更亮，天空背景会变成负值。请核对其类型、偏移和位深',
+  otherType: '所选{{master}}的文件头标明它是{{stated}}',
   flatAlone: '只用平场而没有暗场或偏置场，四角会过亮 – 请添加其中之一',
 };

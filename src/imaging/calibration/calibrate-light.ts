@@ -3,7 +3,6 @@ import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
-import { inspectFrame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import { KAPPA } from '@/imaging/combine-method';
@@ -12,6 +11,7 @@ import type { Job } from '@/imaging/job';
 import { calibrationCards } from './cards';
 import type { MasterFiles } from './masters';
 import { inspectMasters } from './masters';
+import { inspectLight } from './pedestal';
 import type { CalibrationPlan } from './plan';
 import { planCalibration } from './plan';
 
@@ -34,7 +34,7 @@ export const calibrateLight = async (
   sink: ByteSink,
   job: Job,
 ): Promise<CalibrationPlan> => {
-  const frame = await inspectFrame(file);
+  const frame = await inspectLight(file, masterFiles, job);
   const masters = await inspectMasters(masterFiles);
   const plan = await planCalibration(frame, masters, job);
   await combineFrames(

@@ -1,6 +1,5 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
-import type { FrameInfo } from '@/fits/frame-info';
 import { meanOfCells, sumCells } from '@/imaging/combine/frame-sums';
 import type { Job } from '@/imaging/job';
 
@@ -10,18 +9,19 @@ import { storedOppositeWays } from './masters';
 /** Each colour has its own mean, so that the panel's tint stays out of the picture. */
 export const prepareFlat = async (
   frame: Frame,
-  light: FrameInfo,
+  { info: light, file }: Frame,
   job: Job,
 ): Promise<AppliedFlat> => {
   const flipped = storedOppositeWays(frame.info, light);
   // Turning over an even number of rows swaps the mosaic's two.
   const swap = flipped && light.height % 2 === 0 ? 2 : 0;
+  // A light that states no pattern is a mosaic if its flat is.
+  const mosaic =
+    light.bayerPattern || (!file.patternByHand && frame.info.bayerPattern);
   const cells = await sumCells(frame, job);
   const cellMeans = cells.map((_, cell) =>
     meanOfCells(
-      light.bayerPattern
-        ? [cells[cell ^ swap]!]
-        : cells.slice(cell & ~3, (cell & ~3) + 4),
+      mosaic ? [cells[cell ^ swap]!] : cells.slice(cell & ~3, (cell & ~3) + 4),
     ),
   );
   if (!cellMeans.every((mean) => mean > 0)) {

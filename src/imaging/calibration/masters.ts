@@ -33,6 +33,11 @@ export const sizeText = ({ width, height, channels }: FrameShape): string =>
 export const storedOppositeWays = (a: FrameInfo, b: FrameInfo): boolean =>
   a.rowOrder !== null && b.rowOrder !== null && a.rowOrder !== b.rowOrder;
 
+export const blankFault = ({ file }: Frame): Fault =>
+  Object.assign(new Fault('bad-input', { key: 'checks.noPixels' }), {
+    fileName: file.name,
+  });
+
 /** What the headers alone show to stand in the way of using these masters. */
 export const findMasterFault = (
   light: FrameInfo,

@@ -10,9 +10,20 @@ import { wasApplied } from './cards';
 import { measureDarkStrength } from './dark-strength';
 import { prepareFlat } from './flat-means';
 import type { MasterFrames } from './masters';
-import { findMasterFault, masterName, storedOppositeWays } from './masters';
+import {
+  blankFault,
+  findMasterFault,
+  masterName,
+  storedOppositeWays,
+} from './masters';
+import { withoutPedestal } from './pedestal';
 import type { SurveyedFrame } from './units';
-import { scaleBetween, surveyLight, surveyMaster } from './units';
+import {
+  inUnitsBeside,
+  scaleBetween,
+  surveyLight,
+  surveyMaster,
+} from './units';
 
 export interface CalibrationPlan {
   calibration: Calibration;
@@ -29,7 +40,9 @@ type Pedestal = SurveyedFrame & { type: 'bias' | 'dark' };
 
 const MATCHED_STRENGTH = { min: 0.85, max: 1.15 };
 // A camera's offset keeps raw pixels above zero.
-const BIAS_FREE_NEGATIVES = 0.05;
+// Nearly all of them are negative only in signed data.
+const BIAS_FREE_NEGATIVES = { min: 0.05, max: 0.99 };
+const BRIGHTER_SIGMAS = 3;
 
 const describe = (used: MasterType[], biasSpare: boolean): Phrase => {
   const [bias, dark] = [used.includes('bias'), used.includes('dark')];
@@ -42,33 +55,49 @@ const describe = (used: MasterType[], biasSpare: boolean): Phrase => {
     : formula;
 };
 
-const looksBiasFree = (dark: SurveyedFrame): boolean =>
-  dark.frame.info.biasRemoved || dark.negative > BIAS_FREE_NEGATIVES;
+const looksBiasFree = ({ frame, negative }: SurveyedFrame): boolean =>
+  frame.info.biasRemoved ||
+  (negative > BIAS_FREE_NEGATIVES.min && negative < BIAS_FREE_NEGATIVES.max);
 
 const lacksBias = (dark: SurveyedFrame, bias: SurveyedFrame): boolean =>
   dark.frame.info.biasRemoved ||
-  dark.level * scaleBetween(dark, bias) < bias.level / 2;
+  (bias.level > 0 && dark.level * scaleBetween(dark, bias) < bias.level / 2);
 
 const choosePedestals = async (
-  light: Frame,
+  light: SurveyedFrame,
   masters: MasterFrames,
   job: Job,
 ): Promise<Pedestal[]> => {
   const survey = async (type: Pedestal['type']): Promise<Pedestal[]> => {
     const frame = masters[type];
-    return frame ? [{ ...(await surveyMaster(frame, job)), type }] : [];
+    if (!frame) return [];
+    const master = await surveyMaster(await withoutPedestal(frame, job), job);
+    if (Number.isNaN(master.level)) throw blankFault(frame);
+    return [{ ...inUnitsBeside(master, light), type }];
   };
   const biases = await survey('bias');
   const darks = await survey('dark');
   const [bias] = biases;
   const [dark] = darks;
   const biasFree = dark && (bias ? lacksBias(dark, bias) : looksBiasFree(dark));
-  if (!light.info.biasRemoved)
+  if (!light.frame.info.biasRemoved)
     return dark && !biasFree ? darks : [...biases, ...darks];
   if (dark && !biasFree)
     throw new Fault('bad-input', { key: 'calibration.biasTakenTwice' });
   return darks;
 };
+
+/** A frame holds all that its dark or bias does, and light besides. */
+const doubtLevel = (light: SurveyedFrame, master: Pedestal): Phrase[] =>
+  master.level * scaleBetween(master, light) >
+  light.level + BRIGHTER_SIGMAS * (light.noise || 0)
+    ? [
+        {
+          key: 'calibration.tooBright',
+          values: { master: masterName(master.type) },
+        },
+      ]
+    : [];
 
 const doubtDark = async (
   light: SurveyedFrame,
@@ -109,6 +138,18 @@ export const planCalibration = async (
     const values = { master: masterName(type) };
     used.push(type);
     warnings.push(...warnOfDifferences(type, masters[type]!.info, lights));
+    const stated = masters[type]!.info.imageType;
+    // Bias and dark stand in for each other, and "light" is often a mere default.
+    if (
+      stated &&
+      stated !== 'light' &&
+      (stated === 'flat') !== (type === 'flat')
+    ) {
+      warnings.push({
+        key: 'calibration.otherType',
+        values: { ...values, stated: masterName(stated) },
+      });
+    }
     if (wasApplied(frame, type))
       warnings.push({ key: 'calibration.appliedBefore', values });
     if (flipped) notes.push({ key: 'calibration.turnedOver', values });
@@ -119,14 +160,15 @@ export const planCalibration = async (
     });
   };
 
-  const pedestals = await choosePedestals(frame, masters, job);
-  if (pedestals.length > 0) {
+  if (masters.bias || masters.dark) {
     const light = await surveyLight(frame, job);
+    const pedestals = await choosePedestals(light, masters, job);
     for (const master of pedestals) {
       const flipped = storedOppositeWays(master.frame.info, frame.info);
       const scale = scaleBetween(master, light);
       calibration.subtract.push({ frame: master.frame, flipped, scale });
       record(master.type, flipped, scale);
+      warnings.push(...doubtLevel(light, master));
       if (master.type !== 'dark') continue;
       const alone = pedestals.length === 1;
       warnings.push(...(await doubtDark(light, master, alone, job)));
@@ -134,9 +176,10 @@ export const planCalibration = async (
     }
   }
   if (masters.flat) {
-    calibration.flat = await prepareFlat(masters.flat, frame.info, job);
+    const flat = await withoutPedestal(masters.flat, job);
+    calibration.flat = await prepareFlat(flat, frame, job);
     record('flat', calibration.flat.flipped);
-    if (pedestals.length === 0 && !frame.info.biasRemoved)
+    if (calibration.subtract.length === 0 && !frame.info.biasRemoved)
       warnings.push({ key: 'calibration.flatAlone' });
   }
   const biasSpare = Boolean(masters.bias) && !used.includes('bias');

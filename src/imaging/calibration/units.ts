@@ -1,17 +1,34 @@
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
+import type { FrameInfo } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
 import { forEachStrip } from '@/imaging/measure/strips';
 import type { Survey } from '@/imaging/measure/survey';
 import { surveyFrame } from '@/imaging/measure/survey';
 
+export const WORD_SCALE = 65535;
 // No card says that a float file runs 0–1; only its values do.
 const UNIT_CEILING = 2;
+// Far above a sum of 16-bit frames at sky level, and 64 counts once spread over 32 bits.
+const SPREAD_LEVEL = 2 ** 22;
+// No dark is both this high on the scale and so many times brighter than its lights.
+const IMPLAUSIBLE = { share: 0.05, times: 2 };
+
+/** The value that stands for white: 1, or the top of 8, 16 or 32 bits. */
+export const formatScaleOf = (
+  { bitpix }: FrameInfo,
+  { level, highest }: Pick<Survey, 'level' | 'highest'>,
+): number => {
+  if (bitpix === 8) return 255;
+  if (bitpix === 32 && level > SPREAD_LEVEL) return 2 ** 32 - 1;
+  return bitpix < 0 && highest <= UNIT_CEILING && level >= -UNIT_CEILING
+    ? 1
+    : WORD_SCALE;
+};
 
 export interface SurveyedFrame extends Survey {
   frame: Frame;
-  /** Runs from 0 to 1, not in counts. */
-  unitScaled: boolean;
+  fullScale: number;
 }
 
 export const surveyLight = async (
@@ -19,9 +36,14 @@ export const surveyLight = async (
   job: Job,
 ): Promise<SurveyedFrame> => {
   const survey = await withFrame(frame, (open) => surveyFrame(open, job));
-  const unitScaled = frame.info.bitpix < 0 && survey.highest <= UNIT_CEILING;
-  return { ...survey, frame, unitScaled };
+  return { ...survey, frame, fullScale: formatScaleOf(frame.info, survey) };
 };
+
+/** What brings one frame's values to another's units. Counts of any depth stay as they are. */
+export const scaleBetween = (from: SurveyedFrame, to: SurveyedFrame): number =>
+  from.fullScale === 1 || to.fullScale === 1
+    ? to.fullScale / from.fullScale
+    : 1;
 
 /** A quiet dark in counts passes 2 only at its hot pixels, so every pixel is seen. */
 export const surveyMaster = async (
@@ -29,25 +51,28 @@ export const surveyMaster = async (
   job: Job,
 ): Promise<SurveyedFrame> => {
   const surveyed = await surveyLight(frame, job);
-  if (!surveyed.unitScaled) return surveyed;
+  if (surveyed.fullScale !== 1) return surveyed;
   await withFrame(frame, (open) =>
     forEachStrip(open, job, (values) => {
       const ceiling = UNIT_CEILING;
       for (let i = values.length - 1; i >= 0; i--)
-        if (values[i]! > ceiling) surveyed.unitScaled = false;
+        if (values[i]! > ceiling) surveyed.fullScale = WORD_SCALE;
     }),
   );
   return surveyed;
 };
 
-const fullScale = ({ frame }: SurveyedFrame): number =>
-  frame.info.bitpix === 8 ? 255 : 65535;
-
-/** What brings one frame's values to another's units. */
-export const scaleBetween = (
-  from: SurveyedFrame,
-  to: SurveyedFrame,
-): number => {
-  if (from.unitScaled === to.unitScaled) return 1;
-  return from.unitScaled ? fullScale(to) : 1 / fullScale(from);
+/** An 8-bit camera's bias, or one with no offset, stays under 2 in counts too. */
+export const inUnitsBeside = (
+  master: SurveyedFrame,
+  light: SurveyedFrame,
+): SurveyedFrame => {
+  const top = master.level + (master.noise || 0);
+  const outshines =
+    master.fullScale === 1 &&
+    top > IMPLAUSIBLE.share &&
+    light.fullScale > 1 &&
+    top * light.fullScale >
+      IMPLAUSIBLE.times * (light.level + (light.noise || 0));
+  return outshines ? { ...master, fullScale: WORD_SCALE } : master;
 };

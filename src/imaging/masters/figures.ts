@@ -3,7 +3,7 @@ import { withFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { FLAT_FLOOR } from '@/imaging/calibration/calibration';
 import { prepareFlat } from '@/imaging/calibration/flat-means';
-import { surveyMaster } from '@/imaging/calibration/units';
+import { surveyMaster, WORD_SCALE } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
@@ -30,7 +30,7 @@ export type MasterFigures =
     };
 
 const countDeadPixels = async (frame: Frame, job: Job): Promise<number> => {
-  const { cellMeans } = await prepareFlat(frame, frame.info, job);
+  const { cellMeans } = await prepareFlat(frame, frame, job);
   const { width } = frame.info;
   let dead = 0;
   await withFrame(frame, (open) =>
@@ -64,8 +64,9 @@ export const measureMaster = async (
       deadPixels: await countDeadPixels(frame, job),
     };
   }
-  const { unitScaled } = await surveyMaster(frame, job);
-  const scale = unitScaled ? 65535 : 1;
+  const { fullScale } = await surveyMaster(frame, job);
+  // Half of full scale is no dark's level, so such values are counts.
+  const scale = fullScale === 1 && level < 0.5 ? WORD_SCALE : 1;
   return {
     kind: 'unlit',
     level: scale * level,

@@ -1,9 +1,9 @@
-import { median } from '@/imaging/statistics';
+import { findText } from '@/fits/cards';
+import { meanOf, median } from '@/imaging/statistics';
 
 import { fullScaleOf, NARROW_CEILINGS } from './full-scale';
 import { canCompare, medianGrid, outlierLimit, worstGap } from './pixel-checks';
 import type { Profile } from './profile';
-import { meanOf } from './tiles';
 import type { Check } from './verdict';
 import { tenths, verdictOf } from './verdict';
 
@@ -18,11 +18,33 @@ const DARK = 0.2;
 // A 14-bit DSLR's 2048 is the highest pedestal in use.
 const HIGHEST_PEDESTAL = 0.15;
 
-export const setPeak = (set: Profile[]): number =>
+const peakOf = (set: Profile[]): number =>
   Math.max(...set.map(({ peak }) => peak));
 
-export const setFullScale = (set: Profile[]): number =>
-  fullScaleOf(set[0]!.frame.info, setPeak(set));
+/** The narrowest sensor, under `fullScale`, for which these flats would not be dim. */
+const narrowSensorFor = (
+  set: Profile[],
+  fullScale: number,
+): (typeof NARROW_CEILINGS)[number] | undefined =>
+  NARROW_CEILINGS.find(
+    ({ counts }) =>
+      counts < fullScale &&
+      peakOf(set) <= counts &&
+      set.some(({ level }) => level >= WELL_EXPOSED.from * counts),
+  );
+
+/** The camera's ceiling. A DSLR, which states an ISO, never fills 16 bits. */
+export const setFullScale = (set: Profile[]): number => {
+  const { info, cards } = set[0]!.frame;
+  const fullScale = fullScaleOf(info, peakOf(set));
+  const narrow = narrowSensorFor(set, fullScale);
+  if (!narrow) return fullScale;
+  const electrons = median(set.map(({ level, noise }) => level / noise ** 2));
+  return electrons >= narrow.leastElectrons ||
+    findText(cards, 'ISO', 'ISOSPEED')
+    ? narrow.counts
+    : fullScale;
+};
 
 export const saturationCheck: Check = (set) =>
   set.map(({ saturatedShare }) =>
@@ -96,20 +118,16 @@ export const evennessCheck =
   };
 
 export const exposureNote =
-  (fullScale: number, peak: number): Check =>
-  (set) =>
-    set.map(({ level }) => {
+  (fullScale: number): Check =>
+  (set) => {
+    const narrow = narrowSensorFor(set, fullScale);
+    return set.map(({ level }) => {
       const percent = Math.round((100 * level) / fullScale);
       if (percent > 100 * WELL_EXPOSED.to) {
         return verdictOf('bright', { percent });
       }
-      if (percent >= 100 * WELL_EXPOSED.from) return null;
-      const narrow = NARROW_CEILINGS.find(
-        ({ counts }) =>
-          peak <= counts &&
-          counts < fullScale &&
-          level >= WELL_EXPOSED.from * counts,
-      );
+      // Signed data starts below zero, so its share of the scale is unknown.
+      if (percent >= 100 * WELL_EXPOSED.from || percent < 0) return null;
       if (!narrow) return verdictOf('dim', { percent });
       return verdictOf(
         'dim',
@@ -121,3 +139,4 @@ export const exposureNote =
         'checks.reasons.dimOrNarrow',
       );
     });
+  };

@@ -1,5 +1,5 @@
 import type { FrameInfo, FrameType } from '@/fits/frame-info';
-import { FRAME_TYPES } from '@/fits/frame-info';
+import { FRAME_TYPES, timeOf } from '@/fits/frame-info';
 
 import { EXPOSURE_TOLERANCE } from './majority';
 
@@ -46,7 +46,7 @@ const SPLITS: Split[] = [
   },
   {
     types: ['flat'],
-    read: ({ dateObs }) => Date.parse(dateObs ?? ''),
+    read: (info) => timeOf(info) ?? NaN,
     gap: SESSION_GAP_MS,
   },
 ];

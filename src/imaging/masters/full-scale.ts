@@ -1,22 +1,28 @@
 import type { FrameInfo } from '@/fits/frame-info';
+import { formatScaleOf, WORD_SCALE } from '@/imaging/calibration/units';
 
-/** Cameras that leave the upper bits of a 16-bit sample empty. */
+/**
+ * Cameras that leave the upper bits of a 16-bit sample empty. A flat of theirs
+ * holds more electrons to the count than a dim 16-bit flat of the same level.
+ */
 export const NARROW_CEILINGS = [
-  { bits: 12, counts: 4095 },
-  { bits: 14, counts: 16383 },
+  { bits: 12, counts: 4095, leastElectrons: 0.6 },
+  { bits: 14, counts: 16383, leastElectrons: 1.5 },
 ] as const;
 
 // Takes in 65504, 65520 and 65532, where cameras that shift their bits stop.
 const AT_CEILING = 0.999;
 const SATURATION_SAMPLES = 16384;
+// In counts. Quieter pixels share one value without being clipped.
+const PILE_UP_NOISE = 10;
 
 /**
  * The camera's own ceiling, judged from the brightest pixel seen. A narrow one
  * counts only when a pixel sits on it, as a dim 16-bit frame looks the same.
  */
-export const fullScaleOf = ({ bitpix }: FrameInfo, peak: number): number => {
-  if (bitpix === 8) return 255;
-  if (bitpix < 0 && peak <= 2) return 1;
+export const fullScaleOf = (info: FrameInfo, peak: number): number => {
+  const format = formatScaleOf(info, { level: peak, highest: peak });
+  if (format !== WORD_SCALE) return format;
   const narrow = NARROW_CEILINGS.find(
     ({ counts }) => peak <= counts && peak >= AT_CEILING * counts,
   );
@@ -34,8 +40,8 @@ export function measureSaturation(
 ): number {
   const fullScale = fullScaleOf(info, peak);
   const atCeiling = peak >= AT_CEILING * fullScale && peak <= fullScale;
-  // Many DSLRs clip a little under 14 bits: their pixels pile up on one value.
-  const mayPileUp = noise > 20 && peak > 0.8 * 16383;
+  // Many DSLRs clip a little under 12 or 14 bits: their pixels pile up on one value.
+  const mayPileUp = noise > PILE_UP_NOISE && peak > 0.8 * 4095;
   if (!atCeiling && !mayPileUp) return 0;
 
   const from = atCeiling ? AT_CEILING * fullScale : peak;

@@ -36,6 +36,15 @@ export const typeCheck =
     );
   };
 
+/** A master is often saved beside its own frames. A set of masters alone may be combined. */
+export const combinedCheck: Check = (set) => {
+  const counts = set.map(({ frame }) => frame.info.combinedCount ?? 1);
+  if (median(counts) > 1) return [];
+  return counts.map((frames) =>
+    frames > 1 ? verdictOf('combined', { frames }) : null,
+  );
+};
+
 const againstMajority =
   <T extends string | number>(
     finding: Finding,

@@ -2,7 +2,7 @@ import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
-import { inheritCards } from '@/fits/output-cards';
+import { combineCards, inheritCards } from '@/fits/output-cards';
 import { calibrationCards } from '@/imaging/calibration/cards';
 import type { CombineMethod } from '@/imaging/combine-method';
 import { median } from '@/imaging/statistics';
@@ -58,9 +58,7 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
     ),
     [
       makeCard('IMAGETYP', IMAGE_TYPES[type]),
-      makeCard('NCOMBINE', frames.length, 'frames combined'),
-      makeCard('STACKMTH', method, 'combine method'),
-      ...(method === 'sigma' ? [makeCard('KAPPA', kappa, 'clip limit')] : []),
+      ...combineCards(frames.length, method, kappa),
       ...(Number.isNaN(tempC)
         ? []
         : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),

@@ -1,6 +1,8 @@
 import { selectRank } from '@/imaging/statistics';
 
 const MOST_PAIRS = 8192;
+// Where no more pairs than this differ, as in 8-bit darks, they are hot pixels and not noise.
+const HOT_SHARE = 0.01;
 const PAIRS_FOR_FENCE = 1024;
 // Nine tenths of Gaussian differences lie within 1.64σ, so this is 4.1σ.
 const FENCE_PER_90TH = 2.5;
@@ -14,16 +16,19 @@ export function neighbourNoise(values: Float32Array, width: number): number {
   const stride = Math.ceil(values.length / MOST_PAIRS) | 1;
   const gaps = new Float32Array(Math.ceil(values.length / stride));
   let count = 0;
+  let uneven = 0;
   let smallest = Infinity;
   for (let i = 0; i < values.length; i += stride) {
     if ((i % width) + 2 >= width) continue;
     const step = values[i]! - values[i + 2]!;
     if (step !== step) continue;
     const gap = step < 0 ? -step : step;
-    if (gap > 0 && gap < smallest) smallest = gap;
     gaps[count++] = gap;
+    if (gap === 0) continue;
+    uneven++;
+    if (gap < smallest) smallest = gap;
   }
-  if (smallest === Infinity) return 0;
+  if (uneven <= HOT_SHARE * count) return 0;
 
   const few = new Float32Array(Math.min(count, PAIRS_FOR_FENCE));
   for (let i = 0; i < few.length; i++) {

@@ -9,6 +9,8 @@ import { rounded, verdictOf } from './verdict';
 const TIMES_USUAL = 5;
 const TILE_FLOOR_SIGMAS = 0.5;
 const NOISE_FLOOR = 0.1;
+// Far past an uncooled camera's drift.
+const LIT = { sigmas: 10, timesNoise: 2 };
 
 /** The figure that a frame has to pass to stand out from its set. */
 export const outlierLimit = (figures: number[], floor: number): number =>
@@ -34,8 +36,9 @@ export const canCompare = ([first]: Profile[]): boolean =>
 export const twiceCheck: Check = (set) => {
   const seen = new Map<string, Profile>();
   return set.map((profile) => {
-    const { tiles, noise, frame } = profile;
-    const key = noise > 0 ? `${noise} ${tiles.join()}` : frame.file.name;
+    const { tiles, noise, checksum, frame } = profile;
+    const key =
+      noise > 0 ? `${noise} ${checksum} ${tiles.join()}` : frame.file.name;
     const first = seen.get(key);
     if (first) return verdictOf('twice', { name: first.frame.file.name });
     seen.set(key, profile);
@@ -43,10 +46,29 @@ export const twiceCheck: Check = (set) => {
   });
 };
 
+/** Under half a count, whole numbers show where the level lies and not how noisy it is. */
+const noiseOf = ({ noise, frame: { info } }: Profile): number =>
+  info.bitpix > 0 ? Math.max(noise, info.bscale / 2) : noise;
+
+/** Half a set may be lights or flats, and would then widen every limit enough to pass. */
+export const litCheck: Check = (set) => {
+  const unlit = [...set].sort((a, b) => a.level - b.level)[
+    (set.length - 1) >> 1
+  ]!;
+  if (!canCompare(set) || unlit.noise === 0) return [];
+  return set.map(({ level, noise }) =>
+    level - unlit.level > LIT.sigmas * noiseOf(unlit) &&
+    noise > LIT.timesNoise * noiseOf(unlit)
+      ? verdictOf('level', { counts: rounded(level - unlit.level) })
+      : null,
+  );
+};
+
 /** Bias and dark frames differ from one another by noise alone. */
 export const darknessCheck: Check = (set) => {
-  const sigma = median(set.map(({ noise }) => noise));
-  if (!canCompare(set) || sigma === 0) return [];
+  const sigma = median(set.map(noiseOf));
+  const noiseless = sigma === 0 || set.every(({ noise }) => noise === 0);
+  if (!canCompare(set) || noiseless) return [];
   const grids = set.map(({ tiles }) => tiles);
   const levels = grids.map(median);
   // With the level taken off, a leak shows in a drifting set too.
@@ -58,14 +80,14 @@ export const darknessCheck: Check = (set) => {
     level: median(levels),
     relief: medianGrid(reliefs),
   };
-  const figures = set.map(({ tiles, noise }, index) => {
+  const figures = set.map((profile, index) => {
     const shift = levels[index]! - usual.level;
     return {
       shift,
       level: Math.abs(shift),
-      tile: worstGap(tiles, usual.grid),
+      tile: worstGap(profile.tiles, usual.grid),
       patch: worstGap(reliefs[index]!, usual.relief),
-      noise: Math.abs(noise / sigma - 1),
+      noise: Math.abs(noiseOf(profile) / sigma - 1),
     };
   });
   const limitOf = (name: keyof (typeof figures)[number], floor: number) =>

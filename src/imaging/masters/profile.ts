@@ -1,15 +1,17 @@
-import { Fault, isFault } from '@/fits/fault';
+import { isFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';
-import { LIMITS } from '@/fits/limits';
+import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
+import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
+import { meanOf } from '@/imaging/statistics';
 
 import { sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
 import { neighbourNoise } from './noise';
-import { meanOf, measureTiles } from './tiles';
+import { measureTiles } from './tiles';
 
 /** What a small sample says of one frame, in its own counts. */
 export interface Profile {
@@ -19,6 +21,8 @@ export interface Profile {
   level: number;
   noise: number;
   peak: number;
+  /** Tells apart frames so quiet that only their outliers differ. */
+  checksum: number;
   saturatedShare: number;
   planes: { level: number; noise: number }[];
 }
@@ -36,15 +40,11 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
   const sample = await sampleFrame(frame);
   const planes = sample.planes.map((plane) => {
     const noise = neighbourNoise(plane, sample.width);
-    const { means: tiles, peak } = measureTiles(sample, plane, noise);
-    return { tiles, noise, peak, level: meanOf(tiles) };
+    const { means: tiles, ...rest } = measureTiles(sample, plane, noise);
+    return { ...rest, tiles, noise, level: meanOf(tiles) };
   });
   const level = meanOf(planes.map((plane) => plane.level));
-  if (Number.isNaN(level)) {
-    const fault = new Fault('bad-input', { key: 'checks.noPixels' });
-    fault.fileName = frame.file.name;
-    throw fault;
-  }
+  if (Number.isNaN(level)) throw blankFault(frame);
   const noise = meanOf(planes.map((plane) => plane.noise));
   const peak = Math.max(...planes.map((plane) => plane.peak));
   return {
@@ -56,6 +56,7 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
       meanOf(planes.map(({ tiles }) => tiles[tile]!)),
     ),
     planes: planes.map(({ level, noise }) => ({ level, noise })),
+    checksum: meanOf(planes.map(({ checksum }) => checksum)),
     saturatedShare: measureSaturation(frame.info, sample.planes, {
       peak,
       noise,
@@ -64,11 +65,8 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
 };
 
 export const checkFrameCount = (frames: number): void => {
-  if (frames <= LIMITS.framesPerJob) return;
-  throw new Fault('too-large', {
-    key: 'faults.manyFrames',
-    values: { frames, limit: LIMITS.framesPerJob },
-  });
+  const fault = findFrameLimitFault(frames);
+  if (fault) throw fault;
 };
 
 /** One candidate a file, in order. A file that cannot be read spoils no other. */

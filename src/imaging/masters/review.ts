@@ -10,9 +10,9 @@ import {
   exposureNote,
   saturationCheck,
   setFullScale,
-  setPeak,
 } from './flat-checks';
 import {
+  combinedCheck,
   HEADER_CHECKS,
   typeCheck,
   typeName,
@@ -20,7 +20,7 @@ import {
 } from './header-checks';
 import { doubtSet, provenOtherType } from './likeness';
 import { majorityOf } from './majority';
-import { darknessCheck, twiceCheck } from './pixel-checks';
+import { darknessCheck, litCheck, twiceCheck } from './pixel-checks';
 import type { Candidate, Profile } from './profile';
 import { isProfile } from './profile';
 import type { Subtraction } from './subtraction';
@@ -71,7 +71,13 @@ export const alikeFrames = (
     );
   return sift(
     set,
-    [sizeCheck, twiceCheck, typeCheck(type), ...HEADER_CHECKS[type]],
+    [
+      sizeCheck,
+      twiceCheck,
+      typeCheck(type),
+      combinedCheck,
+      ...HEADER_CHECKS[type],
+    ],
     found,
   );
 };
@@ -110,7 +116,7 @@ export const reviewSet = async (
     review.subtraction =
       bias && (await planSubtraction(first.frame, bias, job));
     const evenness = evennessCheck(review.subtraction?.tiles ?? null);
-    const note = exposureNote(review.fullScale, setPeak(alike));
+    const note = exposureNote(review.fullScale);
     sift(alike, [saturationCheck, evenness, note], found);
     if (bias && review.subtraction)
       review.warnings.push(...doubtBias(bias, alike));
@@ -120,7 +126,7 @@ export const reviewSet = async (
   } else {
     sift(
       alike,
-      [darknessCheck, ...(type === 'dark' ? [warmthNote] : [])],
+      [litCheck, darknessCheck, ...(type === 'dark' ? [warmthNote] : [])],
       found,
     );
   }

@@ -1,23 +1,10 @@
-import { selectRank } from '@/imaging/statistics';
+import { meanOf, selectRank } from '@/imaging/statistics';
 
 import type { FrameSample } from './frame-sample';
 import { GRID } from './frame-sample';
 
 const PROBES = 16;
 const CELLS = 4;
-
-/** The mean of the values that are not NaN; NaN of none. */
-export const meanOf = (values: readonly number[]): number => {
-  let sum = 0;
-  let known = 0;
-  for (let i = 0; i < values.length; i++) {
-    const value = values[i]!;
-    if (value !== value) continue;
-    sum += value;
-    known++;
-  }
-  return sum / known;
-};
 
 /** One cell of the mosaic within one tile: every second pixel of every second row. */
 interface Patch {
@@ -30,6 +17,8 @@ interface Tiles {
   /** Row by row; NaN where a tile has no pixels. */
   means: number[];
   peak: number;
+  /** Of the pixels left out, by value and place. */
+  checksum: number;
 }
 
 /**
@@ -43,6 +32,7 @@ export function measureTiles(
 ): Tiles {
   const probes = new Float32Array(PROBES);
   let peak = -Infinity;
+  let checksum = 0;
 
   // A few probes set fences about 4σ out, so that the rest take one pass and no sort.
   const trimmedMean = ({ start, columns, rows }: Patch): number => {
@@ -73,7 +63,7 @@ export function measureTiles(
         if (value >= low && value <= high) {
           sum += value;
           kept++;
-        }
+        } else checksum += value * i || 0;
       }
     }
     peak = brightest;
@@ -104,5 +94,5 @@ export function measureTiles(
       means.push(meanOf(cells));
     }
   }
-  return { means, peak };
+  return { means, peak, checksum };
 }

@@ -11,6 +11,7 @@ const SEVERITIES = {
   dim: 'note',
   bright: 'note',
   type: 'spoiled',
+  combined: 'spoiled',
   gain: 'spoiled',
   offset: 'spoiled',
   binning: 'spoiled',

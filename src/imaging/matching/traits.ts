@@ -1,4 +1,5 @@
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { timeOf } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { WARMTH_TOLERANCE_C } from '@/imaging/masters/header-checks';
 import { majorityOf, sameExposure } from '@/imaging/masters/majority';
@@ -116,14 +117,6 @@ const temperature: Trait = (master, target) => {
         }
       : null,
   );
-};
-
-// FITS dates are UTC, and Date.parse would take one with no zone as local.
-const timeOf = ({ dateObs }: FrameInfo): number | null => {
-  const [, day, time = '12:00'] =
-    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d))?/.exec(dateObs ?? '') ?? [];
-  const parsed = Date.parse(`${day}T${time}Z`);
-  return Number.isNaN(parsed) ? null : parsed;
 };
 
 const date: Trait = (master, target) => {

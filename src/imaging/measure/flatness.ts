@@ -1,15 +1,12 @@
 import type { Frame, OpenFrame } from '@/fits/frame';
 import { readRows, withFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
-import { median } from '@/imaging/statistics';
+import { meanOf, median } from '@/imaging/statistics';
 
 const PATCH_SHARE = 0.1;
 const MOST_ROWS = 24;
 const MOST_COLUMNS = 128;
 const AROUND_CENTRE = [0.27, 0.5, 0.73];
-
-const mean = (values: number[]): number =>
-  values.reduce((a, b) => a + b) / values.length;
 
 /** The level of patches in one band of rows; 0 is the first column or row, 1 the last. */
 const patchLevels = async (
@@ -38,7 +35,7 @@ const patchLevels = async (
       });
     }
   }
-  return patches.map((cells) => mean(cells.map(median)));
+  return patches.map((cells) => meanOf(cells.map(median)));
 };
 
 const cornersOver = async (
@@ -46,7 +43,7 @@ const cornersOver = async (
   centre: number,
   job: Job,
 ): Promise<number | null> => {
-  const corners = mean([
+  const corners = meanOf([
     ...(await patchLevels(frame, 0, [0, 1], job)),
     ...(await patchLevels(frame, 1, [0, 1], job)),
   ]);
@@ -59,7 +56,7 @@ export const measureFlatness = (
   job: Job,
 ): Promise<number | null> =>
   withFrame(frame, async (open) =>
-    cornersOver(open, mean(await patchLevels(open, 0.5, [0.5], job)), job),
+    cornersOver(open, meanOf(await patchLevels(open, 0.5, [0.5], job)), job),
   );
 
 /**

@@ -4,7 +4,7 @@ import { Fault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import type { FrameInfo } from '@/fits/frame-info';
 import { withPatternByHand } from '@/fits/frame-info';
-import { LIMITS } from '@/fits/limits';
+import { findFrameLimitFault } from '@/fits/limits';
 import { sameSize } from '@/fits/shape';
 import type { Phrase } from '@/i18n/phrase';
 import type { Masters } from '@/imaging/calibration/masters';
@@ -35,17 +35,10 @@ export interface StackCheck {
   skipped: SkippedLight[];
 }
 
-export const findCountFault = (count: number): Fault | null => {
-  if (count > LIMITS.framesPerJob) {
-    return new Fault('too-large', {
-      key: 'faults.manyFrames',
-      values: { frames: count, limit: LIMITS.framesPerJob },
-    });
-  }
-  return count < FEWEST_LIGHTS
+export const findCountFault = (count: number): Fault | null =>
+  count < FEWEST_LIGHTS
     ? new Fault('too-few-frames', { key: 'stacking.needTwo' })
-    : null;
-};
+    : findFrameLimitFault(count);
 
 const patternBeside = (
   light: LightHeader,

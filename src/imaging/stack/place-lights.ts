@@ -1,5 +1,6 @@
 import type { Frame } from '@/fits/frame';
 import type { Calibration } from '@/imaging/calibration/calibration';
+import { masterName } from '@/imaging/calibration/masters';
 import { surveyLight } from '@/imaging/calibration/units';
 import type { Background, CombineRequest } from '@/imaging/combine/request';
 import type { Job, Stage } from '@/imaging/job';
@@ -46,11 +47,19 @@ export const placeLights = async (
     job,
   );
 
+  const labelled = reference.frame.info.imageType === 'light';
+
   const place = async ({
     index,
     frame: stored,
   }: Light): Promise<PlacedLight | SkippedLight> => {
     const first = stored === reference.frame;
+    const { imageType } = stored.info;
+    // Stars vouch for a mislabelled light; without them the header has the last word.
+    if (!align && labelled && imageType && imageType !== 'light') {
+      const values = { type: masterName(imageType) };
+      return { index, reason: { key: 'stacking.notALight', values } };
+    }
     const frame = first
       ? stored
       : conformLight(await surveyLight(stored, job), reference);

@@ -1,24 +1,28 @@
-import { makeCard } from '@/fits/cards';
 import { Fault } from '@/fits/fault';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
-import { inspectFrame } from '@/fits/frame';
-import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+import {
+  combineCards,
+  inheritCards,
+  withoutBayerCards,
+} from '@/fits/output-cards';
 import type { Phrase } from '@/i18n/phrase';
 import { calibrationCards } from '@/imaging/calibration/cards';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { inspectMasters } from '@/imaging/calibration/masters';
+import { inspectLight } from '@/imaging/calibration/pedestal';
 import { planCalibration } from '@/imaging/calibration/plan';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import type { CombineMethod } from '@/imaging/combine-method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
+import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 
 import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS, findCountFault } from './check';
 import { levelSkies, placeLights, reportFrames } from './place-lights';
 import type { Offset } from './stars/match-stars';
-import { hidesMosaic } from './unstated-mosaic';
+import { warnOfUnstatedMosaic } from './unstated-mosaic';
 
 export interface StackRequest {
   /** The included lights, in the project's order. */
@@ -46,13 +50,14 @@ const PLACED_UNTIL = 0.3;
 
 const inspectLights = async (
   files: FrameFile[],
+  masters: MasterFiles,
   job: Job,
 ): Promise<Frame[]> => {
   const frames: Frame[] = [];
   for (const file of files) {
     await job.checkpoint();
     // A thousand headers' cards would weigh as much as the strips.
-    frames.push({ ...(await inspectFrame(file)), cards: [] });
+    frames.push({ ...(await inspectLight(file, masters, job)), cards: [] });
     reportFrames(job, 'reading', frames.length, files.length);
   }
   return frames;
@@ -67,7 +72,11 @@ export const stackLights = async (
   const { lights: files, alignment, method, kappa } = request;
   const countFault = findCountFault(files.length);
   if (countFault) throw countFault;
-  const frames = await inspectLights(files, partOfJob(job, 0, READ_UNTIL));
+  const frames = await inspectLights(
+    files,
+    request.masters,
+    partOfJob(job, 0, READ_UNTIL),
+  );
   const masters = await inspectMasters(request.masters);
   const check = checkStack(
     frames.map(({ info, file }) => ({
@@ -77,7 +86,11 @@ export const stackLights = async (
     masters,
   );
   if (check.blocker) throw check.blocker;
-  const reference = await inspectFrame(files[check.reference]!);
+  const reference = await inspectLight(
+    files[check.reference]!,
+    request.masters,
+    job,
+  );
 
   const lights = check.usable.map((index) => ({
     index,
@@ -93,8 +106,7 @@ export const stackLights = async (
     lights.map(({ frame }) => frame.info),
   );
   if (chosen > 0) reportFrames(planning, 'calibrating', chosen, chosen);
-  if (await hidesMosaic(reference, job))
-    warnings.push({ key: 'stacking.unstatedMosaic' });
+  warnings.push(...(await warnOfUnstatedMosaic(reference, job)));
   const { placed, skipped } = await placeLights(
     lights,
     calibration,
@@ -114,9 +126,7 @@ export const stackLights = async (
   }
 
   const cards = inheritCards(withoutBayerCards(reference.cards), [
-    makeCard('NCOMBINE', placed.length, 'frames combined'),
-    makeCard('STACKMTH', method, 'combine method'),
-    ...(method === 'sigma' ? [makeCard('KAPPA', kappa, 'clip limit')] : []),
+    ...combineCards(placed.length, method, kappa),
     ...calibrationCards(reference, masters, used),
   ]);
   await combineFrames(
@@ -142,6 +152,9 @@ export const stackLights = async (
       .sort((a, b) => a.index - b.index)
       .map((light) => ({ file: files[light.index]!.name, ...light })),
     notes,
-    warnings,
+    warnings: [
+      ...warnings,
+      ...warnOfMixedLights(placed.map(({ frame }) => frame.info)),
+    ],
   };
 };

@@ -1,5 +1,6 @@
 import type { BayerPattern } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
+import type { Phrase } from '@/i18n/phrase';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import type { Background } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
@@ -10,7 +11,7 @@ import { createBackgroundMeter } from './background';
 const LEAST_SIDE = 64;
 
 /** Whether a light taken for mono has the chequered sky of a colour camera. */
-export const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
+const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   const { info, file } = frame;
   if (info.colourFormat !== 'mono' || file.patternByHand) return false;
   if (Math.min(info.width, info.height) < LEAST_SIDE) return false;
@@ -38,3 +39,9 @@ export const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
     (differ(topLeft, bottomLeft) || differ(topRight, bottomRight))
   );
 };
+
+export const warnOfUnstatedMosaic = async (
+  frame: Frame,
+  job: Job,
+): Promise<Phrase[]> =>
+  (await hidesMosaic(frame, job)) ? [{ key: 'stacking.unstatedMosaic' }] : [];

@@ -133,6 +133,42 @@ describe('a set', () => {
     ]);
   });
 
+  test('of 8-bit darks that differ only in their hot pixels is kept', async () => {
+    const files = times(8, () =>
+      camera.dark({
+        bitpix: 8,
+        alter: (value) => Math.min(255, Math.max(0, (value - 700) / 16)),
+      }),
+    );
+    const light = camera.light({
+      bitpix: 8,
+      cards: NO_TYPE,
+      alter: (v) => Math.min(255, v / 16),
+    });
+    expect(await findings('dark', [...files, light])).toEqual([
+      ...good(8),
+      'level',
+    ]);
+  });
+
+  test('loses its unlabelled flats even when they are half of it', async () => {
+    const files = ['flat', 'dark'].flatMap((shot) =>
+      times(3, () => camera[shot]({ cards: { ...NO_TYPE, EXPTIME: null } })),
+    );
+    expect(await findings('dark', files)).toEqual([
+      ...Array(3).fill('level'),
+      ...good(3),
+    ]);
+  });
+
+  test('leaves out a master among its frames, but may be made of masters', async () => {
+    const master = () => camera.dark({ cards: { NCOMBINE: 20 } });
+    expect(
+      await findings('dark', [master(), ...times(3, () => camera.dark())]),
+    ).toEqual(['combined', ...good(3)]);
+    expect(await findings('dark', times(3, master))).toEqual(good(3));
+  });
+
   test('is not outvoted by stray lights', async () => {
     const other = createCamera({ width: 96 });
     const files = [
@@ -218,16 +254,19 @@ describe('flats and full scale', () => {
   const camera = createCamera({ width: 192, height: 128 });
   const flats = (options) => times(3, () => camera.flat(options));
 
-  test.each([4095, 16383, 15300, 65520])('saturate at %d', async (ceiling) => {
-    const options = { ceiling, biasLevel: 100 };
-    const files = [
-      camera.flat({ ...options, level: 1.02 * ceiling }),
-      ...flats({ ...options, level: ceiling / 2 }),
-    ];
-    const { verdicts } = await review('flat', files);
-    expect(verdicts[0].finding).toBe('saturated');
-    expect(verdicts.map(isKeptByDefault)).toEqual([false, true, true, true]);
-  });
+  test.each([3692, 4095, 16383, 15300, 65520])(
+    'saturate at %d',
+    async (ceiling) => {
+      const options = { ceiling, biasLevel: 100 };
+      const files = [
+        camera.flat({ ...options, level: 1.02 * ceiling }),
+        ...flats({ ...options, level: ceiling / 2 }),
+      ];
+      const { verdicts } = await review('flat', files);
+      expect(verdicts[0].finding).toBe('saturated');
+      expect(verdicts.map(isKeptByDefault)).toEqual([false, true, true, true]);
+    },
+  );
 
   test('a pixel on a 12-bit ceiling sets the scale', async () => {
     const files = flats({ level: 2000, ceiling: 4095, exposureSec: 30 });
@@ -237,7 +276,7 @@ describe('flats and full scale', () => {
 
   test.each([
     // The simulated optics pass nine tenths of the light on average.
-    [2000, 'checks.reasons.dimOrNarrow', { bits: 12, narrowPercent: 56 }],
+    [8000, 'checks.reasons.dimOrNarrow', { bits: 14, narrowPercent: 47 }],
     [200, 'checks.reasons.dim', { percent: 1 }],
     [60000, 'checks.reasons.bright', { percent: 83 }],
   ])('at %d counts get a note', async (level, key, values) => {
@@ -246,6 +285,27 @@ describe('flats and full scale', () => {
       severity: 'note',
       reason: { key, values },
     });
+  });
+
+  const scaled = (perElectron) => (value) => 500 + perElectron * (value - 500);
+  test.each([
+    ['a 12-bit camera', { level: 2000 }, 4095, 'good'],
+    [
+      'a 14-bit camera',
+      { level: 24000, alter: scaled(1 / 3), bitpix: 16 },
+      16383,
+      'good',
+    ],
+    ['a DSLR', { level: 8000, cards: { ISO: 800 } }, 16383, 'good'],
+    [
+      'a 16-bit camera at high gain',
+      { level: 500, alter: scaled(4) },
+      65535,
+      'dim',
+    ],
+  ])('of %s are held to its own scale', async (_, options, scale, finding) => {
+    const { fullScale, verdicts } = await review('flat', flats(options));
+    expect([fullScale, verdicts[0].finding]).toEqual([scale, finding]);
   });
 
   test('say so when the dark is no dark-flat', async () => {

@@ -96,7 +96,7 @@ test.each([
   [20, 7, 1],
   [20, 0, null],
   [20, NaN, null],
-  [1, 7, null],
+  [1, 7, 1],
 ])(
   'a frame %d a side of all %d has no hot pixels',
   async (side, value, flatness) => {

@@ -45,6 +45,7 @@ test.each([
     const before = held();
     let peak = 0;
     let reads = 0;
+    let writes = 0;
     let largestRead = 0;
     const watched = (file) => ({
       name: file.name,
@@ -67,7 +68,11 @@ test.each([
       stackRequest(lights.map(watched), {
         masters: { dark: watched(dark), flat: watched(flat) },
       }),
-      { write: async () => {} },
+      {
+        async write() {
+          if (writes++ % 40 === 0) peak = Math.max(peak, held() - before);
+        },
+      },
       createJob(),
     );
     // The estimate also leaves room for garbage.

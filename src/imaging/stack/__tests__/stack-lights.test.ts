@@ -195,3 +195,19 @@ test('progress goes forward through its stages, each to n of N', async () => {
   expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
   expect(fractions.at(-1)).toBe(1);
 });
+
+test('with no alignment, a dark among the lights is skipped and mixed filters are named', async () => {
+  const { skipped, warnings, planes } = await stackInMemory(
+    [
+      plain([10, 10], { cards: { IMAGETYP: 'Light', FILTER: 'R' } }),
+      plain([0, 0], { cards: { IMAGETYP: 'Dark' } }),
+      plain([30, 30], { cards: { FILTER: 'G' } }),
+    ],
+    { alignment: 'none', method: 'mean' },
+  );
+  expect([...planes[0]]).toEqual([20, 20]);
+  expect(skipped.map(({ reason }) => say(reason))).toEqual([
+    'Its header says it is a dark, not a light',
+  ]);
+  expect(warnings.map(say)).toEqual([expect.stringContaining('(R, G)')]);
+});
