@@ -55,7 +55,17 @@ const layerRules = LAYERS.map((layer, depth) => ({
 }));
 
 module.exports = ts.config(
-  { ignores: ['dist', 'dist-phones', '.expo', 'ios', 'android', 'coverage'] },
+  {
+    ignores: [
+      'dist',
+      'dist-phones',
+      '.cache',
+      '.expo',
+      'ios',
+      'android',
+      'coverage',
+    ],
+  },
   js.configs.recommended,
   ts.configs.recommended,
   prettier,

@@ -8,7 +8,7 @@ const {
 const { dirname, join, relative } = require('node:path');
 
 const ROOT = join(__dirname, '../..');
-const CACHE = join(ROOT, 'node_modules/.cache/fieldstack');
+const CACHE = join(ROOT, '.cache');
 
 const stampOf = (inputs) =>
   inputs

@@ -4,6 +4,7 @@ import { Worker } from 'node:worker_threads';
 
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import type { Pool } from '@/imaging/pool/pool';
 import { IN_PLACE } from '@/imaging/pool/pool';
 import { buffersIn } from '@/imaging/pool/tasks';
 import type { TaskWorker } from '@/imaging/pool/worker-pool';
@@ -13,30 +14,47 @@ import { bundled } from './bundle.js';
 import { UsageError } from './command';
 
 const MOST_THREADS = 64;
+/** One thread reads for them all, and feeds no more. */
+const MOST_BY_DEFAULT = 8;
 
-const startWorker = (): TaskWorker => {
+const startWorker = (onSpare: (buffer: ArrayBuffer) => void): TaskWorker => {
   const worker = new Worker(bundled('tools/engine/worker.ts'));
-  // `once` rejects on an error; between calls there is nobody to tell.
-  worker.on('error', () => {});
+  let failure: Error | undefined;
+  worker.on('error', (error) => (failure = error));
+  // An idle worker does not keep the runner alive.
+  worker.unref();
   return {
     async run(call) {
+      if (failure) throw failure;
       worker.postMessage(call, buffersIn(call));
-      const [output] = await once(worker, 'message');
-      // An idle worker does not keep the runner alive.
-      worker.unref();
+      const [{ output, spare }] = await once(worker, 'message');
+      onSpare(spare);
       return output;
     },
   };
 };
 
-/** Runs a job on `--threads` threads, or on all cores without that flag. */
+const threadPool = (threads: number): Pool => {
+  const spares: ArrayBuffer[] = [];
+  const keep = (buffer: ArrayBuffer): void => {
+    if (spares.push(buffer) > threads) spares.shift();
+  };
+  // Started now, they are ready by the time that the frames are checked.
+  const workers = Array.from({ length: threads }, () => startWorker(keep));
+  return {
+    ...createWorkerPool(threads, () => workers.pop()!),
+    takeSpare: () => spares.pop(),
+  };
+};
+
+/** Runs a job on `--threads` threads, or on the machine's cores without that flag. */
 export const withThreads = async <T>(
   flag: string | undefined,
   work: (job: Job) => Promise<T>,
 ): Promise<T> => {
   const threads =
     flag === undefined
-      ? Math.min(availableParallelism(), MOST_THREADS)
+      ? Math.min(availableParallelism(), MOST_BY_DEFAULT)
       : Number(flag);
   if (!Number.isInteger(threads) || threads < 1 || threads > MOST_THREADS)
     throw new UsageError(
@@ -45,7 +63,7 @@ export const withThreads = async <T>(
   return work(
     createJob({
       timeSliceMs: Infinity,
-      pool: threads === 1 ? IN_PLACE : createWorkerPool(threads, startWorker),
+      pool: threads === 1 ? IN_PLACE : threadPool(threads),
     }),
   );
 };

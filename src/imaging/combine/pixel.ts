@@ -76,7 +76,8 @@ function meanNearMedian(
   const lower = selectRank(values, (count - 1) >> 1, count);
   const upper = selectRank(values, count >> 1, count);
   const median = (lower + upper) / 2;
-  const reach = 2 * kappa * sky.noise + Math.max(median - sky.level, 0) / 2;
+  const reach =
+    2 * kappa * sky.noise + (median > sky.level ? (median - sky.level) / 2 : 0);
   return meanWithin(
     values,
     count,

@@ -76,12 +76,13 @@ export const writeStrips = (
     const rowSums = new Float64Array((request.debayer ? 3 : channels) * height);
     let finished = 0;
 
-    // Only what stays on this runtime can be filled again: a worklet runtime would see the old bytes.
-    let room = new Uint8Array(0);
+    // A buffer that was sent is never filled again unless it came back: a worklet runtime would see its old bytes.
+    let last: ArrayBuffer | undefined;
     const allocate = (length: number): Uint8Array => {
-      if (pool !== IN_PLACE) return new Uint8Array(length);
-      if (room.length < length) room = new Uint8Array(length);
-      return room;
+      const spare = pool === IN_PLACE ? last : pool.takeSpare?.();
+      last =
+        spare && spare.byteLength >= length ? spare : new ArrayBuffer(length);
+      return new Uint8Array(last);
     };
 
     await inLanes(strips, lanes, async (n) => {

@@ -14,6 +14,8 @@ export interface Pool {
     load: () => Promise<TaskInput<Name>>,
     checkpoint: () => Promise<void>,
   ): Promise<TaskOutput<Name>>;
+  /** A buffer that a worker has handed back, with whatever it held. */
+  takeSpare?(): ArrayBuffer | undefined;
 }
 
 export const IN_PLACE: Pool = {

@@ -39,7 +39,7 @@ export const pairedMean = (
   const mean = (half: string): string =>
     `result = (256 * (highs ${half}) + (lows ${half}) + ${count * (bzero - 32768)}) / ${count};`;
   return {
-    setUp: `var pairs = new Int32Array(block.buffer); ${each(count, (_, k) => setUp(k))}`,
+    setUp: `var pairs = new Int32Array(block.buffer, 0, block.buffer.byteLength >> 2); ${each(count, (_, k) => setUp(k))}`,
     pixels: [sum(count) + mean('& 65535'), mean('>>> 16')],
   };
 };

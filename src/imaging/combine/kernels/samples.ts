@@ -95,7 +95,7 @@ export const sampleReader = (
         k,
       );
     if (usesTable(spec))
-      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer)'), 'starts', k)}]`;
+      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer, 0, block.buffer.byteLength >> 1)'), 'starts', k)}]`;
     const { bitpix, bzero, bscale, blank } = encoding;
     const size = bytesPerSample(bitpix);
     const start =
