@@ -66,7 +66,7 @@ export const createStripLoader = (
     // Every frame starts on a boundary that suits any sample.
     const slots = [0];
     const frames = inputs.map(
-      ({ frame: { encoding }, scale = 1, levelOffsets }, k) => {
+      ({ frame: { encoding }, scale = 1, cellScales, levelOffsets }, k) => {
         const size = bytesPerSample(encoding.bitpix);
         slots.push(
           slots[k]! + 8 * Math.ceil((size * width * held[k]!.height) / 8),
@@ -82,6 +82,7 @@ export const createStripLoader = (
           ),
           calibrate: placeIn(kernels, plan.calibrate(k)),
           scale,
+          cellScales: cellScales?.slice(4 * plane, 4 * plane + 4) ?? null,
           levels: channels.map((channel) => levelOffsets?.[channel] ?? 0),
         };
       },

@@ -20,9 +20,10 @@ export interface KernelPlan {
 const keyOf = ({ bitpix, bzero, bscale, blank }: SampleEncoding): string =>
   [bitpix, bzero, bscale, blank].join();
 
-/** Mosaics, and frames that are not all stored alike, become floats in a pass of their own. */
+/** Mosaics, frames scaled by colour, and frames that are not all stored alike, become floats in a pass of their own. */
 export const calibratesApart = ({ inputs, debayer }: CombineRequest): boolean =>
   !!debayer ||
+  inputs.some(({ cellScales }) => cellScales) ||
   new Set(inputs.map(({ frame }) => keyOf(frame.encoding))).size > 1;
 
 export const planKernels = (request: CombineRequest): KernelPlan => {

@@ -13,6 +13,8 @@ export interface CombineInput {
   dy?: number;
   /** Multiplies the calibrated frame. */
   scale?: number;
+  /** And each of its colours, at `4 * plane + 2 * (y & 1) + (x & 1)`. This costs a pass of its own. */
+  cellScales?: number[];
   /** Then added, one for each output channel. */
   levelOffsets?: number[];
 }

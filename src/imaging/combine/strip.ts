@@ -20,6 +20,7 @@ export interface StripFrame extends Shift {
   /** The kernel that turns them into calibrated floats, unless combining does that too. */
   calibrate: number;
   scale: number;
+  cellScales: number[] | null;
   /** One for each of the strip's rules. */
   levels: number[];
 }
@@ -49,6 +50,18 @@ export interface CombinedRows {
 /** Work between two pauses: under 100 ms on an interpreter. */
 export const SAMPLES_PER_STEP = 400_000;
 
+function scaleCells(values: Float32Array, held: Tile, scales: number[]): void {
+  'worklet';
+  for (let row = 0; row < held.height; row++) {
+    const end = (row + 1) * held.width;
+    for (let column = 0; column < 2; column++) {
+      const scale = scales[2 * ((held.y + row) & 1) + column]!;
+      for (let i = row * held.width + column; i < end; i += 2)
+        values[i]! *= scale;
+    }
+  }
+}
+
 /** Each frame's held rows as calibrated floats, one after another. */
 function* calibrateFrames(strip: Strip): Generator<void, Float32Array[]> {
   'worklet';
@@ -70,6 +83,7 @@ function* calibrateFrames(strip: Strip): Generator<void, Float32Array[]> {
       columns,
       out,
     });
+    if (frame.cellScales) scaleCells(out, frame.held, frame.cellScales);
     calibrated.push(out);
     at += columns;
     yield;
