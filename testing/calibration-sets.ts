@@ -49,13 +49,13 @@ export const createCamera = ({
         cards: { FILTER: 'L', ...options.cards },
       }),
     /** Twilight, with other stars in every frame. */
-    skyFlat: (level) =>
+    skyFlat: (level, blueness = 1) =>
       shoot('Flat', {
         exposureSec: 0.5,
         light: sky(seed + shots, {
           stars: 25,
           brightest: 20000,
-          background: [0.6 * level, level, 0.9 * level],
+          background: [(0.6 * level) / blueness, level, 0.9 * level * blueness],
         }),
       }),
     light: (options = {}) =>

@@ -1,15 +1,14 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
-import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { combineFrames } from '@/imaging/combine/combine-frames';
-import { meanOfCells, sumCells } from '@/imaging/combine/frame-sums';
-import type { Background } from '@/imaging/combine/request';
+import type { Background, CombineInput } from '@/imaging/combine/request';
 import type { CombineMethod } from '@/imaging/combine-method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { median } from '@/imaging/statistics';
 
+import { levelFlats } from './level-flats';
 import { masterCards } from './master-header';
 import type { Profile } from './profile';
 import type { Subtraction } from './subtraction';
@@ -33,34 +32,9 @@ export const MASTER_METHOD: CombineMethod = 'median';
 
 const MEANS_SHARE_OF_TIME = 0.2;
 
-const frameMean = async (frame: Frame, job: Job): Promise<number> =>
-  meanOfCells(await sumCells(frame, job));
-
-/** One over each flat's own mean, so that fading flats can outvote a star. */
-const levellingScales = async (
-  { frames, subtraction }: MasterRecipe,
-  job: Job,
-): Promise<number[]> => {
-  const bias = subtraction?.calibration.subtract[0];
-  const pedestal = bias ? bias.scale * (await frameMean(bias.frame, job)) : 0;
-  const total = frames.length;
-  const scales: number[] = [];
-  for (const { frame } of frames) {
-    const level = (await frameMean(frame, job)) - pedestal;
-    if (!(level > 0)) {
-      const fault = new Fault('bad-input', { key: 'checks.noLight' });
-      fault.fileName = frame.file.name;
-      throw fault;
-    }
-    const done = scales.push(1 / level);
-    job.report({ stage: 'reading', done, total, fraction: done / total });
-  }
-  return scales;
-};
-
 const backgroundOf = (
   { frames, subtraction }: MasterRecipe,
-  scales: number[] | null,
+  inputs: CombineInput[],
 ): Background => {
   const perPlane = (
     read: (plane: Profile['planes'][number], index: number) => number,
@@ -68,7 +42,8 @@ const backgroundOf = (
     frames[0]!.planes.map((_, index) =>
       median(
         frames.map(
-          ({ planes }, n) => read(planes[index]!, index) * (scales?.[n] ?? 1),
+          ({ planes }, n) =>
+            read(planes[index]!, index) * (inputs[n]!.scale ?? 1),
         ),
       ),
     );
@@ -95,14 +70,16 @@ export const buildMaster = async (
   }
   const isFlat = type === 'flat';
   const head = isFlat ? MEANS_SHARE_OF_TIME : 0;
-  const scales = isFlat
-    ? await levellingScales(recipe, partOfJob(job, 0, head))
-    : null;
-  const background = backgroundOf(recipe, scales);
+  const [bias] = subtraction?.calibration.subtract ?? [];
+  const levelling = isFlat
+    ? await levelFlats(frames, bias, partOfJob(job, 0, head))
+    : [];
+  const inputs = frames.map(({ frame }, n) => ({ frame, ...levelling[n] }));
+  const background = backgroundOf(recipe, inputs);
 
   await combineFrames(
     {
-      inputs: frames.map(({ frame }, n) => ({ frame, scale: scales?.[n] })),
+      inputs,
       calibration: subtraction?.calibration,
       method,
       kappa,
@@ -113,7 +90,7 @@ export const buildMaster = async (
         frames,
         method,
         kappa,
-        subtracted: subtraction?.calibration.subtract[0]?.frame ?? null,
+        subtracted: bias?.frame ?? null,
       }),
     },
     sink,

@@ -59,6 +59,29 @@ test('a dark stays in counts and says what it is made of', async () => {
   ).toBe('master_dark_60s_gain100_-10C');
 });
 
+test('sky flats that turn blue make as clean a master as those that do not', async () => {
+  const colour = createCamera({ width: 192, height: 128, pattern: 'GRBG' });
+  const { response } = colour.sensor;
+  const reds = (values) => values.filter((_, i) => i % 2 && i % 384 < 192);
+  const redNoise = async (drift) => {
+    const { planes } = await build(
+      'flat',
+      times(9, (n) => colour.skyFlat(30000 * 0.93 ** n, drift ** n)),
+      {
+        bias: memoryFits(
+          colour.sensor,
+          response.map(() => 500),
+        ),
+      },
+    );
+    const ratios = reds(planes[0].map((value, i) => value / response[i]));
+    const level = mean(ratios);
+    return Math.sqrt(mean(ratios.map((ratio) => (ratio / level - 1) ** 2)));
+  };
+  // A dimmer red alone accounts for 6%; unlevelled, it is over twice as noisy.
+  expect((await redNoise(1.03)) / (await redNoise(1))).toBeLessThan(1.2);
+});
+
 test('fading sky flats give the response, without their stars', async () => {
   const files = times(7, (n) => camera.skyFlat(40000 * 0.8 ** n));
   const bias = (
