@@ -94,7 +94,7 @@ export const createStripLoader = (
       if (rows.count === 0) return;
       await job.checkpoint();
       await withFrame(inputs[k]!.frame, (open) =>
-        readStoredRowsInto(open, rows, stored.subarray(slots[k])),
+        readStoredRowsInto(open, rows, new Uint8Array(stored.buffer, slots[k])),
       );
     });
 

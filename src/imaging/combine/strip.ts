@@ -72,7 +72,7 @@ function* calibrateFrames(strip: Strip): Generator<void, Float32Array[]> {
   let at = 0;
   for (const frame of strip.frames) {
     const columns = frame.held.width * frame.held.height;
-    const out = floats.subarray(at, at + columns);
+    const out = new Float32Array(floats.buffer, 4 * at, columns);
     compileKernel<CalibrateBlock>(strip.kernels[frame.calibrate]!)({
       buffer: strip.stored.buffer,
       starts: [frame.start],
@@ -144,7 +144,9 @@ function samplesDebayered(
       held,
       shifted,
       strip.debayer!,
-      planes.map(({ starts }) => room.subarray(starts[n])),
+      planes.map(
+        ({ starts }) => new Float32Array(room.buffer, 4 * starts[n]!, size),
+      ),
     );
   });
   return planes;

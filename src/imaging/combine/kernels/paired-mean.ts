@@ -1,5 +1,6 @@
 import { each } from './methods';
 import type { Dialect } from './samples';
+import { viewFrom } from './samples';
 
 interface ByteSums {
   setUp(k: number): string;
@@ -17,7 +18,7 @@ const BYTE_SUMS: Record<Dialect, ByteSums> = {
   // The low bytes are what is left of the whole words. Turning the top bit too takes 2³¹ off each.
   interpreter: {
     setUp: (k) =>
-      `var v${k}, pairs${k} = pairs.subarray(block.starts[${k}] >> 1), signs = 0x80800080 | 0;`,
+      `var v${k}, pairs${k} = ${viewFrom('pairs', `block.starts[${k}] >> 1`)}, signs = 0x80800080 | 0;`,
     sum: (count) => `
       var words = ${each(count, (v, k) => `(${v} = pairs${k}[i] ^ signs)`, ' + ')} + ${count * 2 ** 31};
       var highs = ${each(count, (v) => `(${v} & 0x00ff00ff)`, ' + ')};

@@ -42,6 +42,10 @@ export const isWhole = ({
 export const isPresent = (name: string): string =>
   `${name} < ${LARGEST_SAMPLE} && ${name} > -${LARGEST_SAMPLE}`;
 
+/** Source for the rest of an array that starts its buffer. Hermes's `subarray` takes time in step with its length. */
+export const viewFrom = (array: string, start: string): string =>
+  `new ${array}.constructor(${array}.buffer, ${array}.BYTES_PER_ELEMENT * (${start}), ${array}.length - (${start}))`;
+
 const GETTERS = {
   8: 'getUint8',
   16: 'getInt16',
@@ -85,7 +89,7 @@ export const sampleReader = (
   const element = (array: string, starts: string, k: number | 'k'): string =>
     dialect === 'jit' || k === 'k'
       ? `${array}[i + ${index(starts, k)} | 0]`
-      : `${local(array + k, `${array}.subarray(block.${starts}[${k}])`)}[i]`;
+      : `${local(array + k, viewFrom(array, `block.${starts}[${k}]`))}[i]`;
 
   const stored = (k: number | 'k'): string => {
     if (!encoding)
