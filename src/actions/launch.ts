@@ -4,6 +4,7 @@ import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/projects.store';
 import { useStorageHealth } from '@/stores/record-storage';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
+import { useStackRun } from '@/stores/stack-run.store';
 import { viewRecords } from '@/stores/views.store';
 
 import { forgetFiles } from './housekeeping';
@@ -18,6 +19,8 @@ const STORES = [
 
 /** Everything that has to be true before the first screen shows. */
 export const launch = async (): Promise<void> => {
+  // Android can rebuild the screens while this runtime, and a stack in it, lives on.
+  if (useStackRun.getState().run) return;
   useStorageHealth.setState({ unreadable: 0 });
   await Promise.all(STORES.map((store) => store.load()));
   await i18n.changeLanguage(currentSettings().language);

@@ -168,6 +168,15 @@ describe('at every open, read and write of a stack', () => {
     }));
 });
 
+test('screens rebuilt in mid-stack do not interrupt it', async () => {
+  let status;
+  await runStruck(5, async () => {
+    await launch();
+    status = project().status;
+  });
+  expect([status, project().status]).toEqual(['running', 'done']);
+});
+
 describe('an unsaved result', () => {
   beforeEach(() => startStack(id));
 
