@@ -36,7 +36,7 @@ export interface CalibrationPlan {
   warnings: Phrase[];
 }
 
-type Pedestal = SurveyedFrame & { type: 'bias' | 'dark' };
+type BiasOrDark = SurveyedFrame & { type: 'bias' | 'dark' };
 
 const MATCHED_STRENGTH = { min: 0.85, max: 1.15 };
 // A camera's offset keeps raw pixels above zero.
@@ -63,12 +63,12 @@ const lacksBias = (dark: SurveyedFrame, bias: SurveyedFrame): boolean =>
   dark.frame.info.biasRemoved ||
   (bias.level > 0 && dark.level * scaleBetween(dark, bias) < bias.level / 2);
 
-const choosePedestals = async (
+const chooseSubtracted = async (
   light: SurveyedFrame,
   masters: MasterFrames,
   job: Job,
-): Promise<Pedestal[]> => {
-  const survey = async (type: Pedestal['type']): Promise<Pedestal[]> => {
+): Promise<BiasOrDark[]> => {
+  const survey = async (type: BiasOrDark['type']): Promise<BiasOrDark[]> => {
     const frame = masters[type];
     if (!frame) return [];
     const master = await surveyMaster(await withoutPedestal(frame, job), job);
@@ -88,7 +88,7 @@ const choosePedestals = async (
 };
 
 /** A frame holds all that its dark or bias does, and light besides. */
-const doubtLevel = (light: SurveyedFrame, master: Pedestal): Phrase[] =>
+const doubtLevel = (light: SurveyedFrame, master: BiasOrDark): Phrase[] =>
   master.level * scaleBetween(master, light) >
   light.level + BRIGHTER_SIGMAS * (light.noise || 0)
     ? [
@@ -162,15 +162,15 @@ export const planCalibration = async (
 
   if (masters.bias || masters.dark) {
     const light = await surveyLight(frame, job);
-    const pedestals = await choosePedestals(light, masters, job);
-    for (const master of pedestals) {
+    const subtracted = await chooseSubtracted(light, masters, job);
+    for (const master of subtracted) {
       const flipped = storedOppositeWays(master.frame.info, frame.info);
       const scale = scaleBetween(master, light);
       calibration.subtract.push({ frame: master.frame, flipped, scale });
       record(master.type, flipped, scale);
       warnings.push(...doubtLevel(light, master));
       if (master.type !== 'dark') continue;
-      const alone = pedestals.length === 1;
+      const alone = subtracted.length === 1;
       warnings.push(...(await doubtDark(light, master, alone, job)));
       if (!alone) notes.push({ key: 'calibration.darkIsBiasFree' });
     }

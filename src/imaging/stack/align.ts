@@ -10,7 +10,7 @@ import { FEWEST_MATCHES, matchStars } from './stars/match-stars';
 const FAR_MORE = 4;
 
 /** Whole pixels, or why no shift will do. */
-export type Placement = Offset | { reason: Phrase };
+type Placement = Offset | { reason: Phrase };
 
 const explainMiss = (found: number, guides: number): Phrase => {
   if (found < FEWEST_MATCHES)

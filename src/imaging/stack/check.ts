@@ -16,7 +16,7 @@ import {
 
 export const FEWEST_LIGHTS = 2;
 
-export interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
+interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
   info: FrameInfo;
 }
 
@@ -26,7 +26,7 @@ export interface SkippedLight {
 }
 
 /** Lights are named by their place in the list that was checked. */
-export interface StackCheck {
+interface StackCheck {
   /** Why the stack cannot start. */
   blocker: Fault | null;
   reference: number;

@@ -5,7 +5,7 @@ import type { CombineMethod } from '@/imaging/combine-method';
 import { backgroundBytes } from './background';
 import { starSearchBytes } from './stars/find-stars';
 
-export interface StackLoad {
+interface StackLoad {
   /** The lights that `checkStack` finds usable, the reference first. */
   lights: readonly FrameInfo[];
   /** How many masters are chosen. */

@@ -24,7 +24,7 @@ import { levelSkies, placeLights, reportFrames } from './place-lights';
 import type { Offset } from './stars/match-stars';
 import { warnOfUnstatedMosaic } from './unstated-mosaic';
 
-export interface StackRequest {
+interface StackRequest {
   /** The included lights, in the project's order. */
   lights: FrameFile[];
   masters: MasterFiles;
@@ -34,7 +34,7 @@ export interface StackRequest {
 }
 
 /** `file` is a light's name and `index` its place in the request. */
-export interface StackResult {
+interface StackResult {
   /** The reference comes first. */
   frames: (Offset & { file: string; index: number })[];
   skipped: { file: string; index: number; reason: Phrase }[];

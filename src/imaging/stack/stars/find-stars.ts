@@ -12,7 +12,7 @@ import type { Star } from './measure-star';
 import { createStarMeter, STAR_REACH } from './measure-star';
 
 /** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
-export type Search = 'glance' | 'quick' | 'thorough';
+type Search = 'glance' | 'quick' | 'thorough';
 
 // More than are matched, since the order of brightness varies between frames.
 export const MOST_STARS = 150;
