@@ -1,3 +1,5 @@
+import { memoryFits } from '@testing/frames';
+import { createNight } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { putFrame, putMaster, putProject } from '@testing/projects';
 import { freshInstall, renderApp } from '@testing/render-app';
@@ -5,6 +7,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { launch } from '@/actions/launch';
+import { addLights } from '@/actions/lights';
+import { addProject } from '@/actions/projects';
 import { changeSettings } from '@/actions/settings';
 import { projectRecords } from '@/stores/projects.store';
 
@@ -55,6 +59,20 @@ test('a project is created, renamed and deleted under any name, and its files st
   await press('Delete');
   await see('Create a stack project');
   expect(files.userFiles()).toHaveLength(2);
+});
+
+test('colour lights with no pattern card are pointed out before Start', async () => {
+  const shape = { width: 96, height: 64 };
+  const night = createNight({ ...shape, pattern: 'RGGB' }, { stars: 5 });
+  const id = addProject('M 31');
+  files.queuePick(
+    ...['a.fits', 'b.fits'].map((name) =>
+      files.put(name, memoryFits(shape, night.counts()).bytes),
+    ),
+  );
+  await addLights(id, 'files');
+  await renderApp(`/project/${id}`);
+  expect(await see(/state no Bayer pattern/)).toBeTruthy();
 });
 
 test('a master that comes later fills its slot, and another can be chosen', async () => {
