@@ -26,6 +26,10 @@ const main = async ({
     await framesOf('masterFlat', 1, -32),
   ];
   const before = process.memoryUsage.rss();
+  // Sampled, since the system's own peak is inherited from the parent process.
+  let peak = before;
+  const write = async () =>
+    void (peak = Math.max(peak, process.memoryUsage.rss()));
   await withThreads(String(threads), (job) =>
     combineFrames(
       {
@@ -41,11 +45,11 @@ const main = async ({
         kappa: 2.5,
         cards: [],
       },
-      { write: async () => {} },
+      { write },
       job,
     ),
   );
-  console.log(1024 * process.resourceUsage().maxRSS - before);
+  console.log(peak - before);
 };
 
 main(JSON.parse(process.argv[2]));

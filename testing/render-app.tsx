@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '@testing/memory-files';
+import { configure } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { useBuilder } from '@/stores/builder.store';
 import { useLibrary } from '@/stores/library.store';
 import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
+
+// Screens wait for real jobs, which a busy machine slows.
+configure({ asyncUtilTimeout: 30000 });
 
 /** Call it in `beforeEach`. The test file mocks the file service with `@testing/memory-files`. */
 export const freshInstall = async () => {
@@ -25,5 +29,5 @@ export const renderApp = async (initialUrl = '/') => {
   jest.useRealTimers();
   // Jobs and lists update the screen in their own time, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await screen.findAllByRole('button', {}, { timeout: 30000 });
+  await screen.findAllByRole('button');
 };

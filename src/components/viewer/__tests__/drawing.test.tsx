@@ -74,7 +74,7 @@ test('a slider changes the picture with no read, no new image and no render of t
     jest.spyOn(Skia.Image, 'MakeImage'),
   ];
   await show(<Screen />);
-  await screen.findByText(/Clipped high/, {}, { timeout: 30000 });
+  await screen.findByText(/Clipped high/);
   fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
   fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
   await greyBecomes(0, 1, 8 / 31);
@@ -121,7 +121,7 @@ test('the picture shows before the whole file is read, and stays as it is when t
   expect(new Set(before).size).toBe(4);
 
   finishReading();
-  await screen.findByText(/Clipped high/, {}, { timeout: 30000 });
+  await screen.findByText(/Clipped high/);
   await act(() => new Promise((resolve) => setTimeout(resolve, 700)));
   expect(greys()).toEqual(before);
 });

@@ -1,83 +1,28 @@
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
+import { execFileSync } from 'node:child_process';
 
-import { stackRequest } from '@testing/lights';
-
-import { inspectFrame } from '@/fits/frame';
-import { createJob } from '@/imaging/job';
-import { estimateStackMemory } from '@/imaging/stack/memory';
-import { stackLights } from '@/imaging/stack/stack-lights';
-
-import { frameSet } from '../../../../tools/bench/case';
-import { syntheticFiles } from '../../../../tools/bench/frames';
-
-setFlagsFromString('--expose-gc');
-const collectGarbage = runInNewContext('gc');
-
-const held = () => {
-  // The second waits for the buffers that the first is still freeing.
-  collectGarbage();
-  collectGarbage();
-  const { arrayBuffers, heapUsed } = process.memoryUsage();
-  return arrayBuffers + heapUsed;
-};
+import { bundled } from '../../../../tools/engine/bundle';
 
 test.each([
   ['mono', 26, { bitpix: -32 }],
   ['Bayer', 6, { pattern: 'RGGB' }],
 ])(
   'a %s stack of %d MP holds less than its estimate, and no whole frame',
-  async (_, megapixels, format) => {
-    const set = frameSet('light', megapixels, 3, format);
-    const lights = syntheticFiles(set);
-    const [dark, flat] = ['masterDark', 'masterFlat'].map(
-      (kind) => syntheticFiles({ ...set, kind, count: 1, bitpix: -32 })[0],
-    );
-    const { info } = await inspectFrame(lights[0]);
-    const estimate = estimateStackMemory({
-      lights: [info, info, info],
-      masters: 2,
-      method: 'sigma',
-      threads: 1,
-    });
-
-    collectGarbage();
-    const before = held();
-    let peak = 0;
-    let reads = 0;
-    let writes = 0;
-    let largestRead = 0;
-    const watched = (file) => ({
-      name: file.name,
-      async open() {
-        const source = await file.open();
-        return {
-          ...source,
-          read(offset, length) {
-            // A collection is slow, so not at every read.
-            if (reads++ % 250 === 0 || length > largestRead) {
-              peak = Math.max(peak, held() - before);
-            }
-            largestRead = Math.max(largestRead, length);
-            return source.read(offset, length);
-          },
-        };
-      },
-    });
-    await stackLights(
-      stackRequest(lights.map(watched), {
-        masters: { dark: watched(dark), flat: watched(flat) },
-      }),
-      {
-        async write() {
-          if (writes++ % 40 === 0) peak = Math.max(peak, held() - before);
-        },
-      },
-      createJob(),
+  (_, megapixels, format) => {
+    // In a process of its own, where no other test's garbage comes and goes.
+    const { peak, estimate, largestRead } = JSON.parse(
+      execFileSync(
+        process.execPath,
+        [
+          '--expose-gc',
+          bundled('testing/stack-memory-program.ts'),
+          JSON.stringify([megapixels, format]),
+        ],
+        { encoding: 'utf8' },
+      ),
     );
     // The estimate also leaves room for garbage.
     expect(peak).toBeLessThan(estimate / 2);
     expect(peak).toBeGreaterThan(estimate / 60);
-    expect(largestRead).toBeLessThan(info.width * info.height);
+    expect(largestRead).toBeLessThan(1e6 * megapixels);
   },
 );
