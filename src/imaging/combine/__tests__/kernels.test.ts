@@ -4,8 +4,11 @@ import {
   randomRequest,
   wrongPixels,
 } from '@testing/combine-cases';
+import { memoryFrame } from '@testing/frames';
 
+import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { createRandom } from '@/imaging/simulation/random';
 
 import { medianNetwork, middleRanks, sortingNetwork } from '../kernels/network';
 
@@ -52,6 +55,43 @@ describe.each(COMBINE_METHODS)('%s', (method) => {
     }
   });
 });
+
+// Random jobs seldom meet these kernels, which need plain, unshifted 16-bit frames.
+test.each(['median', 'mean'])(
+  'a %s of plain frames holds at every level',
+  async (method) => {
+    const { normal, uniform } = createRandom(1);
+    const shape = { width: 12, height: 6 };
+    for (const frames of FRAME_COUNTS) {
+      for (const level of [0, 500, 32768, 65535]) {
+        const sample = () =>
+          uniform() < 0.005
+            ? 65535 - level
+            : Math.round(Math.max(0, Math.min(65535, level + 20 * normal())));
+        const cards = { BZERO: frames % 2 ? 0 : 32768 };
+        const inputs = await Promise.all(
+          Array.from({ length: frames }, async () => ({
+            frame: await memoryFrame(
+              shape,
+              Array.from({ length: 72 }, sample),
+              { cards },
+            ),
+            dx: 0,
+            dy: 0,
+            scale: 1,
+            levelOffsets: [0],
+          })),
+        );
+        const request = { inputs, method, calibration: NO_CALIBRATION };
+        const expected = await expectedPlanes(request);
+        for (const dialect of ['jit', 'interpreter']) {
+          const { planes } = await combineInMemory({ ...request, dialect });
+          expect(wrongPixels(planes, expected)).toEqual([]);
+        }
+      }
+    }
+  },
+);
 
 // A network that sorts every list of zeros and ones sorts any list.
 test.each([2, 3, 5, 6, 7, 10, 11, 12])(

@@ -4,8 +4,9 @@
  * kernel, in ES5, which is all that every Hermes evaluates.
  */
 import type { MethodSpec } from './methods';
-import { each, METHOD_LOCALS, methodSource } from './methods';
+import { each, LONGEST_SORT, METHOD_LOCALS, methodSource } from './methods';
 import { pairedMean } from './paired-mean';
+import { pairedMedian } from './paired-median';
 import type { SampleSpec } from './samples';
 import { isPresent, isWhole, sampleReader } from './samples';
 
@@ -85,9 +86,19 @@ export const combineKernel = ({
   const plain = 'var plainPixel = plainPixelOf(block);';
   if (unrolled === 0)
     return plainPixel(samples) + overBlock(plain, ['result = plainPixel(i);']);
-  if (rule.method === 'mean' && whole && paired && encoding?.bitpix === 16) {
+  const inPairs = whole && paired && encoding?.bitpix === 16;
+  if (inPairs && rule.method === 'mean') {
     const { setUp, pixels } = pairedMean(unrolled, dialect, encoding.bzero);
     return overBlock(setUp, pixels);
+  }
+  if (
+    inPairs &&
+    rule.method === 'median' &&
+    dialect === 'jit' &&
+    unrolled <= LONGEST_SORT.jit
+  ) {
+    const { setUp, pixels } = pairedMedian(unrolled, encoding.bzero);
+    return plainPixel(samples) + overBlock(setUp + plain, pixels);
   }
 
   const { setUp, atPixel, sample } = sampleReader(samples, unrolled);

@@ -6,6 +6,7 @@
 import type { PixelRule } from '@/imaging/combine/pixel';
 import { clipCanReject, TIE_MARGIN } from '@/imaging/combine/pixel';
 
+import { insertMiddle } from './insertion';
 import type { Comparator } from './network';
 import { medianNetwork, middleRanks, sortingNetwork } from './network';
 import type { Dialect } from './samples';
@@ -23,8 +24,8 @@ interface Unrolled {
   sample(k: number): string;
 }
 
-/** Beyond these, a network costs more than selecting among the samples near the mean. */
-const LONGEST_NETWORK = { jit: 64, interpreter: 32 };
+/** Beyond these, sorting costs more than selecting among the samples near the mean. */
+export const LONGEST_SORT = { jit: 64, interpreter: 32 };
 
 /** From this many frames, noise alone puts a sample beyond κσ in too many pixels for a test first to pay. */
 const MOSTLY_REJECTS = 32;
@@ -43,13 +44,13 @@ const readMoments = (pixel: Unrolled): string => `
   ${readAndSum(pixel)}
   squares = ${each(pixel.count, (v) => `${v} * ${v}`, ' + ')};`;
 
-type Exchange = Record<Comparator['keeps'], (a: string, b: string) => string>;
+export type Exchange = Record<
+  Comparator['keeps'],
+  (a: string, b: string) => string
+>;
 
-const BRANCHING: Exchange = {
-  both: (a, b) => `if (${a} > ${b}) { t = ${a}; ${a} = ${b}; ${b} = t; }`,
-  low: (a, b) => `if (${a} > ${b}) ${a} = ${b};`,
-  high: (a, b) => `if (${a} > ${b}) ${b} = ${a};`,
-};
+const swap = ({ low, high }: Comparator): string =>
+  `if (v${low} > v${high}) { t = v${low}; v${low} = v${high}; v${high} = t; }`;
 
 // `t` is the step from the lesser to the greater where they are out of order, else 0.
 const step = (a: string, b: string): string =>
@@ -69,7 +70,7 @@ const ANY_INTEGERS: Exchange = {
   high: (a, b) => `${bits(a, b)} ${b} ^= t;`,
 };
 
-const exchanges = (network: Comparator[], exchange: Exchange): string =>
+export const exchanges = (network: Comparator[], exchange: Exchange): string =>
   network
     .map(({ low, high, keeps }) => exchange[keeps](`v${low}`, `v${high}`))
     .join('\n');
@@ -80,21 +81,23 @@ const mean = ({ count, sample }: Unrolled): string =>
 // Turns a float's bits into an integer that sorts as the float does, and back.
 const sortable = (word: string): string => `${word} ^ ${word} >> 31 >>> 1`;
 
-const medianByNetwork = (pixel: Unrolled): string => {
+const medianBySort = (pixel: Unrolled): string => {
   const { count, dialect, whole, sample } = pixel;
   const network = medianNetwork(count);
   const [lower, upper] = middleRanks(count).map((rank) => `v${rank}`);
+  const middle = `(${lower} + ${upper}) / 2`;
+  if (dialect === 'interpreter') {
+    return whole
+      ? `${insertMiddle(count, (k) => `t = ${sample(k)}`)} result = ${middle};`
+      : `sum = 0;
+        ${insertMiddle(count, (k) => `sum += t = ${sample(k)}`)}
+        result = ${isPresent('sum')} ? ${middle} : NaN;`;
+  }
   if (whole) {
     return `
       ${each(count, (v, k) => `${v} = ${sample(k)};`)}
-      ${exchanges(network, dialect === 'jit' ? SMALL_INTEGERS : BRANCHING)}
-      result = (${lower} + ${upper}) / 2;`;
-  }
-  if (dialect === 'interpreter') {
-    return `
-      ${readAndSum(pixel)}
-      ${exchanges(network, BRANCHING)}
-      result = ${isPresent('sum')} ? (${lower} + ${upper}) / 2 : NaN;`;
+      ${exchanges(network, SMALL_INTEGERS)}
+      result = ${middle};`;
   }
   return `
     sum = ${each(count, (_, k) => `(singles[${k}] = ${sample(k)})`, ' + ')};
@@ -176,7 +179,7 @@ const meanNearMedian = (pixel: Unrolled, kappa: number): string => {
     result = sum / ${count};
     reach = ${2 * kappa} * sky.noise;
     if (2 * (${1 + 1e-12} * squares - sum * result) > reach * reach) {
-      ${exchanges(sortingNetwork(count), BRANCHING)}
+      ${sortingNetwork(count).map(swap).join('\n')}
       centre = (${lower} + ${upper}) / 2;
       if (centre > sky.level) reach += (centre - sky.level) / 2;
       low = centre - reach < ${lower} ? centre - reach : ${lower};
@@ -198,9 +201,9 @@ export const methodSource = (
 ): string => {
   const { count, dialect } = pixel;
   if (method === 'median')
-    return count > LONGEST_NETWORK[dialect]
+    return count > LONGEST_SORT[dialect]
       ? medianByWindow(pixel)
-      : medianByNetwork(pixel);
+      : medianBySort(pixel);
   if (method === 'sigma' && clipCanReject(kappa, count))
     return clip(pixel, kappa);
   if (method === 'sigma' && hasSky && count > 2)
