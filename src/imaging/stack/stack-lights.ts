@@ -97,15 +97,18 @@ export const stackLights = async (
     frame: frames[index]!,
   }));
   const planning = partOfJob(job, READ_UNTIL, PLANNED_UNTIL);
-  const chosen = Object.keys(masters).length;
-  if (chosen > 0) reportFrames(planning, 'calibrating', 0, chosen);
+  const reportPlanning = (done: number): void => {
+    if (Object.keys(masters).length > 0)
+      reportFrames(planning, 'calibrating', done, lights.length);
+  };
+  reportPlanning(0);
   const { calibration, used, notes, warnings } = await planCalibration(
     reference,
     masters,
     job,
     lights.map(({ frame }) => frame.info),
   );
-  if (chosen > 0) reportFrames(planning, 'calibrating', chosen, chosen);
+  reportPlanning(lights.length);
   warnings.push(...(await warnOfUnstatedMosaic(reference, job)));
   const { placed, skipped } = await placeLights(
     lights,

@@ -187,7 +187,7 @@ test('progress goes forward through its stages, each to n of N', async () => {
   );
   expect([...last]).toEqual([
     ['reading', '3/3'],
-    ['calibrating', '1/1'],
+    ['calibrating', '3/3'],
     ['aligning', '3/3'],
     ['combining', '3/3'],
   ]);
