@@ -11,7 +11,11 @@ const pool = createWorkerPool(THREADS, () => {
   const runtime = createWorkletRuntime({
     name: 'pixels',
   });
-  return { run: (call) => runOnRuntimeAsync(runtime, runTask, call) };
+  return {
+    run: async (call) => ({
+      output: await runOnRuntimeAsync(runtime, runTask, call),
+    }),
+  };
 });
 
 /** The app's one pool. Its workers start when they are first needed. */

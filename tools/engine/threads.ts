@@ -17,7 +17,7 @@ const MOST_THREADS = 64;
 /** One thread reads for them all, and feeds no more. */
 const MOST_BY_DEFAULT = 8;
 
-const startWorker = (onSpare: (buffer: ArrayBuffer) => void): TaskWorker => {
+const startWorker = (): TaskWorker => {
   const worker = new Worker(bundled('tools/engine/worker.ts'));
   let failure: Error | undefined;
   worker.on('error', (error) => (failure = error));
@@ -27,24 +27,15 @@ const startWorker = (onSpare: (buffer: ArrayBuffer) => void): TaskWorker => {
     async run(call) {
       if (failure) throw failure;
       worker.postMessage(call, buffersIn(call));
-      const [{ output, spare }] = await once(worker, 'message');
-      onSpare(spare);
-      return output;
+      return (await once(worker, 'message'))[0];
     },
   };
 };
 
 const threadPool = (threads: number): Pool => {
-  const spares: ArrayBuffer[] = [];
-  const keep = (buffer: ArrayBuffer): void => {
-    if (spares.push(buffer) > threads) spares.shift();
-  };
   // Started now, they are ready by the time that the frames are checked.
-  const workers = Array.from({ length: threads }, () => startWorker(keep));
-  return {
-    ...createWorkerPool(threads, () => workers.pop()!),
-    takeSpare: () => spares.pop(),
-  };
+  const workers = Array.from({ length: threads }, startWorker);
+  return createWorkerPool(threads, () => workers.pop()!);
 };
 
 /** Runs a job on `--threads` threads, or on the machine's cores without that flag. */

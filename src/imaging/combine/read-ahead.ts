@@ -25,21 +25,29 @@ export const readingAhead = (source: ByteSource, files: number): ByteSource => {
     return chunk;
   };
 
+  const readInto = async (
+    offset: number,
+    target: Uint8Array,
+  ): Promise<void> => {
+    const end = offset + target.length;
+    if (target.length > size / 2 || end > source.size)
+      return target.set(await source.read(offset, target.length));
+    for (let start = offset - (offset % size); start < end; start += size) {
+      const chunk = await chunkAt(start);
+      target.set(
+        chunk.subarray(Math.max(0, offset - start), end - start),
+        Math.max(0, start - offset),
+      );
+    }
+  };
+
   return {
     size: source.size,
     close: () => source.close(),
+    readInto,
     async read(offset, length) {
-      const end = offset + length;
-      if (length > size / 2 || end > source.size)
-        return source.read(offset, length);
       const bytes = new Uint8Array(length);
-      for (let start = offset - (offset % size); start < end; start += size) {
-        const part = (await chunkAt(start)).subarray(
-          Math.max(0, offset - start),
-          end - start,
-        );
-        bytes.set(part, Math.max(0, start - offset));
-      }
+      await readInto(offset, bytes);
       return bytes;
     },
   };

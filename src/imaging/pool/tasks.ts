@@ -40,10 +40,26 @@ export function runTask(call: TaskCall): unknown {
 export const buffersIn = (message: unknown): ArrayBuffer[] => {
   const buffers = new Set<ArrayBuffer>();
   const visit = (value: unknown): void => {
-    if (ArrayBuffer.isView(value)) buffers.add(value.buffer as ArrayBuffer);
+    if (value instanceof ArrayBuffer) buffers.add(value);
+    else if (ArrayBuffer.isView(value))
+      buffers.add(value.buffer as ArrayBuffer);
     else if (typeof value === 'object' && value)
       Object.values(value).forEach(visit);
   };
   visit(message);
   return [...buffers];
 };
+
+export interface Reply {
+  output: unknown;
+  /** The call's largest buffer, to be filled again: fresh memory costs more than reading into it. */
+  spare: ArrayBuffer;
+}
+
+/** The answer of a worker that can move buffers between threads. */
+export const replyTo = (call: TaskCall): Reply => ({
+  output: runTask(call),
+  spare: buffersIn(call).reduce((a, b) =>
+    b.byteLength > a.byteLength ? b : a,
+  ),
+});

@@ -1,10 +1,10 @@
 import type { Pool } from './pool';
 import { IN_PLACE } from './pool';
-import type { TaskCall, TaskOutput } from './tasks';
+import type { Reply, TaskCall, TaskOutput } from './tasks';
 
 /** A thread that answers one call at a time with `runTask`. It rejects if it cannot start or dies. */
 export interface TaskWorker {
-  run(call: TaskCall): Promise<unknown>;
+  run(call: TaskCall): Promise<Pick<Reply, 'output'> & Partial<Reply>>;
 }
 
 const CANCEL_CHECK_MS = 100;
@@ -36,6 +36,7 @@ export const createWorkerPool = (
 ): Pool => {
   const idle: TaskWorker[] = [];
   const waiting: ((worker: TaskWorker) => void)[] = [];
+  const spares: ArrayBuffer[] = [];
   let started = 0;
   let hasFailed = false;
 
@@ -55,7 +56,10 @@ export const createWorkerPool = (
     let worker: TaskWorker | undefined;
     try {
       worker = await takeWorker();
-      return hasFailed || !isWanted() ? FAILED : await worker.run(call);
+      if (hasFailed || !isWanted()) return FAILED;
+      const { output, spare } = await worker.run(call);
+      if (spare && spares.push(spare) > threads) spares.shift();
+      return output;
     } catch {
       hasFailed = true;
       return FAILED;
@@ -66,6 +70,7 @@ export const createWorkerPool = (
 
   return {
     threads,
+    takeSpare: () => spares.pop(),
     async run(name, load, checkpoint) {
       if (hasFailed) return IN_PLACE.run(name, load, checkpoint);
       await checkpoint();

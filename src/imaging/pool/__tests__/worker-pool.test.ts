@@ -4,7 +4,7 @@ import { COMBINE_METHODS } from '@/imaging/combine-method';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 
-import { buffersIn, runTask } from '../tasks';
+import { buffersIn, replyTo } from '../tasks';
 import { createWorkerPool } from '../worker-pool';
 
 const moved = (message) =>
@@ -25,7 +25,7 @@ const fakeWorkers = (onCall = async (_number) => {}) => {
         await onCall(++seen.calls);
         await new Promise((resolve) => setTimeout(resolve, between(0, 4)));
         isBusy = false;
-        return moved(runTask(taken));
+        return moved(replyTo(taken));
       },
     };
   };
