@@ -1,14 +1,10 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import {
-  existsSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { after } from 'node:test';
+
+import { sirilCommand } from '../bench/siril';
 
 /** Real frames by other makers, which the project holds no copy of. */
 export const FRAMES = resolve(
@@ -72,19 +68,8 @@ export const astropy = (script, args = {}) =>
   );
 
 export const siril = (folder, commands, threads = 1) => {
-  const script = join(folder, 'job.ssf');
-  writeFileSync(
-    script,
-    [
-      'requires 1.0.0',
-      'setext fit',
-      'set32bits',
-      `setcpu ${threads}`,
-      ...commands,
-      '',
-    ].join('\n'),
-  );
-  return execFileSync('siril-cli', ['-d', folder, '-s', script], {
+  const [program, ...args] = sirilCommand(folder, folder, commands, threads);
+  return execFileSync(program, args, {
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: 1 << 28,

@@ -110,11 +110,3 @@ export const readCorrectedRows = async (
   });
   return out;
 };
-
-export const readCalibratedRows = async (
-  frame: OpenFrame,
-  calibration: Calibration,
-  rows: RowRange,
-  out?: Float32Array,
-): Promise<Float32Array> =>
-  readCorrectedRows(frame, await readCorrection(calibration, rows), out);

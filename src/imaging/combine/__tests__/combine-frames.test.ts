@@ -7,7 +7,7 @@ import { withFrame } from '@/fits/frame';
 import { LIMITS } from '@/fits/limits';
 import { createJob } from '@/imaging/job';
 
-import { readCalibratedRows } from '../calibrated-rows';
+import { readCorrectedRows, readCorrection } from '../calibrated-rows';
 import { combineFrames } from '../combine-frames';
 import { meanOfCells, sumCells } from '../frame-sums';
 
@@ -116,8 +116,11 @@ test('rows read for other work are calibrated as a stack’s are', async () => {
     },
   };
   const frame = await memoryFrame(SQUARE, [110, 120, 130, 140]);
-  const rows = await withFrame(frame, (open) =>
-    readCalibratedRows(open, calibration, { plane: 0, first: 0, count: 2 }),
+  const rows = await withFrame(frame, async (open) =>
+    readCorrectedRows(
+      open,
+      await readCorrection(calibration, { plane: 0, first: 0, count: 2 }),
+    ),
   );
   const { planes } = await combineInMemory({
     inputs: [{ frame }],

@@ -13,7 +13,7 @@ import { openReadOnly, rangedSource } from './ranged-source';
 const FOLDER_MIME_TYPE = 'vnd.android.document/directory';
 
 /** Expo passes a Java exception on as text, led by its class. */
-export const contentFault = (error: unknown): Fault => {
+const contentFault = (error: unknown): Fault => {
   if (isFault(error)) return error;
   const text = String(error);
   if (text.includes('SecurityException')) return new Fault('denied');
