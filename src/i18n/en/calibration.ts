@@ -24,7 +24,9 @@ export const calibration = {
   scaledUp:
     'The {{master}} runs from 0 to 1, so it is multiplied by {{factor}}',
   scaledDown:
-    'The frames run from 0 to 1, so the {{master}} is divided by {{factor}}',
+    'The frames are on a smaller scale, so the {{master}} is divided by {{factor}}',
+  eightBit:
+    'The {{master}} is 8-bit and the frames are not – use one shot in the same mode',
   darkIsBiasFree: 'The dark has had its bias removed, so both are subtracted',
   darkLooksBiasFree:
     'The dark goes below zero, so its bias seems to have been removed – choose a master bias as well',

@@ -164,6 +164,13 @@ export const planCalibration = async (
     const light = await surveyLight(frame, job);
     const subtracted = await chooseSubtracted(light, masters, job);
     for (const master of subtracted) {
+      // Nothing tells whether its counts are the top eight bits or the bottom eight.
+      if (master.frame.info.bitpix === 8 && frame.info.bitpix === 16) {
+        throw new Fault('bad-input', {
+          key: 'calibration.eightBit',
+          values: { master: masterName(master.type) },
+        });
+      }
       const flipped = storedOppositeWays(master.frame.info, frame.info);
       const scale = scaleBetween(master, light);
       calibration.subtract.push({ frame: master.frame, flipped, scale });

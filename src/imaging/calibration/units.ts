@@ -7,6 +7,7 @@ import type { Survey } from '@/imaging/measure/survey';
 import { surveyFrame } from '@/imaging/measure/survey';
 
 export const WORD_SCALE = 65535;
+const LONG_SCALE = 2 ** 32 - 1;
 // No card says that a float file runs 0–1; only its values do.
 const UNIT_CEILING = 2;
 // Far above a sum of 16-bit frames at sky level, and 64 counts once spread over 32 bits.
@@ -20,7 +21,7 @@ export const formatScaleOf = (
   { level, highest }: Pick<Survey, 'level' | 'highest'>,
 ): number => {
   if (bitpix === 8) return 255;
-  if (bitpix === 32 && level > SPREAD_LEVEL) return 2 ** 32 - 1;
+  if (bitpix === 32 && level > SPREAD_LEVEL) return LONG_SCALE;
   return bitpix < 0 && highest <= UNIT_CEILING && level >= -UNIT_CEILING
     ? 1
     : WORD_SCALE;
@@ -39,9 +40,11 @@ export const surveyLight = async (
   return { ...survey, frame, fullScale: formatScaleOf(frame.info, survey) };
 };
 
-/** What brings one frame's values to another's units. Counts of any depth stay as they are. */
+/** What brings one frame's values to another's units. Counts stay as they are, unless spread over 32 bits. */
 export const scaleBetween = (from: SurveyedFrame, to: SurveyedFrame): number =>
-  from.fullScale === 1 || to.fullScale === 1
+  from.fullScale === 1 ||
+  to.fullScale === 1 ||
+  (from.fullScale === LONG_SCALE && to.level < WORD_SCALE)
     ? to.fullScale / from.fullScale
     : 1;
 

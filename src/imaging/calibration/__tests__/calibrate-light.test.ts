@@ -281,3 +281,29 @@ describe('a dark whose header says nothing', () => {
     ).toEqual([]);
   });
 });
+
+describe('integer masters of another depth', () => {
+  test('one spread over 32 bits is brought to counts', async () => {
+    const dark = frame(1010 * 65537, {}, 32);
+    expect(await calibrate(raw(1100), { dark })).toMatchObject({
+      pixels: all(90),
+      warnings: [],
+    });
+  });
+
+  test('32-bit counts stay as they are', async () => {
+    expect(
+      (await calibrate(raw(1100), { dark: frame(1010, {}, 32) })).pixels,
+    ).toEqual(all(90));
+    expect(
+      (await calibrate(frame(6e6), { dark: frame(5e6, {}, 32) })).pixels,
+    ).toEqual(all(1e6));
+  });
+
+  test('an 8-bit one is refused for 16-bit lights', async () => {
+    expect(await refusal(raw(1100), { dark: frame(4, {}, 8) })).toEqual([
+      'bad-input',
+      expect.stringContaining('is 8-bit'),
+    ]);
+  });
+});
