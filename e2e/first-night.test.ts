@@ -57,7 +57,14 @@ const firstNight = (size, language) => async (app) => {
     if (type === 'flat') await look('from-library');
     await tap(t('files.fromLibrary.add', { count: 5 }));
     await see(t('masters.builder.ticked', { ticked: 5, total: 5 }));
-    if (type === 'flat') await look('builder');
+    if (type === 'flat') {
+      await look('builder');
+      await page
+        .getByRole('button', { name: t('masters.builder.bias') })
+        .click();
+      await look('bias-choice');
+      await tap(t('common.close'));
+    }
     await tap(t('masters.builder.build'));
     await see(
       t(

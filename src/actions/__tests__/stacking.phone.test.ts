@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readWhole } from '@testing/frames';
+import { snapshot } from '@testing/killed-app';
 import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { answerNext, putMaster, putProject } from '@testing/projects';
@@ -10,7 +10,6 @@ import { Fault } from '@/fits/fault';
 import { freeMemory } from '@/services/memory.service';
 import { fileRecords } from '@/stores/files.store';
 import { projectRecords } from '@/stores/projects.store';
-import { flushRecords } from '@/stores/record-storage';
 import { useStackRun } from '@/stores/stack-run.store';
 
 import { frameFileOf } from '../files';
@@ -75,20 +74,6 @@ const setUp = async () => {
   await launch();
   id = await putProject('M 27', 2);
   await putMaster('dark', 'dark.fits');
-};
-
-/** Starts again from what storage and the disk held when `snapshot` was taken. */
-const snapshot = async () => {
-  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const disk = new Map(files.disk);
-  return async () => {
-    await flushRecords();
-    await AsyncStorage.clear();
-    await AsyncStorage.multiSet(rows);
-    files.disk = disk;
-    files.relaunch();
-    await launch();
-  };
 };
 
 beforeEach(() => {
