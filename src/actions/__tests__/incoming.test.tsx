@@ -11,7 +11,6 @@ import { redirectSystemPath } from '../../../app/+native-intent';
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const { bytes } = memoryFits({ width: 2, height: 2 }, [1, 2, 3, 4]);
-const SLOW = { timeout: 10_000 };
 
 const follow = (path: string, initial = false) =>
   redirectSystemPath({ path, initial });
@@ -24,7 +23,7 @@ test('a file that starts the app waits for the records, then opens in the Viewer
   expect(follow(files.handOver(files.put('M42.fits', bytes)), true)).toBe('/');
   await renderApp();
 
-  await screen.findByText('M42.fits', {}, SLOW);
+  await screen.findByText('M42.fits');
   expect(navigate.mock.calls).toEqual([[`/viewer/${fileRecords.all()[0].id}`]]);
   expect(files.ownFiles()).toEqual([]);
 });
@@ -38,7 +37,7 @@ test('several files bring up the Library, with the reason for each refusal', asy
   );
   expect(follow(link)).toBeNull();
 
-  await screen.findByText('photo.jpg: Not a FITS file', {}, SLOW);
+  await screen.findByText('photo.jpg: Not a FITS file');
   expect(screen.getByText('a.fits')).toBeTruthy();
   expect(screen.getByText('b.fits')).toBeTruthy();
 });
@@ -49,7 +48,7 @@ test('any other link changes nothing', async () => {
   const navigate = jest.spyOn(router, 'navigate');
   expect(follow('fieldstack://viewer/1')).toBeNull();
 
-  await waitFor(() => expect(receive).toHaveBeenCalled(), SLOW);
+  await waitFor(() => expect(receive).toHaveBeenCalled());
   await act(async () => {});
   expect(navigate).not.toHaveBeenCalled();
   expect(fileRecords.all()).toEqual([]);
@@ -61,7 +60,7 @@ test('several files close the screens over the Library', async () => {
     files.handOver(files.put('a.fits', bytes), files.put('b.fits', bytes)),
   );
 
-  await screen.findByRole('button', { name: 'b.fits' }, SLOW);
+  await screen.findByRole('button', { name: 'b.fits' });
   expect(router.canDismiss()).toBe(false);
 });
 
@@ -71,6 +70,6 @@ test('a question goes with the screen that asked it', async () => {
   expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   follow(files.handOver(files.put('a.fits', bytes)));
 
-  await screen.findByRole('button', { name: 'Header' }, SLOW);
+  await screen.findByRole('button', { name: 'Header' });
   expect(screen.queryByLabelText('Name')).toBeNull();
 });

@@ -16,14 +16,9 @@ import { masterRecords } from '@/stores/masters.store';
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const camera = createCamera({ width: 96, height: 64, hotPixels: 12 });
-const SLOW = { timeout: 20000 };
-const see = (words) => screen.findByText(words, {}, SLOW);
+const see = (words) => screen.findByText(words);
 const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(
-    role,
-    { name, disabled: false },
-    SLOW,
-  );
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 };
 const pick = (frames) =>
@@ -78,7 +73,7 @@ test('a full disk and a lost frame are told, and the build can run again', async
   expect(files.ownFiles()).toEqual([]);
 
   files.diskBytes = Infinity;
-  await screen.findByRole('button', { name: 'Build', disabled: false }, SLOW);
+  await screen.findByRole('button', { name: 'Build', disabled: false });
   await act(async () => files.remove(frames[1].name));
   await press('Build');
   await see(`${frames[1].name}: File no longer accessible – relink`);

@@ -18,14 +18,9 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
-const PATIENT = { timeout: 20000 };
-const see = (words) => screen.findByText(words, {}, PATIENT);
+const see = (words) => screen.findByText(words);
 const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(
-    role,
-    { name, disabled: false },
-    PATIENT,
-  );
+  const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
 };
 const enterName = async (name) => {
@@ -124,10 +119,7 @@ test('Cancel is felt, and returns to the draft', async () => {
   await press('Start');
   await press('Cancel');
   expect(impactAsync).toHaveBeenCalledTimes(1);
-  await waitFor(
-    () => expect(projectRecords.find(id).status).toBe('draft'),
-    PATIENT,
-  );
+  await waitFor(() => expect(projectRecords.find(id).status).toBe('draft'));
   await see('Lights');
   expect(files.ownFiles()).toEqual([]);
 });
@@ -136,7 +128,7 @@ test('the calibration preview switches, and leaves no file behind', async () => 
   await putMaster('dark', 'dark.fits');
   await renderApp(`/project/${await putProject()}`);
   await press('Preview calibration');
-  await screen.findByLabelText('light1.fits, calibrated', {}, PATIENT);
+  await screen.findByLabelText('light1.fits, calibrated');
   await press('Raw', 'radio');
   await screen.findByLabelText('light1.fits, raw');
   expect(files.ownFiles()).toHaveLength(1);

@@ -15,7 +15,6 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
-const PATIENT = { timeout: 30000 };
 const SHAPE = { width: 40, height: 30 };
 const SKY = fill(SHAPE, ({ x, y, random }) =>
   y === 0 && x < 12 ? 65535 : Math.round(1000 + 20 * random.normal()),
@@ -29,7 +28,7 @@ const open = async (values = SKY, options = {}) => {
   files.queuePick('m27.fits');
   await renderApp();
   press('Open FITS');
-  await screen.findByText(/Clipped high/, {}, PATIENT);
+  await screen.findByText(/Clipped high/);
 };
 
 const type = (name, text) => {
@@ -122,7 +121,7 @@ test('a file that has moved is relinked in place, with its settings', async () =
   await screen.findByText('File no longer accessible – relink');
   files.queuePick('night/m27.fits');
   press('Relink');
-  await screen.findByText(/Clipped high/, {}, PATIENT);
+  await screen.findByText(/Clipped high/);
   expect(tab('Gamma')).toHaveAccessibilityValue({ text: '3' });
   expect(files.file('night/m27.fits').openCount).toBe(0);
 });

@@ -22,7 +22,6 @@ import { colours } from '@/helpers/theme';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
-const PATIENT = { timeout: 30000 };
 const sheet = JSON.parse(
   execFileSync(process.execPath, ['testing/native-styles.js'], {
     encoding: 'utf8',
@@ -146,7 +145,7 @@ test('the Viewer draws with no warning, and gives its pictures back', async () =
   files.queuePick('a.fits');
   await renderApp();
   press('Open FITS');
-  await screen.findByText(/Clipped high/, {}, PATIENT);
+  await screen.findByText(/Clipped high/);
   const [first, full] = made.mock.results.map(({ value }) => value);
   expect(released.mock.calls.flat(2)).toEqual([first]);
 

@@ -31,11 +31,7 @@ const show = async (element) => {
       <I18nextProvider i18n={i18n}>{element}</I18nextProvider>
     </GestureHandlerRootView>,
   );
-  const picture = await screen.findByRole(
-    'img',
-    { name: /^Picture/ },
-    { timeout: 30000 },
-  );
+  const picture = await screen.findByRole('img', { name: /^Picture/ });
   fireEvent(picture, 'layout', { nativeEvent: { layout: STAGE } });
 };
 
@@ -49,9 +45,7 @@ const greyAt = (x, y) => {
   ];
 };
 const greyBecomes = (x, y, level) =>
-  waitFor(() => expect(greyAt(x, y)).toBe(Math.round(255 * level)), {
-    timeout: 30000,
-  });
+  waitFor(() => expect(greyAt(x, y)).toBe(Math.round(255 * level)));
 
 test('a slider changes the picture with no read, no new image and no render of the screen', async () => {
   const file = memoryFits(
