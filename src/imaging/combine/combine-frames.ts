@@ -1,7 +1,7 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
-import { LIMITS } from '@/fits/limits';
+import { findFrameLimitFault } from '@/fits/limits';
 import type { FrameShape } from '@/fits/shape';
 import { sameSize } from '@/fits/shape';
 import { createFloatImageWriter } from '@/fits/writer';
@@ -20,12 +20,8 @@ export interface CombineResult {
 const check = ({ inputs, calibration }: CombineRequest): void => {
   const [reference] = inputs;
   if (!reference) throw new Fault('too-few-frames');
-  if (inputs.length > LIMITS.framesPerJob) {
-    throw new Fault('too-large', {
-      key: 'faults.manyFrames',
-      values: { frames: inputs.length, limit: LIMITS.framesPerJob },
-    });
-  }
+  const tooMany = findFrameLimitFault(inputs.length);
+  if (tooMany) throw tooMany;
   for (const { frame } of [...inputs, ...mastersOf(calibration)]) {
     if (!sameSize(frame.info, reference.frame.info))
       throw Object.assign(new Fault('size-mismatch'), {
