@@ -21,8 +21,17 @@ const REFUSALS = {
   'm13_gzip.fits': ['compressed', /compressed/],
 };
 
+// A large frame's first picture holds at least so many pixels of each colour.
+const FEWEST_SAMPLES = 100_000;
+
 // Every pixel, by the plain formulas. A mosaic gives one green a cell, as it does red and blue.
 const PLAIN_STATISTICS = `
+def error(plane):
+    """How far a sample's median may lie from the plane's, as a share: four standard errors of its rank."""
+    reach = 4 * 50 / min(plane.size, ${FEWEST_SAMPLES}) ** 0.5
+    low, middle, high = np.nanpercentile(plane, [max(0, 50 - reach), 50, min(100, 50 + reach)])
+    return max(middle - low, high - middle) / middle
+
 out = []
 for path, pattern in args:
     data = fits.getdata(path).astype(float)
@@ -35,6 +44,7 @@ for path, pattern in args:
     v = np.concatenate([plane.ravel() * gain for plane, gain in zip(planes, gains)])
     median = np.nanmedian(v)
     out.append(dict(median=median, mad=np.nanmedian(abs(v - median)), gains=gains,
+        gainErrors=[gain * np.hypot(error(plane), error(planes[np.argmax(medians)])) for plane, gain in zip(planes, gains)],
         top=[np.nanpercentile(v, share) for share in (99.92, 99.95, 99.97)],
         atMax=int((data == high).sum())))
 print(json.dumps(out))
@@ -88,7 +98,7 @@ describe('the real frames', needsFrames, () => {
     );
     varied.forEach((frame, i) => {
       const { name, auto, width, height, min, max, clipping } = frame;
-      const { median, mad, top, gains, atMax } = truths[i];
+      const { median, mad, top, gains, gainErrors, atMax } = truths[i];
       const { black, highlight, gamma } = auto;
       // Up to 1024 px every pixel is sampled; a stride may land on the next value.
       const whole = Math.max(width, height) <= 1024;
@@ -108,7 +118,12 @@ describe('the real frames', needsFrames, () => {
       }
       if (gains.length === 3) {
         [auto.wbR, auto.wbG, auto.wbB].forEach((gain, channel) =>
-          near(gain, gains[channel], 0.01, `${name} gain ${channel}`),
+          near(
+            gain,
+            gains[channel],
+            whole ? 1e-4 : gainErrors[channel] + 1e-9,
+            `${name} gain ${channel}`,
+          ),
         );
       }
       const clipped = Math.round(clipping.high * width * height);
