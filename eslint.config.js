@@ -19,10 +19,26 @@ const LAYERS = [
   'i18n',
 ];
 const PIXEL_LAYERS = ['imaging', 'fits'];
+// And down this one inside src/imaging, below `tasks.ts`.
+const IMAGING = [
+  'simulation',
+  'stack',
+  'masters',
+  'preview',
+  'lights',
+  'combine',
+  'calibration',
+  'matching',
+  'stars',
+  'measure',
+  'job',
+  'pool',
+  'basics',
+];
 const TESTS = ['**/__tests__/**', 'testing/**'];
 
-const layerRules = LAYERS.map((layer, depth) => ({
-  files: [`src/${layer}/**`],
+const importRule = (layer, files, ...patterns) => ({
+  files,
   ignores: TESTS,
   rules: {
     '@typescript-eslint/no-restricted-imports': [
@@ -34,7 +50,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
             message: 'Leave a folder through the @/ alias.',
           },
           {
-            regex: `^@/(${['app', ...LAYERS.slice(0, depth)].join('|')})(/|$)`,
+            regex: `^@/(${['app', ...LAYERS.slice(0, LAYERS.indexOf(layer))].join('|')})(/|$)`,
             // Formatters name the shapes that they format.
             allowTypeImports: layer === 'helpers' || layer === 'i18n',
             message: 'Imports point down the layers.',
@@ -48,11 +64,22 @@ const layerRules = LAYERS.map((layer, depth) => ({
                 },
               ]
             : []),
+          ...patterns,
         ],
       },
     ],
   },
-}));
+});
+
+const layerRules = [
+  ...LAYERS.map((layer) => importRule(layer, [`src/${layer}/**`])),
+  ...IMAGING.map((part, depth) =>
+    importRule('imaging', [`src/imaging/${part}{.ts,/**}`], {
+      regex: `^@/imaging/(${['tasks', ...IMAGING.slice(0, depth)].join('|')})(/|$)`,
+      message: 'Imports point down the parts of src/imaging.',
+    }),
+  ),
+];
 
 module.exports = ts.config(
   {
@@ -77,6 +104,7 @@ module.exports = ts.config(
     },
     rules: {
       ...reactHooks.configs.recommended.rules,
+      'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
       'simple-import-sort/imports': 'error',
       'simple-import-sort/exports': 'error',
       'unused-imports/no-unused-imports': 'error',

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
 import { readWhole } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
-import { MemoryFile } from '@/fits/memory-file';
 import { i18n } from '@/i18n';
 
 import { appTest, SCREENS } from './app';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 
 import { createCamera, times } from '@testing/calibration-sets';
 import { memoryFits, readWhole } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
-import { MemoryFile } from '@/fits/memory-file';
 
 import { appTest } from './app';
 

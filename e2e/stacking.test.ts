@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { memoryFits, readWhole } from '@testing/frames';
-
-import { MemoryFile } from '@/fits/memory-file';
+import { MemoryFile } from '@testing/memory-file';
 
 import { appTest } from './app';
 import {

@@ -1,10 +1,11 @@
 import { memoryFrame, readWhole } from '@testing/frames';
 
 import { BAYER_PATTERNS, channelAt } from '@/fits/bayer';
-import { MemoryFile } from '@/fits/memory-file';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
+
+import { MemoryFile } from './memory-file';
 
 export const combineInMemory = async (request, job = createJob()) => {
   const file = new MemoryFile('out.fits');
@@ -53,7 +54,6 @@ export const randomRequest = async (seed, { frames, method }) => {
       Array.from({ length }, () => (sometimes(0.05) ? oneOf(NaN, 0) : value())),
       { bitpix: -32 },
     ),
-    flipped: sometimes(0.3),
   });
 
   const anyBitpix = () => oneOf(16, 16, 16, -32, -32, 8, 32, -64);
@@ -140,10 +140,9 @@ const expectedPixel = (values, { method, kappa, background }, channel) => {
 export const expectedPlanes = async (request) => {
   const { inputs, calibration, debayer } = request;
   const { width, height, channels } = inputs[0].frame.info;
-  const pixelsOf = async ({ frame, flipped = false }) => {
+  const pixelsOf = async ({ frame }) => {
     const { planes } = await readWhole(frame.file);
-    return (plane, x, y) =>
-      planes[plane][(flipped ? height - 1 - y : y) * width + x];
+    return (plane, x, y) => planes[plane][y * width + x];
   };
   const darks = await Promise.all(calibration.subtract.map(pixelsOf));
   const flat = calibration.flat && (await pixelsOf(calibration.flat));

@@ -1,7 +1,8 @@
 import { Fault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
-import { MemoryFile } from '@/fits/memory-file';
 import { createJob } from '@/imaging/job';
+
+import { MemoryFile } from './memory-file';
 
 const READ_FAULTS = ['moved', 'denied', 'truncated', 'cancelled'];
 const WRITE_FAULTS = ['disk-full', 'denied', 'cancelled'];

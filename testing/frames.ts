@@ -1,6 +1,7 @@
 import { inspectFrame, readRows, withFrame } from '@/fits/frame';
-import { MemoryFile } from '@/fits/memory-file';
 import { encodeRawFile } from '@/imaging/simulation/raw-file';
+
+import { MemoryFile } from './memory-file';
 
 /** An in-memory FITS file; `shape` may be a simulated sensor. */
 export const memoryFits = (

@@ -1,4 +1,4 @@
-import { MemoryFile } from '@/fits/memory-file';
+import { MemoryFile } from './memory-file';
 
 /** A header unit typed out card by card, independently of the app's writer. */
 export const headerUnit = (lines) => {

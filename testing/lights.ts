@@ -1,4 +1,3 @@
-import { MemoryFile } from '@/fits/memory-file';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
@@ -7,6 +6,7 @@ import { createSky, renderSky } from '@/imaging/simulation/sky';
 import { stackLights } from '@/imaging/stack/stack-lights';
 
 import { memoryFits, readWhole } from './frames';
+import { MemoryFile } from './memory-file';
 
 export const say = (phrase) => sayPhrase(i18n.t, phrase);
 

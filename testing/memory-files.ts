@@ -1,6 +1,5 @@
 import type { FaultCode } from '@/fits/fault';
 import { Fault } from '@/fits/fault';
-import { MemoryFile } from '@/fits/memory-file';
 import type {
   FileAccess,
   FileLocation,
@@ -14,6 +13,8 @@ import {
   isFitsName,
   isHidden,
 } from '@/services/files/names';
+
+import { MemoryFile } from './memory-file';
 
 const USER = 'memory://user/';
 const OWN = /^memory:\/\/(temporary|kept)\//;

@@ -1,7 +1,7 @@
 import { withFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
-import { autoStretch, measureSky } from '@/imaging/preview/auto-stretch';
-import { takeFirstLook, takeFullLook } from '@/imaging/preview/preview';
+import { autoStretch, measureForStretch } from '@/imaging/preview/auto-stretch';
+import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
 import { scaleOf } from '@/imaging/preview/stretch';
 import { createRandom } from '@/imaging/simulation/random';
 
@@ -21,12 +21,12 @@ export const fill = ({ width, height, channels = 1 }, valueAt, seed = 1) => {
   );
 };
 
-export const look = (shape, values, options?) =>
+export const preview = (shape, values, options?) =>
   withFrame(memoryFits(shape, values, options), async (frame) => {
-    const first = await takeFirstLook(frame, job);
-    const full = await takeFullLook(frame, job);
+    const first = await readQuickPreview(frame, job);
+    const full = await readFullPreview(frame, job);
     const scale = scaleOf(full.range);
-    const auto = autoStretch(measureSky(first.channels, scale), 0.15);
+    const auto = autoStretch(measureForStretch(first.channels, scale), 0.15);
     return { first, full, scale, auto };
   });
 

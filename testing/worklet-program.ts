@@ -1,9 +1,9 @@
 // Runs on the Hermes VM: seeded jobs whose tasks go through what a worklet runtime is sent.
 import { combineInMemory, randomRequest } from '@testing/combine-cases';
 
-import { sumCells } from '@/imaging/combine/frame-sums';
 import { createJob } from '@/imaging/job';
-import { runTask } from '@/imaging/pool/tasks';
+import { sumCells } from '@/imaging/measure/frame-sums';
+import { runTask } from '@/imaging/tasks';
 
 /** A copy as react-native-worklets makes one. A function is rebuilt from its text, outside this program's scope. */
 const sent = (value) => {
@@ -33,7 +33,7 @@ const main = async () => {
   const job = createJob({
     pool: {
       threads: 2,
-      run: async (name, load) =>
+      run: async ({ name }, load) =>
         sent(onRuntime(sent({ name, input: await load() }))),
     },
   });

@@ -3,7 +3,7 @@ import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
-import type { Candidate } from '@/imaging/masters/profile';
+import type { CheckedFile } from '@/imaging/masters/profile';
 import { isProfile } from '@/imaging/masters/profile';
 import type { Review } from '@/imaging/masters/review';
 import { alikeFrames, reviewSet, statedType } from '@/imaging/masters/review';
@@ -35,7 +35,7 @@ const biasForDraft = (): ListedMaster | null => {
 // A bias that cannot be used blocks the build, but the frames still get their verdicts.
 const reviewWith = async (
   type: MasterType,
-  candidates: Candidate[],
+  candidates: CheckedFile[],
   bias: ListedMaster | null,
 ): Promise<{ review: Review; biasFault: Phrase | null }> => {
   const job = createJob();

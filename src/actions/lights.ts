@@ -1,6 +1,6 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { majorityOf } from '@/imaging/masters/majority';
+import { majorityOf } from '@/imaging/basics/majority';
 import { sameWords } from '@/imaging/matching/traits';
 import type { FileRecord } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';

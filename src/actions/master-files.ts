@@ -4,7 +4,7 @@ import { MASTER_TYPES } from '@/fits/frame-info';
 import { createJob } from '@/imaging/job';
 import { typeName } from '@/imaging/masters/header-checks';
 import type { Likeness } from '@/imaging/masters/likeness';
-import { doubtMaster, judgeLikeness } from '@/imaging/masters/likeness';
+import { judgeLikeness, warnOfMasterType } from '@/imaging/masters/likeness';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -21,7 +21,7 @@ const settleType = async (
 ): Promise<MasterType | null> => {
   const known = types.find((type) => type === stated || types.length === 1);
   if (known) return known;
-  // The header names a type that cannot go here; the doubt that follows says so.
+  // The header names a type that cannot go here; the warning that follows says so.
   if (stated && stated !== 'light') return types[0]!;
   const likely = plausible[0]!;
   return askChoice({
@@ -54,13 +54,16 @@ const adopt = async (
   const likeness = await judgeLikeness(frame, createJob());
   const type = await settleType(name, likeness, types);
   if (!type) return null;
-  const doubt = doubtMaster(type, likeness);
+  const warning = warnOfMasterType(type, likeness);
   const accepted =
-    !doubt ||
+    !warning ||
     (await askToConfirm(
-      doubt,
-      { key: 'masters.doubt.message', values: { name, type: typeName(type) } },
-      { key: 'masters.doubt.accept' },
+      warning,
+      {
+        key: 'masters.otherType.message',
+        values: { name, type: typeName(type) },
+      },
+      { key: 'masters.otherType.accept' },
       'raised',
     ));
   return accepted ? addMaster(file, type) : null;

@@ -1,5 +1,5 @@
 import type { Phrase } from '@/i18n/phrase';
-import type { CombineMethod } from '@/imaging/combine-method';
+import type { CombineMethod } from '@/imaging/combine/method';
 import { estimateStackMemory } from '@/imaging/stack/memory';
 import { freeMemory } from '@/services/memory.service';
 import { devicePool } from '@/services/pool.service';

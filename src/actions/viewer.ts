@@ -2,8 +2,8 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 
-import type { Sky } from '@/imaging/preview/auto-stretch';
-import { autoStretch, measureSky } from '@/imaging/preview/auto-stretch';
+import type { StretchStatistics } from '@/imaging/preview/auto-stretch';
+import { autoStretch, measureForStretch } from '@/imaging/preview/auto-stretch';
 import type { Distribution } from '@/imaging/preview/distribution';
 import { medianOf } from '@/imaging/preview/distribution';
 import type { Axis } from '@/imaging/preview/histogram';
@@ -30,7 +30,7 @@ export interface ViewState extends Choices {
   stretch: Stretch;
   isAuto: boolean;
   scale: Range;
-  sky: Sky;
+  sky: StretchStatistics;
   /** The histogram's, when it shows the black–highlight window. */
   axis: Axis;
 }
@@ -48,7 +48,7 @@ export interface ViewControl {
   setRange(range: Range): void;
 }
 
-const automatic = (sky: Sky): Stretch =>
+const automatic = (sky: StretchStatistics): Stretch =>
   autoStretch(sky, currentSettings().autoTarget);
 
 const restore = (
@@ -66,7 +66,7 @@ const restore = (
       histLog: true,
       histFull: false,
     };
-  const sky = measureSky(channels, scale);
+  const sky = measureForStretch(channels, scale);
   const stretch = isAuto ? automatic(sky) : kept;
   const axis = windowAxis(stretch);
   return { stretch, isAuto, scale, sky, axis, zoom, histLog, histFull };
@@ -113,7 +113,7 @@ export const openView = (
       const { stretch, isAuto, scale: from } = store.getState();
       const scale = scaleOf(range);
       if (scale.min === from.min && scale.max === from.max) return keep();
-      const sky = measureSky(channels, scale);
+      const sky = measureForStretch(channels, scale);
       replace(
         isAuto
           ? automatic(sky)

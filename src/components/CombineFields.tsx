@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CombineMethod } from '@/imaging/combine-method';
-import { COMBINE_METHODS, KAPPA } from '@/imaging/combine-method';
+import type { CombineMethod } from '@/imaging/combine/method';
+import { COMBINE_METHODS, KAPPA } from '@/imaging/combine/method';
 
 import { Field } from './Field';
 import { NumberStepper } from './NumberStepper';

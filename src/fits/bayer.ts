@@ -3,13 +3,19 @@ export const BAYER_PATTERNS = ['RGGB', 'BGGR', 'GRBG', 'GBRG'] as const;
 /** The colours of the first two pixels of the first two stored rows. */
 export type BayerPattern = (typeof BAYER_PATTERNS)[number];
 
+/** Which of the 2×2 mosaic's cells a stored pixel is in, 0–3, counting on through the planes. */
+export function cellAt(x: number, y: number, plane = 0): number {
+  'worklet';
+  return 4 * plane + 2 * (y & 1) + (x & 1);
+}
+
 /** The same mosaic as seen from `dx` columns and `dy` rows further on. */
 export const shiftPattern = (
   pattern: BayerPattern,
   dx: number,
   dy: number,
 ): BayerPattern => {
-  const swap = (dx & 1) | ((dy & 1) << 1);
+  const swap = cellAt(dx, dy);
   return [0, 1, 2, 3]
     .map((cell) => pattern[cell ^ swap])
     .join('') as BayerPattern;
@@ -20,4 +26,4 @@ export const channelAt = (
   pattern: BayerPattern,
   x: number,
   y: number,
-): number => 'RGB'.indexOf(pattern[(x & 1) | ((y & 1) << 1)]!);
+): number => 'RGB'.indexOf(pattern[cellAt(x, y)]!);

@@ -1,8 +1,8 @@
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
 import type { Pool } from '@/imaging/pool/pool';
-import { runTask } from '@/imaging/pool/tasks';
 import { createWorkerPool } from '@/imaging/pool/worker-pool';
+import { runTask } from '@/imaging/tasks';
 
 /** Phones have six cores or more, and report no number. The rest serve the interface. */
 const THREADS = 4;

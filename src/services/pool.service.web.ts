@@ -1,5 +1,5 @@
+import { buffersIn } from '@/imaging/pool/messages';
 import type { Pool } from '@/imaging/pool/pool';
-import { buffersIn } from '@/imaging/pool/tasks';
 import { createWorkerPool } from '@/imaging/pool/worker-pool';
 
 /** More only wait: one thread reads for them all, and a browser reads slowly. */

@@ -1,5 +1,6 @@
-import type { TaskCall } from '@/imaging/pool/tasks';
-import { buffersIn, replyTo } from '@/imaging/pool/tasks';
+import type { TaskCall } from '@/imaging/pool/messages';
+import { buffersIn } from '@/imaging/pool/messages';
+import { replyTo } from '@/imaging/tasks';
 
 self.onmessage = ({ data }: MessageEvent<TaskCall>) => {
   const reply = replyTo(data);

@@ -2,10 +2,10 @@ import { create } from 'zustand';
 
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import type { CombineMethod } from '@/imaging/combine-method';
+import type { CombineMethod } from '@/imaging/combine/method';
 import type { JobStatus } from '@/imaging/job';
 import { MASTER_METHOD } from '@/imaging/masters/build-master';
-import type { Candidate, Profile } from '@/imaging/masters/profile';
+import type { CheckedFile, Profile } from '@/imaging/masters/profile';
 import { isProfile } from '@/imaging/masters/profile';
 import type { Review } from '@/imaging/masters/review';
 import type { Verdict } from '@/imaging/masters/verdict';
@@ -18,7 +18,7 @@ export interface BuilderFrame {
   key: string;
   name: string;
   file: FileRecord | null;
-  candidate: Candidate;
+  candidate: CheckedFile;
   /** Null until the type is known. */
   verdict: Verdict | null;
   /** The user's word, which outranks the verdict. */

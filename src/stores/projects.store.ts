@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { ALIGNMENTS } from '@/imaging/stack/alignment';
 
 import { storedPhrase } from './phrase-schema';

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import { LANGUAGES } from '@/i18n';
-import { KAPPA } from '@/imaging/combine-method';
+import { KAPPA } from '@/imaging/combine/method';
 import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
 
 import { createRecordStore } from './record-store';

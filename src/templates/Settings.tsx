@@ -9,7 +9,7 @@ import { OptionBar } from '@/components/OptionBar';
 import { Page } from '@/components/Page';
 import { Words } from '@/components/Words';
 import { LANGUAGES } from '@/i18n';
-import { KAPPA } from '@/imaging/combine-method';
+import { KAPPA } from '@/imaging/combine/method';
 import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
 import { GAMMA } from '@/imaging/preview/stretch';
 import { useSetting } from '@/stores/settings.store';

@@ -13,8 +13,8 @@ import { ResultTools } from '@/components/result/ResultTools';
 import { UnderDialog } from '@/components/UnderDialog';
 import { useAttempt } from '@/components/use-attempt';
 import { AdjustableFrame } from '@/components/viewer/AdjustableFrame';
-import type { Look } from '@/components/viewer/canvas/use-looks';
-import { useLooks } from '@/components/viewer/canvas/use-looks';
+import type { Preview } from '@/components/viewer/canvas/use-previews';
+import { usePreviews } from '@/components/viewer/canvas/use-previews';
 import { HeaderSheet } from '@/components/viewer/HeaderSheet';
 import { Notices } from '@/components/viewer/Notices';
 import type { TypedValue } from '@/components/viewer/panel/ValueDialog';
@@ -29,7 +29,7 @@ import type { Phrase } from '@/i18n/phrase';
 import type { FileRecord } from '@/stores/files.store';
 import { useFileRecord } from '@/stores/files.store';
 
-const explainFlatLook = ({ range, clipping }: Look): Phrase | null => {
+const explainBlankPicture = ({ range, clipping }: Preview): Phrase | null => {
   if (!clipping || range.min < range.max) return null;
   return range.min === range.max
     ? { key: 'viewer.constant', values: { value: formatLevel(range.min) } }
@@ -41,13 +41,13 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
   const open = (): [FrameFile, string] => [frameFileOf(record), record.uri];
   const [[file, openedAt], setFile] = useState(open);
   const reopen = (): void => setFile(open());
-  const { looks, fault, fail } = useLooks([file]);
+  const { previews, fault, fail } = usePreviews([file]);
   // Saving a result moves it, which can cut short a read.
   const hasMoved = fault !== null && openedAt !== record.uri;
   if (hasMoved || file.patternByHand !== record.patternByHand) reopen();
-  const look = fault ? undefined : looks[0];
-  const flatLook = look && explainFlatLook(look);
-  const info = look?.frame.info ?? infoOf(record);
+  const preview = fault ? undefined : previews[0];
+  const blankPicture = preview && explainBlankPicture(preview);
+  const info = preview?.frame.info ?? infoOf(record);
   const { failure, attempt, clearFailure } = useAttempt();
   const [overlay, setOverlay] = useState<
     'header' | 'pattern' | TypedValue | null
@@ -69,17 +69,17 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
           <GlyphButton
             icon="text-box-outline"
             label={t('viewer.header.title')}
-            disabled={!look}
+            disabled={!preview}
             onPress={() => setOverlay('header')}
           />
         </TopBar>
         <View className="flex-1">
           {fault ? (
             <Refusal fileId={record.id} fault={fault} onRetry={reopen} />
-          ) : look ? (
+          ) : preview ? (
             <AdjustableFrame
               fileId={record.id}
-              look={look}
+              preview={preview}
               onFault={fail}
               onType={setOverlay}
             />
@@ -91,7 +91,9 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
               <InlineMessage phrase={failure} onDismiss={clearFailure} />
             )}
             <ResultSummary file={record} />
-            {flatLook && <InlineMessage tone="warn" phrase={flatLook} />}
+            {blankPicture && (
+              <InlineMessage tone="warn" phrase={blankPicture} />
+            )}
           </Notices>
         </View>
       </UnderDialog>
@@ -101,8 +103,8 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
       {overlay === 'pattern' && (
         <PatternDialog record={record} onClose={close} />
       )}
-      {overlay === 'header' && look && (
-        <HeaderSheet cards={look.frame.cards} onClose={close} />
+      {overlay === 'header' && preview && (
+        <HeaderSheet cards={preview.frame.cards} onClose={close} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { calibrateLight } from '@/imaging/calibration/calibrate-light';
+import { calibrateLight } from '@/imaging/lights/calibrate-light';
 
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 
 import type { MasterFiles } from '@/imaging/calibration/masters';
-import { KAPPA } from '@/imaging/combine-method';
+import { KAPPA } from '@/imaging/combine/method';
 
 import { UsageError } from './command';
 import { nodeFile } from './node-files';

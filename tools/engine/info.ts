@@ -5,10 +5,10 @@ import { createJob } from '@/imaging/job';
 import {
   AUTO_TARGET,
   autoStretch,
-  measureSky,
+  measureForStretch,
 } from '@/imaging/preview/auto-stretch';
 import { medianOf } from '@/imaging/preview/distribution';
-import { takeFirstLook, takeFullLook } from '@/imaging/preview/preview';
+import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
 import { scaleOf } from '@/imaging/preview/stretch';
 
 import type { Command } from './command';
@@ -17,15 +17,15 @@ import { nodeFile } from './node-files';
 
 const describe = async (frame: OpenFrame): Promise<object> => {
   const job = createJob();
-  const { channels } = await takeFirstLook(frame, job);
-  const { range, clipping } = await takeFullLook(frame, job);
+  const { channels } = await readQuickPreview(frame, job);
+  const { range, clipping } = await readFullPreview(frame, job);
   return {
     ...frame.info,
     ...range,
     medians: channels.map(medianOf),
     clipping,
     auto: autoStretch(
-      measureSky(channels, scaleOf(range)),
+      measureForStretch(channels, scaleOf(range)),
       AUTO_TARGET.initial,
     ),
     headerCards: frame.cards.map(({ kind, ...card }) => card),

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
 import { MASTER_METHOD } from '@/imaging/masters/build-master';
 

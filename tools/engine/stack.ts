@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { ALIGNMENTS, STACK_DEFAULTS } from '@/imaging/stack/alignment';
 import { stackLights } from '@/imaging/stack/stack-lights';
 

@@ -4,9 +4,9 @@ import { Worker } from 'node:worker_threads';
 
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import { buffersIn } from '@/imaging/pool/messages';
 import type { Pool } from '@/imaging/pool/pool';
 import { IN_PLACE } from '@/imaging/pool/pool';
-import { buffersIn } from '@/imaging/pool/tasks';
 import type { TaskWorker } from '@/imaging/pool/worker-pool';
 import { createWorkerPool } from '@/imaging/pool/worker-pool';
 

@@ -1,10 +1,10 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { readWhole } from '@testing/frames';
 import { snapshot } from '@testing/killed-app';
+import { MemoryFile } from '@testing/memory-file';
 import { files } from '@testing/memory-files';
 import { freshInstall } from '@testing/render-app';
 
-import { MemoryFile } from '@/fits/memory-file';
 import { masterRecords } from '@/stores/masters.store';
 
 import { addFrames, buildDraft, saveMaster } from '../builder';

@@ -71,7 +71,7 @@ export const FrameRow = ({ frame }: { frame: BuilderFrame }): ReactNode => {
       chip={
         verdict && (
           <DotChip
-            label={t(`checks.findings.${verdict.finding}`)}
+            label={t(`checks.traits.${verdict.finding}`)}
             tone={TONES[verdict.severity]}
           />
         )

@@ -15,7 +15,7 @@ import { useAttempt } from '@/components/use-attempt';
 import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { usePhrase } from '@/i18n/use-phrase';
-import { masterName } from '@/imaging/calibration/masters';
+import { masterName } from '@/imaging/basics/wording';
 
 import { Remark } from './Remark';
 import { unmatchedLight } from './slot-words';

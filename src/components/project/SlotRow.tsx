@@ -14,7 +14,7 @@ import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
-import { masterName } from '@/imaging/calibration/masters';
+import { masterName } from '@/imaging/basics/wording';
 
 import { excuseFor, unmatchedLight } from './slot-words';
 

@@ -10,14 +10,14 @@ import { levelsOf } from '@/imaging/preview/stretch';
 import { FrameCanvas } from './canvas/FrameCanvas';
 import { useCamera } from './canvas/use-camera';
 import { useLevels } from './canvas/use-levels';
-import type { Look } from './canvas/use-looks';
+import type { Preview } from './canvas/use-previews';
 import { fitZoom } from './canvas/viewport';
 import { ControlPanel } from './panel/ControlPanel';
 import type { TypedValue } from './panel/ValueDialog';
 
 interface AdjustableFrameProps {
   fileId: string;
-  look: Look;
+  preview: Preview;
   onFault: (error: unknown) => void;
   onType: (value: TypedValue) => void;
 }
@@ -30,15 +30,17 @@ const levelsIn = (
 /** The picture under its control panel, as the file was last left. */
 export const AdjustableFrame = ({
   fileId,
-  look,
+  preview,
   onFault,
   onType,
 }: AdjustableFrameProps): ReactNode => {
   const { t } = useTranslation();
-  const [control] = useState(() => openView(fileId, look.channels, look.range));
+  const [control] = useState(() =>
+    openView(fileId, preview.channels, preview.range),
+  );
   const opened = control.store.getInitialState();
   const [levels, show] = useLevels(levelsIn(opened, control));
-  const camera = useCamera(look.frame.info, opened.zoom);
+  const camera = useCamera(preview.frame.info, opened.zoom);
   const [covered, setCovered] = useState(0);
 
   useEffect(
@@ -50,12 +52,12 @@ export const AdjustableFrame = ({
     [control, show],
   );
   useEffect(() => {
-    if (look.clipping) control.setRange(look.range);
-  }, [control, look]);
+    if (preview.clipping) control.setRange(preview.range);
+  }, [control, preview]);
   useEffect(
     () => () => {
-      const [{ zoom }, stage] = [camera.view.get(), camera.stage.get()];
-      if (stage) keepZoom(fileId, zoom > fitZoom(stage) ? zoom : 0);
+      const [{ zoom }, viewport] = [camera.view.get(), camera.viewport.get()];
+      if (viewport) keepZoom(fileId, zoom > fitZoom(viewport) ? zoom : 0);
     },
     [fileId, camera],
   );
@@ -63,12 +65,12 @@ export const AdjustableFrame = ({
   return (
     <>
       <FrameCanvas
-        {...{ look, levels, camera, covered, onFault }}
-        label={t('viewer.picture', { name: look.frame.file.name })}
+        {...{ preview, levels, camera, covered, onFault }}
+        label={t('viewer.picture', { name: preview.frame.file.name })}
       />
       <ControlPanel
         {...{ control, camera }}
-        clipping={look.clipping}
+        clipping={preview.clipping}
         onCover={setCovered}
         onType={(name) => onType({ control, name })}
       />

@@ -11,8 +11,8 @@ import { useSetting } from '@/stores/settings.store';
 import { FrameCanvas } from './canvas/FrameCanvas';
 import { useCamera } from './canvas/use-camera';
 import { useLevels } from './canvas/use-levels';
-import type { Look } from './canvas/use-looks';
-import { useLooks } from './canvas/use-looks';
+import type { Preview } from './canvas/use-previews';
+import { usePreviews } from './canvas/use-previews';
 import { Reading } from './Reading';
 
 interface FramePictureProps {
@@ -25,26 +25,27 @@ interface FramePictureProps {
 }
 
 const AutoStretched = ({
-  look,
+  preview,
   ...canvas
 }: Pick<FramePictureProps, 'label' | 'onTap'> & {
-  look: Look;
+  preview: Preview;
   onFault: (error: unknown) => void;
 }): ReactNode => {
   const target = useSetting('autoTarget');
   const wanted = useMemo(
-    () => autoLevels(look.frame.info, look.channels, look.range, target),
-    [look, target],
+    () =>
+      autoLevels(preview.frame.info, preview.channels, preview.range, target),
+    [preview, target],
   );
   const [levels, show] = useLevels(wanted);
-  const before = useRef(look.frame);
+  const before = useRef(preview.frame);
   useEffect(() => {
-    show(wanted, before.current === look.frame);
-    before.current = look.frame;
-  }, [show, wanted, look.frame]);
+    show(wanted, before.current === preview.frame);
+    before.current = preview.frame;
+  }, [show, wanted, preview.frame]);
 
-  const camera = useCamera(look.frame.info);
-  return <FrameCanvas {...canvas} {...{ look, levels, camera }} />;
+  const camera = useCamera(preview.frame.info);
+  return <FrameCanvas {...canvas} {...{ preview, levels, camera }} />;
 };
 
 /** An auto-stretched frame to pinch and drag, which fills its parent. */
@@ -53,16 +54,17 @@ export const FramePicture = ({
   shown = 0,
   ...canvas
 }: FramePictureProps): ReactNode => {
-  const { looks, fault, fail } = useLooks(files);
-  const look = looks.length === files.length ? looks[shown] : undefined;
+  const { previews, fault, fail } = usePreviews(files);
+  const preview =
+    previews.length === files.length ? previews[shown] : undefined;
   return (
     <View className="flex-1 justify-center overflow-hidden bg-black">
       {fault ? (
         <View className="p-3">
           <InlineMessage phrase={explainFault(fault)} />
         </View>
-      ) : look ? (
-        <AutoStretched {...canvas} look={look} onFault={fail} />
+      ) : preview ? (
+        <AutoStretched {...canvas} preview={preview} onFault={fail} />
       ) : (
         <Reading />
       )}

@@ -1,11 +1,11 @@
 import { memoryFits, readWhole } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 
 import { createRandom } from '@/imaging/simulation/random';
 
 import { makeCard } from '../cards';
 import { formatHeader } from '../format-cards';
 import { inspectFrame } from '../frame';
-import { MemoryFile } from '../memory-file';
 import { inheritCards } from '../output-cards';
 import { BITPIX_VALUES } from '../shape';
 import { createFloatImageWriter } from '../writer';

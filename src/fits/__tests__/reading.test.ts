@@ -1,8 +1,8 @@
 import { readWhole } from '@testing/frames';
 import { axisLines, headerUnit, typedFits } from '@testing/header-text';
+import { MemoryFile } from '@testing/memory-file';
 
 import { inspectFrame } from '../frame';
-import { MemoryFile } from '../memory-file';
 
 const hex = (digits) => Buffer.from(digits.replace(/ /g, ''), 'hex');
 const file = (...parts) => new MemoryFile('typed.fits', Buffer.concat(parts));

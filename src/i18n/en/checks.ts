@@ -1,6 +1,6 @@
 export const checks = {
   types: { light: 'light', bias: 'bias', dark: 'dark', flat: 'flat' },
-  findings: {
+  traits: {
     good: 'Good',
     warmth: 'Temperature',
     dim: 'Dim',

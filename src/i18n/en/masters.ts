@@ -15,7 +15,7 @@ export const masters = {
     message: 'The header of {{name}} does not say. It looks like a {{likely}}.',
     light: 'The header of {{name}} says it is a light.',
   },
-  doubt: {
+  otherType: {
     message:
       'Used as a master {{type}}, {{name}} would probably spoil every light that it calibrates.',
     accept: 'Use it anyway',

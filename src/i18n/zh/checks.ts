@@ -2,7 +2,7 @@ import type { checks as english } from '@/i18n/en/checks';
 
 export const checks: typeof english = {
   types: { light: '亮场', bias: '偏置帧', dark: '暗场', flat: '平场' },
-  findings: {
+  traits: {
     good: '正常',
     warmth: '温度偏差',
     dim: '偏暗',

@@ -17,7 +17,7 @@ export const masters: typeof english = {
     message: '{{name}} 的文件头没有标明类型。它看起来是{{likely}}。',
     light: '{{name}} 的文件头标明它是亮场。',
   },
-  doubt: {
+  otherType: {
     message: '把 {{name}} 用作主{{type}}，很可能会毁掉用它校准的所有亮场。',
     accept: '仍然使用',
   },

@@ -1,10 +1,10 @@
 import { readRows, withFrame } from '@/fits/frame';
+import { inRowOrderOf } from '@/imaging/basics/row-order';
+import { median } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
 import { excessAt } from '@/imaging/measure/hot-pixels';
-import { median } from '@/imaging/statistics';
 
-import { storedOppositeWays } from './masters';
-import type { SurveyedFrame } from './units';
+import type { MeasuredFrame } from './units';
 import { scaleBetween } from './units';
 
 const BAND_SAMPLES = 1 << 15;
@@ -21,14 +21,13 @@ const CLIPPED_SHARE = 0.98;
  * Null where there are too few to tell.
  */
 export const measureDarkStrength = (
-  light: SurveyedFrame,
-  dark: SurveyedFrame,
+  light: MeasuredFrame,
+  dark: MeasuredFrame,
   job: Job,
 ): Promise<number | null> =>
   withFrame(light.frame, (openLight) =>
-    withFrame(dark.frame, async (openDark) => {
+    withFrame(inRowOrderOf(dark.frame, light.frame.info), async (openDark) => {
       const { width, height } = light.frame.info;
-      const flipped = storedOppositeWays(dark.frame.info, light.frame.info);
       const scale = scaleBetween(dark, light);
       const least = HOT_SIGMAS * Math.max(light.noise / scale, dark.noise);
       const bright = dark.level + least;
@@ -45,17 +44,11 @@ export const measureDarkStrength = (
             hot.push(i);
         }
         if (hot.length === 0) continue;
-        const lights = await readRows(openLight, {
-          plane: 0,
-          first: flipped ? height - first - count : first,
-          count,
-        });
+        const lights = await readRows(openLight, { plane: 0, first, count });
         for (const i of hot.slice(0, ENOUGH_PIXELS)) {
-          const row = Math.floor(i / width);
-          const at = flipped ? i + (count - 1 - 2 * row) * width : i;
           const excess = excessAt(darks, i);
-          const ratio = excessAt(lights, at) / (scale * excess);
-          if (excess > least) pixels.push({ value: lights[at]!, ratio });
+          const ratio = excessAt(lights, i) / (scale * excess);
+          if (excess > least) pixels.push({ value: lights[i]!, ratio });
         }
         if (pixels.length >= ENOUGH_PIXELS) break;
       }

@@ -4,9 +4,8 @@ import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import type { FrameShape } from '@/fits/shape';
 import { sameSize } from '@/fits/shape';
-import type { Phrase } from '@/i18n/phrase';
+import { masterName, sizeText } from '@/imaging/basics/wording';
 
 export type Masters<T> = Partial<Record<MasterType, T | null>>;
 export type MasterFiles = Masters<FrameFile>;
@@ -22,16 +21,6 @@ export const inspectMasters = async (
   }
   return frames;
 };
-
-export const masterName = (type: MasterType): Phrase => ({
-  key: `calibration.master.${type}`,
-});
-
-export const sizeText = ({ width, height, channels }: FrameShape): string =>
-  `${width}×${height}${channels === 1 ? '' : `×${channels}`}`;
-
-export const storedOppositeWays = (a: FrameInfo, b: FrameInfo): boolean =>
-  a.rowOrder !== null && b.rowOrder !== null && a.rowOrder !== b.rowOrder;
 
 export const blankFault = ({ file }: Frame): Fault =>
   Object.assign(new Fault('bad-input', { key: 'checks.noPixels' }), {

@@ -5,7 +5,7 @@ import { inspectFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
 import type { MasterFiles } from './masters';
-import { surveyLight } from './units';
+import { measureFrame } from './units';
 
 /** MaxIm adds 100 counts to what it has calibrated, and says so with PEDESTAL = −100. */
 export const withoutPedestal = async (
@@ -17,7 +17,7 @@ export const withoutPedestal = async (
   // A raw frame's pedestal is part of its bias, and leaves with it.
   if (!info.biasRemoved || pedestal >= 0) return frame;
   // The card outlives a conversion to 0–1.
-  const { fullScale } = await surveyLight(frame, job);
+  const { fullScale } = await measureFrame(frame, job);
   const bzero =
     encoding.bzero + (fullScale === 1 ? pedestal / 65535 : pedestal);
   return {

@@ -2,6 +2,8 @@ import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
+import { inRowOrderOf, storedOppositeWays } from '@/imaging/basics/row-order';
+import { masterName } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { warnOfDifferences } from '@/imaging/matching/match';
 
@@ -10,19 +12,14 @@ import { wasApplied } from './cards';
 import { measureDarkStrength } from './dark-strength';
 import { prepareFlat } from './flat-means';
 import type { MasterFrames } from './masters';
-import {
-  blankFault,
-  findMasterFault,
-  masterName,
-  storedOppositeWays,
-} from './masters';
+import { blankFault, findMasterFault } from './masters';
 import { withoutPedestal } from './pedestal';
-import type { SurveyedFrame } from './units';
+import type { MeasuredFrame } from './units';
 import {
   inUnitsBeside,
+  measureFrame,
+  measureMasterFrame,
   scaleBetween,
-  surveyLight,
-  surveyMaster,
 } from './units';
 
 export interface CalibrationPlan {
@@ -36,7 +33,7 @@ export interface CalibrationPlan {
   warnings: Phrase[];
 }
 
-type BiasOrDark = SurveyedFrame & { type: 'bias' | 'dark' };
+type BiasOrDark = MeasuredFrame & { type: 'bias' | 'dark' };
 
 const MATCHED_STRENGTH = { min: 0.85, max: 1.15 };
 // A camera's offset keeps raw pixels above zero.
@@ -55,28 +52,31 @@ const describe = (used: MasterType[], biasSpare: boolean): Phrase => {
     : formula;
 };
 
-const looksBiasFree = ({ frame, negative }: SurveyedFrame): boolean =>
+const looksBiasFree = ({ frame, negative }: MeasuredFrame): boolean =>
   frame.info.biasRemoved ||
   (negative > BIAS_FREE_NEGATIVES.min && negative < BIAS_FREE_NEGATIVES.max);
 
-const lacksBias = (dark: SurveyedFrame, bias: SurveyedFrame): boolean =>
+const lacksBias = (dark: MeasuredFrame, bias: MeasuredFrame): boolean =>
   dark.frame.info.biasRemoved ||
   (bias.level > 0 && dark.level * scaleBetween(dark, bias) < bias.level / 2);
 
 const chooseSubtracted = async (
-  light: SurveyedFrame,
+  light: MeasuredFrame,
   masters: MasterFrames,
   job: Job,
 ): Promise<BiasOrDark[]> => {
-  const survey = async (type: BiasOrDark['type']): Promise<BiasOrDark[]> => {
+  const measure = async (type: BiasOrDark['type']): Promise<BiasOrDark[]> => {
     const frame = masters[type];
     if (!frame) return [];
-    const master = await surveyMaster(await withoutPedestal(frame, job), job);
+    const master = await measureMasterFrame(
+      await withoutPedestal(frame, job),
+      job,
+    );
     if (Number.isNaN(master.level)) throw blankFault(frame);
     return [{ ...inUnitsBeside(master, light), type }];
   };
-  const biases = await survey('bias');
-  const darks = await survey('dark');
+  const biases = await measure('bias');
+  const darks = await measure('dark');
   const [bias] = biases;
   const [dark] = darks;
   const biasFree = dark && (bias ? lacksBias(dark, bias) : looksBiasFree(dark));
@@ -88,7 +88,7 @@ const chooseSubtracted = async (
 };
 
 /** A frame holds all that its dark or bias does, and light besides. */
-const doubtLevel = (light: SurveyedFrame, master: BiasOrDark): Phrase[] =>
+const warnOfLevel = (light: MeasuredFrame, master: BiasOrDark): Phrase[] =>
   master.level * scaleBetween(master, light) >
   light.level + BRIGHTER_SIGMAS * (light.noise || 0)
     ? [
@@ -99,26 +99,26 @@ const doubtLevel = (light: SurveyedFrame, master: BiasOrDark): Phrase[] =>
       ]
     : [];
 
-const doubtDark = async (
-  light: SurveyedFrame,
-  dark: SurveyedFrame,
+const warnOfDark = async (
+  light: MeasuredFrame,
+  dark: MeasuredFrame,
   alone: boolean,
   job: Job,
 ): Promise<Phrase[]> => {
-  const doubts: Phrase[] = [];
+  const warnings: Phrase[] = [];
   if (alone && !light.frame.info.biasRemoved && looksBiasFree(dark))
-    doubts.push({ key: 'calibration.darkLooksBiasFree' });
+    warnings.push({ key: 'calibration.darkLooksBiasFree' });
   const strength = await measureDarkStrength(light, dark, job);
   if (
     strength !== null &&
     (strength < MATCHED_STRENGTH.min || strength > MATCHED_STRENGTH.max)
   ) {
-    doubts.push({
+    warnings.push({
       key: 'calibration.darkStrength',
       values: { percent: Math.max(0, Math.round(100 * strength)) },
     });
   }
-  return doubts;
+  return warnings;
 };
 
 /** How these masters apply to this frame, and so to all of `lights`. */
@@ -134,7 +134,7 @@ export const planCalibration = async (
   const used: MasterType[] = [];
   const notes: Phrase[] = [];
   const warnings: Phrase[] = [];
-  const record = (type: MasterType, flipped: boolean, scale = 1): void => {
+  const record = (type: MasterType, scale = 1): void => {
     const values = { master: masterName(type) };
     used.push(type);
     warnings.push(...warnOfDifferences(type, masters[type]!.info, lights));
@@ -152,7 +152,8 @@ export const planCalibration = async (
     }
     if (wasApplied(frame, type))
       warnings.push({ key: 'calibration.appliedBefore', values });
-    if (flipped) notes.push({ key: 'calibration.turnedOver', values });
+    if (storedOppositeWays(masters[type]!.info, frame.info))
+      notes.push({ key: 'calibration.turnedOver', values });
     if (scale === 1) return;
     notes.push({
       key: scale > 1 ? 'calibration.scaledUp' : 'calibration.scaledDown',
@@ -161,7 +162,7 @@ export const planCalibration = async (
   };
 
   if (masters.bias || masters.dark) {
-    const light = await surveyLight(frame, job);
+    const light = await measureFrame(frame, job);
     const subtracted = await chooseSubtracted(light, masters, job);
     for (const master of subtracted) {
       // Nothing tells whether its counts are the top eight bits or the bottom eight.
@@ -171,21 +172,23 @@ export const planCalibration = async (
           values: { master: masterName(master.type) },
         });
       }
-      const flipped = storedOppositeWays(master.frame.info, frame.info);
       const scale = scaleBetween(master, light);
-      calibration.subtract.push({ frame: master.frame, flipped, scale });
-      record(master.type, flipped, scale);
-      warnings.push(...doubtLevel(light, master));
+      calibration.subtract.push({
+        frame: inRowOrderOf(master.frame, frame.info),
+        scale,
+      });
+      record(master.type, scale);
+      warnings.push(...warnOfLevel(light, master));
       if (master.type !== 'dark') continue;
       const alone = subtracted.length === 1;
-      warnings.push(...(await doubtDark(light, master, alone, job)));
+      warnings.push(...(await warnOfDark(light, master, alone, job)));
       if (!alone) notes.push({ key: 'calibration.darkIsBiasFree' });
     }
   }
   if (masters.flat) {
     const flat = await withoutPedestal(masters.flat, job);
     calibration.flat = await prepareFlat(flat, frame, job);
-    record('flat', calibration.flat.flipped);
+    record('flat');
     if (calibration.subtract.length === 0 && !frame.info.biasRemoved)
       warnings.push({ key: 'calibration.flatAlone' });
   }

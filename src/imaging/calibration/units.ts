@@ -2,9 +2,9 @@ import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
+import type { FrameStatistics } from '@/imaging/measure/frame-statistics';
+import { sampleStatistics } from '@/imaging/measure/frame-statistics';
 import { forEachStrip } from '@/imaging/measure/strips';
-import type { Survey } from '@/imaging/measure/survey';
-import { surveyFrame } from '@/imaging/measure/survey';
 
 export const WORD_SCALE = 65535;
 const LONG_SCALE = 2 ** 32 - 1;
@@ -18,7 +18,7 @@ const IMPLAUSIBLE = { share: 0.05, times: 2 };
 /** The value that stands for white: 1, or the top of 8, 16 or 32 bits. */
 export const formatScaleOf = (
   { bitpix }: FrameInfo,
-  { level, highest }: Pick<Survey, 'level' | 'highest'>,
+  { level, highest }: Pick<FrameStatistics, 'level' | 'highest'>,
 ): number => {
   if (bitpix === 8) return 255;
   if (bitpix === 32 && level > SPREAD_LEVEL) return LONG_SCALE;
@@ -27,21 +27,27 @@ export const formatScaleOf = (
     : WORD_SCALE;
 };
 
-export interface SurveyedFrame extends Survey {
+export interface MeasuredFrame extends FrameStatistics {
   frame: Frame;
   fullScale: number;
 }
 
-export const surveyLight = async (
+export const measureFrame = async (
   frame: Frame,
   job: Job,
-): Promise<SurveyedFrame> => {
-  const survey = await withFrame(frame, (open) => surveyFrame(open, job));
-  return { ...survey, frame, fullScale: formatScaleOf(frame.info, survey) };
+): Promise<MeasuredFrame> => {
+  const statistics = await withFrame(frame, (open) =>
+    sampleStatistics(open, job),
+  );
+  return {
+    ...statistics,
+    frame,
+    fullScale: formatScaleOf(frame.info, statistics),
+  };
 };
 
 /** What brings one frame's values to another's units. Counts stay as they are, unless spread over 32 bits. */
-export const scaleBetween = (from: SurveyedFrame, to: SurveyedFrame): number =>
+export const scaleBetween = (from: MeasuredFrame, to: MeasuredFrame): number =>
   from.fullScale === 1 ||
   to.fullScale === 1 ||
   (from.fullScale === LONG_SCALE && to.level < WORD_SCALE)
@@ -49,27 +55,27 @@ export const scaleBetween = (from: SurveyedFrame, to: SurveyedFrame): number =>
     : 1;
 
 /** A quiet dark in counts passes 2 only at its hot pixels, so every pixel is seen. */
-export const surveyMaster = async (
+export const measureMasterFrame = async (
   frame: Frame,
   job: Job,
-): Promise<SurveyedFrame> => {
-  const surveyed = await surveyLight(frame, job);
-  if (surveyed.fullScale !== 1) return surveyed;
+): Promise<MeasuredFrame> => {
+  const measured = await measureFrame(frame, job);
+  if (measured.fullScale !== 1) return measured;
   await withFrame(frame, (open) =>
     forEachStrip(open, job, (values) => {
       const ceiling = UNIT_CEILING;
       for (let i = values.length - 1; i >= 0; i--)
-        if (values[i]! > ceiling) surveyed.fullScale = WORD_SCALE;
+        if (values[i]! > ceiling) measured.fullScale = WORD_SCALE;
     }),
   );
-  return surveyed;
+  return measured;
 };
 
 /** An 8-bit camera's bias, or one with no offset, stays under 2 in counts too. */
 export const inUnitsBeside = (
-  master: SurveyedFrame,
-  light: SurveyedFrame,
-): SurveyedFrame => {
+  master: MeasuredFrame,
+  light: MeasuredFrame,
+): MeasuredFrame => {
   const top = master.level + (master.noise || 0);
   const outshines =
     master.fullScale === 1 &&

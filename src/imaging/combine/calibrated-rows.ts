@@ -1,3 +1,4 @@
+import { cellAt } from '@/fits/bayer';
 import type { Frame, OpenFrame, RowRange } from '@/fits/frame';
 import { readRows, readStoredRows, withFrame } from '@/fits/frame';
 import { wordTable } from '@/fits/samples';
@@ -21,21 +22,9 @@ export interface Correction {
 }
 
 const readMasterRows = (
-  { frame, flipped }: { frame: Frame; flipped: boolean },
+  { frame }: { frame: Frame },
   rows: RowRange,
-): Promise<Float32Array> =>
-  withFrame(frame, async (open) => {
-    if (!flipped) return readRows(open, rows);
-    const { width, height } = frame.info;
-    const stored = await readRows(open, {
-      ...rows,
-      first: height - rows.first - rows.count,
-    });
-    const turned = new Float32Array(stored.length);
-    for (let end = stored.length; end > 0; end -= width)
-      turned.set(stored.subarray(end - width, end), stored.length - end);
-    return turned;
-  });
+): Promise<Float32Array> => withFrame(frame, (open) => readRows(open, rows));
 
 /** A master's missing pixel takes nothing off. */
 const readOffset = async (
@@ -67,8 +56,7 @@ const readGain = async (
   const gain = await readMasterRows(flat, rows);
   for (let y = 0; y < rows.count; y++) {
     for (let column = 0; column < 2; column++) {
-      const mean =
-        flat.cellMeans[4 * rows.plane + 2 * ((rows.first + y) & 1) + column]!;
+      const mean = flat.cellMeans[cellAt(column, rows.first + y, rows.plane)]!;
       const floor = mean > 0 ? FLAT_FLOOR * mean : Infinity;
       for (let i = y * width + column, end = (y + 1) * width; i < end; i += 2) {
         const value = gain[i]!;

@@ -1,9 +1,9 @@
 import type { RowRange } from '@/fits/frame';
 import { readStoredRowsInto, withFrame } from '@/fits/frame';
 import { bytesPerSample, wordTable } from '@/fits/samples';
+import { mosaicAround } from '@/imaging/basics/debayer';
+import type { Tile } from '@/imaging/basics/tile';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
-import type { Tile } from '@/imaging/debayer';
-import { mosaicAround } from '@/imaging/debayer';
 import type { Job } from '@/imaging/job';
 import { inLanes } from '@/imaging/pool/lanes';
 

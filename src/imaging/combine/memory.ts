@@ -1,11 +1,11 @@
 import { bytesPerSample } from '@/fits/samples';
 import type { Bitpix, FrameShape } from '@/fits/shape';
-import type { CombineMethod } from '@/imaging/combine-method';
+import { readAheadBytes } from '@/imaging/basics/read-ahead';
 import { lanesFor } from '@/imaging/pool/lanes';
 
 import { DIALECT } from './kernels/samples';
 import { READS_AT_ONCE } from './load-strip';
-import { readAheadBytes } from './read-ahead';
+import type { CombineMethod } from './method';
 import { SAMPLES_PER_STEP } from './strip';
 import { PIXELS_PER_RUN } from './strip-corrections';
 

@@ -1,5 +1,6 @@
-import type { CombineMethod } from '@/imaging/combine-method';
-import { medianInPlace, selectRank } from '@/imaging/statistics';
+import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
+
+import type { CombineMethod } from './method';
 
 /** How the samples of one channel's pixels become one value. */
 export interface PixelRule {

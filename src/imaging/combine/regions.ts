@@ -1,4 +1,4 @@
-import type { Tile } from '@/imaging/debayer';
+import type { Tile } from '@/imaging/basics/tile';
 
 export interface Shift {
   dx: number;

@@ -2,9 +2,9 @@ import type { BayerPattern } from '@/fits/bayer';
 import type { HeaderCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { Calibration } from '@/imaging/calibration/calibration';
-import type { CombineMethod } from '@/imaging/combine-method';
 
 import type { Dialect } from './kernels/samples';
+import type { CombineMethod } from './method';
 
 export interface CombineInput {
   frame: Frame;
@@ -13,7 +13,7 @@ export interface CombineInput {
   dy?: number;
   /** Multiplies the calibrated frame. */
   scale?: number;
-  /** And each of its colours, at `4 * plane + 2 * (y & 1) + (x & 1)`. This costs a pass of its own. */
+  /** And each of its colours, by `cellAt`. This costs a pass of its own. */
   cellScales?: number[];
   /** Then added, one for each output channel. */
   levelOffsets?: number[];

@@ -1,5 +1,5 @@
+import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration } from '@/imaging/calibration/calibration';
-import type { Tile } from '@/imaging/debayer';
 import type { Job } from '@/imaging/job';
 
 import type { Correction } from './calibrated-rows';

@@ -1,9 +1,14 @@
 import type { BayerPattern } from '@/fits/bayer';
-import type { Tile } from '@/imaging/debayer';
-import { debayerTile } from '@/imaging/debayer';
-import { selectRank } from '@/imaging/statistics';
+import { cellAt } from '@/fits/bayer';
+import { debayerTile } from '@/imaging/basics/debayer';
+import { selectRank } from '@/imaging/basics/statistics';
+import type { Tile } from '@/imaging/basics/tile';
 
-import type { CalibrateBlock, CombineBlock, Samples } from './kernels/compile';
+import type {
+  BlockSamples,
+  CalibrateBlock,
+  CombineBlock,
+} from './kernels/compile';
 import { compileKernel } from './kernels/compile';
 import type { PixelRule } from './pixel';
 import { combinePixel } from './pixel';
@@ -55,7 +60,7 @@ function scaleCells(values: Float32Array, held: Tile, scales: number[]): void {
   for (let row = 0; row < held.height; row++) {
     const end = (row + 1) * held.width;
     for (let column = 0; column < 2; column++) {
-      const scale = scales[2 * ((held.y + row) & 1) + column]!;
+      const scale = scales[cellAt(column, held.y + row)]!;
       for (let i = row * held.width + column; i < end; i += 2)
         values[i]! *= scale;
     }
@@ -97,7 +102,7 @@ function samplesInPlace(
   calibrated: Float32Array[] | null,
   covering: number[],
   tile: Tile,
-): Samples {
+): BlockSamples {
   'worklet';
   const starts: number[] = [];
   const correctionStarts: number[] = [];
@@ -124,7 +129,7 @@ function samplesDebayered(
   covering: number[],
   tile: Tile,
   room: Float32Array,
-): Samples[] {
+): BlockSamples[] {
   'worklet';
   const size = tile.width * tile.height;
   const planes = [0, 1, 2].map((plane) => ({
@@ -171,7 +176,7 @@ function tilesOf(region: Tile, pixels: number): Tile[] {
   return tiles;
 }
 
-export function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
+function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
   'worklet';
   const { area, frames, rules } = strip;
   const calibrated =
@@ -225,3 +230,5 @@ export function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
   }
   return planes;
 }
+
+export const COMBINE_STRIP = { name: 'combineStrip', steps: combineStrip };

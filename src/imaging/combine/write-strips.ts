@@ -1,5 +1,6 @@
 import type { Frame } from '@/fits/frame';
 import type { FloatImageWriter } from '@/fits/writer';
+import { withOpenFiles } from '@/imaging/basics/open-files';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import type { Job } from '@/imaging/job';
 import { inLanes } from '@/imaging/pool/lanes';
@@ -8,10 +9,10 @@ import { IN_PLACE } from '@/imaging/pool/pool';
 import { createStripLoader } from './load-strip';
 import type { Strips } from './memory';
 import { planStrips } from './memory';
-import { withOpenFiles } from './open-files';
 import { calibratesApart } from './plan-kernels';
 import type { CombineRequest } from './request';
 import { mastersOf } from './request';
+import { COMBINE_STRIP } from './strip';
 
 const stripsOf = (request: CombineRequest, threads: number): Strips => {
   const {
@@ -93,7 +94,7 @@ export const writeStrips = (
         count: Math.min(stripRows, height - first),
       };
       const planes = await pool.run(
-        'combineStrip',
+        COMBINE_STRIP,
         () => loadStrip(rows, allocate),
         job.checkpoint,
       );

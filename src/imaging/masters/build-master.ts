@@ -1,12 +1,12 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import type { MasterType } from '@/fits/frame-info';
+import { median } from '@/imaging/basics/statistics';
 import { combineFrames } from '@/imaging/combine/combine-frames';
+import type { CombineMethod } from '@/imaging/combine/method';
 import type { Background, CombineInput } from '@/imaging/combine/request';
-import type { CombineMethod } from '@/imaging/combine-method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
-import { median } from '@/imaging/statistics';
 
 import { levelFlats } from './level-flats';
 import { masterCards } from './master-header';

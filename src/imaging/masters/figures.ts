@@ -1,9 +1,10 @@
+import { cellAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { FLAT_FLOOR } from '@/imaging/calibration/calibration';
 import { prepareFlat } from '@/imaging/calibration/flat-means';
-import { surveyMaster, WORD_SCALE } from '@/imaging/calibration/units';
+import { measureMasterFrame, WORD_SCALE } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
@@ -37,7 +38,7 @@ const countDeadPixels = async (frame: Frame, job: Job): Promise<number> => {
     forEachStrip(open, job, (values, { plane, first, count }) => {
       for (let row = 0; row < count; row++) {
         for (let column = 0; column < 2; column++) {
-          const cell = 4 * plane + 2 * ((first + row) & 1) + column;
+          const cell = cellAt(column, first + row, plane);
           const floor = FLAT_FLOOR * cellMeans[cell]!;
           const end = (row + 1) * width;
           for (let i = row * width + column; i < end; i += 2) {
@@ -64,7 +65,7 @@ export const measureMaster = async (
       deadPixels: await countDeadPixels(frame, job),
     };
   }
-  const { fullScale } = await surveyMaster(frame, job);
+  const { fullScale } = await measureMasterFrame(frame, job);
   // Half of full scale is no dark's level, so such values are counts.
   const scale = fullScale === 1 && level < 0.5 ? WORD_SCALE : 1;
   return {

@@ -1,11 +1,12 @@
 import { findText } from '@/fits/cards';
-import { meanOf, median } from '@/imaging/statistics';
+import { meanOf, median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
 
 import { fullScaleOf, NARROW_CEILINGS } from './full-scale';
 import { canCompare, medianGrid, outlierLimit, worstGap } from './pixel-checks';
 import type { Profile } from './profile';
 import type { Check } from './verdict';
-import { tenths, verdictOf } from './verdict';
+import { verdictOf } from './verdict';
 
 const TILE_FLOOR = 0.01;
 // Below this one twilight star can fill a tile; dew and gradients span many.

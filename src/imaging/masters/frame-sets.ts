@@ -1,7 +1,6 @@
 import type { FrameInfo, FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES, timeOf } from '@/fits/frame-info';
-
-import { EXPOSURE_TOLERANCE } from './majority';
+import { EXPOSURE_TOLERANCE } from '@/imaging/matching/tolerances';
 
 const SESSION_GAP_MS = 12 * 3_600_000;
 // An uncooled camera drifts in smaller steps; a dark library is shot in larger ones.

@@ -1,13 +1,16 @@
 import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { median } from '@/imaging/statistics';
+import { majorityOf } from '@/imaging/basics/majority';
+import { median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
+import {
+  sameExposure,
+  WARMTH_TOLERANCE_C,
+} from '@/imaging/matching/tolerances';
 
-import { majorityOf, sameExposure } from './majority';
 import type { Profile } from './profile';
 import type { Check, Finding } from './verdict';
-import { tenths, verdictOf } from './verdict';
-
-export const WARMTH_TOLERANCE_C = 2;
+import { verdictOf } from './verdict';
 
 export const typeName = (type: FrameType): Phrase => ({
   key: `checks.types.${type}`,

@@ -1,11 +1,11 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
+import { median } from '@/imaging/basics/statistics';
 import type { SubtractedMaster } from '@/imaging/calibration/calibration';
 import { colourMeans } from '@/imaging/calibration/flat-means';
-import { meanOfCells, sumCells } from '@/imaging/combine/frame-sums';
 import type { CombineInput } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
-import { median } from '@/imaging/statistics';
+import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
 import type { Profile } from './profile';
 
@@ -41,15 +41,12 @@ export const levelFlats = async (
   const { info } = flats[0]!.frame;
   const mosaic = info.bayerPattern !== null;
   /** The whole frame's mean, then each colour's. */
-  const meansOf = async (frame: Frame, flipped = false): Promise<number[]> => {
+  const meansOf = async (frame: Frame): Promise<number[]> => {
     const cells = await sumCells(frame, job);
-    return [
-      meanOfCells(cells),
-      ...colourMeans(cells, info, { mosaic, flipped }),
-    ];
+    return [meanOfCells(cells), ...colourMeans(cells, mosaic)];
   };
   const pedestals = bias
-    ? (await meansOf(bias.frame, bias.flipped)).map((mean) => bias.scale * mean)
+    ? (await meansOf(bias.frame)).map((mean) => bias.scale * mean)
     : [];
 
   const total = flats.length;

@@ -4,7 +4,7 @@ import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
-import { findStars } from '@/imaging/stack/stars/find-stars';
+import { findStars } from '@/imaging/stars/find-stars';
 
 import { fullScaleOf } from './full-scale';
 import { expectedType, typeName } from './header-checks';
@@ -48,7 +48,10 @@ const headerSays = (found: FrameType, chosen: MasterType): Phrase => ({
 });
 
 /** Why a whole set seems not to be of the chosen type, if it does. */
-export const doubtSet = (chosen: MasterType, set: Profile[]): Phrase | null => {
+export const warnOfSetType = (
+  chosen: MasterType,
+  set: Profile[],
+): Phrase | null => {
   if (set.length === 0) return null;
   const stated = expectedType(set, chosen);
   if (stated && stated !== chosen) return headerSays(stated, chosen);
@@ -116,7 +119,7 @@ export const provenOtherType = async (
 };
 
 /** Why a file seems not to be a master of the chosen type, if it does. */
-export const doubtMaster = (
+export const warnOfMasterType = (
   chosen: MasterType,
   { stated, plausible }: Likeness,
 ): Phrase | null => {

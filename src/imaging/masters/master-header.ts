@@ -3,13 +3,13 @@ import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { combineCards, inheritCards } from '@/fits/output-cards';
+import { median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
 import { calibrationCards } from '@/imaging/calibration/cards';
-import type { CombineMethod } from '@/imaging/combine-method';
-import { median } from '@/imaging/statistics';
+import type { CombineMethod } from '@/imaging/combine/method';
 
 import type { Profile } from './profile';
 import { alikeFrames } from './review';
-import { tenths } from './verdict';
 
 const IMAGE_TYPES = {
   bias: 'Master Bias',

@@ -1,9 +1,10 @@
-import { median } from '@/imaging/statistics';
+import { median } from '@/imaging/basics/statistics';
+import { rounded } from '@/imaging/basics/wording';
 
 import { GRID } from './frame-sample';
 import type { Profile } from './profile';
 import type { Check } from './verdict';
-import { rounded, verdictOf } from './verdict';
+import { verdictOf } from './verdict';
 
 // So that a set which drifts as a whole is kept.
 const TIMES_USUAL = 5;

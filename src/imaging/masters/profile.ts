@@ -4,13 +4,13 @@ import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';
 import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
+import { meanOf } from '@/imaging/basics/statistics';
 import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
-import { meanOf } from '@/imaging/statistics';
+import { neighbourNoise } from '@/imaging/measure/noise';
 
 import { sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
-import { neighbourNoise } from './noise';
 import { measureTiles } from './tiles';
 
 /** What a small sample says of one frame, in its own counts. */
@@ -31,9 +31,9 @@ interface UnreadableFrame {
   cause: Phrase;
 }
 
-export type Candidate = Profile | UnreadableFrame;
+export type CheckedFile = Profile | UnreadableFrame;
 
-export const isProfile = (candidate: Candidate): candidate is Profile =>
+export const isProfile = (candidate: CheckedFile): candidate is Profile =>
   'frame' in candidate;
 
 export const profileFrame = async (frame: Frame): Promise<Profile> => {
@@ -73,9 +73,9 @@ export const checkFrameCount = (frames: number): void => {
 export const profileFiles = async (
   files: readonly FrameFile[],
   job: Job,
-): Promise<Candidate[]> => {
+): Promise<CheckedFile[]> => {
   checkFrameCount(files.length);
-  const candidates: Candidate[] = [];
+  const candidates: CheckedFile[] = [];
   for (const file of files) {
     await job.checkpoint();
     try {

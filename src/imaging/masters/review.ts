@@ -2,7 +2,8 @@ import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { sizeText } from '@/imaging/calibration/masters';
+import { majorityOf } from '@/imaging/basics/majority';
+import { sizeText } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 
 import {
@@ -18,13 +19,12 @@ import {
   typeName,
   warmthNote,
 } from './header-checks';
-import { doubtSet, provenOtherType } from './likeness';
-import { majorityOf } from './majority';
+import { provenOtherType, warnOfSetType } from './likeness';
 import { darknessCheck, litCheck, twiceCheck } from './pixel-checks';
-import type { Candidate, Profile } from './profile';
+import type { CheckedFile, Profile } from './profile';
 import { isProfile } from './profile';
 import type { Subtraction } from './subtraction';
-import { doubtBias, planSubtraction } from './subtraction';
+import { planSubtraction, warnOfBias } from './subtraction';
 import type { Check, Verdict } from './verdict';
 import { verdictOf } from './verdict';
 
@@ -42,7 +42,7 @@ export interface Review {
 const sift = (
   set: Profile[],
   checks: Check[],
-  found = new Map<Candidate, Verdict>(),
+  found = new Map<CheckedFile, Verdict>(),
 ): Profile[] =>
   checks.reduce((rest, check) => {
     const verdicts = rest.length > 0 ? check(rest) : [];
@@ -59,7 +59,7 @@ const sizeOf = ({ frame }: Profile): string => sizeText(frame.info);
 export const alikeFrames = (
   type: MasterType,
   set: Profile[],
-  found?: Map<Candidate, Verdict>,
+  found?: Map<CheckedFile, Verdict>,
 ): Profile[] => {
   // Stray lights, however many, do not set the size.
   const usual = majorityOf(sift(set, [typeCheck(type)]).map(sizeOf))!;
@@ -83,7 +83,7 @@ export const alikeFrames = (
 };
 
 /** The master type that most headers state. */
-export const statedType = (candidates: Candidate[]): MasterType | null =>
+export const statedType = (candidates: CheckedFile[]): MasterType | null =>
   majorityOf(
     candidates
       .filter(isProfile)
@@ -96,11 +96,11 @@ export const statedType = (candidates: Candidate[]): MasterType | null =>
 /** Judges frames for a master. Throws when `bias`, which only flats take, does not fit them. */
 export const reviewSet = async (
   type: MasterType,
-  candidates: Candidate[],
+  candidates: CheckedFile[],
   bias: Frame | null,
   job: Job,
 ): Promise<Review> => {
-  const found = new Map<Candidate, Verdict>();
+  const found = new Map<CheckedFile, Verdict>();
   const alike = alikeFrames(type, candidates.filter(isProfile), found);
   const review: Review = {
     verdicts: [],
@@ -119,7 +119,7 @@ export const reviewSet = async (
     const note = exposureNote(review.fullScale);
     sift(alike, [saturationCheck, evenness, note], found);
     if (bias && review.subtraction)
-      review.warnings.push(...doubtBias(bias, alike));
+      review.warnings.push(...warnOfBias(bias, alike));
     if (!bias && !first.frame.info.biasRemoved) {
       review.warnings.push({ key: 'checks.noBias' });
     }
@@ -135,8 +135,8 @@ export const reviewSet = async (
     const verdict = verdictOf('type', { found: typeName(otherType) });
     alike.forEach((profile) => found.set(profile, verdict));
   }
-  const doubt = doubtSet(type, alike);
-  if (doubt) review.warnings.unshift(doubt);
+  const warning = warnOfSetType(type, alike);
+  if (warning) review.warnings.unshift(warning);
 
   review.verdicts = candidates.map((candidate) =>
     isProfile(candidate)

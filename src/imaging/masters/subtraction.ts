@@ -5,7 +5,6 @@ import { planCalibration } from '@/imaging/calibration/plan';
 import type { Job } from '@/imaging/job';
 import { matchMaster } from '@/imaging/matching/match';
 
-import { GRID } from './frame-sample';
 import type { Profile } from './profile';
 import { profileFrame } from './profile';
 
@@ -26,27 +25,22 @@ export const planSubtraction = async (
   const { calibration, notes } = await planCalibration(flat, { bias }, job);
   const [master] = calibration.subtract;
   if (!master) return null;
-  const { scale, flipped } = master;
-  const { tiles, planes } = await profileFrame(bias);
-  const { columns, rows } = GRID;
-  const turned = (tile: number): number =>
-    tile + (rows - 1 - 2 * Math.floor(tile / columns)) * columns;
+  const { frame, scale } = master;
+  const { tiles, planes } = await profileFrame(frame);
   return {
     calibration,
     notes,
-    tiles: tiles.map(
-      (_, tile) => scale * tiles[flipped ? turned(tile) : tile]!,
-    ),
+    tiles: tiles.map((tile) => scale * tile),
     planeLevels: planes.map(({ level }) => scale * level),
   };
 };
 
 /** One warning for each stated difference between a bias or dark-flat and its flats. */
-export const doubtBias = ({ info }: Frame, flats: Profile[]): Phrase[] =>
+export const warnOfBias = ({ info }: Frame, flats: Profile[]): Phrase[] =>
   matchMaster(info.imageType === 'dark' ? 'dark' : 'bias', info, {
     kind: 'flats',
     frames: flats.map(({ frame }) => frame.info),
-  }).findings.flatMap(({ state, reason }): Phrase[] =>
+  }).traits.flatMap(({ state, reason }): Phrase[] =>
     state === 'differs' && reason
       ? [{ key: 'checks.biasDiffers', values: { reason } }]
       : [],

@@ -1,4 +1,4 @@
-import { meanOf, selectRank } from '@/imaging/statistics';
+import { meanOf, selectRank } from '@/imaging/basics/statistics';
 
 import type { FrameSample } from './frame-sample';
 import { GRID } from './frame-sample';

@@ -54,9 +54,3 @@ export const isKeptByDefault = ({ severity }: Verdict): boolean =>
 
 /** Judges frames against one another: a verdict for each that it faults, in order. */
 export type Check = (set: Profile[]) => (Verdict | null)[];
-
-/** For a sentence: three significant figures, and whole counts above that. */
-export const rounded = (value: number): number =>
-  Math.abs(value) >= 100 ? Math.round(value) : Number(value.toPrecision(3));
-
-export const tenths = (value: number): number => Math.round(10 * value) / 10;

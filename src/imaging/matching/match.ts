@@ -1,9 +1,9 @@
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { sameSize } from '@/fits/shape';
 import type { Phrase } from '@/i18n/phrase';
-import { masterName } from '@/imaging/calibration/masters';
+import { masterName } from '@/imaging/basics/wording';
 
-import type { Finding, Target } from './traits';
+import type { Target, TraitMatch } from './traits';
 import { TRAITS } from './traits';
 
 /** Best first. Only a master of another size cannot be used. */
@@ -14,13 +14,14 @@ export interface Match {
   fit: Fit;
   /** Never empty: "Matches", or each difference and then each unknown. */
   reasons: Phrase[];
-  findings: Finding[];
+  traits: TraitMatch[];
 }
 
-const reasonsOf = (findings: Finding[], state: Finding['state']): Phrase[] =>
-  findings.flatMap(
-    (finding) => (finding.state === state && finding.reason) || [],
-  );
+const reasonsOf = (
+  traits: TraitMatch[],
+  state: TraitMatch['state'],
+): Phrase[] =>
+  traits.flatMap((trait) => (trait.state === state && trait.reason) || []);
 
 /** A full match states, and agrees on, all that the target states. */
 export const matchMaster = (
@@ -33,17 +34,17 @@ export const matchMaster = (
     return {
       fit: 'other-size',
       reasons: [{ key: 'matching.otherSize' }],
-      findings: [],
+      traits: [],
     };
-  const findings = TRAITS[type].flatMap((trait) => trait(master, target) ?? []);
-  const differences = reasonsOf(findings, 'differs');
-  const reasons = [...differences, ...reasonsOf(findings, 'unknown')];
+  const traits = TRAITS[type].flatMap((trait) => trait(master, target) ?? []);
+  const differences = reasonsOf(traits, 'differs');
+  const reasons = [...differences, ...reasonsOf(traits, 'unknown')];
   if (reasons.length === 0)
-    return { fit: 'full', reasons: [{ key: 'matching.matches' }], findings };
+    return { fit: 'full', reasons: [{ key: 'matching.matches' }], traits };
   return {
     fit: differences.length > 0 ? 'differs' : 'unknown',
     reasons,
-    findings,
+    traits,
   };
 };
 
@@ -54,7 +55,7 @@ export const warnOfDifferences = (
   lights: readonly FrameInfo[],
 ): Phrase[] =>
   reasonsOf(
-    matchMaster(type, master, { kind: 'lights', frames: lights }).findings,
+    matchMaster(type, master, { kind: 'lights', frames: lights }).traits,
     'differs',
   ).map((reason) => ({
     key: 'matching.warning',

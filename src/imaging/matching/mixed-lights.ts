@@ -1,7 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { sameExposure } from '@/imaging/masters/majority';
 
+import { sameExposure } from './tolerances';
 import { sameWords, showSeconds } from './traits';
 
 const MOST_NAMED = 4;

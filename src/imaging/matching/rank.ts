@@ -4,7 +4,7 @@ import type { Match } from './match';
 import { FITS, matchMaster } from './match';
 import type { Target, TraitName } from './traits';
 
-export interface Candidate {
+export interface MasterHeader {
   type: MasterType;
   info: FrameInfo;
 }
@@ -26,20 +26,21 @@ const HARM: Record<TraitName, number> = {
 const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
 /** Compared in order; lower is better. */
-const faultsOf = ({ fit, findings, master }: Ranked<Candidate>): number[] => [
+const faultsOf = ({ fit, traits, master }: Ranked<MasterHeader>): number[] => [
   FITS.indexOf(fit),
   ...(['differs', 'unknown'] as const).map((wanted) =>
-    sum(
-      findings.map(({ trait, state }) => (state === wanted ? HARM[trait] : 0)),
-    ),
+    sum(traits.map(({ trait, state }) => (state === wanted ? HARM[trait] : 0))),
   ),
   // Of two that fit a flat, the dark-flat also takes off its hot pixels.
   Number(master.type !== 'dark'),
-  Math.round(2 * sum(findings.map(({ gap }) => gap))),
+  Math.round(2 * sum(traits.map(({ gap }) => gap))),
   -(master.info.combinedCount ?? 0),
 ];
 
-const rank = <T extends Candidate>(masters: T[], target: Target): Ranked<T>[] =>
+const rank = <T extends MasterHeader>(
+  masters: T[],
+  target: Target,
+): Ranked<T>[] =>
   masters
     .map((master) => {
       const ranked = {
@@ -55,7 +56,7 @@ const rank = <T extends Candidate>(masters: T[], target: Target): Ranked<T>[] =>
     .map(({ ranked }) => ranked);
 
 /** The masters of one type, best first for these lights. Equals keep their order. */
-export const rankForLights = <T extends Candidate>(
+export const rankForLights = <T extends MasterHeader>(
   type: MasterType,
   masters: readonly T[],
   lights: readonly FrameInfo[],
@@ -66,7 +67,7 @@ export const rankForLights = <T extends Candidate>(
   );
 
 /** The biases and darks that could come off these flats, best first. */
-export const rankForFlats = <T extends Candidate>(
+export const rankForFlats = <T extends MasterHeader>(
   masters: readonly T[],
   flats: readonly FrameInfo[],
 ): Ranked<T>[] =>
@@ -79,18 +80,18 @@ export const rankForFlats = <T extends Candidate>(
   );
 
 // A dark is a dark-flat only if both state the exposure. So short a one minds no temperature.
-const suitsFlats = ({ master, fit, findings }: Ranked<Candidate>): boolean =>
+const suitsFlats = ({ master, fit, traits }: Ranked<MasterHeader>): boolean =>
   fit !== 'other-size' &&
-  findings.every(
+  traits.every(
     ({ trait, state }) => state !== 'differs' || trait === 'temperature',
   ) &&
   (master.type === 'bias' ||
-    findings.some(
+    traits.some(
       ({ trait, state }) => trait === 'exposure' && state === 'agrees',
     ));
 
 /** The bias or dark-flat to preselect for these flats, if any is known to do no harm. */
-export const bestForFlats = <T extends Candidate>(
+export const bestForFlats = <T extends MasterHeader>(
   masters: readonly T[],
   flats: readonly FrameInfo[],
 ): T | null =>

@@ -1,10 +1,11 @@
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { timeOf } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { WARMTH_TOLERANCE_C } from '@/imaging/masters/header-checks';
-import { majorityOf, sameExposure } from '@/imaging/masters/majority';
-import { tenths } from '@/imaging/masters/verdict';
-import { median } from '@/imaging/statistics';
+import { majorityOf } from '@/imaging/basics/majority';
+import { median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
+
+import { sameExposure, WARMTH_TOLERANCE_C } from './tolerances';
 
 /** The frames that a master is for: lights or, for a flat's bias, flats. */
 export interface Target {
@@ -23,7 +24,7 @@ export type TraitName =
   | 'temperature'
   | 'date';
 
-export interface Finding {
+export interface TraitMatch {
   trait: TraitName;
   state: 'agrees' | 'unknown' | 'differs';
   /** How far apart the two are, to order masters that are otherwise equal. */
@@ -33,11 +34,11 @@ export interface Finding {
 }
 
 /** Null where the target does not state the trait, and so asks nothing. */
-type Trait = (master: FrameInfo, target: Target) => Finding | null;
+type Trait = (master: FrameInfo, target: Target) => TraitMatch | null;
 
 const DAY_MS = 86_400_000;
 
-const unknown = (trait: TraitName): Finding => ({
+const unknown = (trait: TraitName): TraitMatch => ({
   trait,
   state: 'unknown',
   gap: 0,
@@ -48,7 +49,7 @@ const found = (
   trait: TraitName,
   gap: number,
   reason: Phrase | null,
-): Finding => ({
+): TraitMatch => ({
   trait,
   state: reason ? 'differs' : 'agrees',
   gap,

@@ -1,7 +1,8 @@
+import { cellAt } from '@/fits/bayer';
 import type { Frame, OpenFrame } from '@/fits/frame';
 import { readRows, withFrame } from '@/fits/frame';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { meanOf, median } from '@/imaging/statistics';
 
 const PATCH_SHARE = 0.1;
 const MOST_ROWS = 24;
@@ -31,7 +32,7 @@ const patchLevels = async (
         const left = Math.round(across[patch]! * (width - wide));
         const stride = Math.floor(wide / MOST_COLUMNS) | 1;
         for (let x = left; x < left + wide; x += stride)
-          cells[4 * plane + 2 * (y & 1) + (x & 1)]!.push(row[x]!);
+          cells[cellAt(x, y, plane)]!.push(row[x]!);
       });
     }
   }

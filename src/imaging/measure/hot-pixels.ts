@@ -1,10 +1,10 @@
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
+import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/statistics';
 
+import { sampleStatistics } from './frame-statistics';
 import { forEachStrip } from './strips';
-import { surveyFrame } from './survey';
 
 const HOT_SIGMAS = 8;
 // Bright nebula is noisier than the sky.
@@ -64,7 +64,7 @@ const isHot = (
 /** Single pixels 8σ above their surroundings. Stars, being wider, do not count. */
 export const countHotPixels = (frame: Frame, job: Job): Promise<number> =>
   withFrame(frame, async (open) => {
-    const { noise } = await surveyFrame(open, job);
+    const { noise } = await sampleStatistics(open, job);
     let hot = 0;
     await forEachStrip(
       open,

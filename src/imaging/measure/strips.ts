@@ -1,6 +1,6 @@
 import type { OpenFrame, RowRange } from '@/fits/frame';
 import { readRows } from '@/fits/frame';
-import { readingAhead } from '@/imaging/combine/read-ahead';
+import { readingAhead } from '@/imaging/basics/read-ahead';
 import type { Job } from '@/imaging/job';
 
 // About 10 ms of decoding on an interpreter.

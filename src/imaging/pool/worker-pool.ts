@@ -1,6 +1,6 @@
+import type { Reply, TaskCall } from './messages';
 import type { Pool } from './pool';
 import { IN_PLACE } from './pool';
-import type { Reply, TaskCall, TaskOutput } from './tasks';
 
 /** A thread that answers one call at a time with `runTask`. It rejects if it cannot start or dies. */
 export interface TaskWorker {
@@ -71,17 +71,20 @@ export const createWorkerPool = (
   return {
     threads,
     takeSpare: () => spares.pop(),
-    async run(name, load, checkpoint) {
-      if (hasFailed) return IN_PLACE.run(name, load, checkpoint);
+    async run(task, load, checkpoint) {
+      if (hasFailed) return IN_PLACE.run(task, load, checkpoint);
       await checkpoint();
       let isWanted = true;
-      const answer = onWorker({ name, input: await load() }, () => isWanted);
+      const answer = onWorker(
+        { name: task.name, input: await load() },
+        () => isWanted,
+      );
       const output = await watching(answer, checkpoint).finally(
         () => (isWanted = false),
       );
       return output === FAILED
-        ? IN_PLACE.run(name, load, checkpoint)
-        : (output as TaskOutput<typeof name>);
+        ? IN_PLACE.run(task, load, checkpoint)
+        : (output as never);
     },
   };
 };

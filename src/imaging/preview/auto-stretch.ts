@@ -28,7 +28,7 @@ const FLAT_BRIGHTEST = 0.6;
 const NEGLIGIBLE = 1e-11;
 
 /** All channels together, 0–1 over the frame's range, after white balance. */
-export interface Sky {
+export interface StretchStatistics {
   balance: WhiteBalance;
   median: number;
   /** The median absolute deviation, or the mean one where that is 0. */
@@ -80,7 +80,10 @@ const searchRank =
     return high < NEGLIGIBLE ? 0 : high;
   };
 
-export const measureSky = (channels: Distribution[], scale: Range): Sky => {
+export const measureForStretch = (
+  channels: Distribution[],
+  scale: Range,
+): StretchStatistics => {
   const balance = balanceOf(channels, scale);
   const scales = channelScales(balance, scale, channels.length);
   const sum = (
@@ -117,7 +120,10 @@ export const measureSky = (channels: Distribution[], scale: Range): Sky => {
 };
 
 /** The stretch that shows a neutral sky at the brightness `target`. */
-export const autoStretch = (sky: Sky, target: number): Stretch => {
+export const autoStretch = (
+  sky: StretchStatistics,
+  target: number,
+): Stretch => {
   const { balance, median, spread, brightest } = sky;
   // With no spread, black would fall on the median itself.
   let black = spread > 0 ? median - BLACK_MADS * spread : 0;
@@ -149,7 +155,7 @@ export const autoLevels = (
   target: number,
 ): Levels => {
   const scale = scaleOf(range);
-  const sky = measureSky(channels, scale);
+  const sky = measureForStretch(channels, scale);
   const stretch = autoStretch(sky, target);
   if (imageType === 'flat' && sky.brightest > stretch.black) {
     stretch.black = Math.max(0, sky.median - 2 * BLACK_MADS * sky.spread);

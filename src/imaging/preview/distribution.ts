@@ -1,5 +1,5 @@
+import { selectRank } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { selectRank } from '@/imaging/statistics';
 
 import type { Picture, Range } from './picture';
 import { inSteps } from './steps';
@@ -8,7 +8,7 @@ import { inSteps } from './steps';
 export interface Distribution {
   /** Physical values that occur, rising. */
   levels: number[];
-  /** Samples below each level, and last the number of all. */
+  /** RowWords below each level, and last the number of all. */
   below: number[];
 }
 

@@ -2,8 +2,8 @@ import type { OpenFrame } from '@/fits/frame';
 import { readStoredRows } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
-import type { Samples } from './lookup';
-import { sampleReader } from './lookup';
+import type { RowWords } from './lookup';
+import { wordReader } from './lookup';
 import type { Picture, Range } from './picture';
 import { closeRange, layoutOf, openRange } from './picture';
 import { STEP_SAMPLES } from './steps';
@@ -37,7 +37,7 @@ interface Blocks {
 
 /** Adds every `period`th sample from `from` up to `to` to the block that it lies in. */
 function addRow(
-  { words, table }: Samples,
+  { words, table }: RowWords,
   from: number,
   to: number,
   period: number,
@@ -100,7 +100,7 @@ export const readFullPass = async (
   const [across, down] = [info.width, info.height].map((length) =>
     Math.ceil(length / step),
   ) as [number, number];
-  const readSamples = sampleReader(frame.encoding);
+  const readSamples = wordReader(frame.encoding);
   const extremes = { ...openRange(), atMin: 0, atMax: 0, missing: 0 };
   const stripRows = Math.ceil((2 * STEP_SAMPLES) / info.width);
   const lastWidth = info.width - (across - 1) * step;
@@ -113,7 +113,7 @@ export const readFullPass = async (
     lastSamples: 0,
   }));
   const addFrameRow = (
-    strip: Samples,
+    strip: RowWords,
     start: number,
     plane: number,
     y: number,

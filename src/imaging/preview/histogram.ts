@@ -46,7 +46,7 @@ const quantumOf = (channel: Distribution): number => {
   return (levels[at + 2]! - levels[at]!) / 2;
 };
 
-/** Samples a bin for each channel, after white balance. The full axis holds every sample. */
+/** RowWords a bin for each channel, after white balance. The full axis holds every sample. */
 export const histogramOf = (
   channels: Distribution[],
   scales: ChannelScale[],

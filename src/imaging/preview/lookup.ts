@@ -1,33 +1,18 @@
 import type { SampleEncoding } from '@/fits/samples';
-import { bytesPerSample, decodeSamples } from '@/fits/samples';
+import { bytesPerSample, decodeSamples, wordTable } from '@/fits/samples';
 
 /** A sample's physical value is `table[words[i]]`, or `words[i]` with no table. */
-export interface Samples {
+export interface RowWords {
   words: Uint16Array | Float64Array;
   table: Float64Array | null;
 }
 
-// The frames of one night share an encoding, and so one table.
-let latest: { key: string; table: Float64Array } | undefined;
-
-const tableFor = (encoding: SampleEncoding): Float64Array => {
-  const key = JSON.stringify(encoding);
-  if (latest?.key !== key) {
-    const words = new Uint16Array(1 << 16);
-    for (let word = 0; word < 1 << 16; word++) words[word] = word;
-    const table = new Float64Array(words.length);
-    decodeSamples(new Uint8Array(words.buffer), encoding, table);
-    latest = { key, table };
-  }
-  return latest.table;
-};
-
 /** Reads stored rows as samples, which last until the next call. Cameras' 16-bit words are not decoded. */
-export const sampleReader = (
+export const wordReader = (
   encoding: SampleEncoding,
-): ((bytes: Uint8Array) => Samples) => {
+): ((bytes: Uint8Array) => RowWords) => {
   if (encoding.bitpix === 16) {
-    const table = tableFor(encoding);
+    const table = wordTable(encoding);
     return (bytes) => ({ words: new Uint16Array(bytes.buffer), table });
   }
   let words = new Float64Array(0);
@@ -64,7 +49,7 @@ export const columnReader = (
     return (row, columns, out) =>
       decodeSamples(gather(row, columns, size), encoding, out);
   }
-  const table = tableFor(encoding);
+  const table = wordTable(encoding);
   return (row, columns, out) => {
     const words = new Uint16Array(row.buffer);
     const values = table;

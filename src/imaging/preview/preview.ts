@@ -12,7 +12,7 @@ import type { Texture } from './texture';
 import { packTexture } from './texture';
 
 /** What a few rows tell. Its statistics stand: single pixels have the noise that shows at 100%. */
-interface FirstLook {
+interface QuickPreview {
   texture: Texture;
   channels: Distribution[];
   /** Of the samples taken; the frame's own may be wider. */
@@ -20,29 +20,29 @@ interface FirstLook {
 }
 
 /** What only every pixel tells. */
-interface FullLook {
+interface FullPreview {
   texture: Texture;
   range: Range;
   clipping: Clipping;
 }
 
 /** Three channels at the full preview size would take three times as long to appear. */
-const FIRST_LOOK_SAMPLES = 600_000;
+const QUICK_PREVIEW_SAMPLES = 600_000;
 
 const strideOf = ({ info }: OpenFrame): number => {
   const { period, channels } = layoutOf(info);
   const finest = stepWithin(info, PREVIEW_SIDE);
   if (Math.max(info.width, info.height) <= PREVIEW_SIDE) return finest;
   const step = Math.sqrt(
-    (info.width * info.height * channels) / FIRST_LOOK_SAMPLES,
+    (info.width * info.height * channels) / QUICK_PREVIEW_SAMPLES,
   );
   return Math.max(finest, period * Math.round(step / period));
 };
 
-export const takeFirstLook = async (
+export const readQuickPreview = async (
   frame: OpenFrame,
   job: Job,
-): Promise<FirstLook> => {
+): Promise<QuickPreview> => {
   const picture = await readStride(frame, strideOf(frame), job);
   return {
     channels: await measureChannels(picture, job),
@@ -51,10 +51,10 @@ export const takeFirstLook = async (
   };
 };
 
-export const takeFullLook = async (
+export const readFullPreview = async (
   frame: OpenFrame,
   job: Job,
-): Promise<FullLook> => {
+): Promise<FullPreview> => {
   const step = stepWithin(frame.info, PREVIEW_SIDE);
   const { picture, clipping } = await readFullPass(frame, step, job);
   const texture = await packTexture(picture, job);

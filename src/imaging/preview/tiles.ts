@@ -2,8 +2,8 @@ import type { OpenFrame } from '@/fits/frame';
 import { readStoredRows } from '@/fits/frame';
 import { bytesPerSample, decodeSamples } from '@/fits/samples';
 import type { FrameShape } from '@/fits/shape';
-import type { Tile } from '@/imaging/debayer';
-import { debayerTile, mosaicAround } from '@/imaging/debayer';
+import { debayerTile, mosaicAround } from '@/imaging/basics/debayer';
+import type { Tile } from '@/imaging/basics/tile';
 import type { Job } from '@/imaging/job';
 
 import { closeRange, layoutOf, openRange, widenRange } from './picture';

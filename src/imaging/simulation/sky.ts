@@ -1,4 +1,4 @@
-import { channelAt } from '@/fits/bayer';
+import { cellAt, channelAt } from '@/fits/bayer';
 
 import { createRandom } from './random';
 import type { Colour, Sensor } from './sensor';
@@ -81,8 +81,7 @@ export const renderPanel = (field: Field, colour: Colour): Float32Array => {
   const levels = cellChannels(field).map((channel) => colour[channel]!);
   const light = new Float32Array(width * height);
   for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++)
-      light[i] = levels[(x & 1) | ((y & 1) << 1)]!;
+    for (let x = 0; x < width; x++, i++) light[i] = levels[cellAt(x, y)]!;
   }
   return light;
 };
@@ -117,9 +116,7 @@ export const renderSky = (
       const y = top + row;
       for (let x = left; x < left + across.length; x++) {
         light[y * width + x]! +=
-          peak[channels[(x & 1) | ((y & 1) << 1)]!]! *
-          rowShare *
-          across[x - left]!;
+          peak[channels[cellAt(x, y)]!]! * rowShare * across[x - left]!;
       }
     });
   }

@@ -2,10 +2,9 @@ import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
-
-import { findStars, MOST_STARS } from './stars/find-stars';
-import type { Offset } from './stars/match-stars';
-import { FEWEST_MATCHES, matchStars } from './stars/match-stars';
+import { findStars, MOST_STARS } from '@/imaging/stars/find-stars';
+import type { Offset } from '@/imaging/stars/match-stars';
+import { FEWEST_MATCHES, matchStars } from '@/imaging/stars/match-stars';
 
 const FAR_MORE = 4;
 

@@ -2,6 +2,7 @@ import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
+import { medianInPlace } from '@/imaging/basics/statistics';
 import type { Calibration } from '@/imaging/calibration/calibration';
 import type { Correction } from '@/imaging/combine/calibrated-rows';
 import {
@@ -10,8 +11,7 @@ import {
 } from '@/imaging/combine/calibrated-rows';
 import type { Background } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
-import { noiseOfDifferences } from '@/imaging/measure/survey';
-import { medianInPlace } from '@/imaging/statistics';
+import { noiseOfDifferences } from '@/imaging/measure/noise';
 
 const ROW_PAIRS = 20;
 const CELLS_PER_ROW = 128;

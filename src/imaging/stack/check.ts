@@ -7,12 +7,10 @@ import { withPatternByHand } from '@/fits/frame-info';
 import { findFrameLimitFault } from '@/fits/limits';
 import { sameSize } from '@/fits/shape';
 import type { Phrase } from '@/i18n/phrase';
+import { storedOppositeWays } from '@/imaging/basics/row-order';
+import { sizeText } from '@/imaging/basics/wording';
 import type { Masters } from '@/imaging/calibration/masters';
-import {
-  findMasterFault,
-  sizeText,
-  storedOppositeWays,
-} from '@/imaging/calibration/masters';
+import { findMasterFault } from '@/imaging/calibration/masters';
 
 export const FEWEST_LIGHTS = 2;
 

@@ -1,9 +1,9 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import { estimateCombineBytes } from '@/imaging/combine/memory';
-import type { CombineMethod } from '@/imaging/combine-method';
+import type { CombineMethod } from '@/imaging/combine/method';
+import { starSearchBytes } from '@/imaging/stars/find-stars';
 
 import { backgroundBytes } from './background';
-import { starSearchBytes } from './stars/find-stars';
 
 interface StackLoad {
   /** The lights that `checkStack` finds usable, the reference first. */

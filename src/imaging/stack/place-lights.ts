@@ -1,17 +1,17 @@
 import type { Frame } from '@/fits/frame';
+import { median } from '@/imaging/basics/statistics';
+import { masterName } from '@/imaging/basics/wording';
 import type { Calibration } from '@/imaging/calibration/calibration';
-import { masterName } from '@/imaging/calibration/masters';
-import { surveyLight } from '@/imaging/calibration/units';
+import { measureFrame } from '@/imaging/calibration/units';
 import type { Background, CombineRequest } from '@/imaging/combine/request';
 import type { Job, Stage } from '@/imaging/job';
-import { median } from '@/imaging/statistics';
+import type { Offset } from '@/imaging/stars/match-stars';
 
 import { createAligner } from './align';
 import type { Alignment } from './alignment';
 import { createBackgroundMeter } from './background';
 import type { SkippedLight } from './check';
 import { conformLight } from './conform';
-import type { Offset } from './stars/match-stars';
 
 interface Light {
   index: number;
@@ -38,7 +38,7 @@ export const placeLights = async (
 ): Promise<{ placed: PlacedLight[]; skipped: SkippedLight[] }> => {
   const stage = alignment === 'none' ? 'measuring' : 'aligning';
   reportFrames(job, stage, 0, lights.length);
-  const reference = await surveyLight(lights[0]!.frame, job);
+  const reference = await measureFrame(lights[0]!.frame, job);
   const align =
     alignment === 'none' ? null : await createAligner(reference.frame, job);
   const measure = await createBackgroundMeter(
@@ -62,7 +62,7 @@ export const placeLights = async (
     }
     const frame = first
       ? stored
-      : conformLight(await surveyLight(stored, job), reference);
+      : conformLight(await measureFrame(stored, job), reference);
     const offset = align && !first ? await align(frame) : { dx: 0, dy: 0 };
     if ('reason' in offset) return { index, ...offset };
     const background = await measure(frame);

@@ -13,15 +13,15 @@ import { inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
 import { planCalibration } from '@/imaging/calibration/plan';
 import { combineFrames } from '@/imaging/combine/combine-frames';
-import type { CombineMethod } from '@/imaging/combine-method';
+import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
+import type { Offset } from '@/imaging/stars/match-stars';
 
 import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS, findCountFault } from './check';
 import { levelSkies, placeLights, reportFrames } from './place-lights';
-import type { Offset } from './stars/match-stars';
 import { warnOfUnstatedMosaic } from './unstated-mosaic';
 
 interface StackRequest {

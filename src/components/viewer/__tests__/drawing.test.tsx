@@ -13,11 +13,11 @@ import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { usePreviews } from '@/components/viewer/canvas/use-previews';
 import { i18n } from '@/i18n';
 
 import { AdjustableFrame } from '../AdjustableFrame';
 import * as canvas from '../canvas/FrameCanvas';
-import { useLooks } from '../canvas/use-looks';
 import { FramePicture } from '../FramePicture';
 import * as panel from '../panel/ControlPanel';
 
@@ -55,9 +55,11 @@ test('a slider changes the picture with no read, no new image and no render of t
   const renderScreen = jest.fn();
   const Screen = () => {
     renderScreen();
-    const { looks, fail } = useLooks([file]);
+    const { previews, fail } = usePreviews([file]);
     return (
-      looks[0] && <AdjustableFrame fileId="a" look={looks[0]} onFault={fail} />
+      previews[0] && (
+        <AdjustableFrame fileId="a" preview={previews[0]} onFault={fail} />
+      )
     );
   };
   const spies = [
@@ -103,9 +105,11 @@ test('the picture shows before the whole file is read, and stays as it is when t
     return read(offset, length);
   };
   const Screen = () => {
-    const { looks, fail } = useLooks([file]);
+    const { previews, fail } = usePreviews([file]);
     return (
-      looks[0] && <AdjustableFrame fileId="b" look={looks[0]} onFault={fail} />
+      previews[0] && (
+        <AdjustableFrame fileId="b" preview={previews[0]} onFault={fail} />
+      )
     );
   };
   const greys = () => [3, 4, 5, 6].map((x) => greyAt(x, 2));

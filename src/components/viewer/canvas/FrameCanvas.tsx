@@ -12,14 +12,14 @@ import type { Levels } from '@/imaging/preview/stretch';
 import { drawFrame } from './draw-frame';
 import type { Camera } from './use-camera';
 import { useGestures } from './use-gestures';
-import type { Look } from './use-looks';
+import type { Preview } from './use-previews';
 import { useTiles } from './use-tiles';
 import { useWheel } from './use-wheel';
-import type { Point, Stage } from './viewport';
+import type { Point, Viewport } from './viewport';
 import { confine, zoomBy } from './viewport';
 
 interface FrameCanvasProps {
-  look: Look;
+  preview: Preview;
   levels: SharedValue<Levels>;
   camera: Camera;
   label: string;
@@ -30,44 +30,44 @@ interface FrameCanvasProps {
 }
 
 const StagedFrame = ({
-  look: { frame, overview },
+  preview: { frame, overview },
   levels,
   camera,
-  stage,
+  viewport,
   onTap,
   onFault,
-}: FrameCanvasProps & { stage: Stage }): ReactNode => {
+}: FrameCanvasProps & { viewport: Viewport }): ReactNode => {
   const { view } = camera;
   const { width, height, rowOrder } = frame.info;
   // A frame within the preview's size is shown from its own pixels at any zoom.
   const tilesFrom = Math.max(width, height) > PREVIEW_SIDE ? 1 : 0;
-  const tiles = useTiles(frame, view, stage, tilesFrom, onFault);
+  const tiles = useTiles(frame, view, viewport, tilesFrom, onFault);
   const scene = useMemo(
     () => ({
       overview,
       tiles,
       tilesFrom,
-      stage,
+      viewport,
       flipped: rowOrder === 'bottom-up',
       pixelRatio: PixelRatio.get(),
     }),
-    [overview, tiles, tilesFrom, stage, rowOrder],
+    [overview, tiles, tilesFrom, viewport, rowOrder],
   );
   const picture = useDerivedValue(() =>
-    drawFrame(scene, confine(view.value, scene.stage), levels.value),
+    drawFrame(scene, confine(view.value, scene.viewport), levels.value),
   );
 
-  useEffect(() => camera.stage.set(stage), [camera, stage]);
+  useEffect(() => camera.viewport.set(viewport), [camera, viewport]);
   const surface = useRef<View>(null);
   const zoomByWheel = useCallback(
     (factor: number, focus: Point) =>
-      view.set(zoomBy(view.get(), stage, factor, focus)),
-    [view, stage],
+      view.set(zoomBy(view.get(), viewport, factor, focus)),
+    [view, viewport],
   );
   useWheel(surface, zoomByWheel);
 
   return (
-    <GestureDetector gesture={useGestures(view, stage, onTap)}>
+    <GestureDetector gesture={useGestures(view, viewport, onTap)}>
       <View ref={surface} style={StyleSheet.absoluteFill} collapsable={false}>
         {/* On its default P3 surface, iOS would convert the packed codes as if they were colours. */}
         <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
@@ -81,9 +81,9 @@ const StagedFrame = ({
 /** A frame that fills its parent, to pinch and drag. Gestures and `levels` reach it without a render. */
 export const FrameCanvas = (props: FrameCanvasProps): ReactNode => {
   const { covered = 0, label } = props;
-  const { width, height } = props.look.frame.info;
+  const { width, height } = props.preview.frame.info;
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const stage = useMemo(
+  const viewport = useMemo(
     () => ({ ...size, frame: { width, height }, covered }),
     [size, width, height, covered],
   );
@@ -99,7 +99,7 @@ export const FrameCanvas = (props: FrameCanvasProps): ReactNode => {
           setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size.width > 0 && <StagedFrame {...props} stage={stage} />}
+      {size.width > 0 && <StagedFrame {...props} viewport={viewport} />}
     </View>
   );
 };

@@ -4,7 +4,7 @@ import { ClipOp, Skia } from '@shopify/react-native-skia';
 import type { Levels } from '@/imaging/preview/stretch';
 
 import type { Layer } from './layer';
-import type { Stage, View } from './viewport';
+import type { View, Viewport } from './viewport';
 
 // All in `float`: on a phone's GPU `half` has 11 bits. Codes cannot be
 // interpolated byte by byte, so blending comes after the stretch.
@@ -49,7 +49,7 @@ interface Scene {
   tilesFrom: number;
   /** The first stored row is at the bottom. */
   flipped: boolean;
-  stage: Stage;
+  viewport: Viewport;
   pixelRatio: number;
 }
 
@@ -89,7 +89,7 @@ function drawLayer(
 /** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
 export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
   'worklet';
-  const { stage, pixelRatio } = scene;
+  const { viewport, pixelRatio } = scene;
   const { zoom } = view;
   const onDevicePixel = (points: number) =>
     Math.round(points * pixelRatio) / pixelRatio;
@@ -97,15 +97,15 @@ export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   canvas.translate(
-    onDevicePixel(stage.width / 2 - view.x * zoom),
-    onDevicePixel(stage.height / 2 - view.y * zoom),
+    onDevicePixel(viewport.width / 2 - view.x * zoom),
+    onDevicePixel(viewport.height / 2 - view.y * zoom),
   );
   canvas.scale(zoom, zoom);
   if (scene.flipped) {
-    canvas.translate(0, stage.frame.height);
+    canvas.translate(0, viewport.frame.height);
     canvas.scale(1, -1);
   }
-  canvas.clipRect({ x: 0, y: 0, ...stage.frame }, ClipOp.Intersect, false);
+  canvas.clipRect({ x: 0, y: 0, ...viewport.frame }, ClipOp.Intersect, false);
   drawLayer(canvas, scene.overview, levels, true);
   if (zoom >= scene.tilesFrom)
     scene.tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));

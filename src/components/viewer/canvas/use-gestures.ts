@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Easing, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Stage, View } from './viewport';
+import type { View, Viewport } from './viewport';
 import { confine, nextStop, panBy, zoomBy } from './viewport';
 
 const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -13,22 +13,26 @@ const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 const FLICK_SECONDS = 0.1;
 const LEAST_FLICK_SPEED = 400;
 
-export function glideTo(view: SharedValue<View>, stage: Stage, to: View): void {
+export function glideTo(
+  view: SharedValue<View>,
+  viewport: Viewport,
+  to: View,
+): void {
   'worklet';
-  view.value = confine(view.value, stage);
+  view.value = confine(view.value, viewport);
   view.value = withTiming(to, GLIDE);
 }
 
 /** Pinch, drag and double-tap; and a single tap where `onTap` is given. */
 export const useGestures = (
   view: SharedValue<View>,
-  stage: Stage,
+  viewport: Viewport,
   onTap?: () => void,
 ): ComposedGesture =>
   useMemo(() => {
     const pinch = Gesture.Pinch().onChange(
       ({ scaleChange, focalX, focalY }) => {
-        view.value = zoomBy(view.value, stage, scaleChange, {
+        view.value = zoomBy(view.value, viewport, scaleChange, {
           x: focalX,
           y: focalY,
         });
@@ -37,7 +41,7 @@ export const useGestures = (
     const drag = Gesture.Pan()
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
-        view.value = panBy(view.value, stage, { x: changeX, y: changeY });
+        view.value = panBy(view.value, viewport, { x: changeX, y: changeY });
       })
       .onEnd(({ velocityX, velocityY }) => {
         if (Math.hypot(velocityX, velocityY) < LEAST_FLICK_SPEED) return;
@@ -45,7 +49,7 @@ export const useGestures = (
           x: velocityX * FLICK_SECONDS,
           y: velocityY * FLICK_SECONDS,
         };
-        glideTo(view, stage, panBy(view.value, stage, flick));
+        glideTo(view, viewport, panBy(view.value, viewport, flick));
       });
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
@@ -53,7 +57,7 @@ export const useGestures = (
       .maxDistance(32)
       .onEnd(({ x, y }, success) => {
         if (success)
-          glideTo(view, stage, nextStop(view.value, stage, { x, y }));
+          glideTo(view, viewport, nextStop(view.value, viewport, { x, y }));
       });
     const tap = Gesture.Tap()
       .enabled(onTap !== undefined)
@@ -65,4 +69,4 @@ export const useGestures = (
       Gesture.Simultaneous(pinch, drag),
       Gesture.Exclusive(doubleTap, tap),
     );
-  }, [view, stage, onTap]);
+  }, [view, viewport, onTap]);

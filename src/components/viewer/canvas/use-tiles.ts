@@ -5,13 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
-import type { Tile } from '@/imaging/debayer';
+import type { Tile } from '@/imaging/basics/tile';
 import { createJob } from '@/imaging/job';
 import { readTiles, TILE_SIDE, tilesIn } from '@/imaging/preview/tiles';
 
 import type { Layer } from './layer';
 import { releaseLayers, toLayer } from './layer';
-import type { Stage, View } from './viewport';
+import type { View, Viewport } from './viewport';
 import { confine } from './viewport';
 
 /** Tiles held beyond those in view: 19 MB in colour. */
@@ -23,17 +23,17 @@ interface Held {
 }
 
 /** The stored pixels in view, rounded out to tiles so that it seldom changes. */
-function areaInView(view: View, stage: Stage, flipped: boolean): Tile {
+function areaInView(view: View, viewport: Viewport, flipped: boolean): Tile {
   'worklet';
   const span = (centre: number, points: number) => {
     const reach = points / view.zoom / 2;
     const from = Math.floor((centre - reach) / TILE_SIDE) * TILE_SIDE;
     return [from, Math.ceil((centre + reach) / TILE_SIDE) * TILE_SIDE - from];
   };
-  const [x, width] = span(view.x, stage.width);
+  const [x, width] = span(view.x, viewport.width);
   const [y, height] = span(
-    flipped ? stage.frame.height - view.y : view.y,
-    stage.height,
+    flipped ? viewport.frame.height - view.y : view.y,
+    viewport.height,
   );
   return { x, y, width, height } as Tile;
 }
@@ -44,7 +44,7 @@ const samePlace = (a: Tile, b: Tile): boolean => a.x === b.x && a.y === b.y;
 export const useTiles = (
   frame: Frame,
   view: SharedValue<View>,
-  stage: Stage,
+  viewport: Viewport,
   from: number,
   onFault: (error: unknown) => void,
 ): Layer[] => {
@@ -55,8 +55,8 @@ export const useTiles = (
 
   useAnimatedReaction(
     () => {
-      const now = confine(view.value, stage);
-      return now.zoom >= from ? areaInView(now, stage, flipped) : null;
+      const now = confine(view.value, viewport);
+      return now.zoom >= from ? areaInView(now, viewport, flipped) : null;
     },
     (next, previous) => {
       if (JSON.stringify(next) !== JSON.stringify(previous))

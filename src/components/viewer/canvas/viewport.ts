@@ -12,24 +12,24 @@ export interface Point {
 }
 
 /** The canvas, in points, and the frame on it, in pixels. */
-export interface Stage extends Size {
+export interface Viewport extends Size {
   frame: Size;
   /** Points along the bottom that a panel hides, from under which the picture can be pulled. */
   covered: number;
 }
 
-/** The place in the upright frame that is at the stage's centre. A zoom of 0 is fit, on any stage. */
+/** The place in the upright frame that is at the viewport's centre. A zoom of 0 is fit, on any viewport. */
 export type View = { zoom: number; x: number; y: number };
 
-export function fitZoom({ width, height, frame }: Stage): number {
+export function fitZoom({ width, height, frame }: Viewport): number {
   'worklet';
   return Math.min(width / frame.width, height / frame.height, MOST_ZOOM);
 }
 
-/** The nearest view that is between fit and 800% and keeps the picture on the stage. */
-export function confine(view: View, stage: Stage): View {
+/** The nearest view that is between fit and 800% and keeps the picture on the viewport. */
+export function confine(view: View, viewport: Viewport): View {
   'worklet';
-  const zoom = Math.min(MOST_ZOOM, Math.max(view.zoom, fitZoom(stage)));
+  const zoom = Math.min(MOST_ZOOM, Math.max(view.zoom, fitZoom(viewport)));
   const hold = (at: number, length: number, room: number, extra: number) => {
     const reach = room / zoom / 2;
     const least = Math.min(length / 2, reach);
@@ -38,40 +38,40 @@ export function confine(view: View, stage: Stage): View {
   };
   return {
     zoom,
-    x: hold(view.x, stage.frame.width, stage.width, 0),
-    y: hold(view.y, stage.frame.height, stage.height, stage.covered),
+    x: hold(view.x, viewport.frame.width, viewport.width, 0),
+    y: hold(view.y, viewport.frame.height, viewport.height, viewport.covered),
   };
 }
 
-export function panBy(view: View, stage: Stage, by: Point): View {
+export function panBy(view: View, viewport: Viewport, by: Point): View {
   'worklet';
-  const { zoom, x, y } = confine(view, stage);
-  return confine({ zoom, x: x - by.x / zoom, y: y - by.y / zoom }, stage);
+  const { zoom, x, y } = confine(view, viewport);
+  return confine({ zoom, x: x - by.x / zoom, y: y - by.y / zoom }, viewport);
 }
 
 /** Zooms by `factor` and keeps what is under `focus` there. */
 export function zoomBy(
   view: View,
-  stage: Stage,
+  viewport: Viewport,
   factor: number,
   focus: Point,
 ): View {
   'worklet';
-  const from = confine(view, stage);
-  const { zoom } = confine({ ...from, zoom: from.zoom * factor }, stage);
+  const from = confine(view, viewport);
+  const { zoom } = confine({ ...from, zoom: from.zoom * factor }, viewport);
   const shift = 1 / from.zoom - 1 / zoom;
-  const x = from.x + (focus.x - stage.width / 2) * shift;
-  const y = from.y + (focus.y - stage.height / 2) * shift;
-  return confine({ zoom, x, y }, stage);
+  const x = from.x + (focus.x - viewport.width / 2) * shift;
+  const y = from.y + (focus.y - viewport.height / 2) * shift;
+  return confine({ zoom, x, y }, viewport);
 }
 
 /** Fit, 100%, 800% and round again. */
-export function nextStop(view: View, stage: Stage, focus: Point): View {
+export function nextStop(view: View, viewport: Viewport, focus: Point): View {
   'worklet';
-  const { zoom } = confine(view, stage);
+  const { zoom } = confine(view, viewport);
   const stop = zoom < 0.99 ? 1 : zoom < MOST_ZOOM - 0.01 ? MOST_ZOOM : 0;
   if (stop > 0)
-    return { ...zoomBy(view, stage, stop / zoom, focus), zoom: stop };
-  const { width, height } = stage.frame;
-  return { zoom: fitZoom(stage), x: width / 2, y: height / 2 };
+    return { ...zoomBy(view, viewport, stop / zoom, focus), zoom: stop };
+  const { width, height } = viewport.frame;
+  return { zoom: fitZoom(viewport), x: width / 2, y: height / 2 };
 }

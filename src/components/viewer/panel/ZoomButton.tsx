@@ -13,7 +13,7 @@ import { Words } from '@/components/Words';
 
 /** The zoom readout. A tap does what a double tap on the picture's centre does. */
 export const ZoomButton = ({
-  camera: { view, stage },
+  camera: { view, viewport },
 }: {
   camera: Camera;
 }): ReactNode => {
@@ -21,13 +21,15 @@ export const ZoomButton = ({
   const [percent, setPercent] = useState(0);
   useAnimatedReaction(
     () =>
-      stage.value ? Math.round(100 * confine(view.value, stage.value).zoom) : 0,
+      viewport.value
+        ? Math.round(100 * confine(view.value, viewport.value).zoom)
+        : 0,
     (now, before) => {
       if (now !== before) scheduleOnRN(setPercent, now);
     },
   );
   const step = (): void => {
-    const now = stage.get();
+    const now = viewport.get();
     if (!now) return;
     const centre = { x: now.width / 2, y: now.height / 2 };
     glideTo(view, now, nextStop(view.get(), now, centre));

@@ -1,5 +1,5 @@
 import { formatNumber } from '@/helpers/format';
-import type { Sky } from '@/imaging/preview/auto-stretch';
+import type { StretchStatistics } from '@/imaging/preview/auto-stretch';
 import type { Stretch, StretchKey } from '@/imaging/preview/stretch';
 import { clamp, GAIN, GAMMA } from '@/imaging/preview/stretch';
 
@@ -63,7 +63,10 @@ const GAMMA_SCALE: SliderScale = {
     (Math.round(value / GAMMA_NUDGE) + direction) * GAMMA_NUDGE,
 };
 
-export const scaleFor = (key: StretchKey, sky: Sky): SliderScale => {
+export const scaleFor = (
+  key: StretchKey,
+  sky: StretchStatistics,
+): SliderScale => {
   if (key === 'gamma') return GAMMA_SCALE;
   const noise = Math.max(sky.spread, 1e-5);
   if (key === 'black' || key === 'highlight')

@@ -6,10 +6,10 @@ import { findNumber } from '@/fits/cards';
 import { withFrame } from '@/fits/frame';
 import { LIMITS } from '@/fits/limits';
 import { createJob } from '@/imaging/job';
+import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
 import { readCorrectedRows, readCorrection } from '../calibrated-rows';
 import { combineFrames } from '../combine-frames';
-import { meanOfCells, sumCells } from '../frame-sums';
 
 const SQUARE = { width: 2, height: 2 };
 const floats = (values, shape = SQUARE) =>
@@ -106,13 +106,10 @@ test('normalising gives a mean of 1 and a true DATAMAX', async () => {
 
 test('rows read for other work are calibrated as a stack’s are', async () => {
   const calibration = {
-    subtract: [
-      { frame: await floats([3, 4, 1, NaN]), scale: 10, flipped: true },
-    ],
+    subtract: [{ frame: await floats([1, NaN, 3, 4]), scale: 10 }],
     flat: {
       frame: await floats([2, 1, 0.019, 8]),
       cellMeans: [2, 2, 2, 4],
-      flipped: false,
     },
   };
   const frame = await memoryFrame(SQUARE, [110, 120, 130, 140]);
@@ -190,7 +187,7 @@ test('any fault leaves no open file and no output', async () => {
       {
         inputs: [{ frame: watched(a) }, { frame: watched(b), dy: 1 }],
         calibration: {
-          subtract: [{ frame: watched(dark), scale: 1, flipped: false }],
+          subtract: [{ frame: watched(dark), scale: 1 }],
           flat: null,
         },
         method: 'mean',

@@ -7,7 +7,7 @@ import {
 import { memoryFrame } from '@testing/frames';
 
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { createRandom } from '@/imaging/simulation/random';
 
 import { medianNetwork, middleRanks, sortingNetwork } from '../kernels/network';

@@ -1,8 +1,8 @@
+import type { selectRank } from '@/imaging/basics/statistics';
 import type { combinePixel, PixelRule } from '@/imaging/combine/pixel';
-import type { selectRank } from '@/imaging/statistics';
 
 /** What a kernel reads its samples from. Lists have one entry a frame. */
-export interface Samples {
+export interface BlockSamples {
   buffer: ArrayBufferLike;
   /** Each frame's first pixel, counted in samples. */
   starts: number[];
@@ -15,13 +15,13 @@ export interface Samples {
   levels?: number[];
 }
 
-export interface CalibrateBlock extends Samples {
+export interface CalibrateBlock extends BlockSamples {
   columns: number;
   out: Float32Array;
 }
 
 /** A rectangle of the output that the same frames cover throughout. */
-export interface CombineBlock extends Samples {
+export interface CombineBlock extends BlockSamples {
   rows: number;
   columns: number;
   stride: number;
@@ -41,7 +41,7 @@ type Kernel<Block> = (block: Block) => number;
 const KEPT_KERNELS = 128;
 
 /** Only `generate.ts` writes sources, and nothing from a file enters them but numbers. */
-export function compileKernel<Block extends Samples>(
+export function compileKernel<Block extends BlockSamples>(
   source: string,
 ): Kernel<Block> {
   'worklet';

@@ -1,10 +1,10 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { expectCleanFailures } from '@testing/faults';
 import { memoryFits, readWhole } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
 import { inspectFrame } from '@/fits/frame';
-import { MemoryFile } from '@/fits/memory-file';
 import { createJob } from '@/imaging/job';
 import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
 import { buildMaster } from '@/imaging/masters/build-master';

@@ -4,7 +4,7 @@ import { inspectFrame } from '@/fits/frame';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
-import { doubtMaster, judgeLikeness } from '@/imaging/masters/likeness';
+import { judgeLikeness, warnOfMasterType } from '@/imaging/masters/likeness';
 
 const camera = createCamera({ pattern: 'RGGB' });
 const untyped = { cards: { IMAGETYP: null } };
@@ -35,6 +35,9 @@ test.each([
   ],
 ])('a %s taken as a %s (%#)', async (shot, chosen, options, expected) => {
   const frame = await inspectFrame(camera[shot](options));
-  const doubt = doubtMaster(chosen, await judgeLikeness(frame, createJob()));
-  expect(doubt && sayPhrase(i18n.t, doubt)).toBe(expected);
+  const warning = warnOfMasterType(
+    chosen,
+    await judgeLikeness(frame, createJob()),
+  );
+  expect(warning && sayPhrase(i18n.t, warning)).toBe(expected);
 });

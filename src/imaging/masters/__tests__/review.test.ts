@@ -1,14 +1,14 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { memoryFits } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 import { review } from '@testing/review';
 
-import { MemoryFile } from '@/fits/memory-file';
 import { createJob } from '@/imaging/job';
 import { profileFiles } from '@/imaging/masters/profile';
 import { statedType } from '@/imaging/masters/review';
 import { isKeptByDefault } from '@/imaging/masters/verdict';
 
-const findings = async (...args) =>
+const traits = async (...args) =>
   (await review(...args)).verdicts.map(({ finding }) => finding);
 const good = (count) => Array(count).fill('good');
 const NO_TYPE = { IMAGETYP: null };
@@ -46,9 +46,9 @@ describe.each([null, 'RGGB'])('one spoiled frame, mosaic %s', (pattern) => {
   ])('among %s frames: %s (a %s, %j)', async (type, finding, shot, options) => {
     const files = [camera[shot](options), ...sets[type]];
     const expected = [finding, ...good(5)];
-    expect(await findings(type, files)).toEqual(expected);
+    expect(await traits(type, files)).toEqual(expected);
     if (type !== 'flat') return;
-    expect(await findings(type, files, sets.bias[0])).toEqual(expected);
+    expect(await traits(type, files, sets.bias[0])).toEqual(expected);
   });
 });
 
@@ -138,7 +138,7 @@ describe('a set', () => {
       cards: NO_TYPE,
       alter: (v) => Math.min(255, v / 16),
     });
-    expect(await findings('dark', [...files, light])).toEqual([
+    expect(await traits('dark', [...files, light])).toEqual([
       ...good(8),
       'level',
     ]);
@@ -148,7 +148,7 @@ describe('a set', () => {
     const files = ['flat', 'dark'].flatMap((shot) =>
       times(3, () => camera[shot]({ cards: { ...NO_TYPE, EXPTIME: null } })),
     );
-    expect(await findings('dark', files)).toEqual([
+    expect(await traits('dark', files)).toEqual([
       ...Array(3).fill('level'),
       ...good(3),
     ]);
@@ -157,9 +157,9 @@ describe('a set', () => {
   test('leaves out a master among its frames, but may be made of masters', async () => {
     const master = () => camera.dark({ cards: { NCOMBINE: 20 } });
     expect(
-      await findings('dark', [master(), ...times(3, () => camera.dark())]),
+      await traits('dark', [master(), ...times(3, () => camera.dark())]),
     ).toEqual(['combined', ...good(3)]);
-    expect(await findings('dark', times(3, master))).toEqual(good(3));
+    expect(await traits('dark', times(3, master))).toEqual(good(3));
   });
 
   test('is not outvoted by stray lights', async () => {
@@ -168,7 +168,7 @@ describe('a set', () => {
       ...times(4, () => other.light()),
       ...times(3, () => camera.dark()),
     ];
-    expect((await findings('dark', files)).slice(4)).toEqual(good(3));
+    expect((await traits('dark', files)).slice(4)).toEqual(good(3));
     expect(statedType(await profileFiles(files, createJob()))).toBe('dark');
   });
 
@@ -185,7 +185,7 @@ describe('a set', () => {
     ['dark', 'flat'],
   ])('of true %ss makes no master %s', async (shot, type) => {
     expect(
-      await findings(
+      await traits(
         type,
         times(3, () => camera[shot]()),
       ),
@@ -198,11 +198,7 @@ describe('a set', () => {
       camera.dark({ cards: { 'CCD-TEMP': -7, EXPTIME: 65 } }),
       ...times(3, () => camera.dark()),
     ];
-    expect(await findings('dark', files)).toEqual([
-      'good',
-      'warmth',
-      ...good(3),
-    ]);
+    expect(await traits('dark', files)).toEqual(['good', 'warmth', ...good(3)]);
   });
 
   test('shows a leak even while it drifts', async () => {
@@ -212,7 +208,7 @@ describe('a set', () => {
         alter: (value, x) => value + (n === 3 && x < 0.1 ? 40 : 0),
       }),
     );
-    expect(await findings('dark', files)).toEqual([
+    expect(await traits('dark', files)).toEqual([
       ...good(3),
       'leak',
       ...good(3),
@@ -230,7 +226,7 @@ describe('a set', () => {
           },
         ),
       );
-      expect(await findings('bias', files)).toEqual(good(3));
+      expect(await traits('bias', files)).toEqual(good(3));
     }
   });
 

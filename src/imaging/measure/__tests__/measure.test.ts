@@ -1,16 +1,16 @@
 import { memoryFrame } from '@testing/frames';
 import { createNight } from '@testing/lights';
+import { MemoryFile } from '@testing/memory-file';
 
 import { inspectFrame, withFrame } from '@/fits/frame';
-import { MemoryFile } from '@/fits/memory-file';
-import { calibrateLight } from '@/imaging/calibration/calibrate-light';
 import { createJob } from '@/imaging/job';
+import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import {
   measureFlatness,
   measureSkyFlatness,
 } from '@/imaging/measure/flatness';
+import { sampleStatistics } from '@/imaging/measure/frame-statistics';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
-import { surveyFrame } from '@/imaging/measure/survey';
 import { expose } from '@/imaging/simulation/sensor';
 
 const job = createJob();
@@ -86,7 +86,7 @@ test('a dark’s hot pixels, level and noise are its sensor’s', async () => {
     sensor.darkCurrent.filter((rate) => rate > 1).length,
   );
   const { level, noise } = await withFrame(dark, (open) =>
-    surveyFrame(open, job),
+    sampleStatistics(open, job),
   );
   expect(level).toBe(512);
   expect(noise / Math.sqrt(64 + 12)).toBeCloseTo(1, 1);

@@ -1,10 +1,11 @@
 import { combineInMemory, randomRequest } from '@testing/combine-cases';
 
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { createJob } from '@/imaging/job';
+import { buffersIn } from '@/imaging/pool/messages';
 import { createRandom } from '@/imaging/simulation/random';
+import { replyTo } from '@/imaging/tasks';
 
-import { buffersIn, replyTo } from '../tasks';
 import { createWorkerPool } from '../worker-pool';
 
 const moved = (message) =>

@@ -1,11 +1,11 @@
 import { memoryFits } from '@testing/frames';
-import { fill, job, look, texelAt } from '@testing/preview';
+import { fill, job, preview, texelAt } from '@testing/preview';
 
 import { withFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
 
 import { readFullPass } from '../full-pass';
-import { takeFirstLook, takeFullLook } from '../preview';
+import { readFullPreview, readQuickPreview } from '../preview';
 import { readThumbnail } from '../thumbnail';
 import { readTiles, tilesIn } from '../tiles';
 
@@ -47,7 +47,7 @@ describe('the full pass', () => {
     const values = fill(shape, ({ x }) => 1000 + (x % 7));
     for (let i = 0; i < 202; i++) values[3 + 411 * i] = 65535;
     values[1] = 3;
-    const { full } = await look(shape, values);
+    const { full } = await preview(shape, values);
     expect(full.range).toEqual({ min: 3, max: 65535 });
     expect(full.clipping).toEqual({ low: 0, high: 202 / 84000 });
   });
@@ -55,7 +55,7 @@ describe('the full pass', () => {
   it('leaves out missing pixels', async () => {
     const shape = { width: 3, height: 2 };
     const blank = { cards: { BLANK: 7 - 32768 } };
-    const { full } = await look(shape, [7, 10, 10, 30, 20, 7], blank);
+    const { full } = await preview(shape, [7, 10, 10, 30, 20, 7], blank);
     expect(full.range).toEqual({ min: 10, max: 30 });
     expect(full.clipping.low).toBe(2 / 4);
     expect([0, 1].map((x) => texelAt(full.texture, x, 0))).toEqual([NaN, 10]);
@@ -65,12 +65,12 @@ describe('the full pass', () => {
     const cancelled = createJob({ signal: { aborted: true } });
     const file = memoryFits({ width: 4, height: 4 }, new Array(16).fill(1));
     await expect(
-      withFrame(file, (frame) => takeFullLook(frame, cancelled)),
+      withFrame(file, (frame) => readFullPreview(frame, cancelled)),
     ).rejects.toMatchObject({ code: 'cancelled' });
   });
 });
 
-describe('the first look', () => {
+describe('the quick preview', () => {
   it.each([16, -32, -64, 8])(
     'reads a few rows of BITPIX %d and keeps each in place',
     async (bitpix) => {
@@ -80,7 +80,7 @@ describe('the first look', () => {
       const read = jest.spyOn(file, 'read');
       const { texture } = await withFrame(file, (frame) => {
         read.mockClear();
-        return takeFirstLook(frame, job);
+        return readQuickPreview(frame, job);
       });
       expect(texture).toMatchObject({ step: 5, width: 1000, height: 12 });
       expect(read).toHaveBeenCalledTimes(12);
@@ -91,13 +91,13 @@ describe('the first look', () => {
   it('meets every colour of a mosaic that has no pattern card', async () => {
     const shape = { width: 2000, height: 8 };
     const values = fill(shape, ({ x, y }) => 100 * (1 + (x % 2) + (y % 2)));
-    const { first } = await look(shape, values);
+    const { first } = await preview(shape, values);
     expect(first.channels[0].levels).toEqual([100, 200, 300]);
   });
 
   it('keeps the faint steps of a float frame beside a bright star', async () => {
     const values = [0.25, 0.250001, 0.250002, 1];
-    const { first } = await look({ width: 4, height: 1 }, values, {
+    const { first } = await preview({ width: 4, height: 1 }, values, {
       bitpix: -64,
     });
     values.forEach((value, x) =>

@@ -1,6 +1,6 @@
-import { fill, look, shown } from '@testing/preview';
+import { fill, preview, shown } from '@testing/preview';
 
-import { autoLevels, autoStretch, measureSky } from '../auto-stretch';
+import { autoLevels, autoStretch, measureForStretch } from '../auto-stretch';
 import { medianOf } from '../distribution';
 import { FULL_AXIS, histogramOf, windowAxis } from '../histogram';
 import {
@@ -31,7 +31,7 @@ describe('auto stretch', () => {
     'follows the plain formulas on a %s frame',
     async (_, bitpix, store, tolerance) => {
       const values = fill(FIELD, starrySky(2000, 20, 9000)).map(store);
-      const { auto, scale } = await look(FIELD, values, { bitpix });
+      const { auto, scale } = await preview(FIELD, values, { bitpix });
       const x = sorted(values).map(
         (v) => (v - scale.min) / (scale.max - scale.min),
       );
@@ -68,7 +68,7 @@ describe('auto stretch', () => {
     ['negative values', -32, starrySky(-40, 3, 30)],
   ])('brings the median of %s to the target', async (_, bitpix, valueAt) => {
     const values = fill(FIELD, valueAt);
-    const { auto, scale } = await look(FIELD, values, { bitpix });
+    const { auto, scale } = await preview(FIELD, values, { bitpix });
     expect(shown(medianBySorting(values), scale, auto)).toBeCloseTo(0.15, 2);
     expect(auto.gamma).toBeGreaterThanOrEqual(0.2);
     expect(auto.gamma).toBeLessThanOrEqual(5);
@@ -87,7 +87,7 @@ describe('auto stretch', () => {
   ])(
     'stays within its limits on a frame that is %s',
     async (_, shape, valueAt) => {
-      const { auto, scale } = await look(shape, fill(shape, valueAt), {
+      const { auto, scale } = await preview(shape, fill(shape, valueAt), {
         bitpix: -32,
       });
       const { blacks, whites, gamma } = levelsOf(auto, scale, 3);
@@ -112,10 +112,10 @@ describe('auto stretch', () => {
   };
 
   it('makes a green sky neutral, before and after the true range is known', async () => {
-    const { first, auto, scale } = await look(MOSAIC, greenSky());
+    const { first, auto, scale } = await preview(MOSAIC, greenSky());
     const guess = scaleOf(first.range);
     expect([guess.min > 50, auto.fromZero]).toEqual([true, false]);
-    const early = autoStretch(measureSky(first.channels, guess), 0.15);
+    const early = autoStretch(measureForStretch(first.channels, guess), 0.15);
     const medians = first.channels.map(medianOf);
     const carried = rescaleStretch(early, guess, scale, medians);
     ['wbR', 'wbG', 'wbB'].forEach((gain, c) => {
@@ -143,7 +143,9 @@ describe('auto stretch', () => {
         colour[plane] * (x < 30 && y < 3 ? 9 : 1) + 3 * random.normal(),
     );
     values[2200 * 10 + 1001] = 100;
-    const { first, auto, scale } = await look(shape, values, { bitpix: -32 });
+    const { first, auto, scale } = await preview(shape, values, {
+      bitpix: -32,
+    });
     const levels = levelsOf(auto, scale, 3);
     for (const sky of brightness(levels, colour))
       expect(sky).toBeCloseTo(0.15, 2);
@@ -166,7 +168,7 @@ describe('auto stretch', () => {
       shape,
       ({ x, y }) => panel[(x % 2) + (y % 2)] * (1 - 0.008 * (x >> 1)),
     );
-    const { first } = await look(shape, values);
+    const { first } = await preview(shape, values);
     const levels = autoLevels(
       { imageType: 'flat' },
       first.channels,
@@ -182,10 +184,10 @@ describe('auto stretch', () => {
     const values = fill(shape, starrySky(2000, 60, 20000));
     values[0] = 0;
     values[2] = 65535;
-    const { first, auto, scale } = await look(shape, values);
+    const { first, auto, scale } = await preview(shape, values);
     const guess = scaleOf(first.range);
     expect(guess.max).toBeLessThan(30000);
-    const early = autoStretch(measureSky(first.channels, guess), 0.15);
+    const early = autoStretch(measureForStretch(first.channels, guess), 0.15);
     for (const value of [1950, 2000, 2500, 15000])
       expect(shown(value, guess, early)).toBeCloseTo(
         shown(value, scale, auto),
@@ -215,7 +217,7 @@ describe('adjusting', () => {
 describe('the histogram', () => {
   it('counts every sample into 256 bins of the full range', async () => {
     const values = fill(FIELD, starrySky(2000, 20, 60000)).map(Math.round);
-    const { first, scale } = await look(FIELD, values);
+    const { first, scale } = await preview(FIELD, values);
     const expected = new Array(256).fill(0);
     for (const value of values) {
       const x = (value - scale.min) / (scale.max - scale.min);
@@ -234,7 +236,7 @@ describe('the histogram', () => {
       FIELD,
       ({ random }) => 16 * Math.round(100 + 6 * random.normal()),
     );
-    const { first, scale, auto } = await look(FIELD, values);
+    const { first, scale, auto } = await preview(FIELD, values);
     const [counts] = histogramOf(
       first.channels,
       channelScales(NO_BALANCE, scale, 1),

@@ -2,11 +2,11 @@ import { memoryFits, memoryFrame } from '@testing/frames';
 import { createNight, say, turnOver } from '@testing/lights';
 
 import { inspectFrame } from '@/fits/frame';
-import { debayerTile } from '@/imaging/debayer';
+import { debayerTile } from '@/imaging/basics/debayer';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 import { createAligner } from '@/imaging/stack/align';
-import { findStars } from '@/imaging/stack/stars/find-stars';
+import { findStars } from '@/imaging/stars/find-stars';
 
 const SEEDS = Array.from(
   { length: Number(process.env.FIELDSTACK_SEEDS ?? 1) },

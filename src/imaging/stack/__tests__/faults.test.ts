@@ -2,7 +2,7 @@ import { expectCleanFailures } from '@testing/faults';
 import { memoryFits } from '@testing/frames';
 import { createNight, stackRequest, turnOver } from '@testing/lights';
 
-import { calibrateLight } from '@/imaging/calibration/calibrate-light';
+import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { stackLights } from '@/imaging/stack/stack-lights';
 
 const night = createNight(

@@ -1,9 +1,9 @@
 import { memoryFits } from '@testing/frames';
 import { createNight, say, stackInMemory, turnOver } from '@testing/lights';
 
-import { debayerTile } from '@/imaging/debayer';
+import { debayerTile } from '@/imaging/basics/debayer';
+import { median } from '@/imaging/basics/statistics';
 import { renderPanel, renderSky } from '@/imaging/simulation/sky';
-import { median } from '@/imaging/statistics';
 
 const [WIDTH, HEIGHT] = [320, 240];
 const DITHERS = [

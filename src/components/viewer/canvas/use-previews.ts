@@ -9,13 +9,13 @@ import { createJob } from '@/imaging/job';
 import type { Distribution } from '@/imaging/preview/distribution';
 import type { Clipping } from '@/imaging/preview/full-pass';
 import type { Range } from '@/imaging/preview/picture';
-import { takeFirstLook, takeFullLook } from '@/imaging/preview/preview';
+import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
 
 import type { Layer } from './layer';
 import { releaseLayers, toLayer } from './layer';
 
 /** What is known of a frame so far. */
-export interface Look {
+export interface Preview {
   frame: Frame;
   overview: Layer;
   channels: Distribution[];
@@ -24,42 +24,42 @@ export interface Look {
   clipping: Clipping | null;
 }
 
-interface Looks {
+interface Previews {
   /** In the order of the files; shorter until each has been glanced at. */
-  looks: Look[];
+  previews: Preview[];
   fault: Fault | null;
 }
 
-const NOTHING_YET: Looks = { looks: [], fault: null };
+const NOTHING_YET: Previews = { previews: [], fault: null };
 
-const lookAt = async (
+const readPreviews = async (
   files: FrameFile[],
   signal: AbortSignal,
-  onLook: (index: number, look: Look) => void,
+  onPreview: (index: number, preview: Preview) => void,
 ): Promise<void> => {
   const job = createJob({ signal });
-  const looks: Look[] = [];
+  const previews: Preview[] = [];
   for (const [index, file] of files.entries()) {
-    const look = await withFrame(file, async (open) => {
+    const preview = await withFrame(file, async (open) => {
       const { source, ...frame } = open;
-      const { texture, ...first } = await takeFirstLook(open, job);
+      const { texture, ...first } = await readQuickPreview(open, job);
       return { ...first, frame, overview: toLayer(texture), clipping: null };
     });
-    looks.push(look);
-    onLook(index, look);
+    previews.push(preview);
+    onPreview(index, preview);
   }
-  for (const [index, look] of looks.entries()) {
-    const { texture, ...full } = await withFrame(look.frame, (open) =>
-      takeFullLook(open, job),
+  for (const [index, preview] of previews.entries()) {
+    const { texture, ...full } = await withFrame(preview.frame, (open) =>
+      readFullPreview(open, job),
     );
-    onLook(index, { ...look, ...full, overview: toLayer(texture) });
+    onPreview(index, { ...preview, ...full, overview: toLayer(texture) });
   }
 };
 
 /** A quick picture of each file, then the full one. `fail` reports a later fault with them. */
-export const useLooks = (
+export const usePreviews = (
   given: FrameFile[],
-): Looks & { fail: (error: unknown) => void } => {
+): Previews & { fail: (error: unknown) => void } => {
   const [state, setState] = useState({ ...NOTHING_YET, files: given });
   const { files } = state;
   if (given.length !== files.length || given.some((it, i) => it !== files[i]))
@@ -73,12 +73,12 @@ export const useLooks = (
     const leaving = new AbortController();
     const { signal } = leaving;
     const overviews: Layer[] = [];
-    lookAt(files, signal, (index, look) => {
-      if (signal.aborted) return releaseLayers([look.overview]);
-      releaseLayers(overviews.splice(index, 1, look.overview));
+    readPreviews(files, signal, (index, preview) => {
+      if (signal.aborted) return releaseLayers([preview.overview]);
+      releaseLayers(overviews.splice(index, 1, preview.overview));
       setState((now) => ({
         ...now,
-        looks: Object.assign([...now.looks], { [index]: look }),
+        previews: Object.assign([...now.previews], { [index]: preview }),
       }));
     }).catch((error) => signal.aborted || fail(error));
     return () => {
@@ -87,5 +87,5 @@ export const useLooks = (
     };
   }, [files, fail]);
 
-  return { looks: state.looks, fault: state.fault, fail };
+  return { previews: state.previews, fault: state.fault, fail };
 };

@@ -1,8 +1,8 @@
 import { memoryFits, readWhole } from '@testing/frames';
+import { MemoryFile } from '@testing/memory-file';
 
-import { MemoryFile } from '@/fits/memory-file';
-import { calibrateLight } from '@/imaging/calibration/calibrate-light';
 import { createJob } from '@/imaging/job';
+import { calibrateLight } from '@/imaging/lights/calibrate-light';
 
 /** `values` are those of one cell of a mosaic, or one for all four. */
 const frame = (values, cards = {}, bitpix = -32) =>

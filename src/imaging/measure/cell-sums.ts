@@ -91,7 +91,7 @@ function sumPresent(
   });
 }
 
-export function* sumColumns({
+function* sumColumns({
   bytes,
   encoding,
   width,
@@ -112,3 +112,5 @@ export function* sumColumns({
   }
   return rows;
 }
+
+export const SUM_COLUMNS = { name: 'sumColumns', steps: sumColumns };

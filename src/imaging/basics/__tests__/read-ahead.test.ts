@@ -1,6 +1,6 @@
-import { MemoryFile } from '@/fits/memory-file';
+import { MemoryFile } from '@testing/memory-file';
 
-import { readingAhead } from '../read-ahead';
+import { readingAhead } from '@/imaging/basics/read-ahead';
 
 test('overlapping short reads give the file’s bytes from a few long reads', async () => {
   const bytes = Uint8Array.from({ length: 1_000_003 }, (_, i) => (i * i) % 251);

@@ -4,16 +4,15 @@ import { makeCard } from '@/fits/cards';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+import { calibrationCards } from '@/imaging/calibration/cards';
+import type { MasterFiles } from '@/imaging/calibration/masters';
+import { inspectMasters } from '@/imaging/calibration/masters';
+import { inspectLight } from '@/imaging/calibration/pedestal';
+import type { CalibrationPlan } from '@/imaging/calibration/plan';
+import { planCalibration } from '@/imaging/calibration/plan';
 import { combineFrames } from '@/imaging/combine/combine-frames';
-import { KAPPA } from '@/imaging/combine-method';
+import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
-
-import { calibrationCards } from './cards';
-import type { MasterFiles } from './masters';
-import { inspectMasters } from './masters';
-import { inspectLight } from './pedestal';
-import type { CalibrationPlan } from './plan';
-import { planCalibration } from './plan';
 
 /** The light's cards, stating the mosaic that it was calibrated as. */
 const cardsOf = ({ file, cards, info }: Frame): HeaderCard[] => {

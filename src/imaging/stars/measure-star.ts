@@ -1,5 +1,6 @@
+import { cellAt } from '@/fits/bayer';
 import type { FrameInfo } from '@/fits/frame-info';
-import { medianInPlace } from '@/imaging/statistics';
+import { medianInPlace } from '@/imaging/basics/statistics';
 
 import type { Band } from './band';
 
@@ -79,7 +80,7 @@ export const createStarMeter = (
     skyNoise;
 
   const excess = (x: number, y: number): number =>
-    at(y * width + x) - skies[2 * (y & 1) + (x & 1)]!;
+    at(y * width + x) - skies[cellAt(x, y)]!;
 
   const inside = (x: number, y: number): boolean =>
     x > 1 && y > 1 && x < width - 2 && y < height - 2;
@@ -175,10 +176,10 @@ export const createStarMeter = (
     noise = noiseAround(seedX, seedY);
     if (!(at(seedY * width + seedX) - sky > OUTLINE.sigmas * noise))
       return null;
-    skies[2 * (seedY & 1) + (seedX & 1)] = sky;
+    skies[cellAt(seedX, seedY)] = sky;
     for (let cell = 1; cell < 4; cell++) {
       const [x, y] = [seedX + (cell & 1), seedY + (cell >> 1)];
-      skies[2 * (y & 1) + (x & 1)] = medianAround(x, y);
+      skies[cellAt(x, y)] = medianAround(x, y);
     }
     let peak = 0;
     let second = 0;

@@ -6,9 +6,9 @@ import {
   wrongPixels,
 } from '@testing/combine-cases';
 
-import { sumCells } from '@/imaging/combine/frame-sums';
-import { COMBINE_METHODS } from '@/imaging/combine-method';
+import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { createJob } from '@/imaging/job';
+import { sumCells } from '@/imaging/measure/frame-sums';
 
 // hermes-engine-cli has no build for Linux on Arm.
 const hasHermes = process.platform !== 'linux' || process.arch === 'x64';

@@ -1,11 +1,11 @@
 /** One standard deviation of Gaussian noise, in median absolute deviations. */
 export const SIGMA_PER_MAD = 1.4826;
 
-type Samples = Float32Array | Float64Array | number[];
+type Values = Float32Array | Float64Array | number[];
 
 /** The value of the given rank among the first `count`. Reorders them; none may be NaN. */
 export function selectRank(
-  values: Samples,
+  values: Values,
   rank: number,
   count: number = values.length,
 ): number {
@@ -34,7 +34,7 @@ export function selectRank(
 
 /** The median of the first `count`, NaN of none. Reorders them; none may be NaN. */
 export function medianInPlace(
-  values: Samples,
+  values: Values,
   count: number = values.length,
 ): number {
   'worklet';

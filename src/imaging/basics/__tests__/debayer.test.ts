@@ -1,6 +1,5 @@
 import { BAYER_PATTERNS, channelAt } from '@/fits/bayer';
-
-import { debayerTile, mosaicAround } from '../debayer';
+import { debayerTile, mosaicAround } from '@/imaging/basics/debayer';
 
 const FRAME = { x: 0, y: 0, width: 7, height: 6 };
 

@@ -1,10 +1,12 @@
 import type { OpenFrame } from '@/fits/frame';
 import { readRows } from '@/fits/frame';
+import { medianInPlace } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/statistics';
+
+import { noiseOfDifferences } from './noise';
 
 /** A frame's figures from a few thousand of its pixels; NaN if all are missing. */
-export interface Survey {
+export interface FrameStatistics {
   level: number;
   noise: number;
   highest: number;
@@ -15,19 +17,10 @@ export interface Survey {
 const ROWS = 16;
 const SAMPLES_PER_ROW = 256;
 
-/** Noise from the sizes of differences between like pixels. Reorders them. */
-export const noiseOfDifferences = (sizes: number[]): number => {
-  // Coarsely quantised pixels mostly equal their neighbours.
-  const spread =
-    SIGMA_PER_MAD * medianInPlace(sizes) ||
-    (Math.sqrt(Math.PI / 2) * sizes.reduce((a, b) => a + b, 0)) / sizes.length;
-  return spread / Math.SQRT2;
-};
-
-export const surveyFrame = async (
+export const sampleStatistics = async (
   frame: OpenFrame,
   job: Job,
-): Promise<Survey> => {
+): Promise<FrameStatistics> => {
   const { width, height, channels } = frame.info;
   const rows = Math.min(ROWS, height * channels);
   // Odd, so that both columns of a mosaic are met.

@@ -1,5 +1,5 @@
 import type { FrameShape } from '@/fits/shape';
-import { median } from '@/imaging/statistics';
+import { median } from '@/imaging/basics/statistics';
 
 import type { Star } from './measure-star';
 

@@ -1,8 +1,3 @@
-export const EXPOSURE_TOLERANCE = 0.1;
-
-export const sameExposure = (seconds: number, reference: number): boolean =>
-  Math.abs(seconds - reference) <= (EXPOSURE_TOLERANCE + 1e-9) * reference;
-
 /** The value that most others agree with, the earliest on a tie. Unknowns do not vote. */
 export const majorityOf = <T>(
   values: readonly (T | null)[],

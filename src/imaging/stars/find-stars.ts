@@ -4,7 +4,7 @@ import { readStoredRowsInto, withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
-import { surveyFrame } from '@/imaging/measure/survey';
+import { sampleStatistics } from '@/imaging/measure/frame-statistics';
 
 import type { Band } from './band';
 import { openBand } from './band';
@@ -130,7 +130,7 @@ export const findStars = (
   withFrame(frame, async (open) => {
     const { width, height, channels, bitpix, bayerPattern, colourFormat } =
       frame.info;
-    const { noise } = await surveyFrame(open, job);
+    const { noise } = await sampleStatistics(open, job);
     const green = bayerPattern && channelAt(bayerPattern, 0, 0) !== 1 ? 1 : 0;
     const cells = search === 'thorough' ? [0, 1, 2, 3] : [green];
     let stars: Star[] = [];

@@ -1,4 +1,8 @@
-import { selectRank } from '@/imaging/statistics';
+import {
+  medianInPlace,
+  selectRank,
+  SIGMA_PER_MAD,
+} from '@/imaging/basics/statistics';
 
 const MOST_PAIRS = 8192;
 // Where no more pairs than this differ, as in 8-bit darks, they are hot pixels and not noise.
@@ -46,3 +50,12 @@ export function neighbourNoise(values: Float32Array, width: number): number {
   }
   return Math.sqrt(squares / kept / 2);
 }
+
+/** Noise from the sizes of differences between like pixels. Reorders them. */
+export const noiseOfDifferences = (sizes: number[]): number => {
+  // Coarsely quantised pixels mostly equal their neighbours.
+  const spread =
+    SIGMA_PER_MAD * medianInPlace(sizes) ||
+    (Math.sqrt(Math.PI / 2) * sizes.reduce((a, b) => a + b, 0)) / sizes.length;
+  return spread / Math.SQRT2;
+};

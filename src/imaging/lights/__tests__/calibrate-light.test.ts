@@ -1,10 +1,10 @@
 import { memoryFits, readWhole } from '@testing/frames';
 import { createNight, say, turnOver } from '@testing/lights';
+import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
-import { MemoryFile } from '@/fits/memory-file';
-import { calibrateLight } from '@/imaging/calibration/calibrate-light';
 import { createJob } from '@/imaging/job';
+import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { createSensor, expose } from '@/imaging/simulation/sensor';
 
 const SHAPE = { width: 4, height: 2 };

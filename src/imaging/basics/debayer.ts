@@ -1,12 +1,6 @@
 import type { BayerPattern } from '@/fits/bayer';
 
-/** A rectangle of a frame's stored pixels. */
-export interface Tile {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import type { Tile } from './tile';
 
 /** The pixels that debayering `tile` reads: one more on each side, within the frame. */
 export const mosaicAround = (

@@ -1,13 +1,15 @@
+import { cellAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { readStoredRows, withFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import type { CellSum, ColumnSums, StoredRows } from './cell-sums';
+import { SUM_COLUMNS } from './cell-sums';
 
 const SAMPLES_PER_READ = 500_000;
 
-/** Exact sums over a whole frame, at `4 * plane + 2 * (y & 1) + (x & 1)` in stored pixels. */
+/** Exact sums over a whole frame, by `cellAt`. */
 export const sumCells = (frame: Frame, job: Job): Promise<CellSum[]> =>
   withFrame(frame, async (open) => {
     const { width, height, channels } = frame.info;
@@ -32,12 +34,12 @@ export const sumCells = (frame: Frame, job: Job): Promise<CellSum[]> =>
             encoding: { ...frame.encoding },
             width,
           });
-          parts[n] = await job.pool.run('sumColumns', load, job.checkpoint);
+          parts[n] = await job.pool.run(SUM_COLUMNS, load, job.checkpoint);
         },
       );
       parts.flat().forEach((row, y) => {
         for (const column of [0, 1]) {
-          const cell = cells[4 * plane + 2 * (y & 1) + column]!;
+          const cell = cells[cellAt(column, y, plane)]!;
           cell.sum += row[column]!.sum;
           cell.count += row[column]!.count;
         }

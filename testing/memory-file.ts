@@ -1,5 +1,5 @@
-import { Fault } from './fault';
-import type { ByteSink, ByteSource, FrameFile } from './file';
+import { Fault } from '@/fits/fault';
+import type { ByteSink, ByteSource, FrameFile } from '@/fits/file';
 
 /** A file held in memory, which can also be moved, denied or slow. */
 export class MemoryFile implements FrameFile, ByteSink {

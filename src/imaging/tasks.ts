@@ -1,0 +1,25 @@
+import { COMBINE_STRIP } from './combine/strip';
+import { SUM_COLUMNS } from './measure/cell-sums';
+import type { Reply, TaskCall } from './pool/messages';
+import { buffersIn } from './pool/messages';
+import type { Task } from './pool/pool';
+
+/** Every loop that a worker can run. One that is not listed here fails there. */
+const TASKS = [COMBINE_STRIP, SUM_COLUMNS] as Task<never, unknown>[];
+
+/** Runs a task to its end, as a worker does. */
+export function runTask({ name, input }: TaskCall): unknown {
+  'worklet';
+  const steps = TASKS.find((task) => task.name === name)!.steps(input as never);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** The answer of a worker that can move buffers between threads. */
+export const replyTo = (call: TaskCall): Reply => ({
+  output: runTask(call),
+  spare: buffersIn(call).reduce((a, b) =>
+    b.byteLength > a.byteLength ? b : a,
+  ),
+});
