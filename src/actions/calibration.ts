@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import type { FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
-import { inspectMasters } from '@/imaging/calibration/masters';
 import type { CalibrationPlan } from '@/imaging/calibration/plan';
-import { planCalibration } from '@/imaging/calibration/plan';
 import type { Job } from '@/imaging/job';
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { measureSkyFlatness } from '@/imaging/measure/flatness';
 import { countHotPixels } from '@/imaging/measure/hot-pixels';
-import { warnOfUnstatedMosaic } from '@/imaging/stack/unstated-mosaic';
+import { planStack } from '@/imaging/stack/plan-stack';
 import type { FileRecord } from '@/stores/files.store';
 
 import { frameFileOf } from './files';
@@ -41,20 +39,11 @@ export interface CalibrationPreview {
 export const showCalibrationPreview = (projectId: string): void =>
   router.navigate(`/calibration/${projectId}`);
 
-export const planFor = async (
+export const planFor = (
   { light, lights, masters }: CalibrationInput,
   job: Job,
-): Promise<CalibrationPlan> => {
-  const frame = await inspectFrame(frameFileOf(light));
-  const plan = await planCalibration(
-    frame,
-    await inspectMasters(masterFilesOf(masters)),
-    job,
-    lights,
-  );
-  plan.warnings.push(...(await warnOfUnstatedMosaic(frame, job)));
-  return plan;
-};
+): Promise<CalibrationPlan> =>
+  planStack(frameFileOf(light), masterFilesOf(masters), job, lights);
 
 const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {
   const frame = await inspectFrame(file);

@@ -4,12 +4,9 @@ import { makeCard } from '@/fits/cards';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
-import { calibrationCards } from '@/imaging/calibration/cards';
 import type { MasterFiles } from '@/imaging/calibration/masters';
-import { inspectMasters } from '@/imaging/calibration/masters';
-import { inspectLight } from '@/imaging/calibration/pedestal';
 import type { CalibrationPlan } from '@/imaging/calibration/plan';
-import { planCalibration } from '@/imaging/calibration/plan';
+import { planLights } from '@/imaging/calibration/plan-lights';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
@@ -33,19 +30,15 @@ export const calibrateLight = async (
   sink: ByteSink,
   job: Job,
 ): Promise<CalibrationPlan> => {
-  const frame = await inspectLight(file, masterFiles, job);
-  const masters = await inspectMasters(masterFiles);
-  const plan = await planCalibration(frame, masters, job);
+  const plan = await planLights(file, masterFiles, job);
+  const frame = plan.reference;
   await combineFrames(
     {
       inputs: [{ frame }],
       calibration: plan.calibration,
       method: 'mean',
       kappa: KAPPA.initial,
-      cards: inheritCards(
-        cardsOf(frame),
-        calibrationCards(frame, masters, plan.used),
-      ),
+      cards: inheritCards(cardsOf(frame), plan.cards),
     },
     sink,
     job,

@@ -7,11 +7,9 @@ import {
   withoutBayerCards,
 } from '@/fits/output-cards';
 import type { Phrase } from '@/i18n/phrase';
-import { calibrationCards } from '@/imaging/calibration/cards';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
-import { planCalibration } from '@/imaging/calibration/plan';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
@@ -22,7 +20,7 @@ import type { Offset } from '@/imaging/stars/match-stars';
 import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS, findCountFault } from './check';
 import { levelSkies, placeLights, reportFrames } from './place-lights';
-import { warnOfUnstatedMosaic } from './unstated-mosaic';
+import { planStack } from './plan-stack';
 
 interface StackRequest {
   /** The included lights, in the project's order. */
@@ -86,11 +84,6 @@ export const stackLights = async (
     masters,
   );
   if (check.blocker) throw check.blocker;
-  const reference = await inspectLight(
-    files[check.reference]!,
-    request.masters,
-    job,
-  );
 
   const lights = check.usable.map((index) => ({
     index,
@@ -102,14 +95,14 @@ export const stackLights = async (
       reportFrames(planning, 'calibrating', done, lights.length);
   };
   reportPlanning(0);
-  const { calibration, used, notes, warnings } = await planCalibration(
-    reference,
-    masters,
+  const plan = await planStack(
+    files[check.reference]!,
+    request.masters,
     job,
     lights.map(({ frame }) => frame.info),
   );
   reportPlanning(lights.length);
-  warnings.push(...(await warnOfUnstatedMosaic(reference, job)));
+  const { reference, calibration, notes, warnings } = plan;
   const { placed, skipped } = await placeLights(
     lights,
     calibration,
@@ -130,7 +123,7 @@ export const stackLights = async (
 
   const cards = inheritCards(withoutBayerCards(reference.cards), [
     ...combineCards(placed.length, method, kappa),
-    ...calibrationCards(reference, masters, used),
+    ...plan.cards,
   ]);
   await combineFrames(
     {
