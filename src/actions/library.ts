@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { explainFault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { planSampleNight } from '@/imaging/simulation/sample-night';
@@ -16,6 +14,7 @@ import {
   needsRelink,
   registerFiles,
 } from './files';
+import { showInViewer } from './frame-list';
 import { pickFrames } from './frame-sources';
 import { writeOutput } from './outputs';
 import { relinkFile, relinkFolder } from './relink';
@@ -36,9 +35,6 @@ const addToRecents = (records: FileRecord[]): void => {
   const lastOpenedAt = new Date().toISOString();
   fileRecords.put(...records.map((record) => ({ ...record, lastOpenedAt })));
 };
-
-export const showInViewer = (fileId: string): void =>
-  router.navigate(`/viewer/${fileId}`);
 
 /** The one way in for picked and handed-over files. A single good file opens at once. */
 export const openLocations = async (

@@ -8,9 +8,9 @@ import { flushRecords } from '@/stores/record-storage';
 import { useStackRun } from '@/stores/stack-run.store';
 
 import { frameFileOf } from './files';
+import { showInViewer } from './frame-list';
 import { forgetFiles } from './housekeeping';
 import { runJob } from './jobs';
-import { showInViewer } from './library';
 import { passMemoryGuard } from './memory-guard';
 import { writeOutput } from './outputs';
 import { masterFilesOf, setupOf } from './project-setup';

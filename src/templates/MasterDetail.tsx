@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 
 import { saveMaster } from '@/actions/builder';
 import { frameFileOf, needsRelink } from '@/actions/files';
-import { showInViewer } from '@/actions/library';
+import { showInViewer } from '@/actions/frame-list';
 import { relinkMaster } from '@/actions/masters';
 import { isUnsaved } from '@/actions/outputs';
 import { goBack } from '@/components/BackButton';

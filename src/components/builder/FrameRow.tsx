@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { tickFrame } from '@/actions/builder';
-import { showInViewer } from '@/actions/library';
+import { showInViewer } from '@/actions/frame-list';
 import { DotChip } from '@/components/DotChip';
 import { FrameThumbnail } from '@/components/FrameThumbnail';
 import { Glyph } from '@/components/Glyph';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showInViewer } from '@/actions/library';
+import { showInViewer } from '@/actions/frame-list';
 import { includeLights, otherKindOf, removeLight } from '@/actions/lights';
 import { regainFile } from '@/actions/project-access';
 import type { SetupLight } from '@/actions/project-setup';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showInViewer } from '@/actions/library';
+import { showInViewer } from '@/actions/frame-list';
 import { isUnsaved } from '@/actions/outputs';
 import { Glyph } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';

@@ -5,7 +5,7 @@ import { freshInstall, renderApp } from '@testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { showInViewer } from '@/actions/library';
+import { showInViewer } from '@/actions/frame-list';
 import { fileRecords } from '@/stores/files.store';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
 

@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+import type { Ticks } from '@/stores/frame-list.store';
+import { useFrameList } from '@/stores/frame-list.store';
+
+/** Opens the Viewer on a file, with the list around it to step through. */
+export const showInViewer = (
+  fileId: string,
+  fileIds: string[] = [fileId],
+  ticks?: Ticks,
+): void => {
+  useFrameList.setState({ list: { openedId: fileId, fileIds, ticks } });
+  router.navigate(`/viewer/${fileId}`);
+};

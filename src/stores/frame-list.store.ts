@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+import type { Tone } from '@/helpers/theme';
+import type { Phrase } from '@/i18n/phrase';
+
+/** What a list says of one of its frames. */
+export interface Tick {
+  ticked: boolean;
+  /** The list would refuse a change. */
+  locked?: boolean;
+  /** The list's own verdict, for frames that are not judged as lights. */
+  verdict?: { label: Phrase; tone: Tone; reason?: Phrase | null };
+}
+
+/** The ticks of a project or the builder, which the Viewer's Reject and Keep change. */
+export interface Ticks {
+  /** A hook, so that the Viewer follows the list. */
+  useTicks(): (fileId: string) => Tick;
+  setTicked(fileId: string, ticked: boolean): void;
+}
+
+/** The frames that the Viewer goes through, in the order of the list that opened it. */
+export interface FrameList {
+  openedId: string;
+  fileIds: string[];
+  /** Without them, rejecting marks the file's record, as in the Library. */
+  ticks?: Ticks;
+}
+
+export const useFrameList = create<{ list: FrameList | null }>(() => ({
+  list: null,
+}));
