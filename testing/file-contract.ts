@@ -139,6 +139,10 @@ export const FILE_CONTRACT: Record<string, Case> = {
     await device.files.releaseAllBut(found);
 
     assert.deepEqual(namesOf(found), ['f2.fit', 'f10.fits', AWKWARD_NAMES[0]]);
+    assert.deepEqual(
+      found.map(({ folder }) => folder),
+      ['night #1', 'night #1', 'night #1/50% 暗场'],
+    );
     for (const [seed, location] of found.entries()) {
       assert.equal(location.sizeBytes, 100);
       assertSameBytes(await contentsOf(device, location), patterned(100, seed));

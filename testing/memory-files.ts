@@ -140,7 +140,14 @@ class MemoryFiles implements FileAccess {
           isFitsName(displayName) &&
           !uri.slice(prefix.length).split('/').some(isHidden),
       ),
-    );
+    ).map((location) => ({
+      ...location,
+      folder: location.uri
+        .slice(USER.length)
+        .split('/')
+        .slice(folder.split('/').length - 1, -1)
+        .join('/'),
+    }));
   }
 
   /** Gives the link that the app would be opened with. */

@@ -33,6 +33,14 @@ export const explainRefusal = ({ name, cause }: RefusedFile): Phrase => ({
 export const needsRelink = (error: unknown): boolean =>
   isFault(error, 'moved', 'denied');
 
+/** The user's word that these frames are spoiled. Their files are not touched. */
+export const setRejected = (ids: string[], rejected: boolean): void =>
+  fileRecords.put(
+    ...ids
+      .flatMap((id) => fileRecords.find(id) ?? [])
+      .map((record) => ({ ...record, rejected })),
+  );
+
 const setAccess = (
   id: string,
   accessState: FileRecord['accessState'],
@@ -115,6 +123,10 @@ const putRecords = (read: ReadFile[]): FileRecord[] => {
       id: newId(),
       lastOpenedAt: null,
       patternByHand: null,
+      rejected: false,
+      folder: null,
+      fingerprint: null,
+      replaced: false,
     };
     records.set(file.uri, { ...known, ...file, accessState: 'ok' });
   }

@@ -8,6 +8,11 @@ export interface FileLocation {
   sizeBytes: number;
 }
 
+export interface FoundFile extends FileLocation {
+  /** The path from the picked folder, that one included: "night/flats". */
+  folder: string;
+}
+
 /** The app's own two folders: the system may clear `temporary`, never `kept`. */
 export type OwnFolder = 'temporary' | 'kept';
 
@@ -34,7 +39,7 @@ interface PickOptions {
 export interface FileAccess {
   pickFiles(options: PickOptions): Promise<FileLocation[]>;
   /** The FITS files in a folder and its subfolders, or null if dismissed. */
-  pickFolder(): Promise<FileLocation[] | null>;
+  pickFolder(): Promise<FoundFile[] | null>;
   /** The files that another app handed over with a link; none for any other link. */
   receive(link: string, isLaunch: boolean): Promise<FileLocation[]>;
   /** `onRenewed` hears of a reference that has to replace the stored one. */

@@ -62,10 +62,10 @@ const isOnlyTab = async (): Promise<boolean> => {
   return held.filter(({ name }) => name === TAB_LOCK).length === 1;
 };
 
-const claimAll = <T>(
+const claimAll = <T, L extends FileLocation>(
   picked: T[],
-  remember: (one: T) => Promise<FileLocation>,
-): Promise<FileLocation[]> =>
+  remember: (one: T) => Promise<L>,
+): Promise<L[]> =>
   inTurn(async () =>
     inNameOrder(await Promise.all(picked.map(remember))).map((location) =>
       claims.add(location),
@@ -122,13 +122,20 @@ export const files: FileAccess = {
           isFitsName(name) &&
           !webkitRelativePath.split('/').slice(1).some(isHidden),
       );
-      return frames ? claimAll(frames, rememberChosen) : null;
+      if (!frames) return null;
+      return claimAll(frames, async (file) => ({
+        ...(await rememberChosen(file)),
+        folder: file.webkitRelativePath.replace(/\/[^/]*$/, ''),
+      }));
     }
     const folder = await unlessDismissed(showDirectoryPicker());
     if (!folder) return null;
     return claimAll(
       await fitsHandlesIn(folder).catch(rethrowAsFault),
-      rememberHandle,
+      async ({ handle, folder }) => ({
+        ...(await rememberHandle(handle)),
+        folder,
+      }),
     );
   },
 

@@ -45,6 +45,13 @@ const fileRecord = z.object({
   /** As the header has it. Cards would fill Android's storage, so they are read when shown. */
   info: frameInfo,
   patternByHand: z.enum([...BAYER_PATTERNS, 'mono']).nullable(),
+  rejected: z.boolean().default(false),
+  /** Its path from the folder that was picked, that one included. Null for a file picked by itself. */
+  folder: maybeText.default(null),
+  /** Tells this frame from any other, wherever it lies. Null until a format-1 record's file is read again. */
+  fingerprint: maybeText.default(null),
+  /** Why it is stale: its place now holds something else. */
+  replaced: z.boolean().default(false),
 });
 
 export type FileRecord = z.infer<typeof fileRecord>;

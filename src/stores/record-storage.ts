@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { PersistStorage } from 'zustand/middleware';
 
 /** Raise it only with a migration in `readRecord`, and keep the old fixture. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const SET_ASIDE = 'unreadable:';
 
 export interface Records<T> {
@@ -28,7 +28,10 @@ const readRecord = <T>(schema: ZodType<T>, text: string): T | undefined => {
       version: unknown;
       record: unknown;
     };
-    return version === FORMAT_VERSION ? schema.parse(record) : undefined;
+    // Format 2 only adds fields, and their schemas' defaults fill them in.
+    return version === 1 || version === FORMAT_VERSION
+      ? schema.parse(record)
+      : undefined;
   } catch {
     return undefined;
   }

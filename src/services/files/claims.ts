@@ -5,7 +5,7 @@ export class Claims {
   private recorded: FileLocation[] = [];
   private readonly unrecorded = new Map<string, FileLocation>();
 
-  add(location: FileLocation): FileLocation {
+  add<T extends FileLocation>(location: T): T {
     this.unrecorded.set(location.uri, location);
     return location;
   }

@@ -33,7 +33,7 @@ const withPaddedNumbers = (name: string): string =>
   name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 
 /** Frame 2 before frame 10: dialogs and folders list files in no set order. */
-export const inNameOrder = (locations: FileLocation[]): FileLocation[] =>
+export const inNameOrder = <T extends FileLocation>(locations: T[]): T[] =>
   locations
     .map((location) => ({
       location,

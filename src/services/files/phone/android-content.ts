@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { Fault, isFault, toFault } from '@/fits/fault';
 import type { ByteSource } from '@/fits/file';
-import type { FileLocation } from '@/services/file-access';
+import type { FileLocation, FoundFile } from '@/services/file-access';
 import { isFitsName, isHidden } from '@/services/files/names';
 
 import type { AndroidModule, ContentRow } from './device-module';
@@ -81,26 +81,31 @@ export const describeContent = async (uri: string): Promise<FileLocation> => {
 export const fitsFilesIn = (
   module: AndroidModule,
   tree: string,
-): Promise<FileLocation[]> => {
+): Promise<FoundFile[]> => {
   const [, provider, rootId = ''] =
     /^(content:\/\/[^/]+)\/tree\/([^/]+)/.exec(tree) ?? [];
-  const walk = async (folderId: string): Promise<FileLocation[]> => {
-    const found: FileLocation[] = [];
+  const found: FoundFile[] = [];
+  const walk = async (folderId: string, folder: string): Promise<void> => {
     for (const row of await module.query(
       `${tree}/document/${folderId}/children`,
     )) {
       const id = encodeURIComponent(row.id ?? '');
       const name = row.name ?? '';
       if (row.mimeType === FOLDER_MIME_TYPE) {
-        if (!isHidden(name)) found.push(...(await walk(id)));
+        if (!isHidden(name)) await walk(id, `${folder}/${name}`);
       } else if (isFitsName(name)) {
         found.push({
           ...locateContent(`${provider}/document/${id}`, row),
           bookmark: tree,
+          folder,
         });
       }
     }
-    return found;
   };
-  return walk(rootId).catch((error) => Promise.reject(contentFault(error)));
+  return describeContent(`${tree}/document/${rootId}`)
+    .then(({ displayName }) => walk(rootId, displayName))
+    .then(
+      () => found,
+      (error) => Promise.reject(contentFault(error)),
+    );
 };

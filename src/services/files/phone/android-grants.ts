@@ -42,9 +42,9 @@ const takeGrants = async (wanted: Set<string>): Promise<Set<string>> => {
 };
 
 /** Makes access last where it can. The rest stay readable until the app closes. */
-export const hold = (
-  picked: FileLocation[],
-): Promise<{ locations: FileLocation[]; isLasting: boolean }> =>
+export const hold = <T extends FileLocation>(
+  picked: T[],
+): Promise<{ locations: T[]; isLasting: boolean }> =>
   inTurn(async () => {
     const held = await takeGrants(new Set(picked.map(grantFor)));
     const lasts = (location: FileLocation): boolean =>

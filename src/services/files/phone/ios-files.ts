@@ -8,7 +8,7 @@ import {
 import { Directory, File } from 'expo-file-system';
 
 import { Fault } from '@/fits/fault';
-import type { FileLocation } from '@/services/file-access';
+import type { FileLocation, FoundFile } from '@/services/file-access';
 import { FITS_EXTENSIONS, isFitsName, isHidden } from '@/services/files/names';
 
 import type { IosModule } from './device-module';
@@ -50,29 +50,27 @@ const closePicks = async (picked: Picked[]): Promise<void> => {
   );
 };
 
-const fitsFilesIn = async (
-  directory: Directory,
-  bookmark: string | undefined,
-  path = '',
-): Promise<FileLocation[]> => {
-  // Listing blocks the thread, so let the screen draw between folders.
-  await new Promise((resolve) => setTimeout(resolve));
-  const found: FileLocation[] = [];
-  for (const entry of directory.list()) {
-    const { name } = entry;
-    if (entry instanceof File) {
-      if (!isFitsName(name)) continue;
-      found.push(
-        locate(
-          entry.uri,
-          bookmark ? childBookmark(bookmark, path + name) : null,
-          entry.size,
-        ),
-      );
-    } else if (!isHidden(name)) {
-      found.push(...(await fitsFilesIn(entry, bookmark, `${path}${name}/`)));
+const fitsFilesIn = async ({ uri, bookmark }: Picked): Promise<FoundFile[]> => {
+  const root = nameIn(uri.replace(/\/$/, ''));
+  const found: FoundFile[] = [];
+  const walk = async (directory: Directory, path: string[]): Promise<void> => {
+    // Listing blocks the thread, so let the screen draw between folders.
+    await new Promise((resolve) => setTimeout(resolve));
+    const folder = [root, ...path].join('/');
+    for (const entry of directory.list()) {
+      const inner = [...path, entry.name];
+      if (entry instanceof File) {
+        if (!isFitsName(entry.name)) continue;
+        const child = bookmark
+          ? childBookmark(bookmark, inner.join('/'))
+          : null;
+        found.push({ ...locate(entry.uri, child, entry.size), folder });
+      } else if (!isHidden(entry.name)) {
+        await walk(entry, inner);
+      }
     }
-  }
+  };
+  await walk(new Directory(uri), []);
   return found;
 };
 
@@ -107,7 +105,7 @@ export const iosFiles: UserFiles = {
     );
     if (!folder) return null;
     try {
-      return await fitsFilesIn(new Directory(folder.uri), folder.bookmark);
+      return await fitsFilesIn(folder);
     } catch {
       throw new Fault('denied');
     } finally {

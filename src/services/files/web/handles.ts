@@ -67,15 +67,21 @@ export const forgetUnusedHandles = async (): Promise<void> => {
   );
 };
 
+interface FoundHandle {
+  handle: FileSystemFileHandle;
+  folder: string;
+}
+
 export const fitsHandlesIn = async (
-  folder: FileSystemDirectoryHandle,
-): Promise<FileSystemFileHandle[]> => {
-  const found: FileSystemFileHandle[] = [];
-  for await (const entry of folder.values()) {
+  directory: FileSystemDirectoryHandle,
+  folder = directory.name,
+  found: FoundHandle[] = [],
+): Promise<FoundHandle[]> => {
+  for await (const entry of directory.values()) {
     if (entry.kind === 'file') {
-      if (isFitsName(entry.name)) found.push(entry);
+      if (isFitsName(entry.name)) found.push({ handle: entry, folder });
     } else if (!isHidden(entry.name)) {
-      found.push(...(await fitsHandlesIn(entry)));
+      await fitsHandlesIn(entry, `${folder}/${entry.name}`, found);
     }
   }
   return found;
