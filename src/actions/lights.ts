@@ -1,7 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
-import { sameWords } from '@/imaging/matching/traits';
+import { sameWords } from '@/imaging/matching/settings';
 import type { FileRecord } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/projects.store';

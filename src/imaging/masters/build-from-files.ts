@@ -39,18 +39,18 @@ export const buildMasterFromFiles = async (
   if (bias && recipe.type !== 'flat') {
     throw new Fault('bad-input', { key: 'checks.biasForFlatsOnly' });
   }
-  const candidates = await profileFiles(
+  const checked = await profileFiles(
     files,
     partOfJob(job, 0, CHECKS_SHARE_OF_TIME),
   );
   const { verdicts, subtraction, warnings } = await reviewSet(
     recipe.type,
-    candidates,
+    checked,
     bias && (await inspectFrame(bias)),
     job,
   );
   const kept = verdicts.map(isKeptByDefault);
-  const frames = candidates.filter((_, n) => kept[n]).filter(isProfile);
+  const frames = checked.filter((_, n) => kept[n]).filter(isProfile);
   const excluded = files
     .map((file, n) => ({ file, reason: verdicts[n]!.reason }))
     .filter((_, n) => !kept[n]);

@@ -1,5 +1,7 @@
 import type { FrameInfo, FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES, timeOf } from '@/fits/frame-info';
+import { sizeText } from '@/imaging/basics/wording';
+import { settingsOf } from '@/imaging/matching/settings';
 import { EXPOSURE_TOLERANCE } from '@/imaging/matching/tolerances';
 
 const SESSION_GAP_MS = 12 * 3_600_000;
@@ -10,21 +12,18 @@ interface Described {
   info: FrameInfo;
 }
 
+// Exposures are near one another, not equal, so they are cut apart below.
 const keyOf = ({ info }: Described): string =>
   JSON.stringify([
     info.imageType,
-    info.width,
-    info.height,
-    info.channels,
-    info.gain,
-    info.offset,
-    info.binning,
-    info.bayerPattern,
-    // A filter wheel stays wherever it was while bias and darks are shot.
-    info.imageType === 'bias' || info.imageType === 'dark'
-      ? null
-      : info.filter?.toLowerCase(),
-  ]);
+    sizeText(info),
+    ...settingsOf(
+      info.imageType === 'light' ? null : info.imageType,
+      'camera',
+      'rowOrder',
+      'exposure',
+    ).map(({ read }) => read(info)),
+  ]).toLowerCase();
 
 interface Split {
   types: (FrameType | null)[];

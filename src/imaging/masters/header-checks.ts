@@ -1,15 +1,13 @@
-import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
+import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
-import {
-  sameExposure,
-  WARMTH_TOLERANCE_C,
-} from '@/imaging/matching/tolerances';
+import { settingsOf } from '@/imaging/matching/settings';
+import { WARMTH_TOLERANCE_C } from '@/imaging/matching/tolerances';
 
 import type { Profile } from './profile';
-import type { Check, Finding } from './verdict';
+import type { Check } from './verdict';
 import { verdictOf } from './verdict';
 
 export const typeName = (type: FrameType): Phrase => ({
@@ -48,45 +46,17 @@ export const combinedCheck: Check = (set) => {
   );
 };
 
-const againstMajority =
-  <T extends string | number>(
-    finding: Finding,
-    read: (info: FrameInfo) => T | null,
-    agree: (value: T, reference: T) => boolean = (a, b) => a === b,
-  ): Check =>
-  (set) => {
+/** Each setting that the type depends on is held against the majority's. */
+export const settingChecks = (type: MasterType): Check[] =>
+  settingsOf(type, 'camera').map(({ name, read, agree }) => (set) => {
     const values = set.map(({ frame }) => read(frame.info));
     const usual = majorityOf(values, agree);
     return values.map((found) =>
       found === null || usual === null || agree(found, usual)
         ? null
-        : verdictOf(finding, { found, usual }),
+        : verdictOf(name, { found, usual }),
     );
-  };
-
-const CAMERA_CHECKS = [
-  againstMajority('gain', (info) => info.gain),
-  againstMajority('offset', (info) => info.offset),
-  againstMajority('binning', (info) => info.binning),
-  againstMajority('rowOrder', (info) => info.rowOrder),
-  againstMajority('pattern', (info) => info.bayerPattern),
-];
-
-export const HEADER_CHECKS: Record<MasterType, Check[]> = {
-  bias: CAMERA_CHECKS,
-  dark: [
-    ...CAMERA_CHECKS,
-    againstMajority('exposure', (info) => info.exposureSec, sameExposure),
-  ],
-  flat: [
-    ...CAMERA_CHECKS,
-    againstMajority(
-      'filter',
-      (info) => info.filter,
-      (a, b) => a.toLowerCase() === b.toLowerCase(),
-    ),
-  ],
-};
+  });
 
 export const warmthNote: Check = (set) => {
   const temperatures = set.map(({ frame }) => frame.info.ccdTempC ?? NaN);

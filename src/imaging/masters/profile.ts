@@ -33,8 +33,8 @@ interface UnreadableFrame {
 
 export type CheckedFile = Profile | UnreadableFrame;
 
-export const isProfile = (candidate: CheckedFile): candidate is Profile =>
-  'frame' in candidate;
+export const isProfile = (file: CheckedFile): file is Profile =>
+  'frame' in file;
 
 export const profileFrame = async (frame: Frame): Promise<Profile> => {
   const sample = await sampleFrame(frame);
@@ -69,24 +69,24 @@ export const checkFrameCount = (frames: number): void => {
   if (fault) throw fault;
 };
 
-/** One candidate a file, in order. A file that cannot be read spoils no other. */
+/** One result a file, in order. A file that cannot be read spoils no other. */
 export const profileFiles = async (
   files: readonly FrameFile[],
   job: Job,
 ): Promise<CheckedFile[]> => {
   checkFrameCount(files.length);
-  const candidates: CheckedFile[] = [];
+  const checked: CheckedFile[] = [];
   for (const file of files) {
     await job.checkpoint();
     try {
-      candidates.push(await profileFrame(await inspectFrame(file)));
+      checked.push(await profileFrame(await inspectFrame(file)));
     } catch (error) {
       if (!isFault(error)) throw error;
-      candidates.push({ cause: error.phrase });
+      checked.push({ cause: error.phrase });
     }
-    const done = candidates.length;
+    const done = checked.length;
     const total = files.length;
     job.report({ stage: 'checking', done, total, fraction: done / total });
   }
-  return candidates;
+  return checked;
 };

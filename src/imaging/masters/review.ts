@@ -14,7 +14,7 @@ import {
 } from './flat-checks';
 import {
   combinedCheck,
-  HEADER_CHECKS,
+  settingChecks,
   typeCheck,
   typeName,
   warmthNote,
@@ -29,7 +29,7 @@ import type { Check, Verdict } from './verdict';
 import { verdictOf } from './verdict';
 
 export interface Review {
-  /** One for each candidate, in order. */
+  /** One for each file, in order. */
   verdicts: Verdict[];
   /** The camera's ceiling, for flats. */
   fullScale: number | null;
@@ -76,16 +76,16 @@ export const alikeFrames = (
       twiceCheck,
       typeCheck(type),
       combinedCheck,
-      ...HEADER_CHECKS[type],
+      ...settingChecks(type),
     ],
     found,
   );
 };
 
 /** The master type that most headers state. */
-export const statedType = (candidates: CheckedFile[]): MasterType | null =>
+export const statedType = (checked: CheckedFile[]): MasterType | null =>
   majorityOf(
-    candidates
+    checked
       .filter(isProfile)
       .map(
         ({ frame }) =>
@@ -96,12 +96,12 @@ export const statedType = (candidates: CheckedFile[]): MasterType | null =>
 /** Judges frames for a master. Throws when `bias`, which only flats take, does not fit them. */
 export const reviewSet = async (
   type: MasterType,
-  candidates: CheckedFile[],
+  checked: CheckedFile[],
   bias: Frame | null,
   job: Job,
 ): Promise<Review> => {
   const found = new Map<CheckedFile, Verdict>();
-  const alike = alikeFrames(type, candidates.filter(isProfile), found);
+  const alike = alikeFrames(type, checked.filter(isProfile), found);
   const review: Review = {
     verdicts: [],
     fullScale: null,
@@ -138,10 +138,10 @@ export const reviewSet = async (
   const warning = warnOfSetType(type, alike);
   if (warning) review.warnings.unshift(warning);
 
-  review.verdicts = candidates.map((candidate) =>
-    isProfile(candidate)
-      ? (found.get(candidate) ?? verdictOf('good'))
-      : verdictOf('unreadable', { cause: candidate.cause }),
+  review.verdicts = checked.map((file) =>
+    isProfile(file)
+      ? (found.get(file) ?? verdictOf('good'))
+      : verdictOf('unreadable', { cause: file.cause }),
   );
   return review;
 };

@@ -4,7 +4,7 @@ import type { Phrase } from '@/i18n/phrase';
 import { masterName } from '@/imaging/basics/wording';
 
 import type { Target, TraitMatch } from './traits';
-import { TRAITS } from './traits';
+import { compareTraits } from './traits';
 
 /** Best first. Only a master of another size cannot be used. */
 export const FITS = ['full', 'unknown', 'differs', 'other-size'] as const;
@@ -36,7 +36,7 @@ export const matchMaster = (
       reasons: [{ key: 'matching.otherSize' }],
       traits: [],
     };
-  const traits = TRAITS[type].flatMap((trait) => trait(master, target) ?? []);
+  const traits = compareTraits(type, master, target);
   const differences = reasonsOf(traits, 'differs');
   const reasons = [...differences, ...reasonsOf(traits, 'unknown')];
   if (reasons.length === 0)

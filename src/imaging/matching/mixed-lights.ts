@@ -1,8 +1,8 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 
+import { sameWords, showSeconds } from './settings';
 import { sameExposure } from './tolerances';
-import { sameWords, showSeconds } from './traits';
 
 const MOST_NAMED = 4;
 

@@ -2,7 +2,8 @@ import type { FrameInfo, MasterType } from '@/fits/frame-info';
 
 import type { Match } from './match';
 import { FITS, matchMaster } from './match';
-import type { Target, TraitName } from './traits';
+import type { Target } from './traits';
+import { HARM } from './traits';
 
 export interface MasterHeader {
   type: MasterType;
@@ -10,18 +11,6 @@ export interface MasterHeader {
 }
 
 export type Ranked<T> = Match & { master: T };
-
-// Each outweighs all those below it together.
-const HARM: Record<TraitName, number> = {
-  camera: 64,
-  binning: 32,
-  filter: 16,
-  exposure: 16,
-  date: 8,
-  gain: 4,
-  offset: 2,
-  temperature: 1,
-};
 
 const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 

@@ -5,7 +5,9 @@ import { majorityOf } from '@/imaging/basics/majority';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 
-import { sameExposure, WARMTH_TOLERANCE_C } from './tolerances';
+import type { Setting } from './settings';
+import { settingsOf } from './settings';
+import { WARMTH_TOLERANCE_C } from './tolerances';
 
 /** The frames that a master is for: lights or, for a flat's bias, flats. */
 export interface Target {
@@ -14,15 +16,19 @@ export interface Target {
   frames: readonly FrameInfo[];
 }
 
-export type TraitName =
-  | 'camera'
-  | 'binning'
-  | 'filter'
-  | 'exposure'
-  | 'gain'
-  | 'offset'
-  | 'temperature'
-  | 'date';
+/** Each outweighs all those below it together. */
+export const HARM = {
+  camera: 64,
+  binning: 32,
+  filter: 16,
+  exposure: 16,
+  date: 8,
+  gain: 4,
+  offset: 2,
+  temperature: 1,
+};
+
+export type TraitName = keyof typeof HARM;
 
 export interface TraitMatch {
   trait: TraitName;
@@ -61,20 +67,14 @@ const stated = <T>(
   read: (info: FrameInfo) => T | null,
 ): T[] => frames.map(read).filter((value) => value !== null);
 
-export const showSeconds = (seconds: number): string =>
-  `${Number(seconds.toPrecision(4))} s`;
-
-export const sameWords = (a: string, b: string): boolean =>
-  a.trim().toLowerCase() === b.trim().toLowerCase();
-
 /** A setting has to agree with every frame, since the master comes off them all. */
 const setting =
-  <T extends string | number>(
-    trait: Exclude<TraitName, 'temperature' | 'date'>,
-    read: (info: FrameInfo) => T | null,
-    agree: (own: T, wanted: T) => boolean = Object.is,
-    show: (value: T) => string = String,
-  ): Trait =>
+  ({
+    name: trait,
+    read,
+    agree,
+    show,
+  }: Setting<Exclude<TraitName, 'temperature' | 'date'>>): Trait =>
   (master, target) => {
     const values = stated(target, read);
     const own = read(master);
@@ -139,28 +139,19 @@ const date: Trait = (master, target) => {
   );
 };
 
-const CAMERA = [
-  setting('camera', (info) => info.camera, sameWords),
-  setting('binning', (info) => info.binning),
-];
-const READOUT = [
-  setting('gain', (info) => info.gain),
-  setting('offset', (info) => info.offset),
-];
-
-/** What each type has to share with its target, the most harmful difference first. */
-export const TRAITS: Record<MasterType, Trait[]> = {
-  bias: [...CAMERA, ...READOUT],
-  dark: [
-    ...CAMERA,
-    setting('exposure', (info) => info.exposureSec, sameExposure, showSeconds),
-    ...READOUT,
-    temperature,
-  ],
-  flat: [
-    ...CAMERA,
-    setting('filter', (info) => info.filter, sameWords),
-    date,
-    ...READOUT,
-  ],
+const CONDITIONS: Record<MasterType, Trait[]> = {
+  bias: [],
+  dark: [temperature],
+  flat: [date],
 };
+
+/** How a master compares with its target, the most harmful trait first. */
+export const compareTraits = (
+  type: MasterType,
+  master: FrameInfo,
+  target: Target,
+): TraitMatch[] =>
+  // Calibration turns a master's rows, and with them its pattern, to suit.
+  [...settingsOf(type, 'rowOrder', 'pattern').map(setting), ...CONDITIONS[type]]
+    .flatMap((trait) => trait(master, target) ?? [])
+    .sort((a, b) => HARM[b.trait] - HARM[a.trait]);

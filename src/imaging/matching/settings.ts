@@ -1,0 +1,70 @@
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+
+import { sameExposure } from './tolerances';
+
+export type SettingValue = string | number;
+
+/** Something set for a shot, on which frames have to agree. */
+export interface Setting<Name extends string = string> {
+  name: Name;
+  /** The masters that depend on it. */
+  types: readonly MasterType[];
+  read(info: FrameInfo): SettingValue | null;
+  agree(value: SettingValue, reference: SettingValue): boolean;
+  /** A value with its unit. */
+  show(value: SettingValue): string;
+}
+
+export const showSeconds = (seconds: number): string =>
+  `${Number(seconds.toPrecision(4))} s`;
+
+export const sameWords = (a: string, b: string): boolean =>
+  a.trim().toLowerCase() === b.trim().toLowerCase();
+
+const setting = <Name extends string, T extends SettingValue>(
+  name: Name,
+  read: (info: FrameInfo) => T | null,
+  {
+    types = MASTER_TYPES,
+    agree = Object.is,
+    show = String,
+  }: {
+    types?: readonly MasterType[];
+    agree?: (value: T, reference: T) => boolean;
+    show?: (value: T) => string;
+  } = {},
+): Setting<Name> => ({ name, types, read, agree, show });
+
+/** Every header that has to agree: within a set, and between a master and its lights. */
+const SETTINGS = [
+  setting('camera', (info) => info.camera, { agree: sameWords }),
+  setting('gain', (info) => info.gain),
+  setting('offset', (info) => info.offset),
+  setting('binning', (info) => info.binning),
+  setting('rowOrder', (info) => info.rowOrder),
+  setting('pattern', (info) => info.bayerPattern),
+  setting('exposure', (info) => info.exposureSec, {
+    types: ['dark'],
+    agree: sameExposure,
+    show: showSeconds,
+  }),
+  // A filter wheel stays wherever it was while bias and darks are shot.
+  setting('filter', (info) => info.filter, {
+    types: ['flat'],
+    agree: sameWords,
+  }),
+];
+
+export type SettingName = (typeof SETTINGS)[number]['name'];
+
+/** The settings that a master of this type depends on, or a light on (null), less those named. */
+export const settingsOf = <Spared extends SettingName = never>(
+  type: MasterType | null,
+  ...spared: Spared[]
+): Setting<Exclude<SettingName, Spared>>[] =>
+  SETTINGS.filter(
+    ({ name, types }) =>
+      (type === null || types.includes(type)) &&
+      !spared.some((other) => other === name),
+  ) as Setting<Exclude<SettingName, Spared>>[];
