@@ -3,22 +3,72 @@ import type { Frame } from '@/fits/frame';
 /** Flat pixels below this share of the mean count as 1. */
 export const FLAT_FLOOR = 0.01;
 
-export interface SubtractedMaster {
-  frame: Frame;
-  /** Brings the master to the units of the frames. */
+export interface SubtractedMaster<Pixels = Frame> {
+  frame: Pixels;
+  /** Brings the master to the units of what it comes off. */
   scale: number;
 }
 
-export interface AppliedFlat {
-  frame: Frame;
-  /** What the flat is divided by, by `cellAt`. The four cells differ only for a mosaic. */
+export interface AppliedFlat<Pixels = Frame> {
+  frame: Pixels;
+  /** A bias that the flat still holds. */
+  subtract?: SubtractedMaster<Pixels>[];
+  /** What the flat, less that bias, is divided by, by `cellAt`. The four cells differ only for a mosaic. */
   cellMeans: number[];
 }
 
-/** calibrated = (frame − Σ subtract) / flat. Each master reads the same way up as the frames. */
-export interface Calibration {
-  subtract: SubtractedMaster[];
-  flat: AppliedFlat | null;
+/**
+ * calibrated = (frame − Σ subtract − (DarkFit.scale − 1) × Σ darkCurrent) / flat.
+ * Each master reads the same way up as the frames.
+ */
+export interface Calibration<Pixels = Frame> {
+  subtract: SubtractedMaster<Pixels>[];
+  flat: AppliedFlat<Pixels> | null;
+  /** The dark less its bias, where a light needs it scaled. */
+  darkCurrent?: SubtractedMaster<Pixels>[];
+  /** The dark's hot pixels, where a light needs them mended: `(plane × height + y) × width + x`, ascending. */
+  hotPixels?: Uint32Array;
 }
 
 export const NO_CALIBRATION: Calibration = { subtract: [], flat: null };
+
+/** How the dark is made to fit one light. */
+export interface DarkFit {
+  /** Of the dark's current. */
+  scale: number;
+  /** The dark's hot pixels are taken from their neighbours. */
+  mend: boolean;
+}
+
+export const DARK_AS_IT_IS: DarkFit = { scale: 1, mend: false };
+
+/** The same formula on other pixels. `take` is called once for each frame, however often it takes part. */
+export const mapMasters = <From, To>(
+  { subtract, flat, darkCurrent }: Calibration<From>,
+  take: (frame: From) => To,
+): Calibration<To> => {
+  const taken = new Map<From, To>();
+  const once = (frame: From): To => {
+    if (!taken.has(frame)) taken.set(frame, take(frame));
+    return taken.get(frame)!;
+  };
+  const all = (
+    masters: SubtractedMaster<From>[] = [],
+  ): SubtractedMaster<To>[] =>
+    masters.map(({ frame, scale }) => ({ frame: once(frame), scale }));
+  return {
+    subtract: all(subtract),
+    darkCurrent: all(darkCurrent),
+    flat: flat && {
+      frame: once(flat.frame),
+      subtract: all(flat.subtract),
+      cellMeans: [...flat.cellMeans],
+    },
+  };
+};
+
+export const masterFramesOf = (calibration: Calibration): Frame[] => {
+  const frames: Frame[] = [];
+  mapMasters(calibration, (frame) => frames.push(frame));
+  return frames;
+};
