@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { joinFacts } from '@/helpers/format';
 
+import { FileName } from './FileName';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
@@ -45,14 +46,7 @@ export const RowCard = ({
       {picture}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Words
-            kind="strong"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            className="flex-1"
-          >
-            {title}
-          </Words>
+          <FileName name={title} className="flex-1" />
           {chip}
         </View>
         {!!detail && (
