@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { CURVES, LINEAR_MIDTONES } from '@/imaging/preview/stretch';
+
 import { createRecordStore } from './record-store';
 
 const viewRecord = z.object({
@@ -7,7 +9,9 @@ const viewRecord = z.object({
   id: z.string(),
   black: z.number(),
   highlight: z.number(),
+  curve: z.enum(CURVES).default('gamma'),
   gamma: z.number(),
+  midtones: z.number().default(LINEAR_MIDTONES),
   wbR: z.number(),
   wbG: z.number(),
   wbB: z.number(),

@@ -19,15 +19,16 @@ const describe = async (frame: OpenFrame): Promise<object> => {
   const job = createJob();
   const { channels } = await readQuickPreview(frame, job);
   const { range, clipping } = await readFullPreview(frame, job);
+  const { curve, midtones, ...auto } = autoStretch(
+    measureForStretch(channels, scaleOf(range)),
+    AUTO_TARGET.initial,
+  );
   return {
     ...frame.info,
     ...range,
     medians: channels.map(medianOf),
     clipping,
-    auto: autoStretch(
-      measureForStretch(channels, scaleOf(range)),
-      AUTO_TARGET.initial,
-    ),
+    auto,
     headerCards: frame.cards.map(({ kind, ...card }) => card),
   };
 };

@@ -1,9 +1,16 @@
 import type { FrameInfo } from '@/fits/frame-info';
+import { SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 
 import type { Distribution } from './distribution';
 import { countBelow, medianOf, quantile, sampleCount } from './distribution';
 import type { Range } from './picture';
-import type { ChannelScale, Levels, Stretch, WhiteBalance } from './stretch';
+import type {
+  ChannelScale,
+  Curve,
+  Levels,
+  Stretch,
+  WhiteBalance,
+} from './stretch';
 import {
   channelScales,
   clamp,
@@ -11,6 +18,8 @@ import {
   GAMMA,
   LEAST_WINDOW,
   levelsOf,
+  MIDTONES,
+  midtonesCurve,
   NO_BALANCE,
   plainStretch,
   scaleOf,
@@ -119,15 +128,16 @@ export const measureForStretch = (
   };
 };
 
-/** The stretch that shows a neutral sky at the brightness `target`. */
-export const autoStretch = (
-  sky: StretchStatistics,
-  target: number,
-): Stretch => {
-  const { balance, median, spread, brightest } = sky;
-  // With no spread, black would fall on the median itself.
-  let black = spread > 0 ? median - BLACK_MADS * spread : 0;
-  black = clamp(black, 0, 1 - LEAST_WINDOW);
+// With no spread, black would fall on the median itself.
+const blackUnder = (
+  { median, spread }: StretchStatistics,
+  mads: number,
+): number =>
+  spread > 0 ? clamp(median - mads * spread, 0, 1 - LEAST_WINDOW) : 0;
+
+const autoGamma = (sky: StretchStatistics, target: number): Stretch => {
+  const { balance, median, brightest } = sky;
+  let black = blackUnder(sky, BLACK_MADS);
   const within = (level: number): number =>
     clamp(level, black + LEAST_WINDOW, 1);
   let highlight = within(brightest);
@@ -144,8 +154,27 @@ export const autoStretch = (
   // The highlight cannot pass 1, so a sky just below it is dimmed from the other end.
   if (wanted > 1)
     black = clamp((median - share) / (1 - share), black, 1 - LEAST_WINDOW);
-  return { black, highlight, gamma, ...balance };
+  return { ...plainStretch(gamma), black, highlight, ...balance };
 };
+
+const autoMidtones = (sky: StretchStatistics, target: number): Stretch => {
+  const plain = { ...plainStretch(1, 'midtones'), ...sky.balance };
+  const black = blackUnder(sky, BLACK_MADS * SIGMA_PER_MAD);
+  if (sky.median <= black || sky.median >= 1) return plain;
+  const midtones = midtonesCurve((sky.median - black) / (1 - black), target);
+  return {
+    ...plain,
+    black,
+    midtones: clamp(midtones, MIDTONES.min, MIDTONES.max),
+  };
+};
+
+/** The stretch that shows a neutral sky at the brightness `target`. */
+export const autoStretch = (
+  sky: StretchStatistics,
+  target: number,
+  curve: Curve = 'gamma',
+): Stretch => (curve === 'gamma' ? autoGamma : autoMidtones)(sky, target);
 
 /** For a picture with no controls. A flat has no sky, and stretched like one it would dazzle. */
 export const autoLevels = (

@@ -17,6 +17,8 @@ interface QuickPreview {
   channels: Distribution[];
   /** Of the samples taken; the frame's own may be wider. */
   range: Range;
+  /** Some pixels were stepped over, so its medians are estimates. */
+  isSampled: boolean;
 }
 
 /** What only every pixel tells. */
@@ -48,6 +50,7 @@ export const readQuickPreview = async (
     channels: await measureChannels(picture, job),
     texture: await packTexture(picture, job),
     range: picture.range,
+    isSampled: picture.step > 1,
   };
 };
 

@@ -8,18 +8,30 @@ export interface WhiteBalance {
   fromZero: boolean;
 }
 
-/** v = clamp((x·gain − black) / (highlight − black)), shown as v^(1/gamma); x is 0–1 over the frame's range. */
+export const CURVES = ['gamma', 'midtones'] as const;
+export type Curve = (typeof CURVES)[number];
+
+/** v = clamp((x·gain − black) / (highlight − black)), shown through `curve`; x is 0–1 over the frame's range. */
 export interface Stretch extends WhiteBalance {
   black: number;
   highlight: number;
+  curve: Curve;
+  /** The gamma curve shows v as v^(1/gamma). */
   gamma: number;
+  /** The v that the midtones curve shows at half brightness. */
+  midtones: number;
 }
 
-export type StretchKey = Exclude<keyof Stretch, 'fromZero'>;
+export type StretchKey = Exclude<
+  keyof Stretch,
+  'fromZero' | 'curve' | 'midtones'
+>;
 
 const GAIN_KEYS = ['wbR', 'wbG', 'wbB'] as const;
 
 export const GAMMA = { min: 0.2, max: 5 } as const;
+export const MIDTONES = { min: 0.00001, max: 0.99 } as const;
+export const LINEAR_MIDTONES = 0.5;
 export const GAIN = { min: 0.25, max: 4 } as const;
 /** The highlight stays more than 0.001 above black, also at six decimals. */
 export const LEAST_WINDOW = 0.001001;
@@ -34,17 +46,26 @@ export const NO_BALANCE: WhiteBalance = {
   fromZero: false,
 };
 
-export const plainStretch = (gamma: number): Stretch => ({
+/** The midtones transfer function of desktop programs. Swapping `midtones` and the result solves for it. */
+export const midtonesCurve = (v: number, midtones: number): number =>
+  ((midtones - 1) * v) / ((2 * midtones - 1) * v - midtones);
+
+export const plainStretch = (
+  gamma: number,
+  curve: Curve = 'gamma',
+): Stretch => ({
   black: 0,
   highlight: 1,
+  curve,
   gamma,
+  midtones: LINEAR_MIDTONES,
   ...NO_BALANCE,
 });
 
 /** Sets one value within its limits. Black and highlight push each other along. */
 export const adjustStretch = (
   stretch: Stretch,
-  key: StretchKey,
+  key: StretchKey | 'midtones',
   value: number,
 ): Stretch => {
   if (key === 'black') {
@@ -57,7 +78,8 @@ export const adjustStretch = (
     const black = clamp(stretch.black, 0, highlight - LEAST_WINDOW);
     return { ...stretch, black, highlight };
   }
-  const { min, max } = key === 'gamma' ? GAMMA : GAIN;
+  const { min, max } =
+    key === 'gamma' ? GAMMA : key === 'midtones' ? MIDTONES : GAIN;
   return { ...stretch, [key]: clamp(value, min, max) };
 };
 
@@ -95,8 +117,16 @@ export const channelScales = (
   }));
 };
 
-/** A stretch in physical values, which hold whatever the range: what each channel shows as black and as white. */
-export type Levels = { blacks: number[]; whites: number[]; gamma: number };
+/**
+ * A stretch in physical values, which hold whatever the range: what each channel
+ * shows as black and as white. The curve not in use is straight, so both can be applied.
+ */
+export type Levels = {
+  blacks: number[];
+  whites: number[];
+  gamma: number;
+  midtones: number;
+};
 
 export const levelsOf = (
   stretch: Stretch,
@@ -109,8 +139,19 @@ export const levelsOf = (
   return {
     blacks: at(stretch.black),
     whites: at(stretch.highlight),
-    gamma: stretch.gamma,
+    gamma: stretch.curve === 'gamma' ? stretch.gamma : 1,
+    midtones: stretch.curve === 'midtones' ? stretch.midtones : LINEAR_MIDTONES,
   };
+};
+
+/** Black and the highlight in the file's own counts; in colour, those of green. */
+export const countsOf = (
+  stretch: Stretch,
+  scale: Range,
+  channels: number,
+): Record<'black' | 'highlight', number> => {
+  const { blacks, whites } = levelsOf(stretch, scale, channels);
+  return { black: blacks[1]!, highlight: whites[1]! };
 };
 
 /** The stretch over `to` that shows the channels' `medians` as `stretch` does over `from`. The whole range stays whole. */
