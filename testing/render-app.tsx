@@ -6,6 +6,7 @@ import { configure } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { useBuilder } from '@/stores/builder.store';
+import { useJobs } from '@/stores/jobs.store';
 import { useLibrary } from '@/stores/library.store';
 import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
@@ -20,6 +21,7 @@ export const freshInstall = async () => {
   files.reset();
   clearNotice();
   useBuilder.setState(useBuilder.getInitialState());
+  useJobs.setState(useJobs.getInitialState());
   useLibrary.setState(useLibrary.getInitialState());
 };
 

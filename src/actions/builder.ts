@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 
-import { explainFault, isFault } from '@/fits/fault';
 import type { MasterType } from '@/fits/frame-info';
-import type { Job } from '@/imaging/job';
-import { buildMaster } from '@/imaging/masters/build-master';
 import { groupIntoSets } from '@/imaging/masters/frame-sets';
-import { defaultMasterName } from '@/imaging/masters/master-header';
 import { checkFrameCount, profileFiles } from '@/imaging/masters/profile';
 import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
 import type { BuilderFrame, Draft } from '@/stores/builder.store';
 import {
+  BUILDER,
   canBuild,
   EMPTY_DRAFT,
   tickedProfiles,
   useBuilder,
 } from '@/stores/builder.store';
 import type { FileRecord } from '@/stores/files.store';
+import { isWatched, jobOf, useJobs } from '@/stores/jobs.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { showNotice } from '@/stores/notice.store';
 import { currentSettings } from '@/stores/settings.store';
@@ -25,29 +23,12 @@ import { frameFileOf } from './files';
 import type { FrameSource } from './frame-sources';
 import { chooseFrames } from './frame-sources';
 import { forgetFiles } from './housekeeping';
-import { runJob } from './jobs';
+import { attempt, clearFailure, runJob } from './jobs';
 import { chooseMasterFile } from './master-files';
-import { addMaster, unusedMasterName } from './masters';
-import { saveOutput, writeOutput } from './outputs';
+import { makeMaster } from './masters';
+import { saveOutput } from './outputs';
 
 const { getState, setState } = useBuilder;
-
-const reporting = async (work: () => Promise<void>): Promise<void> => {
-  setState({ failure: null });
-  await work().catch((error: unknown) => {
-    if (!isFault(error, 'cancelled'))
-      setState({ failure: explainFault(error) });
-  });
-};
-
-const withProgress = <T>(work: (job: Job) => Promise<T>): Promise<T> => {
-  const controller = new AbortController();
-  const cancel = (): void => controller.abort();
-  return runJob(work, {
-    signal: controller.signal,
-    onStatus: (status) => setState({ running: { status, cancel } }),
-  }).finally(() => setState({ running: null }));
-};
 
 const changeDraft = (change: Partial<Draft>): Promise<void> => {
   setState(change);
@@ -61,6 +42,7 @@ export const clearDraft = async (
   type: MasterType | null = null,
 ): Promise<void> => {
   const ids = filesOf(getState().frames).map(({ id }) => id);
+  clearFailure(BUILDER);
   await changeDraft({ ...EMPTY_DRAFT, type, typeByUser: type !== null });
   await forgetFiles(ids);
 };
@@ -68,7 +50,7 @@ export const clearDraft = async (
 /** An unfinished draft carries on, unless a master of another type is asked for. */
 export const enterBuilder = async (type: MasterType | null): Promise<void> => {
   const draft = getState();
-  if (draft.running) return;
+  if (jobOf(BUILDER)) return;
   if (draft.frames.length === 0 || (type && type !== draft.type))
     await clearDraft(type);
   else await reviewDraft();
@@ -85,7 +67,7 @@ export const chooseBias = (biasId: string | null): Promise<void> =>
   changeDraft({ biasId, biasByUser: true });
 
 export const chooseBiasFile = (): Promise<void> =>
-  reporting(async () => {
+  attempt(BUILDER, async () => {
     const id = await chooseMasterFile('bias', 'dark');
     if (id) await chooseBias(id);
   });
@@ -125,7 +107,7 @@ const checkFiles = async (
 ): Promise<void> => {
   const rows = new Map(getState().frames.map((frame) => [frame.key, frame]));
   checkFrameCount(new Set([...rows.keys(), ...files.map(({ id }) => id)]).size);
-  const candidates = await withProgress((job) =>
+  const candidates = await runJob(BUILDER, (job) =>
     profileFiles(files.map(frameFileOf), job),
   );
   files.forEach((file, index) =>
@@ -143,10 +125,10 @@ const checkFiles = async (
 };
 
 export const addFrames = (source: FrameSource): Promise<void> =>
-  reporting(async () => {
+  attempt(BUILDER, async () => {
     const intake = await chooseFrames(source, getState().type);
     const files = intake && (await takeOneSet(intake.records));
-    if (!files || getState().running) return;
+    if (!files || jobOf(BUILDER)) return;
     await checkFiles(
       files,
       intake.refused.map(({ name, cause }) => ({
@@ -162,7 +144,7 @@ export const addFrames = (source: FrameSource): Promise<void> =>
 export const buildDraft = async (): Promise<void> => {
   const draft = getState();
   const { type, method, review } = draft;
-  if (!type || !canBuild(draft)) return;
+  if (!type || !canBuild(draft) || jobOf(BUILDER)) return;
   const recipe = {
     type,
     method,
@@ -170,20 +152,14 @@ export const buildDraft = async (): Promise<void> => {
     kappa: draft.kappa ?? currentSettings().defaultKappa,
     subtraction: review?.subtraction ?? null,
   };
-  await reporting(async () => {
-    const name = unusedMasterName(defaultMasterName(type, recipe.frames));
-    const { record, result } = await withProgress((job) =>
-      writeOutput(name, 'temporary', job, (sink) =>
-        buildMaster(recipe, sink, job),
-      ),
-    );
-    const builtId = addMaster(record, type, { name, ...result });
+  await attempt(BUILDER, async () => {
+    const builtId = await runJob(BUILDER, (job) => makeMaster(recipe, job));
     setState({ builtId });
-    if (getState().onScreen) router.push(`/master/${builtId}?built=1`);
+    if (isWatched(BUILDER)) router.push(`/master/${builtId}?built=1`);
     else showNotice({ key: 'masters.builder.built' });
   });
   // A frame that has gone then shows as such, and the rest can be built.
-  if (getState().failure)
+  if (useJobs.getState().failures[BUILDER])
     await checkFiles(filesOf(draft.frames)).catch(() => {});
 };
 
@@ -193,8 +169,7 @@ export const saveMaster = async (
   overBuilder: boolean,
 ): Promise<void> => {
   if (!(await saveOutput(fileRefId, name))) return;
-  const { builtId, running } = getState();
-  if (builtId !== id || running) return;
+  if (getState().builtId !== id || jobOf(BUILDER)) return;
   if (overBuilder) router.dismiss(2);
   await clearDraft();
 };

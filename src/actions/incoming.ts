@@ -1,28 +1,28 @@
 import { router } from 'expo-router';
 
-import { explainFault } from '@/fits/fault';
 import { files } from '@/services/files.service';
 import { createTurns } from '@/services/files/in-turn';
 import type { IncomingLink } from '@/services/incoming.service';
 import { listenForLinks } from '@/services/incoming.service';
-import { useLibrary } from '@/stores/library.store';
+import { LIBRARY, useLibrary } from '@/stores/library.store';
 
+import { attempt } from './jobs';
 import { openLocations } from './library';
 
 /** iOS hands several files over one link at a time. */
 const GATHER_MS = 200;
 
 const openLink = async ({ url, isLaunch }: IncomingLink): Promise<void> => {
-  try {
+  let hasNews = true;
+  await attempt(LIBRARY, async () => {
     const locations = await files.receive(url, isLaunch);
-    if (locations.length === 0) return;
-    await openLocations(locations);
-    const isInViewer =
-      locations.length === 1 && useLibrary.getState().problems.length === 0;
-    if (isInViewer) return;
-  } catch (error) {
-    useLibrary.setState({ problems: [{ phrase: explainFault(error) }] });
-  }
+    if (locations.length > 0) await openLocations(locations);
+    hasNews =
+      locations.length === 1
+        ? useLibrary.getState().problems.length > 0
+        : locations.length > 1;
+  });
+  if (!hasNews) return;
   // The new rows, and the reasons for any refusal, are in the Library.
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');

@@ -1,10 +1,10 @@
 import { i18n } from '@/i18n';
 import { fileRecords } from '@/stores/files.store';
+import { useJobs } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/projects.store';
 import { useStorageHealth } from '@/stores/record-storage';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
-import { useStackRun } from '@/stores/stack-run.store';
 import { viewRecords } from '@/stores/views.store';
 
 import { forgetFiles } from './housekeeping';
@@ -19,8 +19,8 @@ const STORES = [
 
 /** Everything that has to be true before the first screen shows. */
 export const launch = async (): Promise<void> => {
-  // Android can rebuild the screens while this runtime, and a stack in it, lives on.
-  if (useStackRun.getState().run) return;
+  // Android can rebuild the screens while this runtime, and a job in it, lives on.
+  if (useJobs.getState().queue.some(({ alongside }) => !alongside)) return;
   useStorageHealth.setState({ unreadable: 0 });
   await Promise.all(STORES.map((store) => store.load()));
   await i18n.changeLanguage(currentSettings().language);

@@ -1,11 +1,11 @@
 import { explainFault } from '@/fits/fault';
-import { createJob } from '@/imaging/job';
+import type { Job } from '@/imaging/job';
 import { planSampleNight } from '@/imaging/simulation/sample-night';
 import type { FileLocation } from '@/services/file-access';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { LibraryProblem } from '@/stores/library.store';
-import { useLibrary } from '@/stores/library.store';
+import { LIBRARY, useLibrary } from '@/stores/library.store';
 import { showNotice } from '@/stores/notice.store';
 
 import {
@@ -16,20 +16,16 @@ import {
 } from './files';
 import { showInViewer } from './frame-list';
 import { pickFrames } from './frame-sources';
+import { attempt, clearFailure, runJob } from './jobs';
 import { writeOutput } from './outputs';
 import { relinkFile, relinkFolder } from './relink';
 
-const setProblems = (problems: LibraryProblem[]): void =>
+const setProblems = (problems: LibraryProblem[]): void => {
+  clearFailure(LIBRARY);
   useLibrary.setState({ problems });
+};
 
 export const clearProblems = (): void => setProblems([]);
-
-const reporting = async (work: () => Promise<void>): Promise<void> => {
-  clearProblems();
-  await work().catch((error: unknown) =>
-    setProblems([{ phrase: explainFault(error) }]),
-  );
-};
 
 const addToRecents = (records: FileRecord[]): void => {
   const lastOpenedAt = new Date().toISOString();
@@ -49,7 +45,7 @@ export const openLocations = async (
 };
 
 export const openFromPicker = (): Promise<void> =>
-  reporting(async () => openLocations(await pickFrames()));
+  attempt(LIBRARY, async () => openLocations(await pickFrames()));
 
 export const openRecent = async (id: string): Promise<void> => {
   const fault = await checkAccess(id);
@@ -68,12 +64,12 @@ export const openRecent = async (id: string): Promise<void> => {
 };
 
 export const relinkRecent = (id: string): Promise<void> =>
-  reporting(async () => {
+  attempt(LIBRARY, async () => {
     if (await relinkFile(id)) await openRecent(id);
   });
 
 export const relinkRecentsInFolder = (): Promise<void> =>
-  reporting(relinkFolder);
+  attempt(LIBRARY, () => relinkFolder().finally(clearProblems));
 
 /** The record stays until the next launch, and after that while a master or project uses it. */
 export const removeFromRecents = ({
@@ -88,26 +84,24 @@ export const removeFromRecents = ({
   );
 };
 
+const writeSampleNight = async (job: Job): Promise<FileRecord[]> => {
+  const night = planSampleNight();
+  const records: FileRecord[] = [];
+  for (const { name, encode } of night) {
+    const { record } = await writeOutput(name, 'kept', job, (sink) =>
+      sink.write(0, encode()),
+    );
+    const [done, total] = [records.push(record), night.length];
+    job.report({ stage: 'reading', done, total, fraction: done / total });
+  }
+  return records;
+};
+
 export const makeSampleFrames = (): Promise<void> =>
-  reporting(async () => {
-    const job = createJob();
-    const records: FileRecord[] = [];
-    useLibrary.setState({ sampleProgress: 0 });
-    try {
-      const night = planSampleNight();
-      for (const { name, encode } of night) {
-        records.push(
-          (
-            await writeOutput(name, 'kept', job, (sink) =>
-              sink.write(0, encode()),
-            )
-          ).record,
-        );
-        useLibrary.setState({ sampleProgress: records.length / night.length });
-      }
-    } finally {
-      useLibrary.setState({ sampleProgress: null });
-    }
+  attempt(LIBRARY, async () => {
+    const records = await runJob(LIBRARY, writeSampleNight, {
+      alongside: true,
+    });
     addToRecents(records);
     await openRecent(records[0]!.id);
   });

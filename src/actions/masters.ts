@@ -4,10 +4,13 @@ import { Fault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import type { JobOptions } from '@/imaging/job';
+import type { Job, JobOptions } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import type { MasterRecipe } from '@/imaging/masters/build-master';
+import { buildMaster } from '@/imaging/masters/build-master';
 import type { MasterFigures } from '@/imaging/masters/figures';
 import { measureMaster } from '@/imaging/masters/figures';
+import { defaultMasterName } from '@/imaging/masters/master-header';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
@@ -17,7 +20,7 @@ import { newId } from '@/stores/record-store';
 
 import { checkAccess, frameFileOf } from './files';
 import { forgetFiles } from './housekeeping';
-import { isUnsaved } from './outputs';
+import { isUnsaved, writeOutput } from './outputs';
 import { relinkFile } from './relink';
 import { emptySlotsOf, projectsUsingMaster } from './slots';
 
@@ -43,11 +46,23 @@ export const addMaster = (
 };
 
 /** `name`, numbered if another master has it. */
-export const unusedMasterName = (name: string): string => {
+const unusedMasterName = (name: string): string => {
   const taken = new Set(masterRecords.all().map((master) => master.name));
   let unused = name;
   for (let n = 2; taken.has(unused); n++) unused = `${name}_${n}`;
   return unused;
+};
+
+/** Builds a master and lists it, unsaved. Resolves to its id. */
+export const makeMaster = async (
+  recipe: MasterRecipe,
+  job: Job,
+): Promise<string> => {
+  const name = unusedMasterName(defaultMasterName(recipe.type, recipe.frames));
+  const { record, result } = await writeOutput(name, 'temporary', job, (sink) =>
+    buildMaster(recipe, sink, job),
+  );
+  return addMaster(record, recipe.type, { name, ...result });
 };
 
 export const checkMasters = async (): Promise<void> => {

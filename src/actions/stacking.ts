@@ -1,11 +1,11 @@
 import { explainFault, isFault } from '@/fits/fault';
-import type { Job, JobStatus } from '@/imaging/job';
+import type { Job } from '@/imaging/job';
 import { stackLights } from '@/imaging/stack/stack-lights';
+import { isWatched, jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
 import { flushRecords } from '@/stores/record-storage';
-import { useStackRun } from '@/stores/stack-run.store';
 
 import { frameFileOf } from './files';
 import { showInViewer } from './frame-list';
@@ -49,58 +49,54 @@ const stack = async (
 const linger = (): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, 500));
 
-const watched = (): boolean => useStackRun.getState().watched;
-
-const present = async (name: string, fileId: string): Promise<void> => {
-  if (watched()) await linger();
-  if (watched()) showInViewer(fileId);
+const present = async (
+  { id, name }: ProjectRecord,
+  fileId: string,
+): Promise<void> => {
+  if (isWatched(id)) await linger();
+  if (isWatched(id)) showInViewer(fileId);
   else showNotice({ key: 'projects.progress.finished', values: { name } });
 };
 
 const run = async (project: ProjectRecord): Promise<void> => {
   const { id } = project;
-  const controller = new AbortController();
   const mark = (change: Partial<ProjectRecord>): void =>
     projectRecords.patch(id, {
       error: null,
       updatedAt: new Date().toISOString(),
       ...change,
     });
-  const onStatus = (status: JobStatus): void =>
-    useStackRun.setState({ run: { projectId: id, controller, status } });
-  try {
-    const result = await runJob(
-      async (job) => {
-        mark({ status: 'running' });
-        // Stored first, so that the next launch knows of a run that was killed.
-        await flushRecords();
-        return stack(project, job);
-      },
-      { signal: controller.signal, onStatus },
-    );
-    mark({ status: 'done', result });
-    await present(project.name, result.fileRefId);
-  } catch (error) {
+  const markFailure = (error: unknown): void => {
     // A file lost before the run began blocks Start, as it would have if known.
     const blocked =
-      useStackRun.getState().run?.status.stage === 'reading' &&
+      jobOf(id)?.status.stage === 'reading' &&
       setupOf(project).stale.length > 0;
     mark(
       blocked || isFault(error, 'cancelled')
         ? { status: 'draft' }
         : { status: 'failed', error: explainFault(error) },
     );
-    if (controller.signal.aborted && watched()) await linger();
-  } finally {
-    useStackRun.setState({ run: null });
-  }
+  };
+  mark({ status: 'running' });
+  await runJob(id, async (job, signal) => {
+    try {
+      // Stored first, so that the next launch knows of a run that was killed.
+      await flushRecords();
+      const result = await stack(project, job);
+      mark({ status: 'done', result });
+      await present(project, result.fileRefId);
+    } catch (error) {
+      markFailure(error);
+      if (signal.aborted && isWatched(id)) await linger();
+    }
+  }).catch(markFailure);
   // The earlier result goes only now that another has taken its place.
   await forgetFiles(project.result ? [project.result.fileRefId] : []);
 };
 
 const readyProject = (id: string): ProjectRecord | undefined => {
   const project = projectRecords.find(id);
-  return project && !useStackRun.getState().run && !setupOf(project).blocker
+  return project && !jobOf(id) && !setupOf(project).blocker
     ? project
     : undefined;
 };
@@ -120,9 +116,6 @@ export const startStack = async (id: string): Promise<void> => {
   const current = mayReplace && readyProject(id);
   if (current) await run(current);
 };
-
-export const cancelStack = (): void =>
-  useStackRun.getState().run?.controller.abort();
 
 /** The reason stays on the project's screen, unless that already asks for a relink. */
 export const leaveFailure = (project: ProjectRecord): void =>

@@ -3,22 +3,18 @@ import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RoundAction } from './RoundAction';
+import { cancelJob } from '@/actions/jobs';
+import { useJobStatus } from '@/stores/jobs.store';
 
-interface CancelActionProps {
-  fraction: number;
-  onCancel: () => void;
-}
+import { RoundAction } from './RoundAction';
 
 // It appears where the button that started the job was, under a double tap's second touch.
 const DOUBLE_TAP_MS = 400;
 
 /** Stops a running job, whose progress is its ring. */
-export const CancelAction = ({
-  fraction,
-  onCancel,
-}: CancelActionProps): ReactNode => {
+export const CancelAction = ({ owner }: { owner: string }): ReactNode => {
   const { t } = useTranslation();
+  const status = useJobStatus(owner);
   const [armed, setArmed] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
@@ -27,14 +23,14 @@ export const CancelAction = ({
   const cancel = (): void => {
     // Not every device has a motor.
     impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
-    onCancel();
+    cancelJob(owner);
   };
   return (
     <RoundAction
       icon="stop"
       fill="stop"
       label={t('common.cancel')}
-      progress={fraction}
+      progress={status?.fraction}
       disabled={!armed}
       onPress={cancel}
     />

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDuration, formatPercent, UNKNOWN } from '@/helpers/format';
-import type { JobStatus } from '@/imaging/job';
+import { useJobStatus } from '@/stores/jobs.store';
 
 import { SummaryCard } from './SummaryCard';
 import { Words } from './Words';
 
-/** A running job's stage, bar, n/N and times. */
-export const JobProgress = ({ status }: { status: JobStatus }): ReactNode => {
+/** The stage, bar, n/N and times of `owner`'s job, while it has one. */
+export const JobProgress = ({ owner }: { owner: string }): ReactNode => {
   const { t } = useTranslation();
+  const status = useJobStatus(owner);
+  if (!status) return null;
   const { stage, done, total, fraction, elapsedSec, leftSec } = status;
   const figures = {
     frames: total > 0 ? `${done}/${total}` : UNKNOWN,

@@ -1,25 +1,23 @@
-import { useState } from 'react';
+import { useId } from 'react';
 
-import { explainFault, isFault } from '@/fits/fault';
+import { attempt, clearFailure } from '@/actions/jobs';
 import type { Phrase } from '@/i18n/phrase';
+import { useJobs } from '@/stores/jobs.store';
 
 export interface Attempt {
   /** Why the last attempt failed, to show inline. */
-  failure: Phrase | null;
+  failure: Phrase | undefined;
   attempt(work: () => Promise<unknown>): Promise<void>;
   clearFailure(): void;
 }
 
-export const useAttempt = (): Attempt => {
-  const [failure, setFailure] = useState<Phrase | null>(null);
+/** The attempts of a named owner, or else of this component alone. */
+export const useAttempt = (named?: string): Attempt => {
+  const own = useId();
+  const owner = named ?? own;
   return {
-    failure,
-    async attempt(work) {
-      setFailure(null);
-      await work().catch((error: unknown) => {
-        if (!isFault(error, 'cancelled')) setFailure(explainFault(error));
-      });
-    },
-    clearFailure: () => setFailure(null),
+    failure: useJobs(({ failures }) => failures[owner]),
+    attempt: (work) => attempt(owner, work),
+    clearFailure: () => clearFailure(owner),
   };
 };

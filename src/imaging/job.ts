@@ -20,12 +20,6 @@ export interface Progress {
   fraction: number;
 }
 
-export interface JobStatus extends Progress {
-  elapsedSec: number;
-  /** Null until the pace is known. */
-  leftSec: number | null;
-}
-
 /** A long piece of pixel work's link to whoever started it. */
 export interface Job {
   /** Lets the interface run if it is due, and throws `cancelled` after a cancel. */

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { CombineMethod } from '@/imaging/combine/method';
-import type { JobStatus } from '@/imaging/job';
 import { MASTER_METHOD } from '@/imaging/masters/build-master';
 import type { CheckedFile, Profile } from '@/imaging/masters/profile';
 import { isProfile } from '@/imaging/masters/profile';
@@ -12,6 +11,9 @@ import type { Verdict } from '@/imaging/masters/verdict';
 import { FEWEST_FRAMES, isKeptByDefault } from '@/imaging/masters/verdict';
 
 import type { FileRecord } from './files.store';
+
+/** The owner of the builder's jobs and failures. */
+export const BUILDER = 'builder';
 
 export interface BuilderFrame {
   /** The file record's id or, for a file too broken to have one, its name. */
@@ -38,7 +40,6 @@ export interface Draft {
   biasByUser: boolean;
   /** Why the chosen bias cannot be used. */
   biasFault: Phrase | null;
-  failure: Phrase | null;
   /** The master last built from it. */
   builtId: string | null;
 }
@@ -50,9 +51,7 @@ export interface SetOffer {
 
 interface BuilderState extends Draft {
   offer: SetOffer | null;
-  running: { status: JobStatus; cancel(): void } | null;
   reviewing: boolean;
-  onScreen: boolean;
 }
 
 export const EMPTY_DRAFT: Draft = {
@@ -65,16 +64,13 @@ export const EMPTY_DRAFT: Draft = {
   biasId: null,
   biasByUser: false,
   biasFault: null,
-  failure: null,
   builtId: null,
 };
 
 export const useBuilder = create<BuilderState>(() => ({
   ...EMPTY_DRAFT,
   offer: null,
-  running: null,
   reviewing: false,
-  onScreen: false,
 }));
 
 export const canTick = ({ candidate, verdict }: BuilderFrame): boolean =>
@@ -93,6 +89,5 @@ export const tickedProfiles = (frames: BuilderFrame[]): Profile[] =>
 export const canBuild = (state: BuilderState): boolean =>
   state.review !== null &&
   !state.reviewing &&
-  !state.running &&
   !state.biasFault &&
   tickedProfiles(state.frames).length >= FEWEST_FRAMES;

@@ -4,6 +4,9 @@ import type { Phrase } from '@/i18n/phrase';
 
 import type { FileRecord } from './files.store';
 
+/** The owner of the Library's jobs and failures. */
+export const LIBRARY = 'library';
+
 export interface LibraryProblem {
   phrase: Phrase;
   /** The stale record that a relink would mend. */
@@ -13,13 +16,10 @@ export interface LibraryProblem {
 interface LibraryState {
   /** From the last thing that the user tried. */
   problems: LibraryProblem[];
-  /** Share of the sample frames made, while they are being made. */
-  sampleProgress: number | null;
 }
 
 export const useLibrary = create<LibraryState>(() => ({
   problems: [],
-  sampleProgress: null,
 }));
 
 export type RecentFile = FileRecord & { lastOpenedAt: string };

@@ -12,7 +12,7 @@ import { JobProgress } from '@/components/JobProgress';
 import { OptionBar } from '@/components/OptionBar';
 import { Page } from '@/components/Page';
 import { Remark } from '@/components/project/Remark';
-import { useCalibrationJob } from '@/components/project/use-calibration-job';
+import { useCalibration } from '@/components/project/use-calibration';
 import { useSetup } from '@/components/project/use-setup';
 import { SummaryCard } from '@/components/SummaryCard';
 import { FramePicture } from '@/components/viewer/FramePicture';
@@ -28,7 +28,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const setup = useSetup(project);
-  const { result, failure, status, retry } = useCalibrationJob(
+  const { result, failure, owner, retry } = useCalibration(
     previewCalibration,
     setup,
   );
@@ -40,7 +40,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
     return (
       <Page title={t('projects.preview.title')} onBack={goBack}>
         <View className="w-full max-w-xl flex-1 justify-center self-center pb-10">
-          {status && <JobProgress status={status} />}
+          <JobProgress owner={owner} />
           {failure && (
             <InlineMessage phrase={failure}>
               <ActionButton label={t('common.retry')} onPress={retry} />

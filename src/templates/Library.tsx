@@ -17,13 +17,14 @@ import { RecentRow } from '@/components/library/RecentRow';
 import { Page } from '@/components/Page';
 import { RoundAction } from '@/components/RoundAction';
 import { fileRecords } from '@/stores/files.store';
-import { recentsOf, useLibrary } from '@/stores/library.store';
+import { useJobStatus } from '@/stores/jobs.store';
+import { LIBRARY, recentsOf } from '@/stores/library.store';
 
 export const Library = (): ReactNode => {
   const { t } = useTranslation();
   const byId = fileRecords.use((records) => records.byId);
   const recents = useMemo(() => recentsOf(byId), [byId]);
-  const sampleProgress = useLibrary((library) => library.sampleProgress);
+  const samplesMade = useJobStatus(LIBRARY)?.fraction;
 
   return (
     <Page
@@ -44,7 +45,7 @@ export const Library = (): ReactNode => {
               icon="creation"
               fill="raised"
               label={t('library.samples')}
-              progress={sampleProgress}
+              progress={samplesMade}
               onPress={makeSampleFrames}
             />
           )}

@@ -1,6 +1,6 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,15 +15,17 @@ import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Page } from '@/components/Page';
 import { UnderDialog } from '@/components/UnderDialog';
+import { useWatch } from '@/components/use-job';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { useBuilder } from '@/stores/builder.store';
+import { BUILDER, useBuilder } from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
 
 export const MasterBuilder = (): ReactNode => {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ type?: string }>();
   const askedType = MASTER_TYPES.find((type) => type === params.type) ?? null;
   const offer = useBuilder((state) => state.offer);
-  const busy = useBuilder((state) => state.running !== null);
+  const busy = useBusy(BUILDER);
   const hasFrames = useBuilder((state) => state.frames.length > 0);
   const [choosingBias, setChoosingBias] = useState(false);
 
@@ -31,12 +33,7 @@ export const MasterBuilder = (): ReactNode => {
     void enterBuilder(askedType);
     return () => useBuilder.getState().offer?.answer(null);
   }, [askedType]);
-  useFocusEffect(
-    useCallback(() => {
-      useBuilder.setState({ onScreen: true });
-      return () => useBuilder.setState({ onScreen: false });
-    }, []),
-  );
+  useWatch(BUILDER);
 
   return (
     <View className="flex-1">

@@ -16,12 +16,13 @@ import { RoundAction } from '@/components/RoundAction';
 import { useAttempt } from '@/components/use-attempt';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { useBuilder } from '@/stores/builder.store';
+import { BUILDER } from '@/stores/builder.store';
+import { useJobStatus } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
 
 const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
   const { t } = useTranslation();
-  const status = useBuilder((state) => state.running?.status);
+  const status = useJobStatus(BUILDER);
   return (
     <RoundAction
       icon={status ? 'layers-triple' : 'plus'}

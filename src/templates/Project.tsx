@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ProjectEditor } from '@/components/project/ProjectEditor';
+import { useBusy } from '@/stores/jobs.store';
 import { useProjectRecord } from '@/stores/projects.store';
-import { useStackRun } from '@/stores/stack-run.store';
 
 import { StackFailure, StackProgress } from './StackProgress';
 
@@ -11,7 +11,7 @@ import { StackFailure, StackProgress } from './StackProgress';
 export const Project = (): ReactNode => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const project = useProjectRecord(id);
-  const running = useStackRun(({ run }) => run?.projectId === id);
+  const running = useBusy(id);
   if (!project) return <Redirect href="/stacks" />;
   if (running) return <StackProgress project={project} />;
   if (project.status === 'failed') return <StackFailure project={project} />;

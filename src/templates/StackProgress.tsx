@@ -1,9 +1,8 @@
-import { useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { cancelStack, leaveFailure } from '@/actions/stacking';
+import { leaveFailure } from '@/actions/stacking';
 import { ActionButton } from '@/components/ActionButton';
 import { goBack } from '@/components/BackButton';
 import { CancelAction } from '@/components/CancelAction';
@@ -12,14 +11,9 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { JobProgress } from '@/components/JobProgress';
 import { Page } from '@/components/Page';
 import { describeOptions } from '@/components/project/StackOptions';
+import { useWatch } from '@/components/use-job';
 import { Words } from '@/components/Words';
 import type { ProjectRecord } from '@/stores/projects.store';
-import { useStackRun } from '@/stores/stack-run.store';
-
-const watch = (): (() => void) => {
-  useStackRun.setState({ watched: true });
-  return () => useStackRun.setState({ watched: false });
-};
 
 export const StackProgress = ({
   project,
@@ -27,16 +21,14 @@ export const StackProgress = ({
   project: ProjectRecord;
 }): ReactNode => {
   const { t } = useTranslation();
-  const status = useStackRun(({ run }) => run?.status);
-  useFocusEffect(watch);
-  if (!status) return null;
+  useWatch(project.id);
   return (
     <Page
       title={project.name}
       onBack={goBack}
       actions={
         project.status === 'running' ? (
-          <CancelAction fraction={status.fraction} onCancel={cancelStack} />
+          <CancelAction owner={project.id} />
         ) : (
           <View />
         )
@@ -44,7 +36,7 @@ export const StackProgress = ({
     >
       <ScrollView contentContainerClassName="w-full max-w-xl grow justify-center gap-3 self-center pb-10">
         <Words tone="dim">{describeOptions(t, project)}</Words>
-        <JobProgress status={status} />
+        <JobProgress owner={project.id} />
         <Words kind="caption" tone="dim">
           {t('projects.progress.note')}
         </Words>

@@ -1,6 +1,9 @@
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
-import { runJob } from '../jobs';
+import { Fault } from '@/fits/fault';
+import { jobOf, useJobs } from '@/stores/jobs.store';
+
+import { attempt, cancelJob, runJob } from '../jobs';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -12,22 +15,23 @@ afterEach(() => jest.useRealTimers());
 
 test('progress is told a few times a second, with the time left at the stage’s pace', async () => {
   const told = [];
-  await runJob(
-    async (job) => {
-      jest.advanceTimersByTime(1000);
-      // The second half of the work takes 10 s.
-      for (let step = 0; step <= 1000; step++) {
-        job.report({
-          stage: 'combining',
-          done: step,
-          total: 1000,
-          fraction: 0.5 + step / 2000,
-        });
-        jest.advanceTimersByTime(10);
-      }
-    },
-    { onStatus: (status) => told.push(status) },
+  const stop = useJobs.subscribe(({ queue }) =>
+    told.push(...queue.map(({ status }) => status)),
   );
+  await runJob('stack', async (job) => {
+    jest.advanceTimersByTime(1000);
+    // The second half of the work takes 10 s.
+    for (let step = 0; step <= 1000; step++) {
+      job.report({
+        stage: 'combining',
+        done: step,
+        total: 1000,
+        fraction: 0.5 + step / 2000,
+      });
+      jest.advanceTimersByTime(10);
+    }
+  });
+  stop();
   expect(told.length).toBeLessThan(50);
   const at = (seconds) => told.find(({ elapsedSec }) => elapsedSec === seconds);
   expect(at(0.5)).toMatchObject({ stage: 'reading', leftSec: null });
@@ -37,5 +41,51 @@ test('progress is told a few times a second, with the time left at the stage’s
 
 test('a refused wake lock does not stop the work', async () => {
   activateKeepAwakeAsync.mockRejectedValueOnce(new Error('NotAllowedError'));
-  expect(await runJob(async () => 'stacked')).toBe('stacked');
+  expect(await runJob('stack', async () => 'stacked')).toBe('stacked');
+});
+
+describe('while a stack runs', () => {
+  let failStack, stack;
+  const build = jest.fn(async () => 'built');
+  beforeEach(() => {
+    build.mockClear();
+    stack = attempt('stack', () =>
+      runJob('stack', () => new Promise((_, fail) => (failStack = fail))),
+    );
+  });
+  const endStack = () => {
+    failStack(new Fault('disk-full'));
+    return stack;
+  };
+  afterEach(endStack);
+
+  test('a build waits, and starts even though the stack fails', async () => {
+    const built = runJob('builder', build);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(jobOf('builder').status.stage).toBe('waiting');
+    expect(build).not.toHaveBeenCalled();
+    await endStack();
+    expect(await built).toBe('built');
+    expect(useJobs.getState()).toMatchObject({
+      queue: [],
+      failures: { stack: { key: 'faults.disk-full' } },
+    });
+  });
+
+  test('a waiting build is cancelled at once, which is no failure', async () => {
+    const built = attempt('builder', () => runJob('builder', build));
+    cancelJob('builder');
+    await built;
+    const { queue, failures } = useJobs.getState();
+    expect([queue.map(({ owner }) => owner), failures]).toEqual([
+      ['stack'],
+      {},
+    ]);
+    await endStack();
+    expect(build).not.toHaveBeenCalled();
+  });
+
+  test('a small job goes alongside', async () => {
+    expect(await runJob('plan', build, { alongside: true })).toBe('built');
+  });
 });

@@ -9,10 +9,11 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Fault } from '@/fits/fault';
 import { freeMemory } from '@/services/memory.service';
 import { fileRecords } from '@/stores/files.store';
+import { jobOf } from '@/stores/jobs.store';
 import { projectRecords } from '@/stores/projects.store';
-import { useStackRun } from '@/stores/stack-run.store';
 
 import { frameFileOf } from '../files';
+import { cancelJob } from '../jobs';
 import { launch } from '../launch';
 import { isUnsaved } from '../outputs';
 import { checkProjectFiles } from '../project-access';
@@ -20,7 +21,7 @@ import { setupOf } from '../project-setup';
 import { deleteProject } from '../projects';
 import { saveResult } from '../results';
 import { changeSettings } from '../settings';
-import { cancelStack, startStack } from '../stacking';
+import { startStack } from '../stacking';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 jest.mock('@/services/memory.service', () => ({ freeMemory: jest.fn() }));
@@ -31,6 +32,7 @@ jest.mock('expo-keep-awake', () => ({
 
 let id;
 const project = () => projectRecords.find(id);
+const cancelStack = () => cancelJob(id);
 const resultFile = () => fileRecords.find(project().result.fileRefId);
 
 // Lights of 1000 less a dark of 100.
@@ -105,7 +107,7 @@ describe('at every open, read and write of a stack', () => {
     for (const at of operations.keys()) {
       await setUp();
       await check(at, operations);
-      expect(useStackRun.getState().run).toBeNull();
+      expect(jobOf(id)).toBeUndefined();
       expect([project().result, files.ownFiles()]).toEqual([null, []]);
       expect(
         files.userFiles().map((file) => files.file(file).openCount),

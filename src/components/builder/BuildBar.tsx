@@ -7,12 +7,18 @@ import { CancelAction } from '@/components/CancelAction';
 import { RoundAction } from '@/components/RoundAction';
 import { Words } from '@/components/Words';
 import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
-import { canBuild, isTicked, useBuilder } from '@/stores/builder.store';
+import {
+  BUILDER,
+  canBuild,
+  isTicked,
+  useBuilder,
+} from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
 
 /** Build or Cancel, beside what will be built or why it cannot be. */
 export const BuildBar = (): ReactNode => {
   const { t } = useTranslation();
-  const running = useBuilder((state) => state.running);
+  const busy = useBusy(BUILDER);
   const ready = useBuilder(canBuild);
   const type = useBuilder((state) => state.type);
   const total = useBuilder((state) => state.frames.length);
@@ -33,11 +39,8 @@ export const BuildBar = (): ReactNode => {
           </Words>
         )}
       </View>
-      {running ? (
-        <CancelAction
-          fraction={running.status.fraction}
-          onCancel={running.cancel}
-        />
+      {busy ? (
+        <CancelAction owner={BUILDER} />
       ) : (
         <RoundAction
           icon="layers-triple"

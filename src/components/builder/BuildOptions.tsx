@@ -11,7 +11,8 @@ import { OptionBar } from '@/components/OptionBar';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { useBuilder } from '@/stores/builder.store';
+import { BUILDER, useBuilder } from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
 import { useSetting } from '@/stores/settings.store';
 
@@ -25,7 +26,7 @@ export const BuildOptions = ({
   const method = useBuilder((state) => state.method);
   const kappa = useBuilder((state) => state.kappa);
   const biasId = useBuilder((state) => state.biasId);
-  const busy = useBuilder((state) => state.running !== null);
+  const busy = useBusy(BUILDER);
   const scroller = useRef<ScrollView>(null);
   const defaultKappa = useSetting('defaultKappa');
   const biasName =

@@ -10,9 +10,11 @@ import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { InlineMessage } from '@/components/InlineMessage';
 import { JobProgress } from '@/components/JobProgress';
+import { useAttempt } from '@/components/use-attempt';
 import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
 import type { BuilderFrame } from '@/stores/builder.store';
-import { useBuilder } from '@/stores/builder.store';
+import { BUILDER, useBuilder } from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
 
 import { FrameRow } from './FrameRow';
 
@@ -35,18 +37,13 @@ const SetMessages = (): ReactNode => {
   ));
 };
 
-const Progress = (): ReactNode => {
-  const status = useBuilder((state) => state.running?.status);
-  return status && <JobProgress status={status} />;
-};
-
 export const FrameList = (): ReactNode => {
   const { t } = useTranslation();
   const frames = useBuilder((state) => state.frames);
   const type = useBuilder((state) => state.type);
-  const failure = useBuilder((state) => state.failure);
+  const { failure, clearFailure } = useAttempt(BUILDER);
   const biasFault = useBuilder((state) => state.biasFault);
-  const busy = useBuilder((state) => state.running !== null);
+  const busy = useBusy(BUILDER);
   const sorted = useMemo(
     () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
     [frames],
@@ -54,13 +51,8 @@ export const FrameList = (): ReactNode => {
 
   return (
     <View className="flex-1 gap-1.5">
-      <Progress />
-      {failure && (
-        <InlineMessage
-          phrase={failure}
-          onDismiss={() => useBuilder.setState({ failure: null })}
-        />
-      )}
+      <JobProgress owner={BUILDER} />
+      {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       {biasFault && <InlineMessage phrase={biasFault} />}
       {frames.length > 0 && (
         <FlashList

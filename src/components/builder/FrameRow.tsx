@@ -15,7 +15,8 @@ import { formatLevel, formatPercent, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { isProfile } from '@/imaging/masters/profile';
 import type { BuilderFrame } from '@/stores/builder.store';
-import { canTick, isTicked, useBuilder } from '@/stores/builder.store';
+import { BUILDER, canTick, isTicked, useBuilder } from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
 
 const TONES = {
   good: 'good',
@@ -29,7 +30,7 @@ export const FrameRow = ({ frame }: { frame: BuilderFrame }): ReactNode => {
   const say = usePhrase();
   const type = useBuilder((state) => state.type);
   const fullScale = useBuilder((state) => state.review?.fullScale);
-  const busy = useBuilder((state) => state.running !== null);
+  const busy = useBusy(BUILDER);
   const { key, name, file, candidate, verdict } = frame;
   const profile = isProfile(candidate) ? candidate : null;
   const reason = isProfile(candidate)

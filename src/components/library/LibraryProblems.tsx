@@ -5,12 +5,15 @@ import { ScrollView } from 'react-native';
 import { clearProblems, relinkRecent } from '@/actions/library';
 import { ActionButton } from '@/components/ActionButton';
 import { InlineMessage } from '@/components/InlineMessage';
-import { useLibrary } from '@/stores/library.store';
+import { useAttempt } from '@/components/use-attempt';
+import { LIBRARY, useLibrary } from '@/stores/library.store';
 import { useStorageHealth } from '@/stores/record-storage';
 
 export const LibraryProblems = (): ReactNode => {
   const { t } = useTranslation();
-  const problems = useLibrary((library) => library.problems);
+  const { failure } = useAttempt(LIBRARY);
+  const listed = useLibrary((library) => library.problems);
+  const problems = failure ? [{ phrase: failure }] : listed;
   const count = useStorageHealth((health) => health.unreadable);
   if (problems.length === 0 && count === 0) return null;
   return (

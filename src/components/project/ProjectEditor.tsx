@@ -18,13 +18,12 @@ import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
-import { useStackRun } from '@/stores/stack-run.store';
 
 import { LightList } from './LightList';
 import { Readiness } from './Readiness';
 import { SetupPanel } from './SetupPanel';
 import { SlotDialog } from './SlotDialog';
-import { useCalibrationJob } from './use-calibration-job';
+import { useCalibration } from './use-calibration';
 import { useFileChecks } from './use-file-checks';
 import { useSetup } from './use-setup';
 
@@ -36,11 +35,11 @@ export const ProjectEditor = ({
   const { t } = useTranslation();
   const { id, name } = project;
   const setup = useSetup(project);
-  const plan = useCalibrationJob(planFor, setup);
+  const plan = useCalibration(planFor, setup);
   const { failure, attempt, clearFailure } = useAttempt();
   const [openSlot, setOpenSlot] = useState<MasterType | null>(null);
-  const busyWith = projectRecords.find(
-    useStackRun(({ run }) => run?.projectId ?? null),
+  const busyWith = projectRecords.use(({ byId }) =>
+    Object.values(byId).find(({ status }) => status === 'running'),
   );
   useFileChecks(id);
 

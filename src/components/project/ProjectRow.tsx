@@ -13,8 +13,8 @@ import { Words } from '@/components/Words';
 import { formatMoment, formatPercent, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { useFileRecord } from '@/stores/files.store';
+import { useJobStatus } from '@/stores/jobs.store';
 import type { ProjectRecord } from '@/stores/projects.store';
-import { useStackRun } from '@/stores/stack-run.store';
 
 const TONES = {
   draft: 'dim',
@@ -35,11 +35,9 @@ export const ProjectRow = ({
   const { t } = useTranslation();
   const say = usePhrase();
   const { id, name, lights, status, error, updatedAt } = project;
-  const progress = useStackRun(({ run }) =>
-    run?.projectId === id && status === 'running'
-      ? formatPercent(run.status.fraction)
-      : null,
-  );
+  const job = useJobStatus(id);
+  const progress =
+    job && status === 'running' ? formatPercent(job.fraction) : null;
   const resultFile = useFileRecord(project.result?.fileRefId);
   const result = resultFile?.accessState === 'ok' ? resultFile : undefined;
   const unsaved = !!result && isUnsaved(result);

@@ -10,6 +10,7 @@ import { relinkFolder } from '@/actions/relink';
 import { ActionButton } from '@/components/ActionButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import type { Attempt } from '@/components/use-attempt';
+import type { JobResult } from '@/components/use-job';
 import { Words } from '@/components/Words';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
@@ -21,12 +22,11 @@ import type { ProjectRecord } from '@/stores/projects.store';
 
 import { Remark } from './Remark';
 import { describeOptions } from './StackOptions';
-import type { CalibrationJob } from './use-calibration-job';
 
 interface ReadinessProps {
   project: ProjectRecord;
   setup: ProjectSetup;
-  plan: CalibrationJob<CalibrationPlan>;
+  plan: JobResult<CalibrationPlan>;
   blocker: Phrase | null;
   attempt: Attempt['attempt'];
 }

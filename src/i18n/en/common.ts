@@ -44,6 +44,7 @@ export const common = {
     kappa: 'Sigma κ',
   },
   stage: {
+    waiting: 'Waiting its turn',
     reading: 'Reading',
     checking: 'Checking',
     calibrating: 'Calibrating',

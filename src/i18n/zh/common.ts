@@ -46,6 +46,7 @@ export const common: typeof english = {
     kappa: '剔除阈值 κ',
   },
   stage: {
+    waiting: '排队等候',
     reading: '正在读取',
     checking: '正在检查',
     calibrating: '正在校准',
