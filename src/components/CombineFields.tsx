@@ -14,6 +14,7 @@ interface CombineFieldsProps {
   disabled?: boolean;
   onMethod: (method: CombineMethod) => void;
   onKappa: (kappa: number) => void;
+  onKappaRefused?: (isRefused: boolean) => void;
 }
 
 export const CombineFields = ({
@@ -22,6 +23,7 @@ export const CombineFields = ({
   disabled,
   onMethod,
   onKappa,
+  onKappaRefused,
 }: CombineFieldsProps): ReactNode => {
   const { t } = useTranslation();
   const options = COMBINE_METHODS.map((value) => ({
@@ -49,6 +51,7 @@ export const CombineFields = ({
             step={0.1}
             disabled={disabled}
             onChange={onKappa}
+            onRefused={onKappaRefused}
           />
         </Field>
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,9 +17,21 @@ interface NumberStepperProps {
   step: number;
   disabled?: boolean;
   onChange: (value: number) => void;
+  /** Hears whether the field shows a number that it has refused. */
+  onRefused?: (isRefused: boolean) => void;
 }
 
-/** A number in a range, typed or stepped. What is typed counts as soon as it is valid. */
+interface Typing {
+  text: string;
+  /** The value before the first key. */
+  from: number;
+}
+
+/**
+ * A number in a range, typed or stepped. What is typed counts as soon as it is
+ * valid, since a phone's buttons take no focus from a field. A refused number
+ * puts the earlier value back, so the 2 on the way to 25 does not stay.
+ */
 export const NumberStepper = ({
   label,
   value,
@@ -28,13 +40,27 @@ export const NumberStepper = ({
   step,
   disabled,
   onChange,
+  onRefused,
 }: NumberStepperProps): ReactNode => {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typing, setTyping] = useState<Typing | null>(null);
   const inRange = (text: string): boolean =>
     parseTyped(text) >= min && parseTyped(text) <= max;
+  const isRefused = typing !== null && !inRange(typing.text);
+  useEffect(() => {
+    if (!isRefused) return;
+    onRefused?.(true);
+    return () => onRefused?.(false);
+  }, [isRefused, onRefused]);
+
+  const type = (text: string): void => {
+    const from = typing?.from ?? value;
+    const next = inRange(text) ? parseTyped(text) : from;
+    setTyping({ text, from });
+    if (next !== value) onChange(next);
+  };
   const nudge = (by: number): void => {
-    setTyped(null);
+    setTyping(null);
     onChange(Math.min(max, Math.max(min, Number((value + by).toFixed(4)))));
   };
   const button = 'w-12 bg-raised';
@@ -52,12 +78,9 @@ export const NumberStepper = ({
           label={label}
           inputMode="decimal"
           readOnly={disabled}
-          value={typed ?? formatNumber(value, 4)}
-          onChangeText={(text) => {
-            setTyped(text);
-            if (inRange(text)) onChange(parseTyped(text));
-          }}
-          onBlur={() => setTyped(null)}
+          value={typing?.text ?? formatNumber(value, 4)}
+          onChangeText={type}
+          onBlur={() => isRefused || setTyping(null)}
           className="flex-1 text-center"
         />
         <GlyphButton
@@ -68,7 +91,7 @@ export const NumberStepper = ({
           className={button}
         />
       </View>
-      {typed !== null && !inRange(typed) && (
+      {isRefused && (
         <Words role="alert" kind="caption" tone="bad">
           {t('common.range', { min, max })}
         </Words>
