@@ -101,6 +101,7 @@ const config: ExpoConfig = {
     './plugins/with-dark-navigation',
     './plugins/with-landscape',
     './plugins/with-no-transfer',
+    './plugins/with-record-space',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-screen-orientation', { initialOrientation: 'LANDSCAPE' }],
     [

@@ -75,11 +75,13 @@ const PAGE_SCRIPT = `(() => {
     },
     appStorage: async () => {
       const databaseValues = [];
+      const records = [];
       for (const { name } of await indexedDB.databases()) {
         const database = await result(indexedDB.open(name));
         for (const store of database.objectStoreNames) {
           const values = await result(database.transaction(store).objectStore(store).getAll());
-          databaseValues.push(...values.map((value) => value.constructor.name));
+          if (store === 'rows') records.push(...values);
+          else databaseValues.push(...values.map((value) => value.constructor.name));
         }
         database.close();
       }
@@ -87,7 +89,7 @@ const PAGE_SCRIPT = `(() => {
         files: await list(await root()),
         databaseValues,
         caches: await caches.keys(),
-        localStorage: { ...localStorage },
+        records: records.join('\\n') + Object.values(localStorage).join(''),
       };
     },
   };
@@ -98,10 +100,10 @@ type Listing = { path: string; size: number }[];
 
 export interface AppStorage {
   files: Listing;
-  /** The class of each value in IndexedDB. */
+  /** The class of each value in IndexedDB, the records aside. */
   databaseValues: string[];
   caches: string[];
-  localStorage: Record<string, string>;
+  records: string;
 }
 
 const answers = new WeakMap<Page, Record<Dialog, (object | null)[]>>();

@@ -31,13 +31,12 @@ appTest('acceptance 4: no copy on import', async (app) => {
   await app.tap('M31.fits');
   await inViewer(app, '3000×2000×1');
 
-  const { localStorage, ...elsewhere } = await app.disk.appStorage();
+  const { records, ...elsewhere } = await app.disk.appStorage();
   assert.deepEqual(elsewhere, {
     files: [],
     databaseValues: ['FileSystemFileHandle'],
     caches: [],
   });
-  const records = JSON.stringify(localStorage);
   assert.match(records, /M31\.fits/);
   assert.ok(
     records.length < 2880,

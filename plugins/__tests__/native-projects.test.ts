@@ -115,6 +115,15 @@ describe('Android', () => {
     );
   });
 
+  test('gives records room under the name that AsyncStorage reads', () => {
+    const [, name] = /getPropertyOfDefault\('(\w+_in_MB)'/.exec(
+      read(
+        'node_modules/@react-native-async-storage/async-storage/android/config.gradle',
+      ),
+    );
+    expect(read('android/gradle.properties')).toContain(`\n${name}=512`);
+  });
+
   test('keeps records out of backups and transfers', () => {
     expect(application.$['android:allowBackup']).toBe('false');
     const resource = application.$['android:dataExtractionRules'].slice(1);

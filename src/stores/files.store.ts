@@ -5,7 +5,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { FRAME_TYPES } from '@/fits/frame-info';
 import { BITPIX_VALUES } from '@/fits/shape';
 
-import { createRecordStore } from './record-store';
+import { createRecordStore, MANY_PER_ROW } from './record-store';
 
 const maybeNumber = z.number().nullable();
 const maybeText = z.string().nullable();
@@ -56,7 +56,7 @@ const fileRecord = z.object({
 
 export type FileRecord = z.infer<typeof fileRecord>;
 
-export const fileRecords = createRecordStore('file', fileRecord);
+export const fileRecords = createRecordStore('file', fileRecord, MANY_PER_ROW);
 
 export const useFileRecord = (
   id: string | null | undefined,

@@ -1,15 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
 import { create } from 'zustand';
-import type { PersistStorage } from 'zustand/middleware';
 
-/** Raise it only with a migration in `readRecord`, and keep the old fixture. */
-const FORMAT_VERSION = 2;
-const SET_ASIDE = 'unreadable:';
+import { rowStorage } from '@/services/rows.service';
 
-export interface Records<T> {
-  byId: Record<string, T>;
-}
+/** Bounds the text in flight, and AsyncStorage takes quadratic time over the keys of one read. */
+const ROWS_AT_ONCE = 64;
 
 export const useStorageHealth = create(() => ({
   /** Stored records that this version cannot read. They stay as they are. */
@@ -22,89 +16,92 @@ export const noteUnreadable = (count: number): void =>
     unreadable: unreadable + count,
   }));
 
-const readRecord = <T>(schema: ZodType<T>, text: string): T | undefined => {
-  try {
-    const { version, record } = JSON.parse(text) as {
-      version: unknown;
-      record: unknown;
-    };
-    // Format 2 only adds fields, and their schemas' defaults fill them in.
-    return version === 1 || version === FORMAT_VERSION
-      ? schema.parse(record)
-      : undefined;
-  } catch {
-    return undefined;
+export interface Row {
+  key: string;
+  storedLength: number;
+  /** As it should be stored now. An empty row is removed. */
+  text(): string;
+  /** Storage has caught up with it. */
+  onSaved?(): void;
+}
+
+const inBatches = <T>(items: T[]): T[][] =>
+  Array.from({ length: Math.ceil(items.length / ROWS_AT_ONCE) }, (_, n) =>
+    items.slice(n * ROWS_AT_ONCE, (n + 1) * ROWS_AT_ONCE),
+  );
+
+export const readRows = async (
+  prefix: string,
+  onRow: (key: string, text: string) => void,
+): Promise<void> => {
+  const keys = (await rowStorage.keys()).filter((key) =>
+    key.startsWith(prefix),
+  );
+  for (const batch of inBatches(keys)) {
+    const texts = await rowStorage.read(batch);
+    batch.forEach((key, n) => onRow(key, texts[n]!));
   }
 };
 
-const unsaved = new Set<() => Promise<void>>();
+/** In the order in which they changed, each with the number of its last change. */
+const unsaved = new Map<Row, number>();
+let changeCount = 0;
+
+const save = async (rows: Row[]): Promise<void> => {
+  const asOf = changeCount;
+  const texts = rows.map((row): [string, string] => [row.key, row.text()]);
+  const written = texts.filter(([, text]) => text);
+  const removed = texts.filter(([, text]) => !text).map(([key]) => key);
+  if (written.length > 0) await rowStorage.write(written);
+  if (removed.length > 0) await rowStorage.remove(removed);
+  rows.forEach((row, n) => {
+    row.storedLength = texts[n]![1].length;
+    if (unsaved.get(row)! > asOf) return;
+    unsaved.delete(row);
+    row.onSaved?.();
+  });
+};
+
+const saveInOrder = async (batches: Row[][]): Promise<boolean> => {
+  try {
+    for (const batch of batches) await save(batch);
+    return true;
+  } catch {
+    return false;
+  }
+};
+
+/** A full store still takes the rows that shrink, which may make room for the rest. */
+const saveMakingRoom = async (): Promise<boolean> => {
+  for (const row of [...unsaved.keys()]) {
+    if (row.text().length <= row.storedLength) await saveInOrder([[row]]);
+  }
+  return saveInOrder([...unsaved.keys()].map((row) => [row]));
+};
+
 let saving = Promise.resolve();
+let isWaiting = false;
 
 /** Writes every change made so far, those that failed before included. */
-export const flushRecords = (): Promise<void> =>
-  (saving = saving.then(async () => {
-    let saveFailed = false;
-    for (const save of [...unsaved]) {
-      unsaved.delete(save);
-      await save().catch(() => {
-        unsaved.add(save);
-        saveFailed = true;
-      });
-    }
-    useStorageHealth.setState({ saveFailed });
+export const flushRecords = (): Promise<void> => {
+  if (isWaiting) return saving;
+  isWaiting = true;
+  return (saving = saving.then(async () => {
+    isWaiting = false;
+    const isSaved =
+      (await saveInOrder(inBatches([...unsaved.keys()]))) ||
+      (await saveMakingRoom());
+    useStorageHealth.setState({ saveFailed: !isSaved });
   }));
+};
 
-/** A row for each record, so that one damaged row costs only itself and no row grows large. */
-export const recordStorage = <T>(
-  kind: string,
-  schema: ZodType<T>,
-): PersistStorage<Records<T>> => {
-  const prefix = `${kind}:`;
-  const unreadable = new Map<string, string>();
-  let stored: Record<string, T> = {};
-  let latest = stored;
+export const saveRow = (row: Row): void => {
+  unsaved.set(row, ++changeCount);
+  void flushRecords();
+};
 
-  const save = async (): Promise<void> => {
-    const target = latest;
-    const rows: [string, string][] = [];
-    for (const [id, record] of Object.entries(target)) {
-      if (record === stored[id]) continue;
-      const damaged = unreadable.get(id);
-      if (damaged !== undefined) rows.push([SET_ASIDE + prefix + id, damaged]);
-      rows.push([
-        prefix + id,
-        JSON.stringify({ version: FORMAT_VERSION, record }),
-      ]);
-    }
-    const removed = Object.keys(stored).filter((id) => !(id in target));
-    if (rows.length > 0) await AsyncStorage.multiSet(rows);
-    if (removed.length > 0)
-      await AsyncStorage.multiRemove(removed.map((id) => prefix + id));
-    stored = target;
-  };
-
-  return {
-    async getItem() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-        key.startsWith(prefix),
-      );
-      const byId: Record<string, T> = {};
-      unreadable.clear();
-      for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-        const id = key.slice(prefix.length);
-        const record = readRecord(schema, text ?? '');
-        if (record === undefined) unreadable.set(id, text ?? '');
-        else byId[id] = record;
-      }
-      noteUnreadable(unreadable.size);
-      stored = latest = byId;
-      return { state: { byId } };
-    },
-    setItem(_name, { state }) {
-      latest = state.byId;
-      unsaved.add(save);
-      void flushRecords();
-    },
-    removeItem() {},
-  };
+export const abandonRows = (prefix: string): void => {
+  for (const row of unsaved.keys()) {
+    if (row.key.startsWith(prefix)) unsaved.delete(row);
+  }
 };

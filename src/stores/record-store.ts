@@ -2,10 +2,19 @@ import { nanoid } from 'nanoid/non-secure';
 import type { ZodType } from 'zod';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
-import type { Records } from './record-storage';
-import { noteUnreadable, recordStorage } from './record-storage';
+import { noteUnreadable } from './record-storage';
+import { RecordTable } from './record-table';
+
+interface Records<T> {
+  /** A view of the live table, with a new identity after each change. Not a snapshot. */
+  byId: Readonly<Record<string, T>>;
+}
+
+export interface RecordChange<T> {
+  before: T | undefined;
+  after: T | undefined;
+}
 
 /** Stored records of one kind. Read them in components through `use` and a selector. */
 export interface RecordStore<T> {
@@ -13,47 +22,86 @@ export interface RecordStore<T> {
   load(): Promise<void>;
   find(id: string | null): T | undefined;
   all(): T[];
-  put(...records: T[]): void;
+  count(): number;
+  /** Changed or removed records, as storage holds them until it has caught up. */
+  stillStored(): T[];
+  /** Give a long list as an array: spread, it would overflow the stack. */
+  put(...records: (T | T[])[]): void;
   patch(id: string, change: Partial<T>): void;
-  remove(...ids: string[]): void;
+  remove(...ids: (string | string[])[]): void;
+  /** Hears what each put, patch and remove changed, until the returned function is called. */
+  watch(listener: (changes: RecordChange<T>[]) => void): () => void;
+  /** A look-up by any key, built on first use and kept up to date. */
+  index(keyOf: (record: T) => string | null): (key: string) => T[];
 }
 
 export const newId = (): string => nanoid(12);
 
+/**
+ * For kinds with a record for each file. With a row each, iOS would keep them
+ * all in one manifest, which it writes whole at every change.
+ */
+export const MANY_PER_ROW = 64;
+
 export const createRecordStore = <T extends { id: string }>(
   kind: string,
   schema: ZodType<T>,
+  recordsPerRow = 1,
 ): RecordStore<T> => {
-  const use = create<Records<T>>()(
-    persist(() => ({ byId: {} }), {
-      name: kind,
-      storage: recordStorage(kind, schema),
-      skipHydration: true,
-    }),
-  );
+  const newTable = (): RecordTable<T> =>
+    new RecordTable<T>(`${kind}:`, recordsPerRow);
+  let table = newTable();
+  const view = (): Records<T> => ({ byId: new Proxy(table.byId, {}) });
+  const use = create(view);
+  const listeners = new Set<(changes: RecordChange<T>[]) => void>();
+
   const find = (id: string | null): T | undefined =>
-    id === null ? undefined : use.getState().byId[id];
-  const change = (edit: (byId: Record<string, T>) => void): void => {
-    const byId = { ...use.getState().byId };
-    edit(byId);
-    use.setState({ byId });
+    id === null ? undefined : table.byId[id];
+  const all = (): T[] => Object.values(table.byId);
+  const announce = (changes: RecordChange<T>[]): void => {
+    if (changes.length === 0) return;
+    listeners.forEach((listener) => listener(changes));
+    use.setState(view());
   };
-  const put = (...records: T[]): void =>
-    change((byId) => records.forEach((record) => (byId[record.id] = record)));
+  const put: RecordStore<T>['put'] = (...records) =>
+    announce(
+      (records.flat() as T[]).map((after) => {
+        const before = find(after.id);
+        table.set(after);
+        return { before, after };
+      }),
+    );
 
   return {
     use,
     async load() {
-      await use.persist.rehydrate();
-      if (!use.persist.hasHydrated()) noteUnreadable(1);
+      const loaded = newTable();
+      noteUnreadable(await loaded.load(schema).catch(() => 1));
+      table = loaded;
+      use.setState(view());
     },
     find,
-    all: () => Object.values(use.getState().byId),
+    all,
+    count: () => table.size,
+    stillStored: () => table.formerRecords(),
     put,
     patch(id, fields) {
       const record = find(id);
       if (record) put({ ...record, ...fields });
     },
-    remove: (...ids) => change((byId) => ids.forEach((id) => delete byId[id])),
+    remove: (...ids) =>
+      announce(
+        ids.flat().flatMap((id) => {
+          const before = find(id);
+          if (!before) return [];
+          table.delete(id);
+          return { before, after: undefined };
+        }),
+      ),
+    watch(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    index: (keyOf) => (key) => table.lookUp(keyOf, key),
   };
 };

@@ -1,0 +1,37 @@
+// Page code is kept as text, since tsx adds helpers to functions that a page lacks.
+const GROW_LIBRARY = `async (count) => {
+  const result = (request) => new Promise((resolve, reject) => {
+    request.onsuccess = request.oncomplete = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+  const inStore = async (database, name) =>
+    (await result(indexedDB.open(database))).transaction(name, 'readwrite').objectStore(name);
+  const rows = () => inStore('fieldstack-records', 'rows');
+  const handles = () => inStore('fieldstack-references', 'handles');
+
+  const row = await result((await rows()).get(IDBKeyRange.bound('file:', 'file;')));
+  const { version, record } = JSON.parse(row.split('\\n')[0]);
+  const handle = await result((await handles()).get(record.uri));
+  const copies = Array.from({ length: count }, (_, n) => {
+    const displayName = 'Light_NGC7000_10.0s_Bin1_gain100_' + (n + 1) + '.fits';
+    const lastOpenedAt = new Date(Date.parse(record.lastOpenedAt) - 1000 - n).toISOString();
+    return { ...record, id: 'season' + n, displayName, uri: 'handle:' + displayName + '/season', lastOpenedAt };
+  });
+
+  const references = await handles();
+  copies.forEach(({ uri }) => references.put(handle, uri));
+  await result(references.transaction);
+  const records = await rows();
+  for (let n = 0; n < count; n += 64) {
+    const lines = copies.slice(n, n + 64).map((record) => JSON.stringify({ version, record }));
+    records.put(lines.join('\\n'), 'file:season' + n);
+  }
+  await result(records.transaction);
+}`;
+
+/**
+ * Adds `count` rows to a Library that lists one file, each a copy of it that
+ * opens. They show after a relaunch.
+ */
+export const seedLibrary = ({ page }, count: number) =>
+  page.evaluate(`(${GROW_LIBRARY})(${count})`);

@@ -1,0 +1,42 @@
+import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
+
+import type { RowStorage } from './rows.service';
+
+// AsyncStorage is localStorage here, which holds about 5,000 files.
+const store = createStore('fieldstack-records', 'rows');
+
+const FORMAT_1_KEY = /^(unreadable:)?(file|view|master|project|settings):/;
+
+const change = (edit: (rows: IDBObjectStore) => void): Promise<void> =>
+  store('readwrite', (rows) => {
+    edit(rows);
+    // Left to commit by itself, it would be lost if the page closed now.
+    rows.transaction.commit();
+    return promisifyRequest(rows.transaction);
+  });
+
+const takeOverFormat1 = async (): Promise<void> => {
+  const old = Object.entries<string>(localStorage).filter(([key]) =>
+    FORMAT_1_KEY.test(key),
+  );
+  if (old.length === 0) return;
+  await rowStorage.write(old);
+  old.forEach(([key]) => localStorage.removeItem(key));
+};
+
+let takenOver: Promise<void> | undefined;
+
+export const rowStorage: RowStorage = {
+  async keys() {
+    await (takenOver ??= takeOverFormat1());
+    return keys<string>(store);
+  },
+  read: async (wanted) =>
+    (await getMany<string | undefined>(wanted, store)).map(
+      (text) => text ?? '',
+    ),
+  write: (written) =>
+    change((rows) => written.forEach(([key, text]) => rows.put(text, key))),
+  remove: (removed) =>
+    change((rows) => removed.forEach((key) => rows.delete(key))),
+};

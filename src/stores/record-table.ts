@@ -1,0 +1,170 @@
+import type { ZodType } from 'zod';
+
+import type { KeyOf } from './record-index';
+import { RecordIndex } from './record-index';
+import type { Row } from './record-storage';
+import { abandonRows, readRows, saveRow } from './record-storage';
+
+/** Raise it only with a migration in `readRecord`, and keep the old fixture. */
+const FORMAT_VERSION = 2;
+const SET_ASIDE = 'unreadable:';
+
+const readRecord = <T>(schema: ZodType<T>, line: string): T | undefined => {
+  try {
+    const { version, record } = JSON.parse(line) as {
+      version: unknown;
+      record: unknown;
+    };
+    // Format 2 only adds fields, and their schemas' defaults fill them in.
+    return version === 1 || version === FORMAT_VERSION
+      ? schema.parse(record)
+      : undefined;
+  } catch {
+    return undefined;
+  }
+};
+
+interface RecordRow<T> extends Row {
+  ids: string[];
+  /** Lines that could not be read, which are written back as they are. */
+  damaged: string[];
+  /** What storage may still hold of the records that have changed. */
+  former: Map<string, T> | null;
+}
+
+/**
+ * The records of one kind and the rows that store them. A row has a line for
+ * each record, so that damage costs one record, and is named after its first.
+ */
+export class RecordTable<T extends { id: string }> {
+  readonly byId: Record<string, T> = Object.create(null);
+  private readonly rows = new Map<string, RecordRow<T>>();
+  private readonly rowOf = new Map<string, RecordRow<T>>();
+  private readonly indexes = new Map<KeyOf<T>, RecordIndex<T>>();
+  private newestRow: RecordRow<T> | undefined;
+
+  constructor(
+    private readonly prefix: string,
+    private readonly recordsPerRow: number,
+  ) {}
+
+  get size(): number {
+    return this.rowOf.size;
+  }
+
+  /** Resolves to the number of records that could not be read. */
+  async load(schema: ZodType<T>): Promise<number> {
+    let unreadable = 0;
+    abandonRows(this.prefix);
+    await readRows(this.prefix, (key, text) => {
+      const row = this.addRow(key, text.length);
+      for (const line of text.split('\n')) {
+        const record = readRecord(schema, line);
+        if (record === undefined) {
+          row.damaged.push(line);
+          unreadable++;
+        } else {
+          // A kill between two writes can leave a record in two rows.
+          if (this.rowOf.has(record.id)) this.leaveRow(record.id);
+          this.joinRow(record.id, row);
+          this.byId[record.id] = record;
+        }
+      }
+    });
+    return unreadable;
+  }
+
+  set(record: T): void {
+    const { id } = record;
+    if (!this.rowOf.has(id)) this.joinRow(id, this.rowFor(id));
+    this.noteChange(id);
+    this.unindex(id);
+    this.byId[id] = record;
+    this.indexes.forEach((index) => index.add(record));
+  }
+
+  delete(id: string): void {
+    this.leaveRow(id);
+    this.unindex(id);
+    delete this.byId[id];
+  }
+
+  lookUp(keyOf: KeyOf<T>, key: string): T[] {
+    let index = this.indexes.get(keyOf);
+    if (!index) {
+      this.indexes.set(keyOf, (index = new RecordIndex(keyOf)));
+      for (const record of Object.values(this.byId)) index.add(record);
+    }
+    return index.get(key).map((id) => this.byId[id]!);
+  }
+
+  formerRecords(): T[] {
+    return [...this.rows.values()].flatMap(({ former }) => [
+      ...(former?.values() ?? []),
+    ]);
+  }
+
+  private unindex(id: string): void {
+    const record = this.byId[id];
+    if (record) this.indexes.forEach((index) => index.remove(record));
+  }
+
+  private noteChange(id: string): void {
+    const row = this.rowOf.get(id)!;
+    const before = this.byId[id];
+    row.former ??= new Map();
+    if (before && !row.former.has(id)) row.former.set(id, before);
+    saveRow(row);
+  }
+
+  private joinRow(id: string, row: RecordRow<T>): void {
+    row.ids.push(id);
+    this.rowOf.set(id, row);
+  }
+
+  private leaveRow(id: string): void {
+    const { ids } = this.rowOf.get(id)!;
+    this.noteChange(id);
+    ids.splice(ids.indexOf(id), 1);
+    this.rowOf.delete(id);
+  }
+
+  private rowFor(id: string): RecordRow<T> {
+    const key = this.prefix + id;
+    const namesake = this.rows.get(key);
+    if (this.recordsPerRow === 1) {
+      if (namesake) this.setDamageAside(namesake);
+      return namesake ?? this.addRow(key, 0);
+    }
+    if (namesake) return namesake;
+    if (!this.newestRow || this.newestRow.ids.length >= this.recordsPerRow)
+      this.newestRow = this.addRow(key, 0);
+    return this.newestRow;
+  }
+
+  private setDamageAside({ key, damaged }: RecordRow<T>): void {
+    const text = damaged.splice(0).join('\n');
+    if (text)
+      saveRow({ key: SET_ASIDE + key, storedLength: 0, text: () => text });
+  }
+
+  private addRow(key: string, storedLength: number): RecordRow<T> {
+    const row: RecordRow<T> = {
+      key,
+      storedLength,
+      ids: [],
+      damaged: [],
+      former: null,
+      text: () =>
+        row.ids
+          .map((id) =>
+            JSON.stringify({ version: FORMAT_VERSION, record: this.byId[id] }),
+          )
+          .concat(row.damaged)
+          .join('\n'),
+      onSaved: () => (row.former = null),
+    };
+    this.rows.set(key, row);
+    return row;
+  }
+}
