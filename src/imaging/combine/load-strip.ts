@@ -7,7 +7,8 @@ import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import type { Job } from '@/imaging/job';
 import { inLanes } from '@/imaging/pool/lanes';
 
-import { planKernels } from './plan-kernels';
+import { DIALECT, usesTable } from './kernels/samples';
+import { calibratesApart, planKernels } from './plan-kernels';
 import { regionsOf } from './regions';
 import type { CombineRequest } from './request';
 import type { Strip } from './strip';
@@ -37,11 +38,13 @@ export const createStripLoader = (
     method,
     kappa,
     background,
+    dialect = DIALECT,
   } = request;
   const { info } = inputs[0]!.frame;
   const { width, height } = info;
   const shifts = inputs.map(({ dx = 0, dy = 0 }) => ({ dx, dy }));
-  const plan = planKernels(request);
+  const kernelFor = planKernels(request);
+  const apart = calibratesApart(request);
   const readCorrections = createStripCorrections(calibration, width, job);
 
   const heldFor = (area: Tile, dy: number): Tile => {
@@ -78,9 +81,9 @@ export const createStripLoader = (
           correctionStart: starts[k]!,
           table: placeIn(
             tables,
-            plan.usesTable(k) ? wordTable(encoding) : null,
+            usesTable(dialect, encoding) ? wordTable(encoding) : null,
           ),
-          calibrate: placeIn(kernels, plan.calibrate(k)),
+          encoding: { ...encoding },
           scale,
           cellScales: cellScales?.slice(4 * plane, 4 * plane + 4) ?? null,
           levels: channels.map((channel) => levelOffsets?.[channel] ?? 0),
@@ -109,11 +112,12 @@ export const createStripLoader = (
       frames,
       regions: regionsOf(shifts, info, first, count).map((region) => ({
         ...region,
-        kernel: placeIn(kernels, plan.combine(region.frames.length)),
+        kernel: placeIn(kernels, kernelFor(region.frames.length)),
       })),
+      calibratesApart: apart,
       debayer,
+      method,
       rules: channels.map((channel) => ({
-        method,
         kappa,
         sky: background
           ? {

@@ -40,8 +40,8 @@ export interface CombineRequest {
   cards: HeaderCard[];
   /** At most this many rows a strip. The result does not depend on it. */
   stripRows?: number;
-  /** Lets a test run another engine's kernels. */
-  dialect?: Dialect;
+  /** Whose kernels to generate; this engine's by default. With null, the job evaluates no source. */
+  dialect?: Dialect | null;
 }
 
 export const mastersOf = (calibration?: Calibration): { frame: Frame }[] => [

@@ -1,9 +1,8 @@
 import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration } from '@/imaging/calibration/calibration';
+import type { RowCorrection as Correction } from '@/imaging/calibration/correction';
+import { readCorrection } from '@/imaging/calibration/correction';
 import type { Job } from '@/imaging/job';
-
-import type { Correction } from './calibrated-rows';
-import { readCorrection } from './calibrated-rows';
 
 export interface StripCorrection {
   offset: Float32Array | null;

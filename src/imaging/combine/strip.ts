@@ -1,17 +1,15 @@
 import type { BayerPattern } from '@/fits/bayer';
 import { cellAt } from '@/fits/bayer';
+import type { SampleEncoding } from '@/fits/samples';
 import { debayerTile } from '@/imaging/basics/debayer';
-import { selectRank } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
 
-import type {
-  BlockSamples,
-  CalibrateBlock,
-  CombineBlock,
-} from './kernels/compile';
+import type { BlockSamples } from './block';
+import { decoderOf, plainKernel, plainPixelOf } from './block';
 import { compileKernel } from './kernels/compile';
-import type { PixelRule } from './pixel';
-import { combinePixel } from './pixel';
+import type { CombineMethod } from './method';
+import { DEFINITIONS } from './methods';
+import type { PixelRule } from './methods/definition';
 import type { Region, Shift } from './regions';
 
 /** One frame's part of a strip. Indices that may be absent are −1. */
@@ -22,8 +20,7 @@ export interface StripFrame extends Shift {
   start: number;
   correctionStart: number;
   table: number;
-  /** The kernel that turns them into calibrated floats, unless combining does that too. */
-  calibrate: number;
+  encoding: SampleEncoding;
   scale: number;
   cellScales: number[] | null;
   /** One for each of the strip's rules. */
@@ -40,7 +37,10 @@ export interface Strip {
   kernels: string[];
   frames: StripFrame[];
   regions: (Region & { kernel: number })[];
+  /** The frames become calibrated floats before they are combined. */
+  calibratesApart: boolean;
   debayer: BayerPattern | null;
+  method: CombineMethod;
   /** One for each plane that the strip makes. */
   rules: PixelRule[];
 }
@@ -78,16 +78,17 @@ function* calibrateFrames(strip: Strip): Generator<void, Float32Array[]> {
   for (const frame of strip.frames) {
     const columns = frame.held.width * frame.held.height;
     const out = new Float32Array(floats.buffer, 4 * at, columns);
-    compileKernel<CalibrateBlock>(strip.kernels[frame.calibrate]!)({
-      buffer: strip.stored.buffer,
-      starts: [frame.start],
-      table: strip.tables[frame.table],
-      offset: strip.offset,
-      gain: strip.gain,
-      correctionStarts: [frame.correctionStart],
-      columns,
-      out,
-    });
+    const { encoding, start, correctionStart } = frame;
+    const { offset, gain, stored, tables } = strip;
+    const table = tables[frame.table];
+    const decode = decoderOf({ buffer: stored.buffer, encoding, table });
+    for (let i = 0; i < columns; i++) {
+      let value = decode(start + i);
+      if (offset) value -= offset[correctionStart + i]!;
+      if (gain) value *= gain[correctionStart + i]!;
+      // Infinity less itself is NaN.
+      out[i] = value - value + value;
+    }
     if (frame.cellScales) scaleCells(out, frame.held, frame.cellScales);
     calibrated.push(out);
     at += columns;
@@ -112,8 +113,11 @@ function samplesInPlace(
     starts.push((calibrated ? calibrated[k]!.byteOffset / 4 : start) + corner);
     correctionStarts.push(correctionStart + corner);
   });
+  if (calibrated)
+    return { buffer: calibrated[0]!.buffer, encoding: null, starts };
   return {
-    buffer: (calibrated ? calibrated[0]! : strip.stored).buffer,
+    buffer: strip.stored.buffer,
+    encoding: strip.frames[0]!.encoding,
     starts,
     table: strip.tables[0],
     offset: strip.offset,
@@ -134,6 +138,7 @@ function samplesDebayered(
   const size = tile.width * tile.height;
   const planes = [0, 1, 2].map((plane) => ({
     buffer: room.buffer,
+    encoding: null,
     starts: covering.map((_, n) => (3 * n + plane) * size),
   }));
   covering.forEach((k, n) => {
@@ -179,10 +184,10 @@ function tilesOf(region: Tile, pixels: number): Tile[] {
 function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
   'worklet';
   const { area, frames, rules } = strip;
-  const calibrated =
-    frames[0]!.calibrate < 0 ? null : yield* calibrateFrames(strip);
+  const calibrated = strip.calibratesApart
+    ? yield* calibrateFrames(strip)
+    : null;
   const room = new Float32Array(strip.debayer ? SAMPLES_PER_STEP : 0);
-  const values = new Float64Array(frames.length + 1);
   const planes = rules.map(() => ({
     bytes: new Uint8Array(4 * area.width * area.height),
     rowSums: new Float64Array(area.height),
@@ -192,28 +197,28 @@ function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
   const combineTile = (
     tile: Tile,
     covering: number[],
-    source: string,
+    source: string | undefined,
   ): void => {
+    const kernel = source ? compileKernel(source) : plainKernel;
     const samples = strip.debayer
       ? samplesDebayered(strip, calibrated!, covering, tile, room)
       : [samplesInPlace(strip, calibrated, covering, tile)];
     planes.forEach((plane, n) => {
-      const maximum = compileKernel<CombineBlock>(source)(
-        Object.assign(samples[n]!, {
-          scales: covering.map((k) => frames[k]!.scale),
-          levels: covering.map((k) => frames[k]!.levels[n]!),
-          rows: tile.height,
-          columns: tile.width,
-          stride: strip.debayer ? tile.width : area.width,
-          rule: rules[n]!,
-          out: new DataView(plane.bytes.buffer),
-          outStart: (tile.y - area.y) * area.width + tile.x,
-          outStride: area.width,
-          rowSums: plane.rowSums.subarray(tile.y - area.y),
-          values,
-          combinePixel,
-          selectRank,
-        }),
+      const block = Object.assign(samples[n]!, {
+        scales: covering.map((k) => frames[k]!.scale),
+        levels: covering.map((k) => frames[k]!.levels[n]!),
+        rows: tile.height,
+        columns: tile.width,
+        stride: strip.debayer ? tile.width : area.width,
+        rule: rules[n]!,
+        out: new DataView(plane.bytes.buffer),
+        outStart: (tile.y - area.y) * area.width + tile.x,
+        outStride: area.width,
+        rowSums: plane.rowSums.subarray(tile.y - area.y),
+      });
+      const maximum = kernel(
+        block,
+        plainPixelOf(block, DEFINITIONS[strip.method]),
       );
       plane.maximum = Math.max(plane.maximum, maximum);
     });
@@ -224,7 +229,7 @@ function* combineStrip(strip: Strip): Generator<void, CombinedRows[]> {
       SAMPLES_PER_STEP / (rules.length * (region.frames.length + 2)),
     );
     for (const tile of tilesOf(region, pixels)) {
-      combineTile(tile, region.frames, strip.kernels[region.kernel]!);
+      combineTile(tile, region.frames, strip.kernels[region.kernel]);
       yield;
     }
   }

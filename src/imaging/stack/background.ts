@@ -4,11 +4,9 @@ import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { medianInPlace } from '@/imaging/basics/statistics';
 import type { Calibration } from '@/imaging/calibration/calibration';
-import type { Correction } from '@/imaging/combine/calibrated-rows';
-import {
-  readCorrectedRows,
-  readCorrection,
-} from '@/imaging/combine/calibrated-rows';
+import type { RowCorrection as Correction } from '@/imaging/calibration/correction';
+import { readCorrection } from '@/imaging/calibration/correction';
+import { readCorrectedRows } from '@/imaging/combine/calibrated-rows';
 import type { Background } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
 import { noiseOfDifferences } from '@/imaging/measure/noise';

@@ -5,10 +5,11 @@ import { memoryFrame } from '@testing/frames';
 import { findNumber } from '@/fits/cards';
 import { withFrame } from '@/fits/frame';
 import { LIMITS } from '@/fits/limits';
+import { readCorrection } from '@/imaging/calibration/correction';
 import { createJob } from '@/imaging/job';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
-import { readCorrectedRows, readCorrection } from '../calibrated-rows';
+import { readCorrectedRows } from '../calibrated-rows';
 import { combineFrames } from '../combine-frames';
 
 const SQUARE = { width: 2, height: 2 };

@@ -3,43 +3,21 @@
  * number of frames. Each is the source of a function body that returns the
  * kernel, in ES5, which is all that every Hermes evaluates.
  */
-import type { MethodSpec } from './methods';
-import { each, LONGEST_SORT, METHOD_LOCALS, methodSource } from './methods';
-import { pairedMean } from './paired-mean';
-import { pairedMedian } from './paired-median';
+import type { CombineMethod } from '@/imaging/combine/method';
+
+import { MEAN_KERNEL } from './mean';
+import { MEDIAN_KERNEL } from './median';
 import type { SampleSpec } from './samples';
-import { isPresent, isWhole, sampleReader } from './samples';
+import { isPresent, isWhole, sampleSource } from './samples';
+import { SIGMA_CLIP_KERNEL } from './sigma-clip';
+import type { MethodKernel, Unrolled } from './unrolled';
+import { each } from './unrolled';
 
-/** Calibrates the `block.columns` samples of one frame into `block.out`. */
-export const calibrateKernel = (spec: SampleSpec): string => {
-  const reader = sampleReader(spec, 1);
-  const isFloat = (spec.encoding?.bitpix ?? -32) < 0;
-  return `return function (block) {
-    ${reader.setUp}
-    var out = block.out, value;
-    for (var i = 0, end = block.columns; i < end; i++) {
-      ${reader.atPixel}
-      out[i] = ${isFloat ? `(value = ${reader.sample(0)}, ${isPresent('value')}) ? value : NaN` : reader.sample(0)};
-    }
-  };`;
-};
-
-/** One pixel by its definition, from the samples that are not missing. With none it is 0. */
-const plainPixel = (spec: SampleSpec): string => {
-  const reader = sampleReader(spec, 0);
-  return `function plainPixelOf(block) {
-    ${reader.setUp}
-    var values = block.values, frames = block.starts.length, rule = block.rule, combinePixel = block.combinePixel;
-    return function (i) {
-      ${reader.atPixel}
-      for (var k = 0, count = 0; k < frames; k++) {
-        var value = ${reader.sample('k')};
-        if (${isPresent('value')}) values[count++] = value;
-      }
-      value = combinePixel(values, count, rule);
-      return ${isPresent('value')} ? value : 0;
-    };
-  }`;
+/** A method with none runs by its definition alone. */
+const KERNELS: Partial<Record<CombineMethod, MethodKernel>> = {
+  median: MEDIAN_KERNEL,
+  mean: MEAN_KERNEL,
+  sigma: SIGMA_CLIP_KERNEL,
 };
 
 const store = (pixel: string, n: number): string => `${pixel}
@@ -51,7 +29,7 @@ const store = (pixel: string, n: number): string => `${pixel}
 const overBlock = (
   setUp: string,
   pixels: string[],
-): string => `return function (block) {
+): string => `return function (block, plainPixel) {
   ${setUp}
   var out = block.out, maximum = -Infinity, result;
   for (var row = 0; row < block.rows; row++) {
@@ -65,47 +43,33 @@ const overBlock = (
   return maximum;
 };`;
 
-export interface KernelSpec {
+interface KernelSpec extends Pick<Unrolled, 'count' | 'kappa' | 'hasSky'> {
+  method: CombineMethod;
   samples: SampleSpec;
-  rule: MethodSpec;
-  /** The number of frames, or 0 for a slower kernel that takes any number. */
-  unrolled: number;
   /** Every row of every frame starts and ends on a pair of pixels. */
   paired: boolean;
 }
 
-/** Combines a block's frames into big-endian floats, adds to its rows' sums and returns its maximum. */
-export const combineKernel = ({
-  samples,
-  rule,
-  unrolled,
-  paired,
-}: KernelSpec): string => {
+/** The source of a `Kernel`, if the method has one. */
+export const kernelSource = (spec: KernelSpec): string | null => {
+  const { method, samples, count, paired } = spec;
+  const kernel = KERNELS[method];
+  if (!kernel) return null;
   const { dialect, encoding } = samples;
-  const whole = isWhole(samples);
-  const plain = 'var plainPixel = plainPixelOf(block);';
-  if (unrolled === 0)
-    return plainPixel(samples) + overBlock(plain, ['result = plainPixel(i);']);
-  const inPairs = whole && paired && encoding?.bitpix === 16;
-  if (inPairs && rule.method === 'mean') {
-    const { setUp, pixels } = pairedMean(unrolled, dialect, encoding.bzero);
-    return overBlock(setUp, pixels);
-  }
-  if (
-    inPairs &&
-    rule.method === 'median' &&
-    dialect === 'jit' &&
-    unrolled <= LONGEST_SORT.jit
-  ) {
-    const { setUp, pixels } = pairedMedian(unrolled, encoding.bzero);
-    return plainPixel(samples) + overBlock(setUp + plain, pixels);
-  }
-
-  const { setUp, atPixel, sample } = sampleReader(samples, unrolled);
-  const pixel = `
-    ${atPixel}
-    ${methodSource({ count: unrolled, dialect, whole, sample }, rule)}
+  const { setUp, atPixel, sample } = sampleSource(samples, count);
+  const job = { ...spec, dialect, whole: isWhole(samples), sample };
+  const pair =
+    job.whole &&
+    paired &&
+    encoding?.bitpix === 16 &&
+    kernel.pair?.(job, encoding.bzero);
+  if (pair) return overBlock(pair.setUp, pair.pixels);
+  const locals = `${setUp}
+    var t, ${each(count, (v) => v, ', ')}, sqrt = Math.sqrt, sky = block.rule.sky;
+    var values = new Float64Array(${count + 1});
+    var singles = new Float32Array(${count + 1}), singleBits = new Int32Array(singles.buffer);`;
+  const pixel = `${atPixel}
+    ${kernel.pixel(job)}
     if (!(${isPresent('result')})) result = +plainPixel(i);`;
-  const locals = `${setUp} ${plain} ${METHOD_LOCALS} var ${each(unrolled, (v) => v, ', ')};`;
-  return plainPixel(samples) + overBlock(locals, [pixel]);
+  return overBlock(locals, [pixel]);
 };

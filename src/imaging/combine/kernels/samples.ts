@@ -55,21 +55,19 @@ const GETTERS = {
 };
 
 /** Source that reads samples: declarations before the loops, and expressions at pixel `i`. */
-export interface SampleReader {
+interface SampleSource {
   setUp: string;
   /** Run once a pixel, before its samples are read. */
   atPixel: string;
-  sample(k: number | 'k'): string;
+  sample(k: number): string;
 }
 
-export const usesTable = ({ dialect, encoding }: SampleSpec): boolean =>
-  dialect === 'interpreter' && encoding?.bitpix === 16;
+export const usesTable = (
+  dialect: Dialect | null,
+  encoding: SampleEncoding,
+): boolean => dialect === 'interpreter' && encoding.bitpix === 16;
 
-/** Reads frames 0 to `unrolled` − 1 through locals, and frame `k` of any number through the block's lists. */
-export const sampleReader = (
-  spec: SampleSpec,
-  unrolled: number,
-): SampleReader => {
+export const sampleSource = (spec: SampleSpec, count: number): SampleSource => {
   const { dialect, encoding } = spec;
   const locals = new Map<string, string>();
   const atPixel = new Set<string>();
@@ -77,35 +75,30 @@ export const sampleReader = (
     locals.set(name, value);
     return name;
   };
-  const entry = (list: string, k: number | 'k'): string =>
-    k === 'k'
-      ? `${local(list, `block.${list}`)}[k]`
-      : local(list + k, `+block.${list}[${k}]`);
+  const entry = (list: string, k: number): string =>
+    local(list + k, `+block.${list}[${k}]`);
 
   // `+` and `| 0` tell a JIT a number's type once, ahead of the loops.
-  const index = (list: string, k: number | 'k'): string =>
-    k === 'k' ? entry(list, k) : local(list + k, `block.${list}[${k}] | 0`);
+  const index = (list: string, k: number): string =>
+    local(list + k, `block.${list}[${k}] | 0`);
 
-  const element = (array: string, starts: string, k: number | 'k'): string =>
-    dialect === 'jit' || k === 'k'
+  const element = (array: string, starts: string, k: number): string =>
+    dialect === 'jit'
       ? `${array}[i + ${index(starts, k)} | 0]`
       : `${local(array + k, viewFrom(array, `block.${starts}[${k}]`))}[i]`;
 
-  const stored = (k: number | 'k'): string => {
+  const stored = (k: number): string => {
     if (!encoding)
       return element(
         local('floats', 'new Float32Array(block.buffer)'),
         'starts',
         k,
       );
-    if (usesTable(spec))
+    if (usesTable(dialect, encoding))
       return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer, 0, block.buffer.byteLength >> 1)'), 'starts', k)}]`;
     const { bitpix, bzero, bscale, blank } = encoding;
     const size = bytesPerSample(bitpix);
-    const start =
-      k === 'k'
-        ? `${size} * ${entry('starts', k)}`
-        : local(`start${k}`, `${size} * block.starts[${k}] | 0`);
+    const start = local(`start${k}`, `${size} * block.starts[${k}] | 0`);
     atPixel.add(`var byte = ${size} * i;`);
     let value = `${local('view', 'new DataView(block.buffer)')}.${GETTERS[bitpix]}(byte + ${start}${dialect === 'jit' ? ' | 0' : ''})`;
     if (blank !== null && bitpix > 0)
@@ -114,15 +107,14 @@ export const sampleReader = (
     return bzero === 0 ? value : `${value} + ${bzero}`;
   };
 
-  const correction = (name: 'offset' | 'gain', k: number | 'k'): string => {
+  const correction = (name: 'offset' | 'gain', k: number): string => {
     const array = local(name, `block.${name}`);
-    if (spec.shifted || unrolled < 2)
-      return element(array, 'correctionStarts', k);
+    if (spec.shifted) return element(array, 'correctionStarts', k);
     atPixel.add(`var ${name}Here = ${element(array, 'correctionStarts', 0)};`);
     return `${name}Here`;
   };
 
-  const sample = (k: number | 'k'): string => {
+  const sample = (k: number): string => {
     let value = stored(k);
     if (spec.offset) value = `${value} - ${correction('offset', k)}`;
     if (spec.gain) value = `(${value}) * ${correction('gain', k)}`;
@@ -131,8 +123,7 @@ export const sampleReader = (
   };
 
   // Writing each sample once gathers the locals that they need.
-  if (unrolled === 0) sample('k');
-  for (let k = 0; k < unrolled; k++) sample(k);
+  for (let k = 0; k < count; k++) sample(k);
   return {
     setUp: [...locals]
       .map(([name, value]) => `var ${name} = ${value};`)

@@ -1,6 +1,7 @@
-import { each } from './methods';
 import type { Dialect } from './samples';
 import { viewFrom } from './samples';
+import type { MethodKernel, PairSource, Unrolled } from './unrolled';
+import { each } from './unrolled';
 
 interface ByteSums {
   setUp(k: number): string;
@@ -31,11 +32,7 @@ const BYTE_SUMS: Record<Dialect, ByteSums> = {
  * are summed side by side in one number and their low bytes in another, so no
  * sample is ever decoded.
  */
-export const pairedMean = (
-  count: number,
-  dialect: Dialect,
-  bzero: number,
-): { setUp: string; pixels: string[] } => {
+const pair = ({ count, dialect }: Unrolled, bzero: number): PairSource => {
   const { setUp, sum } = BYTE_SUMS[dialect];
   const mean = (half: string): string =>
     `result = (256 * (highs ${half}) + (lows ${half}) + ${count * (bzero - 32768)}) / ${count};`;
@@ -43,4 +40,10 @@ export const pairedMean = (
     setUp: `var pairs = new Int32Array(block.buffer, 0, block.buffer.byteLength >> 2); ${each(count, (_, k) => setUp(k))}`,
     pixels: [sum(count) + mean('& 65535'), mean('>>> 16')],
   };
+};
+
+export const MEAN_KERNEL: MethodKernel = {
+  pixel: ({ count, sample }) =>
+    `result = (${each(count, (_, k) => `(${sample(k)})`, ' + ')}) / ${count};`,
+  pair,
 };

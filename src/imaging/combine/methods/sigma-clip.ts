@@ -1,14 +1,7 @@
-import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
+import { selectRank } from '@/imaging/basics/statistics';
 
-import type { CombineMethod } from './method';
-
-/** How the samples of one channel's pixels become one value. */
-export interface PixelRule {
-  method: CombineMethod;
-  kappa: number;
-  /** One frame's median and noise. */
-  sky: { level: number; noise: number } | null;
-}
+import type { PixelRule } from './definition';
+import { mean } from './mean';
 
 /** Widens κσ by a hair, so that rounding never rejects a sample that lies exactly on it. */
 export const TIE_MARGIN = 1 + 1e-9;
@@ -19,7 +12,7 @@ export function clipCanReject(kappa: number, count: number): boolean {
   return kappa * kappa < count - 1;
 }
 
-function meanWithin(
+export function meanWithin(
   values: Float64Array,
   count: number,
   low: number,
@@ -38,8 +31,11 @@ function meanWithin(
   return sum / kept;
 }
 
-/** As astropy's `sigma_clip`: the second pass's bounds decide for every sample. */
-function clippedMean(
+/**
+ * As astropy's `sigma_clip`: the second pass's bounds decide for every sample.
+ * It reads the samples once where none is rejected, and else three times.
+ */
+export function clippedMean(
   values: Float64Array,
   count: number,
   kappa: number,
@@ -47,23 +43,37 @@ function clippedMean(
   'worklet';
   let low = -Infinity;
   let high = Infinity;
-  let mean = meanWithin(values, count, low, high);
   for (let pass = 0; pass < 2; pass++) {
+    // Taken about a kept sample, the squares lose nothing to a high level or a huge outlier.
+    let k = 0;
+    while (values[k]! < low || values[k]! > high) k++;
+    const origin = values[k]!;
+    let kept = count - k;
+    let sum = 0;
     let squares = 0;
-    let kept = 0;
-    for (let k = 0; k < count; k++) {
+    let least = 0;
+    let most = 0;
+    for (; k < count; k++) {
       const value = values[k]!;
-      if (value >= low && value <= high) {
-        squares += (value - mean) * (value - mean);
-        kept++;
+      if (value < low || value > high) {
+        kept--;
+        continue;
       }
+      const step = value - origin;
+      sum += step;
+      squares += step * step;
+      if (step < least) least = step;
+      else if (step > most) most = step;
     }
-    const reach = TIE_MARGIN * kappa * Math.sqrt(squares / kept);
-    low = mean - reach;
-    high = mean + reach;
-    mean = meanWithin(values, count, low, high);
+    const centre = sum / kept;
+    const reach =
+      TIE_MARGIN * kappa * Math.sqrt(squares / kept - centre * centre);
+    if (kept === count && centre - least <= reach && most - centre <= reach)
+      return (origin * kept + sum) / kept;
+    low = origin + (centre - reach);
+    high = origin + (centre + reach);
   }
-  return mean;
+  return meanWithin(values, count, low, high);
 }
 
 /** For too few frames to clip: the mean without samples far from the median, by the sky's noise. */
@@ -87,22 +97,14 @@ function meanNearMedian(
   );
 }
 
-/**
- * The definition of every method, over the first `count` of `values`, which it
- * reorders. Kernels are tested against it, and leave their rare cases to it.
- */
-export function combinePixel(
+export function sigmaClip(
   values: Float64Array,
   count: number,
-  rule: PixelRule,
+  { kappa, sky }: PixelRule,
 ): number {
   'worklet';
-  if (rule.method === 'median') return medianInPlace(values, count);
-  if (rule.method === 'sigma') {
-    if (clipCanReject(rule.kappa, count))
-      return clippedMean(values, count, rule.kappa);
-    if (rule.sky && count > 0)
-      return meanNearMedian(values, count, rule.kappa, rule.sky);
-  }
-  return meanWithin(values, count, -Infinity, Infinity);
+  if (clipCanReject(kappa, count)) return clippedMean(values, count, kappa);
+  return sky && count > 0
+    ? meanNearMedian(values, count, kappa, sky)
+    : mean(values, count);
 }
