@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
-import type { CalibrationPlan } from '@/imaging/calibration/plan';
+import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
+import { summarisePlan } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { measureSkyFlatness } from '@/imaging/measure/flatness';
@@ -31,7 +32,7 @@ interface LightFigures {
 
 /** In pairs: raw, then calibrated. */
 export interface CalibrationPreview {
-  plan: CalibrationPlan;
+  plan: CalibrationSummary;
   files: [FrameFile, FrameFile];
   figures: [LightFigures, LightFigures];
 }
@@ -39,11 +40,18 @@ export interface CalibrationPreview {
 export const showCalibrationPreview = (projectId: string): void =>
   router.navigate(`/calibration/${projectId}`);
 
-export const planFor = (
+export const planFor = async (
   { light, lights, masters }: CalibrationInput,
   job: Job,
-): Promise<CalibrationPlan> =>
-  planStack(frameFileOf(light), masterFilesOf(masters), job, lights);
+): Promise<CalibrationSummary> => {
+  const plan = await planStack(
+    frameFileOf(light),
+    masterFilesOf(masters),
+    job,
+    lights,
+  );
+  return summarisePlan(plan, [plan.referenceFit]);
+};
 
 const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {
   const frame = await inspectFrame(file);

@@ -14,7 +14,7 @@ import type { JobResult } from '@/components/use-job';
 import { Words } from '@/components/Words';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
-import type { CalibrationPlan } from '@/imaging/calibration/plan';
+import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { useFileRecord } from '@/stores/files.store';
@@ -26,7 +26,7 @@ import { describeOptions } from './StackOptions';
 interface ReadinessProps {
   project: ProjectRecord;
   setup: ProjectSetup;
-  plan: JobResult<CalibrationPlan>;
+  plan: JobResult<CalibrationSummary>;
   blocker: Phrase | null;
   attempt: Attempt['attempt'];
 }

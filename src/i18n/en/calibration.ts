@@ -1,17 +1,19 @@
 export const calibration = {
   master: { bias: 'bias', dark: 'dark', flat: 'flat' },
-  withFlat: {
-    none: 'light / flat',
-    bias: '(light − bias) / flat',
-    dark: '(light − dark) / flat',
-    both: '(light − bias − dark) / flat',
-  },
-  withoutFlat: {
-    none: 'No calibration',
+  none: 'No calibration',
+  less: {
     bias: 'light − bias',
     dark: 'light − dark',
     both: 'light − bias − dark',
+    scaled: 'light − bias − {{k}} × (dark − bias)',
+    scaledBoth: 'light − bias − {{k}} × dark',
+    scaledDark: 'light − {{k}} × dark',
   },
+  lightOver: 'light / {{divisor}}',
+  differenceOver: '({{difference}}) / {{divisor}}',
+  flatLessBias: '(flat − bias)',
+  withRange: '{{formula}} · k = {{range}}',
+  withMending: '{{formula}} · hot pixels mended',
   biasNotNeeded: '{{formula}} · the bias is not needed',
   sizeMismatch:
     'Calibration size mismatch: the {{master}} is {{masterSize}}, the frames are {{size}}',
@@ -35,6 +37,35 @@ export const calibration = {
   appliedBefore: 'These lights have been calibrated with a {{master}} before',
   darkStrength:
     'The dark does not fit these lights: its hot pixels show in them at {{percent}}% strength. Check its camera, exposure, gain and temperature',
+  darkStrengthInSome:
+    'The dark does not fit {{some}} of {{all}} lights: its hot pixels show in them at {{percent}}% strength. Check their exposure, gain and temperature',
+  darkScaled: 'The dark is scaled to each light that it does not fit',
+  darkMended: {
+    noBias:
+      'The dark’s hot pixels are taken from their neighbours. With a master bias, it could be scaled instead',
+    otherBias:
+      'The dark’s hot pixels are taken from their neighbours. The bias was shot with other settings, so it cannot be used to scale the dark',
+    alien:
+      'The dark’s hot pixels are not in the lights, so they are taken from their neighbours',
+  },
+  flatNeedsBias:
+    'This flat still holds its bias – choose a master bias as well',
+  corners: {
+    bright: 'Calibrated corners are {{percent}}% too bright. {{cause}}',
+    dark: 'Calibrated corners are {{percent}}% too dark. {{cause}}',
+  },
+  cause: {
+    darkBiasFree:
+      'The dark has probably had its bias removed – choose a master bias as well, or check its offset',
+    darkMisfit: 'The likely cause is the dark, which does not fit',
+    tooLittle:
+      'The {{master}} probably takes off too little – check its offset and readout mode',
+    tooMuch:
+      'The {{master}} probably takes off too much – check its offset and readout mode',
+    flatHoldsBias:
+      'The flat may still hold its bias – say so in its slot. If not, check the offset of the {{master}}',
+    otherFlat: 'The flat was probably shot through other optics',
+  },
   tooBright:
     'The {{master}} is brighter than these frames, so the sky comes out below zero. Check its type, offset and bit depth',
   otherType: 'The header of the {{master}} says it is a {{stated}}',

@@ -2,18 +2,20 @@ import type { calibration as english } from '@/i18n/en/calibration';
 
 export const calibration: typeof english = {
   master: { bias: '偏置场', dark: '暗场', flat: '平场' },
-  withFlat: {
-    none: '亮场 / 平场',
-    bias: '(亮场 − 偏置场) / 平场',
-    dark: '(亮场 − 暗场) / 平场',
-    both: '(亮场 − 偏置场 − 暗场) / 平场',
-  },
-  withoutFlat: {
-    none: '不校准',
+  none: '不校准',
+  less: {
     bias: '亮场 − 偏置场',
     dark: '亮场 − 暗场',
     both: '亮场 − 偏置场 − 暗场',
+    scaled: '亮场 − 偏置场 − {{k}} × (暗场 − 偏置场)',
+    scaledBoth: '亮场 − 偏置场 − {{k}} × 暗场',
+    scaledDark: '亮场 − {{k}} × 暗场',
   },
+  lightOver: '亮场 / {{divisor}}',
+  differenceOver: '({{difference}}) / {{divisor}}',
+  flatLessBias: '(平场 − 偏置场)',
+  withRange: '{{formula}} · k = {{range}}',
+  withMending: '{{formula}} · 已修补热像素',
   biasNotNeeded: '{{formula}} · 无需偏置场',
   sizeMismatch:
     '校准帧尺寸不匹配：{{master}}为 {{masterSize}}，待校准帧为 {{size}}',
@@ -30,6 +32,29 @@ export const calibration: typeof english = {
   appliedBefore: '这些亮场此前已用{{master}}校准过',
   darkStrength:
     '暗场与这些亮场不匹配：其热像素在亮场中的强度为 {{percent}}%。请核对相机、曝光、增益和温度',
+  darkStrengthInSome:
+    '暗场与 {{all}} 张亮场中的 {{some}} 张不匹配：其热像素在这些亮场中的强度为 {{percent}}%。请核对它们的曝光、增益和温度',
+  darkScaled: '暗场已按每张不匹配的亮场分别缩放',
+  darkMended: {
+    noBias: '暗场的热像素改用相邻像素修补。若有主偏置场，则可改为缩放暗场',
+    otherBias:
+      '暗场的热像素改用相邻像素修补。偏置场的拍摄参数不同，无法用来缩放暗场',
+    alien: '亮场中没有暗场的热像素，这些位置改用相邻像素修补',
+  },
+  flatNeedsBias: '此平场仍含偏置 – 请同时选择主偏置场',
+  corners: {
+    bright: '校准后四角偏亮 {{percent}}%。{{cause}}',
+    dark: '校准后四角偏暗 {{percent}}%。{{cause}}',
+  },
+  cause: {
+    darkBiasFree: '暗场很可能已扣除偏置 – 请同时选择主偏置场，或核对其偏移',
+    darkMisfit: '很可能是暗场不匹配所致',
+    tooLittle: '{{master}}很可能扣得太少 – 请核对其偏移和读出模式',
+    tooMuch: '{{master}}很可能扣得太多 – 请核对其偏移和读出模式',
+    flatHoldsBias:
+      '平场可能仍含偏置 – 请在平场栏中注明；否则请核对{{master}}的偏移',
+    otherFlat: '平场很可能是用另一套光路拍摄的',
+  },
   tooBright:
     '{{master}}比待校准帧更亮，天空背景会变成负值。请核对其类型、偏移和位深',
   otherType: '所选{{master}}的文件头标明它是{{stated}}',

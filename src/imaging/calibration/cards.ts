@@ -2,7 +2,10 @@ import type { HeaderCard } from '@/fits/cards';
 import { findText, makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
+import { median } from '@/imaging/basics/statistics';
 
+import type { DarkFit } from './calibration';
+import { isScaled } from './dark-fit';
 import type { MasterFrames } from './masters';
 
 const RECORDS = {
@@ -38,4 +41,26 @@ export const calibrationCards = (
     ),
     makeCard('CALSTAT', [...new Set(steps)].join(''), 'calibration applied'),
   ];
+};
+
+/** How the dark was made to fit, where it had to be. */
+export const darkFitCards = (
+  fits: readonly DarkFit[],
+  mendedPixels: number,
+): HeaderCard[] => {
+  const scales = fits.filter(isScaled).map(({ scale }) => scale);
+  const mended = fits.filter(({ mend }) => mend).length;
+  const among = (count: number): string =>
+    fits.length > 1 ? ` in ${count} of ${fits.length}` : '';
+  const cards: HeaderCard[] = [];
+  if (scales.length > 0) {
+    const scale = Number(median(scales).toPrecision(4));
+    const comment = `dark current scaled${among(scales.length)}`;
+    cards.push(makeCard('CALIBSCL', scale, comment));
+  }
+  if (mended > 0 && mendedPixels > 0) {
+    const comment = `hot pixels mended${among(mended)}`;
+    cards.push(makeCard('CALIBHOT', mendedPixels, comment));
+  }
+  return cards;
 };

@@ -1,64 +1,191 @@
-import { readRows, withFrame } from '@/fits/frame';
-import { inRowOrderOf } from '@/imaging/basics/row-order';
-import { median } from '@/imaging/basics/statistics';
+import type { Frame, RowRange } from '@/fits/frame';
+import { readRows, readStoredRows, withFrame } from '@/fits/frame';
+import { bytesPerSample, decodeByView } from '@/fits/samples';
+import { median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { excessAt } from '@/imaging/measure/hot-pixels';
+import { EXCESS_REACH, excessAt } from '@/imaging/measure/hot-pixels';
 
 import type { MeasuredFrame } from './units';
 import { scaleBetween } from './units';
 
-const BAND_SAMPLES = 1 << 15;
-const MOST_BANDS = 32;
-const ENOUGH_PIXELS = 100;
+const BAND_SAMPLES = 1 << 18;
+// A sensor with few hot pixels is searched further, for fewer of them.
+const ENOUGH = { pixels: 100, bands: 8 };
+const AT_LEAST = { pixels: 24, bands: 32 };
 const FEWEST_PIXELS = 8;
-// In the light's noise, so that each ratio is good to a few per cent.
-const HOT_SIGMAS = 15;
-// A clipped pixel has lost part of its excess.
-const CLIPPED_SHARE = 0.98;
+// In the light's noise: each ratio of a strong pixel is good to a few per cent.
+const STRONG_SIGMAS = 15;
+const FAINT_SIGMAS = 3;
+const DARK_SIGMAS = 12;
+const OUTLIER_SIGMAS = 3;
+const GOLDEN = (Math.sqrt(5) - 1) / 2;
 
-/**
- * How strongly the dark's hot pixels show in the light: 1 when the two match.
- * Null where there are too few to tell.
- */
-export const measureDarkStrength = (
-  light: MeasuredFrame,
+/** A pixel within this share of the brightest may be clipped, and has then lost part of its excess. */
+export const CLIPPED_SHARE = 0.98;
+
+interface HotPixel {
+  x: number;
+  y: number;
+  /** Over its neighbours, in the lights' units. */
+  excess: number;
+}
+
+/** Some of a dark's hot pixels, grouped so that one read of a light holds each group. */
+export type HotPixelSample = { rows: RowRange; pixels: HotPixel[] }[];
+
+export interface DarkStrength {
+  /** How strongly the dark's hot pixels show in the light: 1 when the two match. */
+  strength: number;
+  /** Its standard error. */
+  error: number;
+}
+
+/** The bands of a frame from the middle on, each far from those before it. */
+const spreadOrder = (bands: number): number[] => {
+  const order = new Set<number>();
+  for (let n = 0; order.size < Math.min(bands, AT_LEAST.bands); n++)
+    order.add(Math.floor(bands * ((0.5 + n * GOLDEN) % 1)));
+  return [...order];
+};
+
+/** Where pixels stand `least` over those beside, above and below them. A bad column is none. */
+function findSpikes(
+  values: Float32Array,
+  width: number,
+  level: number,
+  least: number,
+): number[] {
+  const spikes: number[] = [];
+  const bright = level + least;
+  for (let i = 0, end = values.length; i < end; i++) {
+    const value = values[i]!;
+    if (!(value > bright && value - values[i + 2]! > least)) continue;
+    if (excessAt(values, i, width) > least) spikes.push(i);
+  }
+  return spikes;
+}
+
+/** `dark` reads the same way up as `light`. */
+export const sampleHotPixels = (
   dark: MeasuredFrame,
+  light: MeasuredFrame,
   job: Job,
-): Promise<number | null> =>
-  withFrame(light.frame, (openLight) =>
-    withFrame(inRowOrderOf(dark.frame, light.frame.info), async (openDark) => {
-      const { width, height } = light.frame.info;
-      const scale = scaleBetween(dark, light);
-      const least = HOT_SIGMAS * Math.max(light.noise / scale, dark.noise);
-      const bright = dark.level + least;
-      const rows = Math.ceil(BAND_SAMPLES / width);
-      const step = Math.max(rows, Math.ceil(height / MOST_BANDS));
-      const pixels: { value: number; ratio: number }[] = [];
-      for (let first = 0; first < height; first += step) {
-        await job.checkpoint();
-        const count = Math.min(rows, height - first);
-        const darks = await readRows(openDark, { plane: 0, first, count });
-        const hot: number[] = [];
-        for (let i = 4, end = darks.length - 4; i < end; i++) {
-          if (darks[i]! > bright && darks[i]! - darks[i + 2]! > least)
-            hot.push(i);
-        }
-        if (hot.length === 0) continue;
-        const lights = await readRows(openLight, { plane: 0, first, count });
-        for (const i of hot.slice(0, ENOUGH_PIXELS)) {
-          const excess = excessAt(darks, i);
-          const ratio = excessAt(lights, i) / (scale * excess);
-          if (excess > least) pixels.push({ value: lights[i]!, ratio });
-        }
-        if (pixels.length >= ENOUGH_PIXELS) break;
+): Promise<HotPixelSample> =>
+  withFrame(dark.frame, async (open) => {
+    const { width, height } = open.info;
+    const scale = scaleBetween(dark, light);
+    const least = Math.max(
+      DARK_SIGMAS * dark.noise,
+      (FAINT_SIGMAS * light.noise) / scale,
+    );
+    const isStrong = ({ excess }: HotPixel): boolean =>
+      excess > STRONG_SIGMAS * light.noise;
+    const rows = Math.ceil(BAND_SAMPLES / width);
+    const found: HotPixel[] = [];
+    let strong = 0;
+    let searched = 0;
+    for (const band of spreadOrder(Math.ceil(height / rows))) {
+      await job.checkpoint();
+      const first = band * rows;
+      const count = Math.min(rows, height - first);
+      const values = await readRows(open, { plane: 0, first, count });
+      for (const i of findSpikes(values, width, dark.level, least)) {
+        const x = i % width;
+        if (x < EXCESS_REACH || x >= width - EXCESS_REACH) continue;
+        const excess = scale * excessAt(values, i);
+        if (!(excess > scale * least)) continue;
+        const pixel = { x, y: first + (i - x) / width, excess };
+        found.push(pixel);
+        if (isStrong(pixel) && ++strong === ENOUGH.pixels) break;
       }
-      const ceiling = Math.max(...pixels.map(({ value }) => value || 0));
-      // Only a value that the dark's own pixels could have reached is a ceiling.
-      const clips = ceiling > light.level + scale * least;
-      const ratios = pixels
-        .filter(({ value }) => !clips || value < CLIPPED_SHARE * ceiling)
-        .map(({ ratio }) => ratio)
-        .filter(Number.isFinite);
-      return ratios.length < FEWEST_PIXELS ? null : median(ratios);
-    }),
+      searched++;
+      if (strong === ENOUGH.pixels) break;
+      if (searched >= ENOUGH.bands && found.length >= AT_LEAST.pixels) break;
+    }
+
+    found.sort((a, b) => b.excess - a.excess);
+    const chosen = found
+      .filter(({ excess }) => excess < CLIPPED_SHARE * found[0]!.excess)
+      .slice(0, Math.max(strong, AT_LEAST.pixels));
+    const bands = new Map<number, HotPixel[]>();
+    for (const pixel of chosen.sort((a, b) => a.y - b.y)) {
+      const band = Math.floor(pixel.y / rows);
+      bands.set(band, [...(bands.get(band) ?? []), pixel]);
+    }
+    return [...bands.values()].map((pixels) => {
+      const first = pixels[0]!.y;
+      const count = pixels[pixels.length - 1]!.y - first + 1;
+      return { rows: { plane: 0, first, count }, pixels };
+    });
+  });
+
+interface Reading {
+  value: number;
+  inLight: number;
+  inDark: number;
+}
+
+/** Decodes only the few samples around each pixel. */
+const readHotPixels = (
+  sample: HotPixelSample,
+  light: Frame,
+  job: Job,
+): Promise<Reading[]> =>
+  withFrame(light, async (open) => {
+    const size = bytesPerSample(light.encoding.bitpix);
+    const around = new Float32Array(2 * EXCESS_REACH + 1);
+    const readings: Reading[] = [];
+    for (const { rows, pixels } of sample) {
+      await job.checkpoint();
+      const bytes = await readStoredRows(open, rows);
+      for (const { x, y, excess } of pixels) {
+        const start = (y - rows.first) * light.info.width + x - EXCESS_REACH;
+        decodeByView(
+          bytes.subarray(size * start, size * (start + around.length)),
+          light.encoding,
+          around,
+        );
+        const inLight = excessAt(around, EXCESS_REACH);
+        if (inLight === inLight)
+          readings.push({
+            value: around[EXCESS_REACH]!,
+            inLight,
+            inDark: excess,
+          });
+      }
+    }
+    return readings;
+  });
+
+const total = (values: number[]): number => values.reduce((a, b) => a + b, 0);
+
+/** Null where there are too few hot pixels to tell. `light` reads as the one that was sampled for. */
+export const measureDarkStrength = async (
+  sample: HotPixelSample,
+  light: Frame,
+  job: Job,
+): Promise<DarkStrength | null> => {
+  if (total(sample.map(({ pixels }) => pixels.length)) < FEWEST_PIXELS)
+    return null;
+  const all = await readHotPixels(sample, light, job);
+  const top = Math.max(...all.map(({ value }) => value));
+  const sky = median(all.map(({ value, inLight }) => value - inLight));
+  const unclipped = sky + CLIPPED_SHARE * (top - sky);
+  const readings = all.filter(({ value }) => top === sky || value < unclipped);
+  if (readings.length < FEWEST_PIXELS) return null;
+
+  const ratios = readings.map(({ inLight, inDark }) => inLight / inDark);
+  const middle = median(ratios);
+  const distances = ratios.map((ratio) => Math.abs(ratio - middle));
+  const spread = SIGMA_PER_MAD * median(distances);
+  // Stars and cosmic rays go; of the rest, the hottest say most.
+  const kept = readings.filter(
+    (_, i) => distances[i]! <= OUTLIER_SIGMAS * spread,
   );
+  return {
+    strength:
+      total(kept.map(({ inLight }) => inLight)) /
+      total(kept.map(({ inDark }) => inDark)),
+    error: spread / Math.sqrt(kept.length),
+  };
+};

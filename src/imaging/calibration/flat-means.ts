@@ -5,7 +5,9 @@ import type { Job } from '@/imaging/job';
 import type { CellSum } from '@/imaging/measure/cell-sums';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
-import type { AppliedFlat } from './calibration';
+import { findDepthFault, measureBeside } from './bias-and-dark';
+import type { AppliedFlat, SubtractedMaster } from './calibration';
+import { measureFrame } from './units';
 
 /** The mean of each cell's colour: the cell's own in a mosaic, otherwise its plane's. */
 export const colourMeans = (cells: CellSum[], mosaic: boolean): number[] =>
@@ -13,21 +15,42 @@ export const colourMeans = (cells: CellSum[], mosaic: boolean): number[] =>
     meanOfCells(mosaic ? [own] : cells.slice(cell & ~3, (cell & ~3) + 4)),
   );
 
+const biasOfFlat = async (
+  flat: Frame,
+  bias: Frame,
+  job: Job,
+): Promise<SubtractedMaster> => {
+  const measured = await measureBeside(
+    await measureFrame(flat, job),
+    'bias',
+    bias,
+    job,
+  );
+  const fault = findDepthFault(measured, flat.info);
+  if (fault) throw fault;
+  return { frame: measured.frame, scale: measured.scale };
+};
+
 /** Each colour has its own mean, so that the panel's tint stays out of the picture. */
 export const prepareFlat = async (
   flat: Frame,
   { info: light, file }: Frame,
   job: Job,
+  heldBias?: Frame | null,
 ): Promise<AppliedFlat> => {
   const frame = inRowOrderOf(flat, light);
   // A light that states no pattern is a mosaic if its flat is.
   const mosaic =
     light.bayerPattern !== null ||
     (!file.patternByHand && frame.info.bayerPattern !== null);
-  const cells = await sumCells(frame, job);
-  const cellMeans = colourMeans(cells, mosaic);
+  const cellMeans = colourMeans(await sumCells(frame, job), mosaic);
+  const subtract = heldBias ? [await biasOfFlat(frame, heldBias, job)] : [];
+  for (const bias of subtract) {
+    const means = colourMeans(await sumCells(bias.frame, job), mosaic);
+    means.forEach((mean, cell) => (cellMeans[cell]! -= bias.scale * mean));
+  }
   if (!cellMeans.every((mean) => mean > 0)) {
     throw new Fault('bad-input', { key: 'calibration.unlitFlat' });
   }
-  return { frame, cellMeans };
+  return { frame, subtract, cellMeans };
 };

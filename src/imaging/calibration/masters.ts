@@ -8,13 +8,22 @@ import { sameSize } from '@/fits/shape';
 import { masterName, sizeText } from '@/imaging/basics/wording';
 
 export type Masters<T> = Partial<Record<MasterType, T | null>>;
-export type MasterFiles = Masters<FrameFile>;
-export type MasterFrames = Masters<Frame>;
+
+/** The user's word on how the masters are used. */
+export interface MasterUse {
+  /** False takes off a dark as it is, even where it does not fit. */
+  fitDark?: boolean;
+  flatHoldsBias?: boolean;
+}
+
+export type MasterFiles = Masters<FrameFile> & MasterUse;
+export type MasterFrames = Masters<Frame> & MasterUse;
 
 export const inspectMasters = async (
   files: MasterFiles,
 ): Promise<MasterFrames> => {
-  const frames: MasterFrames = {};
+  const { fitDark, flatHoldsBias } = files;
+  const frames: MasterFrames = { fitDark, flatHoldsBias };
   for (const type of MASTER_TYPES) {
     const file = files[type];
     if (file) frames[type] = await inspectFrame(file);
@@ -30,7 +39,7 @@ export const blankFault = ({ file }: Frame): Fault =>
 /** What the headers alone show to stand in the way of using these masters. */
 export const findMasterFault = (
   light: FrameInfo,
-  masters: Masters<{ info: FrameInfo }>,
+  masters: Masters<{ info: FrameInfo }> & MasterUse,
 ): Fault | null => {
   for (const type of MASTER_TYPES) {
     const info = masters[type]?.info;
@@ -44,8 +53,10 @@ export const findMasterFault = (
       },
     });
   }
+  const { bias, dark, flat, flatHoldsBias } = masters;
+  if (flat && flatHoldsBias && !bias)
+    return new Fault('bad-input', { key: 'calibration.flatNeedsBias' });
   if (light.biasRemoved) return null;
-  const { bias, dark } = masters;
   if (bias?.info.biasRemoved && bias.info.imageType === 'dark') {
     return new Fault('bad-input', { key: 'calibration.biasHoldsNoBias' });
   }

@@ -1,19 +1,45 @@
 import type { HeaderCard } from '@/fits/cards';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
-import type { FrameInfo } from '@/fits/frame-info';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 
-import { calibrationCards } from './cards';
-import type { MasterFiles } from './masters';
+import type { Calibration } from './calibration';
+import { calibrationCards, darkFitCards } from './cards';
+import { isBiasLeft, measureCornerError, warnOfCorners } from './corners';
+import type { MeasuredFit } from './dark-fit';
+import { fitDark, isScaled } from './dark-fit';
+import { describeFormula, usesBias } from './formula';
+import type { MasterFiles, MasterFrames } from './masters';
 import { inspectMasters } from './masters';
 import { inspectLight } from './pedestal';
+import { listPixelsToMend } from './pixels-to-mend';
 import type { CalibrationPlan } from './plan';
 import { planCalibration } from './plan';
+import { noteOnFits, warnOfStrength } from './remarks';
 
 export interface LightsPlan extends CalibrationPlan {
   /** The light that was planned on, as it is to be read. */
   reference: Frame;
+  referenceFit: MeasuredFit;
+  masters: MasterFrames;
+}
+
+/** What the user is told. */
+export interface CalibrationSummary {
+  /** What will be computed, in one line. */
+  formula: Phrase;
+  /** The masters that take part; a chosen bias may not. */
+  used: MasterType[];
+  /** What was done to a master to make it fit. */
+  notes: Phrase[];
+  warnings: Phrase[];
+}
+
+export interface FinishedPlan extends CalibrationSummary {
+  calibration: Calibration;
   /** What the output's header says of the calibration. */
   cards: HeaderCard[];
 }
@@ -26,11 +52,55 @@ export const planLights = async (
   lights?: readonly FrameInfo[],
 ): Promise<LightsPlan> => {
   const reference = await inspectLight(file, masterFiles, job);
-  const masters = await inspectMasters(masterFiles);
-  const plan = await planCalibration(reference, masters, job, lights);
+  const planWith = async (masters: MasterFrames): Promise<LightsPlan> => {
+    const plan = await planCalibration(reference, masters, job, lights);
+    const referenceFit = await fitDark(plan, reference, job);
+    const error = await measureCornerError(plan, reference, referenceFit, job);
+    const { dark } = masters;
+    if (error && dark && !dark.info.biasRemoved && isBiasLeft(plan, error)) {
+      const info = { ...dark.info, biasRemoved: true };
+      return planWith({ ...masters, dark: { ...dark, info } });
+    }
+    // A flat with nothing subtracted has its own warning.
+    if (error && (plan.subtracted.length > 0 || reference.info.biasRemoved))
+      plan.warnings.push(warnOfCorners(plan, referenceFit, error));
+    return { ...plan, reference, referenceFit, masters };
+  };
+  return planWith(await inspectMasters(masterFiles));
+};
+
+/** `fits` has one for each light. */
+export const summarisePlan = (
+  plan: LightsPlan,
+  fits: readonly MeasuredFit[],
+): CalibrationSummary => ({
+  formula: describeFormula(plan, fits),
+  used: MASTER_TYPES.filter((type) =>
+    type === 'bias' ? usesBias(plan, fits) : plan.masters[type],
+  ),
+  notes: [...plan.notes, ...noteOnFits(plan, fits)],
+  warnings: [...plan.warnings, ...warnOfStrength(fits)],
+});
+
+/** Adds what the lights' fits need. Mending takes a pass over the dark. */
+export const finishPlan = async (
+  plan: LightsPlan,
+  fits: readonly MeasuredFit[],
+  job: Job,
+): Promise<FinishedPlan> => {
+  const { reference, masters, darkPlan } = plan;
+  const calibration = { ...plan.calibration };
+  if (darkPlan && fits.some(isScaled))
+    calibration.darkCurrent = darkPlan.current;
+  if (darkPlan && fits.some(({ mend }) => mend))
+    calibration.hotPixels = await listPixelsToMend(darkPlan, fits, job);
+  const summary = summarisePlan(plan, fits);
   return {
-    ...plan,
-    reference,
-    cards: calibrationCards(reference, masters, plan.used),
+    ...summary,
+    calibration,
+    cards: [
+      ...calibrationCards(reference, masters, summary.used),
+      ...darkFitCards(fits, calibration.hotPixels?.length ?? 0),
+    ],
   };
 };

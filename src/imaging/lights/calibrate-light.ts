@@ -5,8 +5,8 @@ import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
 import type { MasterFiles } from '@/imaging/calibration/masters';
-import type { CalibrationPlan } from '@/imaging/calibration/plan';
-import { planLights } from '@/imaging/calibration/plan-lights';
+import type { FinishedPlan } from '@/imaging/calibration/plan-lights';
+import { finishPlan, planLights } from '@/imaging/calibration/plan-lights';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
@@ -29,9 +29,10 @@ export const calibrateLight = async (
   masterFiles: MasterFiles,
   sink: ByteSink,
   job: Job,
-): Promise<CalibrationPlan> => {
-  const plan = await planLights(file, masterFiles, job);
-  const frame = plan.reference;
+): Promise<FinishedPlan> => {
+  const planned = await planLights(file, masterFiles, job);
+  const { reference: frame, referenceFit: darkFit } = planned;
+  const plan = await finishPlan(planned, [darkFit], job);
   await combineFrames(
     {
       inputs: [{ frame }],

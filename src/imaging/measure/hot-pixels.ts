@@ -14,10 +14,14 @@ const MOST_SPILL = 0.1;
 const SPILL_SIGMAS = 1.8;
 const MARGIN = 5;
 
+/** How many steps to either side `excessAt` looks. */
+export const EXCESS_REACH = 4;
+
 /** How far a pixel stands above those of its colour, 2 and 4 steps to either side. */
 export const excessAt = (values: Float32Array, i: number, step = 1): number => {
   const beside: number[] = [];
-  for (let at = i - 4 * step; at <= i + 4 * step; at += 2 * step) {
+  const reach = EXCESS_REACH * step;
+  for (let at = i - reach; at <= i + reach; at += 2 * step) {
     const value = values[at] ?? NaN;
     if (at !== i && value === value) beside.push(value);
   }

@@ -10,6 +10,7 @@ import type { Phrase } from '@/i18n/phrase';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
+import { finishPlan } from '@/imaging/calibration/plan-lights';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
@@ -102,7 +103,7 @@ export const stackLights = async (
     lights.map(({ frame }) => frame.info),
   );
   reportPlanning(lights.length);
-  const { reference, calibration, notes, warnings } = plan;
+  const { reference, calibration } = plan;
   const { placed, skipped } = await placeLights(
     lights,
     calibration,
@@ -121,9 +122,11 @@ export const stackLights = async (
     });
   }
 
+  const finished = await finishPlan(plan, [plan.referenceFit], job);
+  const { notes, warnings } = finished;
   const cards = inheritCards(withoutBayerCards(reference.cards), [
     ...combineCards(placed.length, method, kappa),
-    ...plan.cards,
+    ...finished.cards,
   ]);
   await combineFrames(
     {

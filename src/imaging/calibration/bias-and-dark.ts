@@ -1,0 +1,104 @@
+import { Fault } from '@/fits/fault';
+import type { Frame } from '@/fits/frame';
+import type { FrameInfo } from '@/fits/frame-info';
+import { inRowOrderOf } from '@/imaging/basics/row-order';
+import { masterName } from '@/imaging/basics/wording';
+import type { Job } from '@/imaging/job';
+import { matchMaster } from '@/imaging/matching/match';
+
+import type { SubtractedMaster } from './calibration';
+import { blankFault } from './masters';
+import { withoutPedestal } from './pedestal';
+import type { MeasuredFrame } from './units';
+import {
+  inUnitsBeside,
+  measureMasterFrame,
+  scaleBetween,
+  WORD_SCALE,
+} from './units';
+
+export interface BiasOrDark extends MeasuredFrame, SubtractedMaster {
+  type: 'bias' | 'dark';
+}
+
+// A camera's offset keeps raw pixels above zero.
+// Nearly all of them are negative only in signed data.
+const BIAS_FREE_NEGATIVES = { min: 0.05, max: 0.99 };
+// Some CMOS darks lie a few counts under their bias.
+const UNDER_BIAS = { share: 0.1, counts: 5 };
+const BRIGHTER_SIGMAS = 3;
+
+/** Measures a master, and turns and scales it to come off `light`. */
+export const measureBeside = async (
+  light: MeasuredFrame,
+  type: BiasOrDark['type'],
+  frame: Frame,
+  job: Job,
+): Promise<BiasOrDark> => {
+  const measured = await measureMasterFrame(
+    await withoutPedestal(frame, job),
+    job,
+  );
+  if (Number.isNaN(measured.level)) throw blankFault(frame);
+  const master = inUnitsBeside(measured, light);
+  return {
+    ...master,
+    type,
+    frame: inRowOrderOf(master.frame, light.frame.info),
+    scale: scaleBetween(master, light),
+  };
+};
+
+/** Nothing tells whether an 8-bit master's counts are the top eight bits of 16 or the bottom eight. */
+export const findDepthFault = (
+  { frame, type }: BiasOrDark,
+  light: FrameInfo,
+): Fault | null =>
+  frame.info.bitpix === 8 && light.bitpix === 16
+    ? new Fault('bad-input', {
+        key: 'calibration.eightBit',
+        values: { master: masterName(type) },
+      })
+    : null;
+
+/** In the light's units. */
+export const levelOf = ({ level, scale }: BiasOrDark): number => scale * level;
+
+/** A frame holds all that comes off it, and light besides. */
+export const isAbove = (level: number, light: MeasuredFrame): boolean =>
+  level > light.level + BRIGHTER_SIGMAS * (light.noise || 0);
+
+export const looksBiasFree = ({ frame, negative }: MeasuredFrame): boolean =>
+  frame.info.biasRemoved ||
+  (negative > BIAS_FREE_NEGATIVES.min && negative < BIAS_FREE_NEGATIVES.max);
+
+/** False where the headers show another camera, or a setting that moves the black level. */
+export const isBiasOf = (bias: BiasOrDark, frame: MeasuredFrame): boolean =>
+  matchMaster('bias', bias.frame.info, {
+    kind: 'lights',
+    frames: [frame.frame.info],
+  }).fit !== 'differs';
+
+/** `strength` is the dark's in `light`. */
+export const lacksBias = (
+  dark: BiasOrDark,
+  bias: BiasOrDark,
+  light: MeasuredFrame,
+  strength: number,
+): boolean => {
+  if (dark.frame.info.biasRemoved) return true;
+  const [darkLevel, biasLevel] = [levelOf(dark), levelOf(bias)];
+  const count = light.fullScale === 1 ? 1 / WORD_SCALE : 1;
+  const under = biasLevel - darkLevel;
+  const [own, other] = [dark.frame.info.offset, bias.frame.info.offset];
+  if (!(biasLevel > 0) || (own !== null && other !== null && own !== other))
+    return false;
+  return (
+    under > biasLevel / 2 ||
+    (under > UNDER_BIAS.share * biasLevel &&
+      under > UNDER_BIAS.counts * count &&
+      isBiasOf(bias, dark) &&
+      // If the light cannot hold both, it is the bias that is of another offset.
+      !isAbove(biasLevel + strength * darkLevel, light))
+  );
+};

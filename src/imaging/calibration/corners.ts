@@ -1,0 +1,177 @@
+import type { Frame } from '@/fits/frame';
+import type { Phrase } from '@/i18n/phrase';
+import { median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import { masterName } from '@/imaging/basics/wording';
+import type { Job } from '@/imaging/job';
+import { measurePatches, PATCHES_NEED } from '@/imaging/measure/patches';
+
+import { levelOf } from './bias-and-dark';
+import type { SubtractedMaster } from './calibration';
+import type { MeasuredFit } from './dark-fit';
+import { isScaled } from './dark-fit';
+import type { CalibrationPlan } from './plan';
+
+const LEAST_ERROR = 0.05;
+// Of the corners' error.
+const MOST_SCATTER = 0.15;
+// A galaxy fades fastest near the centre; a pedestal does not.
+const LEAST_OUTER_SLOPE = 0.6;
+const ROUNDING_COUNTS = 0.5;
+const SAME_PEDESTAL = 0.1;
+
+/** A calibrated sky that still has the flat's shape. */
+export interface CornerError {
+  /** The corners over the centre, less 1. */
+  share: number;
+  /** What is left in the light, in its units, that would explain it. */
+  pedestal: number;
+  /** What is left in the flat that would, as a share of its centre. */
+  flatPedestal: number;
+  /** The flat's centre, in its own units. */
+  flatLevel: number;
+}
+
+interface Point {
+  /** 1 / flat. */
+  gain: number;
+  sky: number;
+}
+
+/** The median slope of all pairs, which a target in a few patches does not move. */
+const slopeOf = (points: Point[]): number =>
+  median(
+    points.flatMap((a, i) =>
+      points
+        .slice(0, i)
+        .filter((b) => a.gain !== b.gain)
+        .map((b) => (a.sky - b.sky) / (a.gain - b.gain)),
+    ),
+  );
+
+/** A pedestal p that comes off wrongly leaves sky + p / flat. */
+export const measureCornerError = async (
+  { calibration, darkPlan }: CalibrationPlan,
+  light: Frame,
+  fit: MeasuredFit,
+  job: Job,
+): Promise<CornerError | null> => {
+  const { flat, subtract } = calibration;
+  const { width, height, bitpix, bscale } = light.info;
+  if (!flat || Math.min(width, height) < PATCHES_NEED) return null;
+  const levelsLess = async (
+    frame: Frame,
+    masters: SubtractedMaster[],
+  ): Promise<number[]> => {
+    const levels = await measurePatches(frame, job);
+    for (const master of masters)
+      (await measurePatches(master.frame, job)).forEach((level, i) => {
+        levels[i]! -= master.scale * level;
+      });
+    return levels;
+  };
+  const current = isScaled(fit) ? darkPlan!.current : [];
+  const lit = await levelsLess(light, [
+    ...subtract,
+    ...current.map(({ frame, scale }) => ({
+      frame,
+      scale: (fit.scale - 1) * scale,
+    })),
+  ]);
+  const flats = await levelsLess(flat.frame, flat.subtract ?? []);
+  const flatLevel = Math.max(...flats.filter((level) => level > 0));
+  const patches = flats.map((level, i) => {
+    const gain = level > 0 ? flatLevel / level : NaN;
+    return { gain, sky: gain * lit[i]! };
+  });
+  // A gradient cancels between patches that face each other across the centre.
+  const points = patches
+    .slice(0, (patches.length + 1) / 2)
+    .map((patch, i) => {
+      const facing = patches[patches.length - 1 - i]!;
+      return {
+        gain: (patch.gain + facing.gain) / 2,
+        sky: (patch.sky + facing.sky) / 2,
+      };
+    })
+    .filter(({ sky }) => sky === sky)
+    .sort((a, b) => a.gain - b.gain);
+  if (points.length < patches.length / 4) return null;
+
+  const pedestal = slopeOf(points);
+  const base = median(points.map(({ gain, sky }) => sky - pedestal * gain));
+  const scatter =
+    SIGMA_PER_MAD *
+    median(
+      points.map(({ gain, sky }) => Math.abs(sky - base - pedestal * gain)),
+    );
+  const [inner, outer] = [points[0]!.gain, points[points.length - 1]!.gain];
+  const centre = base + pedestal * inner;
+  const error = pedestal * (outer - inner);
+  const outerSlope = slopeOf(points.slice(points.length >> 1));
+  const follows =
+    centre > 0 &&
+    Math.abs(error) > LEAST_ERROR * centre &&
+    Math.abs(error) > (bitpix > 0 ? ROUNDING_COUNTS * bscale : 0) &&
+    scatter < MOST_SCATTER * Math.abs(error) &&
+    outerSlope / pedestal > LEAST_OUTER_SLOPE;
+  return follows
+    ? {
+        share: error / centre,
+        pedestal,
+        flatPedestal: -pedestal / base,
+        flatLevel,
+      }
+    : null;
+};
+
+/** Just the unused bias is left in the light, so the dark held none. */
+export const isBiasLeft = (
+  { bias, subtracted }: CalibrationPlan,
+  { pedestal }: CornerError,
+): boolean =>
+  bias !== null &&
+  subtracted.length > 0 &&
+  !subtracted.includes(bias) &&
+  Math.abs(pedestal / levelOf(bias) - 1) < SAME_PEDESTAL;
+
+const findCause = (
+  { calibration, bias, subtracted }: CalibrationPlan,
+  fit: MeasuredFit,
+  { pedestal, flatPedestal, flatLevel }: CornerError,
+): Phrase => {
+  const master = subtracted[0];
+  if (!master) return { key: 'calibration.cause.otherFlat' };
+  const values = { master: masterName(master.type) };
+  if (fit.misfit !== null && !isScaled(fit) && fit.misfit > 1 === pedestal > 0)
+    return { key: 'calibration.cause.darkMisfit' };
+  if (pedestal > 0) {
+    return master.type === 'dark' && !bias
+      ? { key: 'calibration.cause.darkBiasFree' }
+      : { key: 'calibration.cause.tooLittle', values };
+  }
+  const { frame, subtract = [] } = calibration.flat!;
+  const biasLevel = levelOf(bias ?? master);
+  const inFlat = flatPedestal * flatLevel;
+  if (
+    subtract.length === 0 &&
+    !frame.info.biasRemoved &&
+    // A flat in 0–1, or divided by its mean, no longer tells its level.
+    (flatLevel < 2 || (inFlat > biasLevel / 2 && inFlat < 2 * biasLevel))
+  )
+    return { key: 'calibration.cause.flatHoldsBias', values };
+  return -pedestal < biasLevel
+    ? { key: 'calibration.cause.tooMuch', values }
+    : { key: 'calibration.cause.otherFlat' };
+};
+
+export const warnOfCorners = (
+  plan: CalibrationPlan,
+  fit: MeasuredFit,
+  error: CornerError,
+): Phrase => ({
+  key: `calibration.corners.${error.share > 0 ? 'bright' : 'dark'}`,
+  values: {
+    percent: Math.round(100 * Math.abs(Math.max(error.share, -1))),
+    cause: findCause(plan, fit, error),
+  },
+});

@@ -1,0 +1,92 @@
+import { withFrame } from '@/fits/frame';
+import { median } from '@/imaging/basics/statistics';
+import type { Job } from '@/imaging/job';
+import { excessAt } from '@/imaging/measure/hot-pixels';
+import { forEachStrip } from '@/imaging/measure/strips';
+
+import type { DarkPlan, MeasuredFit } from './dark-fit';
+import { isMendedOnly } from './dark-fit';
+import { scaleBetween } from './units';
+
+const DARK_SIGMAS = 5;
+// What a hot pixel may leave behind, in the light's noise.
+const LEFT_SIGMAS = 2;
+const MOST_SHARE = 0.02;
+const NEAR_CLIPPING = 0.9;
+
+interface HotPixels {
+  indices: number[];
+  excesses: number[];
+}
+
+const over = ({ indices, excesses }: HotPixels, least: number): HotPixels => ({
+  indices: indices.filter((_, n) => excesses[n]! > least),
+  excesses: excesses.filter((excess) => excess > least),
+});
+
+/** Those `threshold` over their neighbours, or the hottest of them where they are too many. */
+const findHotPixels = (
+  { dark }: DarkPlan,
+  threshold: number,
+  job: Job,
+): Promise<HotPixels> =>
+  withFrame(dark.frame, async (open) => {
+    const { width, height, channels } = open.info;
+    const most = MOST_SHARE * width * height * channels;
+    let least = threshold;
+    let hot: HotPixels = { indices: [], excesses: [] };
+    await forEachStrip(open, job, (values, { plane, first }) => {
+      const start = (plane * height + first) * width;
+      const { indices, excesses } = hot;
+      const rise = least;
+      const bright = dark.level + rise / 2;
+      for (let i = 0, end = values.length; i < end; i++) {
+        const value = values[i]!;
+        if (value <= bright) continue;
+        const lower = value - rise / 2;
+        if (lower <= values[i - 2]! && lower <= values[i + 2]!) continue;
+        const excess = excessAt(values, i);
+        if (!(excess > rise)) continue;
+        indices.push(start + i);
+        excesses.push(excess);
+      }
+      while (hot.indices.length > most) {
+        least = median(hot.excesses);
+        hot = over(hot, least);
+      }
+    });
+    return hot;
+  });
+
+/**
+ * The dark's pixels that would leave a pit or a speck in one of these lights.
+ * Once scaled, those are the ones that may have clipped, in the dark or in the light.
+ */
+export const listPixelsToMend = async (
+  plan: DarkPlan,
+  fits: readonly MeasuredFit[],
+  job: Job,
+): Promise<Uint32Array> => {
+  const { dark, reference, sample } = plan;
+  const units = scaleBetween(dark, reference);
+  const left = Math.max(
+    0,
+    ...fits.filter(isMendedOnly).map(({ misfit }) => Math.abs(misfit! - 1)),
+  );
+  const clipping = NEAR_CLIPPING / Math.max(1, ...fits.map((fit) => fit.scale));
+  const sampled = sample.flatMap(({ pixels }) => pixels);
+  const hottestSampled = Math.max(...sampled.map(({ excess }) => excess));
+  const least =
+    left > 0
+      ? (LEFT_SIGMAS * reference.noise) / left
+      : clipping * hottestSampled;
+  const hot = await findHotPixels(
+    plan,
+    Math.max(DARK_SIGMAS * dark.noise, least / units),
+    job,
+  );
+  const hottest = hot.excesses.reduce((a, b) => Math.max(a, b), 0);
+  return Uint32Array.from(
+    (left > 0 ? hot : over(hot, clipping * hottest)).indices,
+  );
+};
