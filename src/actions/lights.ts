@@ -1,7 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
-import { sameWords } from '@/imaging/matching/settings';
+import { sameFilter } from '@/imaging/matching/settings';
 import type { FileRecord } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/projects.store';
@@ -41,11 +41,11 @@ const admitFolder = (
 ): Arrival => {
   const filter = majorityOf(
     (ticked.length > 0 ? ticked : singles).map(({ info }) => info.filter),
-    sameWords,
+    sameFilter,
   );
   const lights = singles.map(({ id, info }) => ({
     fileRefId: id,
-    included: !filter || !info.filter || sameWords(info.filter, filter),
+    included: !filter || !info.filter || sameFilter(info.filter, filter),
   }));
   const count = fresh.length - singles.length;
   if (filter && lights.some(({ included }) => !included))

@@ -5,12 +5,14 @@ import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
 import { info } from './info';
 import { master } from './master';
+import { masters } from './masters';
 import { stack } from './stack';
 
 const COMMANDS = new Map<string, Command>([
   ['info', info],
   ['calibrate', calibrate],
   ['master', master],
+  ['masters', masters],
   ['stack', stack],
 ]);
 

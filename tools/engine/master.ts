@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { COMBINE_METHODS } from '@/imaging/combine/method';
+import type { MasterReport } from '@/imaging/masters/build-from-files';
 import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
 import { MASTER_METHOD } from '@/imaging/masters/build-master';
 
@@ -10,6 +11,19 @@ import { inEnglish, print } from './command';
 import { readChoice, readKappa, readMasters, readOut, TEXT } from './flags';
 import { nodeFile, withNodeOutput } from './node-files';
 import { withThreads } from './threads';
+
+export const describeReport = ({
+  used,
+  excluded,
+  warnings,
+}: MasterReport): object => ({
+  used: used.map(({ name }) => name),
+  excluded: excluded.map(({ file, reason }) => ({
+    file: file.name,
+    reason: inEnglish(reason),
+  })),
+  warnings: warnings.map(inEnglish),
+});
 
 export const master: Command = async (args) => {
   const { values, positionals } = parseArgs({
@@ -33,17 +47,10 @@ export const master: Command = async (args) => {
     files: positionals.map(nodeFile),
     bias: masters.bias ?? null,
   };
-  const { used, excluded, warnings } = await withThreads(threads, (job) =>
+  const report = await withThreads(threads, (job) =>
     withNodeOutput(readOut(out), [...positionals, ...paths], (sink) =>
       buildMasterFromFiles(order, sink, job),
     ),
   );
-  print({
-    used: used.map(({ name }) => name),
-    excluded: excluded.map(({ file, reason }) => ({
-      file: file.name,
-      reason: inEnglish(reason),
-    })),
-    warnings: warnings.map(inEnglish),
-  });
+  print(describeReport(report));
 };

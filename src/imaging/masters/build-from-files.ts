@@ -7,8 +7,10 @@ import { partOfJob } from '@/imaging/job';
 
 import type { MasterRecipe } from './build-master';
 import { buildMaster } from './build-master';
+import type { CheckedFile, Profile } from './profile';
 import { isProfile, profileFiles } from './profile';
 import { reviewSet } from './review';
+import type { Verdict } from './verdict';
 import { FEWEST_FRAMES, isKeptByDefault } from './verdict';
 
 interface MasterOrder extends Pick<MasterRecipe, 'type' | 'method' | 'kappa'> {
@@ -17,10 +19,12 @@ interface MasterOrder extends Pick<MasterRecipe, 'type' | 'method' | 'kappa'> {
   bias: FrameFile | null;
 }
 
-interface MasterReport {
+export interface MasterReport {
   used: FrameFile[];
   excluded: { file: FrameFile; reason: Phrase }[];
   warnings: Phrase[];
+  /** One frame's noise, in the master's units. */
+  frameNoise: number;
 }
 
 const CHECKS_SHARE_OF_TIME = 0.1;
@@ -30,49 +34,62 @@ const about = ({ name }: FrameFile, cause: Phrase): Phrase => ({
   values: { name, cause },
 });
 
-/** The Master Builder with every tick left as the checks set it. */
-export const buildMasterFromFiles = async (
+export const keptFrames = (
+  checked: CheckedFile[],
+  verdicts: Verdict[],
+): Profile[] =>
+  checked.filter((_, n) => isKeptByDefault(verdicts[n]!)).filter(isProfile);
+
+const leftOut = (
+  files: FrameFile[],
+  verdicts: Verdict[],
+): MasterReport['excluded'] =>
+  verdicts.flatMap((verdict, n) =>
+    isKeptByDefault(verdict) ? [] : { file: files[n]!, reason: verdict.reason },
+  );
+
+export const findTooFewFault = (
+  files: FrameFile[],
+  verdicts: Verdict[],
+): Fault | null => {
+  const excluded = leftOut(files, verdicts);
+  const values = {
+    usable: files.length - excluded.length,
+    fewest: FEWEST_FRAMES,
+  };
+  if (values.usable >= FEWEST_FRAMES) return null;
+  const [first] = excluded;
+  return new Fault(
+    'too-few-frames',
+    first
+      ? {
+          key: 'checks.tooFewBecause',
+          values: { ...values, first: about(first.file, first.reason) },
+        }
+      : { key: 'checks.tooFew', values },
+  );
+};
+
+/** `checked` holds one sample for each of the order's files. */
+export const buildCheckedFiles = async (
   { files, bias, ...recipe }: MasterOrder,
+  checked: CheckedFile[],
   sink: ByteSink,
   job: Job,
 ): Promise<MasterReport> => {
-  if (bias && recipe.type !== 'flat') {
-    throw new Fault('bad-input', { key: 'checks.biasForFlatsOnly' });
-  }
-  const checked = await profileFiles(
-    files,
-    partOfJob(job, 0, CHECKS_SHARE_OF_TIME),
-  );
   const { verdicts, subtraction, warnings } = await reviewSet(
     recipe.type,
     checked,
     bias && (await inspectFrame(bias)),
     job,
   );
-  const kept = verdicts.map(isKeptByDefault);
-  const frames = checked.filter((_, n) => kept[n]).filter(isProfile);
-  const excluded = files
-    .map((file, n) => ({ file, reason: verdicts[n]!.reason }))
-    .filter((_, n) => !kept[n]);
-  if (frames.length < FEWEST_FRAMES && excluded[0]) {
-    throw new Fault('too-few-frames', {
-      key: 'checks.tooFewBecause',
-      values: {
-        usable: frames.length,
-        fewest: FEWEST_FRAMES,
-        first: about(excluded[0].file, excluded[0].reason),
-      },
-    });
-  }
-
-  await buildMaster(
-    { ...recipe, frames, subtraction },
-    sink,
-    partOfJob(job, CHECKS_SHARE_OF_TIME, 1),
-  );
+  const tooFew = findTooFewFault(files, verdicts);
+  if (tooFew) throw tooFew;
+  const frames = keptFrames(checked, verdicts);
   return {
+    ...(await buildMaster({ ...recipe, frames, subtraction }, sink, job)),
     used: frames.map(({ frame }) => frame.file),
-    excluded,
+    excluded: leftOut(files, verdicts),
     warnings: [
       ...warnings,
       ...(subtraction?.notes ?? []),
@@ -81,4 +98,21 @@ export const buildMasterFromFiles = async (
       ),
     ],
   };
+};
+
+/** The Master Builder with every tick left as the checks set it. */
+export const buildMasterFromFiles = async (
+  order: MasterOrder,
+  sink: ByteSink,
+  job: Job,
+): Promise<MasterReport> => {
+  if (order.bias && order.type !== 'flat') {
+    throw new Fault('bad-input', { key: 'checks.biasForFlatsOnly' });
+  }
+  return buildCheckedFiles(
+    order,
+    await profileFiles(order.files, partOfJob(job, 0, CHECKS_SHARE_OF_TIME)),
+    sink,
+    partOfJob(job, CHECKS_SHARE_OF_TIME, 1),
+  );
 };

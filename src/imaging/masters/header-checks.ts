@@ -48,7 +48,7 @@ export const combinedCheck: Check = (set) => {
 
 /** Each setting that the type depends on is held against the majority's. */
 export const settingChecks = (type: MasterType): Check[] =>
-  settingsOf(type, 'camera').map(({ name, read, agree }) => (set) => {
+  settingsOf(type).map(({ name, read, agree }) => (set) => {
     const values = set.map(({ frame }) => read(frame.info));
     const usual = majorityOf(values, agree);
     return values.map((found) =>

@@ -1,13 +1,14 @@
 import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
-import type { MasterType } from '@/fits/frame-info';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { combineCards, inheritCards } from '@/fits/output-cards';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 import { calibrationCards } from '@/imaging/calibration/cards';
 import type { CombineMethod } from '@/imaging/combine/method';
 
+import { nameMaster } from './master-name';
 import type { Profile } from './profile';
 import { alikeFrames } from './review';
 
@@ -67,23 +68,21 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
   );
 };
 
-/** Such as master_dark_120s_gain100_-10C, with no extension. */
+/** What the master of these frames will say of itself. */
+export const describeMaster = (
+  type: MasterType,
+  frames: Profile[],
+): FrameInfo => {
+  const tempC = temperatureOf(frames);
+  return {
+    ...referenceOf(type, frames).info,
+    imageType: type,
+    ccdTempC: Number.isNaN(tempC) ? null : tempC,
+    combinedCount: frames.length,
+  };
+};
+
 export const defaultMasterName = (
   type: MasterType,
   frames: Profile[],
-): string => {
-  const { exposureSec, gain, filter, dateObs } = referenceOf(type, frames).info;
-  const tempC = temperatureOf(frames);
-  const exposure =
-    exposureSec === null ? null : `${Number(exposureSec.toPrecision(4))}s`;
-  const gainPart = gain === null ? null : `gain${gain}`;
-  const temperature = Number.isNaN(tempC) ? null : `${Math.round(tempC)}C`;
-  // Flats belong to one night; bias and darks last for months.
-  const night = /^\d{4}-\d\d-\d\d/.exec(dateObs ?? '')?.[0];
-  const parts = {
-    bias: [gainPart, temperature],
-    dark: [exposure, gainPart, temperature],
-    flat: [filter?.replace(/[\s/\\]+/g, '-'), exposure, gainPart, night],
-  }[type];
-  return ['master', type, ...parts].filter(Boolean).join('_');
-};
+): string => nameMaster(type, describeMaster(type, frames));

@@ -9,7 +9,7 @@ import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
 import { neighbourNoise } from '@/imaging/measure/noise';
 
-import { sampleFrame } from './frame-sample';
+import { GRID, sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
 import { measureTiles } from './tiles';
 
@@ -20,6 +20,8 @@ export interface Profile {
   tiles: number[];
   level: number;
   noise: number;
+  /** Of a tile's mean. */
+  tileNoise: number;
   peak: number;
   /** Tells apart frames so quiet that only their outliers differ. */
   checksum: number;
@@ -52,6 +54,12 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
     peak,
     level,
     noise,
+    tileNoise:
+      noise /
+      Math.sqrt(
+        (planes.length * sample.width * sample.height) /
+          (GRID.columns * GRID.rows),
+      ),
     tiles: planes[0]!.tiles.map((_, tile) =>
       meanOf(planes.map(({ tiles }) => tiles[tile]!)),
     ),

@@ -34,7 +34,8 @@ export function measureTiles(
   let peak = -Infinity;
   let checksum = 0;
 
-  // A few probes set fences about 4σ out, so that the rest take one pass and no sort.
+  // A few probes set a fence about 4σ up, so that the rest take one pass and no sort.
+  // One below would cut into a dust shadow, differently in each frame.
   const trimmedMean = ({ start, columns, rows }: Patch): number => {
     if (columns === 0 || rows === 0) return NaN;
     const values = plane;
@@ -49,9 +50,7 @@ export function measureTiles(
     if (known === 0) return NaN;
     const lower = selectRank(probes, known >> 2, known);
     const upper = selectRank(probes, known - 1 - (known >> 2), known);
-    const margin = Math.max(2.5 * (upper - lower), 3.3 * noise);
-    const low = lower - margin;
-    const high = upper + margin;
+    const fence = upper + Math.max(2.5 * (upper - lower), 3.3 * noise);
     let brightest = peak;
     let sum = 0;
     let kept = 0;
@@ -60,7 +59,7 @@ export function measureTiles(
       for (let i = first, end = first + 2 * columns; i < end; i += 2) {
         const value = values[i]!;
         if (value > brightest) brightest = value;
-        if (value >= low && value <= high) {
+        if (value <= fence) {
           sum += value;
           kept++;
         } else checksum += value * i || 0;

@@ -12,6 +12,7 @@ const SEVERITIES = {
   bright: 'note',
   type: 'spoiled',
   combined: 'spoiled',
+  camera: 'spoiled',
   gain: 'spoiled',
   offset: 'spoiled',
   binning: 'spoiled',

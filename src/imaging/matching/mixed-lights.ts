@@ -1,7 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 
-import { sameWords, showSeconds } from './settings';
+import { sameFilter, showSeconds } from './settings';
 import { sameExposure } from './tolerances';
 
 const MOST_NAMED = 4;
@@ -27,7 +27,7 @@ export const warnOfMixedLights = (lights: readonly FrameInfo[]): Phrase[] => {
   const kinds = {
     filters: kindsOf(
       lights.map(({ filter }) => filter),
-      sameWords,
+      sameFilter,
     ),
     exposures: kindsOf(
       lights.map(({ exposureSec }) => exposureSec),

@@ -11,6 +11,8 @@ export interface Setting<Name extends string = string> {
   /** The masters that depend on it. */
   types: readonly MasterType[];
   read(info: FrameInfo): SettingValue | null;
+  /** Equal for two spellings of one value. */
+  identify(value: SettingValue): SettingValue;
   agree(value: SettingValue, reference: SettingValue): boolean;
   /** A value with its unit. */
   show(value: SettingValue): string;
@@ -19,26 +21,36 @@ export interface Setting<Name extends string = string> {
 export const showSeconds = (seconds: number): string =>
   `${Number(seconds.toPrecision(4))} s`;
 
-export const sameWords = (a: string, b: string): boolean =>
-  a.trim().toLowerCase() === b.trim().toLowerCase();
+const fold = (words: string): string => words.trim().toLowerCase();
+
+// In photometry, r is Sloan's filter and R is Cousins's.
+const PASSBAND = /^[ubvgrizy]'?$/i;
+
+const identifyFilter = (name: string): string =>
+  PASSBAND.test(name.trim()) ? name.trim() : fold(name);
+
+export const sameFilter = (a: string, b: string): boolean =>
+  identifyFilter(a) === identifyFilter(b);
 
 const setting = <Name extends string, T extends SettingValue>(
   name: Name,
   read: (info: FrameInfo) => T | null,
   {
     types = MASTER_TYPES,
-    agree = Object.is,
+    identify = (value) => value,
+    agree = (a, b) => identify(a) === identify(b),
     show = String,
   }: {
     types?: readonly MasterType[];
+    identify?: (value: T) => T;
     agree?: (value: T, reference: T) => boolean;
     show?: (value: T) => string;
   } = {},
-): Setting<Name> => ({ name, types, read, agree, show });
+): Setting<Name> => ({ name, types, read, identify, agree, show });
 
 /** Every header that has to agree: within a set, and between a master and its lights. */
 const SETTINGS = [
-  setting('camera', (info) => info.camera, { agree: sameWords }),
+  setting('camera', (info) => info.camera, { identify: fold }),
   setting('gain', (info) => info.gain),
   setting('offset', (info) => info.offset),
   setting('binning', (info) => info.binning),
@@ -52,7 +64,7 @@ const SETTINGS = [
   // A filter wheel stays wherever it was while bias and darks are shot.
   setting('filter', (info) => info.filter, {
     types: ['flat'],
-    agree: sameWords,
+    identify: identifyFilter,
   }),
 ];
 
