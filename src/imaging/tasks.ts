@@ -3,9 +3,13 @@ import { SUM_COLUMNS } from './measure/cell-sums';
 import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
 import type { Task } from './pool/pool';
+import { SEARCH_BAND } from './stars/search-band';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
-const TASKS = [COMBINE_STRIP, SUM_COLUMNS] as Task<never, unknown>[];
+const TASKS = [COMBINE_STRIP, SUM_COLUMNS, SEARCH_BAND] as Task<
+  never,
+  unknown
+>[];
 
 /** Runs a task to its end, as a worker does. */
 export function runTask({ name, input }: TaskCall): unknown {

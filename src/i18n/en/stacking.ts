@@ -1,5 +1,20 @@
 export const stacking = {
   mono: 'mono',
+  verdict: {
+    good: 'Good',
+    soft: 'Soft',
+    trailed: 'Trailed',
+    cloud: 'Cloud',
+    brightSky: 'Bright sky',
+  },
+  good: '{{stars}} stars of radius {{hfr}} px; the night’s is {{usual}}',
+  soft: 'Soft: its stars’ radius is {{hfr}} px, the night’s {{usual}}',
+  trailed:
+    'Trailed: its stars are {{elongation}} times as long as wide, the night’s {{usual}}',
+  brightSky: 'Bright sky: {{times}} times the night’s noise',
+  starsLost: 'Cloud: {{stars}} stars, where the night has {{usual}}',
+  starsDimmed:
+    'Cloud: a quarter of its stars show {{percent}}% of their usual light, or less',
   needTwo: 'Include at least 2 lights',
   noTwoAlike: 'No 2 included lights match. {{reason}}',
   otherSize: 'Size mismatch: {{size}}, the reference is {{wanted}}',

@@ -2,6 +2,19 @@ import type { stacking as english } from '@/i18n/en/stacking';
 
 export const stacking: typeof english = {
   mono: '单色',
+  verdict: {
+    good: '良好',
+    soft: '模糊',
+    trailed: '拖线',
+    cloud: '有云',
+    brightSky: '天光过亮',
+  },
+  good: '{{stars}} 颗星点，半径 {{hfr}} 像素，当晚为 {{usual}}',
+  soft: '模糊：星点半径 {{hfr}} 像素，当晚为 {{usual}}',
+  trailed: '拖线：星点长宽比 {{elongation}}，当晚为 {{usual}}',
+  brightSky: '天光过亮：噪声是当晚的 {{times}} 倍',
+  starsLost: '有云：{{stars}} 颗星点，当晚为 {{usual}} 颗',
+  starsDimmed: '有云：四分之一的星点亮度不超过平时的 {{percent}}%',
   needTwo: '请至少勾选 2 张亮场',
   noTwoAlike: '勾选的亮场中没有 2 张相互匹配。{{reason}}',
   otherSize: '尺寸不匹配：{{size}}，参考帧为 {{wanted}}',

@@ -2,7 +2,7 @@ import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
-import { findStars, MOST_STARS } from '@/imaging/stars/find-stars';
+import { findStars } from '@/imaging/stars/find-stars';
 import type { Offset } from '@/imaging/stars/match-stars';
 import { FEWEST_MATCHES, matchStars } from '@/imaging/stars/match-stars';
 
@@ -32,8 +32,7 @@ export const createAligner = async (
   job: Job,
 ): Promise<(frame: Frame) => Promise<Placement>> => {
   let guides = await findStars(reference, 'quick', job);
-  if (guides.length < MOST_STARS)
-    guides = await findStars(reference, 'thorough', job);
+  if (guides.length < 100) guides = await findStars(reference, 'thorough', job);
   if (guides.length < FEWEST_MATCHES) {
     throw new Fault('too-few-frames', {
       key: 'stacking.starlessReference',

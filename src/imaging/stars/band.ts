@@ -10,11 +10,12 @@ export interface Band {
   nextAbove(start: number, end: number, step: number, level: number): number;
 }
 
-export const openBand = (
+export function openBand(
   bytes: Uint8Array,
   { bitpix, bscale }: SampleEncoding,
   width: number,
-): Band => {
+): Band {
+  'worklet';
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const height = (8 * bytes.length) / Math.abs(bitpix) / width;
   if (bitpix === 16 && bscale > 0) {
@@ -59,4 +60,4 @@ export const openBand = (
       return i;
     },
   };
-};
+}

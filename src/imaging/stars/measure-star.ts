@@ -16,6 +16,12 @@ export interface Star {
   brightness: number;
   /** The light just outside its outline, as a share of `level`. Hot pixels spill none. */
   skirt: number;
+  /** Its outline's second moments. */
+  xx: number;
+  yy: number;
+  xy: number;
+  /** Flat-topped, so that neither its flux nor its radius is true. */
+  clipped: boolean;
 }
 
 /** How far a star may reach from its brightest pixel. */
@@ -34,7 +40,9 @@ const MOST_SPILL = 0.1;
 const LEAST_SKIRT = { sigmas: 30, share: 0.02 };
 const LEAST_LIT = { sigmas: 80, share: 0.4 };
 const LIT_SIGMAS = 2;
-const MOST_ELONGATION = 4;
+const MOST_ELONGATION = 12;
+// A clipped star has this many pixels, and this share of its outline, so near its top.
+const PLATEAU = { pixels: 3, share: 0.12, depth: 0.01 };
 // So many pixels far above a star's level are a brighter star; fewer are hot.
 const OUTSHINING = { times: 2, pixels: 3 };
 // The last four join a mosaic's red pixels, which in a nebula stand far above the rest.
@@ -43,12 +51,24 @@ const STEP_Y = [-1, -1, -1, 0, 0, 1, 1, 1, 0, 0, -2, 2];
 const SEEN = 1;
 const QUEUED = 2;
 
+/** A pixel's own width, which keeps a star of two pixels from looking like a trail. */
+export const PIXEL_VARIANCE = 1 / 12;
+
+/** The long axis over the short, from second moments. */
+export function elongationOf(xx: number, yy: number, xy: number): number {
+  'worklet';
+  const mean = (xx + yy) / 2;
+  const stretch = Math.hypot((xx - yy) / 2, xy);
+  return Math.sqrt((mean + stretch) / (mean - stretch));
+}
+
 /** Measures the star at a bright pixel of the band; null if it is none, or was met before. */
-export const createStarMeter = (
+export function createStarMeter(
   { width, height, at }: Band,
   colourFormat: FrameInfo['colourFormat'],
   skyNoise: number,
-): ((x: number, y: number) => Star | null) => {
+): (x: number, y: number) => Star | null {
+  'worklet';
   const marks = new Uint8Array(width * height);
   const radius = Math.min(SKY_RADIUS, 2 * (Math.min(width, height) >> 3));
   const steps = colourFormat === 'bayer' ? 12 : 8;
@@ -62,7 +82,7 @@ export const createStarMeter = (
     return step < 0 ? -step : step;
   };
 
-  const medianAround = (x: number, y: number, read = at): number => {
+  const medianAround = (x: number, y: number, read: Band['at']): number => {
     let count = 0;
     for (let v = y - radius, n = 0; n < 3; v += radius, n++) {
       for (let u = x - radius, m = 0; m < 3; u += radius, m++) {
@@ -93,12 +113,28 @@ export const createStarMeter = (
     return lit >= FEWEST_LIT[colourFormat];
   };
 
+  const isFlatTopped = (outline: number[], level: number): boolean => {
+    const values = outline.map(at);
+    let top = -Infinity;
+    for (let n = 0; n < values.length; n++)
+      if (values[n]! > top) top = values[n]!;
+    const least = top - PLATEAU.depth * level;
+    let flat = 0;
+    for (let n = 0; n < values.length; n++) if (values[n]! >= least) flat++;
+    return flat >= PLATEAU.pixels && flat >= PLATEAU.share * values.length;
+  };
+
   /** The whole outline gives the centre, since a clipped or defocused star has no one peak. */
   const trace = (peakX: number, peakY: number, level: number): Star | null => {
     const outline = Math.max(OUTLINE.sigmas * noise, OUTLINE.share * level);
     const queue = [peakY * width + peakX];
     marks[queue[0]!] = QUEUED;
-    let [flux, sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0, 0];
+    let flux = 0;
+    let sumX = 0;
+    let sumY = 0;
+    let sumXX = 0;
+    let sumYY = 0;
+    let sumXY = 0;
     let whole = true;
     let brighter = 0;
     let spill = 0;
@@ -143,8 +179,8 @@ export const createStarMeter = (
     }
     const outshone = brighter === OUTSHINING.pixels;
     // The wing of a brighter star leaves that star to be found by its own peak.
-    for (const index of queue)
-      marks[index] = outshone ? marks[index]! & SEEN : SEEN;
+    for (let n = 0; n < queue.length; n++)
+      marks[queue[n]!] = outshone ? marks[queue[n]!]! & SEEN : SEEN;
     if (outshone || !whole) return null;
     const skirt = spill / beside / level;
     const isClump =
@@ -152,13 +188,12 @@ export const createStarMeter = (
       (level > LEAST_LIT.sigmas * noise && lit < LEAST_LIT.share * beside);
     if (isClump) return null;
 
-    const [u, v] = [sumX / flux, sumY / flux];
-    const across = sumXX / flux - u * u;
-    const down = sumYY / flux - v * v;
-    // A pixel's own width keeps a star of two pixels from looking like a trail.
-    const mean = (across + down) / 2 + 1 / 12;
-    const stretch = Math.hypot((across - down) / 2, sumXY / flux - u * v);
-    if (mean + stretch > MOST_ELONGATION ** 2 * (mean - stretch)) return null;
+    const u = sumX / flux;
+    const v = sumY / flux;
+    const xx = sumXX / flux - u * u + PIXEL_VARIANCE;
+    const yy = sumYY / flux - v * v + PIXEL_VARIANCE;
+    const xy = sumXY / flux - u * v;
+    if (!(elongationOf(xx, yy, xy) <= MOST_ELONGATION)) return null;
     return {
       x: peakX + u,
       y: peakY + v,
@@ -167,19 +202,24 @@ export const createStarMeter = (
       area: queue.length,
       brightness: flux / queue.length ** 0.8,
       skirt,
+      xx,
+      yy,
+      xy,
+      clipped: isFlatTopped(queue, level),
     };
   };
 
   return (seedX, seedY) => {
     if (marks[seedY * width + seedX]) return null;
-    const sky = medianAround(seedX, seedY);
+    const sky = medianAround(seedX, seedY, at);
     noise = noiseAround(seedX, seedY);
     if (!(at(seedY * width + seedX) - sky > OUTLINE.sigmas * noise))
       return null;
     skies[cellAt(seedX, seedY)] = sky;
     for (let cell = 1; cell < 4; cell++) {
-      const [x, y] = [seedX + (cell & 1), seedY + (cell >> 1)];
-      skies[cellAt(x, y)] = medianAround(x, y);
+      const x = seedX + (cell & 1);
+      const y = seedY + (cell >> 1);
+      skies[cellAt(x, y)] = medianAround(x, y, at);
     }
     let peak = 0;
     let second = 0;
@@ -202,4 +242,4 @@ export const createStarMeter = (
       ? trace(peakX, peakY, second)
       : null;
   };
-};
+}

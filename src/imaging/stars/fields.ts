@@ -1,0 +1,86 @@
+import { FEWEST_STARS } from './figures';
+import type { ListedLight } from './nights';
+import type { Sighting } from './sighting';
+import { sightingOf } from './sighting';
+
+export interface SightedLight extends ListedLight {
+  sighting: Sighting;
+}
+
+/** One patch of sky. Its stars tell it from the next, since many programs name no target. */
+export interface Field {
+  /** The lights that show its stars. */
+  members: SightedLight[];
+  /** Lights taken about then that show no field, as under thick cloud. */
+  strays: ListedLight[];
+}
+
+/** Fewer lights have no night to be compared with. */
+export const FEWEST_COMPARED = 3;
+const RECENT_FIELDS = 3;
+const NEIGHBOURS = 3;
+// Fewer stars that never move may be clumps of hot pixels.
+const SURE_STARS = 16;
+
+const isReal = ({ members }: Field): boolean =>
+  members.length >= FEWEST_COMPARED &&
+  (members[0]!.figures.count >= SURE_STARS ||
+    members.some(({ sighting }) => sighting.moved));
+
+/** The fields of a night whose lights are in order of capture. */
+export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
+  const homes = new Array<Field | undefined>(night.length);
+  const join = (at: number, field: Field): boolean => {
+    const { index, info, figures } = night[at]!;
+    const anchor = field.members[0]?.figures ?? figures;
+    const sighting = sightingOf(anchor, figures, info);
+    if (!sighting) return false;
+    field.members.push({ index, info, figures, sighting });
+    homes[at] = field;
+    return true;
+  };
+  // A field is known by its first light, which should not be a clouded one.
+  const mayAnchor = (at: number): boolean => {
+    const { count } = night[at]!.figures;
+    return (
+      count >= FEWEST_STARS &&
+      night
+        .slice(at, at + NEIGHBOURS + 1)
+        .every(({ figures }) => figures.count <= 1.5 * count)
+    );
+  };
+
+  // The field seen last comes first.
+  const fields: Field[] = [];
+  for (let at = 0; at < night.length; at++) {
+    let place = 0;
+    while (
+      place < Math.min(fields.length, RECENT_FIELDS) &&
+      !join(at, fields[place]!)
+    )
+      place++;
+    if (homes[at]) {
+      if (place > 0) fields.unshift(...fields.splice(place, 1));
+    } else if (mayAnchor(at)) {
+      const field: Field = { members: [], strays: [] };
+      if (join(at, field)) fields.unshift(field);
+    }
+  }
+
+  const real = new Set(fields.filter(isReal));
+  const placed = homes.flatMap((home, at) => (real.has(home!) ? [at] : []));
+  let next = 0;
+  for (let at = 0; at < night.length && placed.length > 0; at++) {
+    if (placed[next] === at) {
+      next++;
+      continue;
+    }
+    const around = placed
+      .slice(Math.max(0, next - 1), next + 1)
+      .sort((a, b) => Math.abs(a - at) - Math.abs(b - at))
+      .map((neighbour) => homes[neighbour]!);
+    if (!around.some((field) => join(at, field)))
+      around[0]!.strays.push(night[at]!);
+  }
+  return [...real];
+};

@@ -1,0 +1,21 @@
+/** What is kept of a measured light. Plain JSON, and small: a season has 100,000. */
+export interface LightFigures {
+  /** Its stars. Past about 200, the faint ones are counted from a sample. */
+  count: number;
+  /** The half-flux radius in sensor pixels; null under `FEWEST_STARS`. */
+  hfr: number | null;
+  /** The long axis over the short; null under `FEWEST_STARS`. */
+  elongation: number | null;
+  /** In the file's own units; null if all of its pixels are missing. */
+  sky: number | null;
+  noise: number | null;
+  /** Equal for copies. Null for a frame with no noise to tell it from another. */
+  fingerprint: string | null;
+  /** Its brightest stars, packed by `star-pattern.ts`. */
+  pattern: string;
+  /** The header's OBJECT. */
+  target: string | null;
+}
+
+/** Fewer stars are neither measured nor matched. */
+export const FEWEST_STARS = 5;

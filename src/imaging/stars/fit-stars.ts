@@ -1,0 +1,216 @@
+import type { Transform } from '@/imaging/basics/placement';
+
+import { FEWEST_STARS } from './figures';
+import type { Point, Size } from './zones';
+
+/** A shift, turn and scale that lays guide stars on a light's. */
+export interface StarFit {
+  transform: Transform;
+  /** For each guide, the place in the light's list of the star that it lands on, or −1. */
+  partners: number[];
+  matches: number;
+}
+
+export interface FitRules {
+  /** How near a guide has to land. */
+  radius: number;
+  /** Pairs among so many first guides are sought among so many first stars. */
+  guides: number;
+  stars: number;
+  /** The share of the stars in the overlap that have to match. */
+  share: number;
+}
+
+const MOST_SCALING = 0.02;
+// A guess needs so many of the first guides, its own two among them, before it is refined.
+const PROBE = { guides: 16, hits: 4 };
+const MOST_REFINEMENTS = 4;
+const COLUMNS = 64;
+
+type Finder = (x: number, y: number) => number;
+
+/** Gives the place in `stars` of the nearest within `radius`, or −1. */
+export const createFinder = (
+  stars: readonly Point[],
+  radius: number,
+  { width }: Size,
+): Finder => {
+  const perPixel = COLUMNS / width;
+  const firsts = new Array<number>(COLUMNS + 1).fill(-1);
+  const nexts: number[] = [];
+  for (let n = 0; n < stars.length; n++) {
+    const column = (stars[n]!.x * perPixel) | 0;
+    nexts.push(firsts[column] ?? -1);
+    firsts[column] = n;
+  }
+  return (x, y) => {
+    let found = -1;
+    if (!(x >= 0 && x < width)) return found;
+    let least = radius * radius;
+    const last = (x + radius) * perPixel;
+    let column = x > radius ? ((x - radius) * perPixel) | 0 : 0;
+    for (; column <= last && column <= COLUMNS; column++) {
+      for (let n = firsts[column]!; n >= 0; n = nexts[n]!) {
+        const star = stars[n]!;
+        const across = star.x - x;
+        const down = star.y - y;
+        const squared = across * across + down * down;
+        if (squared > least) continue;
+        found = n;
+        least = squared;
+      }
+    }
+    return found;
+  };
+};
+
+/** The least-squares transform of guides onto their partners. */
+const solve = (
+  guides: readonly Point[],
+  stars: readonly Point[],
+  partners: readonly number[],
+): Transform => {
+  let count = 0;
+  let x = 0;
+  let y = 0;
+  let u = 0;
+  let v = 0;
+  let squares = 0;
+  let along = 0;
+  let around = 0;
+  for (let n = 0; n < partners.length; n++) {
+    if (partners[n]! < 0) continue;
+    const { x: guideX, y: guideY } = guides[n]!;
+    const { x: starX, y: starY } = stars[partners[n]!]!;
+    count++;
+    x += guideX;
+    y += guideY;
+    u += starX;
+    v += starY;
+    squares += guideX * guideX + guideY * guideY;
+    along += guideX * starX + guideY * starY;
+    around += guideX * starY - guideY * starX;
+  }
+  const spread = squares - (x * x + y * y) / count;
+  const cos = (along - (x * u + y * v) / count) / spread;
+  const sin = (around - (x * v - y * u) / count) / spread;
+  return {
+    cos,
+    sin,
+    x0: (u - cos * x + sin * y) / count,
+    y0: (v - sin * x - cos * y) / count,
+  };
+};
+
+const inverseOf = ({ cos, sin, x0, y0 }: Transform): Transform => {
+  const squared = cos * cos + sin * sin;
+  return {
+    cos: cos / squared,
+    sin: -sin / squared,
+    x0: -(cos * x0 + sin * y0) / squared,
+    y0: (sin * x0 - cos * y0) / squared,
+  };
+};
+
+export const carry = (
+  { cos, sin, x0, y0 }: Transform,
+  { x, y }: Point,
+): Point => ({ x: cos * x - sin * y + x0, y: sin * x + cos * y + y0 });
+
+/** How many of `points` a transform leaves within the frame. */
+export const countLanding = (
+  points: readonly Point[],
+  { cos, sin, x0, y0 }: Transform,
+  { width, height }: Size,
+): number => {
+  let count = 0;
+  for (let n = 0; n < points.length; n++) {
+    const { x, y } = points[n]!;
+    const u = cos * x - sin * y + x0;
+    const v = sin * x + cos * y + y0;
+    if (u >= 0 && v >= 0 && u < width && v < height) count++;
+  }
+  return count;
+};
+
+/**
+ * Two guides and two stars equally far apart give a guess, and least squares on all that
+ * then match give the fit. Both lists have their best stars first. Null if nothing joins them.
+ */
+export const fitStars = (
+  guides: readonly Point[],
+  stars: readonly Point[],
+  size: Size,
+  rules: FitRules,
+): StarFit | null => {
+  if (Math.min(guides.length, stars.length) < FEWEST_STARS) return null;
+  const find = createFinder(stars, rules.radius, size);
+  const probed = Math.min(PROBE.guides, guides.length);
+
+  // Each round reaches further, since stars near the first pair correct it for those beyond.
+  const refine = (guess: Transform): StarFit | null => {
+    let fit: StarFit = { transform: guess, partners: [], matches: 0 };
+    for (let round = 0; round < MOST_REFINEMENTS; round++) {
+      const { cos, sin, x0, y0 } = fit.transform;
+      const partners: number[] = [];
+      let matches = 0;
+      for (let n = 0; n < guides.length; n++) {
+        const { x, y } = guides[n]!;
+        const partner = find(cos * x - sin * y + x0, sin * x + cos * y + y0);
+        partners.push(partner);
+        if (partner >= 0) matches++;
+      }
+      if (matches <= fit.matches) break;
+      fit = { transform: solve(guides, stars, partners), partners, matches };
+    }
+    const shared = Math.min(
+      countLanding(guides, fit.transform, size),
+      countLanding(stars, inverseOf(fit.transform), size),
+    );
+    return fit.matches >= Math.max(FEWEST_STARS, rules.share * shared)
+      ? fit
+      : null;
+  };
+
+  const tryPair = (a: Point, b: Point, p: Point, q: Point): StarFit | null => {
+    const across = b.x - a.x;
+    const down = b.y - a.y;
+    const squared = across * across + down * down;
+    const cos = (across * (q.x - p.x) + down * (q.y - p.y)) / squared;
+    const sin = (across * (q.y - p.y) - down * (q.x - p.x)) / squared;
+    const x0 = p.x - cos * a.x + sin * a.y;
+    const y0 = p.y - sin * a.x - cos * a.y;
+    let hits = 0;
+    for (let n = 0; n < probed && hits < PROBE.hits; n++) {
+      const { x, y } = guides[n]!;
+      if (find(cos * x - sin * y + x0, sin * x + cos * y + y0) >= 0) hits++;
+    }
+    return hits === PROBE.hits ? refine({ cos, sin, x0, y0 }) : null;
+  };
+
+  const sought = Math.min(rules.stars, stars.length);
+  for (let j = 1; j < guides.length && j < rules.guides; j++) {
+    for (let i = 0; i < j; i++) {
+      const a = guides[i]!;
+      const b = guides[j]!;
+      const length = Math.hypot(b.x - a.x, b.y - a.y);
+      const slack = MOST_SCALING * length + rules.radius / 2;
+      const least = (length - slack) * (length - slack);
+      const most = (length + slack) * (length + slack);
+      for (let l = 1; l < sought; l++) {
+        const q = stars[l]!;
+        const { x, y } = q;
+        for (let k = 0; k < l; k++) {
+          const p = stars[k]!;
+          const across = x - p.x;
+          const down = y - p.y;
+          const squared = across * across + down * down;
+          if (squared < least || squared > most) continue;
+          const fit = tryPair(a, b, p, q) ?? tryPair(a, b, q, p);
+          if (fit) return fit;
+        }
+      }
+    }
+  }
+  return null;
+};

@@ -1,0 +1,158 @@
+import type { FrameInfo } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import { medianInPlace } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
+import { sameExposure } from '@/imaging/matching/tolerances';
+
+import type { Field } from './fields';
+import { FEWEST_COMPARED, splitIntoFields } from './fields';
+import type { LightFigures } from './figures';
+import type { ListedLight, MeasuredLight } from './nights';
+import { splitIntoNights } from './nights';
+import { transparencies } from './transparency';
+
+export interface LightVerdict {
+  kind: 'good' | 'soft' | 'trailed' | 'cloud' | 'brightSky';
+  /** Its figures beside the night's. */
+  reason: Phrase;
+}
+
+type Figure = 'hfr' | 'elongation' | 'count' | 'noise';
+/** The night's medians. NaN, which passes every test, where too few lights tell one. */
+type Usual = Record<Figure, number>;
+
+const TRAILED = { elongation: 1.6, times: 1.4 };
+const SOFT_TIMES = 1.5;
+const BRIGHT_TIMES = 2;
+const CLOUD = { stars: 0.25, flux: 0.65 };
+const MOST_COMPARED = 256;
+
+const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
+  const values: number[] = [];
+  const stride = Math.ceil(lights.length / MOST_COMPARED);
+  for (let n = 0; n < lights.length; n += stride) {
+    const value = lights[n]!.figures[figure];
+    if (value !== null) values.push(value);
+  }
+  return values.length < FEWEST_COMPARED ? NaN : medianInPlace(values);
+};
+
+/** Whether a count means the same light in both. Only its sky shows that a float file runs 0–1. */
+const sameCounts = (a: MeasuredLight, b: MeasuredLight): boolean =>
+  a.info.gain === b.info.gain &&
+  a.info.bitpix === b.info.bitpix &&
+  (a.info.exposureSec === null) === (b.info.exposureSec === null) &&
+  (a.info.bitpix > 0 || a.figures.sky! <= 1 === b.figures.sky! <= 1);
+
+const sameDepth = (a: MeasuredLight, b: MeasuredLight): boolean =>
+  sameCounts(a, b) &&
+  sameExposure(a.info.exposureSec ?? 0, b.info.exposureSec ?? 0);
+
+const partition = <T>(
+  items: readonly T[],
+  alike: (a: T, b: T) => boolean,
+): T[][] => {
+  const parts: T[][] = [];
+  for (let n = 0; n < items.length; n++) {
+    let place = parts.length - 1;
+    while (place >= 0 && !alike(items[n]!, parts[place]![0]!)) place--;
+    if (place < 0) parts.push([items[n]!]);
+    else parts[place]!.push(items[n]!);
+  }
+  return parts;
+};
+
+const hundredths = (value: number): number => Math.round(100 * value) / 100;
+
+const judge = (
+  { count, hfr, elongation, noise }: LightFigures,
+  usual: Usual,
+  transparency: number | null,
+): LightVerdict | null => {
+  const verdict = (
+    kind: LightVerdict['kind'],
+    key: Phrase['key'],
+    values: Phrase['values'],
+  ): LightVerdict => ({ kind, reason: { key, values } });
+  // Trailed stars are also wide. Cosmic rays, all that thick cloud leaves, are long and not wide.
+  if (
+    elongation! >
+      Math.max(TRAILED.elongation, TRAILED.times * usual.elongation) &&
+    hfr! > usual.hfr
+  )
+    return verdict('trailed', 'stacking.trailed', {
+      elongation: tenths(elongation!),
+      usual: tenths(usual.elongation),
+    });
+  if (hfr! > SOFT_TIMES * usual.hfr)
+    return verdict('soft', 'stacking.soft', {
+      hfr: hundredths(hfr!),
+      usual: hundredths(usual.hfr),
+    });
+  if (usual.noise > 0 && noise! > BRIGHT_TIMES * usual.noise)
+    return verdict('brightSky', 'stacking.brightSky', {
+      times: tenths(noise! / usual.noise),
+    });
+  if (count < CLOUD.stars * usual.count)
+    return verdict('cloud', 'stacking.starsLost', {
+      stars: count,
+      usual: Math.round(usual.count),
+    });
+  if (transparency !== null && transparency < CLOUD.flux)
+    return verdict('cloud', 'stacking.starsDimmed', {
+      percent: Math.round(100 * transparency),
+    });
+  return hfr === null || Number.isNaN(usual.hfr)
+    ? null
+    : verdict('good', 'stacking.good', {
+        hfr: hundredths(hfr),
+        usual: hundredths(usual.hfr),
+        stars: count,
+      });
+};
+
+const judgeField = (
+  { members, strays }: Field,
+  verdicts: (LightVerdict | null)[],
+): void => {
+  const transparency = new Map<number, number | null>();
+  for (const alike of partition(members, sameCounts))
+    transparencies(alike).forEach((share, n) =>
+      transparency.set(alike[n]!.index, share),
+    );
+  const hfr = usualOf(members, 'hfr');
+  const elongation = usualOf(members, 'elongation');
+  // A longer exposure has more noise and more stars.
+  for (const alike of partition([...members, ...strays], sameDepth)) {
+    const sighted = alike.filter(({ index }) => transparency.has(index));
+    const usual = {
+      hfr,
+      elongation,
+      count: usualOf(sighted, 'count'),
+      noise: usualOf(sighted, 'noise'),
+    };
+    alike.forEach(({ index, figures }) => {
+      verdicts[index] = judge(figures, usual, transparency.get(index) ?? null);
+    });
+  }
+};
+
+/**
+ * Each light against the others of its night, filter and field. Null for one that is
+ * not measured, is no light by its header, or has too few others to be compared with.
+ */
+export const judgeLights = (
+  lights: readonly { info: FrameInfo; figures?: LightFigures | null }[],
+): (LightVerdict | null)[] => {
+  const verdicts = lights.map((): LightVerdict | null => null);
+  const listed: ListedLight[] = [];
+  lights.forEach(({ info, figures }, index) => {
+    if (figures && (info.imageType ?? 'light') === 'light')
+      listed.push({ index, info, figures });
+  });
+  for (const night of splitIntoNights(listed)) {
+    if (night.length < FEWEST_COMPARED) continue;
+    for (const field of splitIntoFields(night)) judgeField(field, verdicts);
+  }
+  return verdicts;
+};

@@ -1,0 +1,91 @@
+import { findText } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
+import type { FrameInfo } from '@/fits/frame-info';
+import { median } from '@/imaging/basics/statistics';
+import type { Job } from '@/imaging/job';
+
+import { measureBackground } from './background';
+import type { LightFigures } from './figures';
+import { FEWEST_STARS } from './figures';
+import type { Search } from './find-stars';
+import { searchStars } from './find-stars';
+import type { FoundStar } from './search-band';
+import { packPattern } from './star-pattern';
+import type { StarProfile } from './star-profile';
+
+const MOST_QUICK_PIXELS = 1 << 22;
+const MOST_PROFILES = 50;
+// Noise makes fainter stars look drawn out.
+const CLEAR_SIGMAS = 30;
+const FINGERPRINT_SAMPLES = 4096;
+const LONGEST_TARGET = 32;
+
+/** By size alone, so that the lights of a night have counts that can be compared. */
+export const searchFor = ({ width, height }: FrameInfo): Search =>
+  width * height > MOST_QUICK_PIXELS ? 'glance' : 'quick';
+
+const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
+  const all = stars.flatMap(({ profile }) => profile ?? []);
+  const whole = all.filter(({ clipped }) => !clipped);
+  const usable = whole.length >= FEWEST_STARS ? whole : all;
+  return usable
+    .sort((a, b) => b.flux - a.flux)
+    .filter(
+      ({ level }, rank) => rank < FEWEST_STARS || level > CLEAR_SIGMAS * noise,
+    )
+    .slice(0, MOST_PROFILES);
+};
+
+/** Two FNV-1a hashes, of sampled pixels and of all that the search found. */
+const fingerprintOf = (rows: Float32Array, stars: FoundStar[]): string => {
+  const found = Float32Array.from(stars.flatMap(({ x, flux }) => [x, flux]));
+  let [one, other] = [0x811c9dc5, 0x01000193];
+  for (const values of [rows, found]) {
+    const words = new Int32Array(values.buffer);
+    const stride = Math.ceil(words.length / FINGERPRINT_SAMPLES);
+    for (let i = 0; i < words.length; i += stride) {
+      // A count's low bits are all zero as a float, so the high ones are folded in.
+      const word = words[i]! ^ (words[i]! >>> 15);
+      one = Math.imul(one ^ word, 0x01000193);
+      other = Math.imul(other ^ word, 0x5bd1e995) ^ (other >>> 13);
+    }
+  }
+  return (one >>> 0).toString(36) + (other >>> 0).toString(36);
+};
+
+const shortened = (value: number, digits: number): number | null =>
+  Number.isFinite(value) ? Number(value.toPrecision(digits)) : null;
+
+/** A light's figures, with the stars that they came from, which an aligner can use. */
+export const measureLightWithStars = (
+  frame: Frame,
+  job: Job,
+): Promise<{ figures: LightFigures; stars: FoundStar[] }> =>
+  withFrame(frame, async (open) => {
+    const { info, cards } = frame;
+    const { sky, noise, rows } = await measureBackground(open, job);
+    const { stars, count } = await searchStars(
+      open,
+      searchFor(info),
+      noise,
+      job,
+    );
+    const profiles = count < FEWEST_STARS ? [] : bestProfiles(stars, noise);
+    const figures = {
+      count,
+      hfr: shortened(median(profiles.map(({ hfr }) => hfr)), 3),
+      elongation: shortened(median(profiles.map((p) => p.elongation)), 3),
+      sky: shortened(sky, 6),
+      noise: shortened(noise, 3),
+      fingerprint: noise > 0 ? fingerprintOf(rows, stars) : null,
+      pattern: packPattern(stars, info),
+      target: findText(cards, 'OBJECT')?.slice(0, LONGEST_TARGET) ?? null,
+    };
+    return { figures, stars };
+  });
+
+export const measureLight = async (
+  frame: Frame,
+  job: Job,
+): Promise<LightFigures> => (await measureLightWithStars(frame, job)).figures;

@@ -1,0 +1,69 @@
+import type { Band } from './band';
+
+/** A pixel of a band that may belong to a star. */
+export interface Peak {
+  x: number;
+  y: number;
+  /** Above the sky beside it. */
+  height: number;
+}
+
+const STRETCH = 32;
+
+/** The brightest pixel of the same colour among those that a glance has passed over. */
+export function brightestBeside(band: Band, peak: Peak): number {
+  'worklet';
+  const { width, height, at } = band;
+  const { x: column, y: row } = peak;
+  let best = row * width + column;
+  let highest = at(best);
+  for (let y = row - 2; y <= row + 2 && y < height - 2; y += 2) {
+    for (let x = column - 2; x <= column + 2 && x < width - 2; x += 2) {
+      const value = x > 1 && y > 1 ? at(y * width + x) : highest;
+      if (value > highest) {
+        highest = value;
+        best = y * width + x;
+      }
+    }
+  }
+  return best;
+}
+
+/** Adds each peak among every `step`th pixel of a row that stands `rise` above the sky beside it. */
+export function scanRow(
+  band: Band,
+  firstX: number,
+  y: number,
+  step: number,
+  rise: number,
+  peaks: Peak[],
+): void {
+  'worklet';
+  const { width, at, nextAbove } = band;
+  const down = step * width;
+  const stretch = step * STRETCH;
+  let start = y * width + step + firstX;
+  const rowEnd = start + step * Math.floor((width - 1 - step - firstX) / step);
+  let before = at(start - step);
+  while (start < rowEnd) {
+    const end = start + stretch < rowEnd ? start + stretch : rowEnd;
+    const after = at(end);
+    const sky = after < before || before !== before ? after : before;
+    for (
+      let i = nextAbove(start, end, step, sky + rise);
+      i < end;
+      i = nextAbove(i + step, end, step, sky + rise)
+    ) {
+      const value = at(i);
+      if (
+        value >= at(i + step) &&
+        value > at(i - step) &&
+        value > at(i - down) &&
+        value >= at(i + down)
+      )
+        peaks.push({ x: i - y * width, y, height: value - sky });
+    }
+    start = end;
+    before = after;
+  }
+}

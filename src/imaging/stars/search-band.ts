@@ -1,0 +1,159 @@
+import type { FrameInfo } from '@/fits/frame-info';
+import type { SampleEncoding } from '@/fits/samples';
+import type { Task } from '@/imaging/pool/pool';
+
+import { openBand } from './band';
+import type { Star } from './measure-star';
+import { createStarMeter } from './measure-star';
+import type { Peak } from './peaks';
+import { brightestBeside, scanRow } from './peaks';
+import type { StarProfile } from './star-profile';
+import { profileStar } from './star-profile';
+import type { Size } from './zones';
+import { STARS_A_ZONE, zoneAt, ZONES } from './zones';
+
+export interface FoundStar extends Star {
+  /** Of the first stars of a zone: its own, or if it is clipped, its nearest whole neighbour's. */
+  profile: StarProfile | null;
+}
+
+export interface BandSearch {
+  bytes: Uint8Array;
+  encoding: SampleEncoding;
+  size: Size;
+  colourFormat: FrameInfo['colourFormat'];
+  /** As `profileStar` takes it. */
+  green: number;
+  noise: number;
+  /** The frame's row that `bytes` start at, and the rows to search. */
+  top: number;
+  first: number;
+  end: number;
+  /** Every `step`th pixel of every `step`th row is read, from each of these mosaic cells. */
+  step: number;
+  cells: number[];
+  /** For each zone, the levels of the stars that it has given so far. */
+  levels: number[][];
+}
+
+export interface BandStars {
+  stars: FoundStar[];
+  /** With an estimate of the faint ones that were passed over. */
+  count: number;
+}
+
+const RISE_SIGMAS = 5;
+// Of a star's level, what the nearest pixel that is read still shows.
+const SEEN_SHARE = 0.4;
+// Daylight or the Moon has peaks without end.
+const MOST_TRIES = 600;
+const FAINT_SAMPLES = 8;
+const PROFILED_A_ZONE = 3;
+const NEIGHBOUR = { sigmas: 25, tries: 6 };
+const ROWS_A_TURN = 32;
+
+function descending(a: number, b: number): number {
+  'worklet';
+  return b - a;
+}
+
+/** The bright peaks nearest to a star, nearest first. */
+function peaksNear(star: Star, peaks: Peak[], noise: number): Peak[] {
+  'worklet';
+  const near: { peak: Peak; squared: number }[] = [];
+  for (let n = 0; n < peaks.length; n++) {
+    const peak = peaks[n]!;
+    if (peak.height < NEIGHBOUR.sigmas * noise) continue;
+    const across = peak.x - star.x;
+    const down = peak.y - star.y;
+    const squared = across * across + down * down;
+    let place = near.length;
+    while (place > 0 && near[place - 1]!.squared > squared) place--;
+    if (place === NEIGHBOUR.tries) continue;
+    near.splice(place, 0, { peak, squared });
+    if (near.length > NEIGHBOUR.tries) near.pop();
+  }
+  return near.map((each) => each.peak);
+}
+
+function* searchBand(search: BandSearch): Generator<void, BandStars> {
+  'worklet';
+  const { size, noise, top, step, cells, green } = search;
+  const band = openBand(search.bytes, search.encoding, size.width);
+  const peaks: Peak[] = [];
+  for (let y = search.first; y < search.end; y++) {
+    if (y % ROWS_A_TURN === 0) yield;
+    for (let n = 0; n < cells.length; n++)
+      if (cells[n]! >> 1 === y % step)
+        scanRow(band, cells[n]! & 1, y - top, step, RISE_SIGMAS * noise, peaks);
+  }
+
+  const meter = createStarMeter(band, search.colourFormat, noise);
+  const measured = new Map<Peak, Star | null>();
+  const starAt = (peak: Peak): Star | null => {
+    if (!measured.has(peak)) {
+      const index =
+        step > 2 ? brightestBeside(band, peak) : peak.y * size.width + peak.x;
+      measured.set(peak, meter(index % size.width, (index / size.width) | 0));
+    }
+    return measured.get(peak)!;
+  };
+
+  // A deep exposure clips all of its bright stars, and their neighbours are the same in every light.
+  const profileOf = (star: Star): StarProfile | null => {
+    const near = star.clipped ? peaksNear(star, peaks, noise) : [];
+    let whole = star;
+    for (let n = 0; n < near.length && whole.clipped; n++) {
+      const other = starAt(near[n]!);
+      if (other && !other.clipped) whole = other;
+    }
+    const profile = profileStar(band, whole, green, noise);
+    if (profile) profile.y += top;
+    return profile;
+  };
+
+  const zones: Peak[][] = [];
+  for (let zone = 0; zone < ZONES; zone++) zones.push([]);
+  for (let n = 0; n < peaks.length; n++)
+    zones[zoneAt(peaks[n]!.x, peaks[n]!.y + top, size)]!.push(peaks[n]!);
+
+  const stars: FoundStar[] = [];
+  let count = 0;
+  for (let zone = 0; zone < ZONES; zone++) {
+    const inZone = zones[zone]!.sort((a, b) => b.height - a.height);
+    const levels = search.levels[zone]!.slice().sort(descending);
+    const found: Star[] = [];
+    let tried = 0;
+    for (; tried < inZone.length && tried < MOST_TRIES; tried++) {
+      const faintest = levels[STARS_A_ZONE - 1] ?? 0;
+      if (inZone[tried]!.height < SEEN_SHARE * faintest) break;
+      if (tried % 16 === 0) yield;
+      const star = starAt(inZone[tried]!);
+      if (!star) continue;
+      found.push(star);
+      if (star.level <= faintest) continue;
+      levels.push(star.level);
+      levels.sort(descending).length = Math.min(levels.length, STARS_A_ZONE);
+    }
+
+    const stride = Math.max(1, (inZone.length - tried) / FAINT_SAMPLES);
+    for (let n = tried + stride / 2; n < inZone.length; n += stride)
+      if (starAt(inZone[Math.floor(n)]!)) count += stride;
+    count += found.length;
+
+    found.sort((a, b) => b.brightness - a.brightness);
+    for (let n = 0; n < found.length && n < STARS_A_ZONE; n++) {
+      const profile = n < PROFILED_A_ZONE ? profileOf(found[n]!) : null;
+      stars.push(
+        Object.assign({ profile }, found[n]!, { y: found[n]!.y + top }),
+      );
+    }
+  }
+  return { stars, count };
+}
+
+/** The brightest stars of each zone that a band of rows crosses. */
+export const SEARCH_BAND: Task<BandSearch, BandStars> = {
+  name: 'searchBand',
+  steps: searchBand,
+};
