@@ -14,7 +14,11 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
 import { unusedName } from '@/imaging/masters/master-name';
-import type { KnownMaster, NightFile } from '@/imaging/masters/night-plan';
+import type {
+  KnownMaster,
+  NightFile,
+  PlannedSet,
+} from '@/imaging/masters/night-plan';
 import { planNight } from '@/imaging/masters/night-plan';
 import { isFitsName, isHidden } from '@/services/files/names';
 
@@ -66,6 +70,7 @@ const buildAll = async (
   for (const set of plan.untyped) skip(namesOf(set), { key: 'checks.untyped' });
 
   const built: KnownMaster[] = [];
+  const failed: PlannedSet[] = [];
   const reports: object[] = [];
   for (const set of plan.sets) {
     const { type, info } = set;
@@ -74,7 +79,7 @@ const buildAll = async (
     const path = join(out, `${name}.fits`);
     try {
       const report = await withNodeOutput(path, [], (sink) =>
-        buildPlannedSet(set, [...built, ...plan.saved], sink, job),
+        buildPlannedSet(set, [...built, ...plan.saved], sink, job, { failed }),
       );
       built.push({ type, info, name, file: nodeFile(path) });
       reports.push({
@@ -84,6 +89,7 @@ const buildAll = async (
         ...describeReport(report),
       });
     } catch (error) {
+      if (!set.fault) failed.push(set);
       skip(namesOf(set.files), explainFault(error));
     }
   }

@@ -67,6 +67,9 @@ export const checks = {
     nth: 'set {{value}}',
   },
   untyped: 'Neither header, name nor folder says what type these frames are',
+  unticked: 'Left out by hand',
+  biasFailed:
+    'The bias or dark-flat that comes off these flats could not be built',
   noPixels: 'Every pixel is missing',
   noLight: 'This flat is no brighter than the bias',
   noBias:

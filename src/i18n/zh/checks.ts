@@ -66,6 +66,8 @@ export const checks: typeof english = {
     nth: '第 {{value}} 组',
   },
   untyped: '文件头、文件名和文件夹都未标明这些帧的类型',
+  unticked: '已手动排除',
+  biasFailed: '这组平场要减去的偏置帧或暗平场未能制作',
   noPixels: '所有像素均缺失',
   noLight: '这张平场不比偏置帧更亮',
   noBias: '未减去偏置帧或暗平场，四角会有 1–9% 的误差',

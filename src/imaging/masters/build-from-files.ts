@@ -11,12 +11,16 @@ import type { CheckedFile, Profile } from './profile';
 import { isProfile, profileFiles } from './profile';
 import { reviewSet } from './review';
 import type { Verdict } from './verdict';
-import { FEWEST_FRAMES, isKeptByDefault } from './verdict';
+import { FEWEST_FRAMES, isKept } from './verdict';
+
+export type Ticks = readonly (boolean | undefined)[];
 
 interface MasterOrder extends Pick<MasterRecipe, 'type' | 'method' | 'kappa'> {
   files: FrameFile[];
   /** A master bias or dark-flat, for flats. */
   bias: FrameFile | null;
+  /** The user's word on each file, where they have given one. */
+  ticks?: Ticks;
 }
 
 export interface MasterReport {
@@ -37,22 +41,29 @@ const about = ({ name }: FrameFile, cause: Phrase): Phrase => ({
 export const keptFrames = (
   checked: CheckedFile[],
   verdicts: Verdict[],
+  ticks?: Ticks,
 ): Profile[] =>
-  checked.filter((_, n) => isKeptByDefault(verdicts[n]!)).filter(isProfile);
+  checked.filter((_, n) => isKept(verdicts[n]!, ticks?.[n])).filter(isProfile);
 
 const leftOut = (
   files: FrameFile[],
   verdicts: Verdict[],
+  ticks?: Ticks,
 ): MasterReport['excluded'] =>
-  verdicts.flatMap((verdict, n) =>
-    isKeptByDefault(verdict) ? [] : { file: files[n]!, reason: verdict.reason },
-  );
+  verdicts.flatMap((verdict, n) => {
+    if (isKept(verdict, ticks?.[n])) return [];
+    const reason: Phrase = isKept(verdict)
+      ? { key: 'checks.unticked' }
+      : verdict.reason;
+    return { file: files[n]!, reason };
+  });
 
 export const findTooFewFault = (
   files: FrameFile[],
   verdicts: Verdict[],
+  ticks?: Ticks,
 ): Fault | null => {
-  const excluded = leftOut(files, verdicts);
+  const excluded = leftOut(files, verdicts, ticks);
   const values = {
     usable: files.length - excluded.length,
     fewest: FEWEST_FRAMES,
@@ -72,7 +83,7 @@ export const findTooFewFault = (
 
 /** `checked` holds one sample for each of the order's files. */
 export const buildCheckedFiles = async (
-  { files, bias, ...recipe }: MasterOrder,
+  { files, bias, ticks, ...recipe }: MasterOrder,
   checked: CheckedFile[],
   sink: ByteSink,
   job: Job,
@@ -83,13 +94,13 @@ export const buildCheckedFiles = async (
     bias && (await inspectFrame(bias)),
     job,
   );
-  const tooFew = findTooFewFault(files, verdicts);
+  const tooFew = findTooFewFault(files, verdicts, ticks);
   if (tooFew) throw tooFew;
-  const frames = keptFrames(checked, verdicts);
+  const frames = keptFrames(checked, verdicts, ticks);
   return {
     ...(await buildMaster({ ...recipe, frames, subtraction }, sink, job)),
     used: frames.map(({ frame }) => frame.file),
-    excluded: leftOut(files, verdicts),
+    excluded: leftOut(files, verdicts, ticks),
     warnings: [
       ...warnings,
       ...(subtraction?.notes ?? []),

@@ -1,28 +1,51 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
+import type { CombineMethod } from '@/imaging/combine/method';
 import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
+import type { MasterHeader } from '@/imaging/matching/rank';
 
-import type { MasterReport } from './build-from-files';
+import type { MasterReport, Ticks } from './build-from-files';
 import { buildCheckedFiles } from './build-from-files';
 import { MASTER_METHOD } from './build-master';
-import type { KnownMaster, PlannedSet } from './night-plan';
+import type { KnownMaster, NightFile, PlannedSet } from './night-plan';
 import { subtractionFor } from './night-plan';
+import { checkFrameCount } from './profile';
+
+export interface SetChoices<M> {
+  method?: CombineMethod;
+  kappa?: number;
+  ticks?: Ticks;
+  /** What comes off a flat, in place of the best of the masters. */
+  bias?: M | null;
+  /** The sets that were to be built and were not. A flat that needs one of them fails too. */
+  failed?: readonly MasterHeader[];
+}
 
 /** Builds one set of a plan from the samples that the plan took. A flat has the best of `masters` taken off. */
 export const buildPlannedSet = async <M extends KnownMaster>(
-  set: PlannedSet,
+  set: PlannedSet<NightFile, unknown>,
   masters: readonly M[],
   sink: ByteSink,
   job: Job,
+  {
+    method = MASTER_METHOD,
+    kappa = KAPPA.initial,
+    ticks,
+    bias,
+    failed = [],
+  }: SetChoices<M> = {},
 ): Promise<MasterReport & { subtracted: M | null }> => {
-  if (set.fault) throw new Fault('bad-input', set.fault);
-  const subtracted = subtractionFor(set, masters);
+  checkFrameCount(set.files.length);
+  const subtracted = bias === undefined ? subtractionFor(set, masters) : bias;
+  if (!subtracted && bias === undefined && subtractionFor(set, failed))
+    throw new Fault('bad-input', { key: 'checks.biasFailed' });
   const report = await buildCheckedFiles(
     {
       type: set.type,
-      method: MASTER_METHOD,
-      kappa: KAPPA.initial,
+      method,
+      kappa,
+      ticks,
       files: set.files.map(({ file }) => file),
       bias: subtracted?.file ?? null,
     },

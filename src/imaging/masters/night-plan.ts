@@ -15,7 +15,8 @@ import { groupIntoSets, isCombined } from './frame-sets';
 import { describeMaster } from './master-header';
 import { nameMaster, unusedName } from './master-name';
 import type { CheckedFile } from './profile';
-import { reviewSet } from './review';
+import { isProfile } from './profile';
+import { alikeFrames, reviewSet } from './review';
 import { folderLabel, titleSets } from './set-titles';
 import { typeByPlace } from './type-by-place';
 import type { Verdict } from './verdict';
@@ -95,13 +96,15 @@ const judgeSet = async <F extends NightFile>(
 
 /** The bias or dark-flat, built or planned, that comes off a set. Of equals, the first. */
 export const subtractionFor = <S extends MasterHeader>(
-  set: Pick<PlannedSet, 'type' | 'checked' | 'verdicts'>,
+  { type, checked }: Pick<PlannedSet, 'type' | 'checked'>,
   sources: readonly S[],
 ): S | null =>
-  set.type === 'flat'
+  type === 'flat'
     ? bestForFlats(
         sources,
-        keptFrames(set.checked, set.verdicts).map(({ frame }) => frame.info),
+        alikeFrames(type, checked.filter(isProfile)).map(
+          ({ frame }) => frame.info,
+        ),
       )
     : null;
 

@@ -53,5 +53,9 @@ export const verdictOf = (
 export const isKeptByDefault = ({ severity }: Verdict): boolean =>
   severity === 'good' || severity === 'note';
 
+/** The user's tick outranks any verdict but `unusable`. */
+export const isKept = (verdict: Verdict, tick?: boolean): boolean =>
+  verdict.severity !== 'unusable' && (tick ?? isKeptByDefault(verdict));
+
 /** Judges frames against one another: a verdict for each that it faults, in order. */
 export type Check = (set: Profile[]) => (Verdict | null)[];

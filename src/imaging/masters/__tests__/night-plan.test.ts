@@ -23,9 +23,15 @@ const plan = async (folders, masters = [], job = createJob()) =>
     job,
   );
 const titleOf = ({ type, title }) => [type, ...title.map(say)].join(' ');
-const build = async (set, masters = []) => {
+const build = async (set, masters = [], choices?) => {
   const file = new MemoryFile(`${set.name}.fits`);
-  const report = await buildPlannedSet(set, masters, file, createJob());
+  const report = await buildPlannedSet(
+    set,
+    masters,
+    file,
+    createJob(),
+    choices,
+  );
   const { info } = await inspectFrame(file);
   return { ...report, type: set.type, name: set.name, file, info };
 };
@@ -148,7 +154,36 @@ test('a frame with no type takes that of its name or folder', async () => {
 test('a set that cannot be built says why', async () => {
   const { sets } = await plan({ night: times(2, () => camera.bias()) });
   expect(say(sets[0].fault)).toMatch(/at least 3 usable frames, not 2/);
-  await expect(build(sets[0])).rejects.toMatchObject({ phrase: sets[0].fault });
+  await expect(build(sets[0])).rejects.toMatchObject({
+    code: 'too-few-frames',
+  });
+});
+
+test('a tick outranks a verdict', async () => {
+  const files = [
+    ...times(3, () => camera.bias()),
+    camera.bias({ biasLevel: 600 }),
+  ];
+  const { sets } = await plan({ night: files });
+  const { used, excluded } = await build(sets[0], [], {
+    ticks: [false, undefined, undefined, true],
+  });
+  expect(used).toEqual(files.slice(1));
+  expect(excluded.map(({ reason }) => say(reason))).toEqual([
+    'Left out by hand',
+  ]);
+});
+
+test('a flat whose bias failed is not built with the bias left in', async () => {
+  const { sets } = await plan({
+    bias: NIGHT['night/bias'],
+    flats: flats('L', 1),
+  });
+  await expect(build(sets[1], [], { failed: [sets[0]] })).rejects.toMatchObject(
+    {
+      phrase: { key: 'checks.biasFailed' },
+    },
+  );
 });
 
 test('a name is safe whatever the filter is called', async () => {
