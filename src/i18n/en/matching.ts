@@ -8,6 +8,12 @@ export const matching = {
     flats_one: '{{count}} flat is',
     flats_other: '{{count}} flats are',
   },
+  count: {
+    lights_one: '{{count}} light',
+    lights_other: '{{count}} lights',
+    flats_one: '{{count}} flat',
+    flats_other: '{{count}} flats',
+  },
   differs: {
     camera: 'Camera {{own}}, {{frames}} {{wanted}}',
     binning: 'Binning {{own}}, {{frames}} {{wanted}}',
@@ -22,6 +28,12 @@ export const matching = {
   earlier_other: 'Shot {{count}} days earlier',
   later_one: 'Shot over a day later',
   later_other: 'Shot {{count}} days later',
+  warmerThan: 'Up to {{degrees}} °C warmer than {{frames}}',
+  coolerThan: 'Up to {{degrees}} °C cooler than {{frames}}',
+  earlierThan_one: 'Shot over a day before {{frames}}',
+  earlierThan_other: 'Shot up to {{count}} days before {{frames}}',
+  laterThan_one: 'Shot over a day after {{frames}}',
+  laterThan_other: 'Shot up to {{count}} days after {{frames}}',
   unknown: {
     camera: 'Camera unknown',
     binning: 'Binning unknown',

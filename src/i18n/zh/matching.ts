@@ -10,6 +10,12 @@ export const matching: typeof english = {
     flats_one: '{{count}} 张平场为',
     flats_other: '{{count}} 张平场为',
   },
+  count: {
+    lights_one: '{{count}} 张亮场',
+    lights_other: '{{count}} 张亮场',
+    flats_one: '{{count}} 张平场',
+    flats_other: '{{count}} 张平场',
+  },
   differs: {
     camera: '相机 {{own}}，{{frames}} {{wanted}}',
     binning: '像素合并 {{own}}，{{frames}} {{wanted}}',
@@ -24,6 +30,12 @@ export const matching: typeof english = {
   earlier_other: '拍摄时间早 {{count}} 天',
   later_one: '拍摄时间晚一天以上',
   later_other: '拍摄时间晚 {{count}} 天',
+  warmerThan: '温度比 {{frames}}最多高 {{degrees}} °C',
+  coolerThan: '温度比 {{frames}}最多低 {{degrees}} °C',
+  earlierThan_one: '拍摄时间比 {{frames}}早一天以上',
+  earlierThan_other: '拍摄时间比 {{frames}}最多早 {{count}} 天',
+  laterThan_one: '拍摄时间比 {{frames}}晚一天以上',
+  laterThan_other: '拍摄时间比 {{frames}}最多晚 {{count}} 天',
   unknown: {
     camera: '相机未知',
     binning: '像素合并未知',

@@ -2,7 +2,7 @@ import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { timeOf } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
-import { median } from '@/imaging/basics/statistics';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 
 import type { Setting } from './settings';
@@ -101,43 +101,76 @@ const setting =
     );
   };
 
-// Against the median, since an uncooled camera drifts through the night.
-const temperature: Trait = (master, target) => {
-  const values = stated(target, (info) => info.ccdTempC);
-  if (values.length === 0) return null;
-  if (master.ccdTempC === null) return unknown('temperature');
-  const warmer = master.ccdTempC - median(values);
-  const gap = Math.abs(warmer);
-  return found(
-    'temperature',
-    gap / WARMTH_TOLERANCE_C,
-    gap > WARMTH_TOLERANCE_C + 1e-6
-      ? {
-          key: warmer > 0 ? 'matching.warmer' : 'matching.cooler',
-          values: { degrees: tenths(gap) },
-        }
-      : null,
-  );
+interface Condition {
+  trait: 'temperature' | 'date';
+  read(info: FrameInfo): number | null;
+  tolerance: number;
+  /** `by` is the master's lead over the frames. */
+  ofAll(by: number): Phrase;
+  ofSome(by: number, frames: Phrase): Phrase;
+}
+
+/** A condition drifts through a night, and the master is held against every frame of it. */
+const condition =
+  ({ trait, read, tolerance, ofAll, ofSome }: Condition): Trait =>
+  (master, target) => {
+    const values = stated(target, read);
+    const own = read(master);
+    if (values.length === 0) return null;
+    if (own === null) return unknown(trait);
+    const leads = values.map((value) => own - value);
+    const gap = meanOf(leads.map(Math.abs)) / tolerance;
+    const worst = leads.reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a));
+    const count = leads.filter(
+      (lead) => Math.sign(worst) * lead > tolerance * (1 + 1e-6),
+    ).length;
+    if (count === 0) return found(trait, gap, null);
+    const usual = median(leads);
+    return found(
+      trait,
+      gap,
+      count === leads.length && Math.abs(worst - usual) <= tolerance
+        ? ofAll(usual)
+        : ofSome(worst, {
+            key: `matching.count.${target.kind}`,
+            values: { count },
+          }),
+    );
+  };
+
+const temperature = condition({
+  trait: 'temperature',
+  read: (info) => info.ccdTempC,
+  tolerance: WARMTH_TOLERANCE_C,
+  ofAll: (by) => ({
+    key: by > 0 ? 'matching.warmer' : 'matching.cooler',
+    values: { degrees: tenths(Math.abs(by)) },
+  }),
+  ofSome: (by, frames) => ({
+    key: by > 0 ? 'matching.warmerThan' : 'matching.coolerThan',
+    values: { degrees: tenths(Math.abs(by)), frames },
+  }),
+});
+
+/** Under two days is "over a day". */
+const wholeDays = (ms: number): number => {
+  const days = Math.abs(ms) / DAY_MS;
+  return days < 2 ? 1 : Math.round(days);
 };
 
-const date: Trait = (master, target) => {
-  const times = stated(target, timeOf);
-  const own = timeOf(master);
-  if (times.length === 0) return null;
-  if (own === null) return unknown('date');
-  const later = (own - median(times)) / DAY_MS;
-  const gap = Math.abs(later);
-  return found(
-    'date',
-    gap,
-    gap > 1
-      ? {
-          key: later > 0 ? 'matching.later' : 'matching.earlier',
-          values: { count: Math.max(1, Number(gap.toFixed(gap < 2 ? 1 : 0))) },
-        }
-      : null,
-  );
-};
+const date = condition({
+  trait: 'date',
+  read: timeOf,
+  tolerance: DAY_MS,
+  ofAll: (by) => ({
+    key: by > 0 ? 'matching.later' : 'matching.earlier',
+    values: { count: wholeDays(by) },
+  }),
+  ofSome: (by, frames) => ({
+    key: by > 0 ? 'matching.laterThan' : 'matching.earlierThan',
+    values: { count: wholeDays(by), frames },
+  }),
+});
 
 const CONDITIONS: Record<MasterType, Trait[]> = {
   bias: [],

@@ -102,18 +102,38 @@ test('differences come before unknowns', () => {
   ]);
 });
 
-test('a setting has to suit every light, and a drifting temperature their median', () => {
-  expect(judge('dark', {}, [info(), info({ gain: 0 }), info()])).toEqual([
+test('a master is held against every light, not the median one', () => {
+  const night = (stated) => [
+    ...Array(5).fill(info()),
+    ...Array(3).fill(info(stated)),
+  ];
+  expect(judge('dark', {}, night({ gain: 0 }))).toEqual([
     'differs',
-    'Gain 100, 1 light is 0',
+    'Gain 100, 3 lights are 0',
+  ]);
+  expect(judge('dark', {}, night({ ccdTempC: 10 }))).toEqual([
+    'differs',
+    'Up to 20 °C cooler than 3 lights',
+  ]);
+  expect(judge('flat', {}, night({ dateObs: '2026-09-30T23:00:00' }))).toEqual([
+    'differs',
+    'Shot up to 49 days before 3 lights',
+  ]);
+  expect(judge('dark', {}, night({ ccdTempC: -8 }))).toEqual([
+    'full',
+    'Matches',
+  ]);
+});
+
+test('R is not r', () => {
+  const lights = [info({ filter: 'R' })];
+  expect(judge('flat', { filter: 'r' }, lights)).toEqual([
+    'differs',
+    'Filter r, lights are R',
   ]);
   expect(
-    judge(
-      'dark',
-      {},
-      [-5, -9, -13].map((ccdTempC) => info({ ccdTempC })),
-    ),
-  ).toEqual(['full', 'Matches']);
+    warnOfMixedLights([...lights, info({ filter: 'r' })]).map(say),
+  ).toEqual([expect.stringContaining('filters (R, r)')]);
 });
 
 test('only stated differences warn', () => {
