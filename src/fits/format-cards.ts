@@ -5,6 +5,10 @@ const STANDARD_KEY = /^[A-Z0-9_-]{1,8}$/;
 // Leaves a HIERARCH card room for a number or the start of a string.
 const LONGEST_KEY = 44;
 
+// The standard's own string keywords, which may not be continued (FITS 4.0, 4.2.1.2).
+const RESERVED_KEY =
+  /^(DATE.*|ORIGIN|TELESCOP|INSTRUME|OBSERVER|OBJECT|AUTHOR|REFERENC|BUNIT|EXTNAME|TIMESYS|TIMEUNIT|TREFPOS|TREFDIR|PLEPHEM|OBSORBIT|RADECSYS|(C(TYPE|UNIT|NAME)\d+|PS\d+_\d+|WCSNAME|RADESYS|SPECSYS|SSYSOBS|SSYSSRC)[A-Z]?)$/;
+
 const ascii = (text: string): string => text.replace(/[^ -~]/gu, '?');
 
 const formatCommentary = (key: string, text: string): string[] => {
@@ -52,6 +56,8 @@ const formatCard = (card: HeaderCard): string[] => {
               .padStart(30 - lead.length),
         ]
       : formatString(lead, value);
+  if (lines.length > 1 && RESERVED_KEY.test(key))
+    return [lines[0]!.replace(/&'$/, "'"), ...formatCommentary(key, value)];
   if (card.comment)
     lines.push(`${lines.pop()} / ${ascii(card.comment)}`.slice(0, CARD_BYTES));
   return lines;
