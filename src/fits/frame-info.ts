@@ -3,6 +3,7 @@ import { BAYER_PATTERNS, shiftPattern } from './bayer';
 import type { HeaderCard } from './cards';
 import { findNumber, findText, findValue, parseNumber } from './cards';
 import type { FrameFile } from './file';
+import { cardsInName } from './named-cards';
 import type { Bitpix, FrameShape } from './shape';
 import { badCard } from './shape';
 
@@ -16,16 +17,22 @@ export interface FrameInfo extends FrameShape {
   bitpix: Bitpix;
   bzero: number;
   bscale: number;
+  /** Of one frame, also in a stack. */
   exposureSec: number | null;
   gain: number | null;
   offset: number | null;
   binning: number | null;
+  readoutMode: string | null;
   ccdTempC: number | null;
   filter: string | null;
   camera: string | null;
   dateObs: string | null;
   /** As it falls on the stored rows, offsets and row order applied. */
   bayerPattern: BayerPattern | null;
+  /** As the header's card spells it. */
+  statedPattern: BayerPattern | null;
+  /** Fujifilm's 6×6 mosaic, which is read as mono. */
+  xTrans: boolean;
   colourFormat: 'mono' | 'rgb' | 'bayer';
   imageType: FrameType | null;
   rowOrder: 'top-down' | 'bottom-up' | null;
@@ -35,7 +42,17 @@ export interface FrameInfo extends FrameShape {
   biasRemoved: boolean;
 }
 
-const TYPE_KEYS = ['IMAGETYP', 'FRAME', 'FRAMETYP'];
+const TYPE_KEYS = ['IMAGETYP', 'FRAME', 'FRAMETYP', 'CALFRAME'];
+const PATTERN_KEYS = ['BAYERPAT', 'COLORTYP', 'CFAIMAGE'];
+const TEMPERATURE_KEYS = [
+  'CCD-TEMP',
+  'CCD_TEMP',
+  'CCDTEMP',
+  'DET-TEMP',
+  'CMOSTEMP',
+  'TEMPERAT',
+  'TEMP',
+];
 // In this order, so that a dark-flat is a dark.
 const TYPE_WORDS: [FrameType, RegExp][] = [
   ['dark', /dark/i],
@@ -64,6 +81,32 @@ const readTemperature = (text: string): number | null => {
   return value !== null && value > -273 ? value : null;
 };
 
+const IN_MILLISECONDS = /[[(]ms(ec)?[\])]|(^|\bin )(ms|msec|milliseconds?)\b/i;
+
+const readStatedExposure = (cards: HeaderCard[]): number | null => {
+  const inSeconds = cards.map((card) =>
+    card.key.startsWith('EXP') && IN_MILLISECONDS.test(card.comment)
+      ? { ...card, value: String((parseNumber(card.value) ?? NaN) / 1000) }
+      : card,
+  );
+  return findNumber(inSeconds, 'EXPTIME', 'EXPOSURE', 'EXP');
+};
+
+/** A SharpCap live stack states its total as the exposure, and one frame's in SUBEXP. */
+const readExposure = (
+  cards: HeaderCard[],
+): { exposureSec: number | null; liveCount: number | null } => {
+  const stated = readStatedExposure(cards);
+  const each = findNumber(cards, 'SUBEXP');
+  const count = stated && each ? Math.round(stated / each) : 0;
+  return count > 1 && Number.isSafeInteger(count)
+    ? { exposureSec: each, liveCount: count }
+    : { exposureSec: stated, liveCount: null };
+};
+
+const readBinning = (text: string): number | null =>
+  parseNumber(text.replace(/[*x].*/i, ''));
+
 const readType = (value: string): FrameType | undefined =>
   TYPE_WORDS.find(([, words]) => words.test(value))?.[0];
 
@@ -72,16 +115,17 @@ const readRowOrder = (cards: HeaderCard[]): FrameInfo['rowOrder'] => {
   return stated === 'top-down' || stated === 'bottom-up' ? stated : null;
 };
 
-const readPattern = (
+const readPattern = (value: string): BayerPattern | undefined =>
+  BAYER_PATTERNS.find((pattern) => pattern === value.trim().toUpperCase());
+
+const isXTrans = (cards: HeaderCard[]): boolean =>
+  /^[RGB]{36}$/i.test(findText(cards, ...PATTERN_KEYS) ?? '');
+
+const patternOnStoredRows = (
+  stated: BayerPattern | null,
   cards: HeaderCard[],
   height: number,
 ): BayerPattern | null => {
-  const stated = findValue(
-    cards,
-    ['BAYERPAT', 'COLORTYP', 'CFAIMAGE'],
-    (value) =>
-      BAYER_PATTERNS.find((pattern) => pattern === value.trim().toUpperCase()),
-  );
   if (!stated) return null;
   // The card describes the top row, which a bottom-up file stores last.
   const topRow = readRowOrder(cards) === 'bottom-up' ? height - 1 : 0;
@@ -92,6 +136,22 @@ const readPattern = (
   );
 };
 
+const ASTAP_COUNTS: Record<FrameType, string> = {
+  light: 'LIGH_CNT',
+  flat: 'FLAT_CNT',
+  dark: 'DARK_CNT',
+  bias: 'BIAS_CNT',
+};
+
+// ASTAP also counts the frames that a file was calibrated with, and writes 0 for none.
+const readAstapCount = (cards: HeaderCard[]): number | null => {
+  const isCalibrated = /[DF]/i.test(findText(cards, 'CALSTAT') ?? '');
+  const type =
+    findValue(cards, TYPE_KEYS, readType) ?? (isCalibrated ? 'light' : null);
+  const keys = type ? [ASTAP_COUNTS[type]] : Object.values(ASTAP_COUNTS);
+  return findValue(cards, keys, (value) => parseNumber(value) || null);
+};
+
 const readCombinedCount = (cards: HeaderCard[]): number | null => {
   // PixInsight records the count only in its history.
   const integrated = cards
@@ -100,8 +160,14 @@ const readCombinedCount = (cards: HeaderCard[]): number | null => {
     )
     .find(Boolean);
   return (
-    findNumber(cards, 'NCOMBINE', 'STACKCNT', 'NIMAGES', 'SNAPSHOT') ??
-    (integrated ? Number(integrated[1]) : null)
+    findNumber(
+      cards,
+      'NCOMBINE',
+      'STACKCNT',
+      'NIMAGES',
+      'SNAPSHOT',
+      'NUMFRAME',
+    ) ?? (integrated ? Number(integrated[1]) : readAstapCount(cards))
   );
 };
 
@@ -124,32 +190,47 @@ const colourOf = (
     : { bayerPattern: pattern, colourFormat: pattern ? 'bayer' : 'mono' };
 
 export const describeFrame = (
-  cards: HeaderCard[],
+  header: HeaderCard[],
   shape: FrameShape,
   bitpix: Bitpix,
-): FrameInfo => ({
-  ...shape,
-  bitpix,
-  bzero: readScaling(cards, 'BZERO') ?? 0,
-  bscale: readScaling(cards, 'BSCALE') ?? 1,
-  exposureSec: findNumber(cards, 'EXPTIME', 'EXPOSURE', 'EXP'),
-  gain: findValue(cards, ['GAIN', 'ISO', 'ISOSPEED'], readSetting),
-  offset: findValue(cards, ['OFFSET', 'BLKLEVEL'], readSetting),
-  binning: findNumber(cards, 'XBINNING', 'BINX'),
-  ccdTempC: findValue(
-    cards,
-    ['CCD-TEMP', 'CCD_TEMP', 'CCDTEMP', 'TEMPERAT'],
-    readTemperature,
-  ),
-  filter: findText(cards, 'FILTER'),
-  camera: findText(cards, 'INSTRUME'),
-  dateObs: findText(cards, 'DATE-OBS'),
-  ...colourOf(shape.channels, readPattern(cards, shape.height)),
-  imageType: findValue(cards, TYPE_KEYS, readType),
-  rowOrder: readRowOrder(cards),
-  combinedCount: readCombinedCount(cards),
-  biasRemoved: readBiasRemoved(cards),
-});
+  fileName = '',
+): FrameInfo => {
+  const isBare =
+    findText(header, ...TYPE_KEYS) === null &&
+    readStatedExposure(header) === null;
+  const cards = isBare ? [...header, ...cardsInName(fileName)] : header;
+  const { exposureSec, liveCount } = readExposure(cards);
+  const isOnePlane = shape.channels === 1;
+  const statedPattern = isOnePlane
+    ? findValue(cards, PATTERN_KEYS, readPattern)
+    : null;
+  return {
+    ...shape,
+    bitpix,
+    bzero: readScaling(cards, 'BZERO') ?? 0,
+    bscale: readScaling(cards, 'BSCALE') ?? 1,
+    exposureSec,
+    // Where there is a GAINDB, as on a Unistellar, GAIN is electrons a count.
+    gain: findValue(cards, ['GAINDB', 'GAIN', 'ISO', 'ISOSPEED'], readSetting),
+    offset: findValue(cards, ['OFFSET', 'BLKLEVEL'], readSetting),
+    binning: findValue(cards, ['XBINNING', 'BINX', 'BINNING'], readBinning),
+    readoutMode: findText(cards, 'READOUTM'),
+    ccdTempC: findValue(cards, TEMPERATURE_KEYS, readTemperature),
+    filter: findText(cards, 'FILTER', 'FILT-1'),
+    camera: findText(cards, 'INSTRUME'),
+    dateObs: findText(cards, 'DATE-OBS'),
+    ...colourOf(
+      shape.channels,
+      patternOnStoredRows(statedPattern, cards, shape.height),
+    ),
+    statedPattern,
+    xTrans: isOnePlane && isXTrans(cards),
+    imageType: findValue(cards, TYPE_KEYS, readType),
+    rowOrder: readRowOrder(cards),
+    combinedCount: readCombinedCount(cards) ?? liveCount,
+    biasRemoved: readBiasRemoved(cards),
+  };
+};
 
 export const withPatternByHand = (
   info: FrameInfo,
@@ -164,8 +245,12 @@ export const withPatternByHand = (
 
 /** DATE-OBS in milliseconds. FITS dates are UTC, and Date.parse would take one with no zone as local. */
 export const timeOf = ({ dateObs }: FrameInfo): number | null => {
-  const [, day, time = '12:00'] =
-    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d))?/.exec(dateObs ?? '') ?? [];
+  const [, day, time = '12:00', seconds = '0'] =
+    /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d(?:\.\d+)?))?)?/.exec(
+      dateObs ?? '',
+    ) ?? [];
   const parsed = Date.parse(`${day}T${time}Z`);
-  return Number.isNaN(parsed) ? null : parsed;
+  return Number.isNaN(parsed)
+    ? null
+    : parsed + Math.round(1000 * Number(seconds));
 };

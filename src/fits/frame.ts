@@ -41,7 +41,7 @@ export const openFrame = (target: FrameFile | Frame): Promise<OpenFrame> => {
     const source = await file.open();
     if ('file' in target) return { ...target, source };
     try {
-      const header = await readHeader(source);
+      const header = await readHeader(source, file.name);
       return {
         ...header,
         info: withPatternByHand(header.info, file.patternByHand),

@@ -20,7 +20,10 @@ export interface FitsHeader {
 const GZIP_MAGIC = '\x1f\x8b';
 
 /** The primary header, or a Fault that says why the file cannot be opened. */
-export const readHeader = async (source: ByteSource): Promise<FitsHeader> => {
+export const readHeader = async (
+  source: ByteSource,
+  fileName: string,
+): Promise<FitsHeader> => {
   if (source.size === 0)
     throw new Fault('not-fits', { key: 'faults.emptyFile' });
   const opening = await readText(source, 0, 9);
@@ -33,7 +36,7 @@ export const readHeader = async (source: ByteSource): Promise<FitsHeader> => {
   if (!holdsData(axes)) throw await explainEmptyPrimary(source, primary);
 
   const bitpix = readBitpix(cards);
-  const info = describeFrame(cards, shapeOf(axes), bitpix);
+  const info = describeFrame(cards, shapeOf(axes), bitpix, fileName);
   const pixelBytes =
     info.width * info.height * info.channels * bytesPerSample(bitpix);
   if (dataOffset + pixelBytes > source.size) throw new Fault('truncated');

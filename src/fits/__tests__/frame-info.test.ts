@@ -1,6 +1,7 @@
 import { typedFits } from '@testing/header-text';
 
 import { inspectFrame } from '../frame';
+import { timeOf } from '../frame-info';
 
 const infoOf = async (lines, axes?) =>
   (await inspectFrame(typedFits({ lines, axes }))).info;
@@ -63,6 +64,136 @@ test.each([
   [["BAYERPAT= 'GRBG'"], [4, 4, 3], null],
 ])('%j on %j is the pattern %s', async (lines, axes, pattern) => {
   expect((await infoOf(lines, axes)).bayerPattern).toBe(pattern);
+});
+
+const X_TRANS = "BAYERPAT= 'GGRGGBGGBGGRBRGRBGGGBGGRGGRGGBRBGBRG'";
+
+test.each([
+  [
+    'a Dwarf',
+    ['DET-TEMP= 28', "BINNING = '2*2'"],
+    { ccdTempC: 28, binning: 2, imageType: null },
+  ],
+  [
+    'a Unistellar',
+    ['GAIN    = 0.0775', 'GAINDB  = 24', 'CMOSTEMP= 9.5'],
+    { gain: 24, ccdTempC: 9.5 },
+  ],
+  [
+    'a Stellina',
+    ['EXPOSURE= 10000 / [ms] Total Exposure Time', 'TEMP    = 7'],
+    { exposureSec: 10, ccdTempC: 7 },
+  ],
+  [
+    'a program that only mentions ms',
+    ['EXPTIME = 30 / [s] good to 1 ms'],
+    { exposureSec: 30 },
+  ],
+  [
+    'a camera with a second thermometer',
+    ['TEMP    = 15', 'CCD-TEMP= -10'],
+    { ccdTempC: -10 },
+  ],
+  [
+    'AstroPixelProcessor',
+    ["CALFRAME= 'MasterDark'", "FILT-1  = 'OIII'", 'NUMFRAME= 25'],
+    { imageType: 'dark', filter: 'OIII', combinedCount: 25 },
+  ],
+  [
+    "ASTAP's master flat",
+    ["IMAGETYP= 'FLAT'", 'BIAS_CNT= 40', 'FLAT_CNT= 25'],
+    { combinedCount: 25 },
+  ],
+  [
+    "ASTAP's untyped master dark",
+    ['FLAT_CNT= 0', 'DARK_CNT= 20'],
+    { combinedCount: 20 },
+  ],
+  [
+    "ASTAP's stack",
+    ["CALSTAT = 'DFS'", 'DARK_CNT= 20', 'LIGH_CNT= 64'],
+    { combinedCount: 64 },
+  ],
+  [
+    'one light that ASTAP calibrated',
+    ["IMAGETYP= 'LIGHT'", 'DARK_CNT= 20', 'FLAT_CNT= 25'],
+    { combinedCount: null },
+  ],
+  [
+    'the same with no type',
+    ["CALSTAT = 'DF'", 'DARK_CNT= 20', 'FLAT_CNT= 25'],
+    { combinedCount: null },
+  ],
+  [
+    'a SharpCap live stack',
+    ['EXPTIME = 599.9', 'SUBEXP  = 4'],
+    { exposureSec: 4, combinedCount: 150 },
+  ],
+  [
+    'one SharpCap frame',
+    ['EXPTIME = 4', 'SUBEXP  = 4'],
+    { exposureSec: 4, combinedCount: null },
+  ],
+  [
+    'N.I.N.A.',
+    ["READOUTM= 'High Gain Mode'"],
+    { readoutMode: 'High Gain Mode' },
+  ],
+  [
+    'a Fujifilm',
+    [X_TRANS],
+    { xTrans: true, colourFormat: 'mono', bayerPattern: null },
+  ],
+  [
+    'a bottom-up mosaic',
+    ["BAYERPAT= 'RGGB'", "ROWORDER= 'BOTTOM-UP'"],
+    { statedPattern: 'RGGB', bayerPattern: 'GBRG', xTrans: false },
+  ],
+])('the cards of %s', async (_, lines, facts) => {
+  expect(await infoOf(lines, [4, 4])).toMatchObject(facts);
+});
+
+test('an X-Trans frame that has been given three planes is plain colour', async () => {
+  expect(await infoOf([X_TRANS], [4, 4, 3])).toMatchObject({
+    xTrans: false,
+    colourFormat: 'rgb',
+  });
+});
+
+test.each([
+  [
+    'dark_exp_0.500000_gain_60_bin_2_-3C_stack_12.fits',
+    [],
+    ['dark', 0.5, 60, 2, -3, 12],
+  ],
+  ['night/bias_gain_2_bin_1.fits', [], ['bias', null, 2, 1, null, null]],
+  ['flat_gain_2_bin_1_ir_0.fits', [], ['flat', null, 2, 1, null, null]],
+  ['dark_nebula_gain_2_bin_1.fits', [], [null, null, null, null, null, null]],
+  [
+    'flat_gain_2_bin_1.fits',
+    ['EXPTIME = 60'],
+    [null, 60, null, null, null, null],
+  ],
+])(
+  "%s with the cards %j is read as a Dwarf's master only if it is one",
+  async (name, lines, facts) => {
+    const { info } = await inspectFrame(
+      Object.assign(typedFits({ lines }), { name }),
+    );
+    expect([
+      info.imageType,
+      info.exposureSec,
+      info.gain,
+      info.binning,
+      info.ccdTempC,
+      info.combinedCount,
+    ]).toEqual(facts);
+  },
+);
+
+test('a capture time counts its seconds', async () => {
+  const info = await infoOf(["DATE-OBS= '2024-07-30T22:44:36.2504321'"]);
+  expect(timeOf(info)).toBe(Date.UTC(2024, 6, 30, 22, 44, 36, 250));
 });
 
 test('a pattern set by hand outranks the header', async () => {
