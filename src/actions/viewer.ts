@@ -20,7 +20,7 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { currentSettings } from '@/stores/settings.store';
 import type { ViewRecord } from '@/stores/views.store';
-import { viewRecords } from '@/stores/views.store';
+import { amendView, viewRecords } from '@/stores/views.store';
 
 type Choices = Pick<ViewRecord, 'histLog' | 'histFull'>;
 
@@ -81,8 +81,7 @@ export const openView = (
   const keep: ViewControl['keep'] = (choices) => {
     if (choices) store.setState(choices);
     const { stretch, sky, axis, ...rest } = store.getState();
-    if (fileRecords.find(fileId))
-      viewRecords.put({ id: fileId, ...stretch, ...rest });
+    amendView(fileId, { ...stretch, ...rest });
   };
   const replace = (stretch: Stretch, change: Partial<ViewState>): void => {
     store.setState({ ...change, stretch, axis: windowAxis(stretch) });

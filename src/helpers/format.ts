@@ -38,10 +38,19 @@ export const formatSize = ({
 export const formatShape = (shape: FrameShape): string =>
   `${formatSize(shape)}×${shape.channels}`;
 
-export const formatColour = (
-  t: TFunction,
-  { bayerPattern, colourFormat }: FrameInfo,
-): string => t(`common.colour.${colourFormat}`, { pattern: bayerPattern });
+/** Cameras and headers name a pattern from the top row, which a bottom-up file stores last. */
+export const formatPattern = (
+  stored: string,
+  { rowOrder, height }: FrameInfo,
+): string =>
+  rowOrder === 'bottom-up' && height % 2 === 0
+    ? stored.slice(2) + stored.slice(0, 2)
+    : stored;
+
+export const formatColour = (t: TFunction, info: FrameInfo): string =>
+  t(`common.colour.${info.colourFormat}`, {
+    pattern: info.bayerPattern && formatPattern(info.bayerPattern, info),
+  });
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -10,6 +10,8 @@ export interface Tick {
   locked?: boolean;
   /** The list's own verdict, for frames that are not judged as lights. */
   verdict?: { label: Phrase; tone: Tone; reason?: Phrase | null };
+  /** Such a frame's level, for the graph. */
+  level?: number;
 }
 
 /** The ticks of a project or the builder, which the Viewer's Reject and Keep change. */

@@ -14,6 +14,8 @@ const settingsRecord = z.object({
   autoTarget: z.number().gt(0).lt(1),
   defaultKappa: z.number().positive(),
   memoryGuard: z.boolean(),
+  /** The Viewer lays portrait frames on their side. */
+  turnPortrait: z.boolean().default(false),
 });
 
 export type Settings = z.infer<typeof settingsRecord>;
@@ -25,6 +27,7 @@ const FIRST_LAUNCH: Settings = {
   autoTarget: AUTO_TARGET.initial,
   defaultKappa: KAPPA.initial,
   memoryGuard: true,
+  turnPortrait: false,
 };
 
 export const settingsRecords = createRecordStore('settings', settingsRecord);

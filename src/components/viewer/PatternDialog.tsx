@@ -5,8 +5,9 @@ import { setPatternByHand } from '@/actions/viewer';
 import { Dialog } from '@/components/Dialog';
 import { OptionBar } from '@/components/OptionBar';
 import { Words } from '@/components/Words';
+import type { BayerPattern } from '@/fits/bayer';
 import { BAYER_PATTERNS } from '@/fits/bayer';
-import { formatColour } from '@/helpers/format';
+import { formatColour, formatPattern } from '@/helpers/format';
 import type { FileRecord } from '@/stores/files.store';
 
 interface PatternDialogProps {
@@ -30,7 +31,11 @@ export const PatternDialog = ({
         label={t('viewer.pattern.title')}
         options={[
           { value: 'mono' as const, label: t('common.colour.mono') },
-          ...BAYER_PATTERNS.map((value) => ({ value, label: value })),
+          ...BAYER_PATTERNS.map((label) => ({
+            // Turning a pattern over twice gives it back.
+            value: formatPattern(label, info) as BayerPattern,
+            label,
+          })),
         ]}
         value={current}
         onChange={(pattern) => {
