@@ -1,16 +1,26 @@
 import { router } from 'expo-router';
 
+import { isFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
-import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
+import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
+import { fitDark } from '@/imaging/calibration/dark-fit';
+import type {
+  CalibrationSummary,
+  LightsPlan,
+} from '@/imaging/calibration/plan-lights';
 import { summarisePlan } from '@/imaging/calibration/plan-lights';
+import { measureFrame } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { measureSkyFlatness } from '@/imaging/measure/flatness';
-import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import type { BadPixels } from '@/imaging/measure/hot-pixels';
+import { countBadPixels } from '@/imaging/measure/hot-pixels';
+import { conformLight } from '@/imaging/stack/conform';
 import { planStack } from '@/imaging/stack/plan-stack';
 import type { FileRecord } from '@/stores/files.store';
+import { masterRecords } from '@/stores/masters.store';
 
 import { frameFileOf } from './files';
 import { forgetFiles } from './housekeeping';
@@ -23,10 +33,16 @@ export interface CalibrationInput {
   /** All that are to be stacked, of which `light` is the first. */
   lights: FrameInfo[];
   masters: ListedMaster[];
+  fitDark: boolean;
 }
 
-interface LightFigures {
-  hotPixels: number;
+/** A plan, and the dark's fit to each light that has been measured under it, by `fitKeyOf`. */
+export interface ProjectPlan {
+  plan: LightsPlan;
+  fits: Map<string, MeasuredFit>;
+}
+
+interface PreviewFigures extends BadPixels {
   flatness: number | null;
 }
 
@@ -34,29 +50,68 @@ interface LightFigures {
 export interface CalibrationPreview {
   plan: CalibrationSummary;
   files: [FrameFile, FrameFile];
-  figures: [LightFigures, LightFigures];
+  figures: [PreviewFigures, PreviewFigures];
 }
 
 export const showCalibrationPreview = (projectId: string): void =>
   router.navigate(`/calibration/${projectId}`);
 
+const fitKeyOf = ({ id, fingerprint }: FileRecord): string =>
+  `${id} ${fingerprint}`;
+
 export const planFor = async (
-  { light, lights, masters }: CalibrationInput,
+  input: CalibrationInput,
   job: Job,
-): Promise<CalibrationSummary> => {
+): Promise<ProjectPlan> => {
+  const { light, lights, masters } = input;
   const plan = await planStack(
     frameFileOf(light),
-    masterFilesOf(masters),
+    masterFilesOf(input),
     job,
     lights,
   );
-  return summarisePlan(plan, [plan.referenceFit]);
+  // Kept, so that this dark does not pass for a whole one once the bias is lost.
+  const dark = masters.find(({ type }) => type === 'dark');
+  const foundBiasFree = plan.subtracted.length > 1;
+  if (dark && plan.bias && dark.foundBiasFree !== foundBiasFree)
+    masterRecords.patch(dark.id, { foundBiasFree });
+  return { plan, fits: new Map([[fitKeyOf(light), plan.referenceFit]]) };
 };
 
-const measure = async (file: FrameFile, job: Job): Promise<LightFigures> => {
+/** Measures the dark's strength in the lights that the plan has not met. */
+export const fitLights = async (
+  { plan, fits }: ProjectPlan,
+  lights: FileRecord[],
+  job: Job,
+): Promise<void> => {
+  if (!plan.darkPlan) return;
+  for (const light of lights.filter((light) => !fits.has(fitKeyOf(light)))) {
+    try {
+      const frame = await inspectFrame(frameFileOf(light));
+      const measured = await measureFrame(frame, job);
+      const conformed = conformLight(measured, plan.darkPlan.reference);
+      fits.set(fitKeyOf(light), await fitDark(plan, conformed, job));
+    } catch (error) {
+      // A light that cannot be read says so in its row, or when it is stacked.
+      if (isFault(error, 'cancelled')) throw error;
+    }
+  }
+};
+
+/** Speaks of those of `lights` that have been measured. */
+export const summariseFor = (
+  { plan, fits }: ProjectPlan,
+  lights: FileRecord[],
+): CalibrationSummary =>
+  summarisePlan(
+    plan,
+    lights.flatMap((light) => fits.get(fitKeyOf(light)) ?? []),
+  );
+
+const measure = async (file: FrameFile, job: Job): Promise<PreviewFigures> => {
   const frame = await inspectFrame(file);
   return {
-    hotPixels: await countHotPixels(frame, job),
+    ...(await countBadPixels(frame, job)),
     flatness: await measureSkyFlatness(frame, job),
   };
 };
@@ -65,17 +120,18 @@ const WRITTEN_AT = 0.6;
 
 /** The calibrated light is a temporary file, which lasts until `signal` aborts. */
 export const previewCalibration = async (
-  { light, masters }: CalibrationInput,
+  input: CalibrationInput,
   job: Job,
   signal: AbortSignal,
 ): Promise<CalibrationPreview> => {
+  const { light } = input;
   const raw = frameFileOf(light);
   const { record, result } = await writeOutput(
     light.displayName,
     'temporary',
     job,
     (sink) =>
-      calibrateLight(raw, masterFilesOf(masters), sink, {
+      calibrateLight(raw, masterFilesOf(input), sink, {
         ...job,
         report: ({ fraction }) =>
           job.report({

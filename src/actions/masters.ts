@@ -39,6 +39,8 @@ export const addMaster = (
     type,
     fileRefId: file.id,
     sourceCount: file.info.combinedCount,
+    holdsBias: false,
+    foundBiasFree: false,
     createdAt: new Date().toISOString(),
     ...facts,
   });

@@ -12,6 +12,8 @@ import { setupOf } from './project-setup';
 import { editProject } from './projects';
 
 const SAFE_SHARE = 0.4;
+// The mean keeps trails, so it has to save this much to be worth leading with.
+const WORTHWHILE_SAVING = 0.2;
 
 const megabytes = (bytes: number): number => Math.ceil(bytes / 1e6);
 
@@ -44,6 +46,11 @@ export const passMemoryGuard = async (
     value: 'anyway',
     label: { key: 'projects.memory.anyway' },
   } as const;
+  const mean = {
+    value: 'mean',
+    label: { key: 'projects.memory.useMean' },
+  } as const;
+  const helps = need('mean') < (1 - WORTHWHILE_SAVING) * need(project.combine);
   const answer = await askChoice({
     title: { key: 'projects.memory.title' },
     ...(project.combine === 'mean'
@@ -53,14 +60,7 @@ export const passMemoryGuard = async (
             key: 'projects.memory.suggestion',
             values: { figures, need: megabytes(need('mean')) },
           },
-          choices: [
-            anyway,
-            {
-              value: 'mean',
-              label: { key: 'projects.memory.useMean' },
-              fill: 'go',
-            },
-          ],
+          choices: helps ? [anyway, { ...mean, fill: 'go' }] : [mean, anyway],
         }),
   });
   if (answer === 'mean') editProject(project.id, () => ({ combine: 'mean' }));

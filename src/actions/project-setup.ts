@@ -3,6 +3,7 @@ import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { MasterFiles } from '@/imaging/calibration/masters';
+import { findMasterFault } from '@/imaging/calibration/masters';
 import type { Ranked } from '@/imaging/matching/rank';
 import { rankForLights } from '@/imaging/matching/rank';
 import { checkStack } from '@/imaging/stack/check';
@@ -23,6 +24,10 @@ export interface Slot {
   filled: Ranked<ListedMaster> | null;
   /** The user has made no choice, so a full match fills it. */
   automatic: boolean;
+  /** Why the slot can do without a master, or null if it should have one. */
+  excuse: 'calibrated' | 'spare' | null;
+  /** The name of a master that was removed from it, while it is empty. */
+  removed: string | null;
 }
 
 export interface SetupLight {
@@ -39,8 +44,9 @@ export interface ProjectSetup {
   /** The included lights that fit each other, the reference first. */
   usable: FileRecord[];
   slots: Record<MasterType, Slot>;
-  /** Those that fill the slots. */
+  /** Those that fill the slots, less a lost bias that is not needed. */
   masters: ListedMaster[];
+  fitDark: boolean;
   /** The included lights and the chosen masters that need a relink. */
   stale: FileRecord[];
   blocker: Phrase | null;
@@ -48,25 +54,66 @@ export interface ProjectSetup {
 
 const fillSlot = (
   type: MasterType,
-  chosen: string | null | undefined,
+  { chosenMasters, removedMasters }: ProjectRecord,
   masters: ListedMaster[],
   lights: FrameInfo[],
 ): Slot => {
   const ranked = rankForLights(type, masters, lights);
+  const chosen = chosenMasters[type];
   const automatic = chosen === undefined;
   // Lights that have been calibrated would be spoiled by a second calibration.
-  const raw =
-    lights.length > 0 && !lights.some(({ biasRemoved }) => biasRemoved);
+  const calibrated = lights.some(({ biasRemoved }) => biasRemoved);
+  const raw = lights.length > 0 && !calibrated;
   const filled = ranked.find(({ fit, master }) =>
     automatic ? raw && fit === 'full' : master.id === chosen,
   );
-  return { type, ranked, automatic, filled: filled ?? null };
+  return {
+    type,
+    ranked,
+    automatic,
+    filled: filled ?? null,
+    excuse: calibrated ? 'calibrated' : null,
+    removed: (!filled && removedMasters[type]) || null,
+  };
 };
 
-export const masterFilesOf = (masters: ListedMaster[]): MasterFiles =>
-  Object.fromEntries(
+const fillSlots = (
+  project: ProjectRecord,
+  masters: ListedMaster[],
+  lights: FrameInfo[],
+): ProjectSetup['slots'] => {
+  const [bias, dark, flat] = MASTER_TYPES.map((type) =>
+    fillSlot(type, project, masters, lights),
+  ) as [Slot, Slot, Slot];
+  const darkHoldsBias =
+    dark.filled !== null &&
+    !dark.filled.master.info.biasRemoved &&
+    !dark.filled.master.foundBiasFree;
+  const needsScaling = project.fitDark && dark.filled?.fit === 'differs';
+  if (flat.filled?.master.holdsBias) bias.excuse = null;
+  else if (darkHoldsBias && !needsScaling) bias.excuse ??= 'spare';
+  return { bias, dark, flat };
+};
+
+const masterIn = ({ type, filled, excuse }: Slot): ListedMaster[] =>
+  !filled ||
+  (type === 'bias' && excuse && filled.master.file.accessState === 'stale')
+    ? []
+    : [filled.master];
+
+const holdsBias = (masters: ListedMaster[]): boolean =>
+  masters.some(({ type, holdsBias }) => type === 'flat' && holdsBias);
+
+export const masterFilesOf = ({
+  masters,
+  fitDark,
+}: Pick<ProjectSetup, 'masters' | 'fitDark'>): MasterFiles => ({
+  ...Object.fromEntries(
     masters.map(({ type, file }) => [type, frameFileOf(file)]),
-  );
+  ),
+  fitDark,
+  flatHoldsBias: holdsBias(masters),
+});
 
 const nameStale = ([first, ...others]: FileRecord[]): Phrase | null =>
   first
@@ -118,23 +165,17 @@ export const setupOf = (
   );
 
   const library = listMasters(filesById, mastersById);
-  const infos = usable.map(infoOf);
-  const slot = (type: MasterType): Slot =>
-    fillSlot(type, project.chosenMasters[type], library, infos);
-  const slots = { bias: slot('bias'), dark: slot('dark'), flat: slot('flat') };
-
-  const masters = MASTER_TYPES.flatMap(
-    (type) => slots[type].filled?.master ?? [],
-  );
+  const slots = fillSlots(project, library, usable.map(infoOf));
+  const masters = Object.values(slots).flatMap(masterIn);
   const stale = [...included, ...masters.map(({ file }) => file)].filter(
     ({ accessState }) => accessState === 'stale',
   );
-  const { blocker } = fitting.blocker
-    ? fitting
-    : checkStack(
-        headers,
-        Object.fromEntries(masters.map((master) => [master.type, master])),
-      );
+  const blocker =
+    fitting.blocker ??
+    findMasterFault(infoOf(usable[0]!), {
+      ...Object.fromEntries(masters.map((master) => [master.type, master])),
+      flatHoldsBias: holdsBias(masters),
+    });
   return {
     lights: listed.map((light) => ({
       ...light,
@@ -144,6 +185,7 @@ export const setupOf = (
     usable,
     slots,
     masters,
+    fitDark: project.fitDark,
     stale,
     blocker: nameStale(stale) ?? (blocker && explainFault(blocker)),
   };

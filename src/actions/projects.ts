@@ -9,11 +9,11 @@ import { newId } from '@/stores/record-store';
 import { currentSettings } from '@/stores/settings.store';
 
 import { forgetFiles } from './housekeeping';
-import { holdsUnsavedResult, settleUnsavedResult } from './results';
+import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
 
 type Recipe = Pick<
   ProjectRecord,
-  'lights' | 'chosenMasters' | 'alignment' | 'combine' | 'kappa'
+  'lights' | 'chosenMasters' | 'fitDark' | 'alignment' | 'combine' | 'kappa'
 >;
 
 export const showProject = (id: string): void =>
@@ -27,6 +27,8 @@ export const addProject = (name: string): string => {
     name,
     lights: [],
     chosenMasters: {},
+    removedMasters: {},
+    fitDark: true,
     alignment: STACK_DEFAULTS.alignment,
     combine: STACK_DEFAULTS.method,
     kappa: currentSettings().defaultKappa,
@@ -39,8 +41,12 @@ export const addProject = (name: string): string => {
   return id;
 };
 
-export const createProject = async (suggestedName: string): Promise<void> => {
-  const name = await askName(suggestedName, { key: 'projects.new' });
+/** Suggests `plainName`, numbered if another project has it. */
+export const createProject = async (plainName: string): Promise<void> => {
+  const taken = new Set(projectRecords.all().map(({ name }) => name));
+  let suggested = plainName;
+  for (let n = 2; taken.has(suggested); n++) suggested = `${plainName} (${n})`;
+  const name = await askName(suggested, { key: 'projects.new' });
   if (name) showProject(addProject(name));
 };
 
@@ -49,22 +55,33 @@ export const renameProject = async ({
   name,
 }: ProjectRecord): Promise<void> => {
   const typed = await askName(name);
-  if (typed) projectRecords.patch(id, { name: typed });
+  if (!typed) return;
+  projectRecords.patch(id, { name: typed });
+  nameResult(id);
 };
 
 /** A changed project is a draft again. Its last result stays until a run replaces it. */
+export const markChanged = (
+  { id, status }: ProjectRecord,
+  change: Partial<Recipe> = {},
+): void =>
+  projectRecords.patch(id, {
+    ...change,
+    status: status === 'running' ? 'running' : 'draft',
+    error: null,
+    updatedAt: new Date().toISOString(),
+  });
+
+/** An edit that changes nothing leaves the project as it is. */
 export const editProject = (
   id: string,
   edit: (project: ProjectRecord) => Partial<Recipe>,
 ): void => {
   const project = projectRecords.find(id);
   if (!project) return;
-  projectRecords.patch(id, {
-    ...edit(project),
-    status: project.status === 'running' ? 'running' : 'draft',
-    error: null,
-    updatedAt: new Date().toISOString(),
-  });
+  const change = edit(project);
+  if (JSON.stringify({ ...project, ...change }) !== JSON.stringify(project))
+    markChanged(project, change);
 };
 
 /** Deletes the record once the user agrees. A file of the user's is never touched. */

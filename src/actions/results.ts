@@ -1,7 +1,9 @@
 import { isFault } from '@/fits/fault';
 import type { Phrase } from '@/i18n/phrase';
+import { fitsFileName } from '@/services/files/names';
 import { fileRecords } from '@/stores/files.store';
 import type { ProjectRecord } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/projects.store';
 import { askChoice } from '@/stores/question.store';
 
 import { checkAccess } from './files';
@@ -13,6 +15,14 @@ export const saveResult = async ({
   result,
 }: ProjectRecord): Promise<boolean> =>
   result !== null && saveOutput(result.fileRefId, name);
+
+/** An unsaved result goes by its project's name. A saved one is the user's file, and keeps its own. */
+export const nameResult = (projectId: string): void => {
+  const project = projectRecords.find(projectId);
+  const file = project?.result && fileRecords.find(project.result.fileRefId);
+  if (file && isUnsaved(file))
+    fileRecords.patch(file.id, { displayName: fitsFileName(project.name) });
+};
 
 /** Whether the app has the only copy of this project's result. */
 export const holdsUnsavedResult = async ({

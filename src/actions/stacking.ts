@@ -14,16 +14,17 @@ import { runJob } from './jobs';
 import { passMemoryGuard } from './memory-guard';
 import { writeOutput } from './outputs';
 import { masterFilesOf, setupOf } from './project-setup';
-import { holdsUnsavedResult, settleUnsavedResult } from './results';
+import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
 
 const stack = async (
   project: ProjectRecord,
   job: Job,
 ): Promise<NonNullable<ProjectRecord['result']>> => {
-  const { included, masters } = setupOf(project);
+  const setup = setupOf(project);
+  const { included } = setup;
   const request = {
     lights: included.map(frameFileOf),
-    masters: masterFilesOf(masters),
+    masters: masterFilesOf(setup),
     alignment: project.alignment,
     method: project.combine,
     kappa: project.kappa,
@@ -37,6 +38,7 @@ const stack = async (
   return {
     fileRefId: record.id,
     stacked: result.frames.length,
+    exposureSec: null,
     skipped: result.skipped.map(({ index, file, reason }) => ({
       fileRefId: included[index]!.id,
       name: file,
@@ -84,6 +86,8 @@ const run = async (project: ProjectRecord): Promise<void> => {
       await flushRecords();
       const result = await stack(project, job);
       mark({ status: 'done', result });
+      // It may have been renamed while it ran.
+      nameResult(id);
       await present(project, result.fileRefId);
     } catch (error) {
       markFailure(error);

@@ -13,6 +13,10 @@ const masterRecord = z.object({
   sourceCount: z.number().nullable(),
   /** One source frame's noise, known only of a master built here. */
   frameNoise: z.number().optional(),
+  /** The user's word that this flat has had no bias taken off. */
+  holdsBias: z.boolean().default(false),
+  /** Beside a bias, this dark was found to hold none, whatever its header says. */
+  foundBiasFree: z.boolean().default(false),
   createdAt: z.iso.datetime(),
 });
 

@@ -10,6 +10,8 @@ import { createRecordStore } from './record-store';
 const stackResult = z.object({
   fileRefId: z.string(),
   stacked: z.int(),
+  /** Of all the stacked lights together. */
+  exposureSec: z.number().nullable().default(null),
   skipped: z.array(
     z.object({ fileRefId: z.string(), name: z.string(), reason: storedPhrase }),
   ),
@@ -21,6 +23,10 @@ const projectRecord = z.object({
   lights: z.array(z.object({ fileRefId: z.string(), included: z.boolean() })),
   /** The user's own choices: a master's id, or null for None. Other slots fill themselves. */
   chosenMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string().nullable()),
+  /** The name of the master that each slot lost, until the slot is chosen for. */
+  removedMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string()).default({}),
+  /** A dark that does not fit is scaled or mended. */
+  fitDark: z.boolean().default(true),
   alignment: z.enum(ALIGNMENTS),
   combine: z.enum(COMBINE_METHODS),
   kappa: z.number(),

@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { previewCalibration } from '@/actions/calibration';
 import { ActionButton } from '@/components/ActionButton';
 import { goBack } from '@/components/BackButton';
+import { FileName } from '@/components/FileName';
 import { InlineMessage } from '@/components/InlineMessage';
 import { JobProgress } from '@/components/JobProgress';
 import { OptionBar } from '@/components/OptionBar';
@@ -92,6 +93,10 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
                 value: figures.map(({ hotPixels }) => hotPixels).join(' → '),
               },
               {
+                label: t('projects.preview.pits'),
+                value: figures.map(({ pits }) => pits).join(' → '),
+              },
+              {
                 label: t('projects.preview.flatness'),
                 value: figures
                   .map(({ flatness }) => formatPercent(flatness))
@@ -105,19 +110,16 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
           </SummaryCard>
           <View>
             <Words kind="strong">{say(plan.formula)}</Words>
-            <Words
-              kind="caption"
-              tone="dim"
-              numberOfLines={1}
-              ellipsizeMode="middle"
-            >
-              {light.displayName}
-            </Words>
+            <FileName name={light.displayName} kind="caption" tone="dim" />
           </View>
           {plan.warnings.map((phrase, index) => (
             <Remark key={index} phrase={phrase} tone="warn" />
           ))}
-          <Remark phrase={{ key: 'projects.preview.hint' }} tone="dim" />
+          {[...plan.notes, { key: 'projects.preview.hint' } as const].map(
+            (phrase, index) => (
+              <Remark key={index} phrase={phrase} tone="dim" />
+            ),
+          )}
         </ScrollView>
       </View>
     </Page>

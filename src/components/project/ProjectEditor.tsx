@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { planFor, showCalibrationPreview } from '@/actions/calibration';
+import { showCalibrationPreview } from '@/actions/calibration';
 import { renameProject } from '@/actions/projects';
 import { startStack } from '@/actions/stacking';
 import { goBack } from '@/components/BackButton';
@@ -21,10 +21,12 @@ import { projectRecords } from '@/stores/projects.store';
 
 import { LightList } from './LightList';
 import { Readiness } from './Readiness';
+import { RemarksDialog } from './RemarksDialog';
 import { SetupPanel } from './SetupPanel';
 import { SlotDialog } from './SlotDialog';
-import { useCalibration } from './use-calibration';
+import { useCalibrationSummary } from './use-calibration';
 import { useFileChecks } from './use-file-checks';
+import { useRemarks } from './use-remarks';
 import { useSetup } from './use-setup';
 
 export const ProjectEditor = ({
@@ -35,9 +37,12 @@ export const ProjectEditor = ({
   const { t } = useTranslation();
   const { id, name } = project;
   const setup = useSetup(project);
-  const plan = useCalibration(planFor, setup);
+  const plan = useCalibrationSummary(setup);
   const { failure, attempt, clearFailure } = useAttempt();
   const [openSlot, setOpenSlot] = useState<MasterType | null>(null);
+  const [remarksOpen, setRemarksOpen] = useState(false);
+  const [kappaRefused, setKappaRefused] = useState(false);
+  const remarks = useRemarks(project, setup, plan.result);
   const busyWith = projectRecords.use(({ byId }) =>
     Object.values(byId).find(({ status }) => status === 'running'),
   );
@@ -51,7 +56,7 @@ export const ProjectEditor = ({
 
   return (
     <>
-      <UnderDialog covered={openSlot !== null}>
+      <UnderDialog covered={openSlot !== null || remarksOpen}>
         <Page
           title={name}
           onBack={goBack}
@@ -78,7 +83,7 @@ export const ProjectEditor = ({
               <RoundAction
                 icon="play"
                 label={t('projects.start.label')}
-                disabled={blocker !== null || !plan.result}
+                disabled={blocker !== null || kappaRefused || !plan.result}
                 onPress={() => attempt(() => startStack(id))}
               />
             </>
@@ -93,17 +98,27 @@ export const ProjectEditor = ({
               project={project}
               setup={setup}
               onOpenSlot={setOpenSlot}
+              onKappaRefused={setKappaRefused}
             />
           </View>
           <Readiness
             project={project}
             setup={setup}
             plan={plan}
+            remarks={remarks}
+            onUnfold={() => setRemarksOpen(true)}
             blocker={blocker}
             attempt={attempt}
           />
         </Page>
       </UnderDialog>
+      {remarksOpen && (
+        <RemarksDialog
+          formula={plan.result?.formula}
+          remarks={remarks}
+          onClose={() => setRemarksOpen(false)}
+        />
+      )}
       {openSlot && (
         <SlotDialog
           projectId={id}

@@ -3,33 +3,39 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
-import { isUnsaved } from '@/actions/outputs';
 import { regainFile } from '@/actions/project-access';
 import type { ProjectSetup } from '@/actions/project-setup';
 import { relinkFolder } from '@/actions/relink';
 import { ActionButton } from '@/components/ActionButton';
+import { Glyph } from '@/components/Glyph';
 import { InlineMessage } from '@/components/InlineMessage';
+import { Tappable } from '@/components/Tappable';
 import type { Attempt } from '@/components/use-attempt';
 import type { JobResult } from '@/components/use-job';
 import { Words } from '@/components/Words';
+import { joinFacts } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
-import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
-import type { FileRecord } from '@/stores/files.store';
-import { useFileRecord } from '@/stores/files.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 
+import type { RemarkProps } from './Remark';
 import { Remark } from './Remark';
 import { describeOptions } from './StackOptions';
+import { useIsTall } from './use-is-tall';
 
 interface ReadinessProps {
   project: ProjectRecord;
   setup: ProjectSetup;
   plan: JobResult<CalibrationSummary>;
+  remarks: RemarkProps[];
+  /** On a phone the remarks are folded into one line. */
+  onUnfold: () => void;
   blocker: Phrase | null;
   attempt: Attempt['attempt'];
 }
+
+const FRAME = 'mb-3 rounded-lg border border-outline';
 
 const useKeyboardShown = (): boolean => {
   const [shown, setShown] = useState(false);
@@ -43,48 +49,19 @@ const useKeyboardShown = (): boolean => {
   return shown;
 };
 
-const warningsOn = (
-  { error }: ProjectRecord,
-  { lights, usable }: ProjectSetup,
-  result?: FileRecord,
-): Phrase[] => {
-  const warnings = warnOfMixedLights(usable.map(({ info }) => info));
-  const misfits = lights.filter(({ misfit }) => misfit);
-  const [first] = misfits;
-  if (first?.misfit) {
-    warnings.unshift({
-      key:
-        misfits.length > 1
-          ? 'projects.lights.willSkipMany'
-          : 'projects.lights.willSkip',
-      values: {
-        count: misfits.length,
-        name: first.file.displayName,
-        reason: first.misfit,
-      },
-    });
-  }
-  if (result?.accessState === 'stale' && isUnsaved(result))
-    warnings.unshift({ key: 'projects.result.cleared' });
-  if (error)
-    warnings.unshift({
-      key: 'projects.start.lastFailure',
-      values: { reason: error },
-    });
-  return warnings;
-};
-
 /** Beside Start: what it will compute and what is doubtful about that, or why it is disabled. */
 export const Readiness = ({
   project,
   setup,
   plan,
+  remarks,
+  onUnfold,
   blocker,
   attempt,
 }: ReadinessProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const result = useFileRecord(project.result?.fileRefId);
+  const tall = useIsTall();
   // A phone on its side has room for a field or for this, above the keyboard.
   if (useKeyboardShown()) return null;
   const [stale] = setup.stale;
@@ -118,28 +95,56 @@ export const Readiness = ({
     );
   }
 
-  const { formula, warnings = [], notes = [] } = plan.result ?? {};
+  const formula = plan.result?.formula;
+  const heading = (
+    <View className="flex-row items-center justify-between gap-x-3">
+      <Words
+        kind="strong"
+        tone={formula ? 'ink' : 'dim'}
+        numberOfLines={tall ? undefined : 1}
+        className="max-w-full"
+      >
+        {formula ? say(formula) : t('projects.start.checking')}
+      </Words>
+      <Words kind="caption" tone="dim" numberOfLines={1} className="shrink">
+        {describeOptions(t, project)}
+      </Words>
+    </View>
+  );
+  const [first] = remarks;
+  if (tall || !first) {
+    return (
+      <ScrollView
+        className={`max-h-[24%] shrink-0 grow-0 ${FRAME}`}
+        contentContainerClassName="gap-1 px-3 py-2"
+      >
+        {heading}
+        {remarks.map((remark, index) => (
+          <Remark key={index} {...remark} />
+        ))}
+      </ScrollView>
+    );
+  }
   return (
-    <ScrollView
-      className="mb-3 max-h-[32%] shrink-0 grow-0 rounded-lg border border-outline"
-      contentContainerClassName="gap-1 px-3 py-2"
+    <Tappable
+      label={t('projects.start.remarks')}
+      accessibilityHint={joinFacts([
+        formula ? say(formula) : null,
+        say(first.phrase),
+      ])}
+      onPress={onUnfold}
+      className={`flex-row items-center gap-2 py-1.5 pl-3 pr-2 ${FRAME}`}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Words kind="strong" tone={formula ? 'ink' : 'dim'} className="shrink">
-          {formula ? say(formula) : t('projects.start.checking')}
-        </Words>
-        <Words kind="caption" tone="dim">
-          {describeOptions(t, project)}
-        </Words>
+      <View className="flex-1 gap-0.5">
+        {heading}
+        <Remark {...first} numberOfLines={1} />
       </View>
-      {[...warningsOn(project, setup, result), ...warnings].map(
-        (phrase, index) => (
-          <Remark key={index} phrase={phrase} tone="warn" />
-        ),
+      {remarks.length > 1 && (
+        <Words kind="strong" tone={remarks[1]!.tone}>
+          +{remarks.length - 1}
+        </Words>
       )}
-      {notes.map((phrase, index) => (
-        <Remark key={index} phrase={phrase} tone="dim" />
-      ))}
-    </ScrollView>
+      <Glyph name="chevron-up" tone="dim" />
+    </Tappable>
   );
 };

@@ -6,14 +6,18 @@ import { Words } from '@/components/Words';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
 
+export interface RemarkProps {
+  phrase: Phrase;
+  tone: 'warn' | 'dim';
+  numberOfLines?: number;
+}
+
 /** A warning or a note in small type, where there may be several. */
 export const Remark = ({
   phrase,
   tone,
-}: {
-  phrase: Phrase;
-  tone: 'warn' | 'dim';
-}): ReactNode => {
+  numberOfLines,
+}: RemarkProps): ReactNode => {
   const say = usePhrase();
   return (
     <View className="flex-row gap-2">
@@ -25,6 +29,7 @@ export const Remark = ({
       <Words
         kind="caption"
         tone={tone === 'warn' ? 'ink' : 'dim'}
+        numberOfLines={numberOfLines}
         className="flex-1"
       >
         {say(phrase)}

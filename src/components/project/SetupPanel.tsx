@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { ProjectSetup } from '@/actions/project-setup';
 import { Tappable } from '@/components/Tappable';
@@ -12,23 +12,25 @@ import type { ProjectRecord } from '@/stores/projects.store';
 
 import { SlotRow } from './SlotRow';
 import { StackOptions } from './StackOptions';
+import { useIsTall } from './use-is-tall';
 
 const SECTIONS = ['calibration', 'options'] as const;
-const TALL_ENOUGH_FOR_BOTH = 640;
 
 interface SetupPanelProps {
   project: ProjectRecord;
   setup: ProjectSetup;
   onOpenSlot: (type: MasterType) => void;
+  onKappaRefused: (isRefused: boolean) => void;
 }
 
 export const SetupPanel = ({
   project,
   setup,
   onOpenSlot,
+  onKappaRefused,
 }: SetupPanelProps): ReactNode => {
   const { t } = useTranslation();
-  const tall = useWindowDimensions().height >= TALL_ENOUGH_FOR_BOTH;
+  const tall = useIsTall();
   const [shown, setShown] = useState<(typeof SECTIONS)[number]>('calibration');
   const content = {
     calibration: MASTER_TYPES.map((type) => (
@@ -39,7 +41,7 @@ export const SetupPanel = ({
         onPress={() => onOpenSlot(type)}
       />
     )),
-    options: <StackOptions project={project} />,
+    options: <StackOptions project={project} onKappaRefused={onKappaRefused} />,
   };
 
   return (

@@ -19,6 +19,7 @@ import { masterName } from '@/imaging/basics/wording';
 
 import { Remark } from './Remark';
 import { unmatchedLight } from './slot-words';
+import { SlotSwitch } from './SlotSwitch';
 
 interface SlotDialogProps {
   projectId: string;
@@ -81,6 +82,7 @@ export const SlotDialog = ({
       </View>
       <ScrollView contentContainerClassName="gap-1">
         {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
+        <SlotSwitch projectId={projectId} setup={setup} type={type} />
         {wanting && (
           <View className="flex-row items-center gap-2">
             <View className="flex-1">

@@ -16,7 +16,7 @@ import { joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { masterName } from '@/imaging/basics/wording';
 
-import { excuseFor, unmatchedLight } from './slot-words';
+import { countClose, unmatchedLight } from './slot-words';
 
 interface SlotRowProps {
   setup: ProjectSetup;
@@ -27,25 +27,42 @@ interface SlotRowProps {
 export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const { filled, automatic } = setup.slots[type];
-  const excuse = excuseFor(setup, type);
+  const slot = setup.slots[type];
+  const { filled, automatic, excuse, removed } = slot;
   const wanting = automatic ? unmatchedLight(setup, type) : undefined;
   const settings = wanting && describeSettings(t, type, wanting);
-  const detail =
-    filled?.master.name ??
-    (settings
+  const close = countClose(slot);
+  const excused = excuse && t(`projects.slot.${excuse}`);
+
+  const detail = (): string => {
+    if (filled) {
+      const { master } = filled;
+      return joinFacts([
+        master.name,
+        !setup.masters.includes(master) && excused,
+        master.holdsBias && t('projects.slot.withBias'),
+        type === 'dark' && !setup.fitDark && t('projects.slot.asItIs'),
+      ]);
+    }
+    if (removed) return t('projects.slot.removed', { name: removed });
+    return settings
       ? t('projects.slot.shootAt', { settings })
-      : joinFacts([t('common.none'), excuse && t(`projects.slot.${excuse}`)]));
+      : joinFacts([t('common.none'), excused]);
+  };
   // With no lights there is nothing to match.
   const match = setup.usable.length > 0 ? filled : null;
+
+  const lack =
+    !filled && wanting
+      ? close > 0
+        ? t('projects.slot.close', { count: close })
+        : t('projects.slot.noMatch')
+      : removed && t('projects.slot.gone');
 
   const chip = (): ReactNode => {
     if (filled?.master.file.accessState === 'stale')
       return <AccessChip state="stale" />;
-    if (!match)
-      return (
-        wanting && <DotChip label={t('projects.slot.noMatch')} tone="warn" />
-      );
+    if (!match) return lack && <DotChip label={lack} tone="warn" />;
     const label =
       match.fit === 'full' && automatic
         ? 'auto'
@@ -61,12 +78,12 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
   return (
     <RowCard
       title={t(`projects.slot.title.${type}`)}
-      detail={detail}
+      detail={detail()}
       picture={
         <Glyph name={FRAME_GLYPHS[type]} tone={filled ? 'ink' : 'dim'} />
       }
       chip={chip()}
-      spoken={match?.reasons.map(say)}
+      spoken={match?.reasons.map(say) ?? [lack]}
       after={
         wanting && (
           <Tappable

@@ -16,19 +16,17 @@ export const describeOptions = (
   { alignment, combine, kappa }: ProjectRecord,
 ): string =>
   joinFacts([
-    t(
-      alignment === 'none'
-        ? 'projects.alignment.unaligned'
-        : 'projects.alignment.translation',
-    ),
+    t(`projects.alignment.${alignment === 'none' ? 'unaligned' : alignment}`),
     t(`common.method.${combine}`) +
       (combine === 'sigma' ? ` κ ${formatNumber(kappa)}` : ''),
   ]);
 
 export const StackOptions = ({
   project,
+  onKappaRefused,
 }: {
   project: ProjectRecord;
+  onKappaRefused: (isRefused: boolean) => void;
 }): ReactNode => {
   const { t } = useTranslation();
   const { id } = project;
@@ -53,6 +51,7 @@ export const StackOptions = ({
         kappa={project.kappa}
         onMethod={(combine) => editProject(id, () => ({ combine }))}
         onKappa={(kappa) => editProject(id, () => ({ kappa }))}
+        onKappaRefused={onKappaRefused}
       />
       <Words kind="caption" tone="dim">
         {t('projects.output')}

@@ -1,30 +1,55 @@
 import type { CalibrationInput } from '@/actions/calibration';
+import { fitLights, planFor, summariseFor } from '@/actions/calibration';
 import type { ProjectSetup } from '@/actions/project-setup';
 import type { JobResult } from '@/components/use-job';
 import { useJobResult } from '@/components/use-job';
+import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
 import { warnOfDifferences } from '@/imaging/matching/match';
 
 /** Runs `work` on a project's reference light and masters, and again whenever one of them changes. */
 export const useCalibration = <T>(
   work: (input: CalibrationInput, job: Job, signal: AbortSignal) => Promise<T>,
-  { usable, masters }: ProjectSetup,
+  { usable, masters, fitDark }: ProjectSetup,
 ): JobResult<T> => {
   const [light] = usable;
   const lights = usable.map(({ info }) => info);
   const key = JSON.stringify([
+    fitDark,
     // Ticking another light matters only if it changes what there is to warn of.
-    masters.map(({ type, info }) => [
+    masters.map(({ type, info, holdsBias }) => [
       type,
+      holdsBias,
       warnOfDifferences(type, info, lights),
     ]),
     [light, ...masters.map(({ file }) => file)].map(
       (file) =>
-        file && [file.id, file.info, file.accessState, file.patternByHand],
+        file && [
+          file.id,
+          file.info,
+          file.fingerprint,
+          file.accessState,
+          file.patternByHand,
+        ],
     ),
   ]);
   return useJobResult(
     key,
-    light && ((job, signal) => work({ light, lights, masters }, job, signal)),
+    light &&
+      ((job, signal) => work({ light, lights, masters, fitDark }, job, signal)),
   );
+};
+
+/** What Start will compute. It is known once the reference is, and comes to speak of every light. */
+export const useCalibrationSummary = (
+  setup: ProjectSetup,
+): JobResult<CalibrationSummary> => {
+  const { usable } = setup;
+  const planning = useCalibration(planFor, setup);
+  const plan = planning.result;
+  useJobResult(
+    plan ? `${planning.owner} ${usable.map(({ id }) => id).join()}` : '',
+    plan && ((job) => fitLights(plan, usable, job)),
+  );
+  return { ...planning, result: plan && summariseFor(plan, usable) };
 };

@@ -58,6 +58,20 @@ export const projects = {
     },
     inUse: 'In use',
     noMatch: 'No match',
+    close_one: '{{count}} is close',
+    close_other: '{{count}} are close',
+    gone: 'Removed',
+    removed: '{{name}} was removed',
+    asItIs: 'used as it is',
+    withBias: 'holds its bias',
+    fitDark: {
+      label: 'Fit the dark to each light',
+      note: 'Where it is too strong or too weak, scale it or, with no bias, mend its hot pixels.',
+    },
+    holdsBias: {
+      label: 'This flat still holds its bias',
+      note: 'As a single raw flat does, or a Dwarf’s. The master bias is then taken off it.',
+    },
     spare: 'Not needed with a dark',
     calibrated: 'The lights are already calibrated',
     built: 'Use a built master',
@@ -73,6 +87,7 @@ export const projects = {
   },
   start: {
     label: 'Start',
+    remarks: 'Before you start',
     checking: 'Checking the calibration…',
     stale: '{{name}}: File no longer accessible – relink',
     staleMany:
@@ -104,6 +119,7 @@ export const projects = {
     picture: { raw: '{{name}}, raw', calibrated: '{{name}}, calibrated' },
     hint: 'Tap the picture to switch. Each is stretched by itself.',
     hotPixels: 'Hot pixels',
+    pits: 'Black pits',
     flatness: 'Corners ÷ centre',
     flatnessNote: 'Before → after. An even field reads 100%.',
   },

@@ -63,7 +63,7 @@ export const planLights = async (
     }
     // A flat with nothing subtracted has its own warning.
     if (error && (plan.subtracted.length > 0 || reference.info.biasRemoved))
-      plan.warnings.push(warnOfCorners(plan, referenceFit, error));
+      plan.warnings.unshift(warnOfCorners(plan, referenceFit, error));
     return { ...plan, reference, referenceFit, masters };
   };
   return planWith(await inspectMasters(masterFiles));

@@ -7,7 +7,7 @@ import { prepareFlat } from '@/imaging/calibration/flat-means';
 import { measureMasterFrame, WORD_SCALE } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
-import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import { countBadPixels } from '@/imaging/measure/hot-pixels';
 import { forEachStrip } from '@/imaging/measure/strips';
 
 import { profileFrame } from './profile';
@@ -72,7 +72,7 @@ export const measureMaster = async (
     kind: 'unlit',
     level: scale * level,
     noise: scale * noise,
-    hotPixels: await countHotPixels(frame, job),
+    hotPixels: (await countBadPixels(frame, job)).hotPixels,
     scale,
   };
 };

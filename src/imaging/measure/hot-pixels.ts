@@ -46,50 +46,67 @@ const noiseAround = (
   return SIGMA_PER_MAD * medianInPlace(distances);
 };
 
-const isHot = (
+/** `sign` is 1 for a hot pixel and −1 for a pit. */
+const standsOut = (
   values: Float32Array,
   i: number,
   width: number,
   noise: number,
+  sign: number,
 ): boolean => {
-  const value = values[i]!;
   const excess = excessAt(values, i);
-  if (!(excess > HOT_SIGMAS * noise)) return false;
-  if (excess < LOCAL_SIGMAS * noiseAround(values, i, width, value - excess))
+  const height = sign * excess;
+  if (!(height > HOT_SIGMAS * noise)) return false;
+  if (
+    height <
+    LOCAL_SIGMAS * noiseAround(values, i, width, values[i]! - excess)
+  )
     return false;
-  const most = 2 * (MOST_SPILL * excess + SPILL_SIGMAS * noise);
+  const most = 2 * (MOST_SPILL * height + SPILL_SIGMAS * noise);
+  const spills = (step: number, along: number): boolean =>
+    sign *
+      (excessAt(values, i - step, along) + excessAt(values, i + step, along)) >
+    most;
   // At the frame's edge a spill is unknown, and does not count.
-  return !(
-    excessAt(values, i - width) + excessAt(values, i + width) > most ||
-    excessAt(values, i - 1, width) + excessAt(values, i + 1, width) > most
-  );
+  return !(spills(width, 1) || spills(1, width));
 };
 
-/** Single pixels 8σ above their surroundings. Stars, being wider, do not count. */
-export const countHotPixels = (frame: Frame, job: Job): Promise<number> =>
+export interface BadPixels {
+  hotPixels: number;
+  /** Left where too strong a dark has come off. */
+  pits: number;
+}
+
+/** Single pixels 8σ above or below their surroundings. Stars, being wider, do not count. */
+export const countBadPixels = (frame: Frame, job: Job): Promise<BadPixels> =>
   withFrame(frame, async (open) => {
     const { noise } = await sampleStatistics(open, job);
-    let hot = 0;
+    const counts = { hotPixels: 0, pits: 0 };
     await forEachStrip(
       open,
       job,
       (values, { first, count }, top) => {
         const { width } = frame.info;
         const rise = (HOT_SIGMAS * noise) / 2;
+        const fall = -rise;
         const end = (first - top + count) * width;
         for (let i = (first - top) * width; i < end; i++) {
-          const value = values[i]! - rise;
+          const value = values[i]!;
+          // The first two pixels have nothing before them.
+          const step = value - (values[i - 2] ?? values[i + 2]!);
+          if (step <= rise && step >= fall) continue;
+          const sign = step < 0 ? -1 : 1;
           if (
-            value <= values[i - 2]! ||
-            value <= values[i + 2]! ||
-            value <= values[i - 2 * width]! ||
-            value <= values[i + 2 * width]!
+            sign * (value - values[i + 2]!) <= rise ||
+            sign * (value - values[i - 2 * width]!) <= rise ||
+            sign * (value - values[i + 2 * width]!) <= rise ||
+            !standsOut(values, i, width, noise, sign)
           )
             continue;
-          if (isHot(values, i, width, noise)) hot++;
+          counts[sign > 0 ? 'hotPixels' : 'pits']++;
         }
       },
       MARGIN,
     );
-    return hot;
+    return counts;
   });

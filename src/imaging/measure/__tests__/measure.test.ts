@@ -10,12 +10,14 @@ import {
   measureSkyFlatness,
 } from '@/imaging/measure/flatness';
 import { sampleStatistics } from '@/imaging/measure/frame-statistics';
-import { countHotPixels } from '@/imaging/measure/hot-pixels';
+import { countBadPixels } from '@/imaging/measure/hot-pixels';
 import { expose } from '@/imaging/simulation/sensor';
 
 const job = createJob();
+const countHotPixels = async (frame) =>
+  (await countBadPixels(frame, job)).hotPixels;
 const figures = async (frame) => [
-  await countHotPixels(frame, job),
+  await countHotPixels(frame),
   await measureFlatness(frame, job),
 ];
 
@@ -47,6 +49,27 @@ test.each([null, 'RGGB'])(
   },
 );
 
+test.each([null, 'RGGB'])(
+  'a dark twice too strong leaves pits, with mosaic %s',
+  async (pattern) => {
+    const { sensor, counts } = createNight(
+      { width: 800, height: 600, pattern },
+      { stars: 300 },
+    );
+    const less = async (seconds) =>
+      countBadPixels(
+        await memoryFrame(
+          sensor,
+          counts().map((value, i) => value - seconds * sensor.darkCurrent[i]),
+          { bitpix: -32 },
+        ),
+        job,
+      );
+    expect((await less(60)).pits).toBeLessThanOrEqual(2);
+    expect(Math.abs((await less(120)).pits - 60)).toBeLessThanOrEqual(3);
+  },
+);
+
 test('a nebula in the centre is not taken for vignetting', async () => {
   const night = createNight({ width: 720, height: 480 }, { nebula: true });
   const [light, calibrated] = [night.shoot(), new MemoryFile('out.fits')];
@@ -72,7 +95,7 @@ test('the shot noise of a bright nebula makes no hot pixels', async () => {
   );
   night.sky.nebula = [{ x: 160, y: 120, sigma: 25, peak: [0, 40000, 0] }];
   expect(
-    await countHotPixels(await inspectFrame(night.shoot()), job),
+    await countHotPixels(await inspectFrame(night.shoot())),
   ).toBeLessThanOrEqual(1);
 });
 
@@ -82,7 +105,7 @@ test('a dark’s hot pixels, level and noise are its sensor’s', async () => {
     sensor,
     expose(sensor, { seed: 1, exposureSec: 60 }),
   );
-  expect(await countHotPixels(dark, job)).toBe(
+  expect(await countHotPixels(dark)).toBe(
     sensor.darkCurrent.filter((rate) => rate > 1).length,
   );
   const { level, noise } = await withFrame(dark, (open) =>

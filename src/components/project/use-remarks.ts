@@ -1,0 +1,59 @@
+import { isUnsaved } from '@/actions/outputs';
+import type { ProjectSetup } from '@/actions/project-setup';
+import type { Phrase } from '@/i18n/phrase';
+import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
+import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
+import type { FileRecord } from '@/stores/files.store';
+import { useFileRecord } from '@/stores/files.store';
+import type { ProjectRecord } from '@/stores/projects.store';
+
+import type { RemarkProps } from './Remark';
+
+const warningsOn = (
+  { error }: ProjectRecord,
+  { lights, usable }: ProjectSetup,
+  result?: FileRecord,
+): Phrase[] => {
+  const warnings = warnOfMixedLights(usable.map(({ info }) => info));
+  const misfits = lights.filter(({ misfit }) => misfit);
+  const [first] = misfits;
+  if (first?.misfit) {
+    warnings.unshift({
+      key:
+        misfits.length > 1
+          ? 'projects.lights.willSkipMany'
+          : 'projects.lights.willSkip',
+      values: {
+        count: misfits.length,
+        name: first.file.displayName,
+        reason: first.misfit,
+      },
+    });
+  }
+  if (result?.accessState === 'stale' && isUnsaved(result))
+    warnings.unshift({ key: 'projects.result.cleared' });
+  if (error)
+    warnings.unshift({
+      key: 'projects.start.lastFailure',
+      values: { reason: error },
+    });
+  return warnings;
+};
+
+/** All that there is to say before Start: the warnings, then the notes. */
+export const useRemarks = (
+  project: ProjectRecord,
+  setup: ProjectSetup,
+  { warnings, notes }: Pick<CalibrationSummary, 'warnings' | 'notes'> = {
+    warnings: [],
+    notes: [],
+  },
+): RemarkProps[] => {
+  const result = useFileRecord(project.result?.fileRefId);
+  return [
+    ...[...warningsOn(project, setup, result), ...warnings].map(
+      (phrase) => ({ phrase, tone: 'warn' }) as const,
+    ),
+    ...notes.map((phrase) => ({ phrase, tone: 'dim' }) as const),
+  ];
+};
