@@ -1,4 +1,5 @@
 import { COMBINE_STRIP } from './combine/strip';
+import { STACK_TILE } from './lights/stack-tile';
 import { SUM_COLUMNS } from './measure/cell-sums';
 import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
@@ -6,7 +7,7 @@ import type { Task } from './pool/pool';
 import { SEARCH_BAND } from './stars/search-band';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
-const TASKS = [COMBINE_STRIP, SUM_COLUMNS, SEARCH_BAND] as Task<
+const TASKS = [COMBINE_STRIP, STACK_TILE, SUM_COLUMNS, SEARCH_BAND] as Task<
   never,
   unknown
 >[];

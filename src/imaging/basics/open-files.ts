@@ -4,13 +4,7 @@ import type { Frame } from '@/fits/frame';
 
 import { readingAhead } from './read-ahead';
 
-/** iOS allows an app 256. */
-const KEPT_OPEN = 128;
-
-/**
- * Runs `work` with `keepOpen`, whose frames stay open from their first read to
- * its end. Past the limit a frame is returned as it is, to be opened for each read.
- */
+/** Runs `work` with `keepOpen`, whose frames stay open from their first read to its end. */
 export const withOpenFiles = async <T>(
   work: (keepOpen: (frame: Frame) => Frame) => Promise<T>,
 ): Promise<T> => {
@@ -19,7 +13,6 @@ export const withOpenFiles = async <T>(
   let ended = false;
 
   const keepOpen = (frame: Frame): Frame => {
-    if (kept === KEPT_OPEN) return frame;
     kept++;
     let opening: Promise<ByteSource> | undefined;
     const open = async (): Promise<ByteSource> => {
@@ -38,7 +31,14 @@ export const withOpenFiles = async <T>(
         close: async () => {},
       };
     };
-    return { ...frame, file: { name: frame.file.name, open } };
+    return {
+      ...frame,
+      file: {
+        name: frame.file.name,
+        patternByHand: frame.file.patternByHand,
+        open,
+      },
+    };
   };
 
   try {

@@ -43,10 +43,11 @@ export interface DarkFit {
 export const DARK_AS_IT_IS: DarkFit = { scale: 1, mend: false };
 
 /** The same formula on other pixels. `take` is called once for each frame, however often it takes part. */
-export const mapMasters = <From, To>(
+export function mapMasters<From, To>(
   { subtract, flat, darkCurrent }: Calibration<From>,
   take: (frame: From) => To,
-): Calibration<To> => {
+): Calibration<To> {
+  'worklet';
   const taken = new Map<From, To>();
   const once = (frame: From): To => {
     if (!taken.has(frame)) taken.set(frame, take(frame));
@@ -65,7 +66,7 @@ export const mapMasters = <From, To>(
       cellMeans: [...flat.cellMeans],
     },
   };
-};
+}
 
 export const masterFramesOf = (calibration: Calibration): Frame[] => {
   const frames: Frame[] = [];

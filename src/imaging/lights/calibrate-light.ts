@@ -4,12 +4,14 @@ import { makeCard } from '@/fits/cards';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+import { UNMOVED } from '@/imaging/basics/placement';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import type { FinishedPlan } from '@/imaging/calibration/plan-lights';
 import { finishPlan, planLights } from '@/imaging/calibration/plan-lights';
-import { combineFrames } from '@/imaging/combine/combine-frames';
 import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
+
+import { combineLights } from './combine-lights';
 
 /** The light's cards, stating the mosaic that it was calibrated as. */
 const cardsOf = ({ file, cards, info }: Frame): HeaderCard[] => {
@@ -33,9 +35,10 @@ export const calibrateLight = async (
   const planned = await planLights(file, masterFiles, job);
   const { reference: frame, referenceFit: darkFit } = planned;
   const plan = await finishPlan(planned, [darkFit], job);
-  await combineFrames(
+  await combineLights(
     {
-      inputs: [{ frame }],
+      lights: [{ frame, placement: UNMOVED, darkFit }],
+      keepMosaic: true,
       calibration: plan.calibration,
       method: 'mean',
       kappa: KAPPA.initial,

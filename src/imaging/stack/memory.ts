@@ -1,9 +1,8 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import { estimateCombineBytes } from '@/imaging/combine/memory';
 import type { CombineMethod } from '@/imaging/combine/method';
+import { skyMeterBytes } from '@/imaging/lights/sky-levels';
 import { starSearchBytes } from '@/imaging/stars/find-stars';
-
-import { backgroundBytes } from './background';
 
 interface StackLoad {
   /** The lights that `checkStack` finds usable, the reference first. */
@@ -24,7 +23,7 @@ export const estimateStackMemory = ({ lights, ...load }: StackLoad): number => {
   // Added, since what one stage has dropped may not be collected before the next.
   return (
     starSearchBytes(widest) +
-    backgroundBytes(reference) +
+    skyMeterBytes(reference) +
     estimateCombineBytes({
       ...load,
       shape: reference,

@@ -1,15 +1,14 @@
 import type { Frame } from '@/fits/frame';
-import { median } from '@/imaging/basics/statistics';
 import { masterName } from '@/imaging/basics/wording';
-import type { Calibration } from '@/imaging/calibration/calibration';
+import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
+import { fitDark } from '@/imaging/calibration/dark-fit';
+import type { LightsPlan } from '@/imaging/calibration/plan-lights';
 import { measureFrame } from '@/imaging/calibration/units';
-import type { Background, CombineRequest } from '@/imaging/combine/request';
 import type { Job, Stage } from '@/imaging/job';
 import type { Offset } from '@/imaging/stars/match-stars';
 
 import { createAligner } from './align';
 import type { Alignment } from './alignment';
-import { createBackgroundMeter } from './background';
 import type { SkippedLight } from './check';
 import { conformLight } from './conform';
 
@@ -19,7 +18,7 @@ interface Light {
 }
 
 interface PlacedLight extends Light, Offset {
-  background: Background;
+  darkFit: MeasuredFit;
 }
 
 export const reportFrames = (
@@ -29,10 +28,10 @@ export const reportFrames = (
   total: number,
 ): void => job.report({ stage, done, total, fraction: done / total });
 
-/** Each light's shift against the first, and its sky, or why it cannot be stacked. */
+/** Each light's shift against the first, and its dark's fit, or why it cannot be stacked. */
 export const placeLights = async (
   lights: Light[],
-  calibration: Calibration,
+  plan: LightsPlan,
   alignment: Alignment,
   job: Job,
 ): Promise<{ placed: PlacedLight[]; skipped: SkippedLight[] }> => {
@@ -41,11 +40,6 @@ export const placeLights = async (
   const reference = await measureFrame(lights[0]!.frame, job);
   const align =
     alignment === 'none' ? null : await createAligner(reference.frame, job);
-  const measure = await createBackgroundMeter(
-    reference.frame.info,
-    calibration,
-    job,
-  );
 
   const labelled = reference.frame.info.imageType === 'light';
 
@@ -60,15 +54,13 @@ export const placeLights = async (
       const values = { type: masterName(imageType) };
       return { index, reason: { key: 'stacking.notALight', values } };
     }
-    const frame = first
-      ? stored
-      : conformLight(await measureFrame(stored, job), reference);
+    const light = first ? reference : await measureFrame(stored, job);
+    const frame = first ? stored : conformLight(light, reference);
     const offset = align && !first ? await align(frame) : { dx: 0, dy: 0 };
     if ('reason' in offset) return { index, ...offset };
-    const background = await measure(frame);
-    return background.levels.every(Number.isNaN)
+    return Number.isNaN(light.level)
       ? { index, reason: { key: 'stacking.blank' } }
-      : { index, frame, ...offset, background };
+      : { index, frame, ...offset, darkFit: await fitDark(plan, frame, job) };
   };
 
   const placed: PlacedLight[] = [];
@@ -80,29 +72,4 @@ export const placeLights = async (
     reportFrames(job, stage, placed.length + skipped.length, lights.length);
   }
   return { placed, skipped };
-};
-
-/** A sky that brightens or fades would swamp a median's ranks and a clip's σ. */
-export const levelSkies = (
-  placed: PlacedLight[],
-): Pick<CombineRequest, 'inputs' | 'background'> => {
-  const { levels } = placed[0]!.background;
-  return {
-    inputs: placed.map(({ frame, dx, dy, background }) => ({
-      frame,
-      dx,
-      dy,
-      levelOffsets: levels.map(
-        (level, channel) => level - background.levels[channel]! || 0,
-      ),
-    })),
-    background: {
-      levels,
-      noise: levels.map(
-        (_, channel) =>
-          median(placed.map(({ background }) => background.noise[channel]!)) ||
-          0,
-      ),
-    },
-  };
 };

@@ -7,20 +7,21 @@ import {
   withoutBayerCards,
 } from '@/fits/output-cards';
 import type { Phrase } from '@/i18n/phrase';
+import { UNMOVED } from '@/imaging/basics/placement';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
 import { finishPlan } from '@/imaging/calibration/plan-lights';
-import { combineFrames } from '@/imaging/combine/combine-frames';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
+import { combineLights } from '@/imaging/lights/combine-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 import type { Offset } from '@/imaging/stars/match-stars';
 
 import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS, findCountFault } from './check';
-import { levelSkies, placeLights, reportFrames } from './place-lights';
+import { placeLights, reportFrames } from './place-lights';
 import { planStack } from './plan-stack';
 
 interface StackRequest {
@@ -103,10 +104,10 @@ export const stackLights = async (
     lights.map(({ frame }) => frame.info),
   );
   reportPlanning(lights.length);
-  const { reference, calibration } = plan;
+  const { reference } = plan;
   const { placed, skipped } = await placeLights(
     lights,
-    calibration,
+    plan,
     alignment,
     partOfJob(job, PLANNED_UNTIL, PLACED_UNTIL),
   );
@@ -122,17 +123,24 @@ export const stackLights = async (
     });
   }
 
-  const finished = await finishPlan(plan, [plan.referenceFit], job);
+  const finished = await finishPlan(
+    plan,
+    placed.map(({ darkFit }) => darkFit),
+    job,
+  );
   const { notes, warnings } = finished;
   const cards = inheritCards(withoutBayerCards(reference.cards), [
     ...combineCards(placed.length, method, kappa),
     ...finished.cards,
   ]);
-  await combineFrames(
+  await combineLights(
     {
-      ...(method === 'mean' ? { inputs: placed } : levelSkies(placed)),
-      calibration,
-      debayer: reference.info.bayerPattern,
+      lights: placed.map(({ frame, dx, dy, darkFit }) => ({
+        frame,
+        placement: { ...UNMOVED, dx, dy },
+        darkFit,
+      })),
+      calibration: finished.calibration,
       method,
       kappa,
       cards,

@@ -2,10 +2,9 @@ import type { BayerPattern } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
-import type { Background } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
-
-import { createBackgroundMeter } from './background';
+import type { SkyLevels } from '@/imaging/lights/request';
+import { createSkyMeter } from '@/imaging/lights/sky-levels';
 
 // Smaller frames have too few pixels for a cell's median to mean anything.
 const LEAST_SIDE = 64;
@@ -15,14 +14,9 @@ const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   const { info, file } = frame;
   if (info.colourFormat !== 'mono' || file.patternByHand) return false;
   if (Math.min(info.width, info.height) < LEAST_SIDE) return false;
-  const measureAs = async (bayerPattern: BayerPattern): Promise<Background> =>
-    (
-      await createBackgroundMeter(
-        { ...info, bayerPattern },
-        NO_CALIBRATION,
-        job,
-      )
-    )(frame);
+  const measure = await createSkyMeter(info, NO_CALIBRATION, job);
+  const measureAs = (bayerPattern: BayerPattern): Promise<SkyLevels> =>
+    measure({ ...frame, info: { ...info, bayerPattern } });
   // Between them, the red and blue of these two patterns cover all four cells.
   const {
     levels: [topLeft, , bottomRight],

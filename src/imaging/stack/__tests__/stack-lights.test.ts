@@ -118,16 +118,16 @@ test('too many lights are refused before any is opened', async () => {
   expect(file.open).not.toHaveBeenCalled();
 });
 
-test('without alignment a mean is the plain mean of the pixels that are there', async () => {
+test('without alignment a mean is that of the pixels that are there, on the first light’s sky', async () => {
   const lights = [
-    [10, 20, NaN],
-    [30, NaN, NaN],
+    [10, 10, 20, 4, NaN],
+    [30, 30, 60, NaN, NaN],
   ].map((values) => plain(values, { bitpix: -32 }));
   const { planes } = await stackInMemory(lights, {
     alignment: 'none',
     method: 'mean',
   });
-  expect([...planes[0]]).toEqual([20, 20, 0]);
+  expect([...planes[0]]).toEqual([10, 10, 30, 4, 0]);
 });
 
 test.each([
@@ -199,13 +199,13 @@ test('progress goes forward through its stages, each to n of N', async () => {
 test('with no alignment, a dark among the lights is skipped and mixed filters are named', async () => {
   const { skipped, warnings, planes } = await stackInMemory(
     [
-      plain([10, 10], { cards: { IMAGETYP: 'Light', FILTER: 'R' } }),
-      plain([0, 0], { cards: { IMAGETYP: 'Dark' } }),
-      plain([30, 30], { cards: { FILTER: 'G' } }),
+      plain([10, 10, 20], { cards: { IMAGETYP: 'Light', FILTER: 'R' } }),
+      plain([0, 0, 0], { cards: { IMAGETYP: 'Dark' } }),
+      plain([30, 30, 60], { cards: { FILTER: 'G' } }),
     ],
     { alignment: 'none', method: 'mean' },
   );
-  expect([...planes[0]]).toEqual([20, 20]);
+  expect([...planes[0]]).toEqual([10, 10, 30]);
   expect(skipped.map(({ reason }) => say(reason))).toEqual([
     'Its header says it is a dark, not a light',
   ]);

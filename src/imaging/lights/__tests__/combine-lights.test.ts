@@ -1,0 +1,113 @@
+import { memoryFrame } from '@testing/frames';
+import {
+  combineLightsInMemory,
+  expectedStack,
+  randomLights,
+  worstError,
+} from '@testing/light-cases';
+
+import { debayerTile } from '@/imaging/basics/debayer';
+import { meanOf, median } from '@/imaging/basics/statistics';
+import { createJob } from '@/imaging/job';
+import { buffersIn } from '@/imaging/pool/messages';
+import { IN_PLACE } from '@/imaging/pool/pool';
+import { createRandom } from '@/imaging/simulation/random';
+import { runTask } from '@/imaging/tasks';
+
+const SEEDS = Array.from({ length: 60 }, (_, seed) => seed);
+
+test('a mean is that of the calibrated, mended, levelled and placed lights', async () => {
+  for (const seed of SEEDS) {
+    const request = await randomLights(seed, 'mean');
+    const { planes } = await combineLightsInMemory(request);
+    const error = worstError(planes, await expectedStack(request, meanOf));
+    expect([seed, error < 1e-3]).toEqual([seed, true]);
+  }
+});
+
+test('a median of grey lights is that of the same samples', async () => {
+  for (const seed of SEEDS) {
+    const request = await randomLights(seed, 'median');
+    if (request.lights[0].frame.info.bayerPattern) continue;
+    const { planes } = await combineLightsInMemory(request);
+    const error = worstError(planes, await expectedStack(request, median));
+    expect([seed, error < 1e-3]).toEqual([seed, true]);
+  }
+});
+
+test('mosaics that have not moved give the bilinear colours of their mean', async () => {
+  const shape = { x: 0, y: 0, width: 8, height: 6, pattern: 'GBRG' };
+  const { between } = createRandom(1);
+  const values = Float32Array.from({ length: 48 }, () =>
+    Math.round(between(0, 999)),
+  );
+  const frame = await memoryFrame(shape, values);
+  const { planes } = await combineLightsInMemory({
+    lights: [frame, frame],
+    method: 'mean',
+  });
+  const inner = (plane) =>
+    [...plane].filter((_, i) => i > 8 && i < 40 && i % 8 > 0 && i % 8 < 7);
+  expect(planes.map(inner)).toEqual(
+    debayerTile(values, shape, shape, 'GBRG').map(inner),
+  );
+});
+
+test('workers that take their arrays, and one that asks for a tile again, make the same file', async () => {
+  let calls = 0;
+  const pool = {
+    threads: 3,
+    async run(task, load, checkpoint) {
+      const call = { name: task.name, input: await load() };
+      const taken = structuredClone(call, { transfer: buffersIn(call) });
+      return calls++ % 5 === 0
+        ? IN_PLACE.run(task, load, checkpoint)
+        : runTask(taken);
+    },
+  };
+  for (const seed of SEEDS.slice(0, 12)) {
+    const request = await randomLights(seed, 'sigma');
+    expect(
+      (await combineLightsInMemory(request, createJob({ pool }))).bytes,
+    ).toEqual((await combineLightsInMemory(request)).bytes);
+  }
+});
+
+test('each of 300 turned lights is opened once, and closed', async () => {
+  const frame = await memoryFrame(
+    { width: 40, height: 30 },
+    Array(1200).fill(100),
+  );
+  const opens = Array(300).fill(0);
+  const lights = opens.map((_, k) => ({
+    frame: {
+      ...frame,
+      file: { name: `${k}`, open: () => (opens[k]++, frame.file.open()) },
+    },
+    placement: { angle: k / 2 },
+  }));
+  const { planes } = await combineLightsInMemory({ lights, tileSide: 8 });
+  expect(new Set(planes[0])).toEqual(new Set([100]));
+  expect([new Set(opens), frame.file.openCount]).toEqual([new Set([1]), 0]);
+});
+
+test('a light that goes while the next block is read fails the stack by name', async () => {
+  const shape = { width: 40, height: 300 };
+  const lights = await Promise.all(
+    ['a', 'b'].map((name) =>
+      memoryFrame(shape, Array(12000).fill(100), { name }),
+    ),
+  );
+  const pool = {
+    threads: 3,
+    run: (...call) =>
+      IN_PLACE.run(...call).finally(() => (lights[1].file.access = 'moved')),
+  };
+  await expect(
+    combineLightsInMemory({ lights, tileSide: 8 }, createJob({ pool })),
+  ).rejects.toMatchObject({
+    code: 'moved',
+    fileName: 'b',
+  });
+  expect(lights.map(({ file }) => file.openCount)).toEqual([0, 0]);
+});

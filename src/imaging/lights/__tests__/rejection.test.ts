@@ -1,0 +1,158 @@
+import { memoryFrame } from '@testing/frames';
+import { combineLightsInMemory } from '@testing/light-cases';
+
+import { meanOf, median } from '@/imaging/basics/statistics';
+import { clippedMean } from '@/imaging/combine/methods/sigma-clip';
+import { createRandom } from '@/imaging/simulation/random';
+
+import { combine } from '../steps/combine';
+
+const [WIDTH, HEIGHT, SKY, NOISE] = [160, 120, 1000, 20];
+
+/** `light(x, y, k)` is what light k adds to the sky at the reference's (x, y), and `sensor` at its own. */
+const stack = async (
+  moves,
+  { light = () => 0, sensor = () => 0, pattern = null, ...request },
+) => {
+  const { normal } = createRandom(moves.length);
+  const lights = [];
+  for (const [k, [dx, dy]] of moves.entries()) {
+    const values = Array.from({ length: WIDTH * HEIGHT }, (_, i) => {
+      const [x, y] = [i % WIDTH, Math.floor(i / WIDTH)];
+      return Math.round(
+        SKY + light(x - dx, y - dy, k) + sensor(x, y) + NOISE * normal(),
+      );
+    });
+    const frame = await memoryFrame(
+      { width: WIDTH, height: HEIGHT, pattern },
+      values,
+    );
+    lights.push({ frame, placement: { dx, dy } });
+  }
+  const { planes } = await combineLightsInMemory({ lights, ...request });
+  return planes.map((plane) => [...plane].map((value) => value - SKY));
+};
+const still = (count) => Array(count).fill([0, 0]);
+const dithered = (count) =>
+  Array.from({ length: count }, (_, k) => [
+    (k * 3) % 7,
+    (k * k + (k >> 1)) % 5,
+  ]);
+const rowOf = (plane, y) => plane.slice(y * WIDTH + 10, (y + 1) * WIDTH - 10);
+const spread = (values) =>
+  Math.sqrt(meanOf(values.map((value) => value ** 2)) - meanOf(values) ** 2);
+
+test('with the guard out of reach, a pile is clipped as the definition clips it', () => {
+  const { between, normal, uniform } = createRandom(3);
+  for (let round = 0; round < 3000; round++) {
+    const count = Math.ceil(between(1, 15) ** 2);
+    const kappa = between(1.5, 4);
+    const samples = Float32Array.from(
+      { length: count },
+      () => 30000 + 5 * normal() * (uniform() < 0.1 ? 8 : 1),
+    );
+    const out = { sums: new Float64Array(1), counts: new Uint16Array(1) };
+    const piles = {
+      samples,
+      ends: Int32Array.of(count),
+      spare: new Float64Array(count),
+    };
+    combine(
+      piles,
+      0,
+      1,
+      { method: 'sigma', kappa, sky: { level: 0, noise: 1e9 } },
+      out,
+      0,
+    );
+    expect(out.sums[0] / out.counts[0]).toBeCloseTo(
+      clippedMean(Float64Array.from(samples), count, kappa),
+      6,
+    );
+  }
+});
+
+test.each([5, 8, 14, 60])(
+  'a trail that a quarter of %d lights share is gone',
+  async (count) => {
+    const light = (_, y, k) => (y === 50 && k % 4 === 1 ? 900 : 0);
+    const [plane] = await stack(dithered(count), { light });
+    expect(Math.abs(meanOf(rowOf(plane, 50)))).toBeLessThan(3);
+  },
+);
+
+test.each([null, 'RGGB'])(
+  'hot pixels that drift slowly leave no specks (%s)',
+  async (pattern) => {
+    const drift = Array.from({ length: 16 }, (_, k) => [k >> 1, k >> 2]);
+    const sensor = (x, y) => (x % 23 === 22 && y % 19 === 18 ? 2000 : 0);
+    const planes = await stack(drift, { sensor, pattern });
+    const inner = planes.flatMap((plane) =>
+      plane.filter(
+        (_, i) => i % WIDTH < WIDTH - 10 && i < WIDTH * (HEIGHT - 5),
+      ),
+    );
+    expect(inner.filter((value) => value > 3 * NOISE)).toEqual([]);
+  },
+);
+
+describe.each(['sigma', 'median'])(
+  'by %s, a mosaic’s trail is gone',
+  (method) => {
+    test.each([
+      ['from 3 dithered lights', dithered(3)],
+      ['from 20 dithered lights', dithered(20)],
+      [
+        'from the only light that has moved by an odd pixel',
+        [[0, 0], [1, 1], ...still(10)],
+      ],
+    ])('%s', async (_, moves) => {
+      const light = (_, y, k) => (k === 1 && Math.abs(y - 50) < 2 ? 900 : 0);
+      for (const plane of await stack(moves, {
+        light,
+        method,
+        pattern: 'RGGB',
+      }))
+        expect(Math.max(...rowOf(plane, 50))).toBeLessThan(3 * NOISE);
+    });
+  },
+);
+
+test.each([3, 6, 20])(
+  'a sharp star in %d mosaics keeps the peak that their mean gives it',
+  async (count) => {
+    const light = (x, y) =>
+      20000 * Math.exp(-((x - 80) ** 2 + (y - 60) ** 2) / 2);
+    const peaks = async (method) =>
+      (await stack(dithered(count), { light, method, pattern: 'RGGB' })).map(
+        (plane) => plane[60 * WIDTH + 80],
+      );
+    const plain = await peaks('mean');
+    (await peaks('sigma')).forEach((peak, colour) =>
+      expect(peak / plain[colour]).toBeCloseTo(1, 1),
+    );
+  },
+);
+
+test('at moonrise the edges are as quiet as a mean’s', async () => {
+  const [plane] = await stack(still(6), {
+    light: (x, _, k) => (300 * k * x) / WIDTH,
+  });
+  const edge = plane.filter((_, i) => i % WIDTH === 2);
+  expect(spread(edge) / (NOISE / Math.sqrt(6))).toBeLessThan(1.2);
+});
+
+test.each(['mean', 'median', 'sigma'])(
+  'by %s, a fading sky leaves no band where the coverage changes',
+  async (method) => {
+    const moves = [0, 20, 40, 60].map((dx) => [dx, 0]);
+    const [plane] = await stack(moves, {
+      method,
+      light: (_x, _y, k) => -150 * k,
+    });
+    for (const x of [50, 110, 130, 150])
+      expect(
+        Math.abs(median(plane.filter((_, i) => i % WIDTH === x))),
+      ).toBeLessThan(8);
+  },
+);

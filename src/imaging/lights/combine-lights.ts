@@ -1,0 +1,95 @@
+import type { ByteSink } from '@/fits/file';
+import { createFloatImageWriter } from '@/fits/writer';
+import { withOpenFiles } from '@/imaging/basics/open-files';
+import { mapMasters } from '@/imaging/calibration/calibration';
+import type { Job } from '@/imaging/job';
+import { inLanes, lanesFor } from '@/imaging/pool/lanes';
+
+import { layOut } from './layout';
+import { createTileLoader } from './load-tiles';
+import { createTilePlanner, debayers } from './plan-tile';
+import type { LightsRequest, SkyLevels } from './request';
+import { createSkyMeter } from './sky-levels';
+import { STACK_TILE } from './stack-tile';
+import { createBandWriter } from './write-bands';
+
+const SKY_SHARE_OF_TIME = 0.03;
+
+const stackTiles = async (
+  request: LightsRequest,
+  sink: ByteSink,
+  job: Job,
+): Promise<void> => {
+  const { lights, calibration, cards } = request;
+  const { info } = lights[0]!.frame;
+  const { width, height, channels } = info;
+  const total = lights.length;
+  const report = (fraction: number): void =>
+    job.report({
+      stage: 'combining',
+      done: Math.floor(fraction * total),
+      total,
+      fraction,
+    });
+
+  report(0);
+  const measureSky = await createSkyMeter(info, calibration, job);
+  const skies: SkyLevels[] = [];
+  for (const { frame, darkFit } of lights) {
+    skies.push(await measureSky(frame, darkFit));
+    report((SKY_SHARE_OF_TIME * skies.length) / total);
+  }
+
+  const writer = createFloatImageWriter(
+    sink,
+    { width, height, channels: debayers(request) ? 3 : channels },
+    cards,
+  );
+  const planTile = createTilePlanner(request, skies);
+  const bands = layOut(request, planTile);
+  const blocks = Array.from({ length: channels }, (_, plane) =>
+    bands.flatMap((band) => {
+      const write = createBandWriter(writer, band, plane, width);
+      return band.blocks.map((tiles) => ({ plane, tiles, write }));
+    }),
+  ).flat();
+  const tasks = blocks.flatMap(({ tiles, write }, block) =>
+    tiles.map((area, tile) => ({ block, tile, area, write })),
+  );
+  const loader = createTileLoader(blocks, planTile, job);
+  let finished = 0;
+  await inLanes(tasks.length, lanesFor(job.pool.threads), async (n) => {
+    const { block, tile, area, write } = tasks[n]!;
+    const load = () => loader.load(block, tile);
+    await write(area, await job.pool.run(STACK_TILE, load, job.checkpoint));
+    report(1 - (1 - SKY_SHARE_OF_TIME) * (1 - ++finished / tasks.length));
+  }).finally(loader.settled);
+  await writer.finish();
+};
+
+/**
+ * Makes one float FITS file of lights, tile by tile, with each file opened once.
+ * `steps/` holds what happens to a light, and `stack-tile.ts` the order.
+ */
+export const combineLights = (
+  request: LightsRequest,
+  sink: ByteSink,
+  job: Job,
+): Promise<void> =>
+  withOpenFiles((keepOpen) =>
+    stackTiles(
+      {
+        ...request,
+        lights: request.lights.map((light) => ({
+          ...light,
+          frame: keepOpen(light.frame),
+        })),
+        calibration: {
+          ...mapMasters(request.calibration, keepOpen),
+          hotPixels: request.calibration.hotPixels,
+        },
+      },
+      sink,
+      job,
+    ),
+  );

@@ -1,0 +1,112 @@
+import type { Transform } from '@/imaging/basics/placement';
+import type { Tile } from '@/imaging/basics/tile';
+
+/** The pixels of a sensor that one tile of the stack needs, and the box around them, which may overhang it. */
+export interface Patch extends Tile {
+  /** For each of the box's rows, its first column on the sensor and the one past its last. */
+  spans: Int32Array;
+  pixels: number;
+  overhangs: boolean;
+}
+
+const ROUNDING = 1e-6;
+
+export const grown = ({ x, y, width, height }: Tile, margin: number): Tile => ({
+  x: x - margin,
+  y: y - margin,
+  width: width + 2 * margin,
+  height: height + 2 * margin,
+});
+
+const between = (
+  x: number,
+  y: number,
+  right: number,
+  bottom: number,
+): Tile => ({
+  x,
+  y,
+  width: Math.max(0, right - x),
+  height: Math.max(0, bottom - y),
+});
+
+export const overlapOf = (a: Tile, b: Tile): Tile =>
+  between(
+    Math.max(a.x, b.x),
+    Math.max(a.y, b.y),
+    Math.min(a.x + a.width, b.x + b.width),
+    Math.min(a.y + a.height, b.y + b.height),
+  );
+
+export const boxAround = (a: Tile, b: Tile): Tile =>
+  between(
+    Math.min(a.x, b.x),
+    Math.min(a.y, b.y),
+    Math.max(a.x + a.width, b.x + b.width),
+    Math.max(a.y + a.height, b.y + b.height),
+  );
+
+export const wholePatch = (box: Tile): Patch => {
+  const spans = new Int32Array(2 * box.height).fill(box.x);
+  for (let i = 1; i < spans.length; i += 2) spans[i] = box.x + box.width;
+  return { ...box, spans, pixels: box.width * box.height, overhangs: false };
+};
+
+/** What `area` of the stack takes from a light, and `margin` pixels around that. */
+export const patchUnder = (
+  area: Tile,
+  { cos, sin, x0, y0 }: Transform,
+  margin: number,
+  sensor: Tile,
+): Patch => {
+  // A pixel's number is then its place rounded down.
+  const corners = [0, 1, 2, 3]
+    .map((corner) => {
+      const x = area.x + (corner & 1) * (area.width - 1);
+      const y = area.y + (corner >> 1) * (area.height - 1);
+      return {
+        x: cos * x - sin * y + x0 + 0.5,
+        y: sin * x + cos * y + y0 + 0.5,
+      };
+    })
+    .sort((a, b) => a.x - b.x);
+  const [leftmost, rightmost] = [corners[0]!, corners[3]!];
+  const ys = corners.map(({ y }) => y);
+  const box = grown(
+    between(
+      Math.floor(leftmost.x),
+      Math.floor(Math.min(...ys)),
+      Math.floor(rightmost.x) + 1,
+      Math.floor(Math.max(...ys)) + 1,
+    ),
+    margin,
+  );
+  const seen = overlapOf(box, sensor);
+  // Columns lost for each row below the leftmost corner, and above it. The rightmost has them the other way round.
+  const slope = Math.abs(cos * sin > 0 ? cos / sin : sin / cos);
+  const [falling, rising] = cos * sin === 0 ? [0, 0] : [slope, 1 / slope];
+  const { x: leftX, y: leftY } = leftmost;
+  const { x: rightX, y: rightY } = rightmost;
+  const [first, last] = [seen.x, seen.x + seen.width];
+  const { floor } = Math;
+  const spans = new Int32Array(2 * box.height);
+  let pixels = 0;
+  for (let y = seen.y, end = y + seen.height; y < end; y++) {
+    const top = y - margin - ROUNDING;
+    const bottom = y + 1 + margin + ROUNDING;
+    let left = leftX - margin - ROUNDING;
+    if (top > leftY) left += (top - leftY) * falling;
+    else if (bottom < leftY) left += (leftY - bottom) * rising;
+    let right = rightX + margin + 1 + ROUNDING;
+    if (top > rightY) right -= (top - rightY) * rising;
+    else if (bottom < rightY) right -= (rightY - bottom) * falling;
+    left = left > first ? floor(left) : first;
+    right = right < last ? floor(right) : last;
+    if (right <= left) continue;
+    spans[2 * (y - box.y)] = left;
+    spans[2 * (y - box.y) + 1] = right;
+    pixels += right - left;
+  }
+  const overhangs = seen.width < box.width || seen.height < box.height;
+  return { ...box, spans, pixels, overhangs };
+};

@@ -1,0 +1,181 @@
+import { channelAt } from '@/fits/bayer';
+import type { Frame } from '@/fits/frame';
+import { bytesPerSample, wordTable } from '@/fits/samples';
+import { transformOf } from '@/imaging/basics/placement';
+import { median } from '@/imaging/basics/statistics';
+import type { Tile } from '@/imaging/basics/tile';
+import { mapMasters } from '@/imaging/calibration/calibration';
+
+import type { Patch } from './patch';
+import { boxAround, grown, overlapOf, patchUnder, wholePatch } from './patch';
+import type { LightsRequest, SkyLevels } from './request';
+import { DEBAYER_MARGIN } from './steps/finish';
+import { MEND_MARGIN } from './steps/mend';
+import { THIN_PILE_MARGIN } from './steps/thin-piles';
+import type { StoredPatch, TileLight, TileWork } from './tile-work';
+
+export interface TilePlan {
+  /** What is to be read. */
+  patches: (StoredPatch & { frame: Frame })[];
+  bytes: number;
+  /** The work, once `stored` holds those bytes. */
+  workOn(stored: Uint8Array): TileWork;
+}
+
+/** `sensor` is the part of each light that exists: all of it, unless a plan only sizes things up. */
+export type TilePlanner = (
+  area: Tile,
+  plane: number,
+  sensor?: Tile,
+) => TilePlan;
+
+const CELLS = [0, 1, 2, 3];
+
+export const debayers = ({ lights, keepMosaic }: LightsRequest): boolean =>
+  !keepMosaic && lights[0]!.frame.info.bayerPattern !== null;
+
+const sizeOf = ({ width, height }: Tile): number => width * height;
+
+/** A light joins a group if that adds no more of the masters than it needs alone. */
+const groupByPlace = (
+  lights: TileLight[],
+  sensor: Tile,
+): { area: Tile; lights: TileLight[] }[] => {
+  const groups: { area: Tile; lights: TileLight[] }[] = [];
+  for (const light of lights) {
+    const own = overlapOf(light.patch, sensor);
+    let n = groups.length - 1;
+    while (
+      n >= 0 &&
+      sizeOf(boxAround(groups[n]!.area, own)) >
+        sizeOf(groups[n]!.area) + sizeOf(own)
+    )
+      n--;
+    const group = groups[n];
+    if (!group) groups.push({ area: own, lights: [light] });
+    else {
+      group.area = boxAround(group.area, own);
+      group.lights.push(light);
+    }
+  }
+  return groups;
+};
+
+const hotPixelsIn = (
+  hotPixels: Uint32Array,
+  area: Tile,
+  plane: number,
+  { width, height }: Tile,
+): Int32Array => {
+  const found: number[] = [];
+  let low = 0;
+  for (let y = area.y; y < area.y + area.height; y++) {
+    const first = (plane * height + y) * width + area.x;
+    for (let high = hotPixels.length; low < high;) {
+      const middle = (low + high) >> 1;
+      if (hotPixels[middle]! < first) low = middle + 1;
+      else high = middle;
+    }
+    for (; hotPixels[low]! < first + area.width; low++)
+      found.push(area.x + hotPixels[low]! - first, y);
+  }
+  return Int32Array.from(found);
+};
+
+/** Gives what works out which pixels of which files a tile of the stack needs. */
+export const createTilePlanner = (
+  request: LightsRequest,
+  skies: SkyLevels[],
+): TilePlanner => {
+  const { lights, calibration, method, kappa } = request;
+  const { info, encoding: usual } = lights[0]!.frame;
+  const frameArea = { x: 0, y: 0, width: info.width, height: info.height };
+  const isMosaic = debayers(request);
+  const target = skies[0]!.levels;
+  const rules = target.map((level, channel) => ({
+    method,
+    kappa,
+    sky: {
+      level: level || 0,
+      noise: median(skies.map(({ noise }) => noise[channel]!)) || 0,
+    },
+  }));
+  const table = usual.bitpix === 16 ? wordTable(usual) : null;
+  const known = lights.map(({ frame, placement, darkFit }, k) => {
+    const { bayerPattern } = frame.info;
+    return {
+      frame,
+      darkFit,
+      usesTable:
+        !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
+      transform: transformOf(placement, info),
+      period: bayerPattern ? (2 as const) : (1 as const),
+      colours:
+        isMosaic && bayerPattern
+          ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
+          : null,
+      offsets: target.map((level, n) => level - skies[k]!.levels[n]! || 0),
+      margin:
+        (isMosaic && method !== 'mean' ? THIN_PILE_MARGIN : 0) +
+        (darkFit.mend ? MEND_MARGIN : 0),
+    };
+  });
+
+  return (area, plane, sensor = frameArea) => {
+    const combined = grown(area, isMosaic ? DEBAYER_MARGIN : 0);
+    const patches: TilePlan['patches'] = [];
+    let bytes = 0;
+    const store = (frame: Frame, patch: Patch): StoredPatch => {
+      const stored = { patch, start: bytes, encoding: { ...frame.encoding } };
+      patches.push({ ...stored, frame });
+      // Every patch starts on a boundary that suits any sample.
+      bytes +=
+        8 * Math.ceil((patch.pixels * bytesPerSample(frame.info.bitpix)) / 8);
+      return stored;
+    };
+
+    const covering = known.flatMap((light): TileLight[] => {
+      const { frame, offsets, margin, ...rest } = light;
+      const patch = patchUnder(combined, light.transform, margin, sensor);
+      if (patch.pixels === 0) return [];
+      const levels = CELLS.map(
+        (cell) => offsets[light.colours?.[cell] ?? plane]!,
+      );
+      return [
+        {
+          ...store(frame, patch),
+          ...rest,
+          levels,
+        },
+      ];
+    });
+    const groups = groupByPlace(covering, sensor).map((group) => {
+      let patch: Patch | undefined;
+      return {
+        ...group,
+        masters: mapMasters(calibration, (frame) =>
+          store(frame, (patch ??= wholePatch(group.area))),
+        ),
+        hotPixels:
+          calibration.hotPixels &&
+          group.lights.some(({ darkFit }) => darkFit.mend)
+            ? hotPixelsIn(calibration.hotPixels, group.area, plane, frameArea)
+            : null,
+      };
+    });
+    return {
+      patches,
+      bytes,
+      workOn: (stored) => ({
+        area,
+        combined,
+        plane,
+        stored,
+        // A worker takes the arrays that it is sent.
+        table: table && table.slice(),
+        groups,
+        rules: isMosaic ? rules : [rules[plane]!],
+      }),
+    };
+  };
+};

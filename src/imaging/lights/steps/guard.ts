@@ -1,0 +1,74 @@
+/**
+ * Two or three equal outliers hide one another from a clip about the mean, and
+ * among seven samples or fewer even one cannot lie 2.5σ from it. The guard goes
+ * by the median instead.
+ */
+import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import type { ChannelRule, Piles } from '@/imaging/lights/tile-work';
+
+/** More samples would move a median and its spread by too little to pay for sorting them. */
+export const MOST_VOTES = 25;
+
+/** Of its height above the sky, how far a star's core differs from light to light. */
+export const STAR_SHARE = 0.5;
+
+/** The samples around `level` that are never outliers lie within this. */
+export function leastReach(
+  { kappa, sky }: ChannelRule,
+  level: number,
+  starShare: number,
+): number {
+  'worklet';
+  const height = level > sky.level ? level - sky.level : 0;
+  return 2 * kappa * sky.noise + starShare * height;
+}
+
+/** Drops the pile's samples that lie too far from the median of the first `count` of `piles.spare`, and gives that median. */
+export function dropOutvoted(
+  { samples, ends, spare }: Piles,
+  pile: number,
+  count: number,
+  rule: ChannelRule,
+  starShare: number,
+): number {
+  'worklet';
+  const stride = ends.length;
+  const end = ends[pile]!;
+  const median = medianInPlace(spare, count);
+  let reach = leastReach(rule, median, starShare);
+  let kept = pile;
+  for (; kept < end; kept += stride) {
+    const distance = samples[kept]! - median;
+    if (distance > reach || distance < -reach) break;
+  }
+  if (kept === end) return median;
+
+  // Where the lights differ in earnest, as at moonrise, the guard widens.
+  for (let k = 0; k < count; k++) {
+    const distance = spare[k]! - median;
+    spare[k] = distance < 0 ? -distance : distance;
+  }
+  const spread = 2 * rule.kappa * SIGMA_PER_MAD * medianInPlace(spare, count);
+  if (spread > reach) reach = spread;
+  for (let i = kept; i < end; i += stride) {
+    const value = samples[i]!;
+    if (value - median > reach || median - value > reach) continue;
+    samples[kept] = value;
+    kept += stride;
+  }
+  ends[pile] = kept;
+  return median;
+}
+
+/** Holds a pile against itself. */
+export function guardPile(piles: Piles, pile: number, rule: ChannelRule): void {
+  'worklet';
+  const { samples, ends, spare } = piles;
+  const stride = ends.length;
+  const all = (ends[pile]! - pile) / stride;
+  const count = all < MOST_VOTES ? all : MOST_VOTES;
+  const step = all / count;
+  for (let k = 0; k < count; k++)
+    spare[k] = samples[pile + (((k + 0.5) * step) | 0) * stride]!;
+  dropOutvoted(piles, pile, count, rule, STAR_SHARE);
+}

@@ -1,0 +1,109 @@
+import type { Frame } from '@/fits/frame';
+import { readStoredRows, readStoredRowsInto, withFrame } from '@/fits/frame';
+import { bytesPerSample } from '@/fits/samples';
+import type { Job } from '@/imaging/job';
+import type { Patch } from '@/imaging/lights/patch';
+import { inLanes } from '@/imaging/pool/lanes';
+
+/** A patch of a file, and where its spans go. */
+export interface Cutout {
+  patch: Patch;
+  into: Uint8Array;
+}
+
+/** Hides a browser's delay on each read. */
+const READS_AT_ONCE = 4;
+const READ_BYTES = 1e6;
+
+export const READING_BYTES = 2 * READS_AT_ONCE * READ_BYTES;
+
+/** Runs of the rows that any cutout needs, none longer than `most`. */
+const rowsOf = (
+  cutouts: Cutout[],
+  height: number,
+  most: number,
+): { first: number; count: number }[] => {
+  const runs: { first: number; count: number }[] = [];
+  let next = 0;
+  for (const { patch } of [...cutouts].sort((a, b) => a.patch.y - b.patch.y)) {
+    const end = Math.min(height, patch.y + patch.height);
+    next = Math.max(next, patch.y);
+    while (next < end) {
+      let run = runs.at(-1);
+      if (!run || run.first + run.count < next || run.count === most)
+        runs.push((run = { first: next, count: 0 }));
+      const added = Math.min(most - run.count, end - next);
+      run.count += added;
+      next += added;
+    }
+  }
+  return runs;
+};
+
+/** Copies the spans among `count` rows from `first`, and gives how much of the cutout is then filled. */
+const copySpans = (
+  { buffer }: Uint8Array,
+  first: number,
+  count: number,
+  width: number,
+  size: number,
+  { patch: { y: top, height, spans }, into }: Cutout,
+  filled: number,
+): number => {
+  const end = Math.min(first + count, top + height);
+  for (let y = Math.max(first, top); y < end; y++) {
+    const left = spans[2 * (y - top)]!;
+    const length = size * (spans[2 * (y - top) + 1]! - left);
+    const from = size * ((y - first) * width + left);
+    into.set(new Uint8Array(buffer, from, length), filled);
+    filled += length;
+  }
+  return filled;
+};
+
+/**
+ * Step 1, on the main runtime: fills each file's cutouts as stored. A file is
+ * read in whole rows, each once, however many tiles take a part of them.
+ */
+export const createPatchReader = (
+  job: Job,
+): ((cutouts: Map<Frame, Cutout[]>, plane: number) => Promise<void>) => {
+  const spares: Uint8Array[] = [];
+
+  const readFile = (frame: Frame, cutouts: Cutout[], plane: number) =>
+    withFrame(frame, async (open) => {
+      const { width, height, bitpix } = frame.info;
+      const size = bytesPerSample(bitpix);
+      const most = Math.floor(READ_BYTES / (size * width));
+      const filled = cutouts.map(() => 0);
+      // Fresh memory costs more than reading into it.
+      const room = open.source.readInto
+        ? (spares.pop() ?? new Uint8Array(READ_BYTES))
+        : null;
+      for (const { first, count } of rowsOf(cutouts, height, most)) {
+        await job.checkpoint();
+        const rows = { plane, first, count };
+        if (room) await readStoredRowsInto(open, rows, room);
+        const bytes = room ?? (await readStoredRows(open, rows));
+        cutouts.forEach((cutout, n) => {
+          filled[n] = copySpans(
+            bytes,
+            first,
+            count,
+            width,
+            size,
+            cutout,
+            filled[n]!,
+          );
+        });
+      }
+      if (room) spares.push(room);
+    });
+
+  return (cutouts, plane) => {
+    const files = [...cutouts];
+    return inLanes(files.length, READS_AT_ONCE, (n) =>
+      readFile(...files[n]!, plane),
+    );
+  };
+};

@@ -1,0 +1,244 @@
+import { BAYER_PATTERNS, channelAt } from '@/fits/bayer';
+import { UNMOVED } from '@/imaging/basics/placement';
+import { median } from '@/imaging/basics/statistics';
+import {
+  DARK_AS_IT_IS,
+  NO_CALIBRATION,
+} from '@/imaging/calibration/calibration';
+import { createJob } from '@/imaging/job';
+import { combineLights } from '@/imaging/lights/combine-lights';
+import { createRandom } from '@/imaging/simulation/random';
+
+import { memoryFrame, readWhole } from './frames';
+import { MemoryFile } from './memory-file';
+
+/** Each light is a frame, or a frame with some of a placement and a dark's fit. */
+export const combineLightsInMemory = async (
+  { lights, ...request },
+  job = createJob(),
+) => {
+  const file = new MemoryFile('stack.fits');
+  await combineLights(
+    {
+      calibration: NO_CALIBRATION,
+      method: 'sigma',
+      kappa: 2.5,
+      cards: [],
+      ...request,
+      lights: lights.map((light) => ({
+        frame: light.frame ?? light,
+        placement: { ...UNMOVED, ...light.placement },
+        darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
+      })),
+    },
+    file,
+    job,
+  );
+  return { ...(await readWhole(file)), bytes: file.bytes };
+};
+
+/** A seeded night that mixes encodings, gaps, mosaics, placements, masters and their fits. */
+export const randomLights = async (seed, method) => {
+  const { uniform, between, normal } = createRandom(seed);
+  const sometimes = (share) => uniform() < share;
+  const oneOf = (...choices) => choices[Math.floor(between(0, choices.length))];
+  const isMosaic = sometimes(0.5);
+  const shape = {
+    width: oneOf(9, 16, 31),
+    height: oneOf(6, 14, 22),
+    channels: !isMosaic && sometimes(0.3) ? 3 : 1,
+  };
+  const length = shape.width * shape.height * shape.channels;
+  const pixels = (value) => Array.from({ length }, value);
+  const master = (value) =>
+    memoryFrame(
+      shape,
+      pixels(() => (sometimes(0.03) ? NaN : value())),
+      { bitpix: -32 },
+    );
+
+  const [bias, dark] = [
+    await master(() => between(9, 11)),
+    await master(() => between(15, 40)),
+  ];
+  const hasDark = sometimes(0.6);
+  const calibration = {
+    subtract: hasDark ? [{ frame: dark, scale: 1 }] : [],
+    darkCurrent: hasDark
+      ? [
+          { frame: dark, scale: 1 },
+          { frame: bias, scale: -1 },
+        ]
+      : [],
+    hotPixels: Uint32Array.from(
+      pixels((_, i) => i).filter(() => sometimes(0.08)),
+    ),
+    flat: sometimes(0.6)
+      ? {
+          frame: await master(() => between(90, 130)),
+          subtract: sometimes(0.3) ? [{ frame: bias, scale: 1 }] : [],
+          cellMeans: Array.from({ length: 12 }, () => between(95, 105)),
+        }
+      : null,
+  };
+
+  const turns = sometimes(0.6);
+  const lights = [];
+  for (let k = 0, count = oneOf(1, 2, 5, 12); k < count; k++) {
+    const bitpix = oneOf(16, 16, 16, 16, -32, 32, -64);
+    const hasGaps = sometimes(0.2);
+    const sky = between(900, 1100);
+    const values = pixels(() =>
+      hasGaps && sometimes(0.1)
+        ? bitpix < 0
+          ? NaN
+          : 7
+        : Math.round(sky + 30 * normal()),
+    );
+    const cards =
+      hasGaps && bitpix > 0 ? { BLANK: bitpix === 16 ? 7 - 32768 : 7 } : {};
+    const pattern = isMosaic ? oneOf(...BAYER_PATTERNS) : null;
+    const turned = () => ({
+      dx: between(-6, 6),
+      dy: between(-6, 6),
+      angle: oneOf(between(-180, 180), between(-1, 1), 90, 180),
+      scale: between(0.97, 1.03),
+    });
+    const shifted = () => ({
+      ...UNMOVED,
+      dx: Math.round(between(-4, 4)),
+      dy: Math.round(between(-4, 4)),
+    });
+    lights.push({
+      frame: await memoryFrame({ ...shape, pattern }, values, {
+        bitpix,
+        cards,
+      }),
+      placement:
+        k === 0 ? UNMOVED : turns && sometimes(0.8) ? turned() : shifted(),
+      darkFit: {
+        scale: hasDark ? oneOf(1, 1, 0.6, 2) : 1,
+        mend: sometimes(0.25),
+      },
+    });
+  }
+  return { lights, calibration, method, tileSide: oneOf(3, 8, 50) };
+};
+
+const pixelsOf = async ({ file }) =>
+  (await readWhole(file)).planes.flatMap((plane) => [...plane]);
+
+const sumOf = async (masters = []) => {
+  const parts = await Promise.all(masters.map(({ frame }) => pixelsOf(frame)));
+  return (i) =>
+    parts.reduce((sum, part, n) => sum + (masters[n].scale * part[i] || 0), 0);
+};
+
+/** A light calibrated and mended whole, on a sky of 0, with the sky that it had. */
+const wholeLight = async ({ frame, darkFit }, calibration) => {
+  const { width, height, bayerPattern } = frame.info;
+  const { flat } = calibration;
+  const [offset, current, flatBias] = await Promise.all(
+    [calibration.subtract, calibration.darkCurrent, flat?.subtract].map(sumOf),
+  );
+  const flats = flat && (await pixelsOf(flat.frame));
+  const place = (i) => [
+    i % width,
+    Math.floor(i / width) % height,
+    Math.floor(i / width / height),
+  ];
+  const channelOf = (i) => {
+    const [x, y, plane] = place(i);
+    return bayerPattern ? channelAt(bayerPattern, x, y) : plane;
+  };
+  const calibrated = (await pixelsOf(frame)).map((value, i) => {
+    const [x, y, plane] = place(i);
+    const response =
+      flat &&
+      (flats[i] - flatBias(i)) /
+        flat.cellMeans[4 * plane + 2 * (y % 2) + (x % 2)];
+    return (
+      (value - offset(i) - (darkFit.scale - 1) * current(i)) /
+      (response >= 0.01 ? response : 1)
+    );
+  });
+  const skies = [0, 1, 2].map((channel) =>
+    median(calibrated.filter((_, i) => channelOf(i) === channel)),
+  );
+  const hot = new Set(darkFit.mend ? calibration.hotPixels : []);
+  const steps = bayerPattern ? [-2, 0, 2] : [-1, 0, 1];
+  const mended = calibrated.map((value, i) => {
+    if (!hot.has(i)) return value;
+    const [x, y] = place(i);
+    const around = steps.flatMap((dy) =>
+      steps
+        .filter(
+          (dx) =>
+            x + dx >= 0 && x + dx < width && y + dy >= 0 && y + dy < height,
+        )
+        .map((dx) => i + dy * width + dx),
+    );
+    return (
+      median(around.filter((at) => !hot.has(at)).map((at) => calibrated[at])) ||
+      value
+    );
+  });
+  return {
+    skies,
+    channelOf,
+    values: mended.map((value, i) => value - skies[channelOf(i)]),
+  };
+};
+
+/** The stack by plain arithmetic on whole frames. `combine` makes one value of a pixel's samples of one colour. */
+export const expectedStack = async ({ lights, calibration }, combine) => {
+  const { width, height, channels, bayerPattern } = lights[0].frame.info;
+  const whole = await Promise.all(
+    lights.map((light) => wholeLight(light, calibration)),
+  );
+  const samplesAt = (x, y, channel) =>
+    lights.flatMap(({ placement: { dx, dy, angle, scale } }, k) => {
+      const [across, down] = [x - (width - 1) / 2, y - (height - 1) / 2];
+      const [cos, sin] = [Math.cos, Math.sin].map(
+        (part) => scale * part((angle * Math.PI) / 180),
+      );
+      const u = Math.round((width - 1) / 2 + dx + cos * across - sin * down);
+      const v = Math.round((height - 1) / 2 + dy + sin * across + cos * down);
+      if (u < 0 || v < 0 || u >= width || v >= height) return [];
+      const i = ((bayerPattern ? 0 : channel) * height + v) * width + u;
+      const { values, channelOf } = whole[k];
+      return channelOf(i) === channel && !Number.isNaN(values[i])
+        ? [values[i] + whole[0].skies[channel]]
+        : [];
+    });
+  return Array.from({ length: bayerPattern ? 3 : channels }, (_, channel) => {
+    const blur = !bayerPattern
+      ? [0, 0, 0, 0, 1, 0, 0, 0, 0]
+      : channel === 1
+        ? [0, 1, 0, 1, 4, 1, 0, 1, 0]
+        : [1, 2, 1, 2, 4, 2, 1, 2, 1];
+    return Array.from({ length: width * height }, (_, i) => {
+      let [sum, count] = [0, 0];
+      blur.forEach((weight, n) => {
+        const samples = weight
+          ? samplesAt(
+              (i % width) + (n % 3) - 1,
+              Math.floor(i / width) + Math.floor(n / 3) - 1,
+              channel,
+            )
+          : [];
+        if (samples.length > 0)
+          sum += weight * samples.length * combine(samples);
+        count += weight * samples.length;
+      });
+      return sum / count || 0;
+    });
+  });
+};
+
+export const worstError = (planes, expected) =>
+  Math.max(
+    ...expected.flatMap((plane, n) =>
+      plane.map((value, i) => Math.abs(planes[n][i] - value)),
+    ),
+  );
