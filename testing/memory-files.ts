@@ -204,7 +204,11 @@ class MemoryFiles implements FileAccess {
     if (answer instanceof Fault) throw answer;
     const { path = fitsFileName(suggestedName), lasting = true } = answer;
     const saved = this.put(path, this.file(location).bytes.slice());
-    return { displayName: saved.displayName, location: lasting ? saved : null };
+    return {
+      displayName: saved.displayName,
+      location: lasting ? saved : null,
+      uri: saved.uri,
+    };
   }
 
   async share(location: FileLocation) {

@@ -1,6 +1,5 @@
-import { Fault, isFault, toFault } from '@/fits/fault';
-import type { FrameFile } from '@/fits/file';
-import { inspectFrame } from '@/fits/frame';
+import { Fault, toFault } from '@/fits/fault';
+import type { ByteSource, FrameFile } from '@/fits/file';
 import type { FrameInfo } from '@/fits/frame-info';
 import { withPatternByHand } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -9,12 +8,19 @@ import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
-import { newId } from '@/stores/record-store';
 
-export interface RefusedFile {
-  name: string;
-  cause: Phrase;
-}
+import {
+  admit,
+  holdsNoFrame,
+  markReplaced,
+  needsRelink,
+  reconcile,
+} from './file-identity';
+import { ensureRoomFor } from './housekeeping';
+import type { RefusedFile } from './identify';
+import { identifyAll, identifyAt, identifyIn } from './identify';
+
+export { needsRelink };
 
 export interface Intake {
   records: FileRecord[];
@@ -30,38 +36,64 @@ export const explainRefusal = ({ name, cause }: RefusedFile): Phrase => ({
   values: { name, cause },
 });
 
-export const needsRelink = (error: unknown): boolean =>
-  isFault(error, 'moved', 'denied');
-
 /** The user's word that these frames are spoiled. Their files are not touched. */
 export const setRejected = (ids: string[], rejected: boolean): void =>
   fileRecords.put(
-    ...ids
+    ids
       .flatMap((id) => fileRecords.find(id) ?? [])
       .map((record) => ({ ...record, rejected })),
   );
 
-const setAccess = (
-  id: string,
-  accessState: FileRecord['accessState'],
-): void => {
-  if (fileRecords.find(id)?.accessState !== accessState)
-    fileRecords.patch(id, { accessState });
-};
+/** A browser that only waits for a tap has not lost the file. */
+const isLoss = (error: unknown): boolean =>
+  needsRelink(error) && toFault(error).phrase.key !== 'files.needsTap';
 
-/** A record's file for the pixel code. Every use keeps its access state true. */
+/**
+ * A record's file for the pixel code. Every use keeps the record true: the
+ * first open checks which frame the file holds, and later ones its size.
+ */
 export const frameFileOf = (record: FileRecord): FrameFile => {
-  const { id, displayName, patternByHand } = record;
+  const { id } = record;
+  let { patternByHand } = record;
+  let confirmed: FileRecord | undefined;
+
+  const confirm = async (source: ByteSource, uri: string): Promise<void> => {
+    // An output that was saved meanwhile has moved, and its record with it.
+    const recordHere = (): FileRecord | undefined =>
+      fileRecords.find(id)?.uri === uri ? fileRecords.find(id) : undefined;
+    const before = recordHere();
+    if (!before || (before === confirmed && before.sizeBytes === source.size))
+      return;
+    const seen = await identifyIn(source, before).catch((error: unknown) => {
+      if (holdsNoFrame(error) && recordHere()) markReplaced(id);
+      throw error;
+    });
+    const current = recordHere();
+    if (!current) return;
+    const { displayName, bookmark } = current;
+    if (!(await reconcile(current, { ...seen, displayName, bookmark })))
+      throw new Fault('moved', { key: 'files.replaced' });
+    confirmed = fileRecords.find(id);
+    if (confirmed && confirmed.fingerprint !== record.fingerprint)
+      ({ patternByHand } = confirmed);
+  };
+
   return {
-    name: displayName,
-    patternByHand,
+    name: record.displayName,
+    get patternByHand() {
+      return patternByHand;
+    },
     async open() {
       const location = fileRecords.find(id) ?? record;
       let openedUri = location.uri;
       const noteLoss = (error: unknown): never => {
-        // An output that was saved meanwhile has moved, and its record with it.
-        if (needsRelink(error) && fileRecords.find(id)?.uri === openedUri)
-          setAccess(id, 'stale');
+        const current = fileRecords.find(id);
+        if (
+          isLoss(error) &&
+          current?.uri === openedUri &&
+          current.accessState === 'ok'
+        )
+          fileRecords.patch(id, { accessState: 'stale' });
         throw error;
       };
       const source = await files
@@ -70,7 +102,10 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
           fileRecords.patch(id, { uri, bookmark, displayName });
         })
         .catch(noteLoss);
-      setAccess(id, 'ok');
+      await confirm(source, openedUri).catch(async (error: unknown) => {
+        await source.close();
+        noteLoss(error);
+      });
       return {
         size: source.size,
         prefersLongReads: source.prefersLongReads,
@@ -81,82 +116,33 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
   };
 };
 
-/** The header of a file that has no record, such as one just picked or just written. */
-export const readInfoAt = async (location: FileLocation): Promise<FrameInfo> =>
-  (
-    await inspectFrame({
-      name: location.displayName,
-      open: () => files.open(location),
-    })
-  ).info;
-
-/** Reads the header again, since a file can be replaced in place. Null if it opens. */
+/** Looks at the file again, since it can be moved or replaced at any time. Null if it opens. */
 export const checkAccess = async (id: string): Promise<Fault | null> => {
   const record = fileRecords.find(id);
   if (!record) return new Fault('moved');
   try {
-    const { info } = await inspectFrame({
-      ...frameFileOf(record),
-      patternByHand: null,
-    });
-    const changed = Object.entries(info).some(
-      ([field, value]) => record.info[field as keyof FrameInfo] !== value,
-    );
-    if (changed) fileRecords.patch(id, { info });
+    await (await frameFileOf(record).open()).close();
     return null;
   } catch (error) {
-    return toFault(error);
+    return Object.assign(toFault(error), { fileName: record.displayName });
   }
-};
-
-type ReadFile = FileLocation & { info: FrameInfo };
-
-// A file that is known keeps its record.
-const putRecords = (read: ReadFile[]): FileRecord[] => {
-  const byUri = new Map<string, FileRecord>();
-  for (const known of fileRecords.all()) {
-    if (!byUri.get(known.uri)?.lastOpenedAt) byUri.set(known.uri, known);
-  }
-  const records = new Map<string, FileRecord>();
-  for (const file of read) {
-    const known = byUri.get(file.uri) ?? {
-      id: newId(),
-      lastOpenedAt: null,
-      patternByHand: null,
-      rejected: false,
-      folder: null,
-      fingerprint: null,
-      replaced: false,
-    };
-    records.set(file.uri, { ...known, ...file, accessState: 'ok' });
-  }
-  fileRecords.put(...records.values());
-  return [...records.values()];
 };
 
 /** The record of one file, or a Fault that says why it cannot be opened. */
 export const registerFile = async (
   location: FileLocation,
-  info?: FrameInfo,
-): Promise<FileRecord> =>
-  putRecords([{ ...location, info: info ?? (await readInfoAt(location)) }])[0]!;
+): Promise<FileRecord> => {
+  ensureRoomFor([location]);
+  const seen = await identifyAt(location);
+  return (await admit([seen]))[0]!;
+};
 
+/** Throws a Fault, before any file is read, if they are more than the app holds. */
 export const registerFiles = async (
   locations: FileLocation[],
+  job = createJob(),
 ): Promise<Intake> => {
-  const job = createJob();
-  const read: ReadFile[] = [];
-  const refused: RefusedFile[] = [];
-  for (const location of locations) {
-    try {
-      read.push({ ...location, info: await readInfoAt(location) });
-    } catch (error) {
-      refused.push({
-        name: location.displayName,
-        cause: toFault(error).phrase,
-      });
-    }
-    await job.checkpoint();
-  }
-  return { records: putRecords(read), refused };
+  ensureRoomFor(locations);
+  const { seenFiles, refused } = await identifyAll(locations, job);
+  return { records: await admit(seenFiles, job), refused };
 };

@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n';
+import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { useJobs } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -7,12 +8,14 @@ import { useStorageHealth } from '@/stores/record-storage';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
 import { viewRecords } from '@/stores/views.store';
 
+import { refreshSummaries } from './file-checks';
 import { forgetFiles } from './housekeeping';
 
 const STORES = [
   settingsRecords,
   fileRecords,
   viewRecords,
+  figuresRecords,
   masterRecords,
   projectRecords,
 ];
@@ -31,5 +34,6 @@ export const launch = async (): Promise<void> => {
         error: { key: 'common.interrupted' },
       });
   }
-  await forgetFiles(fileRecords.all().map(({ id }) => id));
+  await forgetFiles();
+  void refreshSummaries();
 };

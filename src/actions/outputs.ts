@@ -1,14 +1,17 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import type { Job } from '@/imaging/job';
-import type { OwnFolder } from '@/services/file-access';
+import type { OwnFolder, SavedFile } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 
-import { readInfoAt, registerFile } from './files';
+import { mastersOfFile, retireMaster } from './file-holders';
+import { isLost, recordsAt, settle } from './file-identity';
+import { checkAccess } from './files';
 import { releaseUnusedFiles } from './housekeeping';
+import { identifyAt } from './identify';
 
 /** Runs `write` into a new file of the app's own. A failure or a cancel leaves no file. */
 export const writeOutput = async <T>(
@@ -21,10 +24,10 @@ export const writeOutput = async <T>(
   try {
     const result = await write(output);
     const location = await output.finish();
-    const info = await readInfoAt(location);
+    const seen = await identifyAt(location);
     // Closing a large file takes a while, and a cancel meanwhile still counts.
     await job.checkpoint();
-    return { result, record: await registerFile(location, info) };
+    return { result, record: settle([{ seen, record: undefined }])[0]! };
   } catch (error) {
     // The first failure is the one to report; the next launch sweeps up what stays.
     await output.discard().catch(() => {});
@@ -33,7 +36,7 @@ export const writeOutput = async <T>(
 };
 
 export const isUnsaved = (record: FileRecord): boolean =>
-  files.ownFolderOf(record) === 'temporary';
+  files.ownFolderOf(record) === 'temporary' || record.exportReplaced;
 
 const requireRecord = (id: string): FileRecord => {
   const record = fileRecords.find(id);
@@ -41,11 +44,56 @@ const requireRecord = (id: string): FileRecord => {
   return record;
 };
 
+const exportedTo = fileRecords.index((record) => record.exportedTo);
+
+/** Tells the records of whatever was at `uri` that `record`'s file is there now. */
+const noteOverwrite = async (
+  record: FileRecord,
+  uri: string,
+): Promise<void> => {
+  const isOther = ({ id }: FileRecord): boolean => id !== record.id;
+  // On iOS a file that has left the place may be followed elsewhere.
+  for (const other of recordsAt(uri).filter(isOther)) await isLost(other);
+  const inPlace = recordsAt(uri).filter(
+    (other) => isOther(other) && !other.replaced,
+  );
+  const exported = exportedTo(uri).filter(isOther);
+
+  const [heir] = mastersOfFile(record.id);
+  const masters = [...inPlace, ...exported].flatMap(({ id }) =>
+    mastersOfFile(id),
+  );
+  if (heir) masters.forEach((master) => retireMaster(master, heir));
+  for (const { id } of exported)
+    fileRecords.patch(id, { exportedTo: null, exportReplaced: true });
+  for (const { id } of inPlace) await checkAccess(id);
+};
+
 /**
- * Saves an output through the system dialog; false if that is dismissed. The
- * record then points at the saved file or, with no lasting access to it, at the
- * app's own, which is kept.
+ * Points an output's record at the saved file or, with no lasting access to
+ * that, at the app's own, which is kept. A master gives way to the master that
+ * is saved over it; anything else that was overwritten is marked.
  */
+export const recordSaved = async (
+  id: string,
+  { location, displayName, uri = location?.uri }: SavedFile,
+): Promise<void> => {
+  const record = requireRecord(id);
+  if (uri) await noteOverwrite(record, uri);
+  if (!isUnsaved(record)) return;
+
+  const seen = location && (await identifyAt(location).catch(() => null));
+  if (seen) settle([{ seen, record }]);
+  fileRecords.patch(id, {
+    ...(!seen && { uri: (await files.keep(record)).uri }),
+    displayName,
+    exportedTo: seen ? null : (uri ?? null),
+    exportReplaced: false,
+  });
+  await releaseUnusedFiles([record]);
+};
+
+/** Saves an output through the system dialog; false if that is dismissed. */
 export const saveOutput = async (
   id: string,
   suggestedName?: string,
@@ -53,17 +101,8 @@ export const saveOutput = async (
   const record = requireRecord(id);
   const saved = await files.save(record, suggestedName ?? record.displayName);
   if (!saved) return false;
-  const { location, displayName } = saved;
-  if (isUnsaved(record)) {
-    const opensWhole =
-      location && (await readInfoAt(location).catch(() => null));
-    fileRecords.patch(id, {
-      ...(opensWhole ? location : await files.keep(record)),
-      displayName,
-    });
-    await releaseUnusedFiles([record]);
-  }
-  showNotice({ key: 'files.saved', values: { name: displayName } });
+  await recordSaved(id, saved);
+  showNotice({ key: 'files.saved', values: { name: saved.displayName } });
   return true;
 };
 

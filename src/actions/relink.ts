@@ -1,27 +1,29 @@
 import { Fault } from '@/fits/fault';
 import type { FrameInfo } from '@/fits/frame-info';
-import { sameSize } from '@/fits/shape';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import type { Job } from '@/imaging/job';
+import { partOfJob } from '@/imaging/job';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
-import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 import { askToConfirm } from '@/stores/question.store';
 
-import { checkAccess, needsRelink, readInfoAt } from './files';
+import type { Match } from './file-identity';
+import {
+  changeFrame,
+  isLost,
+  matchLost,
+  recordsAt,
+  settle,
+  unprintedNamesakesOf,
+} from './file-identity';
+import type { SeenFile } from './identify';
+import { identifyAll, identifyAt, isSameFrame } from './identify';
+import { runJob } from './jobs';
 
-const MARKS = [
-  'dateObs',
-  'exposureSec',
-  'imageType',
-  'filter',
-  'gain',
-  'bitpix',
-] as const;
-
-const isSameFrame = (a: FrameInfo, b: FrameInfo): boolean =>
-  sameSize(a, b) && MARKS.every((mark) => a[mark] === b[mark]);
+/** The owner of the job that relinks a folder. */
+export const RELINK = 'relink';
 
 const summarise = (name: string, info: FrameInfo): string =>
   joinFacts([
@@ -31,100 +33,94 @@ const summarise = (name: string, info: FrameInfo): string =>
     info.dateObs,
   ]);
 
-// The id stays, and with it the view settings and the file's place in projects.
-const pointAt = (
-  record: FileRecord,
-  location: FileLocation,
-  info: FrameInfo,
-): void => {
-  const twin = fileRecords
-    .all()
-    .find(({ id, uri }) => uri === location.uri && id !== record.id);
-  if (twin && record.lastOpenedAt)
-    fileRecords.patch(twin.id, { lastOpenedAt: null });
-  fileRecords.patch(record.id, { ...location, info, accessState: 'ok' });
-};
-
 /** Asks for a record's file again. False if the user backs out; a Fault if it is unreadable. */
 export const relinkFile = async (id: string): Promise<boolean> => {
   const [location] = await files.pickFiles({ multiple: false });
   const record = fileRecords.find(id);
   if (!location || !record) return false;
-  const info = await readInfoAt(location);
-  const accepted =
-    isSameFrame(record.info, info) ||
-    (await askToConfirm(
-      { key: 'files.otherFrame.title' },
-      {
-        key: 'files.otherFrame.message',
-        values: {
-          was: summarise(record.displayName, record.info),
-          picked: summarise(location.displayName, info),
-        },
+  const seen = await identifyAt(location);
+  if (isSameFrame(record, seen)) {
+    settle([{ seen, record }]);
+    return true;
+  }
+  const accepted = await askToConfirm(
+    { key: 'files.otherFrame.title' },
+    {
+      key: 'files.otherFrame.message',
+      values: {
+        was: summarise(record.displayName, record.info),
+        picked: summarise(seen.displayName, seen.info),
       },
-      { key: 'files.otherFrame.accept' },
-      'raised',
-    ));
-  if (accepted) pointAt(record, location, info);
+    },
+    { key: 'files.otherFrame.accept' },
+    'raised',
+  );
+  if (accepted) await changeFrame(id, seen);
   return accepted;
 };
 
-interface Match {
-  location: FileLocation;
-  info: FrameInfo;
-}
-
-/** With no time stamp, a name and a header may fit another night's frame just as well. */
-const soleMatch = async (
-  record: FileRecord,
-  namesakes: FileLocation[],
-): Promise<Match | undefined> => {
-  const matches: Match[] = [];
-  for (const location of namesakes) {
-    const info = await readInfoAt(location).catch(() => null);
-    if (info && isSameFrame(record.info, info))
-      matches.push({ location, info });
-  }
-  if (record.info.dateObs !== null) return matches[0];
-  const hasRival = fileRecords
-    .all()
-    .some(
-      ({ uri, displayName, info }) =>
-        uri !== record.uri &&
-        uri !== matches[0]?.location.uri &&
-        displayName === record.displayName &&
-        isSameFrame(record.info, info),
-    );
-  return matches.length === 1 && !hasRival ? matches[0] : undefined;
+/** A moved file keeps its name, and a renamed one its size. */
+const mayBeKnown = (found: FileLocation[]): FileLocation[] => {
+  const records = fileRecords.all();
+  const names = new Set(records.map(({ displayName }) => displayName));
+  const sizes = new Set(records.map(({ sizeBytes }) => sizeBytes));
+  return found.filter(
+    ({ displayName, sizeBytes }) =>
+      names.has(displayName) || sizes.has(sizeBytes),
+  );
 };
 
-/** Relinks every lost file that one folder holds under the same name with the same header. */
+/** An undated record of format 1 is relinked only where no other night's frame could be meant. */
+const matchUndated = async (seenFiles: SeenFile[]): Promise<Match[]> => {
+  const fitting = new Map<string, SeenFile[]>();
+  for (const seen of seenFiles) {
+    const [record, rival] = unprintedNamesakesOf(seen).filter(
+      ({ uri }) => uri !== seen.uri,
+    );
+    if (record && !rival)
+      fitting.set(record.id, [...(fitting.get(record.id) ?? []), seen]);
+  }
+  const matches: Match[] = [];
+  for (const [id, [seen, rival]] of fitting) {
+    const record = fileRecords.find(id);
+    if (record && seen && !rival && (await isLost(record)))
+      matches.push({ seen, record });
+  }
+  return matches;
+};
+
+/** Picking the folder may itself have given a stale file back. */
+const regained = (seen: SeenFile): Match => ({
+  seen,
+  record: recordsAt(seen.uri).find(
+    (record) => record.accessState === 'stale' && isSameFrame(record, seen),
+  ),
+});
+
+const relinkAll = async (found: FileLocation[], job: Job): Promise<number> => {
+  const { seenFiles } = await identifyAll(
+    mayBeKnown(found),
+    partOfJob(job, 0, 0.7),
+  );
+  const byFrame = await matchLost(seenFiles, partOfJob(job, 0.7, 1));
+  const rest = byFrame
+    .filter(({ record }) => !record)
+    .map(({ seen }) => regained(seen));
+  const matches = [...byFrame, ...rest].filter(({ record }) => record);
+  settle(matches);
+  const undated = await matchUndated(
+    rest.filter(({ record }) => !record).map(({ seen }) => seen),
+  );
+  return matches.length + settle(undated).length;
+};
+
+/** Relinks every lost frame that one folder holds, whether or not it was known to be lost. */
 export const relinkFolder = async (): Promise<void> => {
   const found = await files.pickFolder();
   if (!found) return;
-  const byName = new Map<string, FileLocation[]>();
-  for (const location of found) {
-    byName.set(location.displayName, [
-      ...(byName.get(location.displayName) ?? []),
-      location,
-    ]);
-  }
-
-  let count = 0;
-  for (const record of fileRecords.all()) {
-    const namesakes = byName.get(record.displayName);
-    // Files that moved along with a stale one may not be known as stale yet.
-    if (
-      !namesakes ||
-      (record.accessState === 'ok' &&
-        !needsRelink(await checkAccess(record.id)))
-    )
-      continue;
-    const match = await soleMatch(record, namesakes);
-    if (!match) continue;
-    pointAt(record, match.location, match.info);
-    count++;
-  }
+  const count = await runJob(RELINK, (job) => relinkAll(found, job), {
+    alongside: true,
+  });
   if (count === 0) throw new Fault('bad-input', { key: 'files.noneInFolder' });
   showNotice({ key: 'files.relinked', values: { count } });
 };

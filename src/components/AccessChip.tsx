@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FileRecord } from '@/stores/files.store';
+import type { Access } from '@/actions/file-checks';
 
 import { DotChip } from './DotChip';
 
-export const AccessChip = ({
-  state,
-}: {
-  state: FileRecord['accessState'];
-}): ReactNode => {
+export const AccessChip = ({ state }: { state: Access }): ReactNode => {
   const { t } = useTranslation();
   return (
     <DotChip

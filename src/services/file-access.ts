@@ -27,6 +27,8 @@ export interface SavedFile {
   displayName: string;
   /** Null where no lasting access to the saved file could be had. */
   location: FileLocation | null;
+  /** Where it went, if that is known though there is no location. */
+  uri?: string;
 }
 
 interface PickOptions {

@@ -36,6 +36,8 @@ const frameInfo = z.object({
   biasRemoved: z.boolean(),
 }) satisfies z.ZodType<FrameInfo>;
 
+export const patternByHand = z.enum([...BAYER_PATTERNS, 'mono']).nullable();
+
 const fileRecord = z.object({
   id: z.string(),
   displayName: z.string(),
@@ -47,7 +49,7 @@ const fileRecord = z.object({
   accessState: z.enum(['ok', 'stale']),
   /** As the header has it. Cards would fill Android's storage, so they are read when shown. */
   info: frameInfo,
-  patternByHand: z.enum([...BAYER_PATTERNS, 'mono']).nullable(),
+  patternByHand,
   rejected: z.boolean().default(false),
   /** Its path from the folder that was picked, that one included. Null for a file picked by itself. */
   folder: maybeText.default(null),
@@ -55,6 +57,10 @@ const fileRecord = z.object({
   fingerprint: maybeText.default(null),
   /** Why it is stale: its place now holds something else. */
   replaced: z.boolean().default(false),
+  /** Where an output was saved, if the app has no access there and so keeps its own file. */
+  exportedTo: maybeText.default(null),
+  /** That saved file has been saved over, which leaves the app's as the only one. */
+  exportReplaced: z.boolean().default(false),
 });
 
 export type FileRecord = z.infer<typeof fileRecord>;

@@ -7,7 +7,7 @@ import {
 } from '@/imaging/preview/stretch';
 
 import { fileRecords } from './files.store';
-import { createRecordStore } from './record-store';
+import { createRecordStore, MANY_PER_ROW } from './record-store';
 
 const viewRecord = z.object({
   /** The file record's. */
@@ -38,7 +38,7 @@ const viewRecord = z.object({
 
 export type ViewRecord = z.infer<typeof viewRecord>;
 
-export const viewRecords = createRecordStore('view', viewRecord);
+export const viewRecords = createRecordStore('view', viewRecord, MANY_PER_ROW);
 
 /** A file's record, or how a file with none is shown. */
 export const viewOf = (id: string): ViewRecord =>

@@ -13,6 +13,7 @@ import { launch } from '@/actions/launch';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
+import { RelinkProgress } from '@/components/shell/RelinkProgress';
 import { UnsavedRecordsBar } from '@/components/shell/UnsavedRecordsBar';
 import { UnderDialog } from '@/components/UnderDialog';
 import { colours } from '@/helpers/theme';
@@ -62,6 +63,7 @@ export const AppShell = (): ReactNode => {
             </UnderDialog>
             <UnsavedRecordsBar />
             <NoticePill />
+            <RelinkProgress />
             {question && <QuestionDialog question={question} />}
           </KeyboardLift>
         </ThemeProvider>

@@ -86,13 +86,16 @@ test.each([
   [['mon'], ['mon', 'tue'], 'stale'],
   [['mon', 'tue'], ['tue'], 'stale'],
 ])(
-  'undated namesakes known from %j and found in %j end %s',
+  'undated namesakes of format 1 known from %j and found in %j end %s',
   async (known, found, state) => {
     const { bytes } = memoryFits({ width: 2, height: 1 }, [1, 2]);
     for (const night of known) {
-      await registerFile(files.put(`old/${night}/1.fits`, bytes));
-      files.remove(`old/${night}/1.fits`);
+      const { id } = await registerFile(
+        files.put(`old/${night}/1.fits`, bytes),
+      );
+      fileRecords.patch(id, { fingerprint: null });
     }
+    for (const night of known) files.remove(`old/${night}/1.fits`);
     for (const night of found) files.put(`new/${night}/1.fits`, bytes);
 
     files.queueFolderPick('new');

@@ -2,7 +2,18 @@ export const files = {
   cannotShare: 'Sharing is not available here – save the file instead',
   saveRefused: 'The file could not be saved there – choose another place',
   dialogRefused: 'The file browser could not be opened – try again',
-  access: { ok: 'ok', stale: 'relink needed' },
+  access: {
+    ok: 'ok',
+    stale: 'relink needed',
+    replaced: 'file replaced',
+    cleared: 'cleared',
+  },
+  replaced: 'Another frame has replaced this file – relink',
+  needsTap:
+    'The browser gives access to this file only after a tap – try again',
+  tooMany:
+    'FieldStack holds {{limit}} files, and these would make {{total}} – remove some from the Library, or delete a project',
+  relinking: 'Looking for the missing files',
   relink: 'Relink',
   relinkFolder: 'Relink folder',
   relinked_one: '{{count}} file relinked',

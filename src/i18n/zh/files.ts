@@ -4,7 +4,17 @@ export const files: typeof english = {
   cannotShare: '此处无法分享 – 请改为保存文件',
   saveRefused: '无法保存到该位置 – 请另选一个位置',
   dialogRefused: '无法打开文件浏览器 – 请重试',
-  access: { ok: '正常', stale: '需要重新链接' },
+  access: {
+    ok: '正常',
+    stale: '需要重新链接',
+    replaced: '文件已被替换',
+    cleared: '已被清除',
+  },
+  replaced: '此文件已被另一帧替换 – 请重新链接',
+  needsTap: '浏览器只在点按后才允许访问此文件 – 请重试',
+  tooMany:
+    'FieldStack 最多保存 {{limit}} 个文件，加上这些将有 {{total}} 个 – 请从图库中移除一些，或删除一个项目',
+  relinking: '正在查找丢失的文件',
   relink: '重新链接',
   relinkFolder: '按文件夹重新链接',
   relinked_one: '已重新链接 {{count}} 个文件',

@@ -108,6 +108,7 @@ export const androidFiles: UserFiles = {
     });
     return {
       displayName: saved.displayName,
+      uri,
       location: await verifySaved(saved).catch(() => null),
     };
   },

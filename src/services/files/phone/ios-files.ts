@@ -146,7 +146,7 @@ export const iosFiles: UserFiles = {
     const [{ uri, error }] = saved;
     if (error) throw new Fault('io', { key: 'files.saveRefused' });
     // The library keeps no access to an exported copy.
-    return { displayName: nameIn(uri), location: null };
+    return { displayName: nameIn(uri), location: null, uri: plainUri(uri) };
   },
 
   async receive(link) {

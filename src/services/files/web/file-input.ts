@@ -1,3 +1,4 @@
+import { hashOf } from '@/helpers/hash';
 import type { FileLocation } from '@/services/file-access';
 import { FITS_EXTENSIONS } from '@/services/files/names';
 
@@ -25,11 +26,7 @@ export const chooseWithInput = (
 /** A File has no path, and two folders may hold frames of one name, size and date. */
 export const rememberChosen = async (file: File): Promise<FileLocation> => {
   const start = await file.slice(0, FINGERPRINT_BYTES).arrayBuffer();
-  // FNV-1a, since crypto.subtle is missing from a page served over plain HTTP.
-  const fingerprint = new Uint8Array(start).reduce(
-    (hash, byte) => Math.imul(hash ^ byte, 0x01000193),
-    0x811c9dc5,
-  );
+  const fingerprint = hashOf(new Uint8Array(start));
   const uri = `chosen:${encodeURIComponent(file.name)}/${file.size}-${fingerprint}`;
   chosenFiles.set(uri, file);
   return { displayName: file.name, uri, bookmark: null, sizeBytes: file.size };

@@ -19,11 +19,16 @@ const store = createStore('fieldstack-references', 'handles');
 // One prompt may cover a whole folder, so the files after it must wait for it.
 const promptInTurn = createTurns();
 
+const refuseWithoutTap = (): never => {
+  throw new Fault('denied', { key: 'files.needsTap' });
+};
+
 const ensureReadable = async (handle: FileSystemFileHandle): Promise<void> => {
   const isGranted = async (): Promise<boolean> =>
     (await handle.queryPermission()) === 'granted';
   const ask = async (): Promise<boolean> =>
-    (await isGranted()) || (await handle.requestPermission()) === 'granted';
+    (await isGranted()) ||
+    (await handle.requestPermission().catch(refuseWithoutTap)) === 'granted';
   if (!(await isGranted()) && !(await promptInTurn(ask))) {
     throw new Fault('denied');
   }

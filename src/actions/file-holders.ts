@@ -1,0 +1,70 @@
+import { useBuilder } from '@/stores/builder.store';
+import type { MasterRecord } from '@/stores/masters.store';
+import { masterRecords } from '@/stores/masters.store';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { fileIdsOfProject, projectRecords } from '@/stores/projects.store';
+import type { RecordStore } from '@/stores/record-store';
+
+// Everything but the Library that refers to file records.
+
+const inUseOrStored = <T>(store: RecordStore<T>): T[] => [
+  ...store.all(),
+  ...store.stillStored(),
+];
+
+export const heldFileIds = (): Set<string> =>
+  new Set([
+    ...inUseOrStored(masterRecords).map(({ fileRefId }) => fileRefId),
+    ...inUseOrStored(projectRecords).flatMap(fileIdsOfProject),
+    ...useBuilder.getState().frames.flatMap(({ file }) => file?.id ?? []),
+  ]);
+
+export const mastersOfFile = masterRecords.index(({ fileRefId }) => fileRefId);
+
+/** Makes every holder of a key of `heirs` hold its value. */
+export const repointHolders = (heirs: Map<string, string>): void => {
+  if (heirs.size === 0) return;
+  const repoint = <T extends { fileRefId: string }>(holder: T): T => ({
+    ...holder,
+    fileRefId: heirs.get(holder.fileRefId) ?? holder.fileRefId,
+  });
+  const repointProject = (project: ProjectRecord): ProjectRecord => {
+    const listed = new Set<string>();
+    const { lights, result } = project;
+    return {
+      ...project,
+      lights: lights
+        .map(repoint)
+        .filter(
+          ({ fileRefId }) => !listed.has(fileRefId) && listed.add(fileRefId),
+        ),
+      result: result && {
+        ...repoint(result),
+        skipped: result.skipped.map(repoint),
+      },
+    };
+  };
+  masterRecords.put([...heirs.keys()].flatMap(mastersOfFile).map(repoint));
+  projectRecords.put(
+    projectRecords
+      .all()
+      .filter((project) =>
+        fileIdsOfProject(project).some((id) => heirs.has(id)),
+      )
+      .map(repointProject),
+  );
+};
+
+/** For a master whose file has been saved over. Slots that had chosen it take `heir`, if that fits them. */
+export const retireMaster = (
+  { id, type }: MasterRecord,
+  heir: MasterRecord,
+): void => {
+  for (const { id: projectId, chosenMasters } of projectRecords.all()) {
+    if (chosenMasters[type] === id && heir.type === type)
+      projectRecords.patch(projectId, {
+        chosenMasters: { ...chosenMasters, [type]: heir.id },
+      });
+  }
+  masterRecords.remove(id);
+};

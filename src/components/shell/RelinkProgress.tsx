@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { cancelJob } from '@/actions/jobs';
+import { RELINK } from '@/actions/relink';
+import { ActionButton } from '@/components/ActionButton';
+import { Dialog } from '@/components/Dialog';
+import { JobProgress } from '@/components/JobProgress';
+import { useJobStatus } from '@/stores/jobs.store';
+
+/** A small folder is done before this, and so flashes no dialog. */
+const SHOWN_AFTER_SEC = 0.2;
+
+export const RelinkProgress = (): ReactNode => {
+  const { t } = useTranslation();
+  const status = useJobStatus(RELINK);
+  if (!status || status.elapsedSec < SHOWN_AFTER_SEC) return null;
+  const cancel = (): void => cancelJob(RELINK);
+  return (
+    <Dialog title={t('files.relinking')} onClose={cancel}>
+      <JobProgress owner={RELINK} />
+      <ActionButton label={t('common.cancel')} fill="stop" onPress={cancel} />
+    </Dialog>
+  );
+};

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import type { LightFigures } from '@/imaging/stars/figures';
+
+import type { FileRecord } from './files.store';
+import { patternByHand } from './files.store';
+import { createRecordStore, MANY_PER_ROW } from './record-store';
+
+const maybeNumber = z.number().nullable();
+const maybeText = z.string().nullable();
+
+const lightFigures = z.object({
+  count: z.number(),
+  hfr: maybeNumber,
+  elongation: maybeNumber,
+  sky: maybeNumber,
+  noise: maybeNumber,
+  fingerprint: maybeText,
+  pattern: z.string(),
+  target: maybeText,
+}) satisfies z.ZodType<LightFigures>;
+
+// Apart from the file records, so that measuring a light redraws no list of files.
+const figuresRecord = z.object({
+  /** The file record's. */
+  id: z.string(),
+  /** The file record's two fields of these names, when it was measured. */
+  fingerprint: maybeText,
+  patternByHand,
+  figures: lightFigures,
+});
+
+export const figuresRecords = createRecordStore(
+  'figures',
+  figuresRecord,
+  MANY_PER_ROW,
+);
+
+/** Undefined until this frame has been measured with the pattern that it has now. */
+export const figuresOf = (file: FileRecord): LightFigures | undefined => {
+  const kept = figuresRecords.find(file.id);
+  return kept?.fingerprint === file.fingerprint &&
+    kept.patternByHand === file.patternByHand
+    ? kept.figures
+    : undefined;
+};
