@@ -10,6 +10,7 @@ import type { SubtractedMaster } from './calibration';
 import type { MeasuredFit } from './dark-fit';
 import { isScaled } from './dark-fit';
 import type { CalibrationPlan } from './plan';
+import { WORD_SCALE } from './units';
 
 const LEAST_ERROR = 0.05;
 // Of the corners' error.
@@ -18,6 +19,7 @@ const MOST_SCATTER = 0.15;
 const LEAST_OUTER_SLOPE = 0.6;
 const ROUNDING_COUNTS = 0.5;
 const SAME_PEDESTAL = 0.1;
+const UNDIVIDED = 0.9;
 
 /** A calibrated sky that still has the flat's shape. */
 export interface CornerError {
@@ -150,16 +152,19 @@ const findCause = (
       : { key: 'calibration.cause.tooLittle', values };
   }
   const { frame, subtract = [] } = calibration.flat!;
-  const biasLevel = levelOf(bias ?? master);
-  const inFlat = flatPedestal * flatLevel;
+  const black = bias ?? master;
+  const inBias = black.level * (black.fullScale === 1 ? WORD_SCALE : 1);
+  // A flat near 1 has been divided by its mean, and tells no level.
+  const inFlat =
+    flatPedestal * flatLevel * (flatLevel < UNDIVIDED ? WORD_SCALE : 1);
   if (
     subtract.length === 0 &&
     !frame.info.biasRemoved &&
-    // A flat in 0–1, or divided by its mean, no longer tells its level.
-    (flatLevel < 2 || (inFlat > biasLevel / 2 && inFlat < 2 * biasLevel))
+    inFlat > inBias / 2 &&
+    inFlat < 2 * inBias
   )
     return { key: 'calibration.cause.flatHoldsBias', values };
-  return -pedestal < biasLevel
+  return -pedestal < levelOf(black)
     ? { key: 'calibration.cause.tooMuch', values }
     : { key: 'calibration.cause.otherFlat' };
 };
