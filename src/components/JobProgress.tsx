@@ -6,6 +6,7 @@ import { formatDuration, formatPercent, UNKNOWN } from '@/helpers/format';
 import { useJobStatus } from '@/stores/jobs.store';
 
 import { SummaryCard } from './SummaryCard';
+import { ThreadNotice } from './ThreadNotice';
 import { Words } from './Words';
 
 /** The stage, bar, n/N and times of `owner`'s job, while it has one. */
@@ -42,6 +43,7 @@ export const JobProgress = ({ owner }: { owner: string }): ReactNode => {
           </View>
         ))}
       </View>
+      <ThreadNotice />
     </SummaryCard>
   );
 };

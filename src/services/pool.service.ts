@@ -1,13 +1,15 @@
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
-import type { Pool } from '@/imaging/pool/pool';
-import { createWorkerPool } from '@/imaging/pool/worker-pool';
+import type { TaskWorker } from '@/imaging/pool/worker-pool';
+import { createWorkerPools } from '@/imaging/pool/worker-pool';
 import { runTask } from '@/imaging/tasks';
+
+import { noteThreads } from './thread-failure';
 
 /** Phones have six cores or more, and report no number. The rest serve the interface. */
 const THREADS = 4;
 
-const pool = createWorkerPool(THREADS, () => {
+const startWorker = (): TaskWorker => {
   const runtime = createWorkletRuntime({
     name: 'pixels',
   });
@@ -16,7 +18,7 @@ const pool = createWorkerPool(THREADS, () => {
       output: await runOnRuntimeAsync(runtime, runTask, call),
     }),
   };
-});
+};
 
-/** The app's one pool. Its workers start when they are first needed. */
-export const devicePool = (): Pool => pool;
+/** A pool for one job, of the workers that all jobs share. */
+export const devicePool = createWorkerPools(THREADS, startWorker, noteThreads);

@@ -7,6 +7,7 @@ import { Field } from '@/components/Field';
 import { NumberStepper } from '@/components/NumberStepper';
 import { OptionBar } from '@/components/OptionBar';
 import { Page } from '@/components/Page';
+import { ThreadNotice } from '@/components/ThreadNotice';
 import { Words } from '@/components/Words';
 import { LANGUAGES } from '@/i18n';
 import { KAPPA } from '@/imaging/combine/method';
@@ -77,6 +78,7 @@ export const Settings = (): ReactNode => {
           <NumberSetting name="defaultGamma" />
           <NumberSetting name="autoTarget" />
           <NumberSetting name="defaultKappa" />
+          <ThreadNotice />
         </View>
       </ScrollView>
     </Page>

@@ -8,7 +8,7 @@ import { buffersIn } from '@/imaging/pool/messages';
 import type { Pool } from '@/imaging/pool/pool';
 import { IN_PLACE } from '@/imaging/pool/pool';
 import type { TaskWorker } from '@/imaging/pool/worker-pool';
-import { createWorkerPool } from '@/imaging/pool/worker-pool';
+import { createWorkerPools } from '@/imaging/pool/worker-pool';
 
 import { bundled } from './bundle.js';
 import { UsageError } from './command';
@@ -35,7 +35,13 @@ const startWorker = (): TaskWorker => {
 const threadPool = (threads: number): Pool => {
   // Started now, they are ready by the time that the frames are checked.
   const workers = Array.from({ length: threads }, startWorker);
-  return createWorkerPool(threads, () => workers.pop()!);
+  let hasWarned = false;
+  const warn = (failure: string | null): void => {
+    if (failure === null || hasWarned) return;
+    hasWarned = true;
+    console.error(`Working on one thread: ${failure}`);
+  };
+  return createWorkerPools(threads, () => workers.pop()!, warn)();
 };
 
 /** Runs a job on `--threads` threads, or on the machine's cores without that flag. */

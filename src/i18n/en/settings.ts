@@ -12,6 +12,8 @@ export const settings = {
   guardNote: 'Warns before a stack that needs over 40% of free memory.',
   on: 'On',
   off: 'Off',
+  oneThread:
+    'Only one processor core could be used: slower, but the same result. The next job tries them all again. Cause: {{cause}}',
   privacy:
     'FieldStack uses no network and collects no data. Your files stay where they are.',
 };

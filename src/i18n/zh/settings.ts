@@ -14,5 +14,7 @@ export const settings: typeof english = {
   guardNote: '叠加所需内存超过可用内存的 40% 时先提醒。',
   on: '开',
   off: '关',
+  oneThread:
+    '只能使用一个处理器核心：速度较慢，但结果相同。下一个任务会再次尝试使用多个核心。原因：{{cause}}',
   privacy: 'FieldStack 不联网，也不收集任何数据。你的文件始终留在原处。',
 };

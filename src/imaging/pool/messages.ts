@@ -20,5 +20,5 @@ export const buffersIn = (message: unknown): ArrayBuffer[] => {
 export interface Reply {
   output: unknown;
   /** The call's largest buffer, to be filled again: fresh memory costs more than reading into it. */
-  spare: ArrayBuffer;
+  spare?: ArrayBuffer;
 }

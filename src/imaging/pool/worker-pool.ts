@@ -4,11 +4,19 @@ import { IN_PLACE } from './pool';
 
 /** A thread that answers one call at a time with `runTask`. It rejects if it cannot start or dies. */
 export interface TaskWorker {
-  run(call: TaskCall): Promise<Pick<Reply, 'output'> & Partial<Reply>>;
+  run(call: TaskCall): Promise<Reply>;
+  stop?(): void;
+}
+
+/** Hears why a job lost its threads, and null whenever one that has not uses them. */
+export type ThreadWatcher = (failure: string | null) => void;
+
+/** Empty until it is needed, and again after its worker has failed. */
+interface Place {
+  worker?: TaskWorker;
 }
 
 const CANCEL_CHECK_MS = 100;
-const FAILED = Symbol('failed');
 
 /** Waits for `work`, unless `checkpoint` throws first. */
 const watching = async <T>(
@@ -27,64 +35,64 @@ const watching = async <T>(
 };
 
 /**
- * Starts workers as they are needed. Once one has failed, all further work runs
- * in place, where a task that is itself at fault throws its own error.
+ * Workers that start as they are needed, and a function that gives each job its
+ * pool of them. Once one has failed, the rest of that job runs in place; the
+ * next job starts another.
  */
-export const createWorkerPool = (
+export const createWorkerPools = (
   threads: number,
   startWorker: () => TaskWorker,
-): Pool => {
-  const idle: TaskWorker[] = [];
-  const waiting: ((worker: TaskWorker) => void)[] = [];
-  const spares: ArrayBuffer[] = [];
-  let started = 0;
-  let hasFailed = false;
+  tell: ThreadWatcher,
+): (() => Pool) => {
+  const free: Place[] = Array.from({ length: threads }, () => ({}));
+  const waiting: ((place: Place) => void)[] = [];
 
-  const takeWorker = async (): Promise<TaskWorker> => {
-    if (idle.length === 0 && started < threads) {
-      const worker = startWorker();
-      started++;
-      return worker;
-    }
-    return idle.pop() ?? new Promise((resolve) => waiting.push(resolve));
-  };
+  return () => {
+    const spares: ArrayBuffer[] = [];
+    let failure: string | null = null;
 
-  const onWorker = async (
-    call: TaskCall,
-    isWanted: () => boolean,
-  ): Promise<unknown> => {
-    let worker: TaskWorker | undefined;
-    try {
-      worker = await takeWorker();
-      if (hasFailed || !isWanted()) return FAILED;
-      const { output, spare } = await worker.run(call);
-      if (spare && spares.push(spare) > threads) spares.shift();
-      return output;
-    } catch {
-      hasFailed = true;
-      return FAILED;
-    } finally {
-      if (worker) (waiting.shift() ?? ((free) => idle.push(free)))(worker);
-    }
-  };
+    const onWorker = async (
+      call: TaskCall,
+      isWanted: () => boolean,
+    ): Promise<Reply | null> => {
+      const place =
+        free.pop() ?? (await new Promise<Place>((take) => waiting.push(take)));
+      try {
+        if (failure !== null || !isWanted()) return null;
+        place.worker ??= startWorker();
+        const reply = await place.worker.run(call);
+        if (reply.spare && spares.push(reply.spare) > threads) spares.shift();
+        if (failure === null) tell(null);
+        return reply;
+      } catch (error) {
+        failure ??= (error as Error | null)?.message || String(error);
+        place.worker?.stop?.();
+        place.worker = undefined;
+        return null;
+      } finally {
+        (waiting.shift() ?? ((idle) => free.push(idle)))(place);
+      }
+    };
 
-  return {
-    threads,
-    takeSpare: () => spares.pop(),
-    async run(task, load, checkpoint) {
-      if (hasFailed) return IN_PLACE.run(task, load, checkpoint);
-      await checkpoint();
-      let isWanted = true;
-      const answer = onWorker(
-        { name: task.name, input: await load() },
-        () => isWanted,
-      );
-      const output = await watching(answer, checkpoint).finally(
-        () => (isWanted = false),
-      );
-      return output === FAILED
-        ? IN_PLACE.run(task, load, checkpoint)
-        : (output as never);
-    },
+    return {
+      threads,
+      takeSpare: () => spares.pop(),
+      async run(task, load, checkpoint) {
+        if (failure === null) {
+          await checkpoint();
+          let isWanted = true;
+          const call = { name: task.name, input: await load() };
+          const reply = await watching(
+            onWorker(call, () => isWanted),
+            checkpoint,
+          ).finally(() => (isWanted = false));
+          if (reply) return reply.output as never;
+        }
+        // A task that is itself at fault throws its own error here, and the threads are not blamed.
+        const output = await IN_PLACE.run(task, load, checkpoint);
+        tell(failure);
+        return output;
+      },
+    };
   };
 };

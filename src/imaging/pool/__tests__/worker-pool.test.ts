@@ -6,7 +6,13 @@ import { buffersIn } from '@/imaging/pool/messages';
 import { createRandom } from '@/imaging/simulation/random';
 import { replyTo } from '@/imaging/tasks';
 
-import { createWorkerPool } from '../worker-pool';
+import { createWorkerPools } from '../worker-pool';
+
+const tell = jest.fn();
+const createWorkerPool = (threads, start) =>
+  createWorkerPools(threads, start, tell)();
+
+beforeEach(() => tell.mockClear());
 
 const moved = (message) =>
   structuredClone(message, { transfer: buffersIn(message) });
@@ -70,7 +76,7 @@ test('the job runs in place when no worker can start', async () => {
     throw new Error('No threads here');
   });
   await expectSameAsInPlace(await smallJob(), createWorkerPool(4, start));
-  expect(start).toHaveBeenCalled();
+  expect(tell).toHaveBeenLastCalledWith('No threads here');
 });
 
 test('a strip that a dying worker took is read again', async () => {
@@ -79,6 +85,46 @@ test('a strip that a dying worker took is read again', async () => {
   });
   await expectSameAsInPlace(await smallJob(), createWorkerPool(2, start));
   expect(seen.calls).toBeGreaterThanOrEqual(2);
+  expect(tell).toHaveBeenLastCalledWith('Out of memory');
+});
+
+test('the next job replaces a failed worker, and the failure is forgotten', async () => {
+  const { start, seen } = fakeWorkers(async (call) => {
+    if (call === 1) throw new Error('Out of memory');
+  });
+  const poolForJob = createWorkerPools(2, start, tell);
+  const request = await smallJob();
+  await expectSameAsInPlace(request, poolForJob());
+  const { height, channels } = request.inputs[0].frame.info;
+  const before = seen.calls;
+  await expectSameAsInPlace(request, poolForJob());
+  expect([seen.calls - before, seen.started]).toEqual([height * channels, 3]);
+  expect(tell).toHaveBeenLastCalledWith(null);
+});
+
+test('a task’s own error is thrown, and not blamed on the threads', async () => {
+  const task = {
+    name: 'unlisted',
+    steps: () => {
+      throw new Error('A bug');
+    },
+  };
+  const job = createJob({ pool: createWorkerPool(2, fakeWorkers().start) });
+  await expect(
+    job.pool.run(task, async () => ({}), job.checkpoint),
+  ).rejects.toThrow('A bug');
+  expect(tell).not.toHaveBeenCalled();
+});
+
+test('buffers that workers hand back are filled again', async () => {
+  const pool = createWorkerPool(2, fakeWorkers().start);
+  const taking = jest.spyOn(pool, 'takeSpare');
+  const request = await smallJob();
+  await expectSameAsInPlace(request, pool);
+  await expectSameAsInPlace(request, pool);
+  // One that was sent again has been moved away.
+  const spares = taking.mock.results.map(({ value }) => value?.byteLength);
+  expect(spares).toContain(0);
 });
 
 test('a cancel does not wait for the workers', async () => {
