@@ -1,1 +1,2 @@
+import '@/services/turns.service';
 import 'expo-router/entry';

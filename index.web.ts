@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/services/turns.service';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';

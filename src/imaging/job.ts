@@ -36,6 +36,13 @@ export interface JobOptions {
   timeSliceMs?: number;
 }
 
+let giveTurn = (resume: () => void): void => void setTimeout(resume, 0);
+
+/** Sets how every job lets the interface run: `turn` calls `resume` once it has. */
+export const giveTurnsBy = (turn: typeof giveTurn): void => {
+  giveTurn = turn;
+};
+
 export const createJob = ({
   signal,
   onProgress,
@@ -46,7 +53,7 @@ export const createJob = ({
   return {
     async checkpoint() {
       if (Date.now() - sliceStart >= timeSliceMs) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await new Promise<void>(giveTurn);
         sliceStart = Date.now();
       }
       if (signal?.aborted) throw new Fault('cancelled');

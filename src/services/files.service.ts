@@ -5,6 +5,7 @@ import { claims } from './files/claims';
 import { fitsFileName, inNameOrder } from './files/names';
 import { claimAsKept, ownFolderOf, parseOwnUri } from './files/own-address';
 import { shareFileUri } from './files/phone/dialogs';
+import { withinOpenLimit } from './files/phone/open-limit';
 import {
   createOwnOutput,
   moveToKept,
@@ -58,7 +59,9 @@ export const files: FileAccess = {
   open(location, onRenewed) {
     const own = parseOwnUri(location.uri);
     return withFaults(() =>
-      own ? openOwnFile(own.id) : userFiles.open(location, onRenewed),
+      withinOpenLimit(async () =>
+        own ? openOwnFile(own.id) : userFiles.open(location, onRenewed),
+      ),
     );
   },
 

@@ -148,7 +148,7 @@ export const androidModule = (system: System): AndroidModule => {
     },
     async openFile(uri) {
       const file = contentFile(system, uri);
-      system.openHandles++;
+      system.open(file);
       return {
         descriptor: descriptors.push(file) - 1,
         size: system.pipes.has(uri) ? -1 : file.bytes.length,

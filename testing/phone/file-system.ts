@@ -23,7 +23,7 @@ export const fakeFileSystem = (system: System) => {
     private isOpen = true;
 
     constructor(private file: StoredFile) {
-      system.openHandles++;
+      system.open(file);
     }
 
     get size() {
@@ -39,6 +39,7 @@ export const fakeFileSystem = (system: System) => {
     readBytes(length: number) {
       const bytes = system.read(this.file, this.position, length);
       this.position += bytes.length;
+      if (system.os === 'ios') system.uncounted.add(bytes.buffer);
       return bytes;
     }
 

@@ -1,6 +1,18 @@
 // The state of a pretend phone. The fakes beside this file stand in for native
 // code only: the libraries' own JavaScript runs for real.
 
+import { readFileSync } from 'node:fs';
+
+/** What the Swift module raises the limit on open files to. */
+const RAISED_LIMIT = Number(
+  /mostOpenFiles: rlim_t = (\d+)[^]*setrlimit\(RLIMIT_NOFILE/.exec(
+    readFileSync(
+      'modules/fieldstack-device/ios/FieldStackDeviceModule.swift',
+      'utf8',
+    ),
+  )?.[1] ?? 256,
+);
+
 export const USER_ROOT = '/var/mobile/Files/';
 
 export interface StoredFile {
@@ -30,6 +42,10 @@ export class System {
   readonly saves: SaveAnswer[] = [];
   readonly shared: string[] = [];
   openHandles = 0;
+  /** How often each file has been opened. */
+  readonly opens = new Map<StoredFile, number>();
+  /** iOS: what reads have returned, which Hermes does not count towards a collection. */
+  readonly uncounted = new WeakSet<ArrayBufferLike>();
 
   /** iOS: the paths being accessed, once for each start. */
   scopes: string[] = [];
@@ -71,6 +87,20 @@ export class System {
     if (this.disk.has(to)) throw new Error('Destination already exists');
     this.disk.set(to, this.disk.get(from)!);
     this.disk.delete(from);
+  }
+
+  /** The app's other parts hold some too. */
+  get mostOpen() {
+    const onIos = this.hasModule ? RAISED_LIMIT : 256;
+    const onAndroid = this.apiLevel >= 28 ? 32768 : 1024;
+    return (this.os === 'ios' ? onIos : onAndroid) - 100;
+  }
+
+  open(file: StoredFile) {
+    if (this.openHandles >= this.mostOpen)
+      throw new Error('EMFILE (Too many open files)');
+    this.openHandles++;
+    this.opens.set(file, (this.opens.get(file) ?? 0) + 1);
   }
 
   read(file: StoredFile, offset: number, length: number) {

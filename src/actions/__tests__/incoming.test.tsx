@@ -3,6 +3,7 @@ import { files } from '@testing/memory-files';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
 
 import { fileRecords } from '@/stores/files.store';
 
@@ -27,6 +28,21 @@ test('a file that starts the app waits for the records, then opens in the Viewer
   expect(navigate.mock.calls).toEqual([[`/viewer/${fileRecords.all()[0].id}`]]);
   expect(files.ownFiles()).toEqual([]);
 });
+
+(Platform.OS === 'android' ? test : test.skip)(
+  'a file that starts the app opens even if the router has stopped waiting for it',
+  async () => {
+    const navigate = jest.spyOn(router, 'navigate').mockImplementation();
+    const link = files.handOver(files.put('M42.fits', bytes));
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(link);
+    // The router falls back on the app's own root.
+    follow('/', true);
+    await renderApp();
+
+    await screen.findByText('M42.fits');
+    expect(navigate).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('several files bring up the Library, with the reason for each refusal', async () => {
   await renderApp('/settings');

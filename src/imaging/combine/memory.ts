@@ -2,8 +2,8 @@ import { bytesPerSample } from '@/fits/samples';
 import type { Bitpix, FrameShape } from '@/fits/shape';
 import { readAheadBytes } from '@/imaging/basics/read-ahead';
 import { lanesFor } from '@/imaging/pool/lanes';
+import { crossingBytes, runtimeBytes } from '@/imaging/pool/memory';
 
-import { DIALECT } from './kernels/samples';
 import { READS_AT_ONCE } from './load-strip';
 import type { CombineMethod } from './method';
 import { SAMPLES_PER_STEP } from './strip';
@@ -37,11 +37,6 @@ export interface Strips {
 
 const WORST_LAYOUT: Layout = { spread: Infinity, calibratesApart: true };
 const BUDGET_BYTES = 140e6;
-/** Each thread's own heap, and the buffers that it is done with but has yet to collect. */
-const RUNTIME_BYTES = {
-  jit: { main: 104e6, worker: 40e6 },
-  interpreter: { main: 32e6, worker: 24e6 },
-}[DIALECT];
 const TABLE_BYTES = 8 * 65536;
 
 // Small strips stay in the processor's cache and end soon after a cancel; too few rows cost a read each.
@@ -69,9 +64,9 @@ const heldBytes = (
     Math.min(frames, READS_AT_ONCE) * frameSamples * bytesPerSample(bitpix) +
     (layout.calibratesApart ? 4 * frames * frameSamples : 0) +
     (debayer ? 4 * SAMPLES_PER_STEP : 0);
-  // A worklet runtime copies what crosses into it, or out of it, twice. A browser moves it, but is read ahead.
+  // A phone copies what crosses to a worker. A browser moves it, but is read ahead.
   const forPlatform = Math.max(
-    lanes > 1 ? 2 * lanes * (sent + returned) : 0,
+    lanes > 1 ? lanes * crossingBytes(sent, returned) : 0,
     threads > 1 ? readAheadBytes(frames + masters) : 0,
   );
   const keptCorrections =
@@ -112,8 +107,7 @@ export const planStrips = (load: CombineLoad, layout: Layout): Strips => {
 
 /** The most that `combineFrames` holds at once, however the frames turn out to be shifted. */
 export const estimateCombineBytes = (load: CombineLoad): number =>
-  RUNTIME_BYTES.main +
-  (load.threads > 1 ? load.threads * RUNTIME_BYTES.worker : 0) +
+  runtimeBytes(load.threads) +
   Math.max(
     Math.min(BUDGET_BYTES, heldBytes(load, WORST_LAYOUT, wantedStrips(load))),
     heldBytes(load, WORST_LAYOUT, { rows: 1, lanes: 1 }),

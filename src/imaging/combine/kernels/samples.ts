@@ -1,5 +1,6 @@
 import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, LARGEST_SAMPLE } from '@/fits/samples';
+import { ON_HERMES } from '@/imaging/pool/memory';
 
 /**
  * A JIT is fastest without branches and on one buffer. An interpreter pays for
@@ -7,8 +8,7 @@ import { bytesPerSample, LARGEST_SAMPLE } from '@/fits/samples';
  */
 export type Dialect = 'jit' | 'interpreter';
 
-export const DIALECT: Dialect =
-  'HermesInternal' in globalThis ? 'interpreter' : 'jit';
+export const DIALECT: Dialect = ON_HERMES ? 'interpreter' : 'jit';
 
 /** sample = (stored − offset) × gain × scale + level, less the terms that a job has no use for. */
 export interface SampleSpec {

@@ -20,7 +20,8 @@ export const openReadOnly = (file: File): NativeFile => {
     size: handle.size ?? -1,
     readUpTo(offset, length) {
       handle.offset = offset;
-      return handle.readBytes(length);
+      // iOS gives memory that Hermes does not count, so holding it never brings on a collection. A copy does.
+      return new Uint8Array(handle.readBytes(length));
     },
     close: () => handle.close(),
   };
