@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
+import { transformOf } from '@/imaging/basics/placement';
 import { createJob } from '@/imaging/job';
 import { createSensor, expose } from '@/imaging/simulation/sensor';
 import { createSky, renderSky } from '@/imaging/simulation/sky';
@@ -32,6 +33,16 @@ export const createNight = (sensorOptions = {}, skyOptions = {}) => {
     counts,
     shoot: (dx = 0, dy = 0, edit?) =>
       memoryFits(sensor, counts(dx, dy, edit), { name: `light${shots}.fits` }),
+    /** A light whose stars have this placement. */
+    shootTurned(placement) {
+      const { cos, sin, x0, y0 } = transformOf(placement, sensor);
+      const stars = sky.stars.map(({ x, y, ...star }) => ({
+        ...star,
+        x: cos * x - sin * y + x0,
+        y: sin * x + cos * y + y0,
+      }));
+      return this.shoot(0, 0, () => renderSky(sensor, { ...sky, stars }));
+    },
     /** Masters with no noise of their own. */
     dark: () =>
       memoryFits(
@@ -47,7 +58,7 @@ export const createNight = (sensorOptions = {}, skyOptions = {}) => {
 export const stackRequest = (lights, options = {}) => ({
   lights,
   masters: {},
-  alignment: 'translation',
+  alignment: 'rotation',
   method: 'sigma',
   kappa: 2.5,
   ...options,

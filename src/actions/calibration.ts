@@ -11,7 +11,6 @@ import type {
   LightsPlan,
 } from '@/imaging/calibration/plan-lights';
 import { summarisePlan } from '@/imaging/calibration/plan-lights';
-import { measureFrame } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { measureSkyFlatness } from '@/imaging/measure/flatness';
@@ -88,8 +87,7 @@ export const fitLights = async (
   for (const light of lights.filter((light) => !fits.has(fitKeyOf(light)))) {
     try {
       const frame = await inspectFrame(frameFileOf(light));
-      const measured = await measureFrame(frame, job);
-      const conformed = conformLight(measured, plan.darkPlan.reference);
+      const conformed = await conformLight(frame, plan.darkPlan.reference, job);
       fits.set(fitKeyOf(light), await fitDark(plan, conformed, job));
     } catch (error) {
       // A light that cannot be read says so in its row, or when it is stacked.

@@ -10,6 +10,7 @@ import {
 import { medianOf } from '@/imaging/preview/distribution';
 import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
 import { scaleOf } from '@/imaging/preview/stretch';
+import { measureLight } from '@/imaging/stars/measure-light';
 
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
@@ -23,12 +24,14 @@ const describe = async (frame: OpenFrame): Promise<object> => {
     measureForStretch(channels, scaleOf(range)),
     AUTO_TARGET.initial,
   );
+  const { count, hfr, elongation } = await measureLight(frame, job);
   return {
     ...frame.info,
     ...range,
     medians: channels.map(medianOf),
     clipping,
     auto,
+    stars: { count, hfr, elongation },
     headerCards: frame.cards.map(({ kind, ...card }) => card),
   };
 };

@@ -47,7 +47,7 @@ export const stack: Command = async (args) => {
       withThreads(values.threads, (job) => stackLights(request, sink, job)),
   );
   print({
-    frames: frames.map(({ file, dx, dy }) => ({ file, dx, dy })),
+    frames: frames.map(({ index, ...frame }) => frame),
     skipped: skipped.map(({ file, reason }) => ({
       file,
       reason: inEnglish(reason),

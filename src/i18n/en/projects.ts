@@ -43,6 +43,7 @@ export const projects = {
     label: 'Alignment',
     none: 'None',
     translation: 'Translation',
+    rotation: 'Rotation',
     unaligned: 'No alignment',
   },
   output: 'Output: 32-bit float',

@@ -15,26 +15,45 @@ export const stacking = {
   starsLost: 'Cloud: {{stars}} stars, where the night has {{usual}}',
   starsDimmed:
     'Cloud: a quarter of its stars show {{percent}}% of their usual light, or less',
+  skipped: {
+    size: 'Another size',
+    colour: 'Another colour format',
+    processed: 'Already processed',
+    raw: 'Raw among processed lights',
+    notALight: 'Not a light',
+    blank: 'Blank',
+    copy: 'Copy of another light',
+    turned: 'Turned: needs Rotation',
+    unmatched: 'Could not be aligned',
+  },
   needTwo: 'Include at least 2 lights',
   noTwoAlike: 'No 2 included lights match. {{reason}}',
   otherSize: 'Size mismatch: {{size}}, the reference is {{wanted}}',
   otherPattern: 'Colour mismatch: {{pattern}}, the reference is {{wanted}}',
   unstatedMosaic:
     'These lights seem to come from a colour camera, but state no Bayer pattern, so they stack as mono. Open the first light and set its pattern',
+  xTrans:
+    'X-Trans mosaics cannot be stacked here. Convert the lights to RGB first',
+  aStack: 'It is a finished stack, among single lights',
+  notAStack: 'It is a single light, among finished stacks',
+  calibrated: 'It is already calibrated, and the other lights are raw',
+  notCalibrated: 'It is raw, and the other lights are already calibrated',
+  copy: 'It is a copy of {{name}}',
+  turned:
+    'Turned by {{degrees}}° or refocused, which moves its corners {{pixels}} px. Set alignment to Rotation',
   notALight: 'Its header says it is a {{type}}, not a light',
   blank: 'All of its pixels are missing',
   oneLeft: 'Fewer than 2 lights can be used. {{name}}: {{reason}}',
   fewStars:
     'Too few stars to align ({{found}} found, {{least}} needed): cloud, dew or trailed stars',
   sparseMatch:
-    'Too few of its {{found}} stars match the reference: faint, rotated, flipped or another target',
-  noMatch:
-    'Its stars do not match the reference: rotated, flipped or another target',
+    'Too few of its {{found}} stars match the reference: faint, mirrored or another target',
+  noMatch: 'Its stars do not match the reference: mirrored or another target',
   poorFrame: 'Too few stars to align: it shows hardly any of the reference’s',
   poorReference:
-    'The first light has too few stars: it shows hardly any of this one’s',
+    'The reference has too few stars: it shows hardly any of this one’s',
   starlessReference:
-    'The first light, {{name}}, has too few stars to align on ({{found}} found, {{least}} needed; trailed ones do not count). Untick it, or set alignment to none',
+    'The reference, {{name}}, has too few stars to align on ({{found}} found, {{least}} needed). Untick it, or set alignment to none',
   noneAligned:
-    'No other light could be aligned to the first, {{reference}}; untick it if it is the odd one out. {{name}}: {{reason}}',
+    'No other light could be aligned to {{reference}}. {{name}}: {{reason}}',
 };

@@ -38,6 +38,7 @@ export const projects: typeof english = {
     label: '对齐',
     none: '无',
     translation: '平移',
+    rotation: '旋转',
     unaligned: '不对齐',
   },
   output: '输出：32 位浮点',

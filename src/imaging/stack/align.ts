@@ -1,60 +1,166 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
+import type { Placement } from '@/imaging/basics/placement';
+import { UNMOVED } from '@/imaging/basics/placement';
+import { storedOppositeWays } from '@/imaging/basics/row-order';
+import { rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
+import { FEWEST_STARS } from '@/imaging/stars/figures';
 import { findStars } from '@/imaging/stars/find-stars';
-import type { Offset } from '@/imaging/stars/match-stars';
-import { FEWEST_MATCHES, matchStars } from '@/imaging/stars/match-stars';
+import type { GuideStar, PackedGuides } from '@/imaging/stars/guide-stars';
+import { unpackGuides } from '@/imaging/stars/guide-stars';
+import type { StarMatch } from '@/imaging/stars/match-stars';
+import { matchStars } from '@/imaging/stars/match-stars';
+
+import type { Alignment } from './alignment';
+import type { SkippedLight } from './check';
+import { reportFrames } from './report-frames';
+
+export interface StarredLight {
+  index: number;
+  frame: Frame;
+  guides: PackedGuides;
+}
+
+export interface AlignedLight {
+  index: number;
+  frame: Frame;
+  placement: Placement;
+}
+
+export interface AlignedLights {
+  /** The reference comes first. */
+  aligned: AlignedLight[];
+  skipped: SkippedLight[];
+}
 
 const FAR_MORE = 4;
-
-/** Whole pixels, or why no shift will do. */
-type Placement = Offset | { reason: Phrase };
+const MOST_REFERENCES_TRIED = 3;
+/** How far Translation may leave a corner star from its place, in pixels. */
+const MOST_SMEAR = 2;
 
 const explainMiss = (found: number, guides: number): Phrase => {
-  if (found < FEWEST_MATCHES)
-    return {
-      key: 'stacking.fewStars',
-      values: { found, least: FEWEST_MATCHES },
-    };
+  if (found < FEWEST_STARS)
+    return { key: 'stacking.fewStars', values: { found, least: FEWEST_STARS } };
   // Under cloud, cosmic rays alone can pass for a few stars.
   if (found > FAR_MORE * guides) return { key: 'stacking.poorReference' };
   if (guides > FAR_MORE * found) return { key: 'stacking.poorFrame' };
   // Of so few stars, two good frames may well show different ones.
-  return Math.min(found, guides) < FAR_MORE * FEWEST_MATCHES
+  return Math.min(found, guides) < FAR_MORE * FEWEST_STARS
     ? { key: 'stacking.sparseMatch', values: { found } }
     : { key: 'stacking.noMatch' };
 };
 
-/** Finds the reference's stars, and gives what places other frames against them. */
-export const createAligner = async (
+const matchLight = (
   reference: Frame,
+  guides: GuideStar[],
+  { info }: Frame,
+  stars: GuideStar[],
+): StarMatch | null =>
+  matchStars(
+    guides,
+    storedOppositeWays(info, reference.info)
+      ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
+      : stars,
+    info,
+  );
+
+type Matches = Map<StarredLight, StarMatch>;
+
+const matchAll = async (
+  reference: StarredLight,
+  lights: StarredLight[],
   job: Job,
-): Promise<(frame: Frame) => Promise<Placement>> => {
-  let guides = await findStars(reference, 'quick', job);
-  if (guides.length < 100) guides = await findStars(reference, 'thorough', job);
-  if (guides.length < FEWEST_MATCHES) {
-    throw new Fault('too-few-frames', {
-      key: 'stacking.starlessReference',
-      values: {
-        name: reference.file.name,
-        found: guides.length,
-        least: FEWEST_MATCHES,
-      },
-    });
+): Promise<Matches> => {
+  const guides = unpackGuides(reference.guides);
+  const matches: Matches = new Map([
+    [reference, { placement: UNMOVED, turn: 0 }],
+  ]);
+  for (const light of lights) {
+    await job.checkpoint();
+    if (light === reference) continue;
+    const stars = unpackGuides(light.guides);
+    const match = matchLight(reference.frame, guides, light.frame, stars);
+    if (match) matches.set(light, match);
   }
-  return async (frame) => {
-    let found = 0;
-    for (const search of ['glance', 'quick', 'thorough'] as const) {
-      const stars = await findStars(frame, search, job);
-      const offset = matchStars(guides, stars, frame.info);
-      if (offset)
-        return {
-          dx: Math.round(offset.dx) || 0,
-          dy: Math.round(offset.dy) || 0,
-        };
-      found = stars.length;
+  return matches;
+};
+
+/** The first light's field, unless more lights show another. Its reference comes first. */
+const matchLargestField = async (
+  lights: StarredLight[],
+  job: Job,
+): Promise<Matches> => {
+  let largest: Matches = new Map();
+  let rest = lights;
+  for (
+    let tried = 0;
+    tried < MOST_REFERENCES_TRIED && rest.length > largest.size;
+    tried++
+  ) {
+    const matches = await matchAll(rest[0]!, lights, job);
+    if (matches.size > largest.size) largest = matches;
+    rest = rest.filter((light) => !matches.has(light));
+  }
+  return largest;
+};
+
+const place = (
+  { placement, turn }: StarMatch,
+  alignment: Alignment,
+): Placement | Phrase => {
+  if (alignment === 'rotation' && turn > 0) return placement;
+  const { dx, dy, angle } = placement;
+  return turn < MOST_SMEAR
+    ? { ...UNMOVED, dx: Math.round(dx) || 0, dy: Math.round(dy) || 0 }
+    : {
+        key: 'stacking.turned',
+        values: { degrees: rounded(Math.abs(angle)), pixels: Math.round(turn) },
+      };
+};
+
+/** Places each light by the stars that measuring found. `lights` has the best reference first. */
+export const alignLights = async (
+  lights: StarredLight[],
+  alignment: Exclude<Alignment, 'none'>,
+  job: Job,
+): Promise<AlignedLights> => {
+  reportFrames(job, 'aligning', 0, lights.length);
+  const matches = await matchLargestField(lights, job);
+  const { frame: reference } = matches.keys().next().value!;
+
+  let guides: GuideStar[] | undefined;
+  const searchAgain = async (frame: Frame): Promise<StarMatch | Phrase> => {
+    guides ??= await findStars(reference, 'thorough', job);
+    if (guides.length < FEWEST_STARS) {
+      throw new Fault('too-few-frames', {
+        key: 'stacking.starlessReference',
+        values: {
+          name: reference.file.name,
+          found: guides.length,
+          least: FEWEST_STARS,
+        },
+      });
     }
-    return { reason: explainMiss(found, guides.length) };
+    const stars = await findStars(frame, 'thorough', job);
+    return (
+      matchLight(reference, guides, frame, stars) ??
+      explainMiss(stars.length, guides.length)
+    );
   };
+
+  const aligned: AlignedLight[] = [];
+  const skipped: SkippedLight[] = [];
+  for (const light of lights) {
+    const { index, frame } = light;
+    const match = matches.get(light) ?? (await searchAgain(frame));
+    const placement = 'key' in match ? match : place(match, alignment);
+    if ('key' in placement) skipped.push({ index, reason: placement });
+    else if (frame === reference) aligned.unshift({ index, frame, placement });
+    else aligned.push({ index, frame, placement });
+    const done = aligned.length + skipped.length;
+    reportFrames(job, 'aligning', done, lights.length);
+  }
+  return { aligned, skipped };
 };

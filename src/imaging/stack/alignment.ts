@@ -1,7 +1,7 @@
-export const ALIGNMENTS = ['none', 'translation'] as const;
+export const ALIGNMENTS = ['none', 'translation', 'rotation'] as const;
 export type Alignment = (typeof ALIGNMENTS)[number];
 
 export const STACK_DEFAULTS = {
-  alignment: 'translation',
+  alignment: 'rotation',
   method: 'sigma',
 } as const;

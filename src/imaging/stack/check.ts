@@ -1,21 +1,25 @@
-import type { BayerPattern } from '@/fits/bayer';
-import { shiftPattern } from '@/fits/bayer';
 import { Fault } from '@/fits/fault';
-import type { FrameFile } from '@/fits/file';
 import type { FrameInfo } from '@/fits/frame-info';
-import { withPatternByHand } from '@/fits/frame-info';
 import { findFrameLimitFault } from '@/fits/limits';
-import { sameSize } from '@/fits/shape';
 import type { Phrase } from '@/i18n/phrase';
-import { storedOppositeWays } from '@/imaging/basics/row-order';
-import { sizeText } from '@/imaging/basics/wording';
 import type { Masters } from '@/imaging/calibration/masters';
 import { findMasterFault } from '@/imaging/calibration/masters';
+import type { LightFigures } from '@/imaging/stars/figures';
+import { FEWEST_STARS } from '@/imaging/stars/figures';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
+
+import { findMisfits } from './misfit';
+import type { LightHeader } from './mosaics';
+import { withMosaics } from './mosaics';
 
 export const FEWEST_LIGHTS = 2;
 
-interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
-  info: FrameInfo;
+export interface CheckedLight extends LightHeader {
+  name?: string;
+  figures?: LightFigures | null;
+  verdict?: LightVerdict | null;
+  /** The user's tick, which outranks a bad verdict. */
+  kept?: boolean;
 }
 
 export interface SkippedLight {
@@ -38,75 +42,89 @@ export const findCountFault = (count: number): Fault | null =>
     ? new Fault('too-few-frames', { key: 'stacking.needTwo' })
     : findFrameLimitFault(count);
 
-const patternBeside = (
-  light: LightHeader,
-  reference: FrameInfo,
-): BayerPattern | null => {
-  const info = withPatternByHand(light.info, light.patternByHand);
-  return info.bayerPattern && storedOppositeWays(info, reference)
-    ? shiftPattern(info.bayerPattern, 0, info.height - 1)
-    : info.bayerPattern;
+const isBad = ({ verdict }: CheckedLight): boolean =>
+  Boolean(verdict) && verdict!.kind !== 'good';
+
+const findFlaw = (light: CheckedLight): Phrase | null => {
+  if (light.figures?.sky === null) return { key: 'stacking.blank' };
+  return isBad(light) && !light.kept ? light.verdict!.reason : null;
 };
 
-const colourName = (pattern: BayerPattern | null): string | Phrase =>
-  pattern ?? { key: 'stacking.mono' };
+const stemOf = ({ name = '' }: CheckedLight): string =>
+  name.replace(/^.*\/|\.[^.]*$/g, '');
 
-const findMisfit = (
-  light: LightHeader,
-  { info: reference, patternByHand }: LightHeader,
-): Phrase | null => {
-  const { info } = light;
-  if (!sameSize(info, reference)) {
-    return {
-      key: 'stacking.otherSize',
-      values: { size: sizeText(info), wanted: sizeText(reference) },
-    };
-  }
-  const pattern = patternBeside(light, reference);
-  if (patternByHand || pattern === reference.bayerPattern) return null;
-  // Some programs leave the pattern out; a mono camera has another name.
-  const otherCamera =
-    info.camera && reference.camera && info.camera !== reference.camera;
-  if (!pattern && !otherCamera) return null;
-  return {
-    key: 'stacking.otherPattern',
-    values: {
-      pattern: colourName(pattern),
-      wanted: colourName(reference.bayerPattern),
-    },
-  };
+const isNamedAfter = (copy: CheckedLight, original: CheckedLight): boolean =>
+  stemOf(copy) !== stemOf(original) && stemOf(copy).includes(stemOf(original));
+
+/** Gives each copy its reason. The original comes first, unless it is "a" after "a copy". */
+const markCopies = (
+  lights: readonly CheckedLight[],
+  reasons: (Phrase | null)[],
+): void => {
+  const prints = lights.map(({ figures }, n) =>
+    reasons[n] ? null : figures?.fingerprint,
+  );
+  const originals = new Map<string, number>();
+  prints.forEach((print, index) => {
+    if (!print) return;
+    const earlier = lights[originals.get(print) ?? -1];
+    if (!earlier || isNamedAfter(earlier, lights[index]!))
+      originals.set(print, index);
+  });
+  prints.forEach((print, index) => {
+    const original = print ? originals.get(print)! : index;
+    if (original === index) return;
+    const { name = '' } = lights[original]!;
+    reasons[index] = { key: 'stacking.copy', values: { name } };
+  });
 };
 
-/** The Start rules, from the headers of the included lights and the masters. */
+/** Lower for a better reference. An unjudged light will do, unless it is starless or no light by its header. */
+const unfitnessOf = (light: CheckedLight): number => {
+  const { info, figures, verdict } = light;
+  if (verdict && !isBad(light)) return 0;
+  if (figures && figures.count < FEWEST_STARS) return 3;
+  if ((info.imageType ?? 'light') !== 'light') return 2;
+  return isBad(light) ? 1 : 0;
+};
+
+/** The Start rules: which of the included lights are stacked, and which leads them. */
 export const checkStack = (
-  lights: readonly LightHeader[],
+  lights: readonly CheckedLight[],
   masters: Masters<{ info: FrameInfo }>,
 ): StackCheck => {
   const countFault = findCountFault(lights.length);
   if (countFault)
     return { blocker: countFault, reference: 0, usable: [], skipped: [] };
 
-  // A first light that no other fits would leave nothing to stack.
-  const partnered = lights.findIndex((candidate, at) =>
-    lights.some(
-      (light, index) => index !== at && !findMisfit(light, candidate),
-    ),
+  const infos = withMosaics(lights).map(({ info }) => info);
+  const misfits = findMisfits(infos);
+  const reasons = misfits.map((misfit, n) => misfit ?? findFlaw(lights[n]!));
+  markCopies(lights, reasons);
+  const skipped = reasons.flatMap((reason, index) =>
+    reason ? [{ index, reason }] : [],
   );
-  const reference = Math.max(0, partnered);
-  const usable = [reference];
-  const skipped: SkippedLight[] = [];
-  lights.forEach((light, index) => {
-    if (index === reference) return;
-    const reason = findMisfit(light, lights[reference]!);
-    if (reason) skipped.push({ index, reason });
-    else usable.push(index);
-  });
-  const blocker =
-    partnered < 0
-      ? new Fault('too-few-frames', {
-          key: 'stacking.noTwoAlike',
-          values: { reason: skipped[0]!.reason },
-        })
-      : findMasterFault(lights[reference]!.info, masters);
-  return { blocker, reference, usable, skipped };
+  const fitting = reasons.flatMap((reason, index) => (reason ? [] : [index]));
+  const reference = fitting.reduce(
+    (best, index) =>
+      unfitnessOf(lights[index]!) < unfitnessOf(lights[best]!) ? index : best,
+    fitting[0] ?? 0,
+  );
+  const usable = fitting.sort(
+    (a, b) => Number(b === reference) - Number(a === reference) || a - b,
+  );
+
+  const findBlocker = (): Fault | null => {
+    if (usable.length >= FEWEST_LIGHTS)
+      return findMasterFault(infos[reference]!, masters);
+    const { index, reason } =
+      skipped.find((light) => !misfits[light.index]) ?? skipped[0]!;
+    if (reason.key === 'stacking.xTrans')
+      return new Fault('unsupported', reason);
+    return new Fault('too-few-frames', {
+      key: misfits[index] ? 'stacking.noTwoAlike' : 'stacking.oneLeft',
+      values: { name: lights[index]!.name ?? '', reason },
+    });
+  };
+  return { blocker: findBlocker(), reference, usable, skipped };
 };

@@ -1,7 +1,8 @@
 import type { Frame } from '@/fits/frame';
 import { inRowOrderOf } from '@/imaging/basics/row-order';
 import type { MeasuredFrame } from '@/imaging/calibration/units';
-import { scaleBetween } from '@/imaging/calibration/units';
+import { measureFrame, scaleBetween } from '@/imaging/calibration/units';
+import type { Job } from '@/imaging/job';
 
 const BYTE_TO_WORD = 65535 / 255;
 
@@ -19,22 +20,26 @@ const scaleToReference = (
   return inBytes ? BYTE_TO_WORD : 1 / BYTE_TO_WORD;
 };
 
-/** A light that reads as the reference does: the same way up, in its units, with its mosaic. */
-export const conformLight = (
-  light: MeasuredFrame,
+/** A light that reads as the reference does: the same way up and in its units. */
+export const conformLight = async (
+  light: Frame,
   reference: MeasuredFrame,
-): Frame => {
-  const frame = inRowOrderOf(light.frame, reference.frame.info);
+  job: Job,
+): Promise<Frame> => {
+  const wanted = reference.frame.info;
+  const frame = inRowOrderOf(light, wanted);
   const { info, encoding } = frame;
-  const { bayerPattern, colourFormat, rowOrder } = reference.frame.info;
-  const scale = scaleToReference(light, reference);
+  const sameUnits = info.bitpix === 16 && wanted.bitpix === 16;
+  const scale = sameUnits
+    ? 1
+    : scaleToReference(await measureFrame(light, job), reference);
   const units = {
     bzero: scale * encoding.bzero,
     bscale: scale * encoding.bscale,
   };
   return {
     ...frame,
-    info: { ...info, ...units, bayerPattern, colourFormat, rowOrder },
+    info: { ...info, ...units, rowOrder: wanted.rowOrder },
     encoding: { ...encoding, ...units },
   };
 };

@@ -5,8 +5,10 @@ import { inspectFrame } from '@/fits/frame';
 import { debayerTile } from '@/imaging/basics/debayer';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
-import { createAligner } from '@/imaging/stack/align';
+import { alignLights } from '@/imaging/stack/align';
 import { findStars } from '@/imaging/stars/find-stars';
+import { packGuides } from '@/imaging/stars/guide-stars';
+import { measureLightWithStars } from '@/imaging/stars/measure-light';
 
 const SEEDS = Array.from(
   { length: Number(process.env.FIELDSTACK_SEEDS ?? 1) },
@@ -26,14 +28,24 @@ const nightOf = (seed, sensor = {}, sky = {}) =>
     { seed: 50 + seed, ...sky },
   );
 
-const place = async (reference, others) => {
-  const align = await createAligner(await inspectFrame(reference), createJob());
+/** Each of `others` alone against the reference: its shift, its turn too if it has one, or why it is skipped. */
+const place = async (reference, others, alignment = 'rotation') => {
+  const starred = async (file, index) => {
+    const frame = await inspectFrame(file);
+    const { stars } = await measureLightWithStars(frame, createJob());
+    return { index, frame, guides: packGuides(stars) };
+  };
+  const first = await starred(reference, 0);
   const placements = [];
   for (const other of others) {
-    const placement = await align(await inspectFrame(other));
-    placements.push(
-      placement.reason ? say(placement.reason) : [placement.dx, placement.dy],
+    const { aligned, skipped } = await alignLights(
+      [first, await starred(other, 1)],
+      alignment,
+      createJob(),
     );
+    const { dx, dy, angle, scale } = aligned[1]?.placement ?? {};
+    if (skipped[0]) placements.push(say(skipped[0].reason));
+    else placements.push(angle ? [dx, dy, angle, scale] : [dx, dy]);
   }
   return placements;
 };
@@ -162,13 +174,11 @@ test('hot pixels that debayering has spread do not capture RGB lights', async ()
 });
 
 test.each([14, 80, 2500])(
-  'among %d stars, no shift is found for a flipped, rotated or foreign frame',
+  'among %d stars, no place is found for a mirrored or foreign frame',
   async (stars) => {
     for (const seed of SEEDS) {
       const night = nightOf(seed, {}, { stars, brightest: 50000 });
-      const reference = night.shoot();
       const others = [
-        memoryFits(night.sensor, night.counts().reverse()),
         memoryFits(night.sensor, turnOver(night.counts(), WIDTH)),
         nightOf(
           seed,
@@ -176,24 +186,76 @@ test.each([14, 80, 2500])(
           { stars, brightest: 50000, seed: 900 + seed },
         ).shoot(),
       ];
-      for (const star of night.sky.stars) {
-        const [x, y] = [star.x - WIDTH / 2, star.y - HEIGHT / 2];
-        star.x -= 0.05 * y;
-        star.y += 0.05 * x;
-      }
-      expect(await place(reference, [...others, night.shoot()])).toEqual(
-        Array(4).fill(
-          expect.stringContaining('rotated, flipped or another target'),
-        ),
+      expect(await place(night.shoot(), others)).toEqual(
+        Array(2).fill(expect.stringContaining('mirrored or another target')),
       );
     }
   },
 );
 
-test('clumps of hot pixels vouch for no flipped or overcast frame', async () => {
+const TURNS = [
+  [3.3, -2.1, 0.25, 1],
+  [-20, 11.5, -33, 1.004],
+  [0, 0, 90, 1],
+  [40.2, 7, 179.7, 0.99],
+];
+
+describe.each([null, 'GRBG'])('with mosaic %s', (pattern) => {
+  test.each([
+    'ordinary',
+    'sparse',
+    'crowded',
+    'mostly clipped',
+    'undersampled',
+    'defocused',
+    'hot-clump-ridden',
+  ])('a field that is %s is placed at any angle', async (name) => {
+    const { sensor, sky, prepare } = FIELDS[name];
+    for (const seed of SEEDS) {
+      const night = nightOf(seed, { ...sensor, pattern }, sky);
+      prepare?.(night);
+      const shots = TURNS.map(([dx, dy, angle, scale]) =>
+        night.shootTurned({ dx, dy, angle, scale }),
+      );
+      const placements = await place(night.shoot(), shots);
+      // Half a pixel at the centre, and as much at the corners.
+      const within = [0.5, 0.5, 0.1, 0.0017];
+      expect([
+        seed,
+        placements.map((found, n) =>
+          TURNS[n].every((truth, k) => Math.abs(found[k] - truth) < within[k])
+            ? TURNS[n]
+            : found,
+        ),
+      ]).toEqual([seed, TURNS]);
+    }
+  });
+});
+
+test('Translation shifts a light that has hardly turned, and skips one whose central cluster would match', async () => {
+  const night = nightOf(1, {}, { stars: 120, brightest: 4000 });
+  const { normal } = createRandom(3);
+  for (let n = 0; n < 60; n++) {
+    const [x, y] = [WIDTH / 2 + 35 * normal(), HEIGHT / 2 + 35 * normal()];
+    night.sky.stars.push({ x, y, sigma: 1.5, peak: [0, 30000, 0] });
+  }
+  // The corners are 300 px out, so these move them 1.6 and 2.6 px.
+  const shots = [0.3, 0.5].map((angle) =>
+    night.shootTurned({ dx: 4, dy: -3, angle, scale: 1 }),
+  );
+  expect(await place(night.shoot(), shots, 'translation')).toEqual([
+    [4, -3],
+    expect.stringMatching(/^Turned by 0\.(49|5).* 3 px.*Rotation$/),
+  ]);
+});
+
+test('clumps of hot pixels vouch for no mirrored or overcast frame', async () => {
   const night = nightOf(1, {}, { brightest: 4000 });
   hotClumps(night);
-  const others = [(light) => light.reverse(), (light) => light.fill(1000)];
+  const others = [
+    (light) => turnOver(light, WIDTH),
+    (light) => light.fill(1000),
+  ];
   expect(
     await place(
       night.shoot(),
@@ -231,8 +293,8 @@ describe.each([
     ]);
   });
 
-  test('do not stand in for missing stars', async () => {
-    const night = clumpedNight({ stars: 3 });
+  test.each([3, 4])('do not outvote %d stars', async (stars) => {
+    const night = clumpedNight({ stars });
     const outcome = await place(night.shoot(), [night.shoot(9, -14)]).catch(
       ({ phrase }) => [say(phrase)],
     );

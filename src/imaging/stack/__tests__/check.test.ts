@@ -32,10 +32,11 @@ test('Start needs two lights of one size', () => {
   );
 });
 
-test('the first light is the reference, even where another size is commoner', () => {
-  expect(
-    check([30, 40, 40, 40, 30].map((width) => light(width))).usable,
-  ).toEqual([0, 4]);
+test('the largest group is stacked, and the earliest of two as large', () => {
+  const usableOf = (widths) =>
+    check(widths.map((width) => light(width))).usable;
+  expect(usableOf([30, 40, 40, 40, 30])).toEqual([1, 2, 3]);
+  expect(usableOf([30, 40, 40, 30])).toEqual([0, 3]);
 });
 
 test('a first light that no other fits is skipped, and masters go by the next', () => {
@@ -49,7 +50,7 @@ test('a first light that no other fits is skipped, and masters go by the next', 
   );
 });
 
-test('another mosaic is skipped; an unstated one only from another camera', () => {
+test('any mosaic fits another, and so does an unstated one unless its camera differs', () => {
   expect(
     check([
       light(30, { ...RGGB, INSTRUME: 'MC', ROWORDER: 'TOP-DOWN' }),
@@ -59,11 +60,8 @@ test('another mosaic is skipped; an unstated one only from another camera', () =
       light(30, { ...RGGB, ROWORDER: 'BOTTOM-UP' }),
     ]),
   ).toEqual({
-    usable: [0, 2, 4],
-    skipped: [
-      [1, 'Colour mismatch: GRBG, the reference is RGGB'],
-      [3, 'Colour mismatch: mono, the reference is RGGB'],
-    ],
+    usable: [0, 1, 2, 4],
+    skipped: [[3, 'Colour mismatch: mono, the reference is RGGB']],
   });
 });
 

@@ -94,13 +94,13 @@ test.each([
   },
 );
 
-test('a starless first light is named as the cause', async () => {
+test('a starless first light does not lead, and with no stars at all it is named as the cause', async () => {
   const first = night.shoot(0, 0, overcast);
-  expect(await failure([first, night.shoot(), night.shoot()])).toEqual([
+  const { frames } = await stackInMemory([first, night.shoot(), night.shoot()]);
+  expect(frames.map(({ index }) => index)).toEqual([1, 2]);
+  expect(await failure([first, night.shoot(0, 0, overcast)])).toEqual([
     'too-few-frames',
-    expect.stringContaining(
-      `The first light, ${first.name}, has too few stars`,
-    ),
+    expect.stringContaining(`The reference, ${first.name}, has too few stars`),
   ]);
 });
 
@@ -187,8 +187,9 @@ test('progress goes forward through its stages, each to n of N', async () => {
   );
   expect([...last]).toEqual([
     ['reading', '3/3'],
-    ['calibrating', '3/3'],
+    ['measuring', '3/3'],
     ['aligning', '3/3'],
+    ['calibrating', '3/3'],
     ['combining', '3/3'],
   ]);
   const fractions = reports.map(({ fraction }) => fraction);

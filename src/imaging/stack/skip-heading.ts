@@ -1,0 +1,24 @@
+import type { LabelKey, Phrase } from '@/i18n/phrase';
+
+const HEADINGS: Partial<Record<LabelKey, LabelKey>> = {
+  'stacking.soft': 'stacking.verdict.soft',
+  'stacking.trailed': 'stacking.verdict.trailed',
+  'stacking.brightSky': 'stacking.verdict.brightSky',
+  'stacking.starsLost': 'stacking.verdict.cloud',
+  'stacking.starsDimmed': 'stacking.verdict.cloud',
+  'stacking.otherSize': 'stacking.skipped.size',
+  'stacking.otherPattern': 'stacking.skipped.colour',
+  'stacking.xTrans': 'stacking.skipped.colour',
+  'stacking.aStack': 'stacking.skipped.processed',
+  'stacking.calibrated': 'stacking.skipped.processed',
+  'stacking.notAStack': 'stacking.skipped.raw',
+  'stacking.notCalibrated': 'stacking.skipped.raw',
+  'stacking.notALight': 'stacking.skipped.notALight',
+  'stacking.blank': 'stacking.skipped.blank',
+  'stacking.copy': 'stacking.skipped.copy',
+  'stacking.turned': 'stacking.skipped.turned',
+};
+
+/** A few words that the lights skipped for one kind of reason share, whatever their figures. */
+export const skipHeading = ({ key }: Phrase): LabelKey =>
+  HEADINGS[key] ?? 'stacking.skipped.unmatched';

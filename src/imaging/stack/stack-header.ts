@@ -1,0 +1,42 @@
+import type { HeaderCard } from '@/fits/cards';
+import { findNumber, makeCard } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+
+import { isStack } from './misfit';
+
+// True of one light, or of the stack that it came from: totals, counts, ends and masters.
+const OUTDATED_KEY =
+  /^(LIVETIME|TOTALEXP|STACKCNT|NIMAGES|SNAPSHOT|NUMFRAME|LIGH_CNT|SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG)|CALIB(IAS|DRK|FLT|SCL|HOT))$/;
+
+/** The cards of a light that are read after its header has been summed up. */
+export const NEEDED_KEYS = ['OBJECT', 'LIVETIME', 'TOTALEXP'];
+
+const secondsIn = ({ info, cards }: Frame): number => {
+  const seconds = info.exposureSec ?? NaN;
+  return isStack(info)
+    ? (findNumber(cards, 'LIVETIME', 'TOTALEXP') ??
+        seconds * info.combinedCount!)
+    : seconds;
+};
+
+/** The seconds of light in a stack; null unless every light states its own. */
+export const totalExposure = (lights: readonly Frame[]): number | null => {
+  const total = lights.reduce((sum, light) => sum + secondsIn(light), 0);
+  return Number.isFinite(total) ? Number(total.toPrecision(9)) : null;
+};
+
+/** The reference's cards that stay true, the total exposure, and `added`. */
+export const stackCards = (
+  reference: Frame,
+  exposureSec: number | null,
+  added: readonly HeaderCard[],
+): HeaderCard[] =>
+  inheritCards(
+    withoutBayerCards(reference.cards).filter(
+      ({ key }) => !OUTDATED_KEY.test(key),
+    ),
+    exposureSec === null
+      ? added
+      : [...added, makeCard('LIVETIME', exposureSec, '[s] total exposure')],
+  );

@@ -1,0 +1,31 @@
+import type { Star } from './measure-star';
+
+/** What matching needs of a star. */
+export type GuideStar = Pick<Star, 'x' | 'y' | 'flux' | 'area' | 'skirt'>;
+
+/** A light's stars as they wait to be aligned: a tenth of the memory that objects take. */
+export type PackedGuides = Float32Array;
+
+const FIELDS = 5;
+
+export const packGuides = (stars: readonly GuideStar[]): PackedGuides => {
+  const packed = new Float32Array(FIELDS * stars.length);
+  stars.forEach(({ x, y, flux, area, skirt }, n) =>
+    packed.set([x, y, flux, area, skirt], FIELDS * n),
+  );
+  return packed;
+};
+
+export const unpackGuides = (packed: PackedGuides): GuideStar[] => {
+  const stars: GuideStar[] = [];
+  for (let at = 0; at < packed.length; at += FIELDS) {
+    stars.push({
+      x: packed[at]!,
+      y: packed[at + 1]!,
+      flux: packed[at + 2]!,
+      area: packed[at + 3]!,
+      skirt: packed[at + 4]!,
+    });
+  }
+  return stars;
+};
