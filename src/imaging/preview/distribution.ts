@@ -8,7 +8,7 @@ import { inSteps } from './steps';
 export interface Distribution {
   /** Physical values that occur, rising. */
   levels: number[];
-  /** RowWords below each level, and last the number of all. */
+  /** Samples below each level, and last the number of all. */
   below: number[];
 }
 

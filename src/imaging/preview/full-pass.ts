@@ -1,12 +1,19 @@
-import type { OpenFrame } from '@/fits/frame';
+import type { OpenFrame, RowRange } from '@/fits/frame';
 import { readStoredRows } from '@/fits/frame';
+import { wordTable } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
+import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
-import type { RowWords } from './lookup';
-import { wordReader } from './lookup';
-import type { Picture, Range } from './picture';
-import { closeRange, layoutOf, openRange } from './picture';
-import { STEP_SAMPLES } from './steps';
+import type { StripToAverage } from './average-strip';
+import { AVERAGE_STRIP } from './average-strip';
+import type { ChannelTails } from './clipping';
+import { clippingOf } from './clipping';
+import { measureChannels } from './distribution';
+import type { Picture } from './picture';
+import { closeRange, layoutOf, stepWithin } from './picture';
+import { readStride } from './stride';
+import type { Counted, Tails } from './tails';
+import { countLowest, noTails, tailLimitsOf } from './tails';
 
 /** Shares of the pixels that have a value, 0–1. */
 export interface Clipping {
@@ -20,155 +27,107 @@ interface FullPass {
   clipping: Clipping;
 }
 
-interface Extremes extends Range {
-  atMin: number;
-  atMax: number;
-  missing: number;
-}
+/** Short enough that a worker is soon free for the next frame. */
+const STRIP_SAMPLES = 1_000_000;
+/** A picture of this size tells where the tails begin, and whether there is a border. */
+const PILOT_SIDE = 128;
 
-/** One channel's running totals for a row of blocks. */
-interface Blocks {
-  sums: Float64Array;
-  missing: Uint32Array;
-  /** Added to each block so far, and to the last, which may be narrower. */
-  samples: number;
-  lastSamples: number;
-}
+const stripsOf = ({ info }: OpenFrame, step: number): RowRange[] => {
+  const rows = step * Math.ceil(STRIP_SAMPLES / info.width / step);
+  const down = Math.ceil(info.height / rows);
+  return Array.from({ length: info.channels * down }, (_, n) => {
+    const first = (n % down) * rows;
+    const count = Math.min(rows, info.height - first);
+    return { plane: Math.floor(n / down), first, count };
+  });
+};
 
-/** Adds every `period`th sample from `from` up to `to` to the block that it lies in. */
-function addRow(
-  { words, table }: RowWords,
-  from: number,
-  to: number,
-  period: number,
-  step: number,
-  { sums, missing }: Blocks,
-  extremes: Extremes,
-): void {
-  let { min, max } = extremes;
-  for (let i = from, block = 0; i < to; block++) {
-    const end = i + step < to ? i + step : to;
-    let sum = 0;
-    do {
-      const value = table ? table[words[i]!]! : words[i]!;
-      // Two comparisons set aside all that is rare: an extreme, or no value.
-      if (value > min && value < max) sum += value;
-      else if (value === value) {
-        sum += value;
-        if (value < min) {
-          min = value;
-          extremes.atMin = 0;
-        }
-        if (value > max) {
-          max = value;
-          extremes.atMax = 0;
-        }
-        if (value === min) extremes.atMin++;
-        if (value === max) extremes.atMax++;
-      } else {
-        missing[block]!++;
-        extremes.missing++;
-      }
-      i += period;
-    } while (i < end);
-    sums[block]! += sum;
-  }
-  extremes.min = min;
-  extremes.max = max;
-}
+const addTails = (whole: ChannelTails, part: Tails): void => {
+  const each = (
+    { values, counts }: Counted,
+    add: (value: number, count: number) => void,
+  ): void => values.forEach((value, i) => add(value, counts[i]!));
+  each(part.darkest, (value, count) =>
+    countLowest(whole.darkest, value, count),
+  );
+  each(part.brightest, (value, count) =>
+    countLowest(whole.brightest, value, count),
+  );
+  each(part.bins, (bin, count) =>
+    whole.bins.set(bin, (whole.bins.get(bin) ?? 0) + count),
+  );
+};
 
-/** Writes the blocks' means and empties them. */
-function takeMeans(blocks: Blocks, out: Float64Array): void {
-  const { sums, missing, samples, lastSamples } = blocks;
-  const last = sums.length - 1;
-  for (let block = 0; block < last; block++)
-    out[block] = sums[block]! / (samples - missing[block]!);
-  out[last] = sums[last]! / (lastSamples - missing[last]!);
-  sums.fill(0);
-  missing.fill(0);
-  blocks.samples = blocks.lastSamples = 0;
-}
-
-/** Reads every pixel once, in strips, and averages blocks of `step` pixels. */
+/** Reads every pixel once, and averages blocks of `step` pixels on the job's pool. */
 export const readFullPass = async (
   frame: OpenFrame,
   step: number,
   job: Job,
 ): Promise<FullPass> => {
-  const { info } = frame;
-  const { period, channels, sites } = layoutOf(info);
-  const [across, down] = [info.width, info.height].map((length) =>
-    Math.ceil(length / step),
-  ) as [number, number];
-  const readSamples = wordReader(frame.encoding);
-  const extremes = { ...openRange(), atMin: 0, atMax: 0, missing: 0 };
-  const stripRows = Math.ceil((2 * STEP_SAMPLES) / info.width);
-  const lastWidth = info.width - (across - 1) * step;
+  const { info, encoding } = frame;
+  const { period, sites } = layoutOf(info);
+  const width = Math.ceil(info.width / step);
+  const height = Math.ceil(info.height / step);
+  const pilot = await readStride(frame, stepWithin(info, PILOT_SIDE), job);
+  const channels = (await measureChannels(pilot, job)).map((sampled, index) => {
+    const limits = tailLimitsOf(sampled);
+    return {
+      sites: sites.filter(({ channel }) => channel === index),
+      limits,
+      means: new Float64Array(width * height),
+      tails: {
+        ...noTails(),
+        median: limits.median,
+        bins: new Map<number, number>(),
+      },
+    };
+  });
 
-  const totals = Array.from({ length: channels }, () => ({
-    means: new Float64Array(across * down),
-    sums: new Float64Array(across),
-    missing: new Uint32Array(across),
-    samples: 0,
-    lastSamples: 0,
-  }));
-  const addFrameRow = (
-    strip: RowWords,
-    start: number,
-    plane: number,
-    y: number,
-  ): void => {
-    const inPlane = sites.filter((site) => site.plane === plane);
-    for (const { channel, dx, dy } of inPlane) {
-      if (y % period !== dy) continue;
-      const total = totals[channel]!;
-      addRow(
-        strip,
-        start + dx,
-        start + info.width,
-        period,
-        step,
-        total,
-        extremes,
-      );
-      total.samples += step / period;
-      total.lastSamples += Math.ceil((lastWidth - dx) / period);
-    }
-    if ((y + 1) % step !== 0 && y + 1 < info.height) return;
-    for (const channel of new Set(inPlane.map((site) => site.channel))) {
-      const total = totals[channel]!;
-      takeMeans(total, total.means.subarray(Math.floor(y / step) * across));
-    }
-  };
-
-  for (let plane = 0; plane < info.channels; plane++) {
-    for (let first = 0; first < info.height; first += stripRows) {
-      const count = Math.min(stripRows, info.height - first);
-      const strip = readSamples(
-        await readStoredRows(frame, { plane, first, count }),
-      );
-      for (let row = 0; row < count; row++)
-        addFrameRow(strip, row * info.width, plane, first + row);
-      const fraction = (plane + (first + count) / info.height) / info.channels;
-      job.report({ stage: 'reading', done: 0, total: 1, fraction });
-      await job.checkpoint();
-    }
-  }
-
-  // Every frame has a darkest and a brightest pixel: only a pile of them is clipping.
-  const pixels = info.width * info.height * info.channels - extremes.missing;
-  const share = (count: number): number =>
-    count > 1 && extremes.min < extremes.max ? count / pixels : 0;
-  return {
-    picture: {
-      x: 0,
-      y: 0,
+  const strips = stripsOf(frame, step);
+  let pixels = 0;
+  let done = 0;
+  await inLanes(strips.length, lanesFor(job.pool.threads), async (n) => {
+    const rows = strips[n]!;
+    const inPlane = channels.filter(
+      (each) => each.sites[0]!.plane === rows.plane,
+    );
+    const load = async (): Promise<StripToAverage> => ({
+      bytes: await readStoredRows(frame, rows),
+      encoding: { ...encoding },
+      table: encoding.bitpix === 16 ? wordTable(encoding).slice() : null,
+      width: info.width,
       step,
-      width: across,
-      height: down,
-      planes: totals.map(({ means }) => means),
-      range: closeRange(extremes),
-    },
-    clipping: { low: share(extremes.atMin), high: share(extremes.atMax) },
+      period,
+      zeroRuns: pilot.zeroRuns,
+      channels: inPlane.map((each) => ({
+        sites: each.sites,
+        limits: each.limits,
+      })),
+    });
+    const parts = await job.pool.run(AVERAGE_STRIP, load, job.checkpoint);
+    parts.forEach((part, i) => {
+      inPlane[i]!.means.set(part.means, (rows.first / step) * width);
+      addTails(inPlane[i]!.tails, part.tails);
+      pixels += part.pixels;
+    });
+    job.report({
+      stage: 'reading',
+      done: 0,
+      total: 1,
+      fraction: ++done / strips.length,
+    });
+  });
+
+  const tails = channels.map((channel) => channel.tails);
+  const lowest = (end: 'darkest' | 'brightest'): number =>
+    Math.min(...tails.map((each) => each[end].values[0] ?? Infinity));
+  const range = closeRange({
+    min: lowest('darkest'),
+    max: 0 - lowest('brightest'),
+  });
+  const planes = channels.map(({ means }) => means);
+  return {
+    picture: { x: 0, y: 0, step, width, height, planes, range },
+    clipping: clippingOf(tails, range, pixels),
   };
 };

@@ -1,6 +1,7 @@
 import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, sampleCount } from './distribution';
 import type { ChannelScale, Stretch } from './stretch';
+import { clamp } from './stretch';
 
 const HISTOGRAM_BINS = 256;
 
@@ -37,16 +38,73 @@ export const windowAxis = (
   };
 };
 
-/** The gap between neighbouring values at the median: 16 for 12 bits stored in 16. */
-const quantumOf = (channel: Distribution): number => {
-  const { levels } = channel;
-  if (levels.length < 8) return 0;
+const NEAR_LEVELS = 32;
+/** A camera that mends pixels puts a few between its steps; a level with less of the fullest one's samples is such. */
+const STRAY_SHARE = 0.1;
+
+/** By how much values step near the median: 16 for 12 bits stored in 16, about 3 on a Seestar. */
+const stepOf = (channel: Distribution): number => {
+  const { levels, below } = channel;
   const middle = levelOfRank(channel, sampleCount(channel) >> 1);
-  const at = Math.min(middle, levels.length - 3);
-  return (levels[at + 2]! - levels[at]!) / 2;
+  const first = Math.max(0, middle - NEAR_LEVELS);
+  const near = levels.slice(first, middle + NEAR_LEVELS);
+  const counts = near.map((_, i) => below[first + i + 1]! - below[first + i]!);
+  // The lowest level may hold all that was clipped.
+  const least = STRAY_SHARE * Math.max(...counts.slice(first === 0 ? 1 : 0));
+  const steps = near.filter((_, i) => counts[i]! >= least);
+  return (steps[steps.length - 1]! - steps[0]!) / (steps.length - 1) || 0;
 };
 
-/** RowWords a bin for each channel, after white balance. The full axis holds every sample. */
+/** A bin this many steps wide shows no comb. */
+const WIDE_BIN = 16;
+const MOST_STEPS_SPREAD = 8;
+
+/**
+ * How far each level is spread to either side. Uneven steps need several, and
+ * a quarter of the MAD is too little to widen the curve.
+ */
+const reachOf = (channel: Distribution, binWidth: number): number => {
+  const step = stepOf(channel);
+  if (binWidth > WIDE_BIN * step) return 0;
+  const quartile = (share: number): number =>
+    channel.levels[
+      levelOfRank(channel, Math.floor(share * sampleCount(channel)))
+    ]!;
+  return clamp(
+    (quartile(0.75) - quartile(0.25)) / 8,
+    step,
+    MOST_STEPS_SPREAD * step,
+  );
+};
+
+/** The samples under `value`, with each level spread in a triangle. A clipped pile stays a spike. */
+const spreadBelow = (
+  channel: Distribution,
+  value: number,
+  reach: number,
+): number => {
+  const { levels, below } = channel;
+  const countAt = (at: number): number => below[at + 1]! - below[at]!;
+  const last = levels.length - 1;
+  let total = countBelow(channel, value - reach);
+  for (
+    let at = levelOfRank(channel, total);
+    levels[at]! < value + reach;
+    at++
+  ) {
+    const past = (value - levels[at]!) / reach;
+    const isPile =
+      (at === 0 && countAt(0) > countAt(1)) ||
+      (at === last && countAt(last) > countAt(last - 1));
+    const share = isPile
+      ? Number(past > 0)
+      : 0.5 + past - (past * Math.abs(past)) / 2;
+    total += share * countAt(at);
+  }
+  return total;
+};
+
+/** Samples a bin for each channel, on its scale. The full axis holds every sample. */
 export const histogramOf = (
   channels: Distribution[],
   scales: ChannelScale[],
@@ -54,20 +112,16 @@ export const histogramOf = (
 ): number[][] =>
   channels.map((channel, index) => {
     const start = scales[index]!.toValue(axis.from);
-    const end = scales[index]!.toValue(axis.to);
-    const width = (end - start) / HISTOGRAM_BINS;
-    // A bin about as fine as the data counts over whole quanta, or it would draw a comb.
-    const quantum = quantumOf(channel);
-    const span =
-      width < 4 * quantum ? quantum * Math.ceil(width / quantum) : width;
-    const overhang = (span - width) / 2;
+    const width = (scales[index]!.toValue(axis.to) - start) / HISTOGRAM_BINS;
+    const reach = reachOf(channel, width);
+    let before = spreadBelow(channel, start, reach);
     return Array.from({ length: HISTOGRAM_BINS }, (_, bin) => {
       const upTo =
         bin === HISTOGRAM_BINS - 1 && axis.to === 1
-          ? Infinity
-          : start + (bin + 1) * width + overhang;
-      const from = start + bin * width - overhang;
-      const count = countBelow(channel, upTo) - countBelow(channel, from);
-      return (count * width) / span;
+          ? sampleCount(channel)
+          : spreadBelow(channel, start + (bin + 1) * width, reach);
+      const count = upTo - before;
+      before = upTo;
+      return Math.max(0, count);
     });
   });

@@ -1,28 +1,6 @@
 import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, decodeSamples, wordTable } from '@/fits/samples';
 
-/** A sample's physical value is `table[words[i]]`, or `words[i]` with no table. */
-export interface RowWords {
-  words: Uint16Array | Float64Array;
-  table: Float64Array | null;
-}
-
-/** Reads stored rows as samples, which last until the next call. Cameras' 16-bit words are not decoded. */
-export const wordReader = (
-  encoding: SampleEncoding,
-): ((bytes: Uint8Array) => RowWords) => {
-  if (encoding.bitpix === 16) {
-    const table = wordTable(encoding);
-    return (bytes) => ({ words: new Uint16Array(bytes.buffer), table });
-  }
-  let words = new Float64Array(0);
-  return (bytes) => {
-    const count = bytes.length / bytesPerSample(encoding.bitpix);
-    if (words.length < count) words = new Float64Array(count);
-    return { words: decodeSamples(bytes, encoding, words), table: null };
-  };
-};
-
 /** The stored samples at `columns` of a row, side by side, so that no others need decoding. */
 const gather = (
   row: Uint8Array,

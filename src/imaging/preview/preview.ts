@@ -45,7 +45,11 @@ export const readQuickPreview = async (
   frame: OpenFrame,
   job: Job,
 ): Promise<QuickPreview> => {
-  const picture = await readStride(frame, strideOf(frame), job);
+  const { zeroRuns, ...picture } = await readStride(
+    frame,
+    strideOf(frame),
+    job,
+  );
   return {
     channels: await measureChannels(picture, job),
     texture: await packTexture(picture, job),

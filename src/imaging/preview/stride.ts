@@ -5,6 +5,8 @@ import type { Job } from '@/imaging/job';
 import { columnReader } from './lookup';
 import type { Picture } from './picture';
 import { closeRange, layoutOf, openRange, widenRange } from './picture';
+import type { ZeroRuns } from './zero-border';
+import { blankBorder } from './zero-border';
 
 // A browser answers each read after a delay, which reads in flight share.
 const READS_AT_ONCE = 16;
@@ -25,7 +27,7 @@ export const readStride = async (
   frame: OpenFrame,
   step: number,
   job: Job,
-): Promise<Picture> => {
+): Promise<Picture & { zeroRuns: ZeroRuns }> => {
   const { period, channels, sites } = layoutOf(frame.info);
   const across = positions(frame.info.width, step, period);
   const down = positions(frame.info.height, step, period);
@@ -59,5 +61,15 @@ export const readStride = async (
     );
     await job.checkpoint();
   }
-  return { x: 0, y: 0, step, width, height, planes, range: closeRange(range) };
+  const picture = {
+    x: 0,
+    y: 0,
+    step,
+    width,
+    height,
+    planes,
+    range: closeRange(range),
+  };
+  const zeroRuns = blankBorder(picture);
+  return { ...picture, zeroRuns };
 };

@@ -3,6 +3,7 @@ import { fill, job, preview, texelAt } from '@testing/preview';
 
 import { withFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
+import { IN_PLACE } from '@/imaging/pool/pool';
 
 import { readFullPass } from '../full-pass';
 import { readFullPreview, readQuickPreview } from '../preview';
@@ -44,7 +45,7 @@ describe('the full pass', () => {
 
   it('counts every clipped pixel, which a stride would miss', async () => {
     const shape = { width: 2100, height: 40 };
-    const values = fill(shape, ({ x }) => 1000 + (x % 7));
+    const values = fill(shape, ({ random }) => 1000 + 9 * random.normal());
     for (let i = 0; i < 202; i++) values[3 + 411 * i] = 65535;
     values[1] = 3;
     const { full } = await preview(shape, values);
@@ -59,6 +60,28 @@ describe('the full pass', () => {
     expect(full.range).toEqual({ min: 10, max: 30 });
     expect(full.clipping.low).toBe(2 / 4);
     expect([0, 1].map((x) => texelAt(full.texture, x, 0))).toEqual([NaN, 10]);
+  });
+
+  it('gives the same from strips that come back in any order', async () => {
+    const shape = { width: 1500, height: 1500, pattern: 'RGGB' };
+    const values = fill(shape, ({ x, y }) => Math.min(9000, 1 + x * y));
+    let delay = 30;
+    const run = jest.fn(async (...call) => {
+      await new Promise((resolve) => setTimeout(resolve, (delay -= 10)));
+      return IN_PLACE.run(...call);
+    });
+    const { picture, clipping } = await withFrame(
+      memoryFits(shape, values),
+      (frame) =>
+        readFullPass(frame, 2, createJob({ pool: { threads: 3, run } })),
+    );
+    expect(run).toHaveBeenCalledTimes(3);
+    expect(picture.planes[2][700 * 750 + 2]).toBe(1 + 5 * 1401);
+    expect(picture.range).toEqual({ min: 1, max: 9000 });
+    expect(clipping.high).toBeCloseTo(
+      values.filter((value) => value === 9000).length / values.length,
+      2,
+    );
   });
 
   it('stops when cancelled', async () => {
@@ -87,6 +110,21 @@ describe('the quick preview', () => {
       expect(texelAt(texture, 30, 4)).toBe(152 + 22);
     },
   );
+
+  it('knows whether its figures come from every pixel', async () => {
+    const isSampled = async (shape) =>
+      (
+        await preview(
+          shape,
+          fill(shape, ({ x }) => x),
+        )
+      ).first.isSampled;
+    expect(await isSampled({ width: 1024, height: 4 })).toBe(false);
+    expect(await isSampled({ width: 1025, height: 4 })).toBe(true);
+    expect(await isSampled({ width: 8, height: 4, pattern: 'RGGB' })).toBe(
+      true,
+    );
+  });
 
   it('meets every colour of a mosaic that has no pattern card', async () => {
     const shape = { width: 2000, height: 8 };

@@ -245,6 +245,59 @@ describe('the histogram', () => {
     expect(Math.min(...counts.slice(20, 200))).toBeGreaterThan(0);
   });
 
+  const stepped = (step) => (value) =>
+    Math.round(step * Math.round(value / step));
+  it.each([
+    ['steps of 3 and 4 counts', 16, stepped(3.2)],
+    [
+      'such steps with a few mended pixels between',
+      16,
+      (value, random) =>
+        random.uniform() < 0.005 ? Math.round(value) : stepped(3.2)(value),
+    ],
+    [
+      'steps that are partly filled in',
+      16,
+      (value, random) =>
+        random.uniform() < 0.4 ? Math.round(value) : stepped(3.6)(value),
+    ],
+    ['steps in a 0–1 float', -32, (value) => stepped(3.2)(value) / 65535],
+  ])('draws %s as the bell that they came from', async (_, bitpix, store) => {
+    const shape = { width: 800, height: 500 };
+    const values = fill(shape, ({ random }) =>
+      store(760 + 60 * random.normal(), random),
+    );
+    const { first } = await preview(shape, values, { bitpix });
+    const unit = bitpix === 16 ? 1 : 1 / 65535;
+    const oneSigma = { min: 700 * unit, max: 820 * unit };
+    const [counts] = histogramOf(
+      first.channels,
+      channelScales(NO_BALANCE, oneSigma, 1),
+      FULL_AXIS,
+    );
+    const errors = counts.slice(0, -1).map((count, bin) => {
+      const density =
+        Math.exp(-(((bin + 0.5) / 128 - 1) ** 2) / 2) / Math.sqrt(2 * Math.PI);
+      return Math.abs(count / ((values.length * density) / 128) - 1);
+    });
+    expect(Math.max(...errors)).toBeLessThan(0.06);
+  });
+
+  it('keeps a clipped pile as a spike', async () => {
+    const values = fill(FIELD, ({ random }) =>
+      Math.max(0, stepped(3.2)(60 + 50 * random.normal())),
+    );
+    const { first, scale } = await preview(FIELD, values);
+    const [counts] = histogramOf(
+      first.channels,
+      channelScales(NO_BALANCE, scale, 1),
+      FULL_AXIS,
+    );
+    expect(
+      counts[0] / values.filter((value) => value === 0).length,
+    ).toBeCloseTo(1, 1);
+  });
+
   it('holds its axis until a marker leaves it', () => {
     const stretch = { ...plainStretch(1), black: 0.1, highlight: 0.2 };
     const axis = windowAxis(stretch);

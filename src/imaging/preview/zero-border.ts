@@ -1,0 +1,106 @@
+import type { Picture } from './picture';
+import { closeRange, openRange, widenRange } from './picture';
+
+/** How long a run of zeros in a row has to be to count as missing. */
+export interface ZeroRuns {
+  /** One that starts at an end of the row. */
+  atEdge: number;
+  /** Any other: a border's notch, which runs in from the top or the bottom. */
+  inside: number;
+}
+
+const NO_RUNS: ZeroRuns = { atEdge: Infinity, inside: Infinity };
+/** Less picture than this share is a few stars or a planet on a black sky. */
+const LEAST_PICTURE = 0.05;
+const FEWEST_BORDER_SAMPLES = 8;
+
+/** Flags the zeros that a straight run of zeros joins to an edge. */
+function flagBorder(
+  values: ArrayLike<number>,
+  width: number,
+  flags: Uint8Array,
+): number {
+  const height = flags.length / width;
+  let flagged = 0;
+  const run = (at: number, by: number, length: number): number => {
+    let left = length;
+    for (; left > 0 && values[at] === 0; left--, at += by) {
+      if (flags[at] === 0) flagged++;
+      flags[at] = 1;
+    }
+    return left;
+  };
+  for (let y = 0; y < height; y++)
+    run((y + 1) * width - 1, -1, run(y * width, 1, width));
+  for (let x = 0; x < width; x++)
+    run((height - 1) * width + x, -width, run(x, width, height));
+  return flagged;
+}
+
+/** The share of zeros among the samples that are not flagged, from a few thousand. */
+function scatteredShare(values: ArrayLike<number>, flags: Uint8Array): number {
+  const skip = Math.max(1, flags.length / 8192 - 0.37);
+  let zeros = 0;
+  let all = 0;
+  for (let at = 0; at < flags.length; at += skip) {
+    const i = Math.floor(at);
+    if (flags[i] === 1) continue;
+    all++;
+    if (values[i] === 0) zeros++;
+  }
+  return (zeros + 1) / (all + 2);
+}
+
+function blankFlagged(
+  values: Picture['planes'][number],
+  flags: Uint8Array,
+): void {
+  for (let i = 0, count = flags.length; i < count; i++)
+    if (flags[i] === 1) values[i] = NaN;
+}
+
+/**
+ * Other programs fill what a stack does not cover with zeros. This makes such a
+ * border missing in a picture of single samples, and says how to know it in the
+ * frame's rows. A camera at offset 0 scatters zeros too, and those are real.
+ */
+export const blankBorder = (picture: Picture): ZeroRuns => {
+  const { width, height, step, planes, range } = picture;
+  const size = width * height;
+  const chanceRun = (share: number): number =>
+    Math.ceil(Math.log(0.01 / (size * step * step)) / Math.log(share));
+  if (!(range.min <= 0 && range.max >= 0))
+    return { ...NO_RUNS, atEdge: chanceRun(1 / (size + 2)) };
+
+  const found = planes.map((values) => {
+    const flags = new Uint8Array(size);
+    const flagged = flagBorder(values, width, flags);
+    return { flags, flagged, share: scatteredShare(values, flags) };
+  });
+  const share = Math.max(...found.map((plane) => plane.share));
+  const flagged = Math.min(...found.map((plane) => plane.flagged));
+  if (share >= 0.5 || flagged > (1 - LEAST_PICTURE) * size) return NO_RUNS;
+  const byChance = (2 * (width + height) * share) / (1 - share);
+  if (flagged < 3 * byChance + FEWEST_BORDER_SAMPLES)
+    return { ...NO_RUNS, atEdge: chanceRun(share) };
+
+  const left = openRange();
+  planes.forEach((values, channel) => {
+    blankFlagged(values, found[channel]!.flags);
+    widenRange(left, values, 0, size);
+  });
+  picture.range = closeRange(left);
+  return { atEdge: 1, inside: chanceRun(share) };
+};
+
+export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): void {
+  'worklet';
+  for (let from = row.indexOf(0); from >= 0;) {
+    let to = from + 1;
+    while (row[to] === 0) to++;
+    const atEdge = from === 0 || to === row.length;
+    if (to - from >= (atEdge ? runs.atEdge : runs.inside))
+      row.fill(NaN, from, to);
+    from = row.indexOf(0, to);
+  }
+}
