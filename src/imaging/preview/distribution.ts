@@ -15,6 +15,8 @@ export interface Distribution {
 const PILOT_SAMPLES = 1024;
 /** A level a bin for any 16-bit frame, whose statistics are therefore exact. */
 const MOST_BINS = 1 << 16;
+/** These place a float frame's median within a thousandth of its MAD. */
+const CORE_BINS = 1 << 13;
 
 /** The band that holds nine tenths of the samples, judged from a few. */
 const coreOf = (values: ArrayLike<number>): Range => {
@@ -45,7 +47,7 @@ interface Tally {
 }
 
 // The sky of a float frame can be narrower than one bin of the whole range, so
-// the core has as many bins again.
+// the core has bins of its own as well.
 function count(
   samples: ArrayLike<number>,
   from: number,
@@ -55,12 +57,13 @@ function count(
   const { min } = range;
   const { min: coreMin, max: coreMax } = core;
   const coarse = density(bins, range);
-  const fine = coarse + density(bins, core);
+  const coreBins = CORE_BINS;
+  const fine = coarse + density(coreBins, core);
   const coreBin = (coreMin - min) * coarse;
   for (let i = from; i < to; i++) {
     const value = samples[i]!;
     let bin;
-    if (value > coreMax) bin = ((value - min) * coarse + bins + 1) | 0;
+    if (value > coreMax) bin = ((value - min) * coarse + coreBins + 1) | 0;
     else if (value >= coreMin) bin = ((value - coreMin) * fine + coreBin) | 0;
     else if (value === value) bin = ((value - min) * coarse) | 0;
     else continue;
@@ -92,8 +95,8 @@ export const measureChannels = async (
       range,
       core: coreOf(samples),
       bins,
-      counts: new Uint32Array(2 * bins + 2),
-      values: new Float64Array(2 * bins + 2),
+      counts: new Uint32Array(bins + CORE_BINS + 2),
+      values: new Float64Array(bins + CORE_BINS + 2),
     };
     await inSteps(samples.length, job, (from, to) =>
       count(samples, from, to, tally),

@@ -2,9 +2,9 @@ import type { OpenFrame } from '@/fits/frame';
 import { readStoredRows } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
-import { columnReader } from './lookup';
+import { columnReader } from './columns';
 import type { Picture } from './picture';
-import { closeRange, layoutOf, openRange, widenRange } from './picture';
+import { closeRange, layoutOf, openRange } from './picture';
 import type { ZeroRuns } from './zero-border';
 import { blankBorder } from './zero-border';
 
@@ -49,8 +49,7 @@ export const readStride = async (
     return lines.map(async ({ values, plane, dy, columns }) => {
       const wanted = { plane, first: down[y]! + dy, count: 1 };
       const row = await (rows[plane + dy] ??= readStoredRows(frame, wanted));
-      readColumns(row, columns, values.subarray(y * width));
-      widenRange(range, values, y * width, (y + 1) * width);
+      readColumns(row, columns, values.subarray(y * width), range);
     });
   };
 
