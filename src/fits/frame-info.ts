@@ -29,8 +29,6 @@ export interface FrameInfo extends FrameShape {
   dateObs: string | null;
   /** As it falls on the stored rows, offsets and row order applied. */
   bayerPattern: BayerPattern | null;
-  /** As the header's card spells it. */
-  statedPattern: BayerPattern | null;
   /** Fujifilm's 6×6 mosaic, which is read as mono. */
   xTrans: boolean;
   colourFormat: 'mono' | 'rgb' | 'bayer';
@@ -115,17 +113,16 @@ const readRowOrder = (cards: HeaderCard[]): FrameInfo['rowOrder'] => {
   return stated === 'top-down' || stated === 'bottom-up' ? stated : null;
 };
 
-const readPattern = (value: string): BayerPattern | undefined =>
-  BAYER_PATTERNS.find((pattern) => pattern === value.trim().toUpperCase());
-
 const isXTrans = (cards: HeaderCard[]): boolean =>
   /^[RGB]{36}$/i.test(findText(cards, ...PATTERN_KEYS) ?? '');
 
-const patternOnStoredRows = (
-  stated: BayerPattern | null,
+const readPattern = (
   cards: HeaderCard[],
   height: number,
 ): BayerPattern | null => {
+  const stated = findValue(cards, PATTERN_KEYS, (value) =>
+    BAYER_PATTERNS.find((pattern) => pattern === value.trim().toUpperCase()),
+  );
   if (!stated) return null;
   // The card describes the top row, which a bottom-up file stores last.
   const topRow = readRowOrder(cards) === 'bottom-up' ? height - 1 : 0;
@@ -200,10 +197,6 @@ export const describeFrame = (
     readStatedExposure(header) === null;
   const cards = isBare ? [...header, ...cardsInName(fileName)] : header;
   const { exposureSec, liveCount } = readExposure(cards);
-  const isOnePlane = shape.channels === 1;
-  const statedPattern = isOnePlane
-    ? findValue(cards, PATTERN_KEYS, readPattern)
-    : null;
   return {
     ...shape,
     bitpix,
@@ -219,12 +212,8 @@ export const describeFrame = (
     filter: findText(cards, 'FILTER', 'FILT-1'),
     camera: findText(cards, 'INSTRUME'),
     dateObs: findText(cards, 'DATE-OBS'),
-    ...colourOf(
-      shape.channels,
-      patternOnStoredRows(statedPattern, cards, shape.height),
-    ),
-    statedPattern,
-    xTrans: isOnePlane && isXTrans(cards),
+    ...colourOf(shape.channels, readPattern(cards, shape.height)),
+    xTrans: shape.channels === 1 && isXTrans(cards),
     imageType: findValue(cards, TYPE_KEYS, readType),
     rowOrder: readRowOrder(cards),
     combinedCount: readCombinedCount(cards) ?? liveCount,

@@ -4,13 +4,17 @@ import { SUM_COLUMNS } from './measure/cell-sums';
 import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
 import type { Task } from './pool/pool';
+import { AVERAGE_STRIP } from './preview/average-strip';
 import { SEARCH_BAND } from './stars/search-band';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
-const TASKS = [COMBINE_STRIP, STACK_TILE, SUM_COLUMNS, SEARCH_BAND] as Task<
-  never,
-  unknown
->[];
+const TASKS = [
+  COMBINE_STRIP,
+  STACK_TILE,
+  SUM_COLUMNS,
+  SEARCH_BAND,
+  AVERAGE_STRIP,
+] as Task<never, unknown>[];
 
 /** Runs a task to its end, as a worker does. */
 export function runTask({ name, input }: TaskCall): unknown {

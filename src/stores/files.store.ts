@@ -27,7 +27,6 @@ const frameInfo = z.object({
   camera: maybeText,
   dateObs: maybeText,
   bayerPattern: z.enum(BAYER_PATTERNS).nullable(),
-  statedPattern: z.enum(BAYER_PATTERNS).nullable().default(null),
   xTrans: z.boolean().default(false),
   colourFormat: z.enum(['mono', 'rgb', 'bayer']),
   imageType: z.enum(FRAME_TYPES).nullable(),

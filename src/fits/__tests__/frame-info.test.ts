@@ -147,7 +147,7 @@ test.each([
   [
     'a bottom-up mosaic',
     ["BAYERPAT= 'RGGB'", "ROWORDER= 'BOTTOM-UP'"],
-    { statedPattern: 'RGGB', bayerPattern: 'GBRG', xTrans: false },
+    { bayerPattern: 'GBRG', xTrans: false },
   ],
 ])('the cards of %s', async (_, lines, facts) => {
   expect(await infoOf(lines, [4, 4])).toMatchObject(facts);
