@@ -19,6 +19,7 @@ export interface Field {
 export const FEWEST_COMPARED = 3;
 const RECENT_FIELDS = 3;
 const NEIGHBOURS = 3;
+const COUNT_SCATTER = 1.15;
 // Fewer stars that never move may be clumps of hot pixels.
 const SURE_STARS = 16;
 
@@ -46,7 +47,7 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
       count >= FEWEST_STARS &&
       night
         .slice(at, at + NEIGHBOURS + 1)
-        .every(({ figures }) => figures.count <= 1.5 * count)
+        .every(({ figures }) => figures.count <= COUNT_SCATTER * count)
     );
   };
 

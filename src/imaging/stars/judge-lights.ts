@@ -9,7 +9,7 @@ import { FEWEST_COMPARED, splitIntoFields } from './fields';
 import type { LightFigures } from './figures';
 import type { ListedLight, MeasuredLight } from './nights';
 import { splitIntoNights } from './nights';
-import { transparencies } from './transparency';
+import { CLOUDED_SHARE, transparencies } from './transparency';
 
 export interface LightVerdict {
   kind: 'good' | 'soft' | 'trailed' | 'cloud' | 'brightSky';
@@ -24,7 +24,7 @@ type Usual = Record<Figure, number>;
 const TRAILED = { elongation: 1.6, times: 1.4 };
 const SOFT_TIMES = 1.5;
 const BRIGHT_TIMES = 2;
-const CLOUD = { stars: 0.25, flux: 0.65 };
+const CLOUDED_COUNT = 0.25;
 const MOST_COMPARED = 256;
 
 const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
@@ -93,12 +93,12 @@ const judge = (
     return verdict('brightSky', 'stacking.brightSky', {
       times: tenths(noise! / usual.noise),
     });
-  if (count < CLOUD.stars * usual.count)
+  if (count < CLOUDED_COUNT * usual.count)
     return verdict('cloud', 'stacking.starsLost', {
       stars: count,
       usual: Math.round(usual.count),
     });
-  if (transparency !== null && transparency < CLOUD.flux)
+  if (transparency !== null && transparency < CLOUDED_SHARE)
     return verdict('cloud', 'stacking.starsDimmed', {
       percent: Math.round(100 * transparency),
     });

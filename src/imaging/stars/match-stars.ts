@@ -4,6 +4,7 @@ import { median } from '@/imaging/basics/statistics';
 import { FEWEST_STARS } from './figures';
 import { carry, createFinder, fitStars } from './fit-stars';
 import type { GuideStar } from './guide-stars';
+import { CLUMP_AREA } from './measure-star';
 import type { Point, Size } from './zones';
 
 export interface StarMatch {
@@ -29,7 +30,6 @@ const MOST_CORNER_ERROR = 2;
 const STILL_RADIUS = 0.3;
 const BRIGHTEST = 2 * FEWEST_STARS;
 const FEWEST_WITNESSES = 3;
-const CLUMP_AREA = 9;
 // The sharpest stars have skirts of 3%, and well-sampled ones of 15%.
 const SKIRT = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
 

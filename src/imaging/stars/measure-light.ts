@@ -10,6 +10,7 @@ import type { LightFigures } from './figures';
 import { FEWEST_STARS } from './figures';
 import type { Search } from './find-stars';
 import { searchStars } from './find-stars';
+import { CLUMP_AREA } from './measure-star';
 import type { FoundStar } from './search-band';
 import { packPattern } from './star-pattern';
 import type { StarProfile } from './star-profile';
@@ -18,6 +19,7 @@ const MOST_QUICK_PIXELS = 1 << 22;
 const MOST_PROFILES = 50;
 // Noise makes fainter stars look drawn out.
 const CLEAR_SIGMAS = 30;
+const DEFECTS = { most: 50, hfr: 1, spread: 0.2, elongation: 1.3 };
 const FINGERPRINT_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
 
@@ -35,6 +37,18 @@ const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
       ({ level }, rank) => rank < FEWEST_STARS || level > CLEAR_SIGMAS * noise,
     )
     .slice(0, MOST_PROFILES);
+};
+
+/** Stars share one shape. Cosmic rays and hot clumps are few, sharp, ragged and unlike each other. */
+const areDefects = (profiles: StarProfile[]): boolean => {
+  const radii = profiles.map(({ hfr }) => hfr).sort((a, b) => a - b);
+  const quarter = radii.length >> 2;
+  const spread = radii[radii.length - 1 - quarter]! - radii[quarter]!;
+  return (
+    median(radii) < DEFECTS.hfr &&
+    spread > DEFECTS.spread * median(radii) &&
+    median(profiles.map(({ elongation }) => elongation)) > DEFECTS.elongation
+  );
 };
 
 /** Two FNV-1a hashes, of sampled pixels and of all that the search found. */
@@ -65,13 +79,18 @@ export const measureLightWithStars = (
   withFrame(frame, async (open) => {
     const { info, cards } = frame;
     const { sky, noise, rows } = await measureBackground(open, job);
-    const { stars, count } = await searchStars(
+    const { stars, count: found } = await searchStars(
       open,
       searchFor(info),
       noise,
       job,
     );
-    const profiles = count < FEWEST_STARS ? [] : bestProfiles(stars, noise);
+    const best = bestProfiles(stars, noise);
+    const count =
+      found <= DEFECTS.most && areDefects(best)
+        ? stars.filter(({ area }) => area > CLUMP_AREA).length
+        : found;
+    const profiles = count < FEWEST_STARS ? [] : best;
     const figures = {
       count,
       hfr: shortened(median(profiles.map(({ hfr }) => hfr)), 3),

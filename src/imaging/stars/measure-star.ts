@@ -26,6 +26,8 @@ export interface Star {
 
 /** How far a star may reach from its brightest pixel. */
 export const STAR_REACH = 40;
+/** A clump of hot pixels is seldom larger. */
+export const CLUMP_AREA = 9;
 const SKY_RADIUS = 28;
 const NOISE_PER_DIFFERENCE = 0.75;
 const PEAK_SIGMAS = 8;

@@ -1,21 +1,20 @@
 import type { LightFigures } from './figures';
 import { carry, fitStars } from './fit-stars';
 import type { PatternStar } from './star-pattern';
-import { patternGrain, unpackPattern } from './star-pattern';
+import { PATTERN_STARS, patternGrain, unpackPattern } from './star-pattern';
 import type { Size } from './zones';
-import { zoneAt, ZONES } from './zones';
+import { zoneAt } from './zones';
 
 /** How one light shows the pattern of another, its anchor. */
 export interface Sighting {
-  /** For each of the anchor's stars: its flux here; 0 if unknown; or if it is hidden, minus the most that it can be. */
+  /** For each of the anchor's stars: its flux here; 0 if unknown; or if it is missing, minus the most that it can be. */
   fluxes: number[];
   moved: boolean;
 }
 
-// Turning a frame changes which stars lead their zones, so a third is enough.
-const RULES = { guides: 8, stars: 20, share: 1 / 3 };
+// Cloud or a turn changes which stars lead their zones, so a few are enough.
+const RULES = { guides: 14, stars: 20, share: 1 / 6 };
 const LEAST_RADIUS = 2;
-const LEAST_HIDDEN_A_ZONE = 2;
 
 // Kept, because a list is judged again with each light that is measured.
 const anchors = new WeakMap<
@@ -33,24 +32,19 @@ const sight = (
   const fit = fitStars(guides, stars, size, { ...RULES, radius });
   if (!fit) return null;
 
-  // A star may drop out of a pattern by chance, but not all that a zone should show.
-  const awaited = new Array<number>(ZONES).fill(0);
-  let faintest = Infinity;
-  for (let n = 0; n < stars.length; n++) {
+  // A star that is missing from a zone's first few is fainter than the last of them.
+  const ceilings: number[] = [];
+  let faintest = 0;
+  for (let n = 0; n < stars.length && n < PATTERN_STARS; n++) {
     const { x, y, flux } = stars[n]!;
-    awaited[zoneAt(x, y, size)] = -Infinity;
-    if (flux > 0 && flux < faintest) faintest = flux;
+    ceilings[zoneAt(x, y, size)] = flux;
+    if (flux > 0 && (flux < faintest || faintest === 0)) faintest = flux;
   }
-  const zones = guides.map((guide) => {
-    const { x, y } = carry(fit.transform, guide);
-    const zone = zoneAt(x, y, size);
-    if (zone >= 0) awaited[zone]!++;
-    return zone;
-  });
   const fluxes = fit.partners.map((partner, n) => {
     if (partner >= 0) return stars[partner]!.flux;
-    const hidden = zones[n]! >= 0 && awaited[zones[n]!]! >= LEAST_HIDDEN_A_ZONE;
-    return hidden && faintest < Infinity ? -faintest : 0;
+    const { x, y } = carry(fit.transform, guides[n]!);
+    const zone = zoneAt(x, y, size);
+    return zone < 0 || n >= PATTERN_STARS ? 0 : -(ceilings[zone] ?? faintest);
   });
   const { x0, y0 } = fit.transform;
   return { fluxes, moved: Math.hypot(x0, y0) > radius / 2 };

@@ -6,7 +6,8 @@ export interface PatternStar extends Point {
   flux: number;
 }
 
-const PATTERN_STARS = 32;
+/** Besides the neighbours of clipped ones. */
+export const PATTERN_STARS = 32;
 // Each number is two printable characters of six bits, which JSON leaves as they are.
 const STEPS = 4096;
 const FIRST_CODE = 48;

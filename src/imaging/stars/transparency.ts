@@ -6,8 +6,30 @@ import { FEWEST_STARS } from './figures';
 
 // Enough for a median, however long the night.
 const MOST_COMPARED = 64;
+const MOST_CHANCE_MISSES = 1 / 16;
+const FEWEST_HIDDEN = 3;
+
+/** A star with less than this share of its usual flux is behind cloud. */
+export const CLOUDED_SHARE = 0.65;
 
 const secondsOf = ({ info }: SightedLight): number => info.exposureSec || 1;
+
+/** Of each star's usual flux: the share that a light shows, or the most that it can where the star is missing. */
+const sharesOf = (
+  light: SightedLight,
+  usual: number[],
+): { seen: number[]; hidden: number[] } => {
+  const { fluxes } = light.sighting;
+  const seconds = secondsOf(light);
+  const seen: number[] = [];
+  const hidden: number[] = [];
+  for (let star = 0; star < fluxes.length; star++) {
+    const share = fluxes[star]! / seconds / usual[star]!;
+    if (share > 0) seen.push(share);
+    else if (share < 0 && share > -CLOUDED_SHARE) hidden.push(-share);
+  }
+  return { seen, hidden };
+};
 
 /**
  * For lights of one field and gain: the lower quartile of each one's stars' flux a second,
@@ -24,18 +46,19 @@ export const transparencies = (
       const flux = lights[n]!.sighting.fluxes[star]!;
       if (flux > 0) values[count++] = flux / secondsOf(lights[n]!);
     }
-    return count < FEWEST_COMPARED ? 0 : medianInPlace(values, count);
+    return count < FEWEST_COMPARED ? NaN : medianInPlace(values, count);
   });
-  return lights.map((light) => {
-    const { fluxes } = light.sighting;
-    let count = 0;
-    for (let star = 0; star < fluxes.length; star++) {
-      const share = fluxes[star]! / usual[star]!;
-      if (share > 0 && share < Infinity) values[count++] = share;
-      else if (share < 0 && share > -Infinity) values[count++] = -share;
-    }
-    return count < FEWEST_STARS
-      ? null
-      : selectRank(values, count >> 2, count) / secondsOf(light);
+  const shares = lights.map((light) => sharesOf(light, usual));
+  // A search passes over some sharp stars by chance, and then a missing one proves nothing.
+  const missesAreRare =
+    medianInPlace(
+      shares.map(({ seen, hidden }) => hidden.length / (seen.length + 1)),
+    ) <= MOST_CHANCE_MISSES;
+  return shares.map(({ seen, hidden }) => {
+    const all =
+      missesAreRare && hidden.length >= FEWEST_HIDDEN
+        ? seen.concat(hidden)
+        : seen;
+    return all.length < FEWEST_STARS ? null : selectRank(all, all.length >> 2);
   });
 };
