@@ -56,7 +56,8 @@ appTest(
     await control('textbox', 'Default gamma').fill('2,2');
     await tap('Increase Auto-stretch target background');
     await control('radio', 'Off').click();
-    await control('textbox', 'Default sigma κ').fill('9');
+    await control('textbox', 'Default sigma κ').clear();
+    await control('textbox', 'Default sigma κ').pressSequentially('25');
     await see('Enter a number from 1.5 to 5');
 
     await relaunch();

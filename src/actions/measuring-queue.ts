@@ -87,21 +87,19 @@ const nextLight = (): FileRecord | undefined => {
   return shown;
 };
 
+/** A light is dropped, not paused, since it may be holding threads and memory. */
+const signal = {
+  get aborted() {
+    return mustGiveWay();
+  },
+};
+
 const run = async (): Promise<void> => {
-  // A light is dropped, not paused, since it may be holding threads and memory.
-  const job = createJob({
-    signal: {
-      get aborted() {
-        return mustGiveWay();
-      },
-    },
-    pool: devicePool(),
-    timeSliceMs: 10,
-  });
   for (;;) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     const file = mustGiveWay() ? undefined : nextLight();
     if (!file) break;
+    const job = createJob({ signal, pool: devicePool(), timeSliceMs: 10 });
     await measureFile(file, job).catch(() => {});
   }
   isRunning = false;
