@@ -57,14 +57,19 @@ export const repointHolders = (heirs: Map<string, string>): void => {
 
 /** For a master whose file has been saved over. Slots that had chosen it take `heir`, if that fits them. */
 export const retireMaster = (
-  { id, type }: MasterRecord,
+  { id, type, name }: MasterRecord,
   heir: MasterRecord,
 ): void => {
-  for (const { id: projectId, chosenMasters } of projectRecords.all()) {
-    if (chosenMasters[type] === id && heir.type === type)
-      projectRecords.patch(projectId, {
-        chosenMasters: { ...chosenMasters, [type]: heir.id },
-      });
+  for (const project of projectRecords.all()) {
+    const { chosenMasters, removedMasters } = project;
+    if (chosenMasters[type] !== id) continue;
+    const fits = heir.type === type;
+    projectRecords.patch(project.id, {
+      chosenMasters: { ...chosenMasters, [type]: fits ? heir.id : null },
+      removedMasters: fits
+        ? removedMasters
+        : { ...removedMasters, [type]: name },
+    });
   }
   masterRecords.remove(id);
 };

@@ -199,6 +199,8 @@ export const changeFrame = async (
       mastersOfFile(id).map(({ frameNoise, ...master }) => ({
         ...master,
         sourceCount: seen.info.combinedCount,
+        holdsBias: false,
+        foundBiasFree: false,
       })),
     );
     if (moved) fileRecords.patch(moved.id, { uri: seen.uri });

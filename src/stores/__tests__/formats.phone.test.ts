@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { files } from '@testing/memory-files';
+import { putFrame } from '@testing/projects';
 import { freshInstall } from '@testing/render-app';
 
+import { refreshSummaries } from '@/actions/file-checks';
+import { registerFile } from '@/actions/files';
 import { launch } from '@/actions/launch';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
@@ -13,6 +17,8 @@ import { settingsRecords } from '../settings.store';
 import { viewRecords } from '../views.store';
 // What users have stored. Never edit it: a new format gets a file of its own.
 import format1 from './format-1.json';
+// The labels that its projects can hold, each with the values stored for it.
+import format1Labels from './format-1-labels.json';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
@@ -24,12 +30,17 @@ const STORES = {
   settings: settingsRecords,
 };
 
-test('records of format 1 open whole', async () => {
-  await freshInstall();
+const launchWith = async (rows) => {
   await AsyncStorage.multiSet(
-    Object.entries(format1).map(([key, row]) => [key, JSON.stringify(row)]),
+    Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]),
   );
   await launch();
+};
+
+beforeEach(freshInstall);
+
+test('records of format 1 open whole', async () => {
+  await launchWith(format1);
 
   expect(useStorageHealth.getState().unreadable).toBe(0);
   for (const [key, { record }] of Object.entries(format1)) {
@@ -42,4 +53,76 @@ test('records of format 1 open whole', async () => {
   expect(
     say(projectRecords.find('6VVXmybu7ti2').result.skipped[0].reason),
   ).toContain('700×480');
+});
+
+test.each(['en', 'zh'])(
+  'every label that format 1 can hold reads in %s with the values stored for it',
+  (language) => {
+    const broken = Object.entries(format1Labels).filter(([key, values]) => {
+      const label = i18n.getResource(language, 'translation', key);
+      const slots = label?.match?.(/(?<={{)\w+/g) ?? [];
+      return (
+        typeof label !== 'string' ||
+        slots.some((slot) => !values.includes(slot))
+      );
+    });
+    expect(broken).toEqual([]);
+  },
+);
+
+/** The fixture's first light with its view, as format 1 would have read a new file. */
+const oldRowsFor = (cards, info) => {
+  const file = format1['file:9seEstDG26dy'];
+  const record = {
+    ...file.record,
+    ...putFrame('old/a.fits', cards),
+    patternByHand: 'GRBG',
+    info: { ...file.record.info, width: 16, height: 12, ...info },
+  };
+  return {
+    [`file:${record.id}`]: { ...file, record },
+    [`view:${record.id}`]: format1[`view:${record.id}`],
+  };
+};
+const DATED = { 'DATE-OBS': '2026-08-12T21:00:00' };
+
+test.each([
+  [
+    'a temperature that went unread',
+    { ...DATED, 'DET-TEMP': 28 },
+    { ccdTempC: null },
+    { ccdTempC: 28 },
+  ],
+  [
+    "a live stack's total exposure",
+    { EXPTIME: 600, SUBEXP: 10 },
+    { dateObs: null, exposureSec: 600 },
+    { exposureSec: 10, combinedCount: 60 },
+  ],
+])(
+  'a launch mends %s, and the settings stay',
+  async (_what, cards, was, is) => {
+    const refreshed = new Promise((resolve) => {
+      const stop = fileRecords.watch(([{ after }]) => resolve(after) ?? stop());
+    });
+    await launchWith(oldRowsFor(cards, was));
+    expect(await refreshed).toMatchObject({
+      id: '9seEstDG26dy',
+      info: is,
+      patternByHand: 'GRBG',
+      fingerprint: expect.any(String),
+    });
+    expect(viewRecords.find('9seEstDG26dy').wbG).toBe(1);
+  },
+);
+
+test('a file of format 1 that moved before it was read again keeps its record', async () => {
+  const rows = oldRowsFor(DATED, {});
+  const moved = files.move('old/a.fits', 'new/a.fits');
+  await launchWith(rows);
+  await refreshSummaries();
+  expect(await registerFile(moved)).toMatchObject({
+    id: '9seEstDG26dy',
+    patternByHand: 'GRBG',
+  });
 });
