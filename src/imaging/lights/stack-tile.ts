@@ -1,24 +1,48 @@
 import { calibrate, correctionFor } from './steps/calibrate';
 import { combine } from './steps/combine';
 import type { FinishedPlane } from './steps/finish';
-import { finishColour, finishGrey } from './steps/finish';
+import { finish } from './steps/finish';
 import { mend } from './steps/mend';
-import { place } from './steps/place';
+import { createPlacer } from './steps/place';
 import { guardThinPiles } from './steps/thin-piles';
-import type { CalibratedLight, Piles, TileWork } from './tile-work';
+import type { CalibratedLight, TileWork } from './tile-work';
 
 /** Work between two pauses: a few milliseconds on an interpreter. */
 const SAMPLES_PER_STEP = 20_000;
 
-function* calibrateAndMend(work: TileWork): Generator<void, CalibratedLight[]> {
+/** A runtime's last tile leaves its memory to the next, since fresh memory costs more than filling it. */
+interface Runtime {
+  fieldStackRoom?: Float32Array;
+}
+
+function takeRoom({ groups }: TileWork): Float32Array {
+  'worklet';
+  let length = 0;
+  for (const { lights } of groups)
+    for (const { patch } of lights) length += patch.width * patch.height;
+  const runtime = globalThis as Runtime;
+  const room = runtime.fieldStackRoom;
+  runtime.fieldStackRoom = undefined;
+  return room && room.length >= length
+    ? room
+    : new Float32Array(Math.ceil(1.1 * length));
+}
+
+function* calibrateAndMend(
+  work: TileWork,
+  room: Float32Array,
+): Generator<void, CalibratedLight[]> {
   'worklet';
   const lights: CalibratedLight[] = [];
+  let taken = 0;
   for (const group of work.groups) {
     const correction = correctionFor(work, group);
     for (const light of group.lights) {
       yield;
-      const room = new Float32Array(light.patch.width * light.patch.height);
-      const calibrated = calibrate(work, light, correction, group.area, room);
+      const length = light.patch.width * light.patch.height;
+      const values = new Float32Array(room.buffer, 4 * taken, length);
+      taken += length;
+      const calibrated = calibrate(work, light, correction, group.area, values);
       if (light.darkFit.mend && group.hotPixels)
         mend(calibrated, group.hotPixels);
       lights.push(calibrated);
@@ -27,34 +51,28 @@ function* calibrateAndMend(work: TileWork): Generator<void, CalibratedLight[]> {
   return lights;
 }
 
-function emptyPiles(count: number, depth: number): Piles {
-  'worklet';
-  const starts = new Int32Array(count);
-  for (let pile = 0; pile < count; pile++) starts[pile] = pile;
-  return {
-    samples: new Float32Array(count * depth),
-    ends: new Int32Array(count),
-    starts,
-    spare: new Float64Array(depth),
-  };
-}
-
 /** The steps that follow `steps/read.ts`, in order, for one tile of the stack. */
 function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
   'worklet';
   const { area, rules } = work;
   const { x, y, width, height } = work.combined;
   const isMosaic = rules.length > 1;
-  const lights = yield* calibrateAndMend(work);
+  const room = takeRoom(work);
+  const lights = yield* calibrateAndMend(work, room);
 
   const row = rules.length * width;
-  const piles = emptyPiles(row, lights.length);
+  const piles = {
+    samples: new Float32Array(row * lights.length),
+    ends: new Int32Array(row),
+    spare: new Float64Array(lights.length),
+  };
+  const place = createPlacer(lights, piles);
   const combined = {
     sums: new Float64Array(row * height),
     counts: new Uint16Array(row * height),
   };
   const stackRow = (n: number): void => {
-    place(lights, x, y + n, piles);
+    place(x, y + n);
     rules.forEach((rule, colour) => {
       if (isMosaic && rule.method !== 'mean')
         guardThinPiles(lights, x, y + n, piles, colour, rule);
@@ -67,12 +85,14 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
     if (n % rowsPerStep === 0) yield;
     stackRow(n);
   }
+  (globalThis as Runtime).fieldStackRoom = room;
 
-  if (!isMosaic) return [finishGrey(combined)];
   const planes: FinishedPlane[] = [];
-  for (let colour = 0; colour < 3; colour++) {
+  for (let colour = 0; colour < rules.length; colour++) {
     yield;
-    planes.push(finishColour(combined, colour, area.width, area.height));
+    planes.push(
+      finish(combined, area.width, area.height, isMosaic ? colour : null),
+    );
   }
   return planes;
 }

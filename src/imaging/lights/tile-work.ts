@@ -57,8 +57,12 @@ export interface TileWork {
 }
 
 /** A light's patch as floats that fill its box. Missing pixels, and those off the sensor, are NaN. */
-export interface CalibratedLight extends TileLight {
+export interface CalibratedLight extends Pick<
+  TileLight,
+  'patch' | 'transform' | 'period' | 'colours'
+> {
   values: Float32Array;
+  /** Some of its pixels on the sensor may be missing. */
   hasGaps: boolean;
 }
 
@@ -69,8 +73,6 @@ export interface CalibratedLight extends TileLight {
 export interface Piles {
   samples: Float32Array;
   ends: Int32Array;
-  /** Each pile's end while it is empty. */
-  starts: Int32Array;
   /** Room for one pile's samples. */
   spare: Float64Array;
 }

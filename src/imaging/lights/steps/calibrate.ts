@@ -32,6 +32,77 @@ export function correctionFor(work: TileWork, group: LightGroup): Correction {
   return correctionOf(masters, group.area, work.plane);
 }
 
+/** One light's pixels on their way to `values`. With no table, `stored` is decoded already. */
+interface Passage extends Correction {
+  stored: Uint16Array | Float32Array;
+  table: Float64Array | null;
+  values: Float32Array;
+  step: number;
+}
+
+/** Takes every `step`th of `stored` from `i` up to `end`. Other arrays' indices lie `to…` further on. */
+type RunLoop = (
+  passage: Passage,
+  i: number,
+  end: number,
+  toMasters: number,
+  toValues: number,
+  level: number,
+) => void;
+
+const anyRun: RunLoop = (passage, i, end, toMasters, toValues, level) => {
+  'worklet';
+  const { stored, table, offset, gain, values, step } = passage;
+  for (; i < end; i += step) {
+    let value = stored[i]!;
+    if (table) value = table[value]!;
+    if (offset) value -= offset[i + toMasters]!;
+    if (gain) value *= gain[i + toMasters]!;
+    values[i + toValues] = value + level;
+  }
+};
+
+// A camera's 16 bits, with both masters or neither, have loops of their own: an interpreter pays for each test.
+const calibratedRun: RunLoop = (
+  passage,
+  i,
+  end,
+  toMasters,
+  toValues,
+  level,
+) => {
+  'worklet';
+  const { stored, table, offset, gain, values, step } = passage;
+  for (; i < end; i += step) {
+    const at = i + toMasters;
+    values[i + toValues] =
+      (table![stored[i]!]! - offset![at]!) * gain![at]! + level;
+  }
+};
+
+const rawRun: RunLoop = (passage, i, end, _toMasters, toValues, level) => {
+  'worklet';
+  const { stored, table, values, step } = passage;
+  for (; i < end; i += step) values[i + toValues] = table![stored[i]!]! + level;
+};
+
+/** Takes `excess` more of the dark's current off a run that is calibrated already. */
+const scaleDarkRun: RunLoop = (
+  passage,
+  i,
+  end,
+  toMasters,
+  toValues,
+  excess,
+) => {
+  'worklet';
+  const { current, gain, values, step } = passage;
+  for (; i < end; i += step) {
+    const at = i + toMasters;
+    values[i + toValues]! -= excess * current![at]! * (gain ? gain[at]! : 1);
+  }
+};
+
 /**
  * Step 2, with no margin: turns a light's stored patch into calibrated floats
  * in `values`, on the reference's sky level. `correction` is that of `area`.
@@ -44,59 +115,35 @@ export function calibrate(
   values: Float32Array,
 ): CalibratedLight {
   'worklet';
-  const { patch, levels } = light;
-  const { spans } = patch;
+  const { patch, levels, period: step } = light;
+  const { spans, width, height } = patch;
   const table = light.usesTable ? work.table : null;
   const stored = table
     ? new Uint16Array(work.stored.buffer, light.start, patch.pixels)
     : decodePatch(work.stored, light);
-  const excess = light.darkFit.scale - 1;
-  // A mosaic's row has two sky levels.
-  const step = light.period;
+  const passage = { stored, table, offset, current, gain, values, step };
+  let run = anyRun;
+  if (table && offset && gain) run = calibratedRun;
+  if (table && !offset && !gain) run = rawRun;
+  const excess = current ? light.darkFit.scale - 1 : 0;
   if (patch.overhangs) values.fill(NaN);
 
-  for (let row = 0, read = 0; row < patch.height; row++) {
+  for (let row = 0, read = 0; row < height; row++) {
     const y = patch.y + row;
     const left = spans[2 * row]!;
-    const length = spans[2 * row + 1]! - left;
-    const end = read + length;
-    const toValues = row * patch.width + left - patch.x - read;
+    const end = read + spans[2 * row + 1]! - left;
+    const toValues = row * width + left - patch.x - read;
     const toMasters = (y - area.y) * area.width + left - area.x - read;
-    for (let column = 0; column < step; column++) {
-      const level = levels[cellAt(left + column, y)]!;
-      let i = read + column;
-      // Each case has its own loop, since an interpreter pays for every test and term.
-      if (!offset && !gain) {
-        if (table)
-          for (; i < end; i += step)
-            values[i + toValues] = table[stored[i]!]! + level;
-        else
-          for (; i < end; i += step) values[i + toValues] = stored[i]! + level;
-      } else if (table && offset && gain) {
-        for (; i < end; i += step) {
-          const at = i + toMasters;
-          values[i + toValues] =
-            (table[stored[i]!]! - offset[at]!) * gain[at]! + level;
-        }
-      } else {
-        for (; i < end; i += step) {
-          const at = i + toMasters;
-          let value = table ? table[stored[i]!]! : stored[i]!;
-          if (offset) value -= offset[at]!;
-          values[i + toValues] = (gain ? value * gain[at]! : value) + level;
-        }
-      }
-    }
-    if (current && excess !== 0) {
-      for (let i = read; i < end; i++) {
-        const at = i + toMasters;
-        values[i + toValues]! -= excess * current[at]! * (gain ? gain[at]! : 1);
-      }
+    // A mosaic's row has two sky levels.
+    for (let i = read; i < read + step; i++) {
+      const level = levels[cellAt(left + i - read, y)]!;
+      run(passage, i, end, toMasters, toValues, level);
+      if (excess !== 0)
+        scaleDarkRun(passage, i, end, toMasters, toValues, excess);
     }
     read = end;
   }
-  const hasGaps =
-    patch.overhangs ||
-    (table ? light.encoding.blank !== null : stored.includes(NaN));
-  return Object.assign({ values, hasGaps }, light);
+  const hasGaps = table ? light.encoding.blank !== null : stored.includes(NaN);
+  const { transform, period, colours } = light;
+  return { patch, transform, period, colours, values, hasGaps };
 }

@@ -75,43 +75,79 @@ function placeMosaic(
   }
 }
 
-/** Its row is one run of its values, with none missing. */
-function isOneRun({ colours, hasGaps, transform }: CalibratedLight): boolean {
+/** Closes the gaps that missing samples leave in the piles from `first` up to `last`. */
+function closeGaps(
+  { samples, ends }: Piles,
+  first: number,
+  last: number,
+): void {
   'worklet';
-  return !colours && !hasGaps && transform.cos === 1 && transform.sin === 0;
+  const stride = ends.length;
+  for (let pile = first; pile < last; pile++) {
+    let kept = pile;
+    for (let i = pile, end = ends[pile]!; i < end; i += stride) {
+      const value = samples[i]!;
+      if (value !== value) continue;
+      samples[kept] = value;
+      kept += stride;
+    }
+    ends[pile] = kept;
+  }
 }
 
-/** Step 4, with no margin: piles up each light's nearest pixel for the row of the stack that starts at (x, y). */
-export function place(
+/** Grey lights that have only shifted give a run of their pixels each, which is copied whole. */
+function placeRuns(
   lights: CalibratedLight[],
   x: number,
   y: number,
   piles: Piles,
 ): void {
   'worklet';
-  const { samples, ends, starts } = piles;
+  const { samples, ends } = piles;
   const count = ends.length;
-  const others: CalibratedLight[] = [];
   let filled = 0;
+  // The piles that every run reaches.
+  let first = 0;
+  let last = count;
   for (let k = 0; k < lights.length; k++) {
     const light = lights[k]!;
-    if (!isOneRun(light)) {
-      others.push(light);
-      continue;
-    }
+    const { values, patch } = light;
     const { u, v } = placeInBox(light, x, y);
-    const { buffer, byteOffset } = light.values;
-    const first = (v | 0) * light.patch.width + (u | 0);
-    samples.set(
-      new Float32Array(buffer, byteOffset + 4 * first, count),
-      filled,
-    );
+    const column = u | 0;
+    const row = v | 0;
+    const from = patch.spans[2 * row]! - patch.x - column;
+    const to = patch.spans[2 * row + 1]! - patch.x - column;
+    if (from === to) continue;
+    if (from > first) first = from;
+    if (to < last) last = to;
+    if (light.hasGaps) last = 0;
+    const start = values.byteOffset + 4 * (row * patch.width + column);
+    samples.set(new Float32Array(values.buffer, start, count), filled);
     filled += count;
   }
-  if (filled === 0) ends.set(starts);
-  else for (let pile = 0; pile < count; pile++) ends[pile] = filled + pile;
-  for (let k = 0; k < others.length; k++) {
-    const light = others[k]!;
-    (light.colours ? placeMosaic : placeGrey)(light, x, y, piles);
-  }
+  for (let pile = 0; pile < count; pile++) ends[pile] = filled + pile;
+  first = Math.min(first, count);
+  closeGaps(piles, 0, first);
+  closeGaps(piles, Math.max(first, last), count);
+}
+
+/** Step 4, with no margin: gives what piles up each light's nearest pixels for the stack's row that starts at (x, y). */
+export function createPlacer(
+  lights: CalibratedLight[],
+  piles: Piles,
+): (x: number, y: number) => void {
+  'worklet';
+  const givesRuns = ({ colours, transform }: CalibratedLight): boolean =>
+    !colours && transform.cos === 1 && transform.sin === 0;
+  const shifted = lights.filter(givesRuns);
+  const others = lights.filter((light) => !givesRuns(light));
+  const empty = piles.ends.map((_, pile) => pile);
+  return (x, y) => {
+    if (shifted.length > 0) placeRuns(shifted, x, y, piles);
+    else piles.ends.set(empty);
+    for (let k = 0; k < others.length; k++) {
+      const light = others[k]!;
+      (light.colours ? placeMosaic : placeGrey)(light, x, y, piles);
+    }
+  };
 }
