@@ -4,12 +4,13 @@ import { majorityOf } from '@/imaging/basics/majority';
 import { sameFilter } from '@/imaging/matching/settings';
 import type { FileRecord } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectLight, ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
 
 import { explainRefusal } from './files';
 import type { FrameSource } from './frame-sources';
 import { chooseFrames } from './frame-sources';
+import type { ProjectSetup, SetupLight } from './project-setup';
 import { setupOf } from './project-setup';
 import { editProject } from './projects';
 
@@ -28,6 +29,9 @@ export const otherKindOf = ({
     : null;
 };
 
+const isThrough = (info: FrameInfo, filter: string): boolean =>
+  !info.filter || sameFilter(info.filter, filter);
+
 interface Arrival {
   lights: ProjectRecord['lights'];
   notice: Phrase | null;
@@ -45,7 +49,8 @@ const admitFolder = (
   );
   const lights = singles.map(({ id, info }) => ({
     fileRefId: id,
-    included: !filter || !info.filter || sameFilter(info.filter, filter),
+    included: !filter || isThrough(info, filter),
+    choice: null,
   }));
   const count = fresh.length - singles.length;
   if (filter && lights.some(({ included }) => !included))
@@ -82,6 +87,7 @@ const admit = (
         lights: fresh.map((file) => ({
           fileRefId: file.id,
           included: belongs(file),
+          choice: null,
         })),
         notice: null,
       };
@@ -102,19 +108,68 @@ export const addLights = async (
   return intake.refused.map(explainRefusal);
 };
 
-/** Ticks or unticks one light or, with no `fileId`, all of them. */
-export const includeLights = (
+const editLights = (
   id: string,
+  edit: (
+    shown: SetupLight,
+    stored: ProjectLight,
+  ) => Partial<ProjectLight> | null,
+): void =>
+  editProject(id, (project) => {
+    const shown = new Map(
+      setupOf(project).lights.map((light) => [light.file.id, light]),
+    );
+    return {
+      lights: project.lights.map((stored) => {
+        const light = shown.get(stored.fileRefId);
+        return { ...stored, ...(light && edit(light, stored)) };
+      }),
+    };
+  });
+
+/** The user's tick on one light, which no verdict changes. */
+export const includeLight = (
+  id: string,
+  fileId: string,
   included: boolean,
-  fileId?: string,
 ): void =>
   editProject(id, ({ lights }) => ({
     lights: lights.map((light) =>
-      (fileId ?? light.fileRefId) === light.fileRefId
-        ? { ...light, included }
+      light.fileRefId === fileId
+        ? { ...light, included, choice: included ? 'kept' : 'dropped' }
         : light,
     ),
   }));
+
+/** Ticking all overrules the flaws that are shown, and none that is yet to be found. */
+export const includeAllLights = (id: string, included: boolean): void =>
+  editLights(id, ({ flaw }) => ({
+    included,
+    choice: included && flaw ? 'kept' : null,
+  }));
+
+/** The filters of a project's single lights, in the order of the list. */
+export const filtersOf = ({ lights }: ProjectSetup): string[] => {
+  const filters: string[] = [];
+  for (const { file } of lights) {
+    const { filter } = file.info;
+    if (
+      filter &&
+      !otherKindOf(file.info) &&
+      !filters.some((known) => sameFilter(known, filter))
+    )
+      filters.push(filter);
+  }
+  return filters;
+};
+
+/** Ticks the lights through one filter, less those that are flawed or were unticked by hand, and unticks the others. */
+export const includeFilter = (id: string, filter: string): void =>
+  editLights(id, ({ file: { info } }, { included, choice }) => {
+    if (!isThrough(info, filter)) return { included: false };
+    if (included || choice === 'dropped' || otherKindOf(info)) return null;
+    return { included: true, choice: null };
+  });
 
 /** The file's record stays until the next launch, so that this can be undone. */
 export const removeLight = (id: string, file: FileRecord): void => {

@@ -14,6 +14,8 @@ import { masterRecords } from '@/stores/masters.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 
 import { frameFileOf, infoOf } from './files';
+import { nightOf } from './measuring';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
 
 export type ListedMaster = MasterRecord & { file: FileRecord; info: FrameInfo };
 
@@ -32,7 +34,11 @@ export interface Slot {
 
 export interface SetupLight {
   file: FileRecord;
+  /** Its tick, as shown. */
   included: boolean;
+  verdict: LightVerdict | null;
+  /** Its bad verdict or its rejection, which leaves it unticked unless the user ticks it. */
+  flaw: Phrase | null;
   /** Why an included light will be skipped. */
   misfit: Phrase | null;
 }
@@ -115,16 +121,21 @@ export const masterFilesOf = ({
   flatHoldsBias: holdsBias(masters),
 });
 
-const nameStale = ([first, ...others]: FileRecord[]): Phrase | null =>
-  first
+const nameStale = ([first, ...others]: FileRecord[]): Phrase | null => {
+  if (!first) return null;
+  const name = first.displayName;
+  if (others.length > 0)
+    return {
+      key: 'projects.start.staleMany',
+      values: { name, count: others.length },
+    };
+  return first.replaced
     ? {
-        key:
-          others.length > 0
-            ? 'projects.start.staleMany'
-            : 'projects.start.stale',
-        values: { name: first.displayName, count: others.length },
+        key: 'faults.inFile',
+        values: { name, cause: { key: 'files.replaced' } },
       }
-    : null;
+    : { key: 'projects.start.stale', values: { name } };
+};
 
 /** Newest first. */
 export const listMasters = (
@@ -138,23 +149,49 @@ export const listMasters = (
       return file ? [{ ...master, file, info: infoOf(file) }] : [];
     });
 
+const flawOf = (
+  { rejected }: FileRecord,
+  verdict: LightVerdict | null,
+): Phrase | null => {
+  if (verdict && verdict.kind !== 'good') return verdict.reason;
+  return rejected ? { key: 'projects.lights.rejected' } : null;
+};
+
+/** All that the project lists, ticked or not. */
+export const lightFilesOf = (
+  { lights }: Pick<ProjectRecord, 'lights'>,
+  filesById = fileRecords.use.getState().byId,
+): FileRecord[] =>
+  lights.flatMap(({ fileRefId }) => filesById[fileRefId] ?? []);
+
 export const setupOf = (
   project: ProjectRecord,
   filesById = fileRecords.use.getState().byId,
   mastersById = masterRecords.use.getState().byId,
+  night = nightOf(lightFilesOf(project, filesById)),
 ): ProjectSetup => {
-  const listed = project.lights.flatMap(({ fileRefId, included }) => {
+  const listed = project.lights.flatMap(({ fileRefId, included, choice }) => {
     const file = filesById[fileRefId];
-    return file ? [{ file, included }] : [];
+    if (!file) return [];
+    const verdict = night.get(file.id)?.verdict ?? null;
+    const flaw = flawOf(file, verdict);
+    const ticked = included && (!flaw || choice === 'kept');
+    return [{ file, included: ticked, verdict, flaw }];
   });
   const included = listed
     .filter((light) => light.included)
     .map(({ file }) => file);
-  const headers = included.map((file) => ({
-    info: infoOf(file),
-    patternByHand: file.patternByHand,
-  }));
-  const fitting = checkStack(headers, {});
+  const fitting = checkStack(
+    included.map((file) => ({
+      name: file.displayName,
+      info: infoOf(file),
+      patternByHand: file.patternByHand,
+      figures: night.get(file.id)?.figures,
+      verdict: night.get(file.id)?.verdict,
+      kept: true,
+    })),
+    {},
+  );
   // One light is too few to stack, but enough to find masters for.
   const usable =
     included.length === 1

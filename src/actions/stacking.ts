@@ -13,17 +13,46 @@ import { forgetFiles } from './housekeeping';
 import { runJob } from './jobs';
 import { passMemoryGuard } from './memory-guard';
 import { writeOutput } from './outputs';
-import { masterFilesOf, setupOf } from './project-setup';
+import { measureAll, nightOf } from './measuring';
+import { partOfJob } from '@/imaging/job';
+import type { Phrase } from '@/i18n/phrase';
+import type { FileRecord } from '@/stores/files.store';
+import { lightFilesOf, masterFilesOf, setupOf } from './project-setup';
 import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
+
+type StackResult = NonNullable<ProjectRecord['result']>;
+
+// Of the whole job's time, when no light has been measured yet.
+const MEASURING_SHARE = 0.15;
+
+const skip = (
+  file: FileRecord,
+  reason: Phrase,
+): StackResult['skipped'][number] => ({
+  fileRefId: file.id,
+  name: file.displayName,
+  reason,
+});
 
 const stack = async (
   project: ProjectRecord,
   job: Job,
-): Promise<NonNullable<ProjectRecord['result']>> => {
+): Promise<StackResult> => {
+  const tickedAtStart = new Set(setupOf(project).included.map(({ id }) => id));
+  const listed = lightFilesOf(project);
+  const measuredAt =
+    MEASURING_SHARE * (1 - nightOf(listed).size / listed.length);
+  await measureAll(listed, partOfJob(job, 0, measuredAt));
+
   const setup = setupOf(project);
   const { included } = setup;
+  const foundFlawed = setup.lights.flatMap(({ file, included, flaw }) =>
+    flaw && !included && tickedAtStart.has(file.id) ? [skip(file, flaw)] : [],
+  );
   const request = {
     lights: included.map(frameFileOf),
+    // They have been judged here, among all of the project's lights.
+    kept: included.map(() => true),
     masters: masterFilesOf(setup),
     alignment: project.alignment,
     method: project.combine,
@@ -33,17 +62,18 @@ const stack = async (
     project.name,
     'temporary',
     job,
-    (sink) => stackLights(request, sink, job),
+    (sink) => stackLights(request, sink, partOfJob(job, measuredAt, 1)),
   );
   return {
     fileRefId: record.id,
     stacked: result.frames.length,
-    exposureSec: null,
-    skipped: result.skipped.map(({ index, file, reason }) => ({
-      fileRefId: included[index]!.id,
-      name: file,
-      reason,
-    })),
+    exposureSec: result.exposureSec,
+    skipped: [
+      ...foundFlawed,
+      ...result.skipped.map(({ index, reason }) =>
+        skip(included[index]!, reason),
+      ),
+    ],
   };
 };
 

@@ -17,10 +17,22 @@ const stackResult = z.object({
   ),
 });
 
+const projectLight = z.object({
+  fileRefId: z.string(),
+  included: z.boolean(),
+  /**
+   * The user's word on this one light: `kept` outranks a bad verdict, and
+   * `dropped` a change of filter. Format 1 had no verdicts, so its ticks stand.
+   */
+  choice: z.enum(['kept', 'dropped']).nullable().default('kept'),
+});
+
+export type ProjectLight = z.infer<typeof projectLight>;
+
 const projectRecord = z.object({
   id: z.string(),
   name: z.string(),
-  lights: z.array(z.object({ fileRefId: z.string(), included: z.boolean() })),
+  lights: z.array(projectLight),
   /** The user's own choices: a master's id, or null for None. Other slots fill themselves. */
   chosenMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string().nullable()),
   /** The name of the master that each slot lost, until the slot is chosen for. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import type { FrameSource } from '@/actions/frame-sources';
-import { addLights, includeLights } from '@/actions/lights';
+import { addLights, includeAllLights } from '@/actions/lights';
 import type { ProjectSetup } from '@/actions/project-setup';
 import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -16,6 +16,7 @@ import { colours } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
 import type { ProjectRecord } from '@/stores/projects.store';
 
+import { FilterBar } from './FilterBar';
 import { LightRow } from './LightRow';
 
 interface LightListProps {
@@ -26,10 +27,11 @@ interface LightListProps {
 
 export const LightList = ({
   project,
-  setup: { lights, included },
+  setup,
   attempt,
 }: LightListProps): ReactNode => {
   const { t } = useTranslation();
+  const { lights, included } = setup;
   const [adding, setAdding] = useState(false);
   const [refusals, setRefusals] = useState<Phrase[]>([]);
   const add = async (source: FrameSource): Promise<void> => {
@@ -46,7 +48,7 @@ export const LightList = ({
           <TickBox
             label={t('projects.lights.all')}
             ticked={included.length === lights.length}
-            onChange={(ticked) => includeLights(project.id, ticked)}
+            onChange={(ticked) => includeAllLights(project.id, ticked)}
           />
         )}
         <View className="flex-1">
@@ -98,6 +100,9 @@ export const LightList = ({
       ) : (
         <FlashList
           data={lights}
+          ListHeaderComponent={
+            <FilterBar projectId={project.id} setup={setup} />
+          }
           keyExtractor={({ file }) => file.id}
           renderItem={({ item }) => (
             <LightRow project={project} light={item} attempt={attempt} />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showInViewer } from '@/actions/frame-list';
-import { includeLights, otherKindOf, removeLight } from '@/actions/lights';
+import { accessOf } from '@/actions/file-checks';
+import { useFigures } from '@/actions/measuring';
+import { LightVerdictChip } from '@/components/LightVerdictChip';
+import { includeLight, otherKindOf, removeLight } from '@/actions/lights';
 import { regainFile } from '@/actions/project-access';
 import type { SetupLight } from '@/actions/project-setup';
 import { AccessChip } from '@/components/AccessChip';
@@ -17,6 +19,8 @@ import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { ProjectRecord } from '@/stores/projects.store';
 
+import { showLight } from './show-light';
+
 interface LightRowProps {
   project: ProjectRecord;
   light: SetupLight;
@@ -24,7 +28,7 @@ interface LightRowProps {
 }
 
 const remarkOn = (
-  { file, misfit }: SetupLight,
+  { file, misfit, flaw }: SetupLight,
   { result }: ProjectRecord,
 ): Phrase | null => {
   const reason = result?.skipped.find(
@@ -32,6 +36,7 @@ const remarkOn = (
   )?.reason;
   return (
     misfit ??
+    flaw ??
     (reason
       ? { key: 'projects.lights.skipped', values: { reason } }
       : otherKindOf(file.info))
@@ -45,7 +50,9 @@ export const LightRow = ({
 }: LightRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const { file, included } = light;
+  const { file, included, verdict } = light;
+  // A row in view is measured first.
+  useFigures(file.id);
   const { displayName: name, info } = file;
   const stale = file.accessState === 'stale';
   const remark = remarkOn(light, project);
@@ -58,12 +65,17 @@ export const LightRow = ({
         info.filter,
       ])}
       picture={<FrameThumbnail fileId={file.id} size={40} />}
-      spoken={[stale && t('files.access.stale'), remark && say(remark)]}
+      chip={verdict && <LightVerdictChip verdict={verdict} />}
+      spoken={[
+        stale && t(`files.access.${accessOf(file)}`),
+        verdict?.kind === 'good' && t('stacking.verdict.good'),
+        remark && say(remark),
+      ]}
       before={
         <TickBox
           label={t('projects.lights.include', { name })}
           ticked={included}
-          onChange={(ticked) => includeLights(project.id, ticked, file.id)}
+          onChange={(ticked) => includeLight(project.id, file.id, ticked)}
         />
       }
       after={
@@ -78,10 +90,10 @@ export const LightRow = ({
       onPress={() =>
         stale
           ? attempt(() => regainFile(project.id, file.id))
-          : showInViewer(file.id)
+          : showLight(project, file.id)
       }
     >
-      {stale && <AccessChip state="stale" />}
+      {stale && <AccessChip state={accessOf(file)} />}
       {remark && (
         <Words kind="caption" tone="warn">
           {say(remark)}

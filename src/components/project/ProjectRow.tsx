@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { accessOf } from '@/actions/file-checks';
+import { AccessChip } from '@/components/AccessChip';
+import { useFileCheck } from '@/components/use-file-check';
 import { isUnsaved } from '@/actions/outputs';
 import { renameProject, showProject } from '@/actions/projects';
 import { DotChip } from '@/components/DotChip';
@@ -39,7 +42,9 @@ export const ProjectRow = ({
   const progress =
     job && status === 'running' ? formatPercent(job.fraction) : null;
   const resultFile = useFileRecord(project.result?.fileRefId);
-  const result = resultFile?.accessState === 'ok' ? resultFile : undefined;
+  useFileCheck(resultFile?.id);
+  const access = resultFile ? accessOf(resultFile) : 'ok';
+  const result = access === 'ok' ? resultFile : undefined;
   const unsaved = !!result && isUnsaved(result);
   const cover = result?.id ?? lights[0]?.fileRefId;
 
@@ -66,9 +71,14 @@ export const ProjectRow = ({
             tone={TONES[status]}
           />
           {unsaved && <DotChip label={t('common.unsaved')} tone="warn" />}
+          {access !== 'ok' && <AccessChip state={access} />}
         </View>
       }
-      spoken={[t(`projects.status.${status}`), unsaved && t('common.unsaved')]}
+      spoken={[
+        t(`projects.status.${status}`),
+        unsaved && t('common.unsaved'),
+        access !== 'ok' && t(`files.access.${access}`),
+      ]}
       after={
         <>
           <GlyphButton

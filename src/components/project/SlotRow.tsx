@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showBuilder } from '@/actions/masters';
 import type { ProjectSetup } from '@/actions/project-setup';
+import { accessOf } from '@/actions/file-checks';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
@@ -61,7 +62,7 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
 
   const chip = (): ReactNode => {
     if (filled?.master.file.accessState === 'stale')
-      return <AccessChip state="stale" />;
+      return <AccessChip state={accessOf(filled.master.file)} />;
     if (!match) return lack && <DotChip label={lack} tone="warn" />;
     const label =
       match.fit === 'full' && automatic

@@ -1,4 +1,4 @@
-import { isUnsaved } from '@/actions/outputs';
+import { accessOf } from '@/actions/file-checks';
 import type { ProjectSetup } from '@/actions/project-setup';
 import type { Phrase } from '@/i18n/phrase';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
@@ -30,8 +30,9 @@ const warningsOn = (
       },
     });
   }
-  if (result?.accessState === 'stale' && isUnsaved(result))
-    warnings.unshift({ key: 'projects.result.cleared' });
+  const access = result && accessOf(result);
+  if (access === 'cleared' || access === 'replaced')
+    warnings.unshift({ key: `projects.result.${access}` });
   if (error)
     warnings.unshift({
       key: 'projects.start.lastFailure',

@@ -1,7 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import type { ProjectSetup } from '@/actions/project-setup';
-import { setupOf } from '@/actions/project-setup';
+import { useNight } from '@/actions/measuring';
+import { lightFilesOf, setupOf } from '@/actions/project-setup';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import type { ProjectRecord } from '@/stores/projects.store';
@@ -29,8 +30,12 @@ export const useSetup = (project: ProjectRecord): ProjectSetup => {
     () => fileRecords.use.getState().byId,
   );
   const masters = masterRecords.use(({ byId }) => byId);
+  const { lights } = project;
+  const night = useNight(
+    useMemo(() => lightFilesOf({ lights }, files), [lights, files]),
+  );
   return useMemo(
-    () => setupOf(project, files, masters),
-    [project, files, masters],
+    () => setupOf(project, files, masters, night),
+    [project, files, masters, night],
   );
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showInViewer } from '@/actions/frame-list';
-import { isUnsaved } from '@/actions/outputs';
+import { accessOf } from '@/actions/file-checks';
 import { Glyph } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
@@ -19,7 +19,7 @@ export const ResultButton = ({
 }): ReactNode => {
   const { t } = useTranslation();
   const file = useFileRecord(project.result?.fileRefId);
-  if (!file || (file.accessState === 'stale' && isUnsaved(file))) return null;
+  if (!file || accessOf(file) === 'cleared') return null;
   return (
     <Tappable
       label={t('projects.result.open')}

@@ -6,19 +6,62 @@ import { ScrollView, View } from 'react-native';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Remark } from '@/components/project/Remark';
 import { Words } from '@/components/Words';
-import { joinFacts } from '@/helpers/format';
+import type { TFunction } from 'i18next';
+import type { LabelKey, Phrase } from '@/i18n/phrase';
+import { skipHeading } from '@/imaging/stack/skip-heading';
+import type { ProjectRecord } from '@/stores/projects.store';
+import { formatExposure, joinFacts } from '@/helpers/format';
 import type { FileRecord } from '@/stores/files.store';
 import { useProjectOfResult } from '@/stores/projects.store';
 
 import { SavedChip } from './SavedChip';
 
+type Skipped = NonNullable<ProjectRecord['result']>['skipped'];
+
+const formatTotal = (t: TFunction, seconds: number): string => {
+  const whole = Math.round(seconds);
+  const [hours, minutes] = [
+    Math.floor(whole / 3600),
+    Math.floor(whole / 60) % 60,
+  ];
+  if (whole < 60) return formatExposure(seconds);
+  return [
+    hours > 0 && t('projects.result.hours', { hours }),
+    minutes > 0 && t('projects.result.minutes', { minutes }),
+    hours === 0 &&
+      whole % 60 > 0 &&
+      t('projects.result.seconds', { seconds: whole % 60 }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
+/** One line for each kind of reason. Each light's own figures are in its row of the project. */
+const groupByReason = (skipped: Skipped): Phrase[] => {
+  const groups = new Map<LabelKey, Skipped>();
+  for (const light of skipped) {
+    const heading = skipHeading(light.reason);
+    if (!groups.has(heading)) groups.set(heading, []);
+    groups.get(heading)!.push(light);
+  }
+  return [...groups].map(([key, lights]): Phrase => {
+    const { name, reason } = lights[0]!;
+    return lights.length === 1
+      ? { key: 'faults.inFile', values: { name, cause: reason } }
+      : {
+          key: 'projects.result.skippedGroup',
+          values: { heading: { key }, lights: lights.length, name, reason },
+        };
+  });
+};
+
 /** What went into a project's result, what did not and why, and whether it is saved. */
 export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
   const { t } = useTranslation();
   const result = useProjectOfResult(file.id)?.result;
-  const [listed, setListed] = useState(true);
+  const [listed, setListed] = useState(false);
   if (!result) return null;
-  const { stacked, skipped } = result;
+  const { stacked, exposureSec, skipped } = result;
   const anySkipped = skipped.length > 0;
   return (
     <View
@@ -28,6 +71,7 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
         <Words kind="caption" className="mr-auto shrink">
           {joinFacts([
             t('projects.result.stacked', { stacked }),
+            exposureSec !== null && formatTotal(t, exposureSec),
             anySkipped &&
               t('projects.result.skipped', { skipped: skipped.length }),
           ])}
@@ -48,12 +92,8 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
           className="max-h-24 w-96 max-w-full"
           contentContainerClassName="gap-1 px-3 pb-2"
         >
-          {skipped.map(({ fileRefId, name, reason }) => (
-            <Remark
-              key={fileRefId}
-              tone="warn"
-              phrase={{ key: 'faults.inFile', values: { name, cause: reason } }}
-            />
+          {groupByReason(skipped).map((phrase, index) => (
+            <Remark key={index} tone="warn" phrase={phrase} />
           ))}
         </ScrollView>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { accessOf } from '@/actions/file-checks';
 import { isUnsaved } from '@/actions/outputs';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
@@ -8,8 +9,9 @@ import type { FileRecord } from '@/stores/files.store';
 
 export const SavedChip = ({ file }: { file: FileRecord }): ReactNode => {
   const { t } = useTranslation();
+  const access = accessOf(file);
+  if (access !== 'ok') return <AccessChip state={access} />;
   if (isUnsaved(file))
     return <DotChip label={t('common.unsaved')} tone="warn" />;
-  if (file.accessState === 'stale') return <AccessChip state="stale" />;
   return <DotChip label={t('projects.result.saved')} tone="good" />;
 };

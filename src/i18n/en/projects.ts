@@ -32,6 +32,8 @@ export const projects = {
     leftOut_one: '{{count}} calibration frame or stack left out',
     leftOut_other: '{{count}} calibration frames or stacks left out',
     otherFilters: 'Only the lights through filter {{filter}} are ticked',
+    rejected: 'Rejected in the Library',
+    filter: 'Ticked filter',
     alreadyIn: 'Already in this project',
     willSkip: '{{name}} will be skipped. {{reason}}',
     willSkipMany:
@@ -130,6 +132,13 @@ export const projects = {
     cleared: 'The system has cleared the unsaved result. Start the stack again',
     stacked: '{{stacked}} lights stacked',
     skipped: '{{skipped}} skipped',
+    skippedGroup:
+      '{{heading}}: {{lights}} lights, such as {{name}}. {{reason}}',
+    hours: '{{hours}} h',
+    minutes: '{{minutes}} min',
+    seconds: '{{seconds}} s',
+    replaced:
+      'Another file has replaced the saved result. Start the stack again',
     skippedList: 'Skipped lights',
   },
   unsaved: {
