@@ -49,8 +49,15 @@ export const nightOnDisk = (disk, sensorOptions = {}) => {
     dark: (path = 'dark.fits', cards = {}) =>
       put(
         path,
-        sensor.darkCurrent.map((rate) => 500 + 60 * rate),
+        sensor.darkCurrent.map((rate) => 500 + (cards.EXPTIME ?? 60) * rate),
         { IMAGETYP: 'Master Dark', NCOMBINE: 20, ...cards },
+        -32,
+      ),
+    bias: () =>
+      put(
+        'bias.fits',
+        sensor.response.map(() => 500),
+        { IMAGETYP: 'Master Bias', NCOMBINE: 20, EXPTIME: 0 },
         -32,
       ),
     flat: (path = 'flat.fits') =>

@@ -122,15 +122,15 @@ appTest(
     await chooseMasterFile(app, 'flat', await night.flat());
     await tap('Preview calibration');
 
-    const pair = async (pattern) =>
-      (await text(pattern).innerText()).match(/\d+/g).map(Number);
+    const pair = async (label) =>
+      (await text(label).locator('..').innerText()).match(/\d+/g).map(Number);
     // The simulated sensor has 60 hot pixels, and vignetting.
-    const [hotBefore, hotAfter] = await pair(/^\d+ → \d+$/);
+    const [hotBefore, hotAfter] = await pair('Hot pixels');
     assert.ok(
       hotBefore >= 50 && hotAfter < hotBefore / 4,
       `${hotBefore} → ${hotAfter}`,
     );
-    const [flatBefore, flatAfter] = await pair(/^\d+% → \d+%$/);
+    const [flatBefore, flatAfter] = await pair('Corners ÷ centre');
     assert.ok(
       flatBefore < 90 && Math.abs(flatAfter - 100) <= 1,
       `${flatBefore} → ${flatAfter}`,
@@ -173,3 +173,70 @@ appTest(
     assert.ok(!(await startIsDisabled(app)));
   },
 );
+
+appTest(
+  'a dark of another exposure is fitted, unless that is turned off',
+  async (app) => {
+    const { disk, tap, see, text, control } = app;
+    const night = nightOnDisk(disk);
+    await newProject(app, 'M 27', await night.lights(4));
+    await chooseMasterFile(
+      app,
+      'dark',
+      await night.dark('long.fits', { EXPTIME: 120 }),
+    );
+    await see('light − dark · hot pixels mended');
+    await chooseMasterFile(app, 'bias', await night.bias());
+    await see('light − bias − 0.50 × (dark − bias)');
+
+    // Folded, the warnings leave all three slots in view.
+    const [flat, folded] = await Promise.all(
+      ['Master flat', 'Before you start'].map((name) =>
+        control('button', name).boundingBox(),
+      ),
+    );
+    assert.ok(flat.y + flat.height <= folded.y);
+    await tap('Before you start');
+    await see(/^The dark does not fit these lights: .* 50% strength/);
+    await tap('Close');
+
+    const pitsAfter = async () => {
+      await tap('Preview calibration');
+      const figures = await text('Black pits').locator('..').innerText();
+      await tap('Back');
+      return Number(/\d+$/.exec(figures)[0]);
+    };
+    assert.ok((await pitsAfter()) < 15);
+    await tap('Master dark');
+    await control('checkbox', 'Fit the dark to each light').click();
+    await tap('Close');
+    await see('light − dark · the bias is not needed');
+    assert.ok((await pitsAfter()) > 50);
+  },
+);
+
+appTest('the Viewer’s Reject and Keep are a project’s ticks', async (app) => {
+  const { disk, page, tap, see, control } = app;
+  const night = nightOnDisk(disk);
+  const clouded = await night.light(
+    'night/light_5.fits',
+    night.counts(0, 0, (sky) => sky.map((value) => 750 + value / 4)),
+  );
+  await newProject(app, 'M 27', [...(await night.lights(4)), clouded]);
+  await see('4 of 5');
+  await tap('light_4.fits');
+  await see('4 / 5');
+  await tap('Reject');
+  await page.keyboard.press('ArrowRight');
+  await see('5 / 5');
+  await tap('Keep');
+  await tap('Back');
+  assert.deepEqual(
+    await Promise.all(
+      [4, 5].map((n) =>
+        control('checkbox', `Include light_${n}.fits`).isChecked(),
+      ),
+    ),
+    [false, true],
+  );
+});

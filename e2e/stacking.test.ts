@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { memoryFits, readWhole } from '@testing/frames';
+import { turnOver } from '@testing/lights';
 import { MemoryFile } from '@testing/memory-file';
 
 import { appTest } from './app';
@@ -123,11 +124,11 @@ appTest(
     const { disk, tap, see } = app;
     const name = `猎户座 🌌 "M42"/it's 100%`;
     const night = nightOnDisk(disk);
-    const flipped = await night.light(
-      'night/z_flipped.fits',
-      night.counts().reverse(),
+    const mirrored = await night.light(
+      'night/z_mirrored.fits',
+      turnOver(night.counts(), 320),
     );
-    await newProject(app, name, [...(await night.lights(3)), flipped]);
+    await newProject(app, name, [...(await night.lights(3)), mirrored]);
     await chooseMasterFile(app, 'dark', await night.dark(`暗场 'x' 5%.fits`));
     await stack(app);
 
@@ -136,8 +137,9 @@ appTest(
     await see('Done');
     await tap(name);
     await tap('Result');
-    await see('3 lights stacked · 1 skipped');
-    await see(/^z_flipped\.fits: Its stars do not match the reference/);
+    await see('3 lights stacked · 3 min · 1 skipped');
+    await tap('Skipped lights');
+    await see(/^z_mirrored\.fits: Its stars do not match the reference/);
     await save(app);
     const saved = await readSaved(disk, `猎户座 🌌 _M42__it's 100%.fits`);
     assert.equal(cardOf(saved, 'NCOMBINE'), '3');
@@ -164,7 +166,7 @@ appTest(
     await see('Interrupted');
     await tap('Back to project');
     await stack(app);
-    await see('6 lights stacked');
+    await see('6 lights stacked · 6 min');
   },
 );
 

@@ -5,6 +5,7 @@ import { addProject, editProject } from '@/actions/projects';
 import { useQuestion } from '@/stores/question.store';
 
 import { memoryFits } from './frames';
+import { createNight } from './lights';
 import { files } from './memory-files';
 
 const CAMERA = { EXPTIME: 60, GAIN: 100 };
@@ -31,11 +32,35 @@ export const putProject = async (name = 'M 27', count = 3, cards = {}) => {
   const id = addProject(name);
   files.queuePick(
     ...Array.from({ length: count }, (_, n) =>
-      putFrame(`light${n + 1}.fits`, cards),
+      putFrame(`light${n + 1}.fits`, { level: 1000 + n, ...cards }),
     ),
   );
   await addLights(id, 'files');
   editProject(id, () => ({ alignment: 'none' }));
+  return id;
+};
+
+/** A project of starry 60 s lights, 1.fits and on. Those at the places in `clouded` lose most of their stars' light. */
+export const putStarryProject = async (
+  count = 5,
+  clouded = [],
+  night = createNight(),
+) => {
+  const id = addProject('M 31');
+  const cloud = (light) => light.map((value) => 1000 + (value - 1000) / 4);
+  files.queuePick(
+    ...Array.from({ length: count }, (_, n) =>
+      files.put(
+        `${n + 1}.fits`,
+        memoryFits(
+          night.sensor,
+          night.counts(n, 0, clouded.includes(n) ? cloud : undefined),
+          { cards: CAMERA },
+        ).bytes,
+      ),
+    ),
+  );
+  await addLights(id, 'files');
   return id;
 };
 

@@ -7,6 +7,7 @@ import { findMasterFault } from '@/imaging/calibration/masters';
 import type { Ranked } from '@/imaging/matching/rank';
 import { rankForLights } from '@/imaging/matching/rank';
 import { checkStack } from '@/imaging/stack/check';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
@@ -15,7 +16,6 @@ import type { ProjectRecord } from '@/stores/projects.store';
 
 import { frameFileOf, infoOf } from './files';
 import { nightOf } from './measuring';
-import type { LightVerdict } from '@/imaging/stars/judge-lights';
 
 export type ListedMaster = MasterRecord & { file: FileRecord; info: FrameInfo };
 

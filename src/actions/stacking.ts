@@ -1,6 +1,9 @@
 import { explainFault, isFault } from '@/fits/fault';
+import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
+import { partOfJob } from '@/imaging/job';
 import { stackLights } from '@/imaging/stack/stack-lights';
+import type { FileRecord } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/projects.store';
@@ -11,12 +14,9 @@ import { frameFileOf } from './files';
 import { showInViewer } from './frame-list';
 import { forgetFiles } from './housekeeping';
 import { runJob } from './jobs';
+import { measureAll, nightOf } from './measuring';
 import { passMemoryGuard } from './memory-guard';
 import { writeOutput } from './outputs';
-import { measureAll, nightOf } from './measuring';
-import { partOfJob } from '@/imaging/job';
-import type { Phrase } from '@/i18n/phrase';
-import type { FileRecord } from '@/stores/files.store';
 import { lightFilesOf, masterFilesOf, setupOf } from './project-setup';
 import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
 

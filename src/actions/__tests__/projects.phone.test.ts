@@ -3,18 +3,27 @@ import { files } from '@testing/memory-files';
 import { answerNext, putFrame, putMaster, putProject } from '@testing/projects';
 import { freshInstall } from '@testing/render-app';
 
+import { createJob } from '@/imaging/job';
+import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import { useNotice } from '@/stores/notice.store';
 import { projectRecords } from '@/stores/projects.store';
 import { flushRecords } from '@/stores/record-storage';
 
+import { planFor } from '../calibration';
 import { launch } from '../launch';
-import { addLights, includeLights, removeLight } from '../lights';
+import { addLights, includeFilter, includeLight, removeLight } from '../lights';
 import { removeMaster } from '../masters';
 import { checkProjectFiles, regainFile } from '../project-access';
 import { setupOf } from '../project-setup';
-import { addProject } from '../projects';
-import { chooseForSlot } from '../slots';
+import {
+  addProject,
+  createProject,
+  editProject,
+  renameProject,
+} from '../projects';
+import { chooseForSlot, stateFlatHoldsBias } from '../slots';
+import { startStack } from '../stacking';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
@@ -70,6 +79,9 @@ describe('a slot', () => {
     await removeMaster(masterRecords.find(used));
     expect(say((await asked).message)).toContain('M 27');
     expect(darkOf(id)).toBeUndefined();
+    expect(setup(id).slots.dark.removed).toBe('used');
+    chooseForSlot(id, 'dark', null);
+    expect(setup(id).slots.dark.removed).toBeNull();
   });
 
   test('takes the master that is built to replace a removed one', async () => {
@@ -125,6 +137,21 @@ describe('lights', () => {
     );
   });
 
+  test('change filter in one step, which spares those unticked by hand', async () => {
+    const id = addProject('M 27');
+    ['R', 'R', 'R', 'r', 'r'].forEach((FILTER, n) =>
+      putFrame(`night/${n}.fits`, { FILTER }),
+    );
+    files.queueFolderPick('night');
+    await addLights(id, 'folder');
+    const ticks = () => lightsOf(id).map(([, included]) => Number(included));
+    includeLight(id, setup(id).lights[1].file.id, false);
+    includeFilter(id, 'r');
+    expect(ticks()).toEqual([0, 0, 0, 1, 1]);
+    includeFilter(id, 'R');
+    expect(ticks()).toEqual([1, 0, 1, 0, 0]);
+  });
+
   test('picked by hand are all listed, once, with the doubtful unticked', async () => {
     const id = addProject('M 27');
     const night = putNight();
@@ -158,7 +185,7 @@ describe('lights', () => {
     expect(say(setup(id).blocker)).toBe(
       'light1.fits: File no longer accessible – relink',
     );
-    includeLights(id, false, setup(id).stale[0].id);
+    includeLight(id, setup(id).stale[0].id, false);
     expect(setup(id).blocker).toBeNull();
   });
 });
@@ -169,6 +196,74 @@ test('a lost master blocks Start rather than dropping out of its slot', async ()
   files.deny('dark.fits');
   await checkProjectFiles(id);
   expect(say(setup(id).blocker)).toMatch(/^dark\.fits: /);
+});
+
+describe('a lost bias', () => {
+  const blockerWith = async (dark, prepare?) => {
+    const id = await putProject();
+    await putMaster('bias', 'bias.fits', { level: 500 });
+    chooseForSlot(
+      id,
+      'dark',
+      await putMaster('dark', 'dark.fits', { level: 510, ...dark }),
+    );
+    await prepare?.(id);
+    files.remove('bias.fits');
+    await checkProjectFiles(id);
+    const { blocker, masters } = setup(id);
+    return blocker ? say(blocker) : masters.map(({ type }) => type);
+  };
+  const plan = (id) =>
+    planFor(
+      { ...setup(id), light: setup(id).usable[0], lights: [] },
+      createJob(),
+    );
+
+  test('does not block Start beside a dark that fits', async () =>
+    expect(await blockerWith({}, plan)).toEqual(['dark']));
+
+  test.each([
+    ['a dark whose card says that it holds none', { CALSTAT: 'B' }, undefined],
+    ['a dark that was found to hold none', { level: 10 }, plan],
+    ['a dark that has to be scaled', { EXPTIME: 120 }, undefined],
+    [
+      'a flat that holds its own',
+      {},
+      async () =>
+        stateFlatHoldsBias(await putMaster('flat', 'flat.fits'), true),
+    ],
+  ])('blocks it beside %s', async (_, dark, prepare) =>
+    expect(await blockerWith(dark, prepare)).toMatch(/^bias\.fits: /),
+  );
+});
+
+test('a finished project stays done until something changes', async () => {
+  const id = await putProject();
+  const dark = await putMaster('dark', 'dark.fits');
+  await startStack(id);
+  editProject(id, ({ combine }) => ({ combine }));
+  chooseForSlot(id, 'dark', dark);
+  expect(projectRecords.find(id).status).toBe('done');
+  chooseForSlot(id, 'dark', null);
+  expect(projectRecords.find(id).status).toBe('draft');
+});
+
+test('the suggested name is one that no project has', async () => {
+  addProject('Stack');
+  addProject('Stack (2)');
+  const asked = answerNext(null);
+  await createProject('Stack');
+  expect((await asked).initial).toBe('Stack (3)');
+});
+
+test('a new name reaches the unsaved result', async () => {
+  const id = await putProject();
+  await startStack(id);
+  void answerNext('Dumbbell');
+  await renameProject(projectRecords.find(id));
+  expect(
+    fileRecords.find(projectRecords.find(id).result.fileRefId).displayName,
+  ).toBe('Dumbbell.fits');
 });
 
 test('files that have come back need no picker', async () => {

@@ -269,6 +269,26 @@ describe('the memory guard', () => {
     expect(project()).toMatchObject({ status: 'done', combine: 'mean' });
   });
 
+  test.each([
+    [266e6, ['mean', 'anyway'], undefined],
+    [100e6, ['anyway', 'mean'], 'mean'],
+  ])(
+    'leads with the mean only if that helps: %d bytes for 268e6',
+    async (bytes, order, leading) => {
+      const estimate = jest
+        .spyOn(require('@/imaging/stack/memory'), 'estimateStackMemory')
+        .mockImplementation(({ method }) =>
+          method === 'mean' ? bytes : 268e6,
+        );
+      const asked = answerNext(null);
+      await startStack(id);
+      estimate.mockRestore();
+      const { choices } = await asked;
+      expect(choices.map(({ value }) => value)).toEqual(order);
+      expect(choices.find(({ fill }) => fill === 'go')?.value).toBe(leading);
+    },
+  );
+
   test('asks nothing when it is switched off', async () => {
     changeSettings({ memoryGuard: false });
     await startStack(id);

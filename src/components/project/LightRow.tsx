@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { accessOf } from '@/actions/file-checks';
-import { useFigures } from '@/actions/measuring';
-import { LightVerdictChip } from '@/components/LightVerdictChip';
 import { includeLight, otherKindOf, removeLight } from '@/actions/lights';
+import { useFigures } from '@/actions/measuring';
 import { regainFile } from '@/actions/project-access';
 import type { SetupLight } from '@/actions/project-setup';
 import { AccessChip } from '@/components/AccessChip';
 import { FrameThumbnail } from '@/components/FrameThumbnail';
 import { GlyphButton } from '@/components/GlyphButton';
+import { LightVerdictChip } from '@/components/LightVerdictChip';
 import { RowCard } from '@/components/RowCard';
 import { TickBox } from '@/components/TickBox';
 import type { Attempt } from '@/components/use-attempt';

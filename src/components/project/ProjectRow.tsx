@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { accessOf } from '@/actions/file-checks';
-import { AccessChip } from '@/components/AccessChip';
-import { useFileCheck } from '@/components/use-file-check';
 import { isUnsaved } from '@/actions/outputs';
 import { renameProject, showProject } from '@/actions/projects';
+import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FrameThumbnail } from '@/components/FrameThumbnail';
 import { Glyph } from '@/components/Glyph';
 import { GlyphButton } from '@/components/GlyphButton';
 import { RowCard } from '@/components/RowCard';
+import { useFileCheck } from '@/components/use-file-check';
 import { Words } from '@/components/Words';
 import { formatMoment, formatPercent, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';

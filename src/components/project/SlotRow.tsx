@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { accessOf } from '@/actions/file-checks';
 import { showBuilder } from '@/actions/masters';
 import type { ProjectSetup } from '@/actions/project-setup';
-import { accessOf } from '@/actions/file-checks';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import type { ProjectSetup } from '@/actions/project-setup';
 import { useNight } from '@/actions/measuring';
+import type { ProjectSetup } from '@/actions/project-setup';
 import { lightFilesOf, setupOf } from '@/actions/project-setup';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showInViewer } from '@/actions/frame-list';
 import { accessOf } from '@/actions/file-checks';
+import { showInViewer } from '@/actions/frame-list';
 import { Glyph } from '@/components/Glyph';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';

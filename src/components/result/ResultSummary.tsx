@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,11 @@ import { ScrollView, View } from 'react-native';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Remark } from '@/components/project/Remark';
 import { Words } from '@/components/Words';
-import type { TFunction } from 'i18next';
+import { formatExposure, joinFacts } from '@/helpers/format';
 import type { LabelKey, Phrase } from '@/i18n/phrase';
 import { skipHeading } from '@/imaging/stack/skip-heading';
-import type { ProjectRecord } from '@/stores/projects.store';
-import { formatExposure, joinFacts } from '@/helpers/format';
 import type { FileRecord } from '@/stores/files.store';
+import type { ProjectRecord } from '@/stores/projects.store';
 import { useProjectOfResult } from '@/stores/projects.store';
 
 import { SavedChip } from './SavedChip';

@@ -1,15 +1,18 @@
 import { memoryFits } from '@testing/frames';
 import { createNight } from '@testing/lights';
 import { files } from '@testing/memory-files';
-import { putFrame, putMaster, putProject } from '@testing/projects';
+import { answerNext, putFrame, putMaster, putProject } from '@testing/projects';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { launch } from '@/actions/launch';
 import { addLights } from '@/actions/lights';
+import { removeMaster } from '@/actions/masters';
 import { addProject } from '@/actions/projects';
 import { changeSettings } from '@/actions/settings';
+import { i18n } from '@/i18n';
+import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/projects.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
@@ -40,9 +43,9 @@ test('a project is created, renamed and deleted under any name, and its files st
   await see('Create a stack project');
   await press('New project');
   await enterName('First');
-  files.queuePick(putFrame('a.fits'), putFrame('b.fits'));
+  files.queuePick(putFrame('a.fits'), putFrame('b.fits', { level: 1001 }));
   await press('Add files');
-  await see('Translation · Sigma-clip κ 3');
+  await see('Rotation · Sigma-clip κ 3');
   expect(screen.getAllByText('16×12 · 60 s')).toHaveLength(2);
 
   await press('Rename');
@@ -89,6 +92,57 @@ test('a master that comes later fills its slot, and another can be chosen', asyn
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
 });
 
+test('a slot says how many masters are close, and that its own was removed', async () => {
+  await putMaster('dark', 'long.fits', { EXPTIME: 120 });
+  await putMaster('dark', 'loud.fits', { GAIN: 300 });
+  await putMaster('dark', 'narrow.fits', { width: 8 });
+  const flat = await putMaster('flat', 'panel.fits');
+  await renderApp(`/project/${await putProject()}`);
+  await see('2 are close');
+  void answerNext('yes');
+  await act(() => removeMaster(masterRecords.find(flat)));
+  await see('panel was removed');
+});
+
+test('a flat that is said to hold its bias asks for one, and then loses it', async () => {
+  await putMaster('dark', 'dark.fits');
+  await putMaster('flat', 'raw.fits', { level: 5000 });
+  await renderApp(`/project/${await putProject()}`);
+  await press('Master flat');
+  await press('This flat still holds its bias', 'checkbox');
+  await press('Close');
+  await see('This flat still holds its bias – choose a master bias as well');
+  await act(() => putMaster('bias', 'bias.fits'));
+  await see('(light − dark) / (flat − bias)');
+});
+
+test('Start waits while κ is refused', async () => {
+  await renderApp(`/project/${await putProject()}`);
+  await see('No calibration');
+  const start = () => screen.getByRole('button', { name: 'Start' });
+  const kappa = screen.getByLabelText(i18n.t('common.method.kappa'));
+  fireEvent.changeText(kappa, '25');
+  expect(start()).toBeDisabled();
+  fireEvent.changeText(kappa, '3');
+  expect(start()).toBeEnabled();
+});
+
+test('skipped lights are told by their kind of reason', async () => {
+  const id = await putProject('M 27', 4);
+  files.queuePick(
+    ...[1, 2, 3].map((n) =>
+      putFrame(`narrow${n}.fits`, { width: 8, level: n }),
+    ),
+  );
+  await addLights(id, 'files');
+  await renderApp(`/project/${id}`);
+  await press('Start');
+  await see('4 lights stacked · 4 min · 3 skipped');
+  await press('Skipped lights');
+  await see(/^Another size: 3 lights, such as narrow1\.fits/);
+  expect(screen.queryByText(/narrow2/)).toBeNull();
+});
+
 test('a failure gives its reason, and the mended project stacks and shares', async () => {
   const id = await putProject();
   await renderApp(`/project/${id}`);
@@ -101,7 +155,7 @@ test('a failure gives its reason, and the mended project stacks and shares', asy
 
   files.diskBytes = Infinity;
   await press('Start');
-  await see('3 lights stacked');
+  await see('3 lights stacked · 3 min');
   files.canShare = false;
   await press('Share');
   await see('Sharing is not available here – save the file instead');
