@@ -3,6 +3,7 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { stackLights } from '@/imaging/stack/stack-lights';
+import { figuresOf } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
@@ -49,10 +50,17 @@ const stack = async (
   const foundFlawed = setup.lights.flatMap(({ file, included, flaw }) =>
     flaw && !included && tickedAtStart.has(file.id) ? [skip(file, flaw)] : [],
   );
+  const tickedByHand = new Set(
+    project.lights.flatMap(({ fileRefId, choice }) =>
+      choice === 'kept' ? fileRefId : [],
+    ),
+  );
   const request = {
     lights: included.map(frameFileOf),
-    // They have been judged here, among all of the project's lights.
-    kept: included.map(() => true),
+    // The run judges only a light that could not be measured here, and that the user has not ticked.
+    kept: included.map(
+      (file) => !!figuresOf(file) || tickedByHand.has(file.id),
+    ),
     masters: masterFilesOf(setup),
     alignment: project.alignment,
     method: project.combine,

@@ -3,6 +3,7 @@ import { files } from '@testing/memory-files';
 import { putStarryProject } from '@testing/projects';
 import { freshInstall } from '@testing/render-app';
 
+import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { projectRecords } from '@/stores/projects.store';
 
@@ -72,4 +73,14 @@ test('a copy is named before Start', async () => {
   const { lights, usable } = setupOf(project());
   expect(usable).toHaveLength(4);
   expect(say(lights.at(-1).misfit)).toBe('It is a copy of 3.fits');
+});
+
+test('a light that could not be read for measuring is still judged', async () => {
+  const open = jest.spyOn(files, 'open').mockRejectedValueOnce(new Fault('io'));
+  await startStack(id);
+  open.mockRestore();
+  expect(project().result).toMatchObject({
+    stacked: 4,
+    skipped: [{ name: '1.fits' }],
+  });
 });

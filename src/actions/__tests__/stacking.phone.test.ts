@@ -7,6 +7,7 @@ import { freshInstall } from '@testing/render-app';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { Fault } from '@/fits/fault';
+import { createJob } from '@/imaging/job';
 import { freeMemory } from '@/services/memory.service';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
@@ -15,9 +16,10 @@ import { projectRecords } from '@/stores/projects.store';
 import { frameFileOf } from '../files';
 import { cancelJob } from '../jobs';
 import { launch } from '../launch';
+import { measureAll } from '../measuring';
 import { isUnsaved } from '../outputs';
 import { checkProjectFiles } from '../project-access';
-import { setupOf } from '../project-setup';
+import { lightFilesOf, setupOf } from '../project-setup';
 import { deleteProject } from '../projects';
 import { saveResult } from '../results';
 import { changeSettings } from '../settings';
@@ -76,6 +78,7 @@ const setUp = async () => {
   await launch();
   id = await putProject('M 27', 2);
   await putMaster('dark', 'dark.fits');
+  await measureAll(lightFilesOf(project()), createJob());
 };
 
 beforeEach(() => {
