@@ -32,7 +32,8 @@ const startWorker = (): TaskWorker => {
   };
 };
 
-const threadPool = (threads: number): Pool => {
+export const poolOf = (threads: number): Pool => {
+  if (threads === 1) return IN_PLACE;
   // Started now, they are ready by the time that the frames are checked.
   const workers = Array.from({ length: threads }, startWorker);
   let hasWarned = false;
@@ -60,7 +61,7 @@ export const withThreads = async <T>(
   return work(
     createJob({
       timeSliceMs: Infinity,
-      pool: threads === 1 ? IN_PLACE : threadPool(threads),
+      pool: poolOf(threads),
     }),
   );
 };
