@@ -1,41 +1,33 @@
-// Prints what a whole stack holds at most, beside its estimate. Needs --expose-gc.
+// Prints how far the whole process grows while it stacks, beside the estimate.
 import { stackRequest } from '@testing/lights';
 
 import { inspectFrame } from '@/fits/frame';
-import { createJob } from '@/imaging/job';
 import { estimateStackMemory } from '@/imaging/stack/memory';
 import { stackLights } from '@/imaging/stack/stack-lights';
 
-import { frameSet } from '../tools/bench/case';
 import { syntheticFiles } from '../tools/bench/frames';
+import { withThreads } from '../tools/engine/threads';
 
-const held = () => {
-  // The second waits for the buffers that the first is still freeing.
-  gc();
-  gc();
-  const { arrayBuffers, heapUsed } = process.memoryUsage();
-  return arrayBuffers + heapUsed;
-};
-
-const main = async (megapixels, format) => {
-  const set = frameSet('light', megapixels, 3, format);
+const main = async ({ method = 'sigma', threads = 1, ...frames }) => {
+  const set = { kind: 'light', bitpix: 16, pattern: null, ...frames };
   const lights = syntheticFiles(set);
   const [dark, flat] = ['masterDark', 'masterFlat'].map(
     (kind) => syntheticFiles({ ...set, kind, count: 1, bitpix: -32 })[0],
   );
   const { info } = await inspectFrame(lights[0]);
   const estimate = estimateStackMemory({
-    lights: [info, info, info],
+    lights: lights.map(() => info),
     masters: 2,
-    method: 'sigma',
-    threads: 1,
+    method,
+    threads,
   });
 
-  const before = held();
-  let peak = 0;
-  let reads = 0;
-  let writes = 0;
+  const before = process.memoryUsage.rss();
+  // Sampled, since the system's own peak is inherited from the parent process.
+  let peak = before;
   let largestRead = 0;
+  const sample = async () =>
+    void (peak = Math.max(peak, process.memoryUsage.rss()));
   const watched = (file) => ({
     name: file.name,
     async open() {
@@ -43,28 +35,22 @@ const main = async (megapixels, format) => {
       return {
         ...source,
         read(offset, length) {
-          // A collection is slow, so not at every read.
-          if (reads++ % 250 === 0 || length > largestRead) {
-            peak = Math.max(peak, held() - before);
-          }
           largestRead = Math.max(largestRead, length);
+          void sample();
           return source.read(offset, length);
         },
       };
     },
   });
-  await stackLights(
-    stackRequest(lights.map(watched), {
-      masters: { dark: watched(dark), flat: watched(flat) },
-    }),
-    {
-      async write() {
-        if (writes++ % 40 === 0) peak = Math.max(peak, held() - before);
-      },
-    },
-    createJob(),
+  const request = stackRequest(lights.map(watched), {
+    method,
+    alignment: 'rotation',
+    masters: { dark: watched(dark), flat: watched(flat) },
+  });
+  await withThreads(String(threads), (job) =>
+    stackLights(request, { write: sample }, job),
   );
-  console.log(JSON.stringify({ peak, estimate, largestRead }));
+  console.log(JSON.stringify({ peak: peak - before, estimate, largestRead }));
 };
 
-main(...JSON.parse(process.argv[2]));
+main(JSON.parse(process.argv[2]));

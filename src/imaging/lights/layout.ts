@@ -4,13 +4,12 @@
  * A block is cut into tiles, each one worker's task.
  */
 import type { Tile } from '@/imaging/basics/tile';
+import type { CombineMethod } from '@/imaging/combine/method';
 
 import type { TilePlanner } from './plan-tile';
 import { debayers } from './plan-tile';
 import type { LightsRequest } from './request';
 
-export const BLOCK_BYTES = 40e6;
-export const BAND_BYTES = 20e6;
 const TILE_SIDE = { least: 64, most: 320 };
 const TILE_SAMPLES = { usual: 1e6, most: 2e6 };
 /** The cost of reading a sample, against that of stacking it. */
@@ -25,6 +24,12 @@ export interface Band {
   /** The tiles of each block. */
   blocks: Tile[][];
 }
+
+/** The most that one block and one band hold. A mean is the method for a device that is short of memory, and reads more. */
+export const budgetFor = (
+  method: CombineMethod,
+): { block: number; band: number } =>
+  method === 'mean' ? { block: 12e6, band: 6e6 } : { block: 40e6, band: 20e6 };
 
 /** Few samples keep a worker's memory low; few pixels spend it on margins. */
 export const tilePixels = (lights: number): number =>
@@ -55,9 +60,10 @@ export const layOut = (
 ): Band[] => {
   const { lights, tileSide } = request;
   const { width, height } = lights[0]!.frame.info;
+  const budget = budgetFor(request.method);
   const pixels = tileSide ? tileSide ** 2 : tilePixels(lights.length);
   const rowBytes = 4 * width * (debayers(request) ? 3 : 1);
-  const tallest = Math.min(height, BAND_BYTES / rowBytes);
+  const tallest = Math.min(height, budget.band / rowBytes);
   const turns = lights.map(
     ({ placement }) => (placement.angle * Math.PI) / 180,
   );
@@ -75,7 +81,10 @@ export const layOut = (
     const corner = { x: 0, y: 0, width: columns, height: tileRows };
     const pixelBytes =
       planTile(corner, 0, ENDLESS).bytes / (columns * tileRows);
-    const blockColumns = Math.min(width, BLOCK_BYTES / (pixelBytes * bandRows));
+    const blockColumns = Math.min(
+      width,
+      budget.block / (pixelBytes * bandRows),
+    );
     const rowsRead = turns.map((turn) =>
       Math.min(
         height,

@@ -1,7 +1,8 @@
 import type { FrameInfo } from '@/fits/frame-info';
-import { estimateCombineBytes } from '@/imaging/combine/memory';
 import type { CombineMethod } from '@/imaging/combine/method';
+import { estimateLightsBytes } from '@/imaging/lights/memory';
 import { skyMeterBytes } from '@/imaging/lights/sky-levels';
+import { runtimeBytes } from '@/imaging/pool/memory';
 import { starSearchBytes } from '@/imaging/stars/find-stars';
 
 interface StackLoad {
@@ -24,12 +25,7 @@ export const estimateStackMemory = ({ lights, ...load }: StackLoad): number => {
   return (
     starSearchBytes(widest) +
     skyMeterBytes(reference) +
-    estimateCombineBytes({
-      ...load,
-      shape: reference,
-      bitpix: widest.bitpix,
-      frames: lights.length,
-      debayer: reference.bayerPattern !== null,
-    })
+    estimateLightsBytes({ ...load, info: widest, lights: lights.length }) +
+    runtimeBytes(load.threads)
   );
 };

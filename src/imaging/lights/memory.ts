@@ -1,0 +1,53 @@
+import type { FrameInfo } from '@/fits/frame-info';
+import { bytesPerSample } from '@/fits/samples';
+import { readAheadBytes } from '@/imaging/basics/read-ahead';
+import type { CombineMethod } from '@/imaging/combine/method';
+import { lanesFor } from '@/imaging/pool/lanes';
+import { crossingBytes, ON_HERMES } from '@/imaging/pool/memory';
+
+import { budgetFor, tilePixels } from './layout';
+import { READING_BYTES } from './steps/read';
+
+/** As much of a stack as is known before its lights are aligned. */
+export interface LightsLoad {
+  /** The light with the widest samples. */
+  info: FrameInfo;
+  lights: number;
+  masters: number;
+  method: CombineMethod;
+  threads: number;
+}
+
+/** A turned tile's box holds up to twice its pixels. */
+const TURNED = 2;
+/** In how many places a tile meets the masters: two for a meridian flip, and more as a field turns. */
+const PLACES = 4;
+const TABLE_BYTES = 8 * 65536;
+
+/** The most that `combineLights` holds at once, beyond the runtimes themselves. */
+export const estimateLightsBytes = (load: LightsLoad): number => {
+  const { info, lights, masters, method, threads } = load;
+  const planePixels = info.width * info.height;
+  const planes = info.bayerPattern ? 3 : 1;
+  const pixels = Math.min(planePixels, tilePixels(lights));
+  const correction = 4 * masters * TURNED * pixels;
+  const sent =
+    lights * pixels * bytesPerSample(info.bitpix) +
+    Math.min(lights, PLACES) * correction +
+    TABLE_BYTES;
+  const returned = 4 * planes * pixels;
+  const working =
+    4 * lights * TURNED * pixels + 2 * correction + 10 * planes * pixels;
+
+  const { block, band } = budgetFor(method);
+  const blocks = Math.min(2 * block, (sent * planePixels) / pixels);
+  const bands = Math.min(2 * band, 4 * planes * planePixels);
+  const onWorkers =
+    threads > 1
+      ? lanesFor(threads) * crossingBytes(sent, returned) +
+        (ON_HERMES ? 0 : readAheadBytes(lights + masters))
+      : 0;
+  return (
+    READING_BYTES + blocks + bands + threads * (working + returned) + onWorkers
+  );
+};
