@@ -22,6 +22,15 @@ export const checks = {
     saturated: 'Saturated',
     unlit: 'No light',
     uneven: 'Uneven',
+    fixedBands: 'Bands',
+    calibrated: 'Already calibrated',
+    units: 'Other units',
+    readout: 'Another readout',
+    stars: 'Stars',
+    bands: 'Banded',
+    hotPixels: 'Hot pixels',
+    flicker: 'Flicker',
+    dust: 'Other dust',
     size: 'Different size',
     unreadable: 'Unreadable',
   },
@@ -53,6 +62,24 @@ export const checks = {
     unlit: 'Almost no light: the cap was on or the panel was off',
     uneven:
       'Lit unevenly, {{percent}}% off the others: dew, stray light or a moved panel',
+    fixedBands:
+      'Bands of {{percent}}%, in the same place in each frame. If the lights lack them, the panel flickers',
+    master: 'Not a single frame: its header says it is a master',
+    calibrated:
+      'Its bias has been taken off already, and the others still hold theirs',
+    units:
+      'Stored from 0 to 1, the others in counts: another program has processed it',
+    depth: 'Stored in {{found}} bits, the others in {{usual}}',
+    readout: 'Readout mode {{found}}, the others are {{usual}}',
+    stars: 'It shows stars: the cap was off',
+    bands:
+      'Bands of up to {{counts}} run across it: electrical interference or a readout fault',
+    hotPixels: 'Many more hot pixels than the others: a dark, not a bias',
+    fullWell:
+      'Its brightest part has reached the sensor’s full well. Shorten the exposure',
+    flicker:
+      'Bands of {{percent}}% from a flickering light. Dim it with paper and expose for longer',
+    dust: 'Its dust lies elsewhere than the others’: probably another filter',
     size: 'Different size: {{found}}, the others are {{usual}}',
     unreadable: '{{cause}}',
   },
@@ -62,6 +89,7 @@ export const checks = {
     gain: 'gain {{value}}',
     offset: 'offset {{value}}',
     binning: 'bin {{value}}',
+    readout: '{{value}}',
     rowOrder: '{{value}}',
     pattern: '{{value}}',
     nth: 'set {{value}}',

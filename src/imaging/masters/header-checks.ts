@@ -1,14 +1,19 @@
+import { findText } from '@/fits/cards';
 import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
+import { formatScaleOf } from '@/imaging/calibration/units';
 import { settingsOf } from '@/imaging/matching/settings';
 import { WARMTH_TOLERANCE_C } from '@/imaging/matching/tolerances';
 
+import { isCombined } from './frame-sets';
 import type { Profile } from './profile';
-import type { Check } from './verdict';
-import { verdictOf } from './verdict';
+import type { Check, Verdict } from './verdict';
+import { FEWEST_FRAMES, verdictOf } from './verdict';
+
+export const LONGEST_BIAS_SEC = 1;
 
 export const typeName = (type: FrameType): Phrase => ({
   key: `checks.types.${type}`,
@@ -37,12 +42,55 @@ export const typeCheck =
     );
   };
 
-/** A master is often saved beside its own frames. A set of masters alone may be combined. */
-export const combinedCheck: Check = (set) => {
-  const counts = set.map(({ frame }) => frame.info.combinedCount ?? 1);
-  if (median(counts) > 1) return [];
-  return counts.map((frames) =>
-    frames > 1 ? verdictOf('combined', { frames }) : null,
+/**
+ * Faults the frames that something has been done to, unless they are most of
+ * the set and the raw ones could make no master.
+ */
+const amongRaw =
+  (faultOf: (profile: Profile) => Verdict | null): Check =>
+  (set) => {
+    const verdicts = set.map(faultOf);
+    const raw = verdicts.filter((verdict) => !verdict).length;
+    return raw >= Math.min(FEWEST_FRAMES, set.length / 2) ? verdicts : [];
+  };
+
+/** Other programs save their masters and their calibrated frames beside the raw ones. */
+export const RAW_CHECKS: Check[] = [
+  amongRaw(({ frame: { info, cards } }) => {
+    if (isCombined(info))
+      return verdictOf('combined', { frames: info.combinedCount! });
+    return /master/i.test(findText(cards, 'IMAGETYP') ?? '')
+      ? verdictOf('combined', undefined, 'checks.reasons.master')
+      : null;
+  }),
+  amongRaw(({ frame }) =>
+    frame.info.biasRemoved ? verdictOf('calibrated') : null,
+  ),
+  amongRaw(({ frame, level, peak }) =>
+    formatScaleOf(frame.info, { level, highest: peak }) === 1
+      ? verdictOf('units')
+      : null,
+  ),
+];
+
+export const depthCheck: Check = (set) => {
+  const depths = set.map(({ frame }) => (frame.info.bitpix === 8 ? 8 : 16));
+  const usual = majorityOf(depths)!;
+  return depths.map((found) =>
+    found === usual
+      ? null
+      : verdictOf('units', { found, usual }, 'checks.reasons.depth'),
+  );
+};
+
+/** Bias frames may differ in exposure, so long as it lets no dark current gather. */
+export const longBiasCheck: Check = (set) => {
+  const exposures = set.map(({ frame }) => frame.info.exposureSec ?? NaN);
+  const usual = median(exposures.filter((sec) => sec < LONGEST_BIAS_SEC / 2));
+  return exposures.map((found) =>
+    found >= LONGEST_BIAS_SEC && found > usual
+      ? verdictOf('exposure', { found, usual })
+      : null,
   );
 };
 

@@ -4,21 +4,17 @@ import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { measureFlatness } from '@/imaging/measure/flatness';
-import { findStars } from '@/imaging/stars/find-stars';
 
 import { fullScaleOf } from './full-scale';
-import { expectedType, typeName } from './header-checks';
+import { expectedType, LONGEST_BIAS_SEC, typeName } from './header-checks';
 import type { Profile } from './profile';
 import { profileFrame } from './profile';
+import { showsStars } from './stray-stars';
 
 // Above any camera's pedestal, as a share of full scale.
 const LIT_SHARE = 0.15;
 const UNLIT_SHARE = 0.05;
-const FEWEST_STARS = 5;
-// Clumps of hot pixels and cosmic rays hold less light for their peak.
-const STAR_FLUX_PER_PEAK = 4;
 const VIGNETTED = 0.95;
-const LONGEST_BIAS_SEC = 1;
 const SHORTEST_DARK_SEC = 0.002;
 
 /** Far above its own noise, and either high on the scale or divided by its mean. */
@@ -75,11 +71,7 @@ export const judgeLikeness = async (
 ): Promise<Likeness> => {
   const profile = await profileFrame(frame);
   const plausible = async (): Promise<FrameType[]> => {
-    const stars = await findStars(frame, 'quick', job);
-    const wide = stars.filter(
-      ({ flux, level }) => flux >= STAR_FLUX_PER_PEAK * level,
-    );
-    if (wide.length >= FEWEST_STARS) return ['light'];
+    if (await showsStars(frame, job)) return ['light'];
     if (isBright(profile)) return ['flat'];
     const { level, noise, peak } = profile;
     const flatness = (await measureFlatness(frame, job)) ?? 1;

@@ -2,6 +2,7 @@ import { isFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';
+import type { FrameInfo } from '@/fits/frame-info';
 import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
 import { meanOf } from '@/imaging/basics/statistics';
@@ -11,6 +12,9 @@ import { neighbourNoise } from '@/imaging/measure/noise';
 
 import { GRID, sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
+import { isAtFullWell } from './full-well';
+import type { Spots } from './spots';
+import { findSpots } from './spots';
 import { measureTiles } from './tiles';
 
 /** What a small sample says of one frame, in its own counts. */
@@ -20,12 +24,18 @@ export interface Profile {
   tiles: number[];
   level: number;
   noise: number;
-  /** Of a tile's mean. */
+  /** The mean of each pair of sampled rows. */
+  rows: number[];
+  /** What `noise` leaves in the mean of a tile, and of a pair of rows. */
   tileNoise: number;
+  rowNoise: number;
+  /** Of the first plane. */
+  spots: Spots;
   peak: number;
   /** Tells apart frames so quiet that only their outliers differ. */
   checksum: number;
   saturatedShare: number;
+  isAtFullWell: boolean;
   planes: { level: number; noise: number }[];
 }
 
@@ -38,30 +48,50 @@ export type CheckedFile = Profile | UnreadableFrame;
 export const isProfile = (file: CheckedFile): file is Profile =>
   'frame' in file;
 
+/** Under half a count, whole numbers show where the level lies and not how noisy it is. */
+export const noiseAsSeen = (
+  { bitpix, bscale }: FrameInfo,
+  noise: number,
+): number => (bitpix > 0 ? Math.max(noise, bscale / 2) : noise);
+
 export const profileFrame = async (frame: Frame): Promise<Profile> => {
   const sample = await sampleFrame(frame);
-  const planes = sample.planes.map((plane) => {
-    const noise = neighbourNoise(plane, sample.width);
-    const { means: tiles, ...rest } = measureTiles(sample, plane, noise);
-    return { ...rest, tiles, noise, level: meanOf(tiles) };
+  const { width, height } = sample;
+  const planes = sample.planes.map((values) => {
+    const noise = neighbourNoise(values, width);
+    const measured = measureTiles(sample, values, noise);
+    return { ...measured, values, noise, level: meanOf(measured.means) };
   });
   const level = meanOf(planes.map((plane) => plane.level));
   if (Number.isNaN(level)) throw blankFault(frame);
   const noise = meanOf(planes.map((plane) => plane.noise));
-  const peak = Math.max(...planes.map((plane) => plane.peak));
+  const peak = Math.max(
+    ...planes.flatMap(({ patches }) => patches.map((patch) => patch.peak)),
+  );
+  const averaged = (name: 'means' | 'rows'): number[] =>
+    planes.length === 1
+      ? planes[0]![name]
+      : planes[0]![name].map((_, n) =>
+          meanOf(planes.map((plane) => plane[name][n]!)),
+        );
+  const first = planes[0]!;
   return {
     frame,
     peak,
     level,
     noise,
-    tileNoise:
-      noise /
-      Math.sqrt(
-        (planes.length * sample.width * sample.height) /
-          (GRID.columns * GRID.rows),
-      ),
-    tiles: planes[0]!.tiles.map((_, tile) =>
-      meanOf(planes.map(({ tiles }) => tiles[tile]!)),
+    tiles: averaged('means'),
+    rows: averaged('rows'),
+    tileNoise: noise / Math.sqrt((width * height) / (GRID.columns * GRID.rows)),
+    rowNoise: noise / Math.sqrt(2 * width),
+    spots: findSpots(
+      first.values,
+      width,
+      first.patches,
+      noiseAsSeen(frame.info, first.noise),
+    ),
+    isAtFullWell: planes.some((plane) =>
+      isAtFullWell(plane.values, width, plane.patches, plane.noise),
     ),
     planes: planes.map(({ level, noise }) => ({ level, noise })),
     checksum: meanOf(planes.map(({ checksum }) => checksum)),

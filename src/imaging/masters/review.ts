@@ -6,27 +6,33 @@ import { majorityOf } from '@/imaging/basics/majority';
 import { sizeText } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 
+import { flickerCheck } from './bands';
+import { twiceCheck } from './copies';
+import { darkChecks, litCheck } from './dark-checks';
+import { evennessCheck } from './evenness';
 import {
-  evennessCheck,
+  dustCheck,
   exposureNote,
   saturationCheck,
   setFullScale,
 } from './flat-checks';
 import {
-  combinedCheck,
+  depthCheck,
+  longBiasCheck,
+  RAW_CHECKS,
   settingChecks,
   typeCheck,
   typeName,
   warmthNote,
 } from './header-checks';
 import { provenOtherType, warnOfSetType } from './likeness';
-import { darknessCheck, litCheck, twiceCheck } from './pixel-checks';
 import type { CheckedFile, Profile } from './profile';
 import { isProfile } from './profile';
+import { prepareStarCheck } from './stray-stars';
 import type { Subtraction } from './subtraction';
 import { planSubtraction, warnOfBias } from './subtraction';
 import type { Check, Verdict } from './verdict';
-import { verdictOf } from './verdict';
+import { isKeptByDefault, verdictOf } from './verdict';
 
 export interface Review {
   /** One for each file, in order. */
@@ -38,7 +44,7 @@ export interface Review {
   warnings: Phrase[];
 }
 
-/** Each check sees only the frames that the earlier ones let through. */
+/** Each check sees only the frames that the earlier ones let through. A frame keeps its first note. */
 const sift = (
   set: Profile[],
   checks: Check[],
@@ -48,8 +54,10 @@ const sift = (
     const verdicts = rest.length > 0 ? check(rest) : [];
     return rest.filter((profile, index) => {
       const verdict = verdicts[index];
-      if (verdict) found.set(profile, verdict);
-      return !verdict;
+      const passes = !verdict || isKeptByDefault(verdict);
+      if (verdict && !(passes && found.has(profile)))
+        found.set(profile, verdict);
+      return passes;
     });
   }, set);
 
@@ -75,8 +83,10 @@ export const alikeFrames = (
       sizeCheck,
       twiceCheck,
       typeCheck(type),
-      combinedCheck,
+      ...RAW_CHECKS,
+      depthCheck,
       ...settingChecks(type),
+      ...(type === 'bias' ? [longBiasCheck] : []),
     ],
     found,
   );
@@ -117,18 +127,21 @@ export const reviewSet = async (
       bias && (await planSubtraction(first.frame, bias, job));
     const evenness = evennessCheck(review.subtraction?.tiles ?? null);
     const note = exposureNote(review.fullScale);
-    sift(alike, [saturationCheck, evenness, note], found);
+    sift(
+      alike,
+      [saturationCheck, flickerCheck, dustCheck, evenness, note],
+      found,
+    );
     if (bias && review.subtraction)
       review.warnings.push(...warnOfBias(bias, alike));
     if (!bias && !first.frame.info.biasRemoved) {
       review.warnings.push({ key: 'checks.noBias' });
     }
   } else {
-    sift(
-      alike,
-      [litCheck, darknessCheck, ...(type === 'dark' ? [warmthNote] : [])],
-      found,
-    );
+    const unlit = sift(alike, [litCheck], found);
+    const starCheck = await prepareStarCheck(unlit, job);
+    const notes = type === 'dark' ? [warmthNote] : [];
+    sift(unlit, [starCheck, ...darkChecks(type), ...notes], found);
   }
   const otherType = await provenOtherType(type, alike, job);
   if (otherType) {

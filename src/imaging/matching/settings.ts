@@ -54,6 +54,7 @@ const SETTINGS = [
   setting('gain', (info) => info.gain),
   setting('offset', (info) => info.offset),
   setting('binning', (info) => info.binning),
+  setting('readout', (info) => info.readoutMode, { identify: fold }),
   setting('rowOrder', (info) => info.rowOrder),
   setting('pattern', (info) => info.bayerPattern),
   setting('exposure', (info) => info.exposureSec, {

@@ -18,11 +18,12 @@ export interface Target {
 
 /** Each outweighs all those below it together. */
 export const HARM = {
-  camera: 64,
-  binning: 32,
-  filter: 16,
-  exposure: 16,
-  date: 8,
+  camera: 128,
+  binning: 64,
+  filter: 32,
+  exposure: 32,
+  date: 16,
+  readout: 8,
   gain: 4,
   offset: 2,
   temperature: 1,

@@ -16,7 +16,9 @@ const NO_TYPE = { IMAGETYP: null };
 describe.each([null, 'RGGB'])('one spoiled frame, mosaic %s', (pattern) => {
   const camera = createCamera({ pattern });
   const sets = {
-    bias: times(5, () => camera.bias()),
+    bias: times(5, () =>
+      camera.bias({ cards: { INSTRUME: 'ASI533', READOUTM: 'Normal' } }),
+    ),
     dark: times(5, () => camera.dark()),
     flat: times(5, () => camera.flat()),
   };
@@ -30,7 +32,10 @@ describe.each([null, 'RGGB'])('one spoiled frame, mosaic %s', (pattern) => {
     ['bias', 'offset', 'bias', { cards: { OFFSET: 10 } }],
     ['bias', 'binning', 'bias', { cards: { XBINNING: 2 } }],
     ['bias', 'level', 'bias', { biasLevel: 490 }],
-    ['bias', 'level', 'dark', { cards: NO_TYPE }],
+    ['bias', 'exposure', 'dark', { cards: NO_TYPE }],
+    ['bias', 'level', 'dark', { cards: { ...NO_TYPE, EXPTIME: null } }],
+    ['bias', 'camera', 'bias', { cards: { INSTRUME: 'QHY268' } }],
+    ['bias', 'readout', 'bias', { cards: { READOUTM: 'High Gain' } }],
     ['bias', 'noise', 'bias', { readNoise: 9.5 }],
     ['dark', 'type', 'light', {}],
     ['dark', 'level', 'light', { cards: NO_TYPE }],

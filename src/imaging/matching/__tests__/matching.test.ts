@@ -125,6 +125,14 @@ test('a master is held against every light, not the median one', () => {
   ]);
 });
 
+test('a readout mode has to agree', () => {
+  expect(
+    judge('bias', { readoutMode: 'Extended' }, [
+      info({ readoutMode: 'High Gain' }),
+    ]),
+  ).toEqual(['differs', 'Readout mode Extended, lights are High Gain']);
+});
+
 test('R is not r', () => {
   const lights = [info({ filter: 'R' })];
   expect(judge('flat', { filter: 'r' }, lights)).toEqual([

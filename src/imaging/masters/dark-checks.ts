@@ -1,0 +1,222 @@
+import type { MasterType } from '@/fits/frame-info';
+import { meanOf, median } from '@/imaging/basics/statistics';
+import { rounded } from '@/imaging/basics/wording';
+
+import { isStriped, swingsOf } from './bands';
+import {
+  canCompare,
+  medianGrid,
+  minus,
+  outlierLimit,
+  reliefOf,
+  rmsOf,
+  scatterOf,
+  STANDARD_FRAMES,
+  TIMES_USUAL,
+  worstOf,
+} from './grids';
+import type { Profile } from './profile';
+import { noiseAsSeen } from './profile';
+import { currentAgainst } from './spots';
+import type { Check } from './verdict';
+import { verdictOf } from './verdict';
+
+/** In σ. The set's own scatter may raise a limit, but no fault can raise it past the top. */
+const PATCH_LIMIT = { least: 0.5, most: 1.5 };
+const BAND_SIGMAS = 0.3;
+const NOISE_FLOOR = 0.1;
+const SHOT_NOISE_FLOOR = 0.04;
+// Far past an uncooled camera's drift.
+const LIT = { sigmas: 10, timesNoise: 2 };
+const DOUBLING_C = 6;
+// Glow and the bulk of the pixels warm a little faster than the hot ones.
+const HEAT_SLACK = 1.5;
+// About 3 °C from one frame to the next.
+const WARMING_STEP = 1.45;
+// Offsets drift; it is light in one part that marks a leak.
+const DRIFT_WEIGHT = 0.2;
+const HOT_PIXELS = { times: 3, more: 10 };
+
+const noiseOf = ({ frame, noise }: Profile): number =>
+  noiseAsSeen(frame.info, noise);
+
+const isComparable = (set: Profile[]): boolean =>
+  canCompare(set) &&
+  median(set.map(noiseOf)) > 0 &&
+  set.some(({ noise }) => noise > 0);
+
+/** A small frame's noise is itself known only roughly. */
+const noiseFloor = ({ frame: { info } }: Profile, floor: number): number =>
+  Math.max(floor, 5 / Math.sqrt(info.width * info.height));
+
+/** Each frame's dark current as a multiple of the standard frames'. NaN where nothing tells. */
+const currentsOf = (set: Profile[], standard: Profile[]): number[] => {
+  const middle = [...standard].sort(
+    (a, b) => a.spots.hot.places.length - b.spots.hot.places.length,
+  )[standard.length >> 1]!;
+  const byHotPixels = currentAgainst(middle.spots);
+  const tempOf = ({ frame }: Profile): number => frame.info.ccdTempC ?? NaN;
+  const currentOf = (profile: Profile): number =>
+    byHotPixels(profile.spots) ||
+    2 ** ((tempOf(profile) - tempOf(middle)) / DOUBLING_C);
+  const usual = median(standard.map(currentOf));
+  return set.map((profile) => currentOf(profile) / usual);
+};
+
+const darkestFirst = (set: Profile[]): Profile[] => {
+  const usual = medianGrid(set.map(({ tiles }) => tiles));
+  return set
+    .map((profile) => {
+      const excess = minus(profile.tiles, usual);
+      const light = meanOf(excess) - (1 - DRIFT_WEIGHT) * median(excess);
+      return { profile, light };
+    })
+    .sort((a, b) => a.light - b.light)
+    .map(({ profile }) => profile);
+};
+
+/** Light all over a frame brings its own noise, which an offset does not, and leaves the hot pixels as they are, which warmth does not. */
+export const litCheck: Check = (set) => {
+  if (!isComparable(set)) return [];
+  const darkest = [...set]
+    .sort((a, b) => a.level - b.level)
+    .slice(0, STANDARD_FRAMES);
+  const level = median(darkest.map((profile) => profile.level));
+  const sigma = median(darkest.map(noiseOf));
+  const slack = 1 + noiseFloor(set[0]!, SHOT_NOISE_FLOOR);
+  return currentsOf(set, darkest).map((current, n) => {
+    const excess = set[n]!.level - level;
+    const noise = noiseOf(set[n]!) / sigma;
+    const isLit = Number.isNaN(current)
+      ? excess > LIT.sigmas * sigma && noise > LIT.timesNoise
+      : excess > sigma && noise > slack * Math.max(current, 1);
+    return isLit ? verdictOf('level', { counts: rounded(excess) }) : null;
+  });
+};
+
+/** A leak only adds light, so the darkest frames are the standard, however few. */
+const leakCheck: Check = (set) => {
+  if (!isComparable(set)) return [];
+  const ranked = darkestFirst(set);
+  const darkest = ranked.slice(0, STANDARD_FRAMES);
+  const sigma = median(darkest.map(noiseOf));
+  const relief = medianGrid(darkest.map(({ tiles }) => reliefOf(tiles)));
+  const rows = medianGrid(darkest.map((profile) => reliefOf(profile.rows)));
+  const currents = currentsOf(set, darkest);
+  const darkerHalf = ranked.slice(
+    0,
+    Math.max(STANDARD_FRAMES, (set.length + 1) >> 1),
+  );
+  const scatter = scatterOf(darkerHalf.map(({ tiles }) => reliefOf(tiles)));
+  const tileGaps = set.map(({ tiles }) => reliefOf(minus(tiles, relief)));
+  const least = PATCH_LIMIT.least * sigma;
+  const limit = Math.min(
+    Math.max(TIMES_USUAL * scatter, least),
+    outlierLimit(
+      tileGaps.map((gaps) => worstOf(gaps)),
+      least,
+    ),
+    PATCH_LIMIT.most * sigma,
+  );
+
+  /** What is left of a difference once warmth has scaled the standard's own glow. */
+  const unexplained = (gaps: number[], glow: number[], n: number): number[] => {
+    const heat = HEAT_SLACK * Math.abs(currents[n]! - 1) || 0;
+    const everywhere = meanOf(glow.map(Math.abs));
+    return gaps.map((gap, i) =>
+      Math.max(0, Math.abs(gap) - heat * (Math.abs(glow[i]!) + everywhere)),
+    );
+  };
+  const rowGaps = set.map((profile) => reliefOf(minus(profile.rows, rows)));
+  const ripples = rowGaps.map((gaps, n) => rmsOf(unexplained(gaps, rows, n)));
+  // Some cameras band a little in every frame.
+  const bandLimit = outlierLimit(
+    [...ripples].sort((a, b) => a - b).slice(0, darkerHalf.length + 1),
+    BAND_SIGMAS * sigma + TIMES_USUAL * set[0]!.rowNoise,
+  );
+
+  return tileGaps.map((gaps, n) => {
+    const isPatchy =
+      worstOf(unexplained(gaps, relief, n)) >
+      limit * Math.max(1, noiseOf(set[n]!) / sigma / 2);
+    const isBanded = isPatchy
+      ? isStriped(gaps, rowGaps[n]!)
+      : ripples[n]! > bandLimit && swingsOf(rowGaps[n]!) >= 2;
+    if (isBanded)
+      return verdictOf('bands', { counts: rounded(worstOf(rowGaps[n]!)) });
+    return isPatchy
+      ? verdictOf('leak', { counts: rounded(worstOf(gaps)) })
+      : null;
+  });
+};
+
+/** The change in dark current that each frame reached by a camera's steady warming or cooling; else 0. */
+const warmingOf = (set: Profile[]): number[] => {
+  const currents = currentsOf(set, set);
+  let [low, high] = [1, 1];
+  const sorted = currents.filter(Boolean).sort((a, b) => a - b);
+  for (const current of sorted)
+    if (current > high && current <= WARMING_STEP * high) high = current;
+  for (const current of sorted.reverse())
+    if (current < low && current >= low / WARMING_STEP) low = current;
+  return currents.map((current) =>
+    current >= low && current <= high ? current - 1 : 0,
+  );
+};
+
+/** The odd frame among those that no light has reached: of another offset, gain or exposure. */
+const oddFrameCheck: Check = (set) => {
+  if (!isComparable(set)) return [];
+  const sigma = median(set.map(noiseOf));
+  const level = median(set.map((profile) => profile.level));
+  const shifts = set.map((profile) => profile.level - level);
+  const noises = set.map((profile) => Math.abs(noiseOf(profile) / sigma - 1));
+  const levelLimit = outlierLimit(
+    shifts.map(Math.abs),
+    PATCH_LIMIT.least * sigma,
+  );
+  const noiseLimit = outlierLimit(noises, noiseFloor(set[0]!, NOISE_FLOOR));
+  const warming = warmingOf(set);
+  const levelPerCurrent =
+    median(
+      warming.map((change, n) =>
+        Math.abs(change) > SHOT_NOISE_FLOOR ? shifts[n]! / change : NaN,
+      ),
+    ) || 0;
+
+  return shifts.map((shift, n) => {
+    const heat = HEAT_SLACK * Math.abs(warming[n]!);
+    if (Math.abs(shift) > levelLimit + heat * Math.abs(levelPerCurrent)) {
+      return verdictOf(
+        'level',
+        { counts: rounded(Math.abs(shift)) },
+        shift < 0 ? 'checks.reasons.lowLevel' : undefined,
+      );
+    }
+    return noises[n]! > noiseLimit + heat
+      ? verdictOf('noise', {
+          found: rounded(set[n]!.noise),
+          usual: rounded(sigma),
+        })
+      : null;
+  });
+};
+
+/** A cooled camera's dark has a bias's level and noise, and only its hot pixels give it away. */
+const hotPixelCheck: Check = (set) => {
+  const counts = set.map(({ spots }) => spots.hot.places.length);
+  const usual = median(
+    [...counts].sort((a, b) => a - b).slice(0, STANDARD_FRAMES),
+  );
+  return counts.map((count) =>
+    count > HOT_PIXELS.times * usual + HOT_PIXELS.more
+      ? verdictOf('hotPixels')
+      : null,
+  );
+};
+
+export const darkChecks = (type: MasterType): Check[] => [
+  ...(type === 'bias' ? [hotPixelCheck] : []),
+  leakCheck,
+  oddFrameCheck,
+];

@@ -1,0 +1,182 @@
+import { timeOf } from '@/fits/frame-info';
+import { meanOf, median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
+
+import { isStriped } from './bands';
+import { setFullScale } from './flat-checks';
+import {
+  canCompare,
+  medianGrid,
+  minus,
+  outlierLimit,
+  scatterOf,
+  STANDARD_FRAMES,
+  TIMES_USUAL,
+  withoutPlane,
+  worstOf,
+} from './grids';
+import type { Profile } from './profile';
+import type { Check, Verdict } from './verdict';
+import { verdictOf } from './verdict';
+
+/** Shares of the level. The set's own scatter may raise a limit, but dew cannot raise it past the top. */
+const TILE_LIMIT = { least: 0.01, most: 0.03 };
+// Below this one twilight star can fill a tile; dew and gradients span many.
+const SMALL_FRAME_PIXELS = 100_000;
+/** Shares of the set's level: no use at all, and too dark to blame on dew. */
+const UNLIT = 0.05;
+const DARK = 0.2;
+// A 14-bit DSLR's 2048 is the highest pedestal in use.
+const HIGHEST_PEDESTAL = 0.15;
+// Fewer early frames than this, unlike a steady rest, are the odd ones themselves.
+const FALSE_START = 0.2;
+
+/** The level of the lit frames, however many were shot with the cap on. */
+const litLevel = (levels: number[]): number => {
+  const brightest = [...levels].sort((a, b) => b - a).slice(0, STANDARD_FRAMES);
+  const least = DARK * median(brightest);
+  return median(levels.filter((level) => level >= least));
+};
+
+/**
+ * With no bias at hand, a fading set seems to change shape, as the pedestal
+ * is not vignetted. The pedestal is the level at which the vignetting, followed
+ * down from frame to frame, would vanish.
+ */
+const estimatePedestal = (set: Profile[]): number => {
+  const usual = litLevel(set.map(({ level }) => level));
+  const lit = set
+    .filter(({ level }) => level > DARK * usual)
+    .sort((a, b) => a.level - b.level);
+  if (lit.length < 2) return 0;
+  const relief = ({ tiles, level }: Profile): number[] =>
+    tiles.map((tile) => tile - level);
+  const shape = medianGrid(lit.map(relief));
+  const depthOf = (profile: Profile): number =>
+    meanOf(relief(profile).map((rise, tile) => rise * shape[tile]!));
+  const half = lit.length >> 1;
+  const estimates = lit.slice(half).map((bright, index) => {
+    const dim = lit[index]!;
+    if (bright.level < 1.1 * dim.level) return NaN;
+    const depth = depthOf(dim);
+    const slope = (bright.level - dim.level) / (depthOf(bright) - depth);
+    return dim.level - depth * slope;
+  });
+  return Math.min(
+    Math.max(median(estimates) || 0, 0),
+    HIGHEST_PEDESTAL * setFullScale(set),
+    lit[0]!.level / 2,
+  );
+};
+
+interface Flat {
+  profile: Profile;
+  /** Of the light alone. */
+  level: number;
+  /** Its tiles as shares of that level. */
+  shape: number[];
+}
+
+/** In the order given, where a header has no time. */
+const inShotOrder = (flats: Flat[]): Flat[] => {
+  const timed = flats.map((flat) => ({
+    flat,
+    time: timeOf(flat.profile.frame.info) ?? NaN,
+  }));
+  if (timed.some(({ time }) => Number.isNaN(time))) return flats;
+  return timed.sort((a, b) => a.time - b.time).map(({ flat }) => flat);
+};
+
+const shapeOf = (flats: Flat[]): number[] =>
+  medianGrid(flats.map(({ shape }) => shape));
+
+const chanceOf = ({ profile, level }: Flat): number =>
+  (TIMES_USUAL * profile.tileNoise) / level;
+
+/** Dew only grows, so the earliest flats are the standard. Twilight's gradient turns, so a plane comes off first. */
+const findCreep = (flats: Flat[], spared: number): Map<Flat, number[]> => {
+  const changesFrom = (standard: number[]): number[][] => {
+    // A tile in deep shadow holds too little light to be divided by.
+    const light = standard.map((tile) => Math.max(tile, DARK));
+    return flats.map(({ shape }) =>
+      withoutPlane(shape.map((tile, i) => (tile - standard[i]!) / light[i]!)),
+    );
+  };
+  const sinceStart = changesFrom(shapeOf(flats.slice(0, STANDARD_FRAMES)));
+  const limit = Math.min(
+    Math.max(TIMES_USUAL * scatterOf(sinceStart, spared), TILE_LIMIT.least),
+    TILE_LIMIT.most,
+  );
+  const beyond = (changes: number[][]): Map<Flat, number[]> =>
+    new Map(
+      flats.flatMap((flat, n): [Flat, number[]][] =>
+        worstOf(changes[n]!, spared) > limit + chanceOf(flat)
+          ? [[flat, changes[n]!]]
+          : [],
+      ),
+    );
+  const crept = beyond(sinceStart);
+  const few = Math.max(FALSE_START * flats.length, STANDARD_FRAMES - 1);
+  if (flats.length - crept.size > few) return crept;
+  const odd = beyond(changesFrom(shapeOf(flats)));
+  return odd.size <= few ? odd : crept;
+};
+
+/** The odd flat, whose light has tilted far more than the others'. */
+const findTilts = (flats: Flat[], spared: number): Map<Flat, number[]> => {
+  if (flats.length === 0) return new Map();
+  const usual = shapeOf(flats);
+  const gaps = flats.map(({ shape }) => minus(shape, usual));
+  const figures = gaps.map((grid) => worstOf(grid, spared));
+  const limit = outlierLimit(figures, TILE_LIMIT.least);
+  return new Map(
+    flats.flatMap((flat, n): [Flat, number[]][] =>
+      figures[n]! > limit + chanceOf(flat) ? [[flat, gaps[n]!]] : [],
+    ),
+  );
+};
+
+/** Flats differ in level alone. `biasTiles` are in the flats' counts and row order. */
+export const evennessCheck =
+  (biasTiles: number[] | null): Check =>
+  (set) => {
+    if (!canCompare(set)) return [];
+    const pedestal = biasTiles ? 0 : estimatePedestal(set);
+    const flats = set.map((profile): Flat => {
+      const light = profile.tiles.map(
+        (tile, index) => tile - (biasTiles?.[index] ?? pedestal),
+      );
+      const level = meanOf(light);
+      return { profile, level, shape: light.map((tile) => tile / level) };
+    });
+    const usualLevel = litLevel(flats.map(({ level }) => level));
+    const isLit = ({ level, profile }: Flat): boolean =>
+      level > Math.max(UNLIT * usualLevel, profile.noise);
+    const isDark = ({ level }: Flat): boolean => level <= DARK * usualLevel;
+    const lit = inShotOrder(flats.filter(isLit));
+    if (lit.length === 0) return set.map(() => verdictOf('unlit'));
+
+    const { width, height } = set[0]!.frame.info;
+    const spared = width * height < SMALL_FRAME_PIXELS ? 3 : 0;
+    const crept = findCreep(lit, spared);
+    const tilted = findTilts(
+      lit.filter((flat) => !crept.has(flat)),
+      spared,
+    );
+    const rows = medianGrid(
+      lit.map(({ profile }) => profile.rows.map((row) => row / profile.level)),
+    );
+
+    return flats.map((flat): Verdict | null => {
+      const gaps = crept.get(flat) ?? tilted.get(flat);
+      if (!isLit(flat) || (gaps && isDark(flat))) return verdictOf('unlit');
+      if (!gaps) return null;
+      const { profile } = flat;
+      const rowGaps = profile.rows.map(
+        (row, i) => row / profile.level - rows[i]!,
+      );
+      return verdictOf(isStriped(gaps, rowGaps) ? 'flicker' : 'uneven', {
+        percent: tenths(100 * worstOf(gaps, spared)),
+      });
+    });
+  };

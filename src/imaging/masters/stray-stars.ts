@@ -1,0 +1,54 @@
+import { isFault } from '@/fits/fault';
+import type { Frame } from '@/fits/frame';
+import type { Job } from '@/imaging/job';
+import { findStars } from '@/imaging/stars/find-stars';
+
+import type { Profile } from './profile';
+import type { Check } from './verdict';
+import { verdictOf } from './verdict';
+
+const FEWEST_STARS = 5;
+// Clumps of hot pixels and cosmic rays hold less light for their peak.
+const STAR_FLUX_PER_PEAK = 4;
+const SUSPECTS = 2;
+
+export const showsStars = async (frame: Frame, job: Job): Promise<boolean> =>
+  (await findStars(frame, 'quick', job)).filter(
+    ({ flux, level }) => flux >= STAR_FLUX_PER_PEAK * level,
+  ).length >= FEWEST_STARS;
+
+// A set is reviewed again after every change to it.
+const searched = new WeakMap<Profile, boolean>();
+
+const search = async (profile: Profile, job: Job): Promise<boolean> => {
+  try {
+    if (!searched.has(profile))
+      searched.set(profile, await showsStars(profile.frame, job));
+  } catch (error) {
+    // A frame that has gone proves nothing; the build will name it.
+    if (!isFault(error) || error.code === 'cancelled') throw error;
+  }
+  return searched.get(profile) ?? false;
+};
+
+/**
+ * Finds darks shot with the cap off. Searching a frame costs many times its
+ * sample, so a set is searched only once its likeliest frames have shown stars.
+ */
+export const prepareStarCheck = async (
+  set: Profile[],
+  job: Job,
+): Promise<Check> => {
+  const suspects = set
+    // Debayering spreads every hot pixel as wide as a star.
+    .filter(({ spots, frame }) => spots.wide > 0 && frame.info.channels === 1)
+    .sort((a, b) => b.spots.wide - a.spots.wide)
+    .slice(0, SUSPECTS);
+  for (const suspect of suspects) {
+    if (!(await search(suspect, job))) continue;
+    for (const profile of set) await search(profile, job);
+    break;
+  }
+  return (rest) =>
+    rest.map((profile) => (searched.get(profile) ? verdictOf('stars') : null));
+};
