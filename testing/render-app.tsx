@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '@testing/memory-files';
-import { configure } from '@testing-library/react-native';
+import { act, configure, fireEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { useBuilder } from '@/stores/builder.store';
@@ -37,4 +37,11 @@ export const renderApp = async (initialUrl = '/') => {
   // Jobs and lists update the screen in their own time, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button');
+};
+
+export const see = (words) => screen.findByText(words);
+
+export const press = async (name, role = 'button') => {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 };

@@ -8,10 +8,14 @@ import { isProfile } from '@/imaging/masters/profile';
 import type { Review } from '@/imaging/masters/review';
 import { alikeFrames, reviewSet, statedType } from '@/imaging/masters/review';
 import { bestForFlats } from '@/imaging/matching/rank';
-import type { BuilderFrame } from '@/stores/builder.store';
+import type { BuilderFrame, Draft } from '@/stores/builder.store';
 import { useBuilder } from '@/stores/builder.store';
+import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+import { masterRecords } from '@/stores/masters.store';
 
 import { frameFileOf } from './files';
+import { isUnsaved } from './outputs';
 import type { ListedMaster } from './project-setup';
 import { listMasters } from './project-setup';
 
@@ -79,3 +83,20 @@ export const reviewDraft = async (): Promise<void> => {
     })),
   }));
 };
+
+export const changeDraft = (change: Partial<Draft>): Promise<void> => {
+  useBuilder.setState(change);
+  return reviewDraft();
+};
+
+/** The bias and the frames that a relink would bring back. */
+export const lostFilesOf = ({
+  frames,
+  biasId,
+}: Pick<Draft, 'frames' | 'biasId'>): FileRecord[] =>
+  [
+    masterRecords.find(biasId)?.fileRefId ?? null,
+    ...frames.map(({ key }) => key),
+  ]
+    .flatMap((id) => fileRecords.find(id) ?? [])
+    .filter((file) => file.accessState === 'stale' && !isUnsaved(file));

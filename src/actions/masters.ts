@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Fault } from '@/fits/fault';
+import type { ByteSink } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -11,6 +12,7 @@ import { buildMaster } from '@/imaging/masters/build-master';
 import type { MasterFigures } from '@/imaging/masters/figures';
 import { measureMaster } from '@/imaging/masters/figures';
 import { defaultMasterName } from '@/imaging/masters/master-header';
+import { unusedName } from '@/imaging/masters/master-name';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
@@ -47,24 +49,32 @@ export const addMaster = (
   return id;
 };
 
-/** `name`, numbered if another master has it. */
-const unusedMasterName = (name: string): string => {
-  const taken = new Set(masterRecords.all().map((master) => master.name));
-  let unused = name;
-  for (let n = 2; taken.has(unused); n++) unused = `${name}_${n}`;
-  return unused;
+/** Lists as a master, unsaved, what `build` writes. `name` is numbered if another master has it. */
+export const writeMaster = async <T extends { frameNoise: number }>(
+  type: MasterType,
+  wantedName: string,
+  job: Job,
+  build: (sink: ByteSink) => Promise<T>,
+): Promise<T & { id: string }> => {
+  const name = unusedName(
+    wantedName,
+    masterRecords.all().map((master) => master.name),
+  );
+  const { record, result } = await writeOutput(name, 'temporary', job, build);
+  const { frameNoise } = result;
+  return { ...result, id: addMaster(record, type, { name, frameNoise }) };
 };
 
-/** Builds a master and lists it, unsaved. Resolves to its id. */
+/** Resolves to the new master's id. */
 export const makeMaster = async (
   recipe: MasterRecipe,
   job: Job,
 ): Promise<string> => {
-  const name = unusedMasterName(defaultMasterName(recipe.type, recipe.frames));
-  const { record, result } = await writeOutput(name, 'temporary', job, (sink) =>
+  const name = defaultMasterName(recipe.type, recipe.frames);
+  const { id } = await writeMaster(recipe.type, name, job, (sink) =>
     buildMaster(recipe, sink, job),
   );
-  return addMaster(record, recipe.type, { name, ...result });
+  return id;
 };
 
 export const checkMasters = async (): Promise<void> => {
@@ -94,9 +104,6 @@ export const relinkMaster = async ({
 
 export const showMaster = (id: string): void =>
   router.navigate(`/master/${id}`);
-
-export const showBuilder = (type?: MasterType): void =>
-  router.navigate(type ? `/builder?type=${type}` : '/builder');
 
 export const renameMaster = async ({
   id,

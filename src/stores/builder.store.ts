@@ -27,6 +27,11 @@ export interface BuilderFrame {
   tickedByUser?: boolean;
 }
 
+export interface ProjectSlot {
+  projectId: string;
+  type: MasterType;
+}
+
 /** The master being put together. It outlives its screen, and is never stored. */
 export interface Draft {
   type: MasterType | null;
@@ -40,7 +45,9 @@ export interface Draft {
   biasByUser: boolean;
   /** Why the chosen bias cannot be used. */
   biasFault: Phrase | null;
-  /** The master last built from it. */
+  /** The slot whose Build button led here. */
+  slot: ProjectSlot | null;
+  /** The master last built from these frames. */
   builtId: string | null;
 }
 
@@ -64,6 +71,7 @@ export const EMPTY_DRAFT: Draft = {
   biasId: null,
   biasByUser: false,
   biasFault: null,
+  slot: null,
   builtId: null,
 };
 
@@ -78,7 +86,12 @@ export const canTick = ({ candidate, verdict }: BuilderFrame): boolean =>
 
 export const isTicked = (frame: BuilderFrame): boolean =>
   canTick(frame) &&
-  (frame.tickedByUser ?? (!frame.verdict || isKeptByDefault(frame.verdict)));
+  (frame.tickedByUser ??
+    (!frame.file?.rejected &&
+      (!frame.verdict || isKeptByDefault(frame.verdict))));
+
+export const filesOf = (frames: BuilderFrame[]): FileRecord[] =>
+  frames.flatMap(({ file }) => file ?? []);
 
 export const tickedProfiles = (frames: BuilderFrame[]): Profile[] =>
   frames

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addFrames, clearDraft, enterBuilder } from '@/actions/builder';
+import { clearDraft } from '@/actions/builder';
+import { addFrames } from '@/actions/builder-frames';
 import { goBack } from '@/components/BackButton';
 import { BiasDialog } from '@/components/builder/BiasDialog';
 import { BuildBar } from '@/components/builder/BuildBar';
@@ -16,23 +16,19 @@ import { GlyphButton } from '@/components/GlyphButton';
 import { Page } from '@/components/Page';
 import { UnderDialog } from '@/components/UnderDialog';
 import { useWatch } from '@/components/use-job';
-import { MASTER_TYPES } from '@/fits/frame-info';
 import { BUILDER, useBuilder } from '@/stores/builder.store';
 import { useBusy } from '@/stores/jobs.store';
 
 export const MasterBuilder = (): ReactNode => {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ type?: string }>();
-  const askedType = MASTER_TYPES.find((type) => type === params.type) ?? null;
   const offer = useBuilder((state) => state.offer);
   const busy = useBusy(BUILDER);
   const hasFrames = useBuilder((state) => state.frames.length > 0);
   const [choosingBias, setChoosingBias] = useState(false);
 
-  useEffect(() => {
-    void enterBuilder(askedType);
-    return () => useBuilder.getState().offer?.answer(null);
-  }, [askedType]);
+  const [kappaRefused, setKappaRefused] = useState(false);
+
+  useEffect(() => () => useBuilder.getState().offer?.answer(null), []);
   useWatch(BUILDER);
 
   return (
@@ -48,7 +44,7 @@ export const MasterBuilder = (): ReactNode => {
                   icon="playlist-remove"
                   label={t('masters.builder.clear')}
                   disabled={busy}
-                  onPress={() => clearDraft(askedType)}
+                  onPress={() => clearDraft()}
                 />
                 <FrameSourceButtons disabled={busy} onChoose={addFrames} />
               </>
@@ -56,10 +52,10 @@ export const MasterBuilder = (): ReactNode => {
           }
         >
           <View className="flex-1 flex-row gap-3">
-            <FrameList />
+            <FrameList onChooseBias={() => setChoosingBias(true)} />
             <View className="w-60 lg:w-80">
-              <BuildOptions onChooseBias={() => setChoosingBias(true)} />
-              <BuildBar />
+              <BuildOptions onKappaRefused={setKappaRefused} />
+              <BuildBar held={kappaRefused} />
             </View>
           </View>
         </Page>

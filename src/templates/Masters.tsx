@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showBuilder } from '@/actions/builder';
 import { chooseMasterFile } from '@/actions/master-files';
-import { checkMasters, showBuilder, showMaster } from '@/actions/masters';
+import { checkMasters, showMaster } from '@/actions/masters';
 import { EmptyState } from '@/components/EmptyState';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -28,7 +29,7 @@ const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
       icon={status ? 'layers-triple' : 'plus'}
       label={status ? t(`common.stage.${status.stage}`) : t('masters.new')}
       progress={status?.fraction}
-      onPress={() => showBuilder(type)}
+      onPress={() => showBuilder({ type })}
     />
   );
 };

@@ -7,7 +7,8 @@ import { freshInstall } from '@testing/render-app';
 
 import { masterRecords } from '@/stores/masters.store';
 
-import { addFrames, buildDraft, saveMaster } from '../builder';
+import { buildDraft, saveMaster } from '../builder';
+import { addFrames } from '../builder-frames';
 import { launch } from '../launch';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));

@@ -15,8 +15,8 @@ import {
 } from '@/stores/builder.store';
 import { useBusy } from '@/stores/jobs.store';
 
-/** Build or Cancel, beside what will be built or why it cannot be. */
-export const BuildBar = (): ReactNode => {
+/** Build or Cancel, beside what will be built or why it cannot be. `held` while an option is being refused. */
+export const BuildBar = ({ held }: { held: boolean }): ReactNode => {
   const { t } = useTranslation();
   const busy = useBusy(BUILDER);
   const ready = useBuilder(canBuild);
@@ -45,7 +45,7 @@ export const BuildBar = (): ReactNode => {
         <RoundAction
           icon="layers-triple"
           label={t('masters.builder.build')}
-          disabled={!ready}
+          disabled={!ready || held}
           onPress={buildDraft}
         />
       )}

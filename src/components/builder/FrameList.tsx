@@ -4,19 +4,22 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addFrames } from '@/actions/builder';
+import { addFrames } from '@/actions/builder-frames';
+import { showInViewer } from '@/actions/frame-list';
 import { EmptyState } from '@/components/EmptyState';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { InlineMessage } from '@/components/InlineMessage';
 import { JobProgress } from '@/components/JobProgress';
-import { useAttempt } from '@/components/use-attempt';
 import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
 import type { BuilderFrame } from '@/stores/builder.store';
-import { BUILDER, useBuilder } from '@/stores/builder.store';
+import { BUILDER, filesOf, useBuilder } from '@/stores/builder.store';
 import { useBusy } from '@/stores/jobs.store';
 
+import { BiasField } from './BiasField';
+import { DraftProblems } from './DraftProblems';
 import { FrameRow } from './FrameRow';
+import { BUILDER_TICKS } from './ticks';
 
 // Among 200 frames, the few that need a look come first.
 const PLACES = { spoiled: 0, unusable: 1, note: 2, good: 3 };
@@ -37,30 +40,44 @@ const SetMessages = (): ReactNode => {
   ));
 };
 
-export const FrameList = (): ReactNode => {
+export const FrameList = ({
+  onChooseBias,
+}: {
+  onChooseBias: () => void;
+}): ReactNode => {
   const { t } = useTranslation();
   const frames = useBuilder((state) => state.frames);
   const type = useBuilder((state) => state.type);
-  const { failure, clearFailure } = useAttempt(BUILDER);
-  const biasFault = useBuilder((state) => state.biasFault);
   const busy = useBusy(BUILDER);
   const sorted = useMemo(
     () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
     [frames],
   );
+  const open = (fileId: string): void =>
+    showInViewer(
+      fileId,
+      filesOf(sorted).map(({ id }) => id),
+      BUILDER_TICKS,
+    );
 
   return (
     <View className="flex-1 gap-1.5">
       <JobProgress owner={BUILDER} />
-      {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
-      {biasFault && <InlineMessage phrase={biasFault} />}
+      <DraftProblems />
       {frames.length > 0 && (
         <FlashList
           data={sorted}
           keyExtractor={({ key }) => key}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={SetMessages}
-          renderItem={({ item }) => <FrameRow frame={item} />}
+          ListHeaderComponent={
+            <>
+              {type === 'flat' && <BiasField onPress={onChooseBias} />}
+              <SetMessages />
+            </>
+          }
+          renderItem={({ item }) => (
+            <FrameRow frame={item} onOpen={() => open(item.key)} />
+          )}
         />
       )}
       {frames.length === 0 && !busy && (

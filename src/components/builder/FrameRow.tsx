@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { tickFrame } from '@/actions/builder';
-import { showInViewer } from '@/actions/frame-list';
 import { DotChip } from '@/components/DotChip';
 import { FrameThumbnail } from '@/components/FrameThumbnail';
 import { Glyph } from '@/components/Glyph';
@@ -18,24 +17,23 @@ import type { BuilderFrame } from '@/stores/builder.store';
 import { BUILDER, canTick, isTicked, useBuilder } from '@/stores/builder.store';
 import { useBusy } from '@/stores/jobs.store';
 
-const TONES = {
-  good: 'good',
-  note: 'warn',
-  spoiled: 'bad',
-  unusable: 'bad',
-} as const;
+import { verdictOn } from './ticks';
 
-export const FrameRow = ({ frame }: { frame: BuilderFrame }): ReactNode => {
+export const FrameRow = ({
+  frame,
+  onOpen,
+}: {
+  frame: BuilderFrame;
+  onOpen: () => void;
+}): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const type = useBuilder((state) => state.type);
   const fullScale = useBuilder((state) => state.review?.fullScale);
   const busy = useBusy(BUILDER);
-  const { key, name, file, candidate, verdict } = frame;
+  const { key, name, file, candidate } = frame;
   const profile = isProfile(candidate) ? candidate : null;
-  const reason = isProfile(candidate)
-    ? verdict?.severity !== 'good' && verdict?.reason
-    : candidate.cause;
+  const verdict = verdictOn(frame);
 
   return (
     <RowCard
@@ -70,18 +68,13 @@ export const FrameRow = ({ frame }: { frame: BuilderFrame }): ReactNode => {
         )
       }
       chip={
-        verdict && (
-          <DotChip
-            label={t(`checks.traits.${verdict.finding}`)}
-            tone={TONES[verdict.severity]}
-          />
-        )
+        verdict && <DotChip label={say(verdict.label)} tone={verdict.tone} />
       }
-      onPress={file ? () => showInViewer(file.id) : undefined}
+      onPress={file ? onOpen : undefined}
     >
-      {reason && (
-        <Words kind="caption" tone={TONES[verdict?.severity ?? 'unusable']}>
-          {say(reason)}
+      {verdict?.reason && (
+        <Words kind="caption" tone={verdict.tone}>
+          {say(verdict.reason)}
         </Words>
       )}
     </RowCard>

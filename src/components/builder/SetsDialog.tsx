@@ -9,6 +9,8 @@ import { Glyph } from '@/components/Glyph';
 import { shootingFacts } from '@/components/masters/master-facts';
 import { RowCard } from '@/components/RowCard';
 import { formatSize, joinFacts } from '@/helpers/format';
+import { lacksFilter } from '@/imaging/masters/frame-sets';
+import { folderLabel } from '@/imaging/masters/set-titles';
 import type { SetOffer } from '@/stores/builder.store';
 
 export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
@@ -21,7 +23,7 @@ export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
     >
       <ScrollView className="grow-0">
         {sets.map((set) => {
-          const { id, info } = set[0]!;
+          const { id, info, folder } = set[0]!;
           const { imageType: type, offset, binning, dateObs } = info;
           return (
             <RowCard
@@ -33,6 +35,7 @@ export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
                 t('masters.frames', { count: set.length }),
               ])}
               detail={joinFacts([
+                (!type || lacksFilter(info)) && folderLabel(folder),
                 shootingFacts(t, info, type),
                 offset !== null &&
                   t('common.setting.offset', { value: offset }),

@@ -8,6 +8,8 @@ import {
   joinFacts,
 } from '@/helpers/format';
 import type { Tone } from '@/helpers/theme';
+import type { Phrase } from '@/i18n/phrase';
+import type { Verdict } from '@/imaging/masters/verdict';
 import type { Fit } from '@/imaging/matching/match';
 import type { MasterRecord } from '@/stores/masters.store';
 
@@ -59,3 +61,18 @@ export const describeSettings = (
   // No line may end between a number and its unit.
   return joinFacts(facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
 };
+
+const VERDICT_TONES = {
+  good: 'good',
+  note: 'warn',
+  spoiled: 'bad',
+  unusable: 'bad',
+} as const;
+
+export const verdictChip = ({
+  finding,
+  severity,
+}: Verdict): { label: Phrase; tone: Tone } => ({
+  label: { key: `checks.traits.${finding}` },
+  tone: VERDICT_TONES[severity],
+});

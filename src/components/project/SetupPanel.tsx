@@ -36,6 +36,7 @@ export const SetupPanel = ({
     calibration: MASTER_TYPES.map((type) => (
       <SlotRow
         key={type}
+        projectId={project.id}
         setup={setup}
         type={type}
         onPress={() => onOpenSlot(type)}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { showBuilder } from '@/actions/builder';
 import { chooseMasterFile } from '@/actions/master-files';
-import { showBuilder } from '@/actions/masters';
 import type { ProjectSetup } from '@/actions/project-setup';
 import { chooseForSlot } from '@/actions/slots';
 import { ActionButton } from '@/components/ActionButton';
@@ -52,7 +52,7 @@ export const SlotDialog = ({
   };
   const build = (): void => {
     onClose();
-    showBuilder(type);
+    showBuilder({ projectId, type });
   };
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showBuilder } from '@/actions/builder';
 import { accessOf } from '@/actions/file-checks';
-import { showBuilder } from '@/actions/masters';
 import type { ProjectSetup } from '@/actions/project-setup';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
@@ -20,12 +20,18 @@ import { masterName } from '@/imaging/basics/wording';
 import { countClose, unmatchedLight } from './slot-words';
 
 interface SlotRowProps {
+  projectId: string;
   setup: ProjectSetup;
   type: MasterType;
   onPress: () => void;
 }
 
-export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
+export const SlotRow = ({
+  projectId,
+  setup,
+  type,
+  onPress,
+}: SlotRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const slot = setup.slots[type];
@@ -89,7 +95,7 @@ export const SlotRow = ({ setup, type, onPress }: SlotRowProps): ReactNode => {
         wanting && (
           <Tappable
             label={t('projects.slot.build', { type: say(masterName(type)) })}
-            onPress={() => showBuilder(type)}
+            onPress={() => showBuilder({ projectId, type })}
             className="-ml-2 w-11 items-center justify-center self-stretch"
           >
             <Glyph name="hammer-wrench" size={18} tone="good" />

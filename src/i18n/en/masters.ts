@@ -10,6 +10,7 @@ export const masters = {
   frames_one: '{{count}} frame',
   frames_other: '{{count}} frames',
   lost: 'Lost',
+  lostFiles: '{{name}} and {{others}} more: {{cause}}',
   askType: {
     title: 'What kind of master is this?',
     message: 'The header of {{name}} does not say. It looks like a {{likely}}.',
@@ -67,6 +68,7 @@ export const masters = {
     needType: 'The headers give no type. Choose one.',
     needFrames: 'Tick at least {{fewest}} frames to build.',
     use: 'Use {{name}}',
+    rejected: 'Rejected',
     level: 'level {{level}}',
     fullScale: '{{share}} of full scale',
     bias: 'Bias or dark-flat',

@@ -12,6 +12,7 @@ export const masters: typeof english = {
   frames_one: '{{count}} 帧',
   frames_other: '{{count}} 帧',
   lost: '已丢失',
+  lostFiles: '{{name}} 和另外 {{others}} 个文件：{{cause}}',
   askType: {
     title: '这是哪种主校准帧？',
     message: '{{name}} 的文件头没有标明类型。它看起来是{{likely}}。',
@@ -67,6 +68,7 @@ export const masters: typeof english = {
     needType: '文件头没有标明类型，请选择一种。',
     needFrames: '至少勾选 {{fewest}} 帧才能制作。',
     use: '使用 {{name}}',
+    rejected: '已剔除',
     level: '亮度 {{level}}',
     fullScale: '满量程的 {{share}}',
     bias: '偏置或暗平场',

@@ -1,6 +1,6 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { files } from '@testing/memory-files';
-import { freshInstall, renderApp } from '@testing/render-app';
+import { freshInstall, press, renderApp, see } from '@testing/render-app';
 import {
   act,
   fireEvent,
@@ -16,17 +16,12 @@ import { masterRecords } from '@/stores/masters.store';
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const camera = createCamera({ width: 96, height: 64, hotPixels: 12 });
-const see = (words) => screen.findByText(words);
-const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-};
 const pick = (frames) =>
   files.queuePick(...frames.map(({ name, bytes }) => files.put(name, bytes)));
 
-const addFrames = async (frames, url = '/builder') => {
+const addFrames = async (frames) => {
   pick(frames);
-  await renderApp(url);
+  await renderApp('/builder');
   await press('Add files');
   await see(new RegExp(`of ${frames.length} ticked`));
 };
@@ -66,7 +61,7 @@ test('asks for the type when no header has one', async () => {
 
 test('a full disk and a lost frame are told, and the build can run again', async () => {
   const frames = times(4, () => camera.bias());
-  await addFrames(frames, '/builder?type=bias');
+  await addFrames(frames);
   files.diskBytes = 5000;
   await press('Build');
   await see('Not enough storage – free some space and try again');

@@ -1,0 +1,94 @@
+import { groupIntoSets } from '@/imaging/masters/frame-sets';
+import { checkFrameCount, profileFiles } from '@/imaging/masters/profile';
+import { FEWEST_FRAMES } from '@/imaging/masters/verdict';
+import type { BuilderFrame } from '@/stores/builder.store';
+import { BUILDER, filesOf, useBuilder } from '@/stores/builder.store';
+import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+import { jobOf } from '@/stores/jobs.store';
+
+import { changeDraft } from './builder-review';
+import { checkAccess, frameFileOf } from './files';
+import type { FrameSource } from './frame-sources';
+import { chooseFrames } from './frame-sources';
+import { attempt, runJob } from './jobs';
+import { relinkFile, relinkFolder } from './relink';
+
+const { getState, setState } = useBuilder;
+
+// A stray frame or two is for the verdicts to deal with.
+const takeOneSet = async (
+  files: FileRecord[],
+): Promise<FileRecord[] | null> => {
+  const sets = groupIntoSets(files);
+  if (sets.filter((set) => set.length >= FEWEST_FRAMES).length < 2)
+    return files;
+  const taken = await new Promise<FileRecord[] | null>((answer) =>
+    setState({ offer: { sets, answer } }),
+  );
+  // The set that is taken says more than a type chosen before it was seen.
+  const stated = taken?.[0]?.info.imageType;
+  const retyped =
+    stated && stated !== 'light' && sets.some((set) => set === taken);
+  setState({
+    offer: null,
+    ...(retyped && getState().frames.length === 0 && { typeByUser: false }),
+  });
+  return taken;
+};
+
+/** Profiles `files`, each in place of its earlier row if it has one. */
+const checkFiles = async (
+  files: FileRecord[],
+  unreadable: BuilderFrame[] = [],
+): Promise<void> => {
+  const rows = new Map(getState().frames.map((frame) => [frame.key, frame]));
+  checkFrameCount(new Set([...rows.keys(), ...files.map(({ id }) => id)]).size);
+  const candidates = await runJob(BUILDER, (job) =>
+    profileFiles(files.map(frameFileOf), job),
+  );
+  files.forEach((file, index) =>
+    rows.set(file.id, {
+      ...rows.get(file.id),
+      key: file.id,
+      name: file.displayName,
+      file,
+      candidate: candidates[index]!,
+      verdict: null,
+    }),
+  );
+  unreadable.forEach((frame) => rows.set(frame.key, frame));
+  await changeDraft({ frames: [...rows.values()] });
+};
+
+export const addFrames = (source: FrameSource): Promise<void> =>
+  attempt(BUILDER, async () => {
+    const intake = await chooseFrames(source, getState().type);
+    const files = intake && (await takeOneSet(intake.records));
+    if (!files || jobOf(BUILDER)) return;
+    setState({ builtId: null });
+    await checkFiles(
+      files,
+      intake.refused.map(({ name, cause }) => ({
+        key: name,
+        name,
+        file: null,
+        candidate: { cause },
+        verdict: null,
+      })),
+    );
+  });
+
+export const recheckFrames = (): Promise<void> =>
+  checkFiles(
+    filesOf(getState().frames).map((file) => fileRecords.find(file.id) ?? file),
+  );
+
+/** Asks for a lost frame or bias again or, with no `fileId`, for the folder that they are in. */
+export const relinkDraft = (fileId?: string): Promise<void> =>
+  attempt(BUILDER, async () => {
+    if (!fileId) await relinkFolder();
+    // A browser grants access again on a tap, and a card may be back in its reader.
+    else if (await checkAccess(fileId)) await relinkFile(fileId);
+    await recheckFrames();
+  });

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileName } from '@/components/FileName';
+import { Glyph } from '@/components/Glyph';
+import { Tappable } from '@/components/Tappable';
+import { Words } from '@/components/Words';
+import { BUILDER, useBuilder } from '@/stores/builder.store';
+import { useBusy } from '@/stores/jobs.store';
+import { masterRecords } from '@/stores/masters.store';
+
+/** Heads a list of flats, which leaves the side panel room for the method and κ. */
+export const BiasField = ({ onPress }: { onPress: () => void }): ReactNode => {
+  const { t } = useTranslation();
+  const biasId = useBuilder((state) => state.biasId);
+  const name =
+    masterRecords.use(({ byId }) => byId[biasId ?? '']?.name) ??
+    t('common.none');
+  return (
+    <Tappable
+      label={`${t('masters.builder.bias')}: ${name}`}
+      disabled={useBusy(BUILDER)}
+      onPress={onPress}
+      className="mb-1.5 h-12 flex-row items-center gap-3 rounded-lg border border-raised bg-black pl-3 pr-2"
+    >
+      <Words tone="dim">{t('masters.builder.bias')}</Words>
+      <FileName name={name} className="flex-1" />
+      <Glyph name="chevron-down" tone="dim" />
+    </Tappable>
+  );
+};
