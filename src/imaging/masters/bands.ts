@@ -20,8 +20,9 @@ const FEWEST_PAIRS = 16;
 // Root mean square, as a share of the level: a swing of 1% either way.
 const FLICKER = 0.007;
 const FLICKER_SIGMAS = 4;
-// A prism's shadow or a stitched sensor's step swings fewer times.
-const PERIODIC_SWINGS = 6;
+// What the curve leaves of a prism's shadow or a hard vignette swings fewer times.
+const PERIODIC_SWINGS = 9;
+const MOVING_SHARE = 0.25;
 const BANDED_SHARE = 0.7;
 
 /** How often a line of values crosses from its lowest third to its highest, or back. */
@@ -83,18 +84,20 @@ export const flickerCheck: Check = (set) => {
     .slice(0, STANDARD_FRAMES);
   const standard = medianGrid(smoothest.map((n) => ripples[n]!));
   const moved = ripples.map((ripple) => rmsOf(minus(ripple, standard)));
-  const allMove =
-    depthOf(ripples[smoothest[0]!]!) > FLICKER &&
-    median(moved) > rmsOf(standard) / 2;
+  const isPeriodic = (ripple: number[]): boolean =>
+    depthOf(ripple) > FLICKER && swingsOf(ripple) >= PERIODIC_SWINGS;
+  // A few frames of any flickering set are in step by chance, and make a banded standard.
+  const movers = set.filter((profile, n) => moved[n]! > limitOf(profile));
+  const best = ripples[smoothest[0]!]!;
+  const allMove = isPeriodic(best)
+    ? movers.length >= MOVING_SHARE * set.length
+    : depthOf(best) > FLICKER && median(moved) > rmsOf(standard) / 2;
 
   return set.map((profile, n) => {
     const limit = limitOf(profile);
     if (depths[n]! <= limit) return null;
     const values = { percent: tenths(100 * Math.SQRT2 * depths[n]!) };
     if (allMove || moved[n]! > limit) return verdictOf('flicker', values);
-    return depthOf(ripples[n]!) > limit &&
-      swingsOf(ripples[n]!) >= PERIODIC_SWINGS
-      ? verdictOf('fixedBands', values)
-      : null;
+    return isPeriodic(ripples[n]!) ? verdictOf('fixedBands', values) : null;
   });
 };

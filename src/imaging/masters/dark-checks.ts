@@ -31,6 +31,8 @@ const LIT = { sigmas: 10, timesNoise: 2 };
 const DOUBLING_C = 6;
 // Glow and the bulk of the pixels warm a little faster than the hot ones.
 const HEAT_SLACK = 1.5;
+// A cooler holds to 0.2 °C, and glow has shot noise of its own.
+const GLOW_JITTER = 0.025;
 // About 3 °C from one frame to the next.
 const WARMING_STEP = 1.45;
 // Offsets drift; it is light in one part that marks a leak.
@@ -121,8 +123,8 @@ const leakCheck: Check = (set) => {
 
   /** What is left of a difference once warmth has scaled the standard's own glow. */
   const unexplained = (gaps: number[], glow: number[], n: number): number[] => {
-    const heat = HEAT_SLACK * Math.abs(currents[n]! - 1) || 0;
-    const everywhere = meanOf(glow.map(Math.abs));
+    const heat = GLOW_JITTER + (HEAT_SLACK * Math.abs(currents[n]! - 1) || 0);
+    const everywhere = median(glow.map(Math.abs));
     return gaps.map((gap, i) =>
       Math.max(0, Math.abs(gap) - heat * (Math.abs(glow[i]!) + everywhere)),
     );

@@ -5,6 +5,8 @@ import { FEWEST_FRAMES } from './verdict';
 // As a share of the level. Dew of 10% leaves a little over half of this.
 const LEAST_CHANGE = 0.0025;
 const CHANGE_SIGMAS = 6;
+// The pedestal casts no shadow, so dust pales as the light fades.
+const FADING = 0.4;
 // Enough to stand for a group, whatever one of them shows.
 const COMPARED = 4;
 
@@ -39,7 +41,11 @@ export const groupByDust = (flats: Profile[]): Profile[][] => {
       LEAST_CHANGE,
       CHANGE_SIGMAS * Math.hypot(chance[a]!, chance[b]!),
     );
-    return !dust[a]!.some((one, i) => Math.abs(one - dust[b]![i]!) > limit);
+    return !dust[a]!.some((one, i) => {
+      const other = dust[b]![i]!;
+      const depth = Math.max(Math.abs(one), Math.abs(other));
+      return Math.abs(one - other) > limit + FADING * depth;
+    });
   };
   const groups: number[][] = [];
   // The quietest first, since a dim frame is like every other.

@@ -2,6 +2,7 @@ import { findText } from '@/fits/cards';
 import { median } from '@/imaging/basics/statistics';
 
 import { groupByDust } from './dust';
+import { groupBy } from './frame-sets';
 import { fullScaleOf, NARROW_CEILINGS } from './full-scale';
 import { canCompare } from './grids';
 import type { Profile } from './profile';
@@ -9,6 +10,7 @@ import type { Check } from './verdict';
 import { verdictOf } from './verdict';
 
 const MOST_SATURATED = 0.01;
+const LEVEL_STEP = 0.02;
 const WELL_EXPOSED = { from: 0.2, to: 0.8 } as const;
 
 const peakOf = (set: Profile[]): number =>
@@ -40,13 +42,26 @@ export const setFullScale = (set: Profile[]): number => {
 };
 
 export const saturationCheck: Check = (set) =>
-  set.map(({ saturatedShare, isAtFullWell }) =>
+  set.map(({ saturatedShare }) =>
     saturatedShare > MOST_SATURATED
       ? verdictOf('saturated', { percent: Math.round(100 * saturatedShare) })
-      : isAtFullWell
-        ? verdictOf('saturated', undefined, 'checks.reasons.fullWell')
-        : null,
+      : null,
   );
+
+/** Frames of one level are at the full well or under it together, so they share their evidence. */
+export const fullWellCheck: Check = (set) => {
+  const brightest = Math.max(...set.map(({ level }) => level));
+  const stepOf = ({ level }: Profile): number =>
+    Math.floor((1 - level / brightest) / LEVEL_STEP);
+  const figures = new Map<number, number>();
+  for (const [step, flats] of groupBy(set, stepOf))
+    figures.set(step, median(flats.map(({ fullWell }) => fullWell)));
+  return set.map((flat) =>
+    figures.get(stepOf(flat))! > 1
+      ? verdictOf('saturated', undefined, 'checks.reasons.fullWell')
+      : null,
+  );
+};
 
 /** Of flats that state no filter, those of the commonest dust. */
 export const dustCheck: Check = (set) => {

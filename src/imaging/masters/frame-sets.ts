@@ -82,7 +82,7 @@ const SPLITS: Split[] = [
   },
 ];
 
-const groupBy = <T, Key>(
+export const groupBy = <T, Key>(
   items: readonly T[],
   keyFor: (item: T, index: number) => Key,
 ): Map<Key, T[]> => {

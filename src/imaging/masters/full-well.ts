@@ -42,22 +42,22 @@ function grainOf(
 }
 
 /**
- * Whether a flat's brightest part has stopped at the sensor's full well, where
+ * Over 1 where a flat's brightest part has stopped at the sensor's full well, where
  * each pixel has a ceiling of its own. Its grain is then that of the wells,
  * and no longer follows from the light as the dimmer part's does.
  */
-export const isAtFullWell = (
+export const measureFullWell = (
   plane: Float32Array,
   width: number,
   patches: MeasuredPatch[],
   noise: number,
-): boolean => {
+): number => {
   const brightest = patches.reduce(
     (best, { mean }, n) => (mean > (patches[best]!.mean || 0) ? n : best),
     0,
   );
   const top = patches[brightest]!.mean;
-  if (!(top > WELL_SIGMAS * noise)) return false;
+  if (!(top > WELL_SIGMAS * noise)) return 0;
   // One colour fills first. A black corner says nothing of the light's noise.
   const lit = patches
     .filter(({ mean }, n) => n % CELLS === brightest % CELLS && mean > top / 2)
@@ -68,7 +68,7 @@ export const isAtFullWell = (
   ];
   const high = meanOf(bright.map(({ mean }) => mean));
   const low = meanOf(dim.map(({ mean }) => mean));
-  if (!(low < (1 - LEAST_FALLOFF) * high)) return false;
+  if (!(low < (1 - LEAST_FALLOFF) * high)) return 0;
 
   const nearTop = high - PLATEAU.depth * (high - low);
   const slack =
@@ -77,5 +77,7 @@ export const isAtFullWell = (
       : SLACK.otherwise;
   // Shot noise grows as the root of the light, and the pixels' response as the light itself.
   const grain = grainOf(plane, width, bright) / grainOf(plane, width, dim);
-  return grain > (slack * high) / low || grain < Math.sqrt(high / low) / slack;
+  return (
+    Math.max((grain * low) / high, Math.sqrt(high / low) / grain) / slack || 0
+  );
 };

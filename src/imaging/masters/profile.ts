@@ -12,7 +12,7 @@ import { neighbourNoise } from '@/imaging/measure/noise';
 
 import { GRID, sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
-import { isAtFullWell } from './full-well';
+import { measureFullWell } from './full-well';
 import type { Spots } from './spots';
 import { findSpots } from './spots';
 import { measureTiles } from './tiles';
@@ -35,7 +35,8 @@ export interface Profile {
   /** Tells apart frames so quiet that only their outliers differ. */
   checksum: number;
   saturatedShare: number;
-  isAtFullWell: boolean;
+  /** Over 1 at the sensor's full well. */
+  fullWell: number;
   planes: { level: number; noise: number }[];
 }
 
@@ -90,8 +91,10 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
       first.patches,
       noiseAsSeen(frame.info, first.noise),
     ),
-    isAtFullWell: planes.some((plane) =>
-      isAtFullWell(plane.values, width, plane.patches, plane.noise),
+    fullWell: Math.max(
+      ...planes.map((plane) =>
+        measureFullWell(plane.values, width, plane.patches, plane.noise),
+      ),
     ),
     planes: planes.map(({ level, noise }) => ({ level, noise })),
     checksum: meanOf(planes.map(({ checksum }) => checksum)),

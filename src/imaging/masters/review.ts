@@ -13,6 +13,7 @@ import { evennessCheck } from './evenness';
 import {
   dustCheck,
   exposureNote,
+  fullWellCheck,
   saturationCheck,
   setFullScale,
 } from './flat-checks';
@@ -129,7 +130,7 @@ export const reviewSet = async (
     const note = exposureNote(review.fullScale);
     sift(
       alike,
-      [saturationCheck, flickerCheck, dustCheck, evenness, note],
+      [saturationCheck, fullWellCheck, flickerCheck, dustCheck, evenness, note],
       found,
     );
     if (bias && review.subtraction)

@@ -8,14 +8,28 @@ import type { Check } from './verdict';
 import { verdictOf } from './verdict';
 
 const FEWEST_STARS = 5;
-// Clumps of hot pixels and cosmic rays hold less light for their peak.
-const STAR_FLUX_PER_PEAK = 4;
+// Clumps of hot pixels hold less light for their peak, and cosmic rays are sharper or drawn out.
+const STAR = { fluxPerPeak: 4, radius: 1, elongation: 1.6 };
+// Few of a real dark's spots are wide, so trailed stars show by their number.
+const TRAILED = { fewest: 20, share: 0.6 };
 const SUSPECTS = 2;
 
-export const showsStars = async (frame: Frame, job: Job): Promise<boolean> =>
-  (await findStars(frame, 'quick', job)).filter(
-    ({ flux, level }) => flux >= STAR_FLUX_PER_PEAK * level,
-  ).length >= FEWEST_STARS;
+export const showsStars = async (frame: Frame, job: Job): Promise<boolean> => {
+  const spots = await findStars(frame, 'quick', job);
+  const wide = spots.filter(
+    ({ flux, level }) => flux >= STAR.fluxPerPeak * level,
+  );
+  const round = wide.filter(
+    ({ profile }) =>
+      profile &&
+      profile.hfr >= STAR.radius &&
+      profile.elongation < STAR.elongation,
+  );
+  return (
+    round.length >= FEWEST_STARS ||
+    wide.length >= Math.max(TRAILED.fewest, TRAILED.share * spots.length)
+  );
+};
 
 // A set is reviewed again after every change to it.
 const searched = new WeakMap<Profile, boolean>();

@@ -157,6 +157,26 @@ describe('spoiled darks', () =>
 
 describe('good darks', () =>
   holds('dark', [
+    [
+      'struck by cosmic rays',
+      '4 good',
+      ({ dark, sensor, everywhere, random }) =>
+        times(4, () => {
+          const light = everywhere(0);
+          times(12, () => {
+            const [x, y] = [sensor.width, sensor.height].map((side) =>
+              Math.floor(random.between(10, side - 10)),
+            );
+            times(
+              14,
+              (n) =>
+                (light[(y + (n & 1)) * sensor.width + x + (n >> 1)] =
+                  random.between(200, 700)),
+            );
+          });
+          return dark({ light });
+        }),
+    ],
     ['with amp glow', '8 good', ({ dark }) => times(8, () => dark())],
     [
       'of a camera that warms and settles',
