@@ -122,6 +122,7 @@ export const reviewSet = async (
   await job.checkpoint();
 
   const [first] = alike;
+  const otherType = await provenOtherType(type, alike, job);
   if (first && type === 'flat') {
     review.fullScale = setFullScale(alike);
     review.subtraction =
@@ -138,13 +139,12 @@ export const reviewSet = async (
     if (!bias && !first.frame.info.biasRemoved) {
       review.warnings.push({ key: 'checks.noBias' });
     }
-  } else {
+  } else if (!otherType) {
     const unlit = sift(alike, [litCheck], found);
     const starCheck = await prepareStarCheck(unlit, job);
     const notes = type === 'dark' ? [warmthNote] : [];
     sift(unlit, [starCheck, ...darkChecks(type), ...notes], found);
   }
-  const otherType = await provenOtherType(type, alike, job);
   if (otherType) {
     const verdict = verdictOf('type', { found: typeName(otherType) });
     alike.forEach((profile) => found.set(profile, verdict));

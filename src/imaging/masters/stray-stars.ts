@@ -2,6 +2,7 @@ import { isFault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 import { findStars } from '@/imaging/stars/find-stars';
+import { searchFor } from '@/imaging/stars/measure-light';
 
 import type { Profile } from './profile';
 import type { Check } from './verdict';
@@ -15,7 +16,7 @@ const TRAILED = { fewest: 20, share: 0.6 };
 const SUSPECTS = 2;
 
 export const showsStars = async (frame: Frame, job: Job): Promise<boolean> => {
-  const spots = await findStars(frame, 'quick', job);
+  const spots = await findStars(frame, searchFor(frame.info), job);
   const wide = spots.filter(
     ({ flux, level }) => flux >= STAR.fluxPerPeak * level,
   );
