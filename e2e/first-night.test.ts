@@ -84,7 +84,7 @@ const firstNight = (size, language) => async (app) => {
   await tap(t('common.done'));
   await look('new-project');
   await tap(t('files.source.library'));
-  await tap(t('files.fromLibrary.add', { count: 6 }));
+  await tap(t('files.fromLibrary.add', { count: 8 }));
   await see(/\(.+ − .+\) \/ /);
   await look('project');
   await tap(t('projects.start.label'));

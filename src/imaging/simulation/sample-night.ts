@@ -1,7 +1,9 @@
 import type { FrameType } from '@/fits/frame-info';
 
 import { encodeRawFile } from './raw-file';
+import type { Colour } from './sensor';
 import { createSensor, expose } from './sensor';
+import type { Sky } from './sky';
 import { createSky, renderPanel, renderSky } from './sky';
 
 export interface SampleFrame {
@@ -17,11 +19,43 @@ const DITHERS = [
   [9, 2],
   [-7, -5],
   [2, 9],
+  [-9, 1],
+  [6, 7],
 ] as const;
 const CALIBRATION_FRAMES = 5;
 const DUSK = Date.UTC(2026, 7, 12, 21);
 
-/** One seeded night with a colour camera. Each frame is made when asked for. */
+const times = ([red, green, blue]: Colour, share: number): Colour => [
+  red * share,
+  green * share,
+  blue * share,
+];
+
+/** The focus slips: each star spreads its light twice as wide. */
+const soft = (sky: Sky): Sky => ({
+  ...sky,
+  stars: sky.stars.map((star) => ({
+    ...star,
+    sigma: 2 * star.sigma,
+    peak: times(star.peak, 1 / 4),
+  })),
+});
+
+/** Thin cloud dims all that is behind it, and glows. */
+const clouded = ({ background, stars, nebula }: Sky): Sky => {
+  const dimmed = (glows: Sky['stars']): Sky['stars'] =>
+    glows.map((glow) => ({ ...glow, peak: times(glow.peak, 0.35) }));
+  return {
+    background: times(background, 1.2),
+    stars: dimmed(stars),
+    nebula: dimmed(nebula),
+  };
+};
+
+/** By the light's place in the night. */
+const SPOILED: Record<number, (sky: Sky) => Sky> = { 3: soft, 6: clouded };
+
+/** One seeded night with a colour camera, in which two lights are spoiled. Each frame is made when asked for. */
 export const planSampleNight = (): SampleFrame[] => {
   const sensor = createSensor({ ...FIELD, seed: 1, hotPixels: 120 });
   const sky = createSky(FIELD, { seed: 2, stars: 420, nebula: true });
@@ -63,7 +97,7 @@ export const planSampleNight = (): SampleFrame[] => {
   return [
     ...shoot('light', DITHERS.length, 60, (index) => {
       const [dx, dy] = DITHERS[index]!;
-      return renderSky(FIELD, sky, dx, dy);
+      return renderSky(FIELD, SPOILED[index]?.(sky) ?? sky, dx, dy);
     }),
     ...shoot('bias', CALIBRATION_FRAMES, 0.001),
     ...shoot('dark', CALIBRATION_FRAMES, 60),
