@@ -4,10 +4,11 @@ import { rmSync } from 'node:fs';
 
 import { openApp, stopBrowser } from '../app';
 import * as jobs from './jobs';
+import * as library from './library';
 import { folder } from './rig';
 import * as viewer from './viewer';
 
-const JOBS = { ...jobs, ...viewer };
+const JOBS = { ...jobs, ...library, ...viewer };
 const asked = process.argv.slice(2);
 
 const main = async () => {

@@ -27,6 +27,14 @@ export const pickFrames = async (): Promise<FileLocation[]> => {
   return agreed ? picked : [];
 };
 
+/** The FITS files of a folder and its subfolders; null if the user backs out. */
+export const pickFolderOfFrames = async (): Promise<FileLocation[] | null> => {
+  const found = await files.pickFolder();
+  if (found?.length === 0)
+    throw new Fault('bad-input', { key: 'files.emptyFolder' });
+  return found;
+};
+
 /** Frames for a master or a stack; null if the user backs out. */
 export const chooseFrames = async (
   source: FrameSource,
@@ -45,8 +53,6 @@ export const chooseFrames = async (
     const picked = await pickFrames();
     return picked.length > 0 ? registerFiles(picked) : null;
   }
-  const found = await files.pickFolder();
-  if (found?.length === 0)
-    throw new Fault('bad-input', { key: 'files.emptyFolder' });
+  const found = await pickFolderOfFrames();
   return found && registerFiles(found);
 };

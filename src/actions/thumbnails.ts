@@ -20,8 +20,7 @@ export const thumbnailKey = (record: FileRecord): string =>
   JSON.stringify([
     record.id,
     record.uri,
-    record.sizeBytes,
-    record.info.dateObs,
+    record.fingerprint,
     record.patternByHand,
   ]);
 

@@ -7,6 +7,9 @@ import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
 
 import { createRecordStore } from './record-store';
 
+export const LIBRARY_ORDERS = ['opened', 'name', 'captured', 'radius'] as const;
+export type LibraryOrder = (typeof LIBRARY_ORDERS)[number];
+
 const settingsRecord = z.object({
   id: z.literal('app'),
   language: z.enum(LANGUAGES),
@@ -16,6 +19,7 @@ const settingsRecord = z.object({
   memoryGuard: z.boolean(),
   /** The Viewer lays portrait frames on their side. */
   turnPortrait: z.boolean().default(false),
+  libraryOrder: z.enum(LIBRARY_ORDERS).default('opened'),
 });
 
 export type Settings = z.infer<typeof settingsRecord>;
@@ -28,6 +32,7 @@ const FIRST_LAUNCH: Settings = {
   defaultKappa: KAPPA.initial,
   memoryGuard: true,
   turnPortrait: false,
+  libraryOrder: 'opened',
 };
 
 export const settingsRecords = createRecordStore('settings', settingsRecord);

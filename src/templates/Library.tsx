@@ -1,81 +1,109 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   makeSampleFrames,
+  openFolder,
   openFromPicker,
   relinkRecentsInFolder,
+  removeAllRecents,
 } from '@/actions/library';
 import { ActionButton } from '@/components/ActionButton';
+import { CancelAction } from '@/components/CancelAction';
 import { EmptyState } from '@/components/EmptyState';
-import { ColumnHeadings } from '@/components/library/ColumnHeadings';
 import { LibraryProblems } from '@/components/library/LibraryProblems';
-import { RecentRow } from '@/components/library/RecentRow';
+import { OrderDialog } from '@/components/library/OrderDialog';
+import { RecentList } from '@/components/library/RecentList';
+import { useRows } from '@/components/library/use-rows';
 import { Page } from '@/components/Page';
 import { RoundAction } from '@/components/RoundAction';
-import { fileRecords } from '@/stores/files.store';
-import { useJobStatus } from '@/stores/jobs.store';
-import { LIBRARY, recentsOf } from '@/stores/library.store';
+import { UnderDialog } from '@/components/UnderDialog';
+import { jobOf, useJobs } from '@/stores/jobs.store';
+import { LIBRARY, useHasStaleRecents } from '@/stores/library.store';
+import { useSetting } from '@/stores/settings.store';
+
+/** A few files are added within this, and so flash no Cancel. */
+const QUICK_SEC = 0.2;
 
 export const Library = (): ReactNode => {
   const { t } = useTranslation();
-  const byId = fileRecords.use((records) => records.byId);
-  const recents = useMemo(() => recentsOf(byId), [byId]);
-  const samplesMade = useJobStatus(LIBRARY)?.fraction;
+  const order = useSetting('libraryOrder');
+  const { ids, night } = useRows(order);
+  const hasStale = useHasStaleRecents();
+  const isAdding = useJobs(
+    (jobs) => (jobOf(LIBRARY, jobs)?.status.elapsedSec ?? 0) > QUICK_SEC,
+  );
+  const [isOrdering, setOrdering] = useState(false);
+  const isEmpty = ids.length === 0;
+
+  const tools = !isEmpty && (
+    <>
+      {hasStale && (
+        <ActionButton
+          icon="folder-search-outline"
+          label={t('files.relinkFolder')}
+          onPress={relinkRecentsInFolder}
+        />
+      )}
+      <ActionButton
+        icon="sort"
+        label={t(`library.order.${order}`)}
+        aria-label={t('library.order.current', {
+          order: t(`library.order.${order}`),
+        })}
+        onPress={() => setOrdering(true)}
+      />
+      <ActionButton
+        icon="playlist-remove"
+        label={t('library.removeAll.label')}
+        onPress={removeAllRecents}
+      />
+    </>
+  );
+  const actions = isAdding ? (
+    <CancelAction owner={LIBRARY} />
+  ) : (
+    <>
+      {isEmpty && (
+        <RoundAction
+          icon="creation"
+          fill="raised"
+          label={t('library.samples')}
+          onPress={makeSampleFrames}
+        />
+      )}
+      <RoundAction
+        icon="folder-open"
+        fill="raised"
+        label={t('library.openFolder')}
+        onPress={openFolder}
+      />
+      <RoundAction
+        icon="file-image-plus"
+        label={t('library.open')}
+        onPress={openFromPicker}
+      />
+    </>
+  );
 
   return (
-    <Page
-      title={t('common.rail.library')}
-      tools={
-        recents.some(({ accessState }) => accessState === 'stale') && (
-          <ActionButton
-            icon="folder-search-outline"
-            label={t('files.relinkFolder')}
-            onPress={relinkRecentsInFolder}
-          />
-        )
-      }
-      actions={
-        <>
-          {recents.length === 0 && (
-            <RoundAction
-              icon="creation"
-              fill="raised"
-              label={t('library.samples')}
-              progress={samplesMade}
-              onPress={makeSampleFrames}
+    <>
+      <UnderDialog covered={isOrdering}>
+        <Page title={t('common.rail.library')} tools={tools} actions={actions}>
+          <LibraryProblems ids={ids} />
+          {isEmpty ? (
+            <EmptyState
+              icon="telescope"
+              message={t('library.empty')}
+              note={t('library.samplesNote')}
             />
+          ) : (
+            <RecentList ids={ids} night={night} />
           )}
-          <RoundAction
-            icon="folder-open"
-            label={t('library.open')}
-            onPress={openFromPicker}
-          />
-        </>
-      }
-    >
-      <LibraryProblems />
-      {recents.length === 0 ? (
-        <EmptyState
-          icon="telescope"
-          message={t('library.empty')}
-          note={t('library.samplesNote')}
-        />
-      ) : (
-        <View className="flex-1 gap-1">
-          <ColumnHeadings />
-          <FlashList
-            data={recents}
-            keyExtractor={({ id }) => id}
-            // The file just opened moves to the top, and should be seen there.
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => <RecentRow file={item} />}
-          />
-        </View>
-      )}
-    </Page>
+        </Page>
+      </UnderDialog>
+      {isOrdering && <OrderDialog onClose={() => setOrdering(false)} />}
+    </>
   );
 };

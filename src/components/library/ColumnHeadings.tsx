@@ -15,7 +15,7 @@ export const ColumnHeadings = (): ReactNode => {
     </Words>
   );
   return (
-    <View className="flex-row pl-[46px] pr-3">
+    <View className="flex-row pl-[58px] pr-11">
       <Columns
         name={<View className="hidden lg:flex">{heading('name')}</View>}
         fact={heading}

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-const FACTS = ['size', 'exposure', 'colour', 'opened', 'access'] as const;
-export type Fact = (typeof FACTS)[number];
-
-const WIDTHS: Record<Fact, string> = {
-  size: 'flex-[5]',
-  exposure: 'flex-[4]',
-  colour: 'flex-[5]',
-  opened: 'flex-[7]',
-  access: 'flex-[5] items-end',
-};
+export type Fact = 'size' | 'exposure' | 'colour' | 'opened' | 'access';
 
 interface ColumnsProps {
   name: ReactNode;
@@ -19,14 +10,17 @@ interface ColumnsProps {
 
 /** The Library's six columns. Capture programs write long names, so on a phone the name has a line to itself. */
 export const Columns = ({ name, fact }: ColumnsProps): ReactNode => (
-  <View className="flex-1 gap-0.5 lg:flex-row lg:items-center lg:gap-3">
+  <View className="flex-1 gap-0.5 lg:flex-row lg:items-center lg:gap-4">
     <View className="lg:flex-1">{name}</View>
-    <View className="flex-row items-center gap-1 lg:w-[500px]">
-      {FACTS.map((column) => (
-        <View key={column} className={WIDTHS[column]}>
-          {fact(column)}
-        </View>
-      ))}
+    {/* The shares are the widths at 667 px, where there is none to spare. */}
+    <View className="flex-row items-center gap-1 lg:w-[440px]">
+      <View className="flex-[74]">{fact('size')}</View>
+      <View className="flex-[58]">{fact('exposure')}</View>
+      <View className="flex-[80]">{fact('colour')}</View>
+      <View className="flex-[153] flex-row items-center">
+        <View className="flex-1">{fact('opened')}</View>
+        <View className="max-w-[48%]">{fact('access')}</View>
+      </View>
     </View>
   </View>
 );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -6,43 +7,75 @@ import { clearProblems, relinkRecent } from '@/actions/library';
 import { ActionButton } from '@/components/ActionButton';
 import { InlineMessage } from '@/components/InlineMessage';
 import { useAttempt } from '@/components/use-attempt';
+import type { LibraryProblem } from '@/stores/library.store';
 import { LIBRARY, useLibrary } from '@/stores/library.store';
 import { useStorageHealth } from '@/stores/record-storage';
 
-export const LibraryProblems = (): ReactNode => {
+/** More than this many are led by their count, which stays in view. */
+const FEW = 3;
+const SHOWN_AT_ONCE = 50;
+
+/** `ids` are the rows, for the Viewer that a relink opens. */
+export const LibraryProblems = ({ ids }: { ids: string[] }): ReactNode => {
   const { t } = useTranslation();
   const { failure } = useAttempt(LIBRARY);
   const listed = useLibrary((library) => library.problems);
-  const problems = failure ? [{ phrase: failure }] : listed;
-  const count = useStorageHealth((health) => health.unreadable);
-  if (problems.length === 0 && count === 0) return null;
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  const unreadable = useStorageHealth((health) => health.unreadable);
+  // A relink that fails can be tried again.
+  const problems: LibraryProblem[] = failure
+    ? [{ phrase: failure, relinkId: listed[0]?.relinkId }]
+    : listed;
+  if (problems.length === 0 && unreadable === 0) return null;
+
+  const isCounted = problems.length > FEW;
   return (
-    <ScrollView
-      className="max-h-[45%] shrink-0 grow-0"
-      contentContainerClassName="gap-1.5"
-    >
-      {problems.map(({ phrase, relinkId }, index) => (
+    <>
+      {isCounted && (
         <InlineMessage
-          key={index}
-          phrase={phrase}
-          onDismiss={index === 0 ? clearProblems : undefined}
-        >
-          {relinkId && (
-            <ActionButton
-              icon="link-variant"
-              fill="go"
-              label={t('files.relink')}
-              onPress={() => relinkRecent(relinkId)}
-            />
-          )}
-        </InlineMessage>
-      ))}
-      {count > 0 && (
-        <InlineMessage
-          tone="warn"
-          phrase={{ key: 'common.unreadableRecords', values: { count } }}
+          phrase={{
+            key: 'library.refused',
+            values: { count: problems.length },
+          }}
+          onDismiss={clearProblems}
         />
       )}
-    </ScrollView>
+      <ScrollView
+        className={`shrink-0 grow-0 ${isCounted ? 'max-h-[32%]' : 'max-h-[50%]'}`}
+        contentContainerClassName="gap-1.5"
+      >
+        {problems.slice(0, shown).map(({ phrase, relinkId }, index) => (
+          <InlineMessage
+            key={index}
+            phrase={phrase}
+            onDismiss={index === 0 && !isCounted ? clearProblems : undefined}
+          >
+            {relinkId && (
+              <ActionButton
+                icon="link-variant"
+                fill="go"
+                label={t('files.relink')}
+                onPress={() => relinkRecent(relinkId, ids)}
+              />
+            )}
+          </InlineMessage>
+        ))}
+        {problems.length > shown && (
+          <ActionButton
+            label={t('library.moreRefused', { count: problems.length - shown })}
+            onPress={() => setShown(shown + SHOWN_AT_ONCE)}
+          />
+        )}
+        {unreadable > 0 && (
+          <InlineMessage
+            tone="warn"
+            phrase={{
+              key: 'common.unreadableRecords',
+              values: { count: unreadable },
+            }}
+          />
+        )}
+      </ScrollView>
+    </>
   );
 };

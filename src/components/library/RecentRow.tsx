@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { accessOf } from '@/actions/file-checks';
 import { infoOf } from '@/actions/files';
-import { openRecent, removeFromRecents } from '@/actions/library';
+import { removeFromRecents } from '@/actions/library';
+import { useFigures } from '@/actions/measuring';
 import { AccessChip } from '@/components/AccessChip';
-import { FRAME_GLYPHS } from '@/components/frame-glyphs';
-import { Glyph } from '@/components/Glyph';
+import { FileName } from '@/components/FileName';
+import { FrameThumbnail } from '@/components/FrameThumbnail';
+import { GlyphButton } from '@/components/GlyphButton';
+import { LightVerdictChip } from '@/components/LightVerdictChip';
+import { RejectedMark } from '@/components/RejectedMark';
 import { Tappable } from '@/components/Tappable';
+import { useFileCheck } from '@/components/use-file-check';
 import { Words } from '@/components/Words';
 import {
   formatColour,
@@ -18,44 +22,74 @@ import {
   formatSize,
   joinFacts,
 } from '@/helpers/format';
-import type { RecentFile } from '@/stores/library.store';
+import { usePhrase } from '@/i18n/use-phrase';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import { useFileRecord } from '@/stores/files.store';
 
 import type { Fact } from './Columns';
 import { Columns } from './Columns';
+import { SwipeToRemove } from './SwipeToRemove';
 
-const RemoveBackdrop = (): ReactNode => {
-  const { t } = useTranslation();
-  return (
-    <View
-      aria-hidden
-      className="w-40 flex-row items-center justify-center gap-2 rounded-lg bg-stop"
-    >
-      <Glyph name="playlist-remove" />
-      <Words kind="strong">{t('common.remove')}</Words>
-    </View>
-  );
-};
+interface RecentRowProps {
+  id: string;
+  verdict: LightVerdict | null;
+  onOpen: () => unknown;
+}
 
-export const RecentRow = ({ file }: { file: RecentFile }): ReactNode => {
+export const RecentRow = ({
+  id,
+  verdict,
+  onOpen,
+}: RecentRowProps): ReactNode => {
   const { t } = useTranslation();
-  // With a mouse, the end of a swipe also counts as a click.
-  const swiping = useRef(false);
+  const say = usePhrase();
+  const file = useFileRecord(id);
+  const radius = useFigures(id)?.hfr;
+  useFileCheck(id);
+  if (!file?.lastOpenedAt) return null;
+
   const info = infoOf(file);
+  const access = accessOf(file);
   const facts = {
     size: formatSize(info),
     exposure: formatExposure(info.exposureSec),
     colour: formatColour(t, info),
     opened: formatMoment(file.lastOpenedAt),
   };
+  const summary =
+    info.imageType && info.imageType !== 'light'
+      ? joinFacts([
+          t(`common.type.${info.imageType}`),
+          info.imageType === 'flat' && info.filter,
+        ])
+      : radius
+        ? t('library.radius', { radius: radius.toFixed(2) })
+        : null;
+  const remove = (): void => removeFromRecents(file);
 
   const name = (
-    <Words kind="strong" numberOfLines={1} ellipsizeMode="middle">
-      {file.displayName}
-    </Words>
+    <View className="flex-row items-center gap-3">
+      <FileName
+        name={file.displayName}
+        tone={file.rejected ? 'dim' : 'ink'}
+        className="flex-1"
+      />
+      {file.rejected && <RejectedMark />}
+      {summary && (
+        <Words kind="caption" tone="dim" numberOfLines={1} className="max-w-32">
+          {summary}
+        </Words>
+      )}
+      {!!(verdict ?? radius) && (
+        <View className="min-w-14 items-end">
+          {verdict && <LightVerdictChip verdict={verdict} />}
+        </View>
+      )}
+    </View>
   );
   const fact = (column: Fact): ReactNode =>
     column === 'access' ? (
-      <AccessChip state={file.accessState} />
+      <AccessChip state={access} />
     ) : (
       <Words kind="caption" tone="dim">
         {facts[column]}
@@ -64,43 +98,35 @@ export const RecentRow = ({ file }: { file: RecentFile }): ReactNode => {
 
   return (
     <View className="mb-1.5">
-      <Swipeable
-        // A recycled row must not inherit another file's swipe.
-        key={file.id}
-        renderRightActions={() => <RemoveBackdrop />}
-        onSwipeableOpenStartDrag={() => (swiping.current = true)}
-        onSwipeableClose={() => (swiping.current = false)}
-        onSwipeableOpen={() => {
-          swiping.current = false;
-          removeFromRecents(file);
-        }}
-      >
-        <View className="rounded-lg bg-card">
-          <Tappable
-            label={file.displayName}
-            accessibilityHint={joinFacts([
-              ...Object.values(facts),
-              t(`files.access.${file.accessState}`),
-            ])}
-            accessibilityActions={[
-              {
-                name: 'remove',
-                label: t('library.remove', { name: file.displayName }),
-              },
-            ]}
-            onAccessibilityAction={() => removeFromRecents(file)}
-            onPress={() => swiping.current || openRecent(file.id)}
-            className="min-h-14 flex-row items-center gap-3 px-3 py-1.5"
-          >
-            <Glyph
-              name={
-                info.imageType ? FRAME_GLYPHS[info.imageType] : 'image-outline'
-              }
+      {/* A recycled row must not inherit another file's swipe. */}
+      <SwipeToRemove key={id} onRemove={remove}>
+        {(isSwiping) => (
+          <View className="flex-row items-center rounded-lg bg-card">
+            <Tappable
+              label={file.displayName}
+              accessibilityHint={joinFacts([
+                file.rejected && t('library.rejected'),
+                verdict ? say(verdict.reason) : summary,
+                ...Object.values(facts),
+                t(`files.access.${access}`),
+              ])}
+              onPress={() => isSwiping() || onOpen()}
+              className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 pl-1.5"
+            >
+              <View className={file.rejected ? 'opacity-40' : 'opacity-100'}>
+                <FrameThumbnail fileId={id} />
+              </View>
+              <Columns name={name} fact={fact} />
+            </Tappable>
+            <GlyphButton
+              icon="close"
+              tone="dim"
+              label={t('library.remove', { name: file.displayName })}
+              onPress={() => isSwiping() || remove()}
             />
-            <Columns name={name} fact={fact} />
-          </Tappable>
-        </View>
-      </Swipeable>
+          </View>
+        )}
+      </SwipeToRemove>
     </View>
   );
 };

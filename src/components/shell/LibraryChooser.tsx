@@ -4,16 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AccessChip } from '@/components/AccessChip';
 import { ActionButton } from '@/components/ActionButton';
 import { Dialog } from '@/components/Dialog';
-import { RowCard } from '@/components/RowCard';
-import { TickBox } from '@/components/TickBox';
 import type { FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES } from '@/fits/frame-info';
-import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
-import { fileRecords } from '@/stores/files.store';
 import { recentsOf } from '@/stores/library.store';
+import { currentSettings } from '@/stores/settings.store';
+
+import { ChooserRow } from './ChooserRow';
 
 interface LibraryChooserProps {
   type: FrameType | null;
@@ -25,7 +23,7 @@ export const LibraryChooser = ({
   onAnswer,
 }: LibraryChooserProps): ReactNode => {
   const { t } = useTranslation();
-  const [recents] = useState(() => recentsOf(fileRecords.use.getState().byId));
+  const [recents] = useState(() => recentsOf(currentSettings().libraryOrder));
   // Masters and stacks carry a type too, but are not raw frames.
   const idsOf = (wanted: FrameType | null): Set<string> =>
     new Set(
@@ -53,9 +51,8 @@ export const LibraryChooser = ({
     ...recents.filter(({ id }) => first.has(id)),
     ...recents.filter(({ id }) => !first.has(id)),
   ];
-  const chosen = rows
-    .filter(({ id }) => ticked.has(id))
-    .sort((a, b) => Number(a.displayName > b.displayName) - 0.5);
+  const add = (): void =>
+    onAnswer(recentsOf('name').flatMap(({ id }) => (ticked.has(id) ? id : [])));
 
   return (
     <Dialog
@@ -69,26 +66,11 @@ export const LibraryChooser = ({
           data={rows}
           extraData={ticked}
           keyExtractor={({ id }) => id}
-          renderItem={({ item: { id, displayName, info, accessState } }) => (
-            <RowCard
-              title={displayName}
-              detail={joinFacts([
-                info.imageType && t(`common.type.${info.imageType}`),
-                formatSize(info),
-                formatExposure(info.exposureSec),
-                info.filter,
-              ])}
-              before={
-                <TickBox
-                  label={displayName}
-                  ticked={ticked.has(id)}
-                  onChange={() => toggle(id)}
-                />
-              }
-              status={
-                accessState === 'stale' && <AccessChip state={accessState} />
-              }
-              onPress={() => toggle(id)}
+          renderItem={({ item: { id } }) => (
+            <ChooserRow
+              id={id}
+              ticked={ticked.has(id)}
+              onToggle={() => toggle(id)}
             />
           )}
         />
@@ -104,9 +86,9 @@ export const LibraryChooser = ({
         <ActionButton
           fill="go"
           className="ml-auto"
-          label={t('files.fromLibrary.add', { count: chosen.length })}
-          disabled={chosen.length === 0}
-          onPress={() => onAnswer(chosen.map(({ id }) => id))}
+          label={t('files.fromLibrary.add', { count: ticked.size })}
+          disabled={ticked.size === 0}
+          onPress={add}
         />
       </View>
     </Dialog>

@@ -1,6 +1,7 @@
 export const library = {
   empty: 'No files yet. Open a FITS file to start.',
   open: 'Open FITS',
+  openFolder: 'Open folder',
   samples: 'Sample frames',
   samplesNote:
     'No frames at hand? “Sample frames” simulates a night on this device: lights, bias, darks and flats.',
@@ -11,6 +12,29 @@ export const library = {
     colour: 'Colour',
     opened: 'Last opened',
     access: 'Access',
+  },
+  order: {
+    title: 'Order by',
+    current: 'Order by: {{order}}',
+    opened: 'Last opened',
+    name: 'Name',
+    captured: 'Capture time',
+    radius: 'Radius',
+  },
+  radius: 'radius {{radius}} px',
+  rejected: 'Rejected',
+  refused_one: '{{count}} file could not be opened',
+  refused_other: '{{count}} files could not be opened',
+  moreRefused_one: 'Show more ({{count}} left)',
+  moreRefused_other: 'Show more ({{count}} left)',
+  removeAll: {
+    label: 'Remove all',
+    title_one: 'Remove {{count}} row from the Library?',
+    title_other: 'Remove all {{count}} rows from the Library?',
+    message:
+      'The files stay where they are, and so do your masters and projects.',
+    done_one: '{{count}} row removed. The file stays.',
+    done_other: '{{count}} rows removed. The files stay.',
   },
   added_one: '{{count}} file added',
   added_other: '{{count}} files added',

@@ -3,6 +3,10 @@ import { files } from '@testing/memory-files';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setRejected } from '@/actions/files';
+import { fileRecords } from '@/stores/files.store';
+import { useFrameList } from '@/stores/frame-list.store';
+
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const frame = (cards) =>
@@ -42,10 +46,7 @@ test('lists every picked file once, with its facts', async () => {
 
 test('removing a row keeps the file, and can be undone', async () => {
   await openBoth();
-  fireEvent(
-    screen.getByRole('button', { name: 'a.fits' }),
-    'accessibilityAction',
-  );
+  press('Remove a.fits from the Library');
   expect(screen.queryByText('a.fits')).toBeNull();
   expect(files.userFiles()).toHaveLength(2);
   press('Undo');
@@ -58,4 +59,43 @@ test('a denied file says so and asks for a relink', async () => {
   press('a.fits');
   await screen.findByText('a.fits: Access denied – choose the file again');
   expect(screen.getByText('relink needed')).toBeOnTheScreen();
+});
+
+test('Relink is still there after its picker is cancelled', async () => {
+  await openBoth();
+  files.deny('a.fits');
+  press('a.fits');
+  await screen.findByRole('button', { name: 'Relink' });
+  for (const button of ['Relink', 'Relink folder']) {
+    press(button);
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    expect(screen.getByRole('button', { name: 'Relink' })).toBeOnTheScreen();
+  }
+});
+
+test('the Viewer gets the rows in their order, which opening one does not change', async () => {
+  const names = ['l_10.fits', 'l_9.fits', 'L_1.fits'];
+  names.forEach((name, EXPTIME) => files.put(name, frame({ EXPTIME })));
+  files.queuePick(...names);
+  await renderApp();
+  press('Open FITS');
+  await screen.findByText('l_9.fits');
+  for (const opened of ['l_9.fits', 'l_10.fits']) {
+    press(opened);
+    await screen.findByRole('button', { name: 'Back' });
+    const { fileIds } = useFrameList.getState().list;
+    expect(fileIds.map((id) => fileRecords.find(id).displayName)).toEqual([
+      'L_1.fits',
+      'l_9.fits',
+      'l_10.fits',
+    ]);
+    press('Back');
+    await screen.findByRole('button', { name: 'Open FITS' });
+  }
+});
+
+test('a rejected frame is marked', async () => {
+  await openBoth();
+  setRejected([fileRecords.all()[0].id], true);
+  expect(await screen.findAllByText('Rejected')).toHaveLength(1);
 });

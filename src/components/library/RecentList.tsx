@@ -1,0 +1,43 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { openRecent } from '@/actions/library';
+import type { JudgedLights } from '@/actions/measuring';
+import { useLibrary } from '@/stores/library.store';
+
+import { ColumnHeadings } from './ColumnHeadings';
+import { RecentRow } from './RecentRow';
+
+interface RecentListProps {
+  ids: string[];
+  night: JudgedLights;
+}
+
+export const RecentList = ({ ids, night }: RecentListProps): ReactNode => {
+  const list = useRef<FlashListRef<string>>(null);
+  const sortings = useLibrary((library) => library.sortings);
+  useEffect(() => list.current?.scrollToTop(), [sortings]);
+
+  return (
+    <View className="flex-1 gap-1">
+      <ColumnHeadings />
+      <FlashList
+        ref={list}
+        data={ids}
+        keyExtractor={(id) => id}
+        // Rows that arrive at the top should be seen there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: id }) => (
+          <RecentRow
+            id={id}
+            verdict={night.get(id)?.verdict ?? null}
+            onOpen={() => openRecent(id, ids)}
+          />
+        )}
+      />
+    </View>
+  );
+};

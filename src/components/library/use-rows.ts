@@ -1,0 +1,44 @@
+import { useIsFocused, useSegments } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+
+import { releaseRows } from '@/actions/library';
+import type { JudgedLights } from '@/actions/measuring';
+import { useNight } from '@/actions/measuring';
+import type { FileRecord } from '@/stores/files.store';
+import { recentsOf, useLibrary } from '@/stores/library.store';
+import type { LibraryOrder } from '@/stores/settings.store';
+
+const NO_FILES: FileRecord[] = [];
+
+/** `value`, or while `isHeld` the last one before that. */
+const useHeld = <T>(value: T, isHeld: boolean): T => {
+  const [last, setLast] = useState(value);
+  if (!isHeld && last !== value) setLast(value);
+  return isHeld ? last : value;
+};
+
+/** The ids of the Library's rows in `order`. Out of view, it neither sorts nor measures. */
+export const useRows = (
+  order: LibraryOrder,
+): { ids: string[]; night: JudgedLights } => {
+  const isHidden = !useIsFocused();
+  const [group, tab]: (string | undefined)[] = useSegments();
+  const isOnOtherTab = group === '(rail)' && tab !== undefined;
+  useEffect(() => {
+    if (isOnOtherTab) releaseRows();
+  }, [isOnOtherTab]);
+
+  const revision = useHeld(
+    useLibrary((library) => library.revision),
+    isHidden,
+  );
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+  const files = useMemo(() => recentsOf(order), [order, revision]);
+  const night = useHeld(useNight(isHidden ? NO_FILES : files), isHidden);
+  const radii = order === 'radius' ? night : null;
+  const ids = useMemo(
+    () => (radii ? recentsOf('radius') : files).map(({ id }) => id),
+    [files, radii],
+  );
+  return { ids, night };
+};

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { accessOf } from '@/actions/file-checks';
+import { AccessChip } from '@/components/AccessChip';
+import { RejectedMark } from '@/components/RejectedMark';
+import { RowCard } from '@/components/RowCard';
+import { TickBox } from '@/components/TickBox';
+import { useFileCheck } from '@/components/use-file-check';
+import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import { useFileRecord } from '@/stores/files.store';
+
+interface ChooserRowProps {
+  id: string;
+  ticked: boolean;
+  onToggle: () => void;
+}
+
+export const ChooserRow = ({
+  id,
+  ticked,
+  onToggle,
+}: ChooserRowProps): ReactNode => {
+  const { t } = useTranslation();
+  const file = useFileRecord(id);
+  useFileCheck(id);
+  if (!file) return null;
+  const { displayName, info, rejected } = file;
+  const access = accessOf(file);
+  return (
+    <RowCard
+      title={displayName}
+      detail={joinFacts([
+        info.imageType && t(`common.type.${info.imageType}`),
+        formatSize(info),
+        formatExposure(info.exposureSec),
+        info.filter,
+      ])}
+      before={
+        <TickBox label={displayName} ticked={ticked} onChange={onToggle} />
+      }
+      chip={rejected && <RejectedMark />}
+      status={access !== 'ok' && <AccessChip state={access} />}
+      spoken={[
+        rejected && t('library.rejected'),
+        access !== 'ok' && t(`files.access.${access}`),
+      ]}
+      onPress={onToggle}
+    />
+  );
+};
