@@ -10,7 +10,7 @@ const GROW_LIBRARY = `async (count) => {
   const handles = () => inStore('fieldstack-references', 'handles');
 
   const row = await result((await rows()).get(IDBKeyRange.bound('file:', 'file;')));
-  const { version, record } = JSON.parse(row.split('\\n')[0]);
+  const { version, record } = JSON.parse(row);
   const handle = await result((await handles()).get(record.uri));
   const copies = Array.from({ length: count }, (_, n) => {
     const displayName = 'Light_NGC7000_10.0s_Bin1_gain100_' + (n + 1) + '.fits';
@@ -22,10 +22,7 @@ const GROW_LIBRARY = `async (count) => {
   copies.forEach(({ uri }) => references.put(handle, uri));
   await result(references.transaction);
   const records = await rows();
-  for (let n = 0; n < count; n += 64) {
-    const lines = copies.slice(n, n + 64).map((record) => JSON.stringify({ version, record }));
-    records.put(lines.join('\\n'), 'file:season' + n);
-  }
+  copies.forEach((record) => records.put(JSON.stringify({ version, record }), 'file:' + record.id));
   await result(records.transaction);
 }`;
 

@@ -1,3 +1,4 @@
+import { inBatches } from '@/helpers/batches';
 import { createJob } from '@/imaging/job';
 import { createTurns } from '@/services/files/in-turn';
 import type { FileRecord } from '@/stores/files.store';
@@ -38,8 +39,7 @@ export const refreshSummaries = async (): Promise<void> => {
   const isOld = (record: FileRecord | undefined): record is FileRecord =>
     record?.fingerprint === null && record.accessState === 'ok';
   const old = fileRecords.all().filter(isOld);
-  while (old.length > 0) {
-    const batch = old.splice(-REFRESHED_AT_ONCE);
+  for (const batch of inBatches(old, REFRESHED_AT_ONCE)) {
     const ids = new Map(batch.map(({ uri, id }) => [uri, id]));
     const { seenFiles } = await identifyAll(batch, job);
     settle(

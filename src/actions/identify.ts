@@ -6,6 +6,7 @@ import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
 import { sameSize } from '@/fits/shape';
+import { inBatches } from '@/helpers/batches';
 import { hashOf } from '@/helpers/hash';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
@@ -131,8 +132,8 @@ export const identifyAll = async (
   const seenFiles: SeenFile[] = [];
   const refused: RefusedFile[] = [];
   const total = locations.length;
-  for (let done = 0; done < total;) {
-    const batch = locations.slice(done, done + AT_ONCE);
+  let done = 0;
+  for (const batch of inBatches(locations, AT_ONCE)) {
     for (const outcome of await Promise.allSettled(batch.map(identifyAt))) {
       const name = locations[done++]!.displayName;
       if (outcome.status === 'fulfilled') seenFiles.push(outcome.value);

@@ -1,17 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { inBatches } from '@/helpers/batches';
+
 /** Text under keys, kept between launches. A write stores all of its rows or none. */
 export interface RowStorage {
-  keys(): Promise<readonly string[]>;
-  read(keys: string[]): Promise<string[]>;
+  /** For the kinds of record that there is one of for each file. */
+  recordsPerRow: number;
+  read(
+    prefix: string,
+    onRow: (key: string, text: string) => void,
+  ): Promise<void>;
   write(rows: [key: string, text: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
 }
 
+/** AsyncStorage takes quadratic time over the keys of one read. */
+const READ_AT_ONCE = 64;
+
 export const rowStorage: RowStorage = {
-  keys: () => AsyncStorage.getAllKeys(),
-  read: async (keys) =>
-    (await AsyncStorage.multiGet(keys)).map(([, text]) => text ?? ''),
+  // iOS keeps rows under 1 KB in one manifest, which it writes whole at every change.
+  recordsPerRow: 64,
+  async read(prefix, onRow) {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+      key.startsWith(prefix),
+    );
+    for (const batch of inBatches(keys, READ_AT_ONCE)) {
+      for (const [key, text] of await AsyncStorage.multiGet(batch))
+        onRow(key, text ?? '');
+    }
+  },
   write: (rows) => AsyncStorage.multiSet(rows),
   remove: (keys) => AsyncStorage.multiRemove(keys),
 };

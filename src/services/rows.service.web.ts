@@ -1,4 +1,4 @@
-import { createStore, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
 
 import type { RowStorage } from './rows.service';
 
@@ -27,14 +27,19 @@ const takeOverFormat1 = async (): Promise<void> => {
 let takenOver: Promise<void> | undefined;
 
 export const rowStorage: RowStorage = {
-  async keys() {
+  // Two tabs that shared a row would write over each other's records.
+  recordsPerRow: 1,
+  async read(prefix, onRow) {
     await (takenOver ??= takeOverFormat1());
-    return keys<string>(store);
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    const [keys, texts] = await store('readonly', (rows) =>
+      Promise.all([
+        promisifyRequest(rows.getAllKeys(range)),
+        promisifyRequest<string[]>(rows.getAll(range)),
+      ]),
+    );
+    keys.forEach((key, n) => onRow(String(key), texts[n]!));
   },
-  read: async (wanted) =>
-    (await getMany<string | undefined>(wanted, store)).map(
-      (text) => text ?? '',
-    ),
   write: (written) =>
     change((rows) => written.forEach(([key, text]) => rows.put(text, key))),
   remove: (removed) =>

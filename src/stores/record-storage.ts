@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 
+import { inBatches } from '@/helpers/batches';
 import { rowStorage } from '@/services/rows.service';
 
-/** Bounds the text in flight, and AsyncStorage takes quadratic time over the keys of one read. */
-const ROWS_AT_ONCE = 64;
+/** Bounds the text in flight to a few megabytes. */
+const ROWS_AT_ONCE = 4096 / rowStorage.recordsPerRow;
 
 export const useStorageHealth = create(() => ({
   /** Stored records that this version cannot read. They stay as they are. */
@@ -24,24 +25,6 @@ export interface Row {
   /** Storage has caught up with it. */
   onSaved?(): void;
 }
-
-const inBatches = <T>(items: T[]): T[][] =>
-  Array.from({ length: Math.ceil(items.length / ROWS_AT_ONCE) }, (_, n) =>
-    items.slice(n * ROWS_AT_ONCE, (n + 1) * ROWS_AT_ONCE),
-  );
-
-export const readRows = async (
-  prefix: string,
-  onRow: (key: string, text: string) => void,
-): Promise<void> => {
-  const keys = (await rowStorage.keys()).filter((key) =>
-    key.startsWith(prefix),
-  );
-  for (const batch of inBatches(keys)) {
-    const texts = await rowStorage.read(batch);
-    batch.forEach((key, n) => onRow(key, texts[n]!));
-  }
-};
 
 /** In the order in which they changed, each with the number of its last change. */
 const unsaved = new Map<Row, number>();
@@ -89,7 +72,7 @@ export const flushRecords = (): Promise<void> => {
   return (saving = saving.then(async () => {
     isWaiting = false;
     const isSaved =
-      (await saveInOrder(inBatches([...unsaved.keys()]))) ||
+      (await saveInOrder(inBatches([...unsaved.keys()], ROWS_AT_ONCE))) ||
       (await saveMakingRoom());
     useStorageHealth.setState({ saveFailed: !isSaved });
   }));

@@ -3,6 +3,8 @@ import type { ZodType } from 'zod';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { create } from 'zustand';
 
+import { rowStorage } from '@/services/rows.service';
+
 import { noteUnreadable } from './record-storage';
 import { RecordTable } from './record-table';
 
@@ -37,11 +39,8 @@ export interface RecordStore<T> {
 
 export const newId = (): string => nanoid(12);
 
-/**
- * For kinds with a record for each file. With a row each, iOS would keep them
- * all in one manifest, which it writes whole at every change.
- */
-export const MANY_PER_ROW = 64;
+/** For kinds with a record for each file. */
+export const MANY_PER_ROW = rowStorage.recordsPerRow;
 
 export const createRecordStore = <T extends { id: string }>(
   kind: string,

@@ -1,9 +1,11 @@
 import type { ZodType } from 'zod';
 
+import { rowStorage } from '@/services/rows.service';
+
 import type { KeyOf } from './record-index';
 import { RecordIndex } from './record-index';
 import type { Row } from './record-storage';
-import { abandonRows, readRows, saveRow } from './record-storage';
+import { abandonRows, saveRow } from './record-storage';
 
 /** Raise it only with a migration in `readRecord`, and keep the old fixture. */
 const FORMAT_VERSION = 2;
@@ -56,7 +58,7 @@ export class RecordTable<T extends { id: string }> {
   async load(schema: ZodType<T>): Promise<number> {
     let unreadable = 0;
     abandonRows(this.prefix);
-    await readRows(this.prefix, (key, text) => {
+    await rowStorage.read(this.prefix, (key, text) => {
       const row = this.addRow(key, text.length);
       for (const line of text.split('\n')) {
         const record = readRecord(schema, line);
