@@ -13,7 +13,10 @@ import { launch } from '@/actions/launch';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
-import { RelinkProgress } from '@/components/shell/RelinkProgress';
+import {
+  RelinkProgress,
+  useIsRelinkShown,
+} from '@/components/shell/RelinkProgress';
 import { UnsavedRecordsBar } from '@/components/shell/UnsavedRecordsBar';
 import { UnderDialog } from '@/components/UnderDialog';
 import { colours } from '@/helpers/theme';
@@ -32,6 +35,7 @@ export const AppShell = (): ReactNode => {
   const [fontsLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
   const [launched, setLaunched] = useState(false);
   const question = useQuestion((state) => state.question);
+  const isRelinkShown = useIsRelinkShown();
   const ready = launched && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -50,7 +54,7 @@ export const AppShell = (): ReactNode => {
         <ThemeProvider value={THEME}>
           <StatusBar hidden style="light" />
           <KeyboardLift>
-            <UnderDialog covered={question !== null}>
+            <UnderDialog covered={question !== null || isRelinkShown}>
               <Stack
                 screenOptions={{
                   headerShown: false,
@@ -63,7 +67,7 @@ export const AppShell = (): ReactNode => {
             </UnderDialog>
             <UnsavedRecordsBar />
             <NoticePill />
-            <RelinkProgress />
+            {isRelinkShown && <RelinkProgress />}
             {question && <QuestionDialog question={question} />}
           </KeyboardLift>
         </ThemeProvider>

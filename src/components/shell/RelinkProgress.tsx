@@ -6,15 +6,18 @@ import { RELINK } from '@/actions/relink';
 import { ActionButton } from '@/components/ActionButton';
 import { Dialog } from '@/components/Dialog';
 import { JobProgress } from '@/components/JobProgress';
-import { useJobStatus } from '@/stores/jobs.store';
+import { jobOf, useJobs } from '@/stores/jobs.store';
 
 /** A small folder is done before this, and so flashes no dialog. */
 const SHOWN_AFTER_SEC = 0.2;
 
+export const useIsRelinkShown = (): boolean =>
+  useJobs(
+    (jobs) => (jobOf(RELINK, jobs)?.status.elapsedSec ?? 0) >= SHOWN_AFTER_SEC,
+  );
+
 export const RelinkProgress = (): ReactNode => {
   const { t } = useTranslation();
-  const status = useJobStatus(RELINK);
-  if (!status || status.elapsedSec < SHOWN_AFTER_SEC) return null;
   const cancel = (): void => cancelJob(RELINK);
   return (
     <Dialog title={t('files.relinking')} onClose={cancel}>

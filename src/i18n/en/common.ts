@@ -57,5 +57,5 @@ export const common = {
   unreadableRecords_other:
     '{{count}} stored records could not be read. They have been left as they are.',
   recordsNotSaved:
-    'Your latest changes are not stored yet. Free some space and try again.',
+    'Your latest changes are not stored yet. Free some space, or remove Library rows or a project.',
 };

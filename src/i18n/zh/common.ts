@@ -56,5 +56,6 @@ export const common: typeof english = {
   },
   unreadableRecords_one: '有 {{count}} 条记录无法读取，已原样保留。',
   unreadableRecords_other: '有 {{count}} 条记录无法读取，已原样保留。',
-  recordsNotSaved: '最近的更改尚未存储。请清理存储空间后重试。',
+  recordsNotSaved:
+    '最近的更改尚未存储。请清理存储空间，或移除图库中的文件或项目。',
 };
