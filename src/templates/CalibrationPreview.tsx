@@ -58,7 +58,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
       title={t('projects.preview.title')}
       onBack={goBack}
       tools={
-        <View className="w-60">
+        <View className="w-[272px]">
           <OptionBar
             label={t('projects.preview.shown')}
             options={SIDES.map((side, value) => ({
@@ -83,7 +83,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
           />
         </View>
         <ScrollView
-          className="w-60 shrink-0 grow-0"
+          className="w-[272px] shrink-0 grow-0"
           contentContainerClassName="gap-2"
         >
           <SummaryCard

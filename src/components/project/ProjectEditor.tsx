@@ -20,12 +20,15 @@ import type { ProjectRecord } from '@/stores/projects.store';
 import { projectRecords } from '@/stores/projects.store';
 
 import { LightList } from './LightList';
+import { Obstacle } from './Obstacle';
 import { Readiness } from './Readiness';
 import { RemarksDialog } from './RemarksDialog';
 import { SetupPanel } from './SetupPanel';
 import { SlotDialog } from './SlotDialog';
 import { useCalibrationSummary } from './use-calibration';
 import { useFileChecks } from './use-file-checks';
+import { useIsTall } from './use-is-tall';
+import { useKeyboardShown } from './use-keyboard-shown';
 import { useRemarks } from './use-remarks';
 import { useSetup } from './use-setup';
 
@@ -47,12 +50,24 @@ export const ProjectEditor = ({
     Object.values(byId).find(({ status }) => status === 'running'),
   );
   useFileChecks(id);
+  const tall = useIsTall();
+  // A phone on its side has room for a field or for the last line, above the keyboard.
+  const typing = useKeyboardShown();
 
   const busy: Phrase | undefined = busyWith && {
     key: 'projects.start.busy',
     values: { name: busyWith.name },
   };
   const blocker = setup.blocker ?? busy ?? null;
+  const obstacle = blocker ?? plan.failure;
+  const readiness = !obstacle && !typing && (
+    <Readiness
+      project={project}
+      formula={plan.result?.formula}
+      remarks={remarks}
+      onUnfold={tall ? undefined : () => setRemarksOpen(true)}
+    />
+  );
 
   return (
     <>
@@ -94,22 +109,26 @@ export const ProjectEditor = ({
           )}
           <View className="flex-1 flex-row gap-3">
             <LightList project={project} setup={setup} attempt={attempt} />
-            <SetupPanel
-              project={project}
-              setup={setup}
-              onOpenSlot={setOpenSlot}
-              onKappaRefused={setKappaRefused}
-            />
+            <View className="flex-1 gap-1.5">
+              <SetupPanel
+                project={project}
+                setup={setup}
+                onOpenSlot={setOpenSlot}
+                onKappaRefused={setKappaRefused}
+              />
+              {!tall && readiness}
+            </View>
           </View>
-          <Readiness
-            project={project}
-            setup={setup}
-            plan={plan}
-            remarks={remarks}
-            onUnfold={() => setRemarksOpen(true)}
-            blocker={blocker}
-            attempt={attempt}
-          />
+          {tall && readiness}
+          {obstacle && !typing && (
+            <Obstacle
+              projectId={id}
+              setup={setup}
+              phrase={obstacle}
+              onRetry={blocker ? undefined : plan.retry}
+              attempt={attempt}
+            />
+          )}
         </Page>
       </UnderDialog>
       {remarksOpen && (

@@ -46,7 +46,7 @@ export const calibration = {
     otherBias:
       'The dark’s hot pixels are taken from their neighbours. The bias was shot with other settings, so it cannot be used to scale the dark',
     alien:
-      'The dark’s hot pixels are not in the lights, so they are taken from their neighbours',
+      'Where a light shows none of the dark’s hot pixels, they are taken from their neighbours',
   },
   flatNeedsBias:
     'This flat still holds its bias – choose a master bias as well',

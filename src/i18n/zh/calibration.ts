@@ -39,7 +39,7 @@ export const calibration: typeof english = {
     noBias: '暗场的热像素改用相邻像素修补。若有主偏置场，则可改为缩放暗场',
     otherBias:
       '暗场的热像素改用相邻像素修补。偏置场的拍摄参数不同，无法用来缩放暗场',
-    alien: '亮场中没有暗场的热像素，这些位置改用相邻像素修补',
+    alien: '对不含暗场热像素的亮场，这些位置改用相邻像素修补',
   },
   flatNeedsBias: '此平场仍含偏置 – 请同时选择主偏置场',
   corners: {

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { regainFile } from '@/actions/project-access';
+import type { ProjectSetup } from '@/actions/project-setup';
+import { relinkFolder } from '@/actions/relink';
+import { ActionButton } from '@/components/ActionButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import type { Attempt } from '@/components/use-attempt';
+import type { Phrase } from '@/i18n/phrase';
+
+interface ObstacleProps {
+  projectId: string;
+  setup: ProjectSetup;
+  phrase: Phrase;
+  onRetry?: () => void;
+  attempt: Attempt['attempt'];
+}
+
+/** Why Start is disabled, with the buttons that mend it. */
+export const Obstacle = ({
+  projectId,
+  setup,
+  phrase,
+  onRetry,
+  attempt,
+}: ObstacleProps): ReactNode => {
+  const { t } = useTranslation();
+  const [stale] = setup.stale;
+  return (
+    <View className="pb-3">
+      <InlineMessage
+        phrase={phrase}
+        tone={setup.included.length < 2 && !stale ? 'dim' : 'bad'}
+      >
+        {stale && (
+          <>
+            <ActionButton
+              fill="go"
+              label={t('files.relink')}
+              onPress={() => attempt(() => regainFile(projectId, stale.id))}
+            />
+            <ActionButton
+              label={t('files.relinkFolder')}
+              onPress={() => attempt(relinkFolder)}
+            />
+          </>
+        )}
+        {onRetry && (
+          <ActionButton label={t('common.retry')} onPress={onRetry} />
+        )}
+      </InlineMessage>
+    </View>
+  );
+};
