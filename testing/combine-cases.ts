@@ -1,6 +1,5 @@
 import { memoryFrame, readWhole } from '@testing/frames';
 
-import { BAYER_PATTERNS, channelAt } from '@/fits/bayer';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
@@ -17,21 +16,20 @@ export const combineInMemory = async (request, job = createJob()) => {
   return { ...result, ...(await readWhole(file)), bytes: file.bytes };
 };
 
-/** A seeded job that mixes encodings, outliers, missing pixels, masters, shifts and mosaics. */
+/** A seeded job that mixes encodings, outliers, missing pixels, masters and scales. */
 export const randomRequest = async (seed, { frames, method }) => {
   const { uniform, between, normal } = createRandom(seed);
   const sometimes = (share) => uniform() < share;
   const oneOf = (...choices) => choices[Math.floor(between(0, choices.length))];
-  const debayer = sometimes(0.25) ? oneOf(...BAYER_PATTERNS) : null;
   const shape = {
     width: oneOf(2, 7, 8, 12),
     height: oneOf(2, 5, 9),
-    channels: !debayer && sometimes(0.2) ? 3 : 1,
+    channels: sometimes(0.2) ? 3 : 1,
   };
   const length = shape.width * shape.height * shape.channels;
   const isPlain = sometimes(0.35);
   // In calibrated floats, rounding alone would decide a clip at the lowest noise.
-  const noise = oneOf(isPlain && !debayer ? 0.4 : 100, 30, 3000);
+  const noise = oneOf(isPlain ? 0.4 : 100, 30, 3000);
   const level = oneOf(0, 1000, 32768, 65000);
 
   const makeFrame = (bitpix, hasGaps) => {
@@ -62,19 +60,16 @@ export const randomRequest = async (seed, { frames, method }) => {
     sometimes(0.1),
     sometimes(0.25),
   ];
-  const [reach, isScaled, isLevelled] = [
-    oneOf(0, 0, 2, 12),
-    !isPlain && sometimes(0.4),
-    !isPlain && sometimes(0.4),
-  ];
+  const isScaled = !isPlain && sometimes(0.4);
+  const isTinted = !isPlain && sometimes(0.3);
   const inputs = [];
   for (let k = 0; k < frames; k++) {
     inputs.push({
       frame: await makeFrame(isMixed ? anyBitpix() : bitpix, hasGaps),
-      dx: Math.round(between(-reach, reach)),
-      dy: Math.round(between(-reach, reach)),
       scale: isScaled ? between(0.99, 1.01) : 1,
-      levelOffsets: [0, 1, 2].map(() => (isLevelled ? between(-5, 5) : 0)),
+      cellScales: isTinted
+        ? Array.from({ length: 12 }, () => between(0.99, 1.01))
+        : undefined,
     });
   }
   const subtract = [];
@@ -83,17 +78,9 @@ export const randomRequest = async (seed, { frames, method }) => {
       ...(await makeMaster(() => between(10, 20))),
       scale: oneOf(1, 2.5),
     });
-  const flat =
-    !isPlain && sometimes(0.5)
-      ? {
-          ...(await makeMaster(() => between(0.7, 1.2))),
-          cellMeans: Array.from({ length: 12 }, () => between(0.9, 1.1)),
-        }
-      : null;
   return {
     inputs,
-    calibration: { subtract, flat },
-    debayer,
+    calibration: { subtract },
     method,
     kappa: oneOf(1.5, 2, 2.5, 5),
     background: sometimes(0.6)
@@ -138,56 +125,34 @@ const expectedPixel = (values, { method, kappa, background }, channel) => {
 
 /** The same job by whole frames and one pixel at a time, sharing no code with the pipeline. */
 export const expectedPlanes = async (request) => {
-  const { inputs, calibration, debayer } = request;
+  const { inputs, calibration } = request;
   const { width, height, channels } = inputs[0].frame.info;
   const pixelsOf = async ({ frame }) => {
     const { planes } = await readWhole(frame.file);
     return (plane, x, y) => planes[plane][y * width + x];
   };
   const darks = await Promise.all(calibration.subtract.map(pixelsOf));
-  const flat = calibration.flat && (await pixelsOf(calibration.flat));
   const calibrated = (raw, plane, x, y) => {
     const offset = sumOf(
       darks.map(
         (dark, n) => calibration.subtract[n].scale * dark(plane, x, y) || 0,
       ),
     );
-    const share =
-      flat &&
-      flat(plane, x, y) /
-        calibration.flat.cellMeans[4 * plane + 2 * (y & 1) + (x & 1)];
-    return (raw(plane, x, y) - offset) / (share >= 0.01 ? share : 1);
-  };
-  const mirror = (at, size) => (at < 0 ? 1 : at >= size ? size - 2 : at);
-  const debayered = (raw, channel, x, y) => {
-    if (channelAt(debayer, x, y) === channel) return calibrated(raw, 0, x, y);
-    const around = [-1, 0, 1].flatMap((dy) =>
-      [-1, 0, 1].map((dx) => [x + dx, y + dy]),
-    );
-    return meanOf(
-      around
-        .filter(([u, v]) => channelAt(debayer, u, v) === channel)
-        .map(([u, v]) =>
-          calibrated(raw, 0, mirror(u, width), mirror(v, height)),
-        ),
-    );
+    return raw(plane, x, y) - offset;
   };
   const raws = await Promise.all(inputs.map(pixelsOf));
-  return Array.from({ length: debayer ? 3 : channels }, (_, channel) =>
+  return Array.from({ length: channels }, (_, channel) =>
     Array.from({ length: width * height }, (_, i) => {
-      const values = inputs.flatMap(({ dx, dy, scale, levelOffsets }, k) => {
-        const [x, y] = [(i % width) + dx, Math.floor(i / width) + dy];
-        if (x < 0 || x >= width || y < 0 || y >= height) return [];
-        const value = (debayer ? debayered : calibrated)(
-          raws[k],
-          channel,
-          x,
-          y,
-        );
-        return Number.isFinite(value)
-          ? [value * scale + levelOffsets[channel]]
-          : [];
-      });
+      const [x, y] = [i % width, Math.floor(i / width)];
+      const cell = 4 * channel + 2 * (y & 1) + (x & 1);
+      const values = inputs
+        .map(
+          ({ scale, cellScales }, k) =>
+            calibrated(raws[k], channel, x, y) *
+            scale *
+            (cellScales?.[cell] ?? 1),
+        )
+        .filter(Number.isFinite);
       return values.length > 0 ? expectedPixel(values, request, channel) : 0;
     }),
   );

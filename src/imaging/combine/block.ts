@@ -4,41 +4,32 @@ import { LARGEST_SAMPLE } from '@/fits/samples';
 import type { Definition, PixelRule } from './methods/definition';
 
 /** Samples side by side in one buffer. */
-export interface StoredSamples {
+interface StoredSamples {
   buffer: ArrayBufferLike;
   /** Null for native floats. */
   encoding: SampleEncoding | null;
   /** `wordTable`, for 16-bit samples on an interpreter. */
-  table?: Float64Array | null;
+  table: Float64Array | null;
 }
 
-/** sample = (stored − offset) × gain × scale + level. Lists have one entry a frame. */
-export interface BlockSamples extends StoredSamples {
+/** A strip's frames, as a kernel reads them: sample = (stored − offset) × scale. */
+export interface Block extends StoredSamples {
   /** Each frame's first pixel, counted in samples. */
   starts: number[];
-  offset?: Float32Array | null;
-  gain?: Float32Array | null;
-  correctionStarts?: number[];
-}
-
-/** A rectangle of the output that the same frames cover throughout. */
-export interface Block extends BlockSamples {
+  offset: Float32Array | null;
   scales: number[];
-  levels: number[];
-  rows: number;
-  columns: number;
-  stride: number;
   rule: PixelRule;
   /** Big-endian floats. */
   out: DataView;
-  outStart: number;
-  outStride: number;
-  rowSums: Float64Array;
+  /** Holds the highest pixel so far. */
+  maximum: Float64Array;
 }
 
-/** Fills a block's part of the output, adds to its rows' sums and returns its maximum. */
+/** Makes the pixels from `from` up to `to`, and returns their sum. */
 export type Kernel = (
   block: Block,
+  from: number,
+  to: number,
   plainPixel: (i: number) => number,
 ) => number;
 
@@ -80,19 +71,16 @@ export function plainPixelOf(
   definition: Definition,
 ): (i: number) => number {
   'worklet';
-  const { starts, offset, gain, correctionStarts, scales, levels, rule } =
-    block;
+  const { starts, offset, scales, rule } = block;
   const decode = decoderOf(block);
   const frames = starts.length;
   const values = new Float64Array(frames);
   const most = LARGEST_SAMPLE;
   return (i) => {
+    const taken = offset ? offset[i]! : 0;
     let count = 0;
     for (let k = 0; k < frames; k++) {
-      let value = decode(starts[k]! + i);
-      if (offset) value -= offset[correctionStarts![k]! + i]!;
-      if (gain) value *= gain[correctionStarts![k]! + i]!;
-      value = value * scales[k]! + levels[k]!;
+      const value = (decode(starts[k]! + i) - taken) * scales[k]!;
       if (value < most && value > -most) values[count++] = value;
     }
     const pixel = definition(values, count, rule);
@@ -102,20 +90,18 @@ export function plainPixelOf(
 
 /** The `Kernel` that takes any job, and that generated ones have to agree with. */
 export function plainKernel(
-  { rows, columns, stride, out, outStart, outStride, rowSums }: Block,
+  { out, maximum }: Block,
+  from: number,
+  to: number,
   plainPixel: (i: number) => number,
 ): number {
   'worklet';
-  let maximum = -Infinity;
-  for (let row = 0; row < rows; row++) {
-    let rowSum = 0;
-    for (let x = 0; x < columns; x++) {
-      const pixel = plainPixel(row * stride + x);
-      if (pixel > maximum) maximum = pixel;
-      rowSum += pixel;
-      out.setFloat32(4 * (outStart + row * outStride + x), pixel);
-    }
-    rowSums[row]! += rowSum;
+  let sum = 0;
+  for (let i = from; i < to; i++) {
+    const pixel = plainPixel(i);
+    if (pixel > maximum[0]!) maximum[0] = pixel;
+    sum += pixel;
+    out.setFloat32(4 * i, pixel);
   }
-  return maximum;
+  return sum;
 }

@@ -8,11 +8,9 @@ import { createFloatImageWriter } from '@/fits/writer';
 import type { Job } from '@/imaging/job';
 
 import type { CombineRequest } from './request';
-import { mastersOf } from './request';
 import { writeStrips } from './write-strips';
 
-export interface CombineResult {
-  shape: FrameShape;
+interface CombineResult {
   /** Of all pixels, before `normalise`. */
   mean: number;
 }
@@ -22,7 +20,7 @@ const check = ({ inputs, calibration }: CombineRequest): void => {
   if (!reference) throw new Fault('too-few-frames');
   const tooMany = findFrameLimitFault(inputs.length);
   if (tooMany) throw tooMany;
-  for (const { frame } of [...inputs, ...mastersOf(calibration)]) {
+  for (const { frame } of [...inputs, ...(calibration?.subtract ?? [])]) {
     if (!sameSize(frame.info, reference.frame.info))
       throw Object.assign(new Fault('size-mismatch'), {
         fileName: frame.file.name,
@@ -44,17 +42,17 @@ const writtenSoFar = (
   file: { name: '', open: () => sink.readBack() },
 });
 
-/** Calibrates, debayers, shifts and combines frames into one float FITS file. Pixels that none covers are 0. */
+/** Combines calibration frames into one float FITS file. A pixel that all of them lack is 0. */
 export const combineFrames = async (
   request: CombineRequest,
   sink: ByteSink,
   job: Job,
 ): Promise<CombineResult> => {
   check(request);
-  const { inputs, debayer, normalise, kappa, cards } = request;
+  const { inputs, normalise, kappa, cards } = request;
   const reference = inputs[0]!.frame;
   const { width, height, channels } = reference.info;
-  const shape: FrameShape = { width, height, channels: debayer ? 3 : channels };
+  const shape: FrameShape = { width, height, channels };
   const total = inputs.length;
   // Normalising costs about as much as one more frame.
   const combining = normalise ? total / (total + 1) : 1;
@@ -83,5 +81,5 @@ export const combineFrames = async (
     );
   }
   await writer.finish();
-  return { shape, mean };
+  return { mean };
 };

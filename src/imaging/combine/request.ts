@@ -1,4 +1,3 @@
-import type { BayerPattern } from '@/fits/bayer';
 import type { HeaderCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { Calibration } from '@/imaging/calibration/calibration';
@@ -8,29 +7,22 @@ import type { CombineMethod } from './method';
 
 export interface CombineInput {
   frame: Frame;
-  /** Output pixel (x, y) is this frame's stored pixel (x + dx, y + dy). Whole pixels. */
-  dx?: number;
-  dy?: number;
   /** Multiplies the calibrated frame. */
   scale?: number;
   /** And each of its colours, by `cellAt`. This costs a pass of its own. */
   cellScales?: number[];
-  /** Then added, one for each output channel. */
-  levelOffsets?: number[];
 }
 
-/** One calibrated frame's median and noise, one for each output channel. */
+/** One calibrated frame's median and noise, one for each plane. */
 export interface Background {
   levels: number[];
   noise: number[];
 }
 
-/** Frames of one size to calibrate, debayer, shift and combine, in that order. */
+/** Frames of one size to calibrate, scale and combine, in that order. */
 export interface CombineRequest {
   inputs: CombineInput[];
-  calibration?: Calibration;
-  /** The mosaic to turn into three planes; otherwise planes stay as they are. */
-  debayer?: BayerPattern | null;
+  calibration?: Pick<Calibration, 'subtract'>;
   method: CombineMethod;
   kappa: number;
   /** Lets sigma-clip reject where too few frames cover a pixel for κσ to reach. */
@@ -44,7 +36,13 @@ export interface CombineRequest {
   dialect?: Dialect | null;
 }
 
-export const mastersOf = (calibration?: Calibration): { frame: Frame }[] => [
-  ...(calibration?.subtract ?? []),
-  ...(calibration?.flat ? [calibration.flat] : []),
-];
+export const areStoredAlike = (inputs: CombineInput[]): boolean =>
+  new Set(
+    inputs.map(({ frame: { encoding } }) =>
+      [encoding.bitpix, encoding.bzero, encoding.bscale, encoding.blank].join(),
+    ),
+  ).size === 1;
+
+/** Frames that are scaled by colour, or not all stored alike, become floats in a pass of their own. */
+export const decodesApart = (inputs: CombineInput[]): boolean =>
+  inputs.some(({ cellScales }) => cellScales) || !areStoredAlike(inputs);

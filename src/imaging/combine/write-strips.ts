@@ -1,47 +1,14 @@
 import type { Frame } from '@/fits/frame';
 import type { FloatImageWriter } from '@/fits/writer';
 import { withOpenFiles } from '@/imaging/basics/open-files';
-import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import type { Job } from '@/imaging/job';
 import { inLanes } from '@/imaging/pool/lanes';
 import { IN_PLACE } from '@/imaging/pool/pool';
 
 import { createStripLoader } from './load-strip';
-import type { Strips } from './memory';
-import { planStrips } from './memory';
-import { calibratesApart } from './plan-kernels';
+import { planStrips } from './plan-strips';
 import type { CombineRequest } from './request';
-import { mastersOf } from './request';
 import { COMBINE_STRIP } from './strip';
-
-const stripsOf = (request: CombineRequest, threads: number): Strips => {
-  const {
-    inputs,
-    calibration,
-    debayer,
-    method,
-    stripRows = Infinity,
-  } = request;
-  const dys = inputs.map(({ dy = 0 }) => dy);
-  const { rows, lanes } = planStrips(
-    {
-      shape: inputs[0]!.frame.info,
-      bitpix: inputs
-        .map(({ frame }) => frame.info.bitpix)
-        .reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a)),
-      frames: inputs.length,
-      masters: mastersOf(calibration).length,
-      debayer: !!debayer,
-      method,
-      threads,
-    },
-    {
-      spread: Math.max(...dys) - Math.min(...dys),
-      calibratesApart: calibratesApart(request),
-    },
-  );
-  return { rows: Math.min(rows, stripRows), lanes };
-};
 
 const keptOpen = (
   request: CombineRequest,
@@ -51,10 +18,9 @@ const keptOpen = (
     ...part,
     frame: keepOpen(part.frame),
   });
-  const { subtract, flat } = request.calibration ?? NO_CALIBRATION;
   return {
     ...request,
-    calibration: { subtract: subtract.map(opened), flat: flat && opened(flat) },
+    calibration: { subtract: request.calibration?.subtract.map(opened) ?? [] },
     inputs: request.inputs.map(opened),
   };
 };
@@ -69,12 +35,12 @@ export const writeStrips = (
   withOpenFiles(async (keepOpen) => {
     const { width, height, channels } = request.inputs[0]!.frame.info;
     const loadStrip = createStripLoader(keptOpen(request, keepOpen), job);
-    const { rows: stripRows, lanes } = stripsOf(request, job.pool.threads);
+    const { rows: stripRows, lanes } = planStrips(request, job.pool.threads);
     const pool = lanes > 1 ? job.pool : IN_PLACE;
     const stripsPerPlane = Math.ceil(height / stripRows);
     const strips = channels * stripsPerPlane;
     // Added up in row order at the end, whatever order the strips finish in.
-    const rowSums = new Float64Array((request.debayer ? 3 : channels) * height);
+    const rowSums = new Float64Array(channels * height);
     let finished = 0;
 
     // A buffer that was sent is never filled again unless it came back: a worklet runtime would see its old bytes.
@@ -93,16 +59,13 @@ export const writeStrips = (
         first,
         count: Math.min(stripRows, height - first),
       };
-      const planes = await pool.run(
+      const made = await pool.run(
         COMBINE_STRIP,
         () => loadStrip(rows, allocate),
         job.checkpoint,
       );
-      for (const [colour, made] of planes.entries()) {
-        const plane = rows.plane + colour;
-        rowSums.set(made.rowSums, plane * height + first);
-        await writer.writeRows({ ...rows, plane }, made.bytes, made.maximum);
-      }
+      rowSums.set(made.rowSums, rows.plane * height + first);
+      await writer.writeRows(rows, made.bytes, made.maximum);
       onProgress(++finished / strips);
     });
     return rowSums.reduce((a, b) => a + b) / (width * rowSums.length);

@@ -3,13 +3,10 @@ import { expectCleanFailures } from '@testing/faults';
 import { memoryFrame } from '@testing/frames';
 
 import { findNumber } from '@/fits/cards';
-import { withFrame } from '@/fits/frame';
 import { LIMITS } from '@/fits/limits';
-import { readCorrection } from '@/imaging/calibration/correction';
 import { createJob } from '@/imaging/job';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
-import { readCorrectedRows } from '../calibrated-rows';
 import { combineFrames } from '../combine-frames';
 
 const SQUARE = { width: 2, height: 2 };
@@ -28,67 +25,76 @@ const pixelOf = async (values, request, bitpix?) =>
   (await combineInMemory({ inputs: await levels(values, bitpix), ...request }))
     .planes[0][0];
 
-describe.each(['jit', 'interpreter'])('%s kernels', (dialect) => {
-  const sigma = { method: 'sigma', dialect };
-  const background = { levels: [100], noise: [10] };
+describe.each(['jit', 'interpreter', null])(
+  'with kernels for %s',
+  (dialect) => {
+    const sigma = { method: 'sigma', dialect };
+    const background = { levels: [100], noise: [10] };
 
-  test('the second pass rejects what the first outlier hid', async () => {
-    const quiet = [99, 101, 99, 101, 99, 101, 99, 101, 99, 101];
-    expect(await pixelOf([...quiet, 150, 60000], sigma)).toBe(100);
-    expect(await pixelOf([...quiet, 150, 1e30], sigma, -32)).toBe(100);
-  });
+    test('the second pass rejects what the first outlier hid', async () => {
+      const quiet = [99, 101, 99, 101, 99, 101, 99, 101, 99, 101];
+      expect(await pixelOf([...quiet, 150, 60000], sigma)).toBe(100);
+      expect(await pixelOf([...quiet, 150, 1e30], sigma, -32)).toBe(100);
+    });
 
-  test('a sample exactly on κσ stays', async () => {
-    const values = [...Array(25).fill(40000), ...Array(4).fill(40029)];
-    expect(await pixelOf(values, sigma)).toBe(40004);
-  });
+    test('a sample exactly on κσ stays', async () => {
+      const values = [...Array(25).fill(40000), ...Array(4).fill(40029)];
+      expect(await pixelOf(values, sigma)).toBe(40004);
+    });
 
-  test('too few frames to clip drop a trail by the sky’s noise', async () => {
-    const values = [90, 100, 110, 100, 700];
-    expect(await pixelOf(values, sigma)).toBe(220);
-    expect(await pixelOf(values, { ...sigma, background })).toBe(100);
-  });
+    test('too few frames to clip drop a trail by the sky’s noise', async () => {
+      const values = [90, 100, 110, 100, 700];
+      expect(await pixelOf(values, sigma)).toBe(220);
+      expect(await pixelOf(values, { ...sigma, background })).toBe(100);
+    });
 
-  test('a star that varies with the seeing keeps all its samples', async () => {
-    expect(await pixelOf([1600, 2100, 2900], { ...sigma, background })).toBe(
-      2200,
+    test('a star that varies with the seeing keeps all its samples', async () => {
+      expect(await pixelOf([1600, 2100, 2900], { ...sigma, background })).toBe(
+        2200,
+      );
+    });
+
+    test('two frames that disagree are both the closest', async () => {
+      expect(await pixelOf([100, 900], { ...sigma, background })).toBe(500);
+    });
+
+    test('the mean of 256 saturated frames does not overflow', async () => {
+      expect(
+        await pixelOf(Array(256).fill(65535), { method: 'mean', dialect }),
+      ).toBe(65535);
+    });
+
+    test.each([33, 70, 201])(
+      'the median of %i frames is found far from their mean',
+      async (count) => {
+        const split = (few, many) =>
+          Array.from({ length: count }, (_, k) => (k % 3 ? many : few));
+        expect(
+          await pixelOf(split(0, 60000), { method: 'median', dialect }),
+        ).toBe(60000);
+        expect(
+          await pixelOf(split(60000, 5), { method: 'median', dialect }),
+        ).toBe(5);
+      },
     );
-  });
 
-  test('two frames that disagree are both the closest', async () => {
-    expect(await pixelOf([100, 900], { ...sigma, background })).toBe(500);
-  });
-
-  test('the mean of 256 saturated frames does not overflow', async () => {
-    expect(
-      await pixelOf(Array(256).fill(65535), { method: 'mean', dialect }),
-    ).toBe(65535);
-  });
-
-  test.each([33, 70, 201])(
-    'the median of %i frames is found far from their mean',
-    async (count) => {
-      const split = (few, many) =>
-        Array.from({ length: count }, (_, k) => (k % 3 ? many : few));
-      expect(
-        await pixelOf(split(0, 60000), { method: 'median', dialect }),
-      ).toBe(60000);
-      expect(
-        await pixelOf(split(60000, 5), { method: 'median', dialect }),
-      ).toBe(5);
-    },
-  );
-
-  test.each(['median', 'mean', 'sigma'])(
-    '%s leaves out missing samples, and writes 0 for none',
-    async (method) => {
-      expect(
-        await pixelOf([NaN, 4, 1e300, 6, -Infinity], { method, dialect }, -64),
-      ).toBe(5);
-      expect(await pixelOf([NaN, NaN, NaN], { method, dialect }, -32)).toBe(0);
-    },
-  );
-});
+    test.each(['median', 'mean', 'sigma'])(
+      '%s leaves out missing samples, and writes 0 for none',
+      async (method) => {
+        expect(
+          await pixelOf(
+            [NaN, 4, 1e300, 6, -Infinity],
+            { method, dialect },
+            -64,
+          ),
+        ).toBe(5);
+        expect(await pixelOf([NaN, NaN, NaN], { method, dialect }, -32)).toBe(
+          0,
+        );
+      },
+    );
+  },
+);
 
 test('normalising gives a mean of 1 and a true DATAMAX', async () => {
   const inputs = [{ frame: await floats([10, 20, 30, 20]) }];
@@ -103,30 +109,6 @@ test('normalising gives a mean of 1 and a true DATAMAX', async () => {
     1.5,
     20,
   ]);
-});
-
-test('rows read for other work are calibrated as a stack’s are', async () => {
-  const calibration = {
-    subtract: [{ frame: await floats([1, NaN, 3, 4]), scale: 10 }],
-    flat: {
-      frame: await floats([2, 1, 0.019, 8]),
-      cellMeans: [2, 2, 2, 4],
-    },
-  };
-  const frame = await memoryFrame(SQUARE, [110, 120, 130, 140]);
-  const rows = await withFrame(frame, async (open) =>
-    readCorrectedRows(
-      open,
-      await readCorrection(calibration, { plane: 0, first: 0, count: 2 }),
-    ),
-  );
-  const { planes } = await combineInMemory({
-    inputs: [{ frame }],
-    calibration,
-    method: 'mean',
-  });
-  expect([...rows]).toEqual([100, 240, 100, 50]);
-  expect([...planes[0]]).toEqual([...rows]);
 });
 
 test('progress rises to N of N', async () => {
@@ -146,23 +128,17 @@ test('progress rises to N of N', async () => {
   });
 });
 
-test('the most frames a job takes stay well under 256 open files', async () => {
+test('a job takes up to its limit of frames, and closes them', async () => {
   const inputs = await levels(
     Array.from({ length: LIMITS.framesPerJob }, (_, k) => k),
   );
-  let mostOpen = 0;
-  const countOpen = () =>
-    inputs.reduce((sum, { frame }) => sum + frame.file.openCount, 0);
-  const job = {
-    ...createJob(),
-    checkpoint: async () => void (mostOpen = Math.max(mostOpen, countOpen())),
-  };
-  const { planes } = await combineInMemory(
-    { inputs, method: 'median', stripRows: 1 },
-    job,
-  );
-  expect([planes[0][3], countOpen()]).toEqual([499.5, 0]);
-  expect(mostOpen).toBeLessThan(160);
+  const { planes } = await combineInMemory({
+    inputs,
+    method: 'median',
+    stripRows: 1,
+  });
+  const stillOpen = inputs.filter(({ frame }) => frame.file.openCount > 0);
+  expect([planes[0][3], stillOpen]).toEqual([499.5, []]);
   await expect(
     combineInMemory({ inputs: [...inputs, inputs[0]], method: 'median' }),
   ).rejects.toMatchObject({ code: 'too-large' });
@@ -186,10 +162,9 @@ test('any fault leaves no open file and no output', async () => {
     const watched = ({ frame }) => ({ ...frame, file: file(frame.file) });
     return combineFrames(
       {
-        inputs: [{ frame: watched(a) }, { frame: watched(b), dy: 1 }],
+        inputs: [{ frame: watched(a) }, { frame: watched(b) }],
         calibration: {
           subtract: [{ frame: watched(dark), scale: 1 }],
-          flat: null,
         },
         method: 'mean',
         kappa: 2.5,

@@ -56,7 +56,7 @@ describe.each(COMBINE_METHODS)('%s', (method) => {
   });
 });
 
-// Random jobs seldom meet these kernels, which need plain, unshifted 16-bit frames.
+// Random jobs seldom meet these kernels, which need plain 16-bit frames.
 test.each(['median', 'mean'])(
   'a %s of plain frames holds at every level',
   async (method) => {
@@ -76,10 +76,7 @@ test.each(['median', 'mean'])(
               Array.from({ length: 72 }, sample),
               { cards },
             ),
-            dx: 0,
-            dy: 0,
             scale: 1,
-            levelOffsets: [0],
           })),
         );
         const request = { inputs, method, calibration: NO_CALIBRATION };

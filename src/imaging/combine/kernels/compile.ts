@@ -1,7 +1,7 @@
 import { selectRank } from '@/imaging/basics/statistics';
 import type { Kernel } from '@/imaging/combine/block';
 
-const KEPT_KERNELS = 128;
+const KEPT_KERNELS = 16;
 
 /** Only `generate.ts` writes sources, and nothing from a file enters them but numbers. */
 export function compileKernel(source: string): Kernel {

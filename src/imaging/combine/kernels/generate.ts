@@ -20,27 +20,26 @@ const KERNELS: Partial<Record<CombineMethod, MethodKernel>> = {
   sigma: SIGMA_CLIP_KERNEL,
 };
 
+/** Past this, V8 no longer compiles a kernel, and sums of bytes outgrow 16 bits. */
+const MOST_UNROLLED = 256;
+
 const store = (pixel: string, n: number): string => `${pixel}
   if (result > maximum) maximum = result;
-  rowSum += result;
+  total += result;
   out.setFloat32(${n > 0 ? `at + ${4 * n}` : 'at'}, result);`;
 
-/** Visits a block. Each turn makes the neighbouring `pixels`, each leaving its `result`, and `i` counts turns. */
+/** Each turn makes the neighbouring `pixels`, each leaving its `result`, and `i` counts turns. */
 const overBlock = (
   setUp: string,
   pixels: string[],
-): string => `return function (block, plainPixel) {
+): string => `return function (block, from, to, plainPixel) {
   ${setUp}
-  var out = block.out, maximum = -Infinity, result;
-  for (var row = 0; row < block.rows; row++) {
-    var i = row * block.stride / ${pixels.length} | 0, end = i + block.columns / ${pixels.length} | 0;
-    var at = 4 * (block.outStart + row * block.outStride), rowSum = 0;
-    for (; i < end; i++, at += ${4 * pixels.length}) {
-      ${pixels.map(store).join('\n')}
-    }
-    block.rowSums[row] += rowSum;
+  var out = block.out, maximum = block.maximum[0], total = 0, result;
+  for (var i = from / ${pixels.length} | 0, end = to / ${pixels.length} | 0, at = 4 * from | 0; i < end; i++, at += ${4 * pixels.length}) {
+    ${pixels.map(store).join('\n')}
   }
-  return maximum;
+  block.maximum[0] = maximum;
+  return total;
 };`;
 
 interface KernelSpec extends Pick<Unrolled, 'count' | 'kappa' | 'hasSky'> {
@@ -50,11 +49,11 @@ interface KernelSpec extends Pick<Unrolled, 'count' | 'kappa' | 'hasSky'> {
   paired: boolean;
 }
 
-/** The source of a `Kernel`, if the method has one. */
+/** The source of a `Kernel`, if the method has one for that many frames. */
 export const kernelSource = (spec: KernelSpec): string | null => {
   const { method, samples, count, paired } = spec;
   const kernel = KERNELS[method];
-  if (!kernel) return null;
+  if (!kernel || count > MOST_UNROLLED) return null;
   const { dialect, encoding } = samples;
   const { setUp, atPixel, sample } = sampleSource(samples, count);
   const job = { ...spec, dialect, whole: isWhole(samples), sample };

@@ -10,33 +10,23 @@ export type Dialect = 'jit' | 'interpreter';
 
 export const DIALECT: Dialect = ON_HERMES ? 'interpreter' : 'jit';
 
-/** sample = (stored − offset) × gain × scale + level, less the terms that a job has no use for. */
+/** sample = (stored − offset) × scale, less the terms that a job has no use for. */
 export interface SampleSpec {
   dialect: Dialect;
   /** Null for native floats. */
   encoding: SampleEncoding | null;
-  offset?: boolean;
-  gain?: boolean;
-  scale?: boolean;
-  level?: boolean;
-  /** The frames are shifted, so each meets its own offset and gain. */
-  shifted?: boolean;
+  offset: boolean;
+  scale: boolean;
 }
 
 /** Samples that are small integers, never missing: sums of their squares are exact. */
-export const isWhole = ({
-  encoding,
-  offset,
-  gain,
-  scale,
-  level,
-}: SampleSpec): boolean =>
+export const isWhole = ({ encoding, offset, scale }: SampleSpec): boolean =>
   encoding !== null &&
   (encoding.bitpix === 8 || encoding.bitpix === 16) &&
   encoding.bscale === 1 &&
   encoding.blank === null &&
   [0, 32768, -128].includes(encoding.bzero) &&
-  !(offset || gain || scale || level);
+  !(offset || scale);
 
 /** Source for whether a value is neither missing nor too large. */
 export const isPresent = (name: string): string =>
@@ -75,27 +65,18 @@ export const sampleSource = (spec: SampleSpec, count: number): SampleSource => {
     locals.set(name, value);
     return name;
   };
-  const entry = (list: string, k: number): string =>
-    local(list + k, `+block.${list}[${k}]`);
 
-  // `+` and `| 0` tell a JIT a number's type once, ahead of the loops.
-  const index = (list: string, k: number): string =>
-    local(list + k, `block.${list}[${k}] | 0`);
-
-  const element = (array: string, starts: string, k: number): string =>
+  // `+` and `| 0` tell a JIT a number's type once, ahead of the loop.
+  const element = (array: string, k: number): string =>
     dialect === 'jit'
-      ? `${array}[i + ${index(starts, k)} | 0]`
-      : `${local(array + k, viewFrom(array, `block.${starts}[${k}]`))}[i]`;
+      ? `${array}[i + ${local(`start${k}`, `block.starts[${k}] | 0`)} | 0]`
+      : `${local(array + k, viewFrom(array, `block.starts[${k}]`))}[i]`;
 
   const stored = (k: number): string => {
     if (!encoding)
-      return element(
-        local('floats', 'new Float32Array(block.buffer)'),
-        'starts',
-        k,
-      );
+      return element(local('floats', 'new Float32Array(block.buffer)'), k);
     if (usesTable(dialect, encoding))
-      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer, 0, block.buffer.byteLength >> 1)'), 'starts', k)}]`;
+      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer, 0, block.buffer.byteLength >> 1)'), k)}]`;
     const { bitpix, bzero, bscale, blank } = encoding;
     const size = bytesPerSample(bitpix);
     const start = local(`start${k}`, `${size} * block.starts[${k}] | 0`);
@@ -107,19 +88,13 @@ export const sampleSource = (spec: SampleSpec, count: number): SampleSource => {
     return bzero === 0 ? value : `${value} + ${bzero}`;
   };
 
-  const correction = (name: 'offset' | 'gain', k: number): string => {
-    const array = local(name, `block.${name}`);
-    if (spec.shifted) return element(array, 'correctionStarts', k);
-    atPixel.add(`var ${name}Here = ${element(array, 'correctionStarts', 0)};`);
-    return `${name}Here`;
-  };
-
+  if (spec.offset)
+    atPixel.add(`var offsetHere = ${local('offset', 'block.offset')}[i];`);
   const sample = (k: number): string => {
-    let value = stored(k);
-    if (spec.offset) value = `${value} - ${correction('offset', k)}`;
-    if (spec.gain) value = `(${value}) * ${correction('gain', k)}`;
-    if (spec.scale) value = `(${value}) * ${entry('scales', k)}`;
-    return spec.level ? `${value} + ${entry('levels', k)}` : value;
+    const value = spec.offset ? `${stored(k)} - offsetHere` : stored(k);
+    return spec.scale
+      ? `(${value}) * ${local(`scale${k}`, `+block.scales[${k}]`)}`
+      : value;
   };
 
   // Writing each sample once gathers the locals that they need.
