@@ -1,137 +1,115 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { StoreApi } from 'zustand';
-import { createStore } from 'zustand';
-
-import type { StretchStatistics } from '@/imaging/preview/auto-stretch';
-import { autoStretch, measureForStretch } from '@/imaging/preview/auto-stretch';
+import { findText } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import { sameExposure } from '@/imaging/matching/tolerances';
+import { measureForStretch } from '@/imaging/preview/auto-stretch';
 import type { Distribution } from '@/imaging/preview/distribution';
-import { medianOf } from '@/imaging/preview/distribution';
-import type { Axis } from '@/imaging/preview/histogram';
-import { windowAxis } from '@/imaging/preview/histogram';
 import type { Range } from '@/imaging/preview/picture';
-import type { Stretch, StretchKey } from '@/imaging/preview/stretch';
-import {
-  adjustStretch,
-  plainStretch,
-  rescaleStretch,
-  scaleOf,
-} from '@/imaging/preview/stretch';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
-import { currentSettings } from '@/stores/settings.store';
 import type { ViewRecord } from '@/stores/views.store';
-import { amendView, viewRecords } from '@/stores/views.store';
+import { amendView, viewOf, viewRecords } from '@/stores/views.store';
 
-type Choices = Pick<ViewRecord, 'histLog' | 'histFull'>;
+import type { ViewControl } from './view-control';
+import { createViewControl } from './view-control';
 
-export interface ViewState extends Choices {
-  /** At which the file opened; 0 is fit. */
-  zoom: number;
-  stretch: Stretch;
-  isAuto: boolean;
-  scale: Range;
-  sky: StretchStatistics;
-  /** The histogram's, when it shows the black–highlight window. */
-  axis: Axis;
-}
-
-/** How one open file is shown. Only what shows a value listens to `store`, never the screen. */
-export interface ViewControl {
-  store: StoreApi<ViewState>;
+export interface ViewedFrame {
+  frame: Frame;
   channels: Distribution[];
-  /** For each move of a slider; `keep` stores the result. */
-  adjust(key: StretchKey, value: number): void;
-  keep(choices?: Partial<Choices>): void;
-  autoStretch(): void;
-  reset(): void;
-  /** Takes the frame's true range in place of the first samples'. */
-  setRange(range: Range): void;
+  range: Range;
 }
 
-const automatic = (sky: StretchStatistics): Stretch =>
-  autoStretch(sky, currentSettings().autoTarget);
+/** A frame whose stretch those like it take. */
+interface Leader extends Omit<ViewedFrame, 'channels'> {
+  fileId: string;
+  store: ViewControl['store'];
+}
 
-const restore = (
+/** A night has a few kinds of frame, and a Library any number. */
+const LEADERS_KEPT = 16;
+/** Floats scaled to 0–1 stay under this, and counts do not. */
+const UNIT_RANGE_TOP = 2;
+
+const kindOf = ({ frame, range }: Omit<ViewedFrame, 'channels'>): string => {
+  const { info, cards, file } = frame;
+  return JSON.stringify([
+    [info.width, info.height, info.colourFormat, file.patternByHand ?? null],
+    [info.camera, info.gain, info.offset, info.binning, info.filter],
+    [info.imageType, info.combinedCount, info.biasRemoved, info.bitpix],
+    [findText(cards, 'OBJECT'), range.max < UNIT_RANGE_TOP],
+  ]);
+};
+
+/** Under one sky, they would have the same counts. */
+const areAlike = (a: Leader, b: ViewedFrame): boolean =>
+  kindOf(a) === kindOf(b) &&
+  sameExposure(a.frame.info.exposureSec ?? 0, b.frame.info.exposureSec ?? 0);
+
+/**
+ * One visit to the Viewer: gives the control of each frame that comes into view.
+ * A frame with no stretch of its own takes, in counts, that of the first like it,
+ * or the one that the user has set since.
+ */
+export const startViewing = (): ((
   fileId: string,
-  channels: Distribution[],
-  sampled: Range,
-): ViewState => {
-  const { id, isAuto, scale, zoom, histLog, histFull, ...kept } =
-    viewRecords.find(fileId) ?? {
-      ...plainStretch(1),
-      id: fileId,
-      isAuto: true,
-      scale: scaleOf(sampled),
-      zoom: 0,
-      histLog: true,
-      histFull: false,
+  viewed: ViewedFrame,
+) => ViewControl) => {
+  let leaders: Leader[] = [];
+  let last: (Leader & { control: ViewControl }) | undefined;
+
+  return (fileId, viewed) => {
+    const { frame, channels, range } = viewed;
+    if (last?.frame === frame) return last.control;
+    const { id, scale, isAuto, isBalanceAuto, zoom, centre, ...stored } =
+      viewOf(fileId);
+    const { histLog, histFull, ...stretch } = stored;
+    if (isBalanceAuto)
+      Object.assign(stretch, measureForStretch(channels, scale).balance);
+
+    // A file that is read again has changed, and does not follow its old self.
+    if (last?.fileId === fileId)
+      leaders = leaders.filter((it) => it.fileId !== fileId);
+    const led = leaders.find((it) => areAlike(it, viewed))?.store.getState();
+    const hasOwn =
+      !isAuto || (stretch.curve !== 'gamma' && led?.stretch.curve === 'gamma');
+    const histogram = last?.store.getState() ?? stored;
+    const lead = (): void => {
+      if (leaders[0] === self) return;
+      const others = leaders.filter((it) => !areAlike(it, viewed));
+      leaders = [self, ...others].slice(0, LEADERS_KEPT);
     };
-  const sky = measureForStretch(channels, scale);
-  const stretch = isAuto ? automatic(sky) : kept;
-  const axis = windowAxis(stretch);
-  return { stretch, isAuto, scale, sky, axis, zoom, histLog, histFull };
-};
-
-export const openView = (
-  fileId: string,
-  channels: Distribution[],
-  sampled: Range,
-): ViewControl => {
-  const store = createStore(() => restore(fileId, channels, sampled));
-  const keep: ViewControl['keep'] = (choices) => {
-    if (choices) store.setState(choices);
-    const { stretch, sky, axis, ...rest } = store.getState();
-    amendView(fileId, { ...stretch, ...rest });
-  };
-  const replace = (stretch: Stretch, change: Partial<ViewState>): void => {
-    store.setState({ ...change, stretch, axis: windowAxis(stretch) });
-    keep();
-  };
-
-  return {
-    store,
-    channels,
-    keep,
-    adjust: (key, value) =>
-      store.setState((state) => {
-        const stretch = adjustStretch(state.stretch, key, value);
-        return {
-          stretch,
-          isAuto: false,
-          axis: windowAxis(stretch, state.axis),
-        };
-      }),
-    autoStretch() {
-      // A device with no motor refuses, which is no fault of the stretch.
-      impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
-      replace(automatic(store.getState().sky), { isAuto: true });
-    },
-    reset: () =>
-      replace(plainStretch(currentSettings().defaultGamma), { isAuto: false }),
-    setRange(range) {
-      const { stretch, isAuto, scale: from } = store.getState();
-      const scale = scaleOf(range);
-      if (scale.min === from.min && scale.max === from.max) return keep();
-      const sky = measureForStretch(channels, scale);
-      replace(
-        isAuto
-          ? automatic(sky)
-          : rescaleStretch(stretch, from, scale, channels.map(medianOf)),
-        { scale, sky },
-      );
-    },
+    const control = createViewControl({
+      ...{ fileId, channels, range },
+      ...(led && !hasOwn
+        ? { stretch: led.stretch, scale: led.scale, origin: 'carried' }
+        : { stretch, scale, origin: isAuto ? 'auto' : 'hand' }),
+      histLog: histogram.histLog,
+      histFull: histogram.histFull,
+      onSet: lead,
+    });
+    const self = { fileId, frame, range, store: control.store };
+    if (!led) lead();
+    last = { ...self, control };
+    return control;
   };
 };
 
-/** 0 is fit. */
-export const keepZoom = (fileId: string, zoom: number): void =>
-  viewRecords.patch(fileId, { zoom });
+export type Place = Pick<ViewRecord, 'zoom' | 'centre'>;
 
-/** The old white balance belongs to other colours, so the stretch starts afresh. */
+export const placeOf = (fileId: string): Place => {
+  const { zoom, centre } = viewOf(fileId);
+  return { zoom, centre };
+};
+
+export const keepPlace = (fileId: string, place: Place): void => {
+  if (JSON.stringify(place) !== JSON.stringify(placeOf(fileId)))
+    amendView(fileId, place);
+};
+
+/** The old white balance belongs to other colours; the rest of a hand-set stretch stays. */
 export const setPatternByHand = (
   fileId: string,
   patternByHand: FileRecord['patternByHand'],
 ): void => {
-  viewRecords.patch(fileId, { isAuto: true });
+  viewRecords.patch(fileId, { isBalanceAuto: true });
   fileRecords.patch(fileId, { patternByHand });
 };

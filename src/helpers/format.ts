@@ -30,6 +30,10 @@ export const formatExposure = (seconds: number | null): string =>
 export const formatTemperature = (celsius: number | null): string =>
   withUnit(celsius, 1, ' °C');
 
+/** Both decimals always, so that the figure stands still between frames. */
+export const formatRadius = (pixels: number | null): string =>
+  pixels === null ? UNKNOWN : `${pixels.toFixed(2)} px`;
+
 export const formatSize = ({
   width,
   height,

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { frameFileOf, infoOf } from '@/actions/files';
+import { infoOf } from '@/actions/files';
+import { changeSettings } from '@/actions/settings';
 import { EmptyState } from '@/components/EmptyState';
 import { GlyphButton } from '@/components/GlyphButton';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -12,90 +14,77 @@ import { ResultSummary } from '@/components/result/ResultSummary';
 import { ResultTools } from '@/components/result/ResultTools';
 import { UnderDialog } from '@/components/UnderDialog';
 import { useAttempt } from '@/components/use-attempt';
-import { AdjustableFrame } from '@/components/viewer/AdjustableFrame';
-import type { Preview } from '@/components/viewer/canvas/use-previews';
-import { usePreviews } from '@/components/viewer/canvas/use-previews';
+import { FrameStage, isPortrait } from '@/components/viewer/FrameStage';
 import { HeaderSheet } from '@/components/viewer/HeaderSheet';
-import { Notices } from '@/components/viewer/Notices';
 import type { TypedValue } from '@/components/viewer/panel/ValueDialog';
 import { ValueDialog } from '@/components/viewer/panel/ValueDialog';
 import { PatternDialog } from '@/components/viewer/PatternDialog';
-import { Reading } from '@/components/viewer/Reading';
-import { Refusal } from '@/components/viewer/Refusal';
 import { TopBar } from '@/components/viewer/TopBar';
-import type { FrameFile } from '@/fits/file';
-import { formatLevel } from '@/helpers/format';
-import type { Phrase } from '@/i18n/phrase';
+import { useArrowKeys } from '@/components/viewer/use-arrow-keys';
+import { useViewedList } from '@/components/viewer/use-viewed-list';
 import type { FileRecord } from '@/stores/files.store';
-import { useFileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+import type { FrameList } from '@/stores/frame-list.store';
+import { useFrameList } from '@/stores/frame-list.store';
+import { useSetting } from '@/stores/settings.store';
 
-const explainBlankPicture = ({ range, clipping }: Preview): Phrase | null => {
-  if (!clipping || range.min < range.max) return null;
-  return range.min === range.max
-    ? { key: 'viewer.constant', values: { value: formatLevel(range.min) } }
-    : { key: 'viewer.noValues' };
-};
+type Overlay = 'header' | 'pattern' | TypedValue | null;
 
-const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
+const ListViewer = ({
+  records,
+  openedId,
+  ticks,
+}: Omit<FrameList, 'fileIds'> & { records: FileRecord[] }): ReactNode => {
   const { t } = useTranslation();
-  const open = (): [FrameFile, string] => [frameFileOf(record), record.uri];
-  const [[file, openedAt], setFile] = useState(open);
-  const reopen = (): void => setFile(open());
-  const { previews, fault, fail } = usePreviews([file]);
-  // Saving a result moves it, which can cut short a read.
-  const hasMoved = fault !== null && openedAt !== record.uri;
-  if (hasMoved || file.patternByHand !== record.patternByHand) reopen();
-  const preview = fault ? undefined : previews[0];
-  const blankPicture = preview && explainBlankPicture(preview);
-  const info = preview?.frame.info ?? infoOf(record);
+  const list = useViewedList(records, openedId);
+  const { record, stepping } = list;
+  const frame = list.isReading ? undefined : list.shown?.preview.frame;
+  const info = frame?.info ?? infoOf(record);
+  const turned = useSetting('turnPortrait');
   const { failure, attempt, clearFailure } = useAttempt();
-  const [overlay, setOverlay] = useState<
-    'header' | 'pattern' | TypedValue | null
-  >(null);
+  const [overlay, setOverlay] = useState<Overlay>(null);
+  const open = (next: Overlay): void => {
+    stepping.setPlaying(false);
+    setOverlay(next);
+  };
   const close = (): void => setOverlay(null);
+  useArrowKeys(overlay ? null : stepping.step);
 
   return (
     <View className="flex-1 bg-black">
       <UnderDialog covered={overlay !== null}>
         <TopBar name={record.displayName} info={info}>
           <ResultTools file={record} attempt={attempt} />
+          {isPortrait(info) && (
+            <GlyphButton
+              icon="phone-rotate-landscape"
+              role="switch"
+              aria-checked={turned}
+              tone={turned ? 'good' : 'ink'}
+              label={t('viewer.turn')}
+              onPress={() => changeSettings({ turnPortrait: !turned })}
+            />
+          )}
           {info.channels === 1 && (
             <GlyphButton
               icon="checkerboard"
               label={t('viewer.pattern.title')}
-              onPress={() => setOverlay('pattern')}
+              onPress={() => open('pattern')}
             />
           )}
           <GlyphButton
             icon="text-box-outline"
             label={t('viewer.header.title')}
-            disabled={!preview}
-            onPress={() => setOverlay('header')}
+            disabled={!frame}
+            onPress={() => open('header')}
           />
         </TopBar>
-        <View className="flex-1">
-          {fault ? (
-            <Refusal fileId={record.id} fault={fault} onRetry={reopen} />
-          ) : preview ? (
-            <AdjustableFrame
-              fileId={record.id}
-              preview={preview}
-              onFault={fail}
-              onType={setOverlay}
-            />
-          ) : (
-            <Reading />
+        <FrameStage {...{ records, ticks, list }} onType={open}>
+          {failure && (
+            <InlineMessage phrase={failure} onDismiss={clearFailure} />
           )}
-          <Notices>
-            {failure && (
-              <InlineMessage phrase={failure} onDismiss={clearFailure} />
-            )}
-            <ResultSummary file={record} />
-            {blankPicture && (
-              <InlineMessage tone="warn" phrase={blankPicture} />
-            )}
-          </Notices>
-        </View>
+          <ResultSummary file={record} />
+        </FrameStage>
       </UnderDialog>
       {overlay && typeof overlay === 'object' && (
         <ValueDialog {...overlay} onClose={close} />
@@ -103,22 +92,33 @@ const FileViewer = ({ record }: { record: FileRecord }): ReactNode => {
       {overlay === 'pattern' && (
         <PatternDialog record={record} onClose={close} />
       )}
-      {overlay === 'header' && preview && (
-        <HeaderSheet cards={preview.frame.cards} onClose={close} />
+      {overlay === 'header' && frame && (
+        <HeaderSheet cards={frame.cards} onClose={close} />
       )}
     </View>
   );
 };
 
-export const Viewer = (): ReactNode => {
+const Visit = ({ id }: { id: string }): ReactNode => {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const record = useFileRecord(id);
-  if (record) return <FileViewer key={id} record={record} />;
+  // A reloaded web page has no list behind it.
+  const [{ fileIds, ...list }] = useState((): FrameList => {
+    const asked = useFrameList.getState().list;
+    return asked?.openedId === id ? asked : { openedId: id, fileIds: [id] };
+  });
+  const records = fileRecords.use(
+    useShallow(({ byId }) => fileIds.flatMap((each) => byId[each] ?? [])),
+  );
+  if (records.length > 0) return <ListViewer {...list} records={records} />;
   return (
     <View className="flex-1 bg-black">
       <TopBar name="" />
       <EmptyState icon="image-off-outline" message={t('viewer.forgotten')} />
     </View>
   );
+};
+
+export const Viewer = (): ReactNode => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <Visit key={id} id={id} />;
 };

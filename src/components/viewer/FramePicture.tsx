@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { useEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { InlineMessage } from '@/components/InlineMessage';
 import { explainFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
+import type { Tile } from '@/imaging/basics/tile';
 import { autoLevels } from '@/imaging/preview/auto-stretch';
 import { useSetting } from '@/stores/settings.store';
 
 import { FrameCanvas } from './canvas/FrameCanvas';
+import type { Preview } from './canvas/preview-cache';
 import { useCamera } from './canvas/use-camera';
 import { useLevels } from './canvas/use-levels';
-import type { Preview } from './canvas/use-previews';
 import { usePreviews } from './canvas/use-previews';
 import { Reading } from './Reading';
 
@@ -29,22 +31,22 @@ const AutoStretched = ({
   ...canvas
 }: Pick<FramePictureProps, 'label' | 'onTap'> & {
   preview: Preview;
-  onFault: (error: unknown) => void;
+  onArea: (area: Tile | null) => void;
 }): ReactNode => {
   const target = useSetting('autoTarget');
+  const { frame, channels, range } = preview;
   const wanted = useMemo(
-    () =>
-      autoLevels(preview.frame.info, preview.channels, preview.range, target),
-    [preview, target],
+    () => autoLevels(frame.info, channels, range, target),
+    [frame, channels, range, target],
   );
   const [levels, show] = useLevels(wanted);
-  const before = useRef(preview.frame);
-  useEffect(() => {
-    show(wanted, before.current === preview.frame);
-    before.current = preview.frame;
-  }, [show, wanted, preview.frame]);
+  const before = useRef(frame);
+  useLayoutEffect(() => {
+    show(wanted, before.current === frame);
+    before.current = frame;
+  }, [show, wanted, frame]);
 
-  const camera = useCamera(preview.frame.info);
+  const camera = useCamera();
   return <FrameCanvas {...canvas} {...{ preview, levels, camera }} />;
 };
 
@@ -54,9 +56,13 @@ export const FramePicture = ({
   shown = 0,
   ...canvas
 }: FramePictureProps): ReactNode => {
-  const { previews, fault, fail } = usePreviews(files);
-  const preview =
-    previews.length === files.length ? previews[shown] : undefined;
+  const { shown: outcome, cache } = usePreviews(
+    useShallow((all: FrameFile[]) => [
+      ...all.slice(shown),
+      ...all.slice(0, shown),
+    ])(files),
+  );
+  const { preview, fault } = outcome ?? {};
   return (
     <View className="flex-1 justify-center overflow-hidden bg-black">
       {fault ? (
@@ -64,7 +70,7 @@ export const FramePicture = ({
           <InlineMessage phrase={explainFault(fault)} />
         </View>
       ) : preview ? (
-        <AutoStretched {...canvas} preview={preview} onFault={fail} />
+        <AutoStretched {...canvas} preview={preview} onArea={cache.look} />
       ) : (
         <Reading />
       )}

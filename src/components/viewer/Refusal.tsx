@@ -27,7 +27,7 @@ export const Refusal = ({
     if (await relinkFile(fileId)) onRetry();
   };
   return (
-    <View className="w-full max-w-xl flex-1 justify-center gap-2 self-center p-4">
+    <View className="w-full max-w-xl flex-1 justify-center gap-2 self-center p-2">
       <InlineMessage phrase={fault.phrase}>
         {needsRelink(fault) && (
           <ActionButton

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/BackButton';
+import { FileName } from '@/components/FileName';
 import { Words } from '@/components/Words';
 import type { FrameInfo } from '@/fits/frame-info';
 import {
@@ -27,12 +28,7 @@ interface TopBarProps {
 const InfoStrip = ({ info }: { info: FrameInfo }): ReactNode => {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="gap-3"
-    >
+    <View className="flex-row flex-wrap gap-x-3">
       <Fact value={formatShape(info)} />
       <Fact value={formatColour(t, info)} />
       <Fact
@@ -46,7 +42,7 @@ const InfoStrip = ({ info }: { info: FrameInfo }): ReactNode => {
       />
       <Fact label={t('viewer.info.filter')} value={info.filter ?? UNKNOWN} />
       <Fact label="BITPIX" value={String(info.bitpix)} />
-    </ScrollView>
+    </View>
   );
 };
 
@@ -60,16 +56,15 @@ export const TopBar = ({ name, info, children }: TopBarProps): ReactNode => {
       <View className="min-h-12 flex-row items-center gap-1 px-1.5">
         <BackButton />
         <View className="flex-1 pr-1">
-          <View className="flex-row items-baseline gap-3">
-            <Words
+          <View className="flex-row items-center gap-3">
+            <View
+              accessible
               role="heading"
-              kind="strong"
-              numberOfLines={1}
-              ellipsizeMode="middle"
-              className="shrink"
+              aria-label={name}
+              className="min-w-0 shrink"
             >
-              {name}
-            </Words>
+              <FileName name={name} />
+            </View>
             {!!info?.dateObs && (
               <Words
                 kind="caption"

@@ -22,10 +22,7 @@ export interface Stretch extends WhiteBalance {
   midtones: number;
 }
 
-export type StretchKey = Exclude<
-  keyof Stretch,
-  'fromZero' | 'curve' | 'midtones'
->;
+export type StretchKey = Exclude<keyof Stretch, 'fromZero' | 'curve'>;
 
 const GAIN_KEYS = ['wbR', 'wbG', 'wbB'] as const;
 
@@ -65,7 +62,7 @@ export const plainStretch = (
 /** Sets one value within its limits. Black and highlight push each other along. */
 export const adjustStretch = (
   stretch: Stretch,
-  key: StretchKey | 'midtones',
+  key: StretchKey,
   value: number,
 ): Stretch => {
   if (key === 'black') {

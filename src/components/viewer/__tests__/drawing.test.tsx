@@ -13,17 +13,29 @@ import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { usePreviews } from '@/components/viewer/canvas/use-previews';
+import * as fileActions from '@/actions/files';
 import { i18n } from '@/i18n';
 
-import { AdjustableFrame } from '../AdjustableFrame';
+import * as drawing from '../canvas/draw-frame';
 import * as canvas from '../canvas/FrameCanvas';
 import { FramePicture } from '../FramePicture';
+import { FrameStage } from '../FrameStage';
 import * as panel from '../panel/ControlPanel';
+import { useViewedList } from '../use-viewed-list';
+
+jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 // Unlike the screens' tests, these run the real Reanimated and play what it records.
 const STAGE = { width: 64, height: 32 };
 const SHAPE = { width: 8, height: 4 };
+
+const Screen = ({ file }) => {
+  const [records] = useState(() => {
+    jest.spyOn(fileActions, 'frameFileOf').mockReturnValue(file);
+    return [{ id: 'a', info: SHAPE, fingerprint: null }];
+  });
+  return <FrameStage records={records} list={useViewedList(records, 'a')} />;
+};
 
 const show = async (element) => {
   render(
@@ -31,8 +43,11 @@ const show = async (element) => {
       <I18nextProvider i18n={i18n}>{element}</I18nextProvider>
     </GestureHandlerRootView>,
   );
+  const layout = { x: 0, y: 0, ...STAGE };
+  const clear = screen.queryByTestId('clear');
+  if (clear) fireEvent(clear, 'layout', { nativeEvent: { layout } });
   const picture = await screen.findByRole('img', { name: /^Picture/ });
-  fireEvent(picture, 'layout', { nativeEvent: { layout: STAGE } });
+  fireEvent(picture, 'layout', { nativeEvent: { layout } });
 };
 
 const greyAt = (x, y) => {
@@ -52,24 +67,13 @@ test('a slider changes the picture with no read, no new image and no render of t
     SHAPE,
     fill(SHAPE, ({ x, y }) => 100 * (8 * y + x)),
   );
-  const renderScreen = jest.fn();
-  const Screen = () => {
-    renderScreen();
-    const { previews, fail } = usePreviews([file]);
-    return (
-      previews[0] && (
-        <AdjustableFrame fileId="a" preview={previews[0]} onFault={fail} />
-      )
-    );
-  };
   const spies = [
-    renderScreen,
     jest.spyOn(canvas, 'FrameCanvas'),
     jest.spyOn(panel, 'ControlPanel'),
     jest.spyOn(file, 'read'),
     jest.spyOn(Skia.Image, 'MakeImage'),
   ];
-  await show(<Screen />);
+  await show(<Screen file={file} />);
   await screen.findByText(/Clipped high/);
   fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
   fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
@@ -104,16 +108,8 @@ test('the picture shows before the whole file is read, and stays as it is when t
     if (length > 100_000) await allowed;
     return read(offset, length);
   };
-  const Screen = () => {
-    const { previews, fail } = usePreviews([file]);
-    return (
-      previews[0] && (
-        <AdjustableFrame fileId="b" preview={previews[0]} onFault={fail} />
-      )
-    );
-  };
   const greys = () => [3, 4, 5, 6].map((x) => greyAt(x, 2));
-  await show(<Screen />);
+  await show(<Screen file={file} />);
   expect(screen.getByText('Counting clipped pixels…')).toBeOnTheScreen();
   const before = greys();
   expect(new Set(before).size).toBe(4);
@@ -145,4 +141,26 @@ test('two frames in one picture each have their own stretch', async () => {
   act(() => Switch.set(1));
   await greyBecomes(3, 0, 1);
   await greyBecomes(1, 2, 0.15);
+});
+
+test('a picture that has been drawn over is disposed of, and the last ones on leaving', async () => {
+  const draw = jest.spyOn(drawing, 'drawFrame');
+  const file = memoryFits(
+    SHAPE,
+    fill(SHAPE, ({ x, y }) => 100 * (8 * y + x)),
+  );
+  await show(<Screen file={file} />);
+  await screen.findByText(/Clipped high/);
+  fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
+  for (let step = 1; step <= 10; step++) {
+    fireEvent.press(screen.getByRole('button', { name: 'Increase Gamma' }));
+    await greyBecomes(0, 1, (8 / 31) ** (1 / (1 + 0.05 * step)));
+  }
+  const alive = () =>
+    draw.mock.results.filter(({ value }) => !value.ref.isDeleted());
+  expect(draw.mock.results.length).toBeGreaterThan(10);
+  expect(alive()).toHaveLength(2);
+  screen.unmount();
+  await waitFor(() => expect(alive()).toEqual([]), { timeout: 20000 });
 });

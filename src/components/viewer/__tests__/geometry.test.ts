@@ -1,11 +1,20 @@
-import { confine, nextStop, panBy, zoomBy } from '../canvas/viewport';
+import {
+  carryView,
+  confine,
+  nextStop,
+  panBy,
+  placeUnder,
+  zoomBy,
+} from '../canvas/viewport';
+import { frameAt, heightsIn, lineThrough } from '../panel/night-plot';
 import { scaleFor } from '../panel/scales';
 
 describe('the view', () => {
   const frame = { width: 3000, height: 2000 };
-  const viewport = { width: 800, height: 400, frame, covered: 0 };
+  const clear = { x: 100, y: 0, width: 800, height: 400 };
+  const viewport = { width: 950, height: 500, frame, clear, turned: false };
   const fit = { zoom: 0, x: 1500, y: 1000 };
-  const focus = { x: 500, y: 100 };
+  const focus = { x: 600, y: 100 };
   const under = ({ zoom, x, y }) => [x + 100 / zoom, y - 100 / zoom];
 
   it('stays between fit and 800%', () => {
@@ -28,11 +37,62 @@ describe('the view', () => {
     expect(view).toMatchObject({ x: 1500, y: 1000 });
   });
 
-  it('stops at the edges, and lets the bottom come out from under a panel', () => {
+  it('stops at the edges, which come out from under the controls', () => {
     const far = { x: 1e6, y: -1e6 };
     const close = { ...fit, zoom: 2 };
     expect(panBy(close, viewport, far)).toEqual({ zoom: 2, x: 200, y: 1900 });
-    expect(panBy(close, { ...viewport, covered: 120 }, far).y).toBe(1960);
+  });
+
+  it('follows the finger on a turned frame', () => {
+    const turned = { ...viewport, turned: true };
+    const close = { ...fit, zoom: 2 };
+    expect(confine(fit, turned).zoom).toBe(400 / 3000);
+    // Clockwise, the frame's top is at the right of the screen and its left at the top.
+    expect(placeUnder(close, turned, focus)).toEqual({ x: 1450, y: 950 });
+    const dragged = panBy(close, turned, { x: 30, y: 10 });
+    expect(placeUnder(dragged, turned, { x: 630, y: 110 })).toEqual({
+      x: 1450,
+      y: 950,
+    });
+  });
+
+  it('stays at fit on a smaller viewport, and on the same part of a binned frame', () => {
+    const low = { ...viewport, clear: { ...clear, height: 200 } };
+    expect(
+      confine(carryView({ ...fit, zoom: 0.2 }, viewport, low), low).zoom,
+    ).toBe(0.1);
+    const binned = { ...viewport, frame: { width: 1500, height: 1000 } };
+    expect(carryView({ zoom: 4, x: 600, y: 400 }, viewport, binned)).toEqual({
+      zoom: 4,
+      x: 300,
+      y: 200,
+    });
+  });
+});
+
+describe('the night graph', () => {
+  const span = { count: 100, width: 500 };
+
+  it('gives the frame under a tap, or a marked one within a finger of it', () => {
+    expect([-20, 4, 252, 900].map((x) => frameAt(x, span))).toEqual([
+      0, 0, 50, 99,
+    ]);
+    expect(frameAt(252, span, [10, 48, 51])).toBe(51);
+    expect(frameAt(252, span, [10, 54])).toBe(50);
+  });
+
+  it('draws a steady night nearly flat, and an outlier at the top', () => {
+    const [low, , high] = heightsIn([1.98, 2, 2.02], 0, 40);
+    expect(low - high).toBeCloseTo(2);
+    expect(heightsIn([2, null, 2, 6], 0, 42)).toEqual(
+      [40, null, 40, 0].map((y) => y && expect.closeTo(y)),
+    );
+  });
+
+  it('breaks its line at a frame with no value', () => {
+    expect(lineThrough([1, 2, null, 3], { count: 4, width: 40 })).toBe(
+      'M5.0 1.0h0L15.0 2.0M35.0 3.0h0',
+    );
   });
 });
 
@@ -48,6 +108,7 @@ describe('a slider', () => {
     ['black', 0, 1],
     ['highlight', 0, 1],
     ['gamma', 0.2, 5],
+    ['midtones', 0.00001, 0.99],
     ['wbR', 0.25, 4],
   ])('for %s runs from %d to %d', (name, min, max) => {
     const scale = scaleFor(name, sky);

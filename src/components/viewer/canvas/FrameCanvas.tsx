@@ -1,63 +1,80 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { useDerivedValue } from 'react-native-reanimated';
 
+import type { Tile } from '@/imaging/basics/tile';
 import { PREVIEW_SIDE } from '@/imaging/preview/picture';
 import type { Levels } from '@/imaging/preview/stretch';
 
-import { drawFrame } from './draw-frame';
+import type { Preview } from './preview-cache';
+import { useArea } from './use-area';
 import type { Camera } from './use-camera';
+import type { Touches } from './use-gestures';
 import { useGestures } from './use-gestures';
-import type { Preview } from './use-previews';
-import { useTiles } from './use-tiles';
+import { usePicture } from './use-picture';
 import { useWheel } from './use-wheel';
-import type { Point, Viewport } from './viewport';
-import { confine, zoomBy } from './viewport';
+import type { Box, Point, Viewport } from './viewport';
+import { carryView, zoomBy } from './viewport';
 
-interface FrameCanvasProps {
+interface FrameCanvasProps extends Touches {
   preview: Preview;
   levels: SharedValue<Levels>;
   camera: Camera;
   label: string;
-  /** Points along the bottom that a panel hides. */
-  covered?: number;
-  onTap?: () => void;
-  onFault: (error: unknown) => void;
+  /** The part that no control hides, if not all. */
+  clear?: Box;
+  turned?: boolean;
+  marked?: Point | null;
+  onArea: (area: Tile | null) => void;
 }
 
 const StagedFrame = ({
-  preview: { frame, overview },
+  preview: { frame, overview, tiles },
   levels,
   camera,
   viewport,
-  onTap,
-  onFault,
+  marked = null,
+  onArea,
+  ...touches
 }: FrameCanvasProps & { viewport: Viewport }): ReactNode => {
   const { view } = camera;
   const { width, height, rowOrder } = frame.info;
+  useLayoutEffect(() => {
+    const before = camera.viewport.get();
+    if (before) camera.view.set(carryView(camera.view.get(), before, viewport));
+    camera.viewport.set(viewport);
+  }, [camera, viewport]);
+
   // A frame within the preview's size is shown from its own pixels at any zoom.
   const tilesFrom = Math.max(width, height) > PREVIEW_SIDE ? 1 : 0;
-  const tiles = useTiles(frame, view, viewport, tilesFrom, onFault);
   const scene = useMemo(
     () => ({
       overview,
       tiles,
       tilesFrom,
+      marked,
       viewport,
       flipped: rowOrder === 'bottom-up',
       pixelRatio: PixelRatio.get(),
     }),
-    [overview, tiles, tilesFrom, viewport, rowOrder],
+    [overview, tiles, tilesFrom, marked, viewport, rowOrder],
   );
-  const picture = useDerivedValue(() =>
-    drawFrame(scene, confine(view.value, scene.viewport), levels.value),
+  useArea(view, scene, onArea);
+  const picture = usePicture(scene, view, levels);
+  // Each render of a canvas leaves a recorder that holds the picture of that moment.
+  const canvas = useMemo(
+    () => (
+      // On its default P3 surface, iOS would convert the packed codes as if they were colours.
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        <Picture picture={picture} />
+      </Canvas>
+    ),
+    [picture],
   );
 
-  useEffect(() => camera.viewport.set(viewport), [camera, viewport]);
   const surface = useRef<View>(null);
   const zoomByWheel = useCallback(
     (factor: number, focus: Point) =>
@@ -67,12 +84,9 @@ const StagedFrame = ({
   useWheel(surface, zoomByWheel);
 
   return (
-    <GestureDetector gesture={useGestures(view, viewport, onTap)}>
+    <GestureDetector gesture={useGestures(view, viewport, touches)}>
       <View ref={surface} style={StyleSheet.absoluteFill} collapsable={false}>
-        {/* On its default P3 surface, iOS would convert the packed codes as if they were colours. */}
-        <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-          <Picture picture={picture} />
-        </Canvas>
+        {canvas}
       </View>
     </GestureDetector>
   );
@@ -80,12 +94,17 @@ const StagedFrame = ({
 
 /** A frame that fills its parent, to pinch and drag. Gestures and `levels` reach it without a render. */
 export const FrameCanvas = (props: FrameCanvasProps): ReactNode => {
-  const { covered = 0, label } = props;
+  const { clear, turned = false, label } = props;
   const { width, height } = props.preview.frame.info;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const viewport = useMemo(
-    () => ({ ...size, frame: { width, height }, covered }),
-    [size, width, height, covered],
+    () => ({
+      ...size,
+      frame: { width, height },
+      clear: clear ?? { x: 0, y: 0, ...size },
+      turned,
+    }),
+    [size, width, height, clear, turned],
   );
   return (
     <View

@@ -1,10 +1,12 @@
 import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
-import { ClipOp, Skia } from '@shopify/react-native-skia';
+import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
 
+import { colours } from '@/helpers/theme';
 import type { Levels } from '@/imaging/preview/stretch';
 
 import type { Layer } from './layer';
-import type { View, Viewport } from './viewport';
+import type { Point, View, Viewport } from './viewport';
+import { centreOf } from './viewport';
 
 // All in `float`: on a phone's GPU `half` has 11 bits. Codes cannot be
 // interpolated byte by byte, so blending comes after the stretch.
@@ -15,6 +17,7 @@ uniform float channels;
 uniform float blended;
 uniform float3 black;
 uniform float3 slope;
+uniform float midtones;
 uniform float power;
 
 float codeAt(float2 texel) {
@@ -30,6 +33,7 @@ float3 stretched(float2 pixel) {
     code.b = codeAt(texel + float2(0.0, 2.0 * size.y));
   }
   float3 level = saturate((code - black) * slope) * step(0.5, code);
+  level = (1.0 - midtones) * level / (midtones * (1.0 - level) + (1.0 - midtones) * level);
   return pow(level, float3(power));
 }
 
@@ -42,13 +46,18 @@ half4 main(float2 at) {
   return half4(half3(mix(upper, lower, part.y)), 1.0);
 }`)!;
 
-interface Scene {
+const MARK_COLOUR = colours.good;
+const MARK_REACH = 14;
+
+export interface Scene {
   overview: Layer;
   /** Full-resolution pixels, drawn over the overview from the zoom `tilesFrom` up. */
   tiles: Layer[];
   tilesFrom: number;
   /** The first stored row is at the bottom. */
   flipped: boolean;
+  /** The pixel of the upright frame that is being read. */
+  marked: Point | null;
   viewport: Viewport;
   pixelRatio: number;
 }
@@ -56,7 +65,7 @@ interface Scene {
 function drawLayer(
   canvas: SkCanvas,
   layer: Layer,
-  { blacks, whites, gamma }: Levels,
+  { blacks, whites, midtones, gamma }: Levels,
   blended: boolean,
 ): void {
   'worklet';
@@ -69,6 +78,7 @@ function drawLayer(
       blended ? 1 : 0,
       ...blacks.map((black) => (black - origin) / unit + 1),
       ...blacks.map((black, channel) => unit / (whites[channel]! - black)),
+      midtones,
       1 / gamma,
     ],
     [layer.codes],
@@ -86,6 +96,22 @@ function drawLayer(
   shader.dispose();
 }
 
+/** Four ticks that point at a pixel and leave it in view. */
+function drawMark(canvas: SkCanvas, { x, y }: Point, zoom: number): void {
+  'worklet';
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(MARK_COLOUR));
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(1.5);
+  canvas.translate(x + 0.5, y + 0.5);
+  canvas.scale(1 / zoom, 1 / zoom);
+  for (let tick = 0; tick < 4; tick++) {
+    canvas.drawLine(zoom / 2 + 3, 0, zoom / 2 + MARK_REACH, 0, paint);
+    canvas.rotate(90, 0, 0);
+  }
+  paint.dispose();
+}
+
 /** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
 export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
   'worklet';
@@ -93,14 +119,18 @@ export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
   const { zoom } = view;
   const onDevicePixel = (points: number) =>
     Math.round(points * pixelRatio) / pixelRatio;
+  const centre = centreOf(viewport);
+  const along = viewport.turned ? { x: -view.y, y: view.x } : view;
 
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   canvas.translate(
-    onDevicePixel(viewport.width / 2 - view.x * zoom),
-    onDevicePixel(viewport.height / 2 - view.y * zoom),
+    onDevicePixel(centre.x - along.x * zoom),
+    onDevicePixel(centre.y - along.y * zoom),
   );
+  if (viewport.turned) canvas.rotate(90, 0, 0);
   canvas.scale(zoom, zoom);
+  canvas.save();
   if (scene.flipped) {
     canvas.translate(0, viewport.frame.height);
     canvas.scale(1, -1);
@@ -109,6 +139,8 @@ export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
   drawLayer(canvas, scene.overview, levels, true);
   if (zoom >= scene.tilesFrom)
     scene.tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));
+  canvas.restore();
+  if (scene.marked) drawMark(canvas, scene.marked, zoom);
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

@@ -10,13 +10,10 @@ export interface Camera {
   viewport: SharedValue<Viewport | null>;
 }
 
-/** Starts on the centre of the frame, at fit unless `zoom` is given. */
-export const useCamera = (frame: Viewport['frame'], zoom = 0): Camera => {
-  const view = useSharedValue({
-    zoom,
-    x: frame.width / 2,
-    y: frame.height / 2,
-  });
+const FIT: View = { zoom: 0, x: 0, y: 0 };
+
+export const useCamera = (start = FIT): Camera => {
+  const view = useSharedValue(start);
   const viewport = useSharedValue<Viewport | null>(null);
   return useMemo(() => ({ view, viewport }), [view, viewport]);
 };

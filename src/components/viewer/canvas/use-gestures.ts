@@ -2,16 +2,33 @@ import { useMemo } from 'react';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 import { Gesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { Easing, withTiming } from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { View, Viewport } from './viewport';
-import { confine, nextStop, panBy, zoomBy } from './viewport';
+import type { Point, View, Viewport } from './viewport';
+import {
+  confine,
+  isAtFit,
+  nextStop,
+  panBy,
+  placeUnder,
+  zoomBy,
+} from './viewport';
 
 const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 /** A flick carries on as far as it would go in this many seconds. */
 const FLICK_SECONDS = 0.1;
 const LEAST_FLICK_SPEED = 400;
+const LEAST_SWIPE = 40;
+const HOLD_MS = 400;
+
+export interface Touches {
+  onTap?: () => void;
+  /** At fit, where there is nothing to drag: 1 for a swipe to the left, −1 to the right. */
+  onSwipe?: (by: number) => void;
+  /** Hears the place in the upright frame under a long press, and follows the finger. */
+  onHold?: (place: Point) => void;
+}
 
 export function glideTo(
   view: SharedValue<View>,
@@ -23,15 +40,17 @@ export function glideTo(
   view.value = withTiming(to, GLIDE);
 }
 
-/** Pinch, drag and double-tap; and a single tap where `onTap` is given. */
+/** Pinch, drag and double-tap; and the touches that are listened for. */
 export const useGestures = (
   view: SharedValue<View>,
   viewport: Viewport,
-  onTap?: () => void,
-): ComposedGesture =>
-  useMemo(() => {
+  { onTap, onSwipe, onHold }: Touches,
+): ComposedGesture => {
+  const maySwipe = useSharedValue(false);
+  return useMemo(() => {
     const pinch = Gesture.Pinch().onChange(
       ({ scaleChange, focalX, focalY }) => {
+        maySwipe.value = false;
         view.value = zoomBy(view.value, viewport, scaleChange, {
           x: focalX,
           y: focalY,
@@ -40,17 +59,28 @@ export const useGestures = (
     );
     const drag = Gesture.Pan()
       .averageTouches(true)
+      .onBegin(() => {
+        maySwipe.value = isAtFit(view.value, viewport);
+      })
       .onChange(({ changeX, changeY }) => {
         view.value = panBy(view.value, viewport, { x: changeX, y: changeY });
       })
-      .onEnd(({ velocityX, velocityY }) => {
-        if (Math.hypot(velocityX, velocityY) < LEAST_FLICK_SPEED) return;
-        const flick = {
-          x: velocityX * FLICK_SECONDS,
-          y: velocityY * FLICK_SECONDS,
-        };
-        glideTo(view, viewport, panBy(view.value, viewport, flick));
-      });
+      .onEnd(
+        ({ velocityX, velocityY, translationX, translationY }, success) => {
+          if (maySwipe.value) {
+            const least = Math.max(LEAST_SWIPE, Math.abs(translationY));
+            if (success && onSwipe && Math.abs(translationX) > least)
+              scheduleOnRN(onSwipe, -Math.sign(translationX));
+            return;
+          }
+          if (Math.hypot(velocityX, velocityY) < LEAST_FLICK_SPEED) return;
+          const flick = {
+            x: velocityX * FLICK_SECONDS,
+            y: velocityY * FLICK_SECONDS,
+          };
+          glideTo(view, viewport, panBy(view.value, viewport, flick));
+        },
+      );
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
       .maxDelay(280)
@@ -65,8 +95,21 @@ export const useGestures = (
       .onEnd((_, success) => {
         if (success && onTap) scheduleOnRN(onTap);
       });
+    const tellPlace = ({ x, y }: Point): void => {
+      'worklet';
+      if (onHold)
+        scheduleOnRN(onHold, placeUnder(view.value, viewport, { x, y }));
+    };
+    const hold = Gesture.Pan()
+      .enabled(onHold !== undefined)
+      .maxPointers(1)
+      .activateAfterLongPress(HOLD_MS)
+      .onStart(tellPlace)
+      .onUpdate(tellPlace);
     return Gesture.Race(
+      hold,
       Gesture.Simultaneous(pinch, drag),
       Gesture.Exclusive(doubleTap, tap),
     );
-  }, [view, viewport, onTap]);
+  }, [view, viewport, maySwipe, onTap, onSwipe, onHold]);
+};

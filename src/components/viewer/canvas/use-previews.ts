@@ -1,91 +1,24 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import type { Fault } from '@/fits/fault';
-import { toFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
-import type { Frame } from '@/fits/frame';
-import { withFrame } from '@/fits/frame';
-import { createJob } from '@/imaging/job';
-import type { Distribution } from '@/imaging/preview/distribution';
-import type { Clipping } from '@/imaging/preview/full-pass';
-import type { Range } from '@/imaging/preview/picture';
-import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
 
-import type { Layer } from './layer';
-import { releaseLayers, toLayer } from './layer';
+import type { Outcome, PreviewCache } from './preview-cache';
+import { createPreviewCache } from './preview-cache';
 
-/** What is known of a frame so far. */
-export interface Preview {
-  frame: Frame;
-  overview: Layer;
-  channels: Distribution[];
-  /** Of the first samples until `clipping` is known, then of every pixel. */
-  range: Range;
-  clipping: Clipping | null;
-}
-
-interface Previews {
-  /** In the order of the files; shorter until each has been glanced at. */
-  previews: Preview[];
-  fault: Fault | null;
-}
-
-const NOTHING_YET: Previews = { previews: [], fault: null };
-
-const readPreviews = async (
-  files: FrameFile[],
-  signal: AbortSignal,
-  onPreview: (index: number, preview: Preview) => void,
-): Promise<void> => {
-  const job = createJob({ signal });
-  const previews: Preview[] = [];
-  for (const [index, file] of files.entries()) {
-    const preview = await withFrame(file, async (open) => {
-      const { source, ...frame } = open;
-      const { texture, ...first } = await readQuickPreview(open, job);
-      return { ...first, frame, overview: toLayer(texture), clipping: null };
-    });
-    previews.push(preview);
-    onPreview(index, preview);
-  }
-  for (const [index, preview] of previews.entries()) {
-    const { texture, ...full } = await withFrame(preview.frame, (open) =>
-      readFullPreview(open, job),
-    );
-    onPreview(index, { ...preview, ...full, overview: toLayer(texture) });
-  }
-};
-
-/** A quick picture of each file, then the full one. `fail` reports a later fault with them. */
+/**
+ * The picture of the first of `files`, with the others read ahead. Until it has
+ * one, the picture before stays. A file is read again only when it is another object.
+ */
 export const usePreviews = (
-  given: FrameFile[],
-): Previews & { fail: (error: unknown) => void } => {
-  const [state, setState] = useState({ ...NOTHING_YET, files: given });
-  const { files } = state;
-  if (given.length !== files.length || given.some((it, i) => it !== files[i]))
-    setState({ ...NOTHING_YET, files: given });
-
-  const fail = useCallback(
-    (error: unknown) => setState((now) => ({ ...now, fault: toFault(error) })),
-    [],
+  files: FrameFile[],
+): { shown: Outcome | undefined; cache: PreviewCache } => {
+  const [cache] = useState(createPreviewCache);
+  useEffect(() => cache.want(files), [cache, files]);
+  useEffect(() => () => cache.want([]), [cache]);
+  const shown = useStore(
+    cache.store,
+    ({ outcomes, shown }) => outcomes.get(files[0]!) ?? outcomes.get(shown!),
   );
-  useEffect(() => {
-    const leaving = new AbortController();
-    const { signal } = leaving;
-    const overviews: Layer[] = [];
-    readPreviews(files, signal, (index, preview) => {
-      if (signal.aborted) return releaseLayers([preview.overview]);
-      releaseLayers(overviews.splice(index, 1, preview.overview));
-      setState((now) => ({
-        ...now,
-        previews: Object.assign([...now.previews], { [index]: preview }),
-      }));
-    }).catch((error) => signal.aborted || fail(error));
-    return () => {
-      leaving.abort();
-      releaseLayers(overviews);
-    };
-  }, [files, fail]);
-
-  return { previews: state.previews, fault: state.fault, fail };
+  return { shown, cache };
 };

@@ -1,7 +1,7 @@
 /** 800%: eight points to a side of a frame's pixel. */
 const MOST_ZOOM = 8;
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }
@@ -11,42 +11,81 @@ export interface Point {
   y: number;
 }
 
+export type Box = Point & Size;
+
 /** The canvas, in points, and the frame on it, in pixels. */
 export interface Viewport extends Size {
   frame: Size;
-  /** Points along the bottom that a panel hides, from under which the picture can be pulled. */
-  covered: number;
+  /** The part of the canvas that no control hides. At fit it holds the whole frame. */
+  clear: Box;
+  /** The frame lies a quarter turn clockwise. */
+  turned: boolean;
 }
 
-/** The place in the upright frame that is at the viewport's centre. A zoom of 0 is fit, on any viewport. */
+/** The place in the upright frame that is at the centre of the clear part. A zoom of 0 is fit, on any viewport. */
 export type View = { zoom: number; x: number; y: number };
 
-export function fitZoom({ width, height, frame }: Viewport): number {
+/** A move on the screen, along the upright frame's axes. */
+function alongFrame({ x, y }: Point, { turned }: Viewport): Point {
   'worklet';
+  return turned ? { x: y, y: -x } : { x, y };
+}
+
+function roomIn({ clear, turned }: Viewport): Size {
+  'worklet';
+  return turned ? { width: clear.height, height: clear.width } : clear;
+}
+
+export function centreOf({ clear }: Viewport): Point {
+  'worklet';
+  return { x: clear.x + clear.width / 2, y: clear.y + clear.height / 2 };
+}
+
+export function fitZoom(viewport: Viewport): number {
+  'worklet';
+  const { width, height } = roomIn(viewport);
+  const { frame } = viewport;
   return Math.min(width / frame.width, height / frame.height, MOST_ZOOM);
+}
+
+export function isAtFit({ zoom }: View, viewport: Viewport): boolean {
+  'worklet';
+  return zoom < 1.001 * fitZoom(viewport);
 }
 
 /** The nearest view that is between fit and 800% and keeps the picture on the viewport. */
 export function confine(view: View, viewport: Viewport): View {
   'worklet';
   const zoom = Math.min(MOST_ZOOM, Math.max(view.zoom, fitZoom(viewport)));
-  const hold = (at: number, length: number, room: number, extra: number) => {
-    const reach = room / zoom / 2;
-    const least = Math.min(length / 2, reach);
-    const most = Math.max(length / 2, length - reach + extra / zoom);
-    return Math.min(most, Math.max(least, at));
+  const hold = (at: number, length: number, room: number) => {
+    const reach = Math.min(length, room / zoom) / 2;
+    return Math.min(length - reach, Math.max(reach, at));
   };
+  const room = roomIn(viewport);
   return {
     zoom,
-    x: hold(view.x, viewport.frame.width, viewport.width, 0),
-    y: hold(view.y, viewport.frame.height, viewport.height, viewport.covered),
+    x: hold(view.x, viewport.frame.width, room.width),
+    y: hold(view.y, viewport.frame.height, room.height),
   };
+}
+
+/** The place in the upright frame that lies under a point of the canvas. */
+export function placeUnder(view: View, viewport: Viewport, at: Point): Point {
+  'worklet';
+  const { zoom, x, y } = confine(view, viewport);
+  const centre = centreOf(viewport);
+  const off = alongFrame({ x: at.x - centre.x, y: at.y - centre.y }, viewport);
+  return { x: x + off.x / zoom, y: y + off.y / zoom };
 }
 
 export function panBy(view: View, viewport: Viewport, by: Point): View {
   'worklet';
   const { zoom, x, y } = confine(view, viewport);
-  return confine({ zoom, x: x - by.x / zoom, y: y - by.y / zoom }, viewport);
+  const move = alongFrame(by, viewport);
+  return confine(
+    { zoom, x: x - move.x / zoom, y: y - move.y / zoom },
+    viewport,
+  );
 }
 
 /** Zooms by `factor` and keeps what is under `focus` there. */
@@ -59,9 +98,9 @@ export function zoomBy(
   'worklet';
   const from = confine(view, viewport);
   const { zoom } = confine({ ...from, zoom: from.zoom * factor }, viewport);
-  const shift = 1 / from.zoom - 1 / zoom;
-  const x = from.x + (focus.x - viewport.width / 2) * shift;
-  const y = from.y + (focus.y - viewport.height / 2) * shift;
+  const held = placeUnder(from, viewport, focus);
+  const x = held.x + ((from.x - held.x) * from.zoom) / zoom;
+  const y = held.y + ((from.y - held.y) * from.zoom) / zoom;
   return confine({ zoom, x, y }, viewport);
 }
 
@@ -75,3 +114,10 @@ export function nextStop(view: View, viewport: Viewport, focus: Point): View {
   const { width, height } = viewport.frame;
   return { zoom: fitZoom(viewport), x: width / 2, y: height / 2 };
 }
+
+/** The same view on another viewport: fit stays fit, and a frame of another size shows the same part. */
+export const carryView = (view: View, from: Viewport, to: Viewport): View => ({
+  zoom: isAtFit(view, from) ? 0 : view.zoom,
+  x: (view.x * to.frame.width) / from.frame.width,
+  y: (view.y * to.frame.height) / from.frame.height,
+});

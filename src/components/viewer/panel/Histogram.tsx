@@ -3,20 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { ViewControl, ViewState } from '@/actions/viewer';
+import type { ViewControl, ViewState } from '@/actions/view-control';
 import { Words } from '@/components/Words';
 import { formatLevel } from '@/helpers/format';
-import type { Axis } from '@/imaging/preview/histogram';
-import { FULL_AXIS } from '@/imaging/preview/histogram';
-import { physicalAt } from '@/imaging/preview/stretch';
+import {
+  clamp,
+  countsOf,
+  normalise,
+  physicalAt,
+} from '@/imaging/preview/stretch';
 
+import { GraphCard } from './GraphCard';
 import { HistogramCurves } from './HistogramCurves';
 
 type Props = { control: ViewControl };
 
-const axisIn = ({ histFull, axis }: ViewState): Axis =>
-  histFull ? FULL_AXIS : axis;
+/** The counts at the histogram's two ends. */
+const endsIn = ({ histFull, range, axis, scale }: ViewState): number[] =>
+  histFull
+    ? [range.min, range.max]
+    : [physicalAt(axis.from, scale), physicalAt(axis.to, scale)];
 
 /** A line with a flag, and a shade over what lies beyond it. */
 const Marker = ({
@@ -24,8 +32,12 @@ const Marker = ({
   name,
 }: Props & { name: 'black' | 'highlight' }): ReactNode => {
   const along = useStore(control.store, (state) => {
-    const { from, to } = axisIn(state);
-    return (state.stretch[name] - from) / (to - from);
+    const { stretch, scale, histFull } = state;
+    const [min, max] = endsIn(state) as [number, number];
+    const at = histFull
+      ? countsOf(stretch, scale, control.channels.length)[name]
+      : physicalAt(stretch[name], scale);
+    return clamp(normalise(at, { min, max }), 0, 1);
   });
   const isBlack = name === 'black';
   return (
@@ -44,30 +56,27 @@ const Marker = ({
 export const Histogram = ({ control }: Props): ReactNode => {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const axis = useStore(control.store, axisIn);
-  const scale = useStore(control.store, (state) => state.scale);
+  const ends = useStore(control.store, useShallow(endsIn));
   return (
-    <View
-      accessible
-      role="img"
+    <GraphCard
       aria-label={t('viewer.histogram.label')}
-      className="min-w-0 shrink grow-[2] basis-36 rounded-lg border border-outline bg-black/60 px-2 pb-0.5 pt-1"
+      className="grow-[3] basis-32 px-2 pb-0.5 pt-1"
     >
       <View
         className="flex-1"
         onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
       >
-        {size.width > 0 && <HistogramCurves {...{ control, axis, size }} />}
+        {size.width > 0 && <HistogramCurves {...{ control, size }} />}
         <Marker control={control} name="black" />
         <Marker control={control} name="highlight" />
       </View>
       <View className="flex-row justify-between">
-        {[axis.from, axis.to].map((level, end) => (
+        {ends.map((counts, end) => (
           <Words key={end} kind="caption" tone="dim">
-            {formatLevel(physicalAt(level, scale))}
+            {formatLevel(counts)}
           </Words>
         ))}
       </View>
-    </View>
+    </GraphCard>
   );
 };

@@ -4,15 +4,13 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ViewControl } from '@/actions/viewer';
+import type { ViewControl } from '@/actions/view-control';
 import { colours } from '@/helpers/theme';
-import type { Axis } from '@/imaging/preview/histogram';
-import { histogramOf } from '@/imaging/preview/histogram';
-import { channelScales } from '@/imaging/preview/stretch';
+import { FULL_AXIS, histogramOf } from '@/imaging/preview/histogram';
+import { channelScales, NO_BALANCE } from '@/imaging/preview/stretch';
 
 interface HistogramCurvesProps {
   control: ViewControl;
-  axis: Axis;
   size: { width: number; height: number };
 }
 
@@ -25,20 +23,19 @@ const HEADROOM = 4;
 
 export const HistogramCurves = ({
   control: { store, channels },
-  axis,
   size: { width, height },
 }: HistogramCurvesProps): ReactNode => {
-  const balance = useStore(
+  // The full range shows the channels as they were captured.
+  const { scale, axis, histLog, ...balance } = useStore(
     store,
-    useShallow(({ stretch: { wbR, wbG, wbB, fromZero } }) => ({
-      wbR,
-      wbG,
-      wbB,
-      fromZero,
-    })),
+    useShallow(({ histFull, histLog, stretch, scale, range, axis }) => {
+      const { wbR, wbG, wbB, fromZero } = histFull ? NO_BALANCE : stretch;
+      const over = histFull
+        ? { scale: range, axis: FULL_AXIS }
+        : { scale, axis };
+      return { wbR, wbG, wbB, fromZero, histLog, ...over };
+    }),
   );
-  const scale = useStore(store, (state) => state.scale);
-  const histLog = useStore(store, (state) => state.histLog);
 
   const scales = channelScales(balance, scale, channels.length);
   const heights = histogramOf(channels, scales, axis).map((counts) =>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ViewControl } from '@/actions/viewer';
+import type { ViewControl } from '@/actions/view-control';
 import { GlyphButton } from '@/components/GlyphButton';
 import { colours } from '@/helpers/theme';
 import type { StretchKey } from '@/imaging/preview/stretch';

@@ -3,21 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ViewControl } from '@/actions/viewer';
+import type { ViewControl } from '@/actions/view-control';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
+import { formatLevel } from '@/helpers/format';
 import type { StretchKey } from '@/imaging/preview/stretch';
+import { countsOf } from '@/imaging/preview/stretch';
 
-import { formatStretch, STRETCH_KEYS } from './scales';
+import { formatStretch } from './scales';
 
 interface StretchTabsProps {
   control: ViewControl;
+  names: StretchKey[];
+  usable: StretchKey[];
   chosen: StretchKey;
   onChoose: (name: StretchKey) => void;
 }
 
+/** Three lines in the height of a button. */
+const LINE = { lineHeight: 14 };
+
 const Tab = ({
   control,
+  usable,
   chosen,
   onChoose,
   name,
@@ -26,32 +34,43 @@ const Tab = ({
   const value = useStore(control.store, ({ stretch }) =>
     formatStretch(stretch, name),
   );
+  const counts = useStore(control.store, ({ stretch, scale }) =>
+    name === 'black' || name === 'highlight'
+      ? formatLevel(countsOf(stretch, scale, control.channels.length)[name])
+      : null,
+  );
   const selected = name === chosen;
-  const isGain = name.startsWith('wb');
+  const line = { kind: 'caption', numberOfLines: 1, style: LINE } as const;
   return (
     <Tappable
       role="tab"
       aria-selected={selected}
       label={t(`viewer.stretch.${name}.name`)}
       accessibilityValue={{ text: value }}
-      disabled={isGain && control.channels.length === 1}
+      accessibilityHint={counts ? t('viewer.counts', { counts }) : undefined}
+      disabled={!usable.includes(name)}
       onPress={() => onChoose(name)}
-      className={`basis-0 items-center justify-center border-b-2 ${isGain ? 'grow-[2]' : 'grow-[3]'} ${selected ? 'border-good' : 'border-transparent'}`}
+      className={`basis-0 items-center justify-center border-b-2 ${name.startsWith('wb') ? 'grow-[2]' : 'grow-[3]'} ${selected ? 'border-good' : 'border-transparent'}`}
     >
-      <Words kind="caption" tone={selected ? 'good' : 'dim'} numberOfLines={1}>
+      <Words {...line} tone={selected ? 'good' : 'dim'}>
         {t(`viewer.stretch.${name}.tab`)}
       </Words>
-      <Words kind="caption" numberOfLines={1} className="font-medium">
+      <Words {...line} className="font-medium">
         {value}
       </Words>
+      {counts && (
+        <Words {...line} tone="dim">
+          {t('viewer.counts', { counts })}
+        </Words>
+      )}
     </Tappable>
   );
 };
 
 /** Every value of the stretch, of which one has the slider. */
 export const StretchTabs = (props: StretchTabsProps): ReactNode => (
-  <View role="tablist" className="flex-row px-1">
-    {STRETCH_KEYS.map((name) => (
+  <View role="tablist" className="flex-row">
+    {props.names.map((name) => (
       <Tab key={name} {...props} name={name} />
     ))}
   </View>

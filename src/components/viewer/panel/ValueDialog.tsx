@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ViewControl } from '@/actions/viewer';
+import type { ViewControl } from '@/actions/view-control';
 import { ActionButton } from '@/components/ActionButton';
 import { BlackInput } from '@/components/BlackInput';
 import { Dialog } from '@/components/Dialog';
@@ -33,8 +33,7 @@ export const ValueDialog = ({
   const valid = value >= min && value <= max;
   const submit = (): void => {
     if (!valid) return;
-    control.adjust(name, value);
-    control.keep();
+    control.enter(name, value);
     onClose();
   };
   return (

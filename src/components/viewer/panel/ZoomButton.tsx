@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
 import type { Camera } from '@/components/viewer/canvas/use-camera';
 import { glideTo } from '@/components/viewer/canvas/use-gestures';
-import { confine, nextStop } from '@/components/viewer/canvas/viewport';
-import { Words } from '@/components/Words';
+import {
+  centreOf,
+  confine,
+  nextStop,
+} from '@/components/viewer/canvas/viewport';
+
+import { PanelButton } from './PanelButton';
 
 /** The zoom readout. A tap does what a double tap on the picture's centre does. */
 export const ZoomButton = ({
@@ -31,17 +34,14 @@ export const ZoomButton = ({
   const step = (): void => {
     const now = viewport.get();
     if (!now) return;
-    const centre = { x: now.width / 2, y: now.height / 2 };
-    glideTo(view, now, nextStop(view.get(), now, centre));
+    glideTo(view, now, nextStop(view.get(), now, centreOf(now)));
   };
   return (
-    <Tappable
+    <PanelButton
       label={t('viewer.zoom', { percent })}
+      icon="magnify"
+      words={percent > 0 ? `${percent}%` : ''}
       onPress={step}
-      className="min-w-[76px] flex-row items-center justify-center gap-1 pl-2"
-    >
-      <Glyph name="magnify" size={18} tone="dim" />
-      <Words kind="strong">{percent > 0 && `${percent}%`}</Words>
-    </Tappable>
+    />
   );
 };

@@ -1,17 +1,17 @@
 import { formatNumber } from '@/helpers/format';
 import type { StretchStatistics } from '@/imaging/preview/auto-stretch';
 import type { Stretch, StretchKey } from '@/imaging/preview/stretch';
-import { clamp, GAIN, GAMMA } from '@/imaging/preview/stretch';
+import { clamp, GAIN, GAMMA, MIDTONES } from '@/imaging/preview/stretch';
 
 const DECIMALS: Record<StretchKey, number> = {
   black: 6,
   highlight: 6,
   gamma: 2,
+  midtones: 6,
   wbR: 3,
   wbG: 3,
   wbB: 3,
 };
-export const STRETCH_KEYS = Object.keys(DECIMALS) as StretchKey[];
 
 export const formatStretch = (stretch: Stretch, key: StretchKey): string =>
   formatNumber(stretch[key], DECIMALS[key]);
@@ -63,11 +63,19 @@ const GAMMA_SCALE: SliderScale = {
     (Math.round(value / GAMMA_NUDGE) + direction) * GAMMA_NUDGE,
 };
 
+const MIDTONES_SCALE = finestAround(
+  0,
+  MIDTONES.min,
+  MIDTONES,
+  DECIMALS.midtones,
+);
+
 export const scaleFor = (
   key: StretchKey,
   sky: StretchStatistics,
 ): SliderScale => {
   if (key === 'gamma') return GAMMA_SCALE;
+  if (key === 'midtones') return MIDTONES_SCALE;
   const noise = Math.max(sky.spread, 1e-5);
   if (key === 'black' || key === 'highlight')
     return finestAround(

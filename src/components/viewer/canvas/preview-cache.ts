@@ -1,0 +1,259 @@
+import type { StoreApi } from 'zustand';
+import { createStore } from 'zustand';
+
+import { giveWay } from '@/actions/measuring';
+import type { Fault } from '@/fits/fault';
+import { toFault } from '@/fits/fault';
+import type { FrameFile } from '@/fits/file';
+import type { Frame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
+import type { Tile } from '@/imaging/basics/tile';
+import type { Job } from '@/imaging/job';
+import { createJob } from '@/imaging/job';
+import type { Distribution } from '@/imaging/preview/distribution';
+import type { Clipping } from '@/imaging/preview/full-pass';
+import type { Range } from '@/imaging/preview/picture';
+import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
+import { readTiles, tilesIn } from '@/imaging/preview/tiles';
+import { devicePool } from '@/services/pool.service';
+
+import type { Layer } from './layer';
+import { releaseLayers, toLayer } from './layer';
+
+/** What is known of a frame so far. */
+export interface Preview {
+  frame: Frame;
+  overview: Layer;
+  /** Full-resolution pixels, in the order in which they were read. */
+  tiles: Layer[];
+  channels: Distribution[];
+  /** `channels` holds only some of the pixels. */
+  isSampled: boolean;
+  /** Of the first samples until `clipping` is known, then of every pixel. */
+  range: Range;
+  clipping: Clipping | null;
+}
+
+export type Outcome =
+  | { file: FrameFile; preview: Preview; fault?: undefined }
+  | { file: FrameFile; preview?: undefined; fault: Fault };
+
+interface CacheState {
+  outcomes: Map<FrameFile, Outcome>;
+  /** The file that was asked for or, until it has a picture, the one before. */
+  shown: FrameFile | null;
+  /** The stored pixels of the frame shown that are needed at full resolution. */
+  area: Tile | null;
+}
+
+/** The pictures of the frame in view and of its neighbours, read in the order in which they are needed. */
+export interface PreviewCache {
+  store: StoreApi<CacheState>;
+  /** The file to show, then those to read ahead. With none, everything is given back. */
+  want(files: FrameFile[]): void;
+  look(area: Tile | null): void;
+  /** Nothing more would be drawn of it in this view. */
+  isSettled(file: FrameFile): boolean;
+}
+
+/** Enough that going to and fro reads nothing again. */
+const FRAMES_KEPT = 5;
+/** Tiles of the frame shown that are held beyond those in view: 19 MB in colour. */
+const SPARE_TILES = 24;
+
+interface Read {
+  file: FrameFile;
+  /** Tells it from the file's other reads. */
+  part: 'first look' | 'full pass' | Tile;
+  run(job: Job, leaving: AbortSignal): Promise<void>;
+}
+
+/** Runs one read at a time, and gives it up for another that is needed more. */
+const createLane = (
+  run: (read: Read, leaving: AbortSignal) => Promise<void>,
+): ((read: Read | undefined) => void) => {
+  let running: (Read & { leaving: AbortController }) | undefined;
+  return (read) => {
+    if (read?.file === running?.file && read?.part === running?.part) return;
+    running?.leaving.abort();
+    running = read && { ...read, leaving: new AbortController() };
+    if (running) void run(running, running.leaving.signal);
+  };
+};
+
+const layersOf = ({ preview }: Outcome): Layer[] =>
+  preview ? [preview.overview, ...preview.tiles] : [];
+
+const samePlace = (a: Tile, b: Tile): boolean => a.x === b.x && a.y === b.y;
+
+export const createPreviewCache = (): PreviewCache => {
+  const store = createStore<CacheState>(() => ({
+    outcomes: new Map(),
+    shown: null,
+    area: null,
+  }));
+  let wanted: FrameFile[] = [];
+  /** Settles when no picture is awaited. */
+  let awaited = Promise.resolve();
+
+  const previewOf = (file: FrameFile | null): Preview | undefined =>
+    file ? store.getState().outcomes.get(file)?.preview : undefined;
+
+  const tilesInView = ({ frame: { info } }: Preview): Tile[] => {
+    const { area, shown } = store.getState();
+    const like = previewOf(shown)?.frame.info;
+    return area &&
+      like?.width === info.width &&
+      like.height === info.height &&
+      like.rowOrder === info.rowOrder
+      ? tilesIn(area, info)
+      : [];
+  };
+
+  const missingTiles = (preview: Preview): Tile[] =>
+    tilesInView(preview).filter(
+      (tile) => !preview.tiles.some((held) => samePlace(held, tile)),
+    );
+
+  const withoutSpareTiles = (outcome: Outcome): Outcome => {
+    const { file, preview } = outcome;
+    if (!preview) return outcome;
+    const isShown = file === store.getState().shown;
+    const inView = isShown || wanted.includes(file) ? tilesInView(preview) : [];
+    const dropped = preview.tiles
+      .filter((held) => !inView.some((tile) => samePlace(held, tile)))
+      .slice(0, isShown ? -SPARE_TILES : undefined);
+    if (dropped.length === 0) return outcome;
+    const tiles = preview.tiles.filter((held) => !dropped.includes(held));
+    return { file, preview: { ...preview, tiles } };
+  };
+
+  /** Takes in what has been read, gives back what is no longer needed, and starts the next reads. */
+  const update = (news?: Outcome): void => {
+    const before = store.getState();
+    const known = new Map(before.outcomes);
+    if (news) known.set(news.file, news);
+    const [asked = null] = wanted;
+    const shown = !asked || known.has(asked) ? asked : before.shown;
+    const kept = [...new Set([shown!, ...wanted, ...known.keys()])]
+      .flatMap((file) => known.get(file) ?? [])
+      .slice(0, asked ? FRAMES_KEPT : 0);
+    const publish = (outcomes: Outcome[]): void =>
+      store.setState({
+        shown,
+        outcomes: new Map(outcomes.map((it) => [it.file, it])),
+      });
+    publish(kept);
+    publish(kept.map(withoutSpareTiles));
+
+    const held = new Set(
+      [...store.getState().outcomes.values()].flatMap(layersOf),
+    );
+    const had = [...before.outcomes.values(), ...(news ? [news] : [])];
+    releaseLayers(
+      [...new Set(had.flatMap(layersOf))].filter((it) => !held.has(it)),
+    );
+    pictures(wanted.map(pictureRead).find(Boolean));
+    fullPasses(wanted.map(fullRead).find(Boolean));
+  };
+
+  const amend = (
+    file: FrameFile,
+    change: (preview: Preview) => Partial<Preview>,
+  ): void => {
+    const preview = previewOf(file)!;
+    update({ file, preview: { ...preview, ...change(preview) } });
+  };
+
+  const firstLook = (file: FrameFile): Read => ({
+    file,
+    part: 'first look',
+    async run(job, leaving) {
+      const { texture, ...first } = await withFrame(file, async (open) => {
+        const { source, ...frame } = open;
+        return { frame, ...(await readQuickPreview(open, job)) };
+      });
+      if (leaving.aborted) return;
+      const overview = toLayer(texture);
+      update({
+        file,
+        preview: { ...first, overview, tiles: [], clipping: null },
+      });
+    },
+  });
+
+  const pictureRead = (file: FrameFile): Read | undefined => {
+    const { outcomes, area } = store.getState();
+    if (!outcomes.has(file)) return firstLook(file);
+    const preview = previewOf(file);
+    const missing = preview ? missingTiles(preview) : [];
+    if (!preview || !area || missing.length === 0) return undefined;
+    return {
+      file,
+      part: area,
+      run: (job, leaving) =>
+        withFrame(preview.frame, (open) =>
+          readTiles(open, missing, job, (texture) => {
+            if (!leaving.aborted)
+              amend(file, ({ tiles }) => ({
+                tiles: [...tiles, toLayer(texture)],
+              }));
+          }),
+        ),
+    };
+  };
+
+  const fullRead = (file: FrameFile): Read | undefined => {
+    const preview = previewOf(file);
+    if (!preview || preview.clipping) return undefined;
+    return {
+      file,
+      part: 'full pass',
+      async run(job, leaving) {
+        const { texture, ...full } = await withFrame(preview.frame, (open) =>
+          readFullPreview(open, job),
+        );
+        if (!leaving.aborted)
+          amend(file, () => ({ ...full, overview: toLayer(texture) }));
+      },
+    };
+  };
+
+  const attempt = (read: Read, job: Job, leaving: AbortSignal): Promise<void> =>
+    read.run(job, leaving).catch((error: unknown) => {
+      if (!leaving.aborted) update({ file: read.file, fault: toFault(error) });
+    });
+
+  const pictures = createLane((read, signal) => {
+    awaited = giveWay(attempt(read, createJob({ signal }), signal));
+    return awaited;
+  });
+
+  const fullPasses = createLane((read, signal) => {
+    const job = createJob({ signal, pool: devicePool() });
+    const checkpoint = async (): Promise<void> => {
+      for (let last; last !== awaited;) await (last = awaited);
+      await job.checkpoint();
+    };
+    return attempt(read, { ...job, checkpoint }, signal);
+  });
+
+  return {
+    store,
+    want(files) {
+      wanted = files;
+      update();
+    },
+    look(area) {
+      store.setState({ area });
+      update();
+    },
+    isSettled(file) {
+      const outcome = store.getState().outcomes.get(file);
+      if (!outcome?.preview) return outcome !== undefined;
+      return tilesInView(outcome.preview).length > 0
+        ? missingTiles(outcome.preview).length === 0
+        : outcome.preview.clipping !== null;
+    },
+  };
+};

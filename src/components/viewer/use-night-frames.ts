@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+
+import { setRejected } from '@/actions/files';
+import { useNight } from '@/actions/measuring';
+import { canMeasure, useFailureCount } from '@/actions/measuring-queue';
+import { verdictTone } from '@/components/LightVerdictChip';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import type { FileRecord } from '@/stores/files.store';
+import type { Tick, Ticks } from '@/stores/frame-list.store';
+
+/** A frame of the Viewer's list, with all that has been said of it. */
+export interface NightFrame extends Tick {
+  id: string;
+  radius: number | null;
+  isWaiting: boolean;
+}
+
+interface NightFrames {
+  /** The part of the list that the graph shows, from the frame `first` on. */
+  frames: NightFrame[];
+  first: number;
+  setTicked: Ticks['setTicked'];
+}
+
+/** A Library can hold a season, which is judged and drawn a part at a time. */
+const MOST_FRAMES = 1000;
+
+export const isDoubtful = ({ verdict }: NightFrame): boolean =>
+  verdict !== undefined && verdict.tone !== 'good';
+
+const inWords = (verdict: LightVerdict): Tick['verdict'] => ({
+  label: { key: `stacking.verdict.${verdict.kind}` },
+  tone: verdictTone(verdict),
+  reason: verdict.reason,
+});
+
+const useNoTicks = (): null => null;
+const markRecord: Ticks['setTicked'] = (id, ticked) =>
+  setRejected([id], !ticked);
+
+export const useNightFrames = (
+  records: FileRecord[],
+  index: number,
+  ticks: Ticks | undefined,
+): NightFrames => {
+  const useTicks = ticks?.useTicks ?? useNoTicks;
+  const tickOf = useTicks();
+  const night = useNight(records);
+  const failures = useFailureCount();
+  const size = Math.ceil(
+    records.length / Math.ceil(records.length / MOST_FRAMES),
+  );
+  const first = index - (index % size);
+  const frames = useMemo(
+    () =>
+      records.slice(first, first + size).map((record): NightFrame => {
+        const { id, rejected } = record;
+        const light = night.get(id);
+        const tick = tickOf?.(id) ?? { ticked: !rejected };
+        return {
+          id,
+          radius: light?.figures.hfr ?? null,
+          isWaiting: !light && canMeasure(record),
+          ...tick,
+          level: tick.level ?? light?.figures.sky ?? undefined,
+          verdict:
+            tick.verdict ??
+            (light?.verdict ? inWords(light.verdict) : undefined),
+        };
+      }),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- A failure changes what can be measured.
+    [records, first, size, night, tickOf, failures],
+  );
+  return { frames, first, setTicked: ticks?.setTicked ?? markRecord };
+};
