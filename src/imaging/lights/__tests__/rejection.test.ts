@@ -156,3 +156,10 @@ test.each(['mean', 'median', 'sigma'])(
       ).toBeLessThan(8);
   },
 );
+
+test('a mosaic’s trail goes the same way across the edges of tiles', async () => {
+  const light = (x, y, k) => (k === 1 && Math.abs(x - y) < 2 ? 5000 : 0);
+  const inTiles = (tileSide) =>
+    stack(dithered(4), { light, pattern: 'GRBG', tileSide });
+  expect(await inTiles(7)).toEqual(await inTiles(200));
+});
