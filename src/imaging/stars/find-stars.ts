@@ -7,7 +7,7 @@ import type { Job } from '@/imaging/job';
 import { greenParity, measureBackground } from './background';
 import { STAR_REACH } from './measure-star';
 import type { BandStars, FoundStar } from './search-band';
-import { SEARCH_BAND } from './search-band';
+import { heightToRival, SEARCH_BAND } from './search-band';
 import { spreadOverZones, zoneAt, ZONES } from './zones';
 
 /** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
@@ -55,7 +55,7 @@ export const searchStars = async (
   const green = greenParity(frame.info);
   const step = search === 'glance' ? 4 : 2;
   const cells = search === 'thorough' ? [0, 1, 2, 3] : [Math.max(0, green)];
-  const levels = Array.from({ length: ZONES }, (): number[] => []);
+  const rivals = Array.from({ length: ZONES }, (): number[] => []);
   const stars: FoundStar[] = [];
   let count = 0;
   const ownRows = bandRows(width);
@@ -77,14 +77,14 @@ export const searchStars = async (
         end: Math.min(first + ownRows, height - step),
         step,
         cells: [...cells],
-        levels: levels.map((zone) => [...zone]),
+        rivals: rivals.map((zone) => [...zone]),
       }),
       job.checkpoint,
     );
     count += band.count;
     for (const star of band.stars) {
       stars.push(star);
-      levels[zoneAt(star.x, star.y, size)]!.push(star.level);
+      rivals[zoneAt(star.x, star.y, size)]!.push(heightToRival(star));
     }
   }
   return {

@@ -50,6 +50,7 @@ const OUTSHINING = { times: 2, pixels: 3 };
 // The last four join a mosaic's red pixels, which in a nebula stand far above the rest.
 const STEP_X = [-1, 0, 1, -1, 1, -1, 0, 1, -2, 2, 0, 0];
 const STEP_Y = [-1, -1, -1, 0, 0, 1, 1, 1, 0, 0, -2, 2];
+const STEP_CELL = STEP_X.map((x, step) => cellAt(x, STEP_Y[step]!));
 const SEEN = 1;
 const QUEUED = 2;
 
@@ -74,6 +75,7 @@ export function createStarMeter(
   const marks = new Uint8Array(width * height);
   const radius = Math.min(SKY_RADIUS, 2 * (Math.min(width, height) >> 3));
   const steps = colourFormat === 'bayer' ? 12 : 8;
+  const offsets = STEP_X.map((x, step) => x + width * STEP_Y[step]!);
   let noise = skyNoise;
   const ring: number[] = [];
   // One sky for each cell of a mosaic, which levels its colours, stated or not.
@@ -102,7 +104,7 @@ export function createStarMeter(
     skyNoise;
 
   const excess = (x: number, y: number): number =>
-    at(y * width + x) - skies[cellAt(x, y)]!;
+    at(y * width + x) - skies[2 * (y & 1) + (x & 1)]!;
 
   const inside = (x: number, y: number): boolean =>
     x > 1 && y > 1 && x < width - 2 && y < height - 2;
@@ -144,9 +146,11 @@ export function createStarMeter(
     let lit = 0;
     const mostSpill = Math.max(MOST_SPILL * level, OUTLINE.sigmas * noise);
     for (let n = 0; n < queue.length && brighter < OUTSHINING.pixels; n++) {
-      const x = queue[n]! % width;
-      const y = (queue[n]! - x) / width;
-      let value = excess(x, y);
+      const here = queue[n]!;
+      const y = (here / width) | 0;
+      const x = here - y * width;
+      const cell = 2 * (y & 1) + (x & 1);
+      let value = at(here) - skies[cell]!;
       const u = x - peakX;
       const v = y - peakY;
       if (value > OUTSHINING.times * level) {
@@ -164,11 +168,9 @@ export function createStarMeter(
         break;
       }
       for (let step = 0; step < steps; step++) {
-        const column = x + STEP_X[step]!;
-        const row = y + STEP_Y[step]!;
-        const index = row * width + column;
+        const index = here + offsets[step]!;
         if (marks[index]! >= QUEUED) continue;
-        const light = excess(column, row);
+        const light = at(index) - skies[cell ^ STEP_CELL[step]!]!;
         if (light > outline) {
           marks[index]! += QUEUED;
           queue.push(index);

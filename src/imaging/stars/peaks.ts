@@ -10,6 +10,26 @@ export interface Peak {
 
 const STRETCH = 32;
 
+// A lone pixel drops by most of its height at once, and its four neighbours hold next to none of it.
+const SPIKE = { drop: 0.7, spill: 0.08 };
+
+/** A quick test that spares most hot pixels a full measurement. Each difference is of one mosaic colour. */
+export function isSpike(band: Band, peak: Peak): boolean {
+  'worklet';
+  const { width, height, at } = band;
+  const { x, y } = peak;
+  if (x < 3 || y < 3 || x >= width - 3 || y >= height - 3) return false;
+  const index = y * width + x;
+  const most = at(index) - SPIKE.drop * peak.height;
+  let spill = 0;
+  for (let side = 0; side < 4; side++) {
+    const step = (side & 1 ? -1 : 1) * (side & 2 ? width : 1);
+    if (at(index + 2 * step) > most) return false;
+    spill += at(index + step) - at(index + 3 * step);
+  }
+  return spill < SPIKE.spill * peak.height;
+}
+
 /** The brightest pixel of the same colour among those that a glance has passed over. */
 export function brightestBeside(band: Band, peak: Peak): number {
   'worklet';

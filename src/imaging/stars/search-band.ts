@@ -6,7 +6,7 @@ import { openBand } from './band';
 import type { Star } from './measure-star';
 import { createStarMeter } from './measure-star';
 import type { Peak } from './peaks';
-import { brightestBeside, scanRow } from './peaks';
+import { brightestBeside, isSpike, scanRow } from './peaks';
 import type { StarProfile } from './star-profile';
 import { profileStar } from './star-profile';
 import type { Size } from './zones';
@@ -32,8 +32,8 @@ export interface BandSearch {
   /** Every `step`th pixel of every `step`th row is read, from each of these mosaic cells. */
   step: number;
   cells: number[];
-  /** For each zone, the levels of the stars that it has given so far. */
-  levels: number[][];
+  /** For each zone, `heightToRival` of the stars that it has given so far. */
+  rivals: number[][];
 }
 
 export interface BandStars {
@@ -44,7 +44,7 @@ export interface BandStars {
 
 const RISE_SIGMAS = 5;
 // Of a star's level, what the nearest pixel that is read still shows.
-const SEEN_SHARE = 0.4;
+const SEEN_SHARE = { peaked: 0.4, clipped: 0.9 };
 // Daylight or the Moon has peaks without end.
 const MOST_TRIES = 600;
 const FAINT_SAMPLES = 8;
@@ -52,18 +52,24 @@ const PROFILED_A_ZONE = 3;
 const NEIGHBOUR = { sigmas: 25, tries: 6 };
 const ROWS_A_TURN = 32;
 
+/** How high a peak has to be if it may belong to a brighter star. */
+export function heightToRival(star: Star): number {
+  'worklet';
+  return star.level * (star.clipped ? SEEN_SHARE.clipped : SEEN_SHARE.peaked);
+}
+
 function descending(a: number, b: number): number {
   'worklet';
   return b - a;
 }
 
-/** The bright peaks nearest to a star, nearest first. */
+/** Of `peaks`, highest first, the bright ones nearest to a star. */
 function peaksNear(star: Star, peaks: Peak[], noise: number): Peak[] {
   'worklet';
   const near: { peak: Peak; squared: number }[] = [];
   for (let n = 0; n < peaks.length; n++) {
     const peak = peaks[n]!;
-    if (peak.height < NEIGHBOUR.sigmas * noise) continue;
+    if (peak.height < NEIGHBOUR.sigmas * noise) break;
     const across = peak.x - star.x;
     const down = peak.y - star.y;
     const squared = across * across + down * down;
@@ -91,17 +97,18 @@ function* searchBand(search: BandSearch): Generator<void, BandStars> {
   const meter = createStarMeter(band, search.colourFormat, noise);
   const measured = new Map<Peak, Star | null>();
   const starAt = (peak: Peak): Star | null => {
-    if (!measured.has(peak)) {
-      const index =
-        step > 2 ? brightestBeside(band, peak) : peak.y * size.width + peak.x;
-      measured.set(peak, meter(index % size.width, (index / size.width) | 0));
-    }
-    return measured.get(peak)!;
+    const known = measured.get(peak);
+    if (known !== undefined || isSpike(band, peak)) return known ?? null;
+    const index =
+      step > 2 ? brightestBeside(band, peak) : peak.y * size.width + peak.x;
+    const star = meter(index % size.width, (index / size.width) | 0);
+    measured.set(peak, star);
+    return star;
   };
 
   // A deep exposure clips all of its bright stars, and their neighbours are the same in every light.
-  const profileOf = (star: Star): StarProfile | null => {
-    const near = star.clipped ? peaksNear(star, peaks, noise) : [];
+  const profileOf = (star: Star, around: Peak[]): StarProfile | null => {
+    const near = star.clipped ? peaksNear(star, around, noise) : [];
     let whole = star;
     for (let n = 0; n < near.length && whole.clipped; n++) {
       const other = starAt(near[n]!);
@@ -121,19 +128,19 @@ function* searchBand(search: BandSearch): Generator<void, BandStars> {
   let count = 0;
   for (let zone = 0; zone < ZONES; zone++) {
     const inZone = zones[zone]!.sort((a, b) => b.height - a.height);
-    const levels = search.levels[zone]!.slice().sort(descending);
+    const rivals = search.rivals[zone]!.slice().sort(descending);
     const found: Star[] = [];
     let tried = 0;
     for (; tried < inZone.length && tried < MOST_TRIES; tried++) {
-      const faintest = levels[STARS_A_ZONE - 1] ?? 0;
-      if (inZone[tried]!.height < SEEN_SHARE * faintest) break;
+      const least = rivals[STARS_A_ZONE - 1] ?? 0;
+      if (inZone[tried]!.height < least) break;
       if (tried % 16 === 0) yield;
       const star = starAt(inZone[tried]!);
       if (!star) continue;
       found.push(star);
-      if (star.level <= faintest) continue;
-      levels.push(star.level);
-      levels.sort(descending).length = Math.min(levels.length, STARS_A_ZONE);
+      if (heightToRival(star) <= least) continue;
+      rivals.push(heightToRival(star));
+      rivals.sort(descending).length = Math.min(rivals.length, STARS_A_ZONE);
     }
 
     const stride = Math.max(1, (inZone.length - tried) / FAINT_SAMPLES);
@@ -143,7 +150,7 @@ function* searchBand(search: BandSearch): Generator<void, BandStars> {
 
     found.sort((a, b) => b.brightness - a.brightness);
     for (let n = 0; n < found.length && n < STARS_A_ZONE; n++) {
-      const profile = n < PROFILED_A_ZONE ? profileOf(found[n]!) : null;
+      const profile = n < PROFILED_A_ZONE ? profileOf(found[n]!, inZone) : null;
       stars.push(
         Object.assign({ profile }, found[n]!, { y: found[n]!.y + top }),
       );
