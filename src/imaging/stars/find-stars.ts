@@ -14,6 +14,7 @@ import { spreadOverZones, zoneAt, ZONES } from './zones';
 export type Search = 'glance' | 'quick' | 'thorough';
 
 const LEAST_SEPARATION = 10;
+const ROUNDING_NOISE = Math.sqrt(1 / 12);
 const MARGIN = STAR_REACH + 4;
 const BAND_SAMPLES = 1 << 21;
 
@@ -51,6 +52,7 @@ export const searchStars = async (
   job: Job,
 ): Promise<BandStars> => {
   const { width, height, channels, colourFormat } = frame.info;
+  const { bitpix, bscale } = frame.encoding;
   const size = { width, height };
   const green = greenParity(frame.info);
   const step = search === 'glance' ? 4 : 2;
@@ -58,6 +60,8 @@ export const searchStars = async (
   const rivals = Array.from({ length: ZONES }, (): number[] => []);
   const stars: FoundStar[] = [];
   let count = 0;
+  // A quiet 8-bit sky keeps to one level, and a pixel on the next is no star.
+  const leastNoise = bitpix > 0 ? Math.abs(bscale) * ROUNDING_NOISE : 0;
   const ownRows = bandRows(width);
   for (let first = 0; first < height; first += ownRows) {
     const top = Math.max(0, first - MARGIN);
@@ -71,7 +75,7 @@ export const searchStars = async (
         size: { ...size },
         colourFormat,
         green,
-        noise,
+        noise: Math.max(noise, leastNoise),
         top,
         first: Math.max(step, first),
         end: Math.min(first + ownRows, height - step),

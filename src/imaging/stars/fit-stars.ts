@@ -1,6 +1,7 @@
 import type { Transform } from '@/imaging/basics/placement';
 
 import { FEWEST_STARS } from './figures';
+import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 
 /** A shift, turn and scale that lays guide stars on a light's. */
@@ -14,6 +15,8 @@ export interface StarFit {
 export interface FitRules {
   /** How near a guide has to land. */
   radius: number;
+  /** How far the scale may be from 1. */
+  scaling: number;
   /** Pairs among so many first guides are sought among so many first stars. */
   guides: number;
   stars: number;
@@ -21,48 +24,9 @@ export interface FitRules {
   share: number;
 }
 
-const MOST_SCALING = 0.02;
 // A guess needs so many of the first guides, its own two among them, before it is refined.
 const PROBE = { guides: 16, hits: 4 };
 const MOST_REFINEMENTS = 4;
-const COLUMNS = 64;
-
-type Finder = (x: number, y: number) => number;
-
-/** Gives the place in `stars` of the nearest within `radius`, or −1. */
-export const createFinder = (
-  stars: readonly Point[],
-  radius: number,
-  { width }: Size,
-): Finder => {
-  const perPixel = COLUMNS / width;
-  const firsts = new Array<number>(COLUMNS + 1).fill(-1);
-  const nexts: number[] = [];
-  for (let n = 0; n < stars.length; n++) {
-    const column = (stars[n]!.x * perPixel) | 0;
-    nexts.push(firsts[column] ?? -1);
-    firsts[column] = n;
-  }
-  return (x, y) => {
-    let found = -1;
-    if (!(x >= 0 && x < width)) return found;
-    let least = radius * radius;
-    const last = (x + radius) * perPixel;
-    let column = x > radius ? ((x - radius) * perPixel) | 0 : 0;
-    for (; column <= last && column <= COLUMNS; column++) {
-      for (let n = firsts[column]!; n >= 0; n = nexts[n]!) {
-        const star = stars[n]!;
-        const across = star.x - x;
-        const down = star.y - y;
-        const squared = across * across + down * down;
-        if (squared > least) continue;
-        found = n;
-        least = squared;
-      }
-    }
-    return found;
-  };
-};
 
 /** The least-squares transform of guides onto their partners. */
 const solve = (
@@ -194,7 +158,7 @@ export const fitStars = (
       const a = guides[i]!;
       const b = guides[j]!;
       const length = Math.hypot(b.x - a.x, b.y - a.y);
-      const slack = MOST_SCALING * length + rules.radius / 2;
+      const slack = rules.scaling * length + rules.radius / 2;
       const least = (length - slack) * (length - slack);
       const most = (length + slack) * (length + slack);
       for (let l = 1; l < sought; l++) {

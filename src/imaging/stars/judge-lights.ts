@@ -65,10 +65,14 @@ const partition = <T>(
 const hundredths = (value: number): number => Math.round(100 * value) / 100;
 
 const judge = (
-  { count, hfr, elongation, noise }: LightFigures,
+  figures: LightFigures,
   usual: Usual,
   transparency: number | null,
 ): LightVerdict | null => {
+  const { count } = figures;
+  const hfr = figures.hfr ?? NaN;
+  const elongation = figures.elongation ?? NaN;
+  const noise = figures.noise ?? NaN;
   const verdict = (
     kind: LightVerdict['kind'],
     key: Phrase['key'],
@@ -76,22 +80,22 @@ const judge = (
   ): LightVerdict => ({ kind, reason: { key, values } });
   // Trailed stars are also wide. Cosmic rays, all that thick cloud leaves, are long and not wide.
   if (
-    elongation! >
+    elongation >
       Math.max(TRAILED.elongation, TRAILED.times * usual.elongation) &&
-    hfr! > usual.hfr
+    hfr > usual.hfr
   )
     return verdict('trailed', 'stacking.trailed', {
-      elongation: tenths(elongation!),
+      elongation: tenths(elongation),
       usual: tenths(usual.elongation),
     });
-  if (hfr! > SOFT_TIMES * usual.hfr)
+  if (hfr > SOFT_TIMES * usual.hfr)
     return verdict('soft', 'stacking.soft', {
-      hfr: hundredths(hfr!),
+      hfr: hundredths(hfr),
       usual: hundredths(usual.hfr),
     });
-  if (usual.noise > 0 && noise! > BRIGHT_TIMES * usual.noise)
+  if (usual.noise > 0 && noise > BRIGHT_TIMES * usual.noise)
     return verdict('brightSky', 'stacking.brightSky', {
-      times: tenths(noise! / usual.noise),
+      times: tenths(noise / usual.noise),
     });
   if (count < CLOUDED_COUNT * usual.count)
     return verdict('cloud', 'stacking.starsLost', {
@@ -102,7 +106,7 @@ const judge = (
     return verdict('cloud', 'stacking.starsDimmed', {
       percent: Math.round(100 * transparency),
     });
-  return hfr === null || Number.isNaN(usual.hfr)
+  return Number.isNaN(hfr + usual.hfr)
     ? null
     : verdict('good', 'stacking.good', {
         hfr: hundredths(hfr),

@@ -2,9 +2,10 @@ import type { Placement } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
 
 import { FEWEST_STARS } from './figures';
-import { carry, createFinder, fitStars } from './fit-stars';
+import { carry, fitStars } from './fit-stars';
 import type { GuideStar } from './guide-stars';
 import { CLUMP_AREA } from './measure-star';
+import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 
 export interface StarMatch {
@@ -19,7 +20,7 @@ interface Match extends StarMatch {
   scatter: number;
 }
 
-const RULES = { radius: 2, guides: 24, stars: 32, share: 0.5 };
+const RULES = { radius: 2, scaling: 0.015, guides: 24, stars: 32, share: 0.5 };
 const GUIDE_STARS = 64;
 // The few stars of a thinner overlap can agree by chance.
 const LEAST_OVERLAP = 0.2;
@@ -151,6 +152,8 @@ export const matchStars = (
     thatLeft(stars, reference, radius, size),
   ];
   const [before, after] = leavers(RULES.radius);
+  if (!match && reference.length - before.length < FEWEST_WITNESSES)
+    return null;
   for (const lists of [[before, after] as const, leavers(STILL_RADIUS)]) {
     const moving = findMatch(lists[0], lists[1], size);
     // In a frame that has not moved, those left are only the stars measured worst.

@@ -19,7 +19,7 @@ const MOST_QUICK_PIXELS = 1 << 22;
 const MOST_PROFILES = 50;
 // Noise makes fainter stars look drawn out.
 const CLEAR_SIGMAS = 30;
-const DEFECTS = { most: 50, hfr: 1, spread: 0.2, elongation: 1.3 };
+const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
 const FINGERPRINT_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
 
@@ -39,15 +39,16 @@ const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
     .slice(0, MOST_PROFILES);
 };
 
-/** Stars share one shape. Cosmic rays and hot clumps are few, sharp, ragged and unlike each other. */
+/** Stars share one shape. Cosmic rays and hot clumps are few, thin, ragged and unlike each other. */
 const areDefects = (profiles: StarProfile[]): boolean => {
   const radii = profiles.map(({ hfr }) => hfr).sort((a, b) => a - b);
   const quarter = radii.length >> 2;
   const spread = radii[radii.length - 1 - quarter]! - radii[quarter]!;
+  const elongation = median(profiles.map((each) => each.elongation));
   return (
-    median(radii) < DEFECTS.hfr &&
+    median(radii) / Math.sqrt(elongation) < DEFECTS.width &&
     spread > DEFECTS.spread * median(radii) &&
-    median(profiles.map(({ elongation }) => elongation)) > DEFECTS.elongation
+    elongation > DEFECTS.elongation
   );
 };
 

@@ -13,7 +13,7 @@ export interface Sighting {
 }
 
 // Cloud or a turn changes which stars lead their zones, so a few are enough.
-const RULES = { guides: 14, stars: 20, share: 1 / 6 };
+const RULES = { scaling: 0.005, guides: 12, stars: 20, share: 1 / 6 };
 const LEAST_RADIUS = 2;
 
 // Kept, because a list is judged again with each light that is measured.
