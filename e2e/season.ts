@@ -11,11 +11,13 @@ const GROW_LIBRARY = `async (count) => {
 
   const row = await result((await rows()).get(IDBKeyRange.bound('file:', 'file;')));
   const { version, record } = JSON.parse(row);
+  const measured = JSON.parse((await result((await rows()).get('figures:' + record.id))) ?? 'null');
   const handle = await result((await handles()).get(record.uri));
   const copies = Array.from({ length: count }, (_, n) => {
     const displayName = 'Light_NGC7000_10.0s_Bin1_gain100_' + (n + 1) + '.fits';
     const lastOpenedAt = new Date(Date.parse(record.lastOpenedAt) - 1000 - n).toISOString();
-    return { ...record, id: 'season' + n, displayName, uri: 'handle:' + displayName + '/season', lastOpenedAt };
+    const dateObs = new Date(Date.UTC(2026, 0, 1 + Math.floor(n / 200), 21, n % 200)).toISOString();
+    return { ...record, info: { ...record.info, dateObs }, id: 'season' + n, displayName, uri: 'handle:' + displayName + '/season', lastOpenedAt };
   });
 
   const references = await handles();
@@ -23,12 +25,14 @@ const GROW_LIBRARY = `async (count) => {
   await result(references.transaction);
   const records = await rows();
   copies.forEach((record) => records.put(JSON.stringify({ version, record }), 'file:' + record.id));
+  if (measured)
+    copies.forEach(({ id }) => records.put(JSON.stringify({ version, record: { ...measured.record, id } }), 'figures:' + id));
   await result(records.transaction);
 }`;
 
 /**
  * Adds `count` rows to a Library that lists one file, each a copy of it that
- * opens. They show after a relaunch.
+ * opens, in nights of 200 and measured if it is. They show after a relaunch.
  */
 export const seedLibrary = ({ page }, count: number) =>
   page.evaluate(`(${GROW_LIBRARY})(${count})`);

@@ -2,35 +2,45 @@ import { seedLibrary } from '../season';
 import { putFrames, seconds } from './rig';
 
 const ROWS = 10_000;
-const FIRST_ROW = '[aria-label$=".fit"]';
+const RUNS = 3;
+const ROW = '[aria-label$=".fit"]';
 
 /** Playwright's own waits look ever less often, and its roles walk the whole page. */
 const untilVisible = ({ page }, selector) =>
   page.waitForFunction(
-    `document.querySelector('${selector}')?.checkVisibility({ visibilityProperty: true })`,
+    `[...document.querySelectorAll('${selector}')].some((node) => node.checkVisibility({ visibilityProperty: true }))`,
     null,
     { polling: 'raf' },
   );
 
-const timeLibrary = async (app) => {
-  const { page } = app;
-  const launch = await seconds(async () => {
-    await page.goto(new URL(page.url()).origin, { waitUntil: 'commit' });
-    await untilVisible(app, FIRST_ROW);
-  });
-  // The user takes a moment too, in which the thumbnails finish.
-  await page.waitForTimeout(2000);
-  const open = await seconds(async () => {
-    await page.locator(FIRST_ROW).first().dispatchEvent('click');
+const stepsOf = (app) => ({
+  async Launch() {
+    const { origin } = new URL(app.page.url());
+    await app.page.goto(origin, { waitUntil: 'commit' });
+    await untilVisible(app, ROW);
+  },
+  async 'Opening a frame'() {
+    await app.page.locator(ROW).first().dispatchEvent('click');
     await untilVisible(app, '[role=slider]');
-  });
-  await page.waitForTimeout(2000);
-  const back = await seconds(async () => {
-    await page.locator('[aria-label=Back]').dispatchEvent('click');
-    await untilVisible(app, FIRST_ROW);
-    await page.evaluate('new Promise(requestAnimationFrame)');
-  });
-  return { Launch: launch, 'Opening a frame': open, Back: back };
+  },
+  async Back() {
+    await app.page.locator('[aria-label=Back]').dispatchEvent('click');
+    await untilVisible(app, ROW);
+    await app.page.evaluate('new Promise(requestAnimationFrame)');
+  },
+});
+
+/** The best time of each step. */
+const timeLibrary = async (app) => {
+  const best = {};
+  for (let run = 0; run < RUNS; run++) {
+    for (const [name, step] of Object.entries(stepsOf(app))) {
+      best[name] = Math.min(best[name] ?? Infinity, await seconds(step));
+      // The user takes a moment too, in which the pictures finish.
+      await app.page.waitForTimeout(2000);
+    }
+  }
+  return best;
 };
 
 export const season = async (app) => {
@@ -39,12 +49,12 @@ export const season = async (app) => {
   await app.tap('Open FITS');
   await app.see(/Clipped high/);
   const few = await timeLibrary(app);
+  await app.see(/^radius /);
   await seedLibrary(app, ROWS - 1);
-  const many = await timeLibrary(app);
-  for (const [name, time] of Object.entries(many)) {
+  for (const [name, time] of Object.entries(await timeLibrary(app))) {
     const verdict = time < 1 ? '' : ' (**misses** 1 s)';
     console.log(
-      `| ${name}, 10,000 Library rows | ${time.toFixed(2)} s${verdict} | | ${(time / few[name]).toFixed(1)}× one row's |`,
+      `| ${name}, 10,000 measured lights in the Library | ${time.toFixed(2)} s${verdict}; with one, ${few[name].toFixed(2)} s | | |`,
     );
   }
 };

@@ -19,6 +19,7 @@ import {
   formatColour,
   formatExposure,
   formatMoment,
+  formatRadius,
   formatSize,
   joinFacts,
 } from '@/helpers/format';
@@ -63,7 +64,7 @@ export const RecentRow = ({
           info.imageType === 'flat' && info.filter,
         ])
       : radius
-        ? t('library.radius', { radius: radius.toFixed(2) })
+        ? t('library.radius', { radius: formatRadius(radius) })
         : null;
   const remove = (): void => removeFromRecents(file);
 

@@ -21,7 +21,7 @@ export const library = {
     captured: 'Capture time',
     radius: 'Radius',
   },
-  radius: 'radius {{radius}} px',
+  radius: 'radius {{radius}}',
   rejected: 'Rejected',
   refused_one: '{{count}} file could not be opened',
   refused_other: '{{count}} files could not be opened',

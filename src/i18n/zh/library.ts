@@ -23,7 +23,7 @@ export const library: typeof english = {
     captured: '拍摄时间',
     radius: '星点半径',
   },
-  radius: '半径 {{radius}} px',
+  radius: '半径 {{radius}}',
   rejected: '已剔除',
   refused_one: '有 {{count}} 个文件无法打开',
   refused_other: '有 {{count}} 个文件无法打开',
