@@ -33,8 +33,8 @@ const stored = async ({ disk }, having) =>
     .map((line) => JSON.parse(line).record)
     .filter((record) => having in record);
 
-const setPattern = async ({ page, control, see }) => {
-  await page.getByRole('button', { name: /^Colour/ }).click();
+const setPattern = async ({ tap, control, see }) => {
+  await tap('Colour pattern');
   await control('radio', 'BGGR').click();
   await see(/BGGR/);
 };

@@ -20,8 +20,8 @@ const STORES = [
   projectRecords,
 ];
 
-/** Everything that has to be true before the first screen shows. */
-export const launch = async (): Promise<void> => {
+/** `onLoaded` hears when the first screen can show, which need not wait for the tidying. */
+export const launch = async (onLoaded?: () => void): Promise<void> => {
   // Android can rebuild the screens while this runtime, and a job in it, lives on.
   if (useJobs.getState().queue.some(({ alongside }) => !alongside)) return;
   useStorageHealth.setState({ unreadable: 0 });
@@ -34,6 +34,7 @@ export const launch = async (): Promise<void> => {
         error: { key: 'common.interrupted' },
       });
   }
+  onLoaded?.();
   await forgetFiles();
   void refreshSummaries();
 };

@@ -26,18 +26,31 @@ const takeOverFormat1 = async (): Promise<void> => {
 
 let takenOver: Promise<void> | undefined;
 
+type Fetched = [keys: IDBValidKey[], texts: string[]];
+
+const fetchRows = async (prefix: string): Promise<Fetched> => {
+  await (takenOver ??= takeOverFormat1());
+  const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+  return store('readonly', (rows) =>
+    Promise.all([
+      promisifyRequest(rows.getAllKeys(range)),
+      promisifyRequest<string[]>(rows.getAll(range)),
+    ]),
+  );
+};
+
+const ahead = new Map<string, Promise<Fetched>>();
+
+/** Starts the next read of these rows now. */
+export const readAhead = (prefix: string): void =>
+  void ahead.set(prefix, fetchRows(prefix));
+
 export const rowStorage: RowStorage = {
   // Two tabs that shared a row would write over each other's records.
   recordsPerRow: 1,
   async read(prefix, onRow) {
-    await (takenOver ??= takeOverFormat1());
-    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-    const [keys, texts] = await store('readonly', (rows) =>
-      Promise.all([
-        promisifyRequest(rows.getAllKeys(range)),
-        promisifyRequest<string[]>(rows.getAll(range)),
-      ]),
-    );
+    const [keys, texts] = await (ahead.get(prefix) ?? fetchRows(prefix));
+    ahead.delete(prefix);
     keys.forEach((key, n) => onRow(String(key), texts[n]!));
   },
   write: (written) =>

@@ -40,7 +40,8 @@ export const AppShell = (): ReactNode => {
 
   useEffect(() => {
     prepareDisplay();
-    void launch().finally(() => setLaunched(true));
+    const show = (): void => setLaunched(true);
+    void launch(show).finally(show);
   }, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
