@@ -85,6 +85,7 @@ export const FILE_CONTRACT: Record<string, Case> = {
     const { files } = device;
     assert.equal((await files.pickFiles({ multiple: true })).length, 0);
     assert.equal(await files.pickFolder(), null);
+    assert.equal(await files.pickSaveFolder(), null);
     assert.equal(await files.save(await writeOutput(device), 'a.fits'), null);
   },
 
@@ -255,6 +256,57 @@ export const FILE_CONTRACT: Record<string, Case> = {
     assert.ok(await device.files.save(location, 'master.fits'));
     assertSameBytes(await device.read('master.fits'), FRAME);
     assert.equal(await device.ownFileCount(), 0);
+  },
+
+  async 'outputs saved to a folder replace no file, and reopen there after a relaunch'(
+    device,
+  ) {
+    const place = '主帧 100% #1';
+    const theirs = patterned(100, 1);
+    await device.put(`${place}/Dark.FITS`, theirs);
+    await device.put(`${place}/dark_2.fits`, theirs);
+    device.queueFolderPick(place);
+    const folder = (await device.files.pickSaveFolder())!;
+    const saved = [];
+    for (const name of ['dark', 'dark', ...AWKWARD_NAMES])
+      saved.push((await folder.add(await writeOutput(device), name)).location!);
+    await folder.close();
+    await device.relaunch();
+    await device.files.releaseAllBut(saved);
+
+    assert.deepEqual(namesOf(saved), [
+      'dark_3.fits',
+      'dark_4.fits',
+      ...AWKWARD_NAMES,
+    ]);
+    assertSameBytes(await device.read(`${place}/Dark.FITS`), theirs);
+    assertSameBytes(await device.read(`${place}/dark_2.fits`), theirs);
+    assert.equal(await device.ownFileCount(), 0);
+    device.queueFolderPick(place);
+    const found = (await device.files.pickFolder())!;
+    for (const location of saved) {
+      assertSameBytes(await contentsOf(device, location), FRAME);
+      assert.ok(found.some(({ uri }) => uri === location.uri));
+    }
+  },
+
+  async 'a failed save to a folder leaves no part of a file there, and keeps the output'(
+    device,
+  ) {
+    const bytes = patterned(2 ** 18);
+    const output = await device.files.createOutput('a.fits', 'temporary');
+    await output.write(0, bytes);
+    const location = await output.finish();
+    await device.put('masters/old.fits', FRAME);
+    device.queueFolderPick('masters');
+    const folder = (await device.files.pickSaveFolder())!;
+    await device.fillDisk();
+    await assertFault(folder.add(location, 'dark'), 'disk-full');
+    await folder.close();
+
+    await assert.rejects(async () => device.read('masters/dark.fits'));
+    assertSameBytes(await device.read('masters/old.fits'), FRAME);
+    assertSameBytes(await contentsOf(device, location), bytes);
   },
 
   async 'a release spares what has no record yet'(device) {

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '@testing/memory-files';
 
 import { launch } from '@/actions/launch';
+import { useJobs } from '@/stores/jobs.store';
+import { usePlan } from '@/stores/night.store';
 import { flushRecords } from '@/stores/record-storage';
 
 /** Starts again from what storage and the disk held when `snapshot` was taken. */
@@ -14,6 +16,8 @@ export const snapshot = async () => {
     await AsyncStorage.multiSet(rows);
     files.disk = disk;
     files.relaunch();
+    useJobs.setState(useJobs.getInitialState());
+    usePlan.setState(usePlan.getInitialState());
     await launch();
   };
 };

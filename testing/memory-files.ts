@@ -7,6 +7,7 @@ import type {
   OwnFolder,
 } from '@/services/file-access';
 import { Claims } from '@/services/files/claims';
+import { freeFileName } from '@/services/files/free-name';
 import {
   fitsFileName,
   inNameOrder,
@@ -208,6 +209,29 @@ class MemoryFiles implements FileAccess {
       displayName: saved.displayName,
       location: lasting ? saved : null,
       uri: saved.uri,
+    };
+  }
+
+  async pickSaveFolder() {
+    const folder = this.folderPicks.shift();
+    if (folder === undefined) return null;
+    const prefix = uriOf(`${folder}/`);
+    return {
+      add: async (output: FileLocation, wanted: string) => {
+        const { bytes } = this.file(output);
+        if (bytes.length > this.diskBytes) throw new Fault('disk-full');
+        const displayName = freeFileName(
+          wanted,
+          this.userFiles()
+            .filter(({ uri, displayName }) => uri === prefix + displayName)
+            .map((file) => file.displayName),
+        );
+        return {
+          displayName,
+          location: this.put(`${folder}/${displayName}`, bytes.slice()),
+        };
+      },
+      close: async () => undefined,
     };
   }
 

@@ -8,6 +8,7 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { useBuilder } from '@/stores/builder.store';
 import { useJobs } from '@/stores/jobs.store';
 import { useLibrary } from '@/stores/library.store';
+import { usePlan } from '@/stores/night.store';
 import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
 
@@ -22,6 +23,7 @@ export const freshInstall = async () => {
   clearNotice();
   useBuilder.setState(useBuilder.getInitialState());
   useJobs.setState(useJobs.getInitialState());
+  usePlan.setState(usePlan.getInitialState());
   useLibrary.setState(useLibrary.getInitialState());
 };
 

@@ -8,11 +8,11 @@ import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 
 import { changeDraft } from './builder-review';
-import { checkAccess, frameFileOf } from './files';
+import { frameFileOf } from './files';
 import type { FrameSource } from './frame-sources';
 import { chooseFrames } from './frame-sources';
 import { attempt, runJob } from './jobs';
-import { relinkFile, relinkFolder } from './relink';
+import { relinkLost } from './masters';
 
 const { getState, setState } = useBuilder;
 
@@ -84,11 +84,8 @@ export const recheckFrames = (): Promise<void> =>
     filesOf(getState().frames).map((file) => fileRecords.find(file.id) ?? file),
   );
 
-/** Asks for a lost frame or bias again or, with no `fileId`, for the folder that they are in. */
 export const relinkDraft = (fileId?: string): Promise<void> =>
   attempt(BUILDER, async () => {
-    if (!fileId) await relinkFolder();
-    // A browser grants access again on a tap, and a card may be back in its reader.
-    else if (await checkAccess(fileId)) await relinkFile(fileId);
+    await relinkLost(fileId);
     await recheckFrames();
   });

@@ -27,10 +27,12 @@ export const flatInfos = (frames: BuilderFrame[]): FrameInfo[] =>
   ).map(({ frame }) => frame.info);
 
 const biasForDraft = (): ListedMaster | null => {
-  const { frames, biasId, biasByUser } = useBuilder.getState();
+  const { frames, biasId, biasByUser, setKey } = useBuilder.getState();
   const masters = listMasters();
   const chosen = masters.find(({ id }) => id === biasId);
   if (biasByUser && (chosen || biasId === null)) return chosen ?? null;
+  // The plan says what comes off its sets, which may not be built yet.
+  if (setKey) return null;
   const flats = flatInfos(frames);
   const inReach = masters.filter(({ file }) => file.accessState === 'ok');
   return bestForFlats(inReach, flats) ?? bestForFlats(masters, flats);

@@ -1,6 +1,7 @@
 import { useBuilder } from '@/stores/builder.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
+import { nightRecords } from '@/stores/night.store';
 import type { ProjectRecord } from '@/stores/projects.store';
 import { fileIdsOfProject, projectRecords } from '@/stores/projects.store';
 import type { RecordStore } from '@/stores/record-store';
@@ -16,6 +17,9 @@ export const heldFileIds = (): Set<string> =>
   new Set([
     ...inUseOrStored(masterRecords).map(({ fileRefId }) => fileRefId),
     ...inUseOrStored(projectRecords).flatMap(fileIdsOfProject),
+    ...nightRecords
+      .all()
+      .flatMap(({ frames }) => frames.map(({ fileRefId }) => fileRefId)),
     ...useBuilder.getState().frames.flatMap(({ file }) => file?.id ?? []),
   ]);
 
@@ -45,6 +49,8 @@ export const repointHolders = (heirs: Map<string, string>): void => {
     };
   };
   masterRecords.put([...heirs.keys()].flatMap(mastersOfFile).map(repoint));
+  for (const { id, frames } of nightRecords.all())
+    nightRecords.patch(id, { frames: frames.map(repoint) });
   projectRecords.put(
     projectRecords
       .all()

@@ -1,6 +1,6 @@
 import { Fault } from '@/fits/fault';
 import type { FrameType } from '@/fits/frame-info';
-import type { FileLocation } from '@/services/file-access';
+import type { FileLocation, FoundFile } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { fileRecords } from '@/stores/files.store';
 import { askLibraryFrames, askToConfirm } from '@/stores/question.store';
@@ -28,7 +28,7 @@ export const pickFrames = async (): Promise<FileLocation[]> => {
 };
 
 /** The FITS files of a folder and its subfolders; null if the user backs out. */
-export const pickFolderOfFrames = async (): Promise<FileLocation[] | null> => {
+export const pickFolderOfFrames = async (): Promise<FoundFile[] | null> => {
   const found = await files.pickFolder();
   if (found?.length === 0)
     throw new Fault('bad-input', { key: 'files.emptyFolder' });

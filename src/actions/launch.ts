@@ -3,6 +3,7 @@ import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { useJobs } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
+import { nightRecords } from '@/stores/night.store';
 import { projectRecords } from '@/stores/projects.store';
 import { useStorageHealth } from '@/stores/record-storage';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
@@ -18,6 +19,7 @@ const STORES = [
   figuresRecords,
   masterRecords,
   projectRecords,
+  nightRecords,
 ];
 
 /** `onLoaded` hears when the first screen can show, which need not wait for the tidying. */

@@ -23,7 +23,7 @@ import { newId } from '@/stores/record-store';
 import { checkAccess, frameFileOf } from './files';
 import { forgetFiles } from './housekeeping';
 import { isUnsaved, writeOutput } from './outputs';
-import { relinkFile } from './relink';
+import { relinkFile, relinkFolder } from './relink';
 import { emptySlotsOf, projectsUsingMaster } from './slots';
 
 const withoutExtension = (name: string): string =>
@@ -100,6 +100,13 @@ export const relinkMaster = async ({
   const sourceCount = fileRecords.find(fileRefId)?.info.combinedCount ?? null;
   masterRecords.patch(id, { sourceCount });
   return true;
+};
+
+/** Asks for a lost file again or, with none named, for the folder that such files are in. */
+export const relinkLost = async (fileId?: string): Promise<void> => {
+  if (!fileId) await relinkFolder();
+  // A browser grants access again on a tap, and a card may be back in its reader.
+  else if (await checkAccess(fileId)) await relinkFile(fileId);
 };
 
 export const showMaster = (id: string): void =>

@@ -24,6 +24,7 @@ interface RowCardProps {
   /** Controls of their own, before and after the part that is tapped. */
   before?: ReactNode;
   after?: ReactNode;
+  className?: string;
   onPress?: () => unknown;
 }
 
@@ -39,6 +40,7 @@ export const RowCard = ({
   spoken = [],
   before,
   after,
+  className = '',
   onPress,
 }: RowCardProps): ReactNode => {
   const body = (
@@ -61,7 +63,7 @@ export const RowCard = ({
   );
   return (
     <View
-      className={`mb-1.5 flex-row items-center rounded-lg bg-card ${before ? '' : 'pl-3'}`}
+      className={`mb-1.5 flex-row items-center rounded-lg bg-card ${before ? '' : 'pl-3'} ${className}`}
     >
       {before}
       {onPress ? (

@@ -31,6 +31,13 @@ export interface SavedFile {
   uri?: string;
 }
 
+/** A folder that the user has chosen for several of the app's own files. */
+export interface SaveFolder {
+  /** Under `name`, numbered if that is taken: no file is replaced. A failure leaves none. */
+  add(output: FileLocation, name: string): Promise<SavedFile>;
+  close(): Promise<void>;
+}
+
 interface PickOptions {
   multiple: boolean;
   /** Heard where access to some of the picked files will end when the app closes. */
@@ -59,6 +66,8 @@ export interface FileAccess {
     location: FileLocation,
     suggestedName: string,
   ): Promise<SavedFile | null>;
+  /** Through one folder dialog; null if dismissed. */
+  pickSaveFolder(): Promise<SaveFolder | null>;
   share(location: FileLocation): Promise<void>;
   /**
    * Gives up grants and own files that `inUse` does not need. Never a user's

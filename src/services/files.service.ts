@@ -90,6 +90,17 @@ export const files: FileAccess = {
     }
   },
 
+  async pickSaveFolder() {
+    const folder = await withFaults(userFiles.pickSaveFolder);
+    return (
+      folder && {
+        add: ({ uri }, name) =>
+          withFaults(() => folder.add(ownFile(parseOwnUri(uri)!.id), name)),
+        close: folder.close,
+      }
+    );
+  },
+
   share(location) {
     const own = parseOwnUri(location.uri);
     return withFaults(() =>

@@ -1,6 +1,6 @@
 import { Fault } from '@/fits/fault';
 
-import type { FileAccess, FileLocation } from './file-access';
+import type { FileAccess, FileLocation, SavedFile } from './file-access';
 import { claims } from './files/claims';
 import { createTurns } from './files/in-turn';
 import {
@@ -30,6 +30,7 @@ import {
   ownFile,
   removeUnusedOwnFiles,
 } from './files/web/own-files';
+import { pickWebSaveFolder } from './files/web/save-folder';
 
 const FITS_TYPES: FilePickerAcceptType[] = [
   {
@@ -79,16 +80,17 @@ const fileOf = ({ uri }: FileLocation): Promise<File> => {
   return (own ? ownFile(own.id) : fileOfHandle(uri)).catch(rethrowAsFault);
 };
 
-const download = (contents: Blob, name: string): void => {
+const download = (contents: Blob, name: string): SavedFile => {
   const href = URL.createObjectURL(contents);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+  return { displayName: name, location: null };
 };
 
-const writeTo = async (
+const saveAs = async (
   target: FileSystemFileHandle,
   contents: Blob,
-): Promise<void> => {
+): Promise<SavedFile> => {
   try {
     await contents.stream().pipeTo(await target.createWritable());
   } catch (error) {
@@ -98,6 +100,10 @@ const writeTo = async (
       ? new Fault('disk-full')
       : new Fault('io', { key: 'files.saveRefused' });
   }
+  const [location = null] = await claimAll([target], rememberHandle).catch(
+    () => [],
+  );
+  return { displayName: target.name, location };
 };
 
 export const files: FileAccess = {
@@ -158,10 +164,7 @@ export const files: FileAccess = {
   async save(location, name) {
     const suggestedName = fitsFileName(name);
     const file = await fileOf(location);
-    if (!hasHandles()) {
-      download(file, suggestedName);
-      return { displayName: suggestedName, location: null };
-    }
+    if (!hasHandles()) return download(file, suggestedName);
     // The dialog empties the file that is chosen, which could be this very one.
     const contents = ownFolderOf(location)
       ? file
@@ -169,13 +172,19 @@ export const files: FileAccess = {
     const target = await unlessDismissed(
       showSaveFilePicker({ suggestedName, types: FITS_TYPES }),
     );
-    if (!target) return null;
-    await writeTo(target, contents);
-    const [saved = null] = await claimAll([target], rememberHandle).catch(
-      () => [],
-    );
-    return { displayName: target.name, location: saved };
+    return target && saveAs(target, contents);
   },
+
+  pickSaveFolder: async () =>
+    hasHandles()
+      ? pickWebSaveFolder(async (output, target) =>
+          saveAs(target, await fileOf(output)),
+        )
+      : {
+          add: async (output, name) =>
+            download(await fileOf(output), fitsFileName(name)),
+          close: async () => undefined,
+        },
 
   async share(location) {
     const file = new File([await fileOf(location)], location.displayName, {

@@ -47,6 +47,8 @@ export interface Draft {
   biasFault: Phrase | null;
   /** The slot whose Build button led here. */
   slot: ProjectSlot | null;
+  /** The set of Build all's plan that these frames are. */
+  setKey: string | null;
   /** The master last built from these frames. */
   builtId: string | null;
 }
@@ -72,6 +74,7 @@ export const EMPTY_DRAFT: Draft = {
   biasByUser: false,
   biasFault: null,
   slot: null,
+  setKey: null,
   builtId: null,
 };
 

@@ -5,14 +5,17 @@ import { View } from 'react-native';
 
 import { clearDraft } from '@/actions/builder';
 import { addFrames } from '@/actions/builder-frames';
+import { leaveSet } from '@/actions/night-builder';
 import { goBack } from '@/components/BackButton';
 import { BiasDialog } from '@/components/builder/BiasDialog';
 import { BuildBar } from '@/components/builder/BuildBar';
 import { BuildOptions } from '@/components/builder/BuildOptions';
 import { FrameList } from '@/components/builder/FrameList';
 import { SetsDialog } from '@/components/builder/SetsDialog';
+import { useOpenSet } from '@/components/builder/use-open-set';
 import { FrameSourceButtons } from '@/components/FrameSourceButtons';
 import { GlyphButton } from '@/components/GlyphButton';
+import { titleOf } from '@/components/night/set-words';
 import { Page } from '@/components/Page';
 import { UnderDialog } from '@/components/UnderDialog';
 import { useWatch } from '@/components/use-job';
@@ -21,6 +24,7 @@ import { useBusy } from '@/stores/jobs.store';
 
 export const MasterBuilder = (): ReactNode => {
   const { t } = useTranslation();
+  const set = useOpenSet();
   const offer = useBuilder((state) => state.offer);
   const busy = useBusy(BUILDER);
   const hasFrames = useBuilder((state) => state.frames.length > 0);
@@ -28,17 +32,24 @@ export const MasterBuilder = (): ReactNode => {
 
   const [kappaRefused, setKappaRefused] = useState(false);
 
-  useEffect(() => () => useBuilder.getState().offer?.answer(null), []);
+  useEffect(
+    () => () => {
+      useBuilder.getState().offer?.answer(null);
+      void leaveSet();
+    },
+    [],
+  );
   useWatch(BUILDER);
 
   return (
     <View className="flex-1">
       <UnderDialog covered={offer !== null || choosingBias}>
         <Page
-          title={t('masters.builder.title')}
+          title={set ? titleOf(t, set) : t('masters.builder.title')}
           onBack={goBack}
           tools={
-            hasFrames && (
+            hasFrames &&
+            !set && (
               <>
                 <GlyphButton
                   icon="playlist-remove"

@@ -7,19 +7,23 @@ import { useTranslation } from 'react-i18next';
 import { showBuilder } from '@/actions/builder';
 import { chooseMasterFile } from '@/actions/master-files';
 import { checkMasters, showMaster } from '@/actions/masters';
+import { chooseNight, dropFinishedNight, showNight } from '@/actions/night';
 import { EmptyState } from '@/components/EmptyState';
 import { FRAME_GLYPHS } from '@/components/frame-glyphs';
 import { InlineMessage } from '@/components/InlineMessage';
 import { MasterRow } from '@/components/masters/MasterRow';
+import { Unfinished } from '@/components/masters/Unfinished';
 import { OptionBar } from '@/components/OptionBar';
 import { Page } from '@/components/Page';
 import { RoundAction } from '@/components/RoundAction';
+import type { Attempt } from '@/components/use-attempt';
 import { useAttempt } from '@/components/use-attempt';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { BUILDER } from '@/stores/builder.store';
 import { useJobStatus } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
+import { NIGHT } from '@/stores/night.store';
 
 const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
   const { t } = useTranslation();
@@ -30,6 +34,20 @@ const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
       label={status ? t(`common.stage.${status.stage}`) : t('masters.new')}
       progress={status?.fraction}
       onPress={() => showBuilder({ type })}
+    />
+  );
+};
+
+const BuildAllAction = ({ attempt }: Pick<Attempt, 'attempt'>): ReactNode => {
+  const { t } = useTranslation();
+  const status = useJobStatus(NIGHT);
+  return (
+    <RoundAction
+      icon="folder-star-multiple"
+      fill="raised"
+      label={t('masters.night.title')}
+      progress={status?.fraction}
+      onPress={() => (status ? showNight() : attempt(chooseNight))}
     />
   );
 };
@@ -48,7 +66,12 @@ export const Masters = (): ReactNode => {
         .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
     [byId, type],
   );
-  useFocusEffect(useCallback(() => void checkMasters(), []));
+  useFocusEffect(
+    useCallback(() => {
+      void checkMasters();
+      void dropFinishedNight();
+    }, []),
+  );
 
   const chooseFile = async (): Promise<void> => {
     const id = await chooseMasterFile();
@@ -84,11 +107,13 @@ export const Masters = (): ReactNode => {
             label={t('masters.choose')}
             onPress={() => attempt(chooseFile)}
           />
+          <BuildAllAction attempt={attempt} />
           <NewMaster type={type} />
         </>
       }
     >
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
+      <Unfinished attempt={attempt} />
       {shown.length > 0 ? (
         <FlashList
           data={shown}

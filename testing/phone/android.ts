@@ -17,7 +17,7 @@ export const documentUri = (path: string) =>
 const javaError = (exception: string) =>
   new Error(`Call to function has been rejected.\n→ Caused by: ${exception}`);
 
-const pathBehind = (system: System, uri: string) => {
+export const pathBehind = (system: System, uri: string) => {
   const tree = /^.*\/tree\/[^/]+/.exec(uri)?.[0];
   const id = /\/document\/([^/]+)/.exec(uri)?.[1] ?? uri.replace(OTHER_APP, '');
   const path = USER_ROOT + decodeURIComponent(id).replace('primary:', '');

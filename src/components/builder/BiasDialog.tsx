@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { chooseBias, chooseBiasFile } from '@/actions/builder';
 import { flatInfos } from '@/actions/builder-review';
+import { leaveBiasToPlan } from '@/actions/night-builder';
 import { listMasters } from '@/actions/project-setup';
 import { ActionButton } from '@/components/ActionButton';
 import { Dialog } from '@/components/Dialog';
@@ -15,7 +16,7 @@ import { useBuilder } from '@/stores/builder.store';
 
 export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
   const { t } = useTranslation();
-  const { frames, biasId } = useBuilder.getState();
+  const { frames, biasId, biasByUser, setKey } = useBuilder.getState();
   const [ranked] = useState(() =>
     rankForFlats(listMasters(), flatInfos(frames)),
   );
@@ -41,6 +42,12 @@ export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
         )}
       </ScrollView>
       <View className="flex-row flex-wrap justify-end gap-2">
+        {setKey && biasByUser && (
+          <ActionButton
+            label={t('masters.night.asPlanned')}
+            onPress={closing(() => leaveBiasToPlan(setKey))}
+          />
+        )}
         <ActionButton
           label={t('common.none')}
           onPress={closing(() => chooseBias(null))}

@@ -9,13 +9,15 @@ import { BUILDER, useBuilder } from '@/stores/builder.store';
 import { useBusy } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
 
+import { usePlannedBias } from './use-open-set';
+
 /** Heads a list of flats, which leaves the side panel room for the method and κ. */
 export const BiasField = ({ onPress }: { onPress: () => void }): ReactNode => {
   const { t } = useTranslation();
   const biasId = useBuilder((state) => state.biasId);
-  const name =
-    masterRecords.use(({ byId }) => byId[biasId ?? '']?.name) ??
-    t('common.none');
+  const planned = usePlannedBias();
+  const chosen = masterRecords.use(({ byId }) => byId[biasId ?? '']?.name);
+  const name = planned ?? chosen ?? t('common.none');
   return (
     <Tappable
       label={`${t('masters.builder.bias')}: ${name}`}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { buildDraft } from '@/actions/builder';
+import { buildOpenSet } from '@/actions/night-builder';
 import { CancelAction } from '@/components/CancelAction';
 import { RoundAction } from '@/components/RoundAction';
 import { Words } from '@/components/Words';
@@ -21,6 +22,7 @@ export const BuildBar = ({ held }: { held: boolean }): ReactNode => {
   const busy = useBusy(BUILDER);
   const ready = useBuilder(canBuild);
   const type = useBuilder((state) => state.type);
+  const setKey = useBuilder((state) => state.setKey);
   const total = useBuilder((state) => state.frames.length);
   const ticked = useBuilder((state) => state.frames.filter(isTicked).length);
   const lack = ticked < FEWEST_FRAMES ? 'needFrames' : !type && 'needType';
@@ -46,7 +48,7 @@ export const BuildBar = ({ held }: { held: boolean }): ReactNode => {
           icon="layers-triple"
           label={t('masters.builder.build')}
           disabled={!ready || held}
-          onPress={buildDraft}
+          onPress={() => (setKey ? buildOpenSet(setKey) : buildDraft())}
         />
       )}
     </View>

@@ -20,6 +20,7 @@ export const BuildOptions = ({
   const type = useBuilder((state) => state.type);
   const method = useBuilder((state) => state.method);
   const kappa = useBuilder((state) => state.kappa);
+  const isPlanned = useBuilder((state) => state.setKey !== null);
   const busy = useBusy(BUILDER);
   const scroller = useRef<ScrollView>(null);
   const defaultKappa = useSetting('defaultKappa');
@@ -42,7 +43,7 @@ export const BuildOptions = ({
           label: t(`common.type.${value}`),
         }))}
         value={type}
-        disabled={busy}
+        disabled={busy || isPlanned}
         onChange={chooseType}
       />
       <CombineFields

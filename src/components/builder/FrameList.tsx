@@ -20,6 +20,7 @@ import { BiasField } from './BiasField';
 import { DraftProblems } from './DraftProblems';
 import { FrameRow } from './FrameRow';
 import { BUILDER_TICKS } from './ticks';
+import { usePlannedBias } from './use-open-set';
 
 // Among 200 frames, the few that need a look come first.
 const PLACES = { spoiled: 0, unusable: 1, note: 2, good: 3 };
@@ -28,7 +29,10 @@ const placeOf = ({ verdict }: BuilderFrame): number =>
 
 const SetMessages = (): ReactNode => {
   const review = useBuilder((state) => state.review);
-  const warnings = review?.warnings ?? [];
+  const planned = usePlannedBias();
+  const warnings = (review?.warnings ?? []).filter(
+    ({ key }) => !planned || key !== 'checks.noBias',
+  );
   const notes = review?.subtraction?.notes ?? [];
   return [...warnings, ...notes].map((phrase, index) => (
     <View key={index} className="mb-1.5">

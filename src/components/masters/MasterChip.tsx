@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { accessOf } from '@/actions/file-checks';
 import { isUnsaved } from '@/actions/outputs';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
@@ -8,12 +9,12 @@ import type { FileRecord } from '@/stores/files.store';
 
 export const MasterChip = ({ file }: { file?: FileRecord }): ReactNode => {
   const { t } = useTranslation();
-  if (!file || !isUnsaved(file)) {
-    return <AccessChip state={file?.accessState ?? 'stale'} />;
-  }
-  return file.accessState === 'ok' ? (
+  const access = accessOf(file);
+  if (access === 'cleared')
+    return <DotChip label={t('masters.lost')} tone="bad" />;
+  return file && access === 'ok' && isUnsaved(file) ? (
     <DotChip label={t('common.unsaved')} tone="warn" />
   ) : (
-    <DotChip label={t('masters.lost')} tone="bad" />
+    <AccessChip state={access} />
   );
 };

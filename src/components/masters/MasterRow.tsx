@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { showMaster } from '@/actions/masters';
 import { FrameThumbnail } from '@/components/FrameThumbnail';
 import { RowCard } from '@/components/RowCard';
+import { useFileCheck } from '@/components/use-file-check';
 import { Words } from '@/components/Words';
 import { formatSize, joinFacts } from '@/helpers/format';
 import { useFileRecord } from '@/stores/files.store';
@@ -17,6 +18,7 @@ export const MasterRow = ({ master }: { master: MasterRecord }): ReactNode => {
   const { t } = useTranslation();
   const { id, name, type, sourceCount: count } = master;
   const file = useFileRecord(master.fileRefId);
+  useFileCheck(master.fileRefId);
   return (
     <RowCard
       title={name}

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { accessOf } from '@/actions/file-checks';
 import type { ListedMaster } from '@/actions/project-setup';
 import { AccessChip } from '@/components/AccessChip';
 import { DotChip } from '@/components/DotChip';
 import { Glyph } from '@/components/Glyph';
 import { RowCard } from '@/components/RowCard';
+import { useFileCheck } from '@/components/use-file-check';
 import { formatSize, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { Ranked } from '@/imaging/matching/rank';
@@ -30,6 +32,7 @@ export const RankedMasterRow = ({
   const { t } = useTranslation();
   const say = usePhrase();
   const { name, type, info, file, sourceCount: count } = match.master;
+  useFileCheck(file.id);
   return (
     <RowCard
       title={name}
@@ -58,7 +61,9 @@ export const RankedMasterRow = ({
                 }
               />
             ))}
-          {file.accessState === 'stale' && <AccessChip state="stale" />}
+          {file.accessState === 'stale' && (
+            <AccessChip state={accessOf(file)} />
+          )}
         </View>
       }
       spoken={[

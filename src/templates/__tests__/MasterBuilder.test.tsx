@@ -130,12 +130,18 @@ test('the sets dialog counts no saved master as a frame', async () => {
   await see('Add all 7 frames');
 });
 
-test('a frame rejected in the Library comes unticked', async () => {
+test('a frame rejected in the Library comes unticked, and the Viewer changes its tick', async () => {
   const frames = darks(4);
   const { records } = await registerFiles(put(frames));
   setRejected([records[1].id], true);
   await add(frames, 3);
   await see('Rejected');
+
+  await press(frames[1].name);
+  await see('2 / 4');
+  await press('Keep');
+  await press('Back');
+  await see('4 of 4 ticked');
 });
 
 test('a master built for a slot goes into it, though it does not match', async () => {

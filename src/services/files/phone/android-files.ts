@@ -16,6 +16,7 @@ import {
   openContent,
 } from './android-content';
 import { grantedUri, hold, releaseUnusedGrants } from './android-grants';
+import { pickAndroidSaveFolder } from './android-save-folder';
 import type { AndroidModule } from './device-module';
 import { deviceModule } from './device-module';
 import { refuseSharing, SHARED_MIME_TYPE, unlessDismissed } from './dialogs';
@@ -112,6 +113,8 @@ export const androidFiles: UserFiles = {
       location: await verifySaved(saved).catch(() => null),
     };
   },
+
+  pickSaveFolder: pickAndroidSaveFolder,
 
   async receive(link, isLaunch) {
     const uris = urisBehind(link).filter((uri) => uri.startsWith('content://'));

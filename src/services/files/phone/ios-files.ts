@@ -2,7 +2,6 @@ import {
   isKnownType,
   pick,
   pickDirectory,
-  releaseSecureAccess,
   saveDocuments,
 } from '@react-native-documents/picker';
 import { Directory, File } from 'expo-file-system';
@@ -15,6 +14,9 @@ import type { IosModule } from './device-module';
 import { deviceModule } from './device-module';
 import { shareFileUri, unlessDismissed } from './dialogs';
 import { childBookmark, nameIn, plainUri, startAccess } from './ios-access';
+import type { Picked } from './ios-picks';
+import { closePicks } from './ios-picks';
+import { pickIosSaveFolder } from './ios-save-folder';
 import { named } from './own-files';
 import { openReadOnly, sourceOf } from './ranged-source';
 import type { UserFiles } from './user-files';
@@ -39,16 +41,6 @@ const locate = (
   bookmark,
   sizeBytes: size ?? 0,
 });
-
-type Picked = { uri: string; bookmarkStatus: string; bookmark?: string };
-
-/** The dialog leaves its picks open. Those that cannot be reopened stay so until the app quits. */
-const closePicks = async (picked: Picked[]): Promise<void> => {
-  if (!deviceModule()) return;
-  await releaseSecureAccess(
-    picked.filter(({ bookmark }) => bookmark).map(({ uri }) => uri),
-  );
-};
 
 const fitsFilesIn = async ({ uri, bookmark }: Picked): Promise<FoundFile[]> => {
   const root = nameIn(uri.replace(/\/$/, ''));
@@ -148,6 +140,8 @@ export const iosFiles: UserFiles = {
     // The library keeps no access to an exported copy.
     return { displayName: nameIn(uri), location: null, uri: plainUri(uri) };
   },
+
+  pickSaveFolder: pickIosSaveFolder,
 
   async receive(link) {
     const module = deviceModule<IosModule>();

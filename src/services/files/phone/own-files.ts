@@ -24,11 +24,18 @@ const entriesOf = (directory: Directory): (File | Directory)[] =>
   directory.exists ? directory.list() : [];
 
 /** iOS words its errors in the user's language, so look at the disk as well. */
+const isOutOfSpace = (error: unknown): boolean =>
+  isDiskFull(error) || Paths.availableDiskSpace < CHUNK_BYTES;
+
 export const rethrowWriteFault = (error: unknown): never => {
   if (isFault(error)) throw error;
-  throw isDiskFull(error) || Paths.availableDiskSpace < CHUNK_BYTES
+  throw isOutOfSpace(error) ? new Fault('disk-full') : toFault(error);
+};
+
+export const refuseSave = (error?: unknown): never => {
+  throw isOutOfSpace(error)
     ? new Fault('disk-full')
-    : toFault(error);
+    : new Fault('io', { key: 'files.saveRefused' });
 };
 
 const makeDirectory = async (
@@ -43,7 +50,7 @@ const makeDirectory = async (
   return directory;
 };
 
-const remove = (entry: File | Directory): void => {
+export const remove = (entry: File | Directory): void => {
   try {
     entry.delete();
   } catch {

@@ -9,5 +9,9 @@ export interface UserFiles extends Pick<
 > {
   /** Offers one of the app's own files in the save dialog. */
   save(file: File, name: string): Promise<SavedFile | null>;
+  pickSaveFolder(): Promise<{
+    add(file: File, name: string): Promise<SavedFile>;
+    close(): Promise<void>;
+  } | null>;
   releaseUnused(): Promise<void>;
 }

@@ -1,0 +1,1 @@
+export { BuildAll as default } from '@/templates/BuildAll';

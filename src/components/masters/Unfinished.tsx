@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { awaitsSaving, saveMasters, SAVING } from '@/actions/master-saving';
+import { dropNight, showNight } from '@/actions/night';
+import { listMasters } from '@/actions/project-setup';
+import { ActionButton } from '@/components/ActionButton';
+import { InlineMessage } from '@/components/InlineMessage';
+import type { Attempt } from '@/components/use-attempt';
+import { fileRecords } from '@/stores/files.store';
+import { useBusy } from '@/stores/jobs.store';
+import { masterRecords } from '@/stores/masters.store';
+import { NIGHT, useNightRecord } from '@/stores/night.store';
+
+/** Over the list of masters: a night that is part built, and masters that wait to be saved. */
+export const Unfinished = ({
+  attempt,
+}: Pick<Attempt, 'attempt'>): ReactNode => {
+  const { t } = useTranslation();
+  const night = useNightRecord();
+  const building = useBusy(NIGHT);
+  const saving = useBusy(SAVING);
+  const unsaved = listMasters(
+    fileRecords.use(({ byId }) => byId),
+    masterRecords.use(({ byId }) => byId),
+  ).filter(awaitsSaving);
+  if (building) return null;
+  return (
+    <>
+      {!!night?.toBuild && (
+        <InlineMessage
+          tone="dim"
+          phrase={{
+            key: 'masters.night.unfinished',
+            values: { name: night.name, count: night.toBuild },
+          }}
+          onDismiss={dropNight}
+        >
+          <ActionButton
+            fill="go"
+            label={t('masters.night.continue')}
+            onPress={showNight}
+          />
+        </InlineMessage>
+      )}
+      {(unsaved.length > 1 || saving) && (
+        <InlineMessage
+          tone="warn"
+          phrase={{
+            key: 'masters.saving.waiting',
+            values: { count: unsaved.length },
+          }}
+        >
+          <ActionButton
+            icon="content-save-all"
+            fill={night?.toBuild ? 'raised' : 'go'}
+            label={t('masters.saving.all')}
+            disabled={saving}
+            onPress={() => attempt(() => saveMasters(unsaved))}
+          />
+        </InlineMessage>
+      )}
+    </>
+  );
+};
