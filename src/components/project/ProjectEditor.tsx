@@ -109,15 +109,13 @@ export const ProjectEditor = ({
           )}
           <View className="flex-1 flex-row gap-3">
             <LightList project={project} setup={setup} attempt={attempt} />
-            <View className="flex-1 gap-1.5">
-              <SetupPanel
-                project={project}
-                setup={setup}
-                onOpenSlot={setOpenSlot}
-                onKappaRefused={setKappaRefused}
-              />
-              {!tall && readiness}
-            </View>
+            <SetupPanel
+              project={project}
+              setup={setup}
+              underSlots={!tall && readiness}
+              onOpenSlot={setOpenSlot}
+              onKappaRefused={setKappaRefused}
+            />
           </View>
           {tall && readiness}
           {obstacle && !typing && (

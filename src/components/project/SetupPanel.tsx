@@ -19,6 +19,8 @@ const SECTIONS = ['calibration', 'options'] as const;
 interface SetupPanelProps {
   project: ProjectRecord;
   setup: ProjectSetup;
+  /** Makes way for the options, which need the whole height. */
+  underSlots: ReactNode;
   onOpenSlot: (type: MasterType) => void;
   onKappaRefused: (isRefused: boolean) => void;
 }
@@ -26,6 +28,7 @@ interface SetupPanelProps {
 export const SetupPanel = ({
   project,
   setup,
+  underSlots,
   onOpenSlot,
   onKappaRefused,
 }: SetupPanelProps): ReactNode => {
@@ -81,6 +84,7 @@ export const SetupPanel = ({
             ))
           : content[shown]}
       </ScrollView>
+      {shown === 'calibration' && underSlots}
     </View>
   );
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { editProject } from '@/actions/projects';
 import { CombineFields } from '@/components/CombineFields';
+import { Field } from '@/components/Field';
 import { OptionBar } from '@/components/OptionBar';
 import { Words } from '@/components/Words';
 import { formatNumber, joinFacts } from '@/helpers/format';
@@ -32,20 +33,17 @@ export const StackOptions = ({
   const { id } = project;
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        <Words kind="strong">{t('projects.alignment.label')}</Words>
-        <View className="flex-1">
-          <OptionBar
-            label={t('projects.alignment.label')}
-            options={ALIGNMENTS.map((value) => ({
-              value,
-              label: t(`projects.alignment.${value}`),
-            }))}
-            value={project.alignment}
-            onChange={(alignment) => editProject(id, () => ({ alignment }))}
-          />
-        </View>
-      </View>
+      <Field label={t('projects.alignment.label')}>
+        <OptionBar
+          label={t('projects.alignment.label')}
+          options={ALIGNMENTS.map((value) => ({
+            value,
+            label: t(`projects.alignment.${value}`),
+          }))}
+          value={project.alignment}
+          onChange={(alignment) => editProject(id, () => ({ alignment }))}
+        />
+      </Field>
       <CombineFields
         method={project.combine}
         kappa={project.kappa}

@@ -1,16 +1,24 @@
 import { memoryFits } from '@testing/frames';
 import { createNight } from '@testing/lights';
 import { files } from '@testing/memory-files';
-import { answerNext, putFrame, putMaster, putProject } from '@testing/projects';
+import {
+  answerNext,
+  putFrame,
+  putMaster,
+  putProject,
+  putStarryProject,
+} from '@testing/projects';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
+import { registerFile } from '@/actions/files';
 import { launch } from '@/actions/launch';
 import { addLights } from '@/actions/lights';
-import { removeMaster } from '@/actions/masters';
+import { addMaster, removeMaster } from '@/actions/masters';
 import { addProject } from '@/actions/projects';
 import { changeSettings } from '@/actions/settings';
+import { chooseForSlot } from '@/actions/slots';
 import { i18n } from '@/i18n';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/projects.store';
@@ -114,6 +122,39 @@ test('a flat that is said to hold its bias asks for one, and then loses it', asy
   await see('This flat still holds its bias – choose a master bias as well');
   await act(() => putMaster('bias', 'bias.fits'));
   await see('(light − dark) / (flat − bias)');
+});
+
+test('before Start, the dark is held against the pixels of every light', async () => {
+  const night = createNight();
+  const id = await putStarryProject(3, [], night);
+  const warmer = night
+    .counts()
+    .map((value, i) => value + 60 * night.sensor.darkCurrent[i]);
+  files.queuePick(
+    files.put('warm.fits', memoryFits(night.sensor, warmer).bytes),
+  );
+  await addLights(id, 'files');
+  const dark = await registerFile(files.put('dark.fits', night.dark().bytes));
+  chooseForSlot(id, 'dark', addMaster(dark, 'dark'));
+  await renderApp(`/project/${id}`);
+  await see(/^The dark does not fit 1 of 4 lights/);
+  await press('Include warm.fits', 'checkbox');
+  await see('light − dark');
+  expect(screen.queryByText(/does not fit/)).toBeNull();
+});
+
+test('one tap changes the ticked filter', async () => {
+  const id = addProject('M 27');
+  ['L', 'L', 'L', 'Ha', 'Ha'].forEach((FILTER, n) =>
+    putFrame(`night/${n}.fits`, { FILTER, level: 1000 + n }),
+  );
+  files.queueFolderPick('night');
+  await addLights(id, 'folder');
+  await renderApp(`/project/${id}`);
+  await see('3 of 5');
+  await press('Ha', 'radio');
+  await see('2 of 5');
+  expect(screen.getByRole('radio', { name: 'Ha' })).toBeChecked();
 });
 
 test('Start waits while κ is refused', async () => {
