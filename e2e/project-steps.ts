@@ -34,14 +34,14 @@ export const nightOnDisk = (disk, sensorOptions = {}) => {
         );
       return paths;
     },
-    async darks(count) {
+    async darks(count, cards = {}) {
       const paths = [];
       for (let n = 1; n <= count; n++)
         paths.push(
           await put(
             `darks/${n}.fits`,
             counts(0, 0, (sky) => sky.fill(0)),
-            { IMAGETYP: 'Dark' },
+            { IMAGETYP: 'Dark', ...cards },
           ),
         );
       return paths;

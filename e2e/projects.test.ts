@@ -95,20 +95,21 @@ appTest(
 );
 
 appTest(
-  'with no match the builder is offered, and its master fills the slot',
+  'with no match the builder is offered, and its master goes into the slot though it differs',
   async (app) => {
     const { disk, tap, see } = app;
     const night = nightOnDisk(disk);
     await newProject(app, 'M 27', await night.lights(2));
     await tap('Build a master dark');
     await see('Master builder');
-    disk.queuePick(...(await night.darks(3)));
+    disk.queuePick(...(await night.darks(3, { 'CCD-TEMP': -2 })));
     await tap('Add files');
     await tap('Build');
     disk.queueSave();
     await tap('Save');
     await see('light − dark');
-    assert.match(await slotText(app, 'dark'), /Matches · auto master_dark_60s/);
+    assert.match(await slotText(app, 'dark'), /Differs master_dark_60s/);
+    await see('The dark differs from the lights: 8 °C warmer');
   },
 );
 

@@ -7,6 +7,7 @@ import { findMasterFault } from '@/imaging/calibration/masters';
 import type { Ranked } from '@/imaging/matching/rank';
 import { rankForLights } from '@/imaging/matching/rank';
 import { checkStack } from '@/imaging/stack/check';
+import { withMosaics } from '@/imaging/stack/mosaics';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
@@ -47,7 +48,7 @@ export interface SetupLight {
 export interface ProjectSetup {
   lights: SetupLight[];
   included: FileRecord[];
-  /** The included lights that fit each other, the reference first. */
+  /** The included lights that fit each other, the reference first, each with the mosaic that it is stacked by. */
   usable: FileRecord[];
   slots: Record<MasterType, Slot>;
   /** Those that fill the slots, less a lost bias that is not needed. */
@@ -181,22 +182,23 @@ export const setupOf = (
   const included = listed
     .filter((light) => light.included)
     .map(({ file }) => file);
-  const fitting = checkStack(
-    included.map((file) => ({
-      name: file.displayName,
-      info: infoOf(file),
-      patternByHand: file.patternByHand,
-      figures: night.get(file.id)?.figures,
-      verdict: night.get(file.id)?.verdict,
-      kept: true,
-    })),
-    {},
-  );
+  const checked = included.map((file) => ({
+    name: file.displayName,
+    info: infoOf(file),
+    patternByHand: file.patternByHand,
+    figures: night.get(file.id)?.figures,
+    verdict: night.get(file.id)?.verdict,
+    kept: true,
+  }));
+  const fitting = checkStack(checked, {});
+  const mosaics = withMosaics(checked);
   // One light is too few to stack, but enough to find masters for.
-  const usable =
-    included.length === 1
-      ? included
-      : fitting.usable.map((index) => included[index]!);
+  const usable = (included.length === 1 ? [0] : fitting.usable).map(
+    (index) => ({
+      ...included[index]!,
+      patternByHand: mosaics[index]!.patternByHand ?? null,
+    }),
+  );
   const misfits = new Map(
     fitting.skipped.map(({ index, reason }) => [included[index], reason]),
   );

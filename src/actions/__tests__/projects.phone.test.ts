@@ -152,6 +152,16 @@ describe('lights', () => {
     expect(ticks()).toEqual([1, 0, 1, 0, 0]);
   });
 
+  test('are planned for with the mosaic that another of them states', async () => {
+    const id = await putProject();
+    files.queuePick(putFrame('colour.fits', { level: 900, BAYERPAT: 'RGGB' }));
+    await addLights(id, 'files');
+    expect(setup(id).usable[0]).toMatchObject({
+      displayName: 'light1.fits',
+      patternByHand: 'RGGB',
+    });
+  });
+
   test('picked by hand are all listed, once, with the doubtful unticked', async () => {
     const id = addProject('M 27');
     const night = putNight();

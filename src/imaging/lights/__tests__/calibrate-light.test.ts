@@ -1,10 +1,8 @@
-import { memoryFits, readWhole } from '@testing/frames';
+import { calibrateInMemory } from '@testing/calibrate';
+import { memoryFits } from '@testing/frames';
 import { createNight, say, turnOver } from '@testing/lights';
-import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
-import { createJob } from '@/imaging/job';
-import { calibrateLight } from '@/imaging/lights/calibrate-light';
 import { createSensor, expose } from '@/imaging/simulation/sensor';
 
 const SHAPE = { width: 4, height: 2 };
@@ -16,18 +14,11 @@ const frame = (values, cards = {}, bitpix = -32) =>
 const raw = (values, cards?) => frame(values, cards, 16);
 
 const calibrate = async (light, masters) => {
-  const sink = new MemoryFile('out.fits');
-  const plan = await calibrateLight(light, masters, sink, createJob());
-  const { planes, cards, info } = await readWhole(sink);
+  const result = await calibrateInMemory(light, masters);
+  const pixels = result.planes.flatMap((plane) => [...plane]);
   return {
-    pixels: planes
-      .flatMap((plane) => [...plane])
-      .map((value) => Number(value.toPrecision(5))),
-    formula: say(plan.formula),
-    notes: plan.notes.map(say),
-    warnings: plan.warnings.map(say),
-    cards,
-    info,
+    ...result,
+    pixels: pixels.map((value) => Number(value.toPrecision(5))),
   };
 };
 const refusal = (light, masters) =>
