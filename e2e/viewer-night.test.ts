@@ -110,6 +110,9 @@ const judgeNight = (size, language) => async (app) => {
     await look(`${index + 1}-${SPOILED.get(index)}`);
     found.push(index);
   }
+  // The last is at dawn, and shows brighter than the night without dazzling.
+  const dawn = Math.max(...(await viewer.pixels()).around(0, 0));
+  assert.ok(dawn > 100 && dawn < 160, `${dawn}`);
   assert.deepEqual(found, [...SPOILED.keys()]);
   await see(new RegExp(t('viewer.night.rejected', { rejected: SPOILED.size })));
 

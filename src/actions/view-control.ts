@@ -17,6 +17,7 @@ import {
   plainStretch,
   rescaleStretch,
   scaleOf,
+  shownAs,
 } from '@/imaging/preview/stretch';
 import { currentSettings } from '@/stores/settings.store';
 import type { ViewRecord } from '@/stores/views.store';
@@ -71,15 +72,15 @@ const isSameRange = (a: Range, b: Range): boolean =>
 
 /** Hand-set values stay, and the other curve is bent to show the sky as bright as it was. */
 const withCurve = (stretch: Stretch, curve: Curve, sky: number): Stretch => {
-  const { black, highlight, gamma, midtones } = stretch;
+  const { black, highlight } = stretch;
   const level = (sky - black) / (highlight - black);
   if (level <= 0 || level >= 1) return { ...stretch, curve };
   return adjustStretch(
     { ...stretch, curve },
     curve,
     curve === 'midtones'
-      ? midtonesCurve(level, level ** (1 / gamma))
-      : Math.log(level) / Math.log(midtonesCurve(level, midtones)),
+      ? midtonesCurve(level, shownAs(sky, stretch))
+      : Math.log(level) / Math.log(shownAs(sky, stretch)),
   );
 };
 

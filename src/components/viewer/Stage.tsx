@@ -43,7 +43,10 @@ export const Stage = ({
         style={sides}
       >
         {left && (
-          <View pointerEvents="box-none" className="w-40 py-1">
+          <View
+            pointerEvents="box-none"
+            className="w-[26%] min-w-44 max-w-60 py-1"
+          >
             {left}
           </View>
         )}

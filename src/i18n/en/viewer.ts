@@ -45,6 +45,7 @@ export const viewer = {
     graph: 'Night graph',
     radius: 'Radius',
     sky: 'Sky',
+    level: 'Level',
     measuring: 'Measuring {{done}} / {{total}}',
     allGood: 'None doubtful',
     doubtful: '{{doubtful}} doubtful',

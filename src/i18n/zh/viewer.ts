@@ -36,6 +36,7 @@ export const viewer: typeof english = {
     graph: '整晚曲线',
     radius: '半径',
     sky: '天光',
+    level: '电平',
     measuring: '正在测量 {{done}} / {{total}}',
     allGood: '没有可疑帧',
     doubtful: '{{doubtful}} 帧可疑',

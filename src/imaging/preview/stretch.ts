@@ -47,6 +47,13 @@ export const NO_BALANCE: WhiteBalance = {
 export const midtonesCurve = (v: number, midtones: number): number =>
   ((midtones - 1) * v) / ((2 * midtones - 1) * v - midtones);
 
+/** How bright a level shows, from 0 to 1. */
+export const shownAs = (level: number, stretch: Stretch): number => {
+  const { black, highlight, curve, gamma, midtones } = stretch;
+  const v = clamp((level - black) / (highlight - black), 0, 1);
+  return curve === 'gamma' ? v ** (1 / gamma) : midtonesCurve(v, midtones);
+};
+
 export const plainStretch = (
   gamma: number,
   curve: Curve = 'gamma',

@@ -7,8 +7,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Tile } from '@/imaging/basics/tile';
 import { PREVIEW_SIDE } from '@/imaging/preview/picture';
-import type { Levels } from '@/imaging/preview/stretch';
 
+import type { Shading } from './draw-frame';
 import type { Preview } from './preview-cache';
 import { useArea } from './use-area';
 import type { Camera } from './use-camera';
@@ -21,7 +21,7 @@ import { carryView, zoomBy } from './viewport';
 
 interface FrameCanvasProps extends Touches {
   preview: Preview;
-  levels: SharedValue<Levels>;
+  levels: SharedValue<Shading>;
   camera: Camera;
   label: string;
   /** The part that no control hides, if not all. */

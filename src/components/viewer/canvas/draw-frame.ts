@@ -19,6 +19,7 @@ uniform float3 black;
 uniform float3 slope;
 uniform float midtones;
 uniform float power;
+uniform float brightness;
 
 float codeAt(float2 texel) {
   float3 bytes = floor(float3(codes.eval(texel).rgb) * 255.0 + 0.5);
@@ -34,7 +35,7 @@ float3 stretched(float2 pixel) {
   }
   float3 level = saturate((code - black) * slope) * step(0.5, code);
   level = (1.0 - midtones) * level / (midtones * (1.0 - level) + (1.0 - midtones) * level);
-  return pow(level, float3(power));
+  return brightness * pow(level, float3(power));
 }
 
 half4 main(float2 at) {
@@ -48,6 +49,9 @@ half4 main(float2 at) {
 
 const MARK_COLOUR = colours.good;
 const MARK_REACH = 14;
+
+/** A stretch, and the share of its brightness that reaches the screen. */
+export type Shading = Levels & { brightness?: number };
 
 export interface Scene {
   overview: Layer;
@@ -65,7 +69,7 @@ export interface Scene {
 function drawLayer(
   canvas: SkCanvas,
   layer: Layer,
-  { blacks, whites, midtones, gamma }: Levels,
+  { blacks, whites, midtones, gamma, brightness = 1 }: Shading,
   blended: boolean,
 ): void {
   'worklet';
@@ -80,6 +84,7 @@ function drawLayer(
       ...blacks.map((black, channel) => unit / (whites[channel]! - black)),
       midtones,
       1 / gamma,
+      brightness,
     ],
     [layer.codes],
   );
@@ -113,7 +118,11 @@ function drawMark(canvas: SkCanvas, { x, y }: Point, zoom: number): void {
 }
 
 /** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
-export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
+export function drawFrame(
+  scene: Scene,
+  view: View,
+  levels: Shading,
+): SkPicture {
   'worklet';
   const { viewport, pixelRatio } = scene;
   const { zoom } = view;

@@ -9,9 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { Levels } from '@/imaging/preview/stretch';
-
-import type { Scene } from './draw-frame';
+import type { Scene, Shading } from './draw-frame';
 import { drawFrame } from './draw-frame';
 import { GRACE_MS } from './layer';
 import type { View } from './viewport';
@@ -28,7 +26,7 @@ const PICTURES_KEPT = 2;
 export const usePicture = (
   scene: Scene,
   view: SharedValue<View>,
-  levels: SharedValue<Levels>,
+  levels: SharedValue<Shading>,
 ): SharedValue<SkPicture> => {
   const staged = useSharedValue<Scene | null>(null);
   useLayoutEffect(() => staged.set(scene), [staged, scene]);

@@ -23,20 +23,24 @@ export interface NightProps {
   onGo: (index: number) => void;
 }
 
-const SERIES = [
-  {
-    name: 'radius',
-    colour: colours['channel-blue'],
-    valueOf: ({ radius }: NightFrame) => radius,
-    format: formatRadius,
-  },
-  {
-    name: 'sky',
-    colour: colours.dim,
-    valueOf: ({ level }: NightFrame) => level ?? null,
-    format: (level: number | null) => formatLevel(level ?? NaN),
-  },
-] as const;
+const RADIUS = {
+  name: 'radius',
+  colour: colours['channel-blue'],
+  valueOf: ({ radius }: NightFrame) => radius,
+  format: formatRadius,
+} as const;
+const SKY = {
+  name: 'sky',
+  colour: colours.dim,
+  valueOf: ({ level }: NightFrame) => level ?? null,
+  format: (level: number | null) => formatLevel(level ?? NaN),
+} as const;
+
+/** Calibration frames have a level, and neither stars nor a sky. */
+const seriesOf = (frames: NightFrame[]) =>
+  frames.some(({ radius, isWaiting }) => radius !== null || isWaiting)
+    ? [RADIUS, SKY]
+    : [{ ...SKY, name: 'level' } as const];
 
 /** The height of the row of marks, above the lanes. */
 const MARKS = 12;
@@ -49,7 +53,8 @@ const indicesOf = (
 ): number[] => frames.flatMap((frame, index) => (test(frame) ? index : []));
 
 const plot = (frames: NightFrame[], span: Span, height: number) => {
-  const lane = (height - MARKS) / SERIES.length;
+  const series = seriesOf(frames);
+  const lane = (height - MARKS) / series.length;
   const marks = (test: (frame: NightFrame) => boolean, shape: string): string =>
     indicesOf(frames, test)
       .map((i) => `M${xOf(i, span).toFixed(1)} 0${shape}`)
@@ -59,7 +64,7 @@ const plot = (frames: NightFrame[], span: Span, height: number) => {
     bands: marks(isDoubtful, `v${height}`),
     triangles: marks((it) => it.ticked && isDoubtful(it), 'm0 2l4.5 8h-9z'),
     crosses: marks((it) => !it.ticked, 'm-3 3l6 6m0 -6l-6 6'),
-    lanes: SERIES.map(({ valueOf, colour }, n) => {
+    lanes: series.map(({ valueOf, colour }, n) => {
       const top = MARKS + n * lane;
       const heights = heightsIn(
         frames.map(valueOf),
@@ -177,7 +182,7 @@ export const NightGraph = (night: NightProps): ReactNode => {
       className="flex-1 px-2 pt-0.5"
     >
       <View className="flex-row gap-3">
-        {SERIES.map(({ name, colour, valueOf, format }) => (
+        {seriesOf(frames).map(({ name, colour, valueOf, format }) => (
           <View key={name} className="flex-row items-center gap-1">
             <View className="h-0.5 w-3" style={{ backgroundColor: colour }} />
             <Fact

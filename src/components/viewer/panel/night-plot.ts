@@ -3,7 +3,9 @@ import { median } from '@/imaging/basics/statistics';
 /** A tap this many points from a marked frame means that frame. */
 const SNAP_REACH = 10;
 /** The least that a lane spans, as shares of the median, so that a steady night looks steady. */
-const LEAST_SPAN = { below: 0.1, above: 0.3 };
+const LEAST_SPAN = { from: -0.05, to: 0.3 };
+/** Further from the median a lane is logarithmic, so that dawn does not flatten a cloud. */
+const EVEN_WITHIN = 0.1;
 
 /** `count` frames side by side over `width` points. */
 export interface Span {
@@ -37,13 +39,15 @@ export const heightsIn = (
   const known = values.filter((value) => value !== null);
   if (known.length === 0) return values;
   const usual = median(known);
-  const size = Math.abs(usual) || 1;
-  const low = Math.min(usual - LEAST_SPAN.below * size, ...known);
-  const high = Math.max(usual + LEAST_SPAN.above * size, ...known);
+  const bend = (share: number): number => Math.asinh(share / EVEN_WITHIN);
+  const bent = (value: number): number =>
+    bend((value - usual) / (Math.abs(usual) || 1));
+  const low = Math.min(bend(LEAST_SPAN.from), ...known.map(bent));
+  const high = Math.max(bend(LEAST_SPAN.to), ...known.map(bent));
   return values.map((value) =>
     value === null
       ? null
-      : bottom + ((top - bottom) * (value - low)) / (high - low),
+      : bottom + ((top - bottom) * (bent(value) - low)) / (high - low),
   );
 };
 
