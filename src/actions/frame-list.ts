@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { Ticks } from '@/stores/frame-list.store';
 import { useFrameList } from '@/stores/frame-list.store';
+import { newId } from '@/stores/record-store';
 
 /** Opens the Viewer on a file, with the list around it to step through. */
 export const showInViewer = (
@@ -9,6 +10,8 @@ export const showInViewer = (
   fileIds: string[] = [fileId],
   ticks?: Ticks,
 ): void => {
-  useFrameList.setState({ list: { openedId: fileId, fileIds, ticks } });
+  useFrameList.setState({
+    list: { id: newId(), openedId: fileId, fileIds, ticks },
+  });
   router.navigate(`/viewer/${fileId}`);
 };

@@ -23,6 +23,8 @@ export interface Ticks {
 
 /** The frames that the Viewer goes through, in the order of the list that opened it. */
 export interface FrameList {
+  /** Another for each opening, so that a Viewer which is already open starts again. */
+  id: string;
   openedId: string;
   fileIds: string[];
   /** Without them, rejecting marks the file's record, as in the Library. */

@@ -99,13 +99,8 @@ const ListViewer = ({
   );
 };
 
-const Visit = ({ id }: { id: string }): ReactNode => {
+const Visit = ({ fileIds, ...list }: FrameList): ReactNode => {
   const { t } = useTranslation();
-  // A reloaded web page has no list behind it.
-  const [{ fileIds, ...list }] = useState((): FrameList => {
-    const asked = useFrameList.getState().list;
-    return asked?.openedId === id ? asked : { openedId: id, fileIds: [id] };
-  });
   const records = fileRecords.use(
     useShallow(({ byId }) => fileIds.flatMap((each) => byId[each] ?? [])),
   );
@@ -120,5 +115,9 @@ const Visit = ({ id }: { id: string }): ReactNode => {
 
 export const Viewer = (): ReactNode => {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Visit key={id} id={id} />;
+  const asked = useFrameList((state) => state.list);
+  // A reloaded web page has no list behind it.
+  const list =
+    asked?.openedId === id ? asked : { id, openedId: id, fileIds: [id] };
+  return <Visit key={list.id} {...list} />;
 };

@@ -114,7 +114,7 @@ export const FrameStage = ({
               label={t(ticked ? 'viewer.reject' : 'viewer.keep')}
               disabled={locked}
               onPress={() => setTicked(record.id, !ticked)}
-              className="w-32"
+              className="w-32 border border-outline"
             />
           )}
           {count > 1 && <StepPad {...stepping} />}

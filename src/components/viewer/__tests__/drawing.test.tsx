@@ -111,8 +111,8 @@ test('the picture shows before the whole file is read, and stays as it is when t
   const greys = () => [3, 4, 5, 6].map((x) => greyAt(x, 2));
   await show(<Screen file={file} />);
   expect(screen.getByText('Counting clipped pixels…')).toBeOnTheScreen();
+  await waitFor(() => expect(new Set(greys()).size).toBe(4));
   const before = greys();
-  expect(new Set(before).size).toBe(4);
 
   finishReading();
   await screen.findByText(/Clipped high/);
@@ -158,9 +158,9 @@ test('a picture that has been drawn over is disposed of, and the last ones on le
     await greyBecomes(0, 1, (8 / 31) ** (1 / (1 + 0.05 * step)));
   }
   const alive = () =>
-    draw.mock.results.filter(({ value }) => !value.ref.isDeleted());
+    draw.mock.results.filter(({ value }) => !value.ref.isDeleted()).length;
   expect(draw.mock.results.length).toBeGreaterThan(10);
-  expect(alive()).toHaveLength(2);
+  expect(alive()).toBe(2);
   screen.unmount();
-  await waitFor(() => expect(alive()).toEqual([]), { timeout: 20000 });
+  await waitFor(() => expect(alive()).toBe(0), { timeout: 20000 });
 });

@@ -60,7 +60,7 @@ export const Histogram = ({ control }: Props): ReactNode => {
   return (
     <GraphCard
       aria-label={t('viewer.histogram.label')}
-      className="grow-[3] basis-32 px-2 pb-0.5 pt-1"
+      className="grow-[3] basis-28 px-2 pb-0.5 pt-1"
     >
       <View
         className="flex-1"

@@ -41,7 +41,7 @@ export const StretchControls = ({
         <HistogramSwitch control={control} name="histLog" />
         <HistogramSwitch control={control} name="histFull" />
       </View>
-      <View className="shrink grow-[2] basis-[312px] gap-0.5">
+      <View className="shrink grow-[2] basis-[330px] gap-0.5">
         <StretchTabs
           {...{ control, names, usable, chosen }}
           onChoose={(name) => setPlace(names.indexOf(name))}

@@ -50,7 +50,7 @@ const Tab = ({
       accessibilityHint={counts ? t('viewer.counts', { counts }) : undefined}
       disabled={!usable.includes(name)}
       onPress={() => onChoose(name)}
-      className={`basis-0 items-center border-b-2 ${name.startsWith('wb') ? 'grow-[2]' : 'grow-[3]'} ${selected ? 'border-good' : 'border-transparent'}`}
+      className={`basis-0 items-center border-b-2 ${counts ? 'grow-[14]' : name.startsWith('wb') ? 'grow-[8]' : 'grow-[12]'} ${selected ? 'border-good' : 'border-transparent'}`}
     >
       <Words {...line} tone={selected ? 'good' : 'dim'}>
         {t(`viewer.stretch.${name}.tab`)}
