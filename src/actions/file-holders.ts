@@ -32,25 +32,29 @@ export const repointHolders = (heirs: Map<string, string>): void => {
     ...holder,
     fileRefId: heirs.get(holder.fileRefId) ?? holder.fileRefId,
   });
-  const repointProject = (project: ProjectRecord): ProjectRecord => {
+  const repointList = <T extends { fileRefId: string }>(list: T[]): T[] => {
     const listed = new Set<string>();
-    const { lights, result } = project;
-    return {
-      ...project,
-      lights: lights
-        .map(repoint)
-        .filter(
-          ({ fileRefId }) => !listed.has(fileRefId) && listed.add(fileRefId),
-        ),
-      result: result && {
-        ...repoint(result),
-        skipped: result.skipped.map(repoint),
-      },
-    };
+    return list
+      .map(repoint)
+      .filter(
+        ({ fileRefId }) => !listed.has(fileRefId) && listed.add(fileRefId),
+      );
   };
+  const repointProject = ({
+    lights,
+    result,
+    ...project
+  }: ProjectRecord): ProjectRecord => ({
+    ...project,
+    lights: repointList(lights),
+    result: result && {
+      ...repoint(result),
+      skipped: repointList(result.skipped),
+    },
+  });
   masterRecords.put([...heirs.keys()].flatMap(mastersOfFile).map(repoint));
   for (const { id, frames } of nightRecords.all())
-    nightRecords.patch(id, { frames: frames.map(repoint) });
+    nightRecords.patch(id, { frames: repointList(frames) });
   projectRecords.put(
     projectRecords
       .all()

@@ -9,16 +9,20 @@ import { launch } from '@/actions/launch';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 
+import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
 import { masterRecords } from '../masters.store';
+import { nightRecords } from '../night.store';
 import { projectRecords } from '../projects.store';
-import { useStorageHealth } from '../record-storage';
+import { flushRecords, useStorageHealth } from '../record-storage';
 import { settingsRecords } from '../settings.store';
 import { viewRecords } from '../views.store';
 // What users have stored. Never edit it: a new format gets a file of its own.
 import format1 from './format-1.json';
 // The labels that its projects can hold, each with the values stored for it.
 import format1Labels from './format-1-labels.json';
+// Each row as the list of its lines.
+import format2 from './format-2.json';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
@@ -28,11 +32,19 @@ const STORES = {
   master: masterRecords,
   project: projectRecords,
   settings: settingsRecords,
+  figures: figuresRecords,
+  night: nightRecords,
 };
 
 const launchWith = async (rows) => {
   await AsyncStorage.multiSet(
-    Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]),
+    Object.entries(rows).map(([key, row]) => [
+      key,
+      [row]
+        .flat()
+        .map((line) => JSON.stringify(line))
+        .join('\n'),
+    ]),
   );
   await launch();
 };
@@ -53,6 +65,81 @@ test('records of format 1 open whole', async () => {
   expect(
     say(projectRecords.find('6VVXmybu7ti2').result.skipped[0].reason),
   ).toContain('700×480');
+});
+
+test('what format 1 did not store leaves its records meaning what they did', async () => {
+  await launchWith(format1);
+
+  expect(fileRecords.find('9seEstDG26dy')).toMatchObject({
+    rejected: false,
+    folder: null,
+    fingerprint: null,
+    replaced: false,
+    exportedTo: null,
+    exportReplaced: false,
+    info: { readoutMode: null, xTrans: false },
+  });
+  expect(viewRecords.find('9seEstDG26dy')).toMatchObject({
+    curve: 'gamma',
+    isBalanceAuto: false,
+    centre: null,
+  });
+  expect(masterRecords.find('kciaXDJmUR7j')).toMatchObject({
+    holdsBias: false,
+    foundBiasFree: false,
+  });
+  expect(projectRecords.find('6VVXmybu7ti2')).toMatchObject({
+    alignment: 'translation',
+    lights: [{ choice: 'kept' }, { choice: 'kept' }, { included: false }],
+    result: { exposureSec: null },
+  });
+  expect(settingsRecords.find('app')).toMatchObject({
+    turnPortrait: false,
+    libraryOrder: 'opened',
+  });
+});
+
+/** Stores every record again, and gives the lines of each row. */
+const storeAgain = async () => {
+  for (const store of Object.values(STORES)) store.put(store.all());
+  await flushRecords();
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return Object.fromEntries(
+    rows.map(([key, text]) => [
+      key,
+      text.split('\n').map((line) => JSON.parse(line)),
+    ]),
+  );
+};
+
+test('a record of format 1 is stored again as format 2, in its own row and whole', async () => {
+  await launchWith(format1);
+  expect(await storeAgain()).toMatchObject(
+    Object.fromEntries(
+      Object.entries(format1).map(([key, { record }]) => [
+        key,
+        [{ version: 2, record }],
+      ]),
+    ),
+  );
+});
+
+// This fails for a field that the fixture lacks, which would be a new format.
+test('records of format 2 open whole, and are exactly what the app stores', async () => {
+  await launchWith(format2);
+  expect(useStorageHealth.getState().unreadable).toBe(0);
+  expect(Object.values(STORES).filter((store) => store.count() === 0)).toEqual(
+    [],
+  );
+  expect(await storeAgain()).toEqual(format2);
+});
+
+test("a frame's fingerprint stays what records hold", async () => {
+  await launch();
+  const { fingerprint } = await registerFile(
+    putFrame('a.fits', { 'DATE-OBS': '2026-08-12T21:00:00' }),
+  );
+  expect(fingerprint).toBe('1hiyaaa-ey5xv7');
 });
 
 test.each(['en', 'zh'])(
