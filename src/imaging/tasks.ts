@@ -28,7 +28,5 @@ export function runTask({ name, input }: TaskCall): unknown {
 /** The answer of a worker that can move buffers between threads. */
 export const replyTo = (call: TaskCall): Reply => ({
   output: runTask(call),
-  spare: buffersIn(call).reduce((a, b) =>
-    b.byteLength > a.byteLength ? b : a,
-  ),
+  spare: buffersIn(call).sort((a, b) => b.byteLength - a.byteLength)[0],
 });

@@ -13,7 +13,7 @@ const CACHE = join(ROOT, '.cache');
 const stampOf = (inputs) =>
   inputs
     .map((input) => {
-      const stats = statSync(join(ROOT, input), { throwIfNoEntry: false });
+      const stats = statSync(`${ROOT}/${input}`, { throwIfNoEntry: false });
       return `${stats?.mtimeMs}:${stats?.size}`;
     })
     .join();

@@ -11,6 +11,7 @@ import { inEnglish, print } from './command';
 import { readChoice, readKappa, readMasters, readOut, TEXT } from './flags';
 import { nodeFile, withNodeOutput } from './node-files';
 import { withThreads } from './threads';
+import { warmUp } from './warm-up';
 
 export const describeReport = ({
   used,
@@ -48,9 +49,12 @@ export const master: Command = async (args) => {
     bias: masters.bias ?? null,
   };
   const report = await withThreads(threads, (job) =>
-    withNodeOutput(readOut(out), [...positionals, ...paths], (sink) =>
-      buildMasterFromFiles(order, sink, job),
-    ),
+    withNodeOutput(readOut(out), [...positionals, ...paths], async (sink) => {
+      // The build says what is wrong with a file.
+      if (order.type !== 'flat')
+        await warmUp(order.files, order, job).catch(() => {});
+      return buildMasterFromFiles(order, sink, job);
+    }),
   );
   print(describeReport(report));
 };

@@ -15,9 +15,9 @@ interface StoredSamples {
 /** A strip's frames, as a kernel reads them: sample = (stored − offset) × scale. */
 export interface Block extends StoredSamples {
   /** Each frame's first pixel, counted in samples. */
-  starts: number[];
+  starts: Int32Array;
   offset: Float32Array | null;
-  scales: number[];
+  scales: Float64Array;
   rule: PixelRule;
   /** Big-endian floats. */
   out: DataView;
