@@ -6,15 +6,22 @@ import { CELLS } from './tiles';
 const COMPARED_PATCHES = 8;
 const FEWEST_PIXELS = 300;
 // No well is so small that a full one is noisier.
-const WELL_SIGMAS = 40;
+const WELL_SIGMAS = 20;
+// The nearer the two levels, the less their grain can rightly differ.
+const UNDER_THE_KNEE = 0.9;
 const LEAST_FALLOFF = 0.02;
 // Vignetting leaves about a tenth of the frame this near its top.
 const PLATEAU = { depth: 0.05, share: 0.2 };
 // How far the noise may stray from what the light explains.
-const SLACK = { onPlateau: 1.2, otherwise: 1.45 };
+const SLACK = { onPlateau: 1.15, otherwise: 1.4 };
+// With more, as in 8 bits, the grain is that of the steps. A hard ceiling is found by its pile of pixels.
+const MOST_EVEN = 0.15;
 const KEPT_SHARE = 0.9;
 
-/** In no fixed unit. Second differences, since vignetting can outgrow noise from pixel to pixel. */
+/**
+ * In no fixed unit; NaN where it cannot be told. From second differences,
+ * since vignetting can outgrow noise from pixel to pixel.
+ */
 function grainOf(
   plane: Float32Array,
   width: number,
@@ -24,16 +31,18 @@ function grainOf(
     patches.reduce((sum, { columns, rows }) => sum + columns * rows, 0),
   );
   let count = 0;
+  let even = 0;
   for (const { start, columns, rows } of patches) {
     for (let row = 0; row < rows; row++) {
       const first = start + 2 * row * width;
       for (let i = first + 4, end = first + 2 * columns; i < end; i += 2) {
         const bend = plane[i - 4]! - 2 * plane[i - 2]! + plane[i]!;
+        if (bend === 0) even++;
         if (bend === bend) bends[count++] = bend < 0 ? -bend : bend;
       }
     }
   }
-  if (count < FEWEST_PIXELS) return NaN;
+  if (count < FEWEST_PIXELS || even > MOST_EVEN * count) return NaN;
   const kept = Math.floor(KEPT_SHARE * count);
   selectRank(bends, kept, count);
   let sum = 0;
@@ -62,15 +71,17 @@ export const measureFullWell = (
   const lit = patches
     .filter(({ mean }, n) => n % CELLS === brightest % CELLS && mean > top / 2)
     .sort((a, b) => b.mean - a.mean);
-  const [bright, dim] = [
-    lit.slice(0, COMPARED_PATCHES),
-    lit.slice(-COMPARED_PATCHES),
-  ];
+  const bright = lit.slice(0, COMPARED_PATCHES);
+  const clear = lit.filter(({ mean }) => mean < UNDER_THE_KNEE * top);
+  const dim =
+    clear.length < COMPARED_PATCHES
+      ? lit.slice(-COMPARED_PATCHES)
+      : clear.slice(0, COMPARED_PATCHES);
   const high = meanOf(bright.map(({ mean }) => mean));
   const low = meanOf(dim.map(({ mean }) => mean));
   if (!(low < (1 - LEAST_FALLOFF) * high)) return 0;
 
-  const nearTop = high - PLATEAU.depth * (high - low);
+  const nearTop = high - PLATEAU.depth * (high - lit[lit.length - 1]!.mean);
   const slack =
     lit.filter(({ mean }) => mean > nearTop).length > PLATEAU.share * lit.length
       ? SLACK.onPlateau
