@@ -1,5 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -159,6 +165,54 @@ test('a failed job names its cause and leaves no file', () => {
     [1, 'too-few-frames', false],
   );
   assert.match(message, /not 2.*Light_3\.fits.*it is a light/);
+});
+
+test('a night is built from its folder, around a bad file and over no other', () => {
+  const camera = createCamera({ seed: 11, width: 96, height: 64 });
+  const night = join(folder, 'night');
+  const shoot = (type, count) => {
+    mkdirSync(join(night, type), { recursive: true });
+    times(count, (n) => put(camera[type]({ name: `night/${type}/${n}.fit` })));
+  };
+  shoot('flat', 3);
+  shoot('dark', 2);
+  shoot('bias', 3);
+  shoot('light', 3);
+  writeFileSync(join(night, 'notes.fits'), 'clouds at two');
+  const out = join(night, 'masters');
+  const run = () => engine('masters', '--out', out, night).results[0];
+
+  const { masters, skipped } = run();
+  assert.deepEqual(
+    masters.map(({ type, used, subtracted }) => [
+      type,
+      used.length,
+      subtracted,
+    ]),
+    [
+      ['bias', 3, null],
+      ['flat', 3, masters[0].file],
+    ],
+  );
+  assert.deepEqual(
+    skipped.map(({ files }) => files.length),
+    [1, 2],
+  );
+  const cases = masters.map(({ type, used, file }) => ({
+    type,
+    method: 'median',
+    paths: used,
+    bias: masters[0].file,
+    out: file,
+  }));
+  assert.deepEqual(astropy(DISAGREEMENT, cases), [0, 0]);
+
+  writeFileSync(masters[0].file, 'mine');
+  assert.deepEqual(
+    run().masters.map(({ file }) => file),
+    masters.map(({ file }) => file.replace('.fits', '_2.fits')),
+  );
+  assert.equal(readFileSync(masters[0].file, 'utf8'), 'mine');
 });
 
 test(

@@ -7,10 +7,8 @@ import { createRig } from '@testing/spoiled-sets';
 import { isKeptByDefault } from '@/imaging/masters/verdict';
 import { createSky, renderSky } from '@/imaging/simulation/sky';
 
-const SEEDS = times(Number(process.env.SEEDS ?? 2), (n) => n + 1);
-const SIZE = process.env.SIZE
-  ? JSON.parse(process.env.SIZE)
-  : { width: 288, height: 192 };
+const SEEDS = [1, 2];
+const SIZE = { width: 288, height: 192 };
 const UNTYPED = { IMAGETYP: null };
 const UNIT = { bitpix: -32, alter: (value) => value / 65535 };
 
