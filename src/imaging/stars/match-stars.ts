@@ -18,7 +18,11 @@ export interface StarMatch {
 interface Match extends StarMatch {
   /** How far a star lies from where it is expected. */
   scatter: number;
+  matches: number;
 }
+
+/** The reference's stars that have left their place on the sensor, and the light's that are new there. */
+type Leavers = [GuideStar[], GuideStar[]];
 
 const RULES = { radius: 2, scaling: 0.015, guides: 24, stars: 32, share: 0.5 };
 const GUIDE_STARS = 64;
@@ -29,13 +33,17 @@ const SURE_SIGMAS = 3;
 // Stars that stand close together can leave the corners this uncertain.
 const MOST_CORNER_ERROR = 2;
 const STILL_RADIUS = 0.3;
+const MOST_NUDGE_SCATTER = 0.5;
+const LEAST_MOVE = 1;
+// Of a light that has moved, so many stars may seem not to have, by the error of their centres.
+const MOST_STAYED = 1 / 8;
 const BRIGHTEST = 2 * FEWEST_STARS;
 const FEWEST_WITNESSES = 3;
 // The sharpest stars have skirts of 3%, and well-sampled ones of 15%.
 const SKIRT = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
 
-const shiftOf = ({ placement: { dx, dy } }: StarMatch): number =>
-  Math.hypot(dx, dy);
+const moveOf = ({ placement: { dx, dy }, turn }: StarMatch): number =>
+  Math.hypot(dx, dy) + turn;
 
 const findMatch = (
   reference: Point[],
@@ -81,7 +89,7 @@ const findMatch = (
       angle: 0,
       scale: 1,
     };
-    return { placement, turn: 0, scatter };
+    return { placement, turn: 0, scatter, matches };
   }
   const angle = (180 * Math.atan2(sin, cos)) / Math.PI;
   return cornerError > MOST_CORNER_ERROR
@@ -90,6 +98,7 @@ const findMatch = (
         placement: { dx, dy, angle, scale: Math.hypot(cos, sin) },
         turn,
         scatter,
+        matches,
       };
 };
 
@@ -120,21 +129,41 @@ const movedTogether = (before: GuideStar[], after: GuideStar[]): boolean => {
   );
 };
 
-/** Whether what kept its place is hard-edged, or the brightest stars too wide to be clumps have left theirs. */
-const onlyClumpsStayed = (stars: GuideStar[], left: GuideStar[]): boolean => {
-  const gone = new Set(left);
-  const stayed = stars.filter((star) => !gone.has(star));
-  const skirtsOf = (some: GuideStar[]): number[] =>
-    some.map(({ skirt }) => skirt);
-  const hardEdged =
-    median(skirtsOf(stayed)) < SKIRT.none &&
-    median(skirtsOf(brightestOf(stayed))) < SKIRT.sharpStar &&
-    stayed.filter(({ skirt }) => skirt > SKIRT.plainStar).length < FEWEST_STARS;
+const areHardEdged = (stars: GuideStar[]): boolean => {
+  const skirtOf = (some: GuideStar[]): number =>
+    median(some.map(({ skirt }) => skirt));
+  return (
+    skirtOf(stars) < SKIRT.none &&
+    skirtOf(brightestOf(stars)) < SKIRT.sharpStar &&
+    stars.filter(({ skirt }) => skirt > SKIRT.plainStar).length < FEWEST_STARS
+  );
+};
+
+/** How many of the brightest stars too wide to be clumps there are, if nearly all are among `left`; else 0. */
+const countWideLeavers = (stars: GuideStar[], left: GuideStar[]): number => {
   const wide = brightestOf(stars.filter(({ area }) => area > CLUMP_AREA));
-  const wideLeft =
-    wide.length >= FEWEST_WITNESSES &&
-    wide.filter((star) => !gone.has(star)).length < wide.length / 4;
-  return hardEdged || wideLeft;
+  const stayed = wide.filter((star) => !left.includes(star));
+  return stayed.length < wide.length / 4 ? wide.length : 0;
+};
+
+/** Whether a match at no shift rests on clumps alone. `before` and `after` are the stars that left. */
+const onlyClumpsStayed = (
+  reference: GuideStar[],
+  stars: GuideStar[],
+  [before, after]: Leavers,
+): boolean => {
+  const gone = new Set(before);
+  const wide = [
+    countWideLeavers(reference, before),
+    countWideLeavers(stars, after),
+  ];
+  return (
+    areHardEdged(reference.filter((star) => !gone.has(star))) ||
+    // One light's cosmic ray may be wide; then the other light has to agree.
+    Math.min(...wide) > 0 ||
+    Math.max(...wide) >= FEWEST_WITNESSES ||
+    movedTogether(before, after)
+  );
 };
 
 /** Where a reference's stars lie among a light's; null if no shift, turn and scale joins them. */
@@ -143,28 +172,32 @@ export const matchStars = (
   stars: GuideStar[],
   size: Size,
 ): StarMatch | null => {
-  const match = findMatch(reference, stars, size);
-  if (match && shiftOf(match) + match.turn > 2 * RULES.radius) return match;
-
-  // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
-  const leavers = (radius: number): [GuideStar[], GuideStar[]] => [
+  const leaversBy = (radius: number): Leavers => [
     thatLeft(reference, stars, radius, size),
     thatLeft(stars, reference, radius, size),
   ];
-  const [before, after] = leavers(RULES.radius);
-  if (!match && reference.length - before.length < FEWEST_WITNESSES)
-    return null;
-  for (const lists of [[before, after] as const, leavers(STILL_RADIUS)]) {
-    const moving = findMatch(lists[0], lists[1], size);
-    // In a frame that has not moved, those left are only the stars measured worst.
-    if (moving && shiftOf(moving) + moving.turn > SURE_SIGMAS * moving.scatter)
-      return moving;
-  }
-  const heldByClumps =
-    match &&
-    shiftOf(match) + match.turn < STILL_RADIUS &&
-    (onlyClumpsStayed(reference, before) ||
-      onlyClumpsStayed(stars, after) ||
-      movedTogether(before, after));
-  return heldByClumps ? null : match;
+  // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
+  const far = leaversBy(RULES.radius);
+  const moved = findMatch(...far, size);
+  if (far[0].length === reference.length) return moved;
+  if (moved && moveOf(moved) > RULES.radius + SURE_SIGMAS * moved.scatter)
+    return moved;
+
+  // In a frame that has not moved, these are only the stars measured worst.
+  const near = leaversBy(STILL_RADIUS);
+  const nudged = findMatch(...near, size);
+  if (
+    nudged &&
+    nudged.scatter < MOST_NUDGE_SCATTER &&
+    moveOf(nudged) > SURE_SIGMAS * nudged.scatter
+  )
+    return nudged;
+
+  const match = findMatch(reference, stars, size);
+  if (!match) return null;
+  if (moveOf(match) < LEAST_MOVE)
+    return onlyClumpsStayed(reference, stars, far) ? null : match;
+  // A slight turn can pass near both a few clumps and a few stars that have shifted.
+  const stayed = reference.length - near[0].length;
+  return stayed < MOST_STAYED * match.matches ? match : null;
 };

@@ -2,7 +2,7 @@ import { findText } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
-import { median } from '@/imaging/basics/statistics';
+import { median, selectRank } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
 
 import { measureBackground } from './background';
@@ -19,6 +19,8 @@ const MOST_QUICK_PIXELS = 1 << 22;
 const MOST_PROFILES = 50;
 // Noise makes fainter stars look drawn out.
 const CLEAR_SIGMAS = 30;
+// A galaxy's knots are far wider than the narrowest quarter, unless those are sharp enough to be cosmic rays.
+const KNOTS = { times: 1.6, beside: 1.1 };
 const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
 const FINGERPRINT_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
@@ -31,12 +33,17 @@ const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
   const all = stars.flatMap(({ profile }) => profile ?? []);
   const whole = all.filter(({ clipped }) => !clipped);
   const usable = whole.length >= FEWEST_STARS ? whole : all;
-  return usable
+  const clear = usable
     .sort((a, b) => b.flux - a.flux)
     .filter(
       ({ level }, rank) => rank < FEWEST_STARS || level > CLEAR_SIGMAS * noise,
     )
     .slice(0, MOST_PROFILES);
+  const radii = clear.map(({ hfr }) => hfr);
+  const narrow = selectRank(radii, radii.length >> 2);
+  return narrow >= KNOTS.beside
+    ? clear.filter(({ hfr }) => hfr < KNOTS.times * narrow)
+    : clear;
 };
 
 /** Stars share one shape. Cosmic rays and hot clumps are few, thin, ragged and unlike each other. */

@@ -41,8 +41,9 @@ test('a bad light that the user has ticked is stacked, and does not lead', async
   expect(stack.offsets[1]).toEqual([4, 4]);
 });
 
-test('a clouded first light does not hold the others on its hot clumps', async () => {
-  const { between } = createRandom(3);
+/** Lights of these stars and moves, on one sensor with 30 ragged clumps of hot pixels. */
+const amongClumps = (sensorSeed, shots) => {
+  const { between } = createRandom(sensorSeed);
   const clumps = new Float32Array(FIELD.width * FIELD.height);
   for (let n = 0; n < 30; n++) {
     const at = Math.floor(between(5, 350)) * 480 + Math.floor(between(5, 470));
@@ -51,18 +52,46 @@ test('a clouded first light does not hold the others on its hot clumps', async (
       clumps[at + 480 * Math.floor(pixel / 3) + (pixel % 3)] =
         charge * Math.exp(between(-4, 0));
   }
-  const lights = [[0, 0], ...MOVES].map(([dx, dy], seed) =>
+  return shots.map(([stars, [dx, dy]], seed) =>
     memoryFits(
       FIELD,
-      drawLight(seed > 0 ? STARS : [], { seed, placement: { dx, dy } }).map(
-        (value, i) => Math.min(65535, value + clumps[i]),
+      drawLight(stars, { seed, placement: { dx, dy } }).map((value, i) =>
+        Math.min(65535, value + clumps[i]),
       ),
     ),
   );
+};
+
+test('a clouded first light does not hold the others on its hot clumps', async () => {
+  const lights = amongClumps(3, [
+    [[], [0, 0]],
+    ...MOVES.map((move) => [STARS, move]),
+  ]);
   const stack = await stackInMemory(lights);
   expect([usedIn(stack), stack.offsets]).toEqual([[1, 2, 3, 4], MOVES]);
   await expect(stackInMemory(lights.slice(0, 2))).rejects.toThrow();
 });
+
+test.each([1, 4])(
+  '%d stars are refused, not outvoted by clumps or fitted to some',
+  async (count) => {
+    for (let seed = 1; seed <= 12; seed++) {
+      const { between } = createRandom(100 + seed);
+      const stars = Array.from({ length: count }, () => ({
+        x: between(40, 440),
+        y: between(40, 320),
+        peak: between(2000, 9000),
+      }));
+      const outcome = await stackInMemory(
+        amongClumps(
+          seed,
+          MOVES.slice(0, 2).map((move) => [stars, move]),
+        ),
+      ).catch(({ code }) => ({ offsets: code }));
+      expect([seed, outcome.offsets]).toEqual([seed, 'too-few-frames']);
+    }
+  },
+);
 
 test('two lights of another field do not outvote the rest', async () => {
   const strays = [0, 1].map(() => lightFile(starField(9)));

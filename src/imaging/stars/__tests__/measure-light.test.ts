@@ -50,6 +50,20 @@ test.each([6, 20])('a trail of %d px gives its elongation', async (trail) => {
   expectWithin(elongation, Math.sqrt(1 + trail ** 2 / 12 / 1.3 ** 2), 0.15);
 });
 
+test('knots of nebula that outnumber the stars do not widen them', async () => {
+  const knots = drawLight(starField(7, 45, 6000), {
+    seed: 3,
+    sigma: 4,
+    sky: 0,
+  });
+  const { hfr } = await measure(
+    drawLight(starField(8, 25, 1500), { seed: 2 }).map((value, i) =>
+      Math.min(65535, value + knots[i]),
+    ),
+  );
+  expectWithin(hfr, HFR_PER_SIGMA * 1.3, 0.1);
+});
+
 test('where every bright star is clipped, their neighbours give the radius', async () => {
   const giants = starField(2, 150, 2e6);
   const { hfr } = await measure(
