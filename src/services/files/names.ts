@@ -1,3 +1,4 @@
+import { naturalKey, sortedBy } from '@/helpers/natural-order';
 import type { FileLocation } from '@/services/file-access';
 
 export const FITS_EXTENSIONS = ['fits', 'fit', 'fts'];
@@ -29,15 +30,6 @@ export const fitsFileName = (name: string): string => {
   return `${characters.join('').trim() || 'frame'}${ending}`;
 };
 
-const withPaddedNumbers = (name: string): string =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
-
 /** Frame 2 before frame 10: dialogs and folders list files in no set order. */
 export const inNameOrder = <T extends FileLocation>(locations: T[]): T[] =>
-  locations
-    .map((location) => ({
-      location,
-      key: withPaddedNumbers(location.displayName),
-    }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ location }) => location);
+  sortedBy(locations, ({ displayName }) => [naturalKey(displayName)]);
