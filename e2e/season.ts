@@ -25,8 +25,10 @@ const GROW_LIBRARY = `async (count) => {
   await result(references.transaction);
   const records = await rows();
   copies.forEach((record) => records.put(JSON.stringify({ version, record }), 'file:' + record.id));
-  if (measured)
-    copies.forEach(({ id }) => records.put(JSON.stringify({ version, record: { ...measured.record, id } }), 'figures:' + id));
+  for (let n = 0; measured && n < count; n += 64) {
+    const lines = copies.slice(n, n + 64).map(({ id }) => JSON.stringify({ version, record: { ...measured.record, id } }));
+    records.put(lines.join('\\n'), 'figures:season' + n);
+  }
   await result(records.transaction);
 }`;
 

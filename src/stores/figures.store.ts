@@ -4,7 +4,7 @@ import type { LightFigures } from '@/imaging/stars/figures';
 
 import type { FileRecord } from './files.store';
 import { patternByHand } from './files.store';
-import { createRecordStore, MANY_PER_ROW } from './record-store';
+import { createRecordStore } from './record-store';
 
 const maybeNumber = z.number().nullable();
 const maybeText = z.string().nullable();
@@ -30,10 +30,13 @@ const figuresRecord = z.object({
   figures: lightFigures,
 });
 
+/** In a browser too, which reads long rows faster: figures that another tab writes over are only measured again. */
+const FIGURES_PER_ROW = 64;
+
 export const figuresRecords = createRecordStore(
   'figures',
   figuresRecord,
-  MANY_PER_ROW,
+  FIGURES_PER_ROW,
 );
 
 /** Undefined until this frame has been measured with the pattern that it has now. */
