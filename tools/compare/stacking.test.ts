@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -62,19 +62,35 @@ for (const [set, ...flags] of [
 }
 
 test(
-  'a first light with only cosmic rays is named as the cause',
+  'a first light with only cosmic rays is skipped, and the rest stack',
   needsFrames,
   () => {
     const lights = measuredSet('oscaar-tres1')
       .slice(0, 3)
       .map(({ file }) => file);
     const capped = join(FRAMES, 'oscaar-tres1/dark/tres1-011d.fit');
-    const { status, message, out } = stack('starless.fits', capped, ...lights);
-    assert.equal(status, 1);
-    assert.match(message, /first light.* has too few stars/);
-    assert.ok(!existsSync(out));
+    const { frames, skipped } = stack('starless.fits', capped, ...lights);
+    assert.deepEqual(
+      frames.map(({ file }) => file),
+      lights,
+    );
+    assert.deepEqual(
+      skipped.map(({ file }) => file),
+      [capped],
+    );
   },
 );
+
+test('two alt-az nights turn as astroalign finds', needsFrames, () => {
+  const folder = join(FRAMES, 'seestar-ngc7023');
+  const files = readdirSync(folder)
+    .sort()
+    .map((name) => join(folder, name));
+  const { frames } = stack('turned.fits', ...files);
+  [0, -0.053, -0.11, -0.164, 121.465, 121.469].forEach((angle, n) =>
+    assert.ok(Math.abs(frames[n].angle - angle) < 0.01, `${frames[n].angle}`),
+  );
+});
 
 test('real lights stack as numpy and astropy stack them', needsFrames, () => {
   const files = measuredSet('oscaar-tres1').map(({ file }) => file);

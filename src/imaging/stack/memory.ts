@@ -2,6 +2,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import type { CombineMethod } from '@/imaging/combine/method';
 import { estimateLightsBytes } from '@/imaging/lights/memory';
 import { skyMeterBytes } from '@/imaging/lights/sky-levels';
+import { lanesFor } from '@/imaging/pool/lanes';
 import { runtimeBytes } from '@/imaging/pool/memory';
 import { starSearchBytes } from '@/imaging/stars/find-stars';
 
@@ -23,7 +24,7 @@ export const estimateStackMemory = ({ lights, ...load }: StackLoad): number => {
   );
   // Added, since what one stage has dropped may not be collected before the next.
   return (
-    starSearchBytes(widest) +
+    lanesFor(load.threads) * starSearchBytes(widest) +
     skyMeterBytes(reference) +
     estimateLightsBytes({ ...load, info: widest, lights: lights.length }) +
     runtimeBytes(load.threads)
