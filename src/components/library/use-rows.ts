@@ -1,5 +1,5 @@
 import { useIsFocused, useSegments } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { releaseRows } from '@/actions/library';
 import type { JudgedLights } from '@/actions/measuring';
@@ -34,7 +34,9 @@ export const useRows = (
   );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
   const files = useMemo(() => recentsOf(order), [order, revision]);
-  const night = useHeld(useNight(isHidden ? NO_FILES : files), isHidden);
+  // The rows show first, since a season takes a moment to judge.
+  const isResting = useDeferredValue(isHidden, true) || isHidden;
+  const night = useHeld(useNight(isResting ? NO_FILES : files), isResting);
   const radii = order === 'radius' ? night : null;
   const ids = useMemo(
     () => (radii ? recentsOf('radius') : files).map(({ id }) => id),
