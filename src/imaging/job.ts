@@ -72,3 +72,14 @@ export const partOfJob = (job: Job, from: number, to: number): Job => ({
       fraction: from + (to - from) * progress.fraction,
     }),
 });
+
+/** Gives what reports a share of combining `total` frames, which are all read at once, as so many of them. */
+export const combiningReporter =
+  (job: Job, total: number) =>
+  (fraction: number): void =>
+    job.report({
+      stage: 'combining',
+      done: Math.floor(fraction * total),
+      total,
+      fraction,
+    });

@@ -6,6 +6,7 @@ import type { FrameShape } from '@/fits/shape';
 import { sameSize } from '@/fits/shape';
 import { createFloatImageWriter } from '@/fits/writer';
 import type { Job } from '@/imaging/job';
+import { combiningReporter } from '@/imaging/job';
 
 import type { CombineRequest } from './request';
 import { writeStrips } from './write-strips';
@@ -56,13 +57,7 @@ export const combineFrames = async (
   const total = inputs.length;
   // Normalising costs about as much as one more frame.
   const combining = normalise ? total / (total + 1) : 1;
-  const report = (fraction: number): void =>
-    job.report({
-      stage: 'combining',
-      done: Math.floor(fraction * total),
-      total,
-      fraction,
-    });
+  const report = combiningReporter(job, total);
 
   report(0);
   let writer = createFloatImageWriter(sink, shape, cards);

@@ -3,6 +3,7 @@ import { createFloatImageWriter } from '@/fits/writer';
 import { withOpenFiles } from '@/imaging/basics/open-files';
 import { mapMasters } from '@/imaging/calibration/calibration';
 import type { Job } from '@/imaging/job';
+import { combiningReporter } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import { layOut } from './layout';
@@ -24,13 +25,7 @@ const stackTiles = async (
   const { info } = lights[0]!.frame;
   const { width, height, channels } = info;
   const total = lights.length;
-  const report = (fraction: number): void =>
-    job.report({
-      stage: 'combining',
-      done: Math.floor(fraction * total),
-      total,
-      fraction,
-    });
+  const report = combiningReporter(job, total);
 
   report(0);
   const measureSky = await createSkyMeter(info, calibration, job);
