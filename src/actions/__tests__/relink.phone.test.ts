@@ -100,6 +100,7 @@ test.each([
 
     files.queueFolderPick('new');
     await relinkFolder().catch(() => {});
+    await checkAccess(fileRecords.all()[0].id);
     expect(fileRecords.all()[0].accessState).toBe(state);
   },
 );
