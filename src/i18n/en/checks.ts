@@ -69,6 +69,8 @@ export const checks = {
       'Its bias has been taken off already, and the others still hold theirs',
     units:
       'Stored from 0 to 1, the others in counts: another program has processed it',
+    belowZero:
+      'Its values lie below zero, so its light is unknown until a bias is subtracted',
     depth: 'Stored in {{found}} bits, the others in {{usual}}',
     readout: 'Readout mode {{found}}, the others are {{usual}}',
     stars: 'It shows stars: the cap was off',

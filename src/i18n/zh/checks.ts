@@ -66,6 +66,7 @@ export const checks: typeof english = {
     master: '不是单帧：文件头标明它是主帧',
     calibrated: '它已减去偏置，而其他帧仍含偏置',
     units: '数值为 0 到 1，其他帧为原始计数：它已被其他程序处理过',
+    belowZero: '数值低于零，须先减去偏置帧才能得知光照',
     depth: '以 {{found}} 位存储，其他帧为 {{usual}} 位',
     readout: '读出模式 {{found}}，其他帧为 {{usual}}',
     stars: '画面中有星点：镜头盖未盖上',

@@ -154,7 +154,13 @@ export const evennessCheck =
       level > Math.max(UNLIT * usualLevel, profile.noise);
     const isDark = ({ level }: Flat): boolean => level <= DARK * usualLevel;
     const lit = inShotOrder(flats.filter(isLit));
-    if (lit.length === 0) return set.map(() => verdictOf('unlit'));
+    if (lit.length === 0) {
+      return flats.map(({ level, profile }) =>
+        !biasTiles && level < -profile.noise
+          ? verdictOf('units', undefined, 'checks.reasons.belowZero')
+          : verdictOf('unlit'),
+      );
+    }
 
     const { width, height } = set[0]!.frame.info;
     const spared = width * height < SMALL_FRAME_PIXELS ? 3 : 0;

@@ -455,6 +455,17 @@ test('bands that stay put get a note, as they may be the sensor’s', async () =
   );
 });
 
+test('signed flats are told that they need a bias, and are good with one', async () => {
+  const { flat, bias } = createRig(1, SIZE);
+  const signed = { bitpix: -32, alter: (value) => value - 32768 };
+  const files = times(3, () => flat(signed));
+  const [first] = (await review('flat', files)).verdicts;
+  expect(say(first.reason)).toMatch(/until a bias is subtracted/);
+  expect(runsOf((await review('flat', files, bias(signed))).verdicts)).toBe(
+    '3 good',
+  );
+});
+
 test.each([
   'b_1 copy.fits',
   'Copy of b_1.fits',
