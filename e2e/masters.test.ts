@@ -222,7 +222,13 @@ appTest('a dismissed or failed save loses nothing', async (app) => {
     times(3, () => camera.dark()),
   );
   await control('button', 'Build').dblclick();
+  await see('Unsaved');
+  const dismissed = app.page.evaluate(`new Promise((done) => {
+    const answer = window.nextDialogAnswer;
+    window.nextDialogAnswer = (dialog) => answer(dialog).finally(() => setTimeout(done));
+  })`);
   await tap('Save');
+  await dismissed;
   await see('Unsaved');
   disk.failSave('QuotaExceededError');
   await tap('Save');

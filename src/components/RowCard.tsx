@@ -9,6 +9,8 @@ import { Words } from './Words';
 
 interface RowCardProps {
   title: string;
+  /** The title is no file name: it takes more lines rather than lose its middle. */
+  wraps?: boolean;
   /** The grey second line. */
   detail?: string;
   /** An icon or a thumbnail. */
@@ -32,6 +34,7 @@ const BODY = 'min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pr-3';
 
 export const RowCard = ({
   title,
+  wraps,
   detail,
   picture,
   children,
@@ -48,7 +51,13 @@ export const RowCard = ({
       {picture}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <FileName name={title} className="flex-1" />
+          {wraps ? (
+            <Words kind="strong" className="flex-1">
+              {title}
+            </Words>
+          ) : (
+            <FileName name={title} className="flex-1" />
+          )}
           {chip}
         </View>
         {!!detail && (

@@ -63,7 +63,7 @@ export const PlanGrid = ({ sets }: { sets: NightSet[] }): ReactNode => {
       ))}
       <Words kind="caption" tone="dim" className="w-full px-1 pt-1">
         {joinFacts([
-          t('masters.night.hint'),
+          !run && t('masters.night.hint'),
           lights > 0 && t('masters.night.lights', { count: lights }),
         ])}
       </Words>

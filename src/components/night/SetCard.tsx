@@ -53,6 +53,7 @@ export const SetCard = ({ set }: { set: NightSet }): ReactNode => {
     <RowCard
       className="grow"
       title={title}
+      wraps
       detail={detailOf(t, set)}
       before={
         master && set.isBuilt ? (
