@@ -7,18 +7,19 @@ import { formatDuration, joinFacts } from '@/helpers/format';
 import { useJobStatus } from '@/stores/jobs.store';
 import { NIGHT, usePlan } from '@/stores/night.store';
 
-import { verdictOnSet } from './set-words';
+import { verdictOnSet, warningsOn } from './set-words';
 
 /** One line on the whole night: what Build would do, how far it is, or what came of it. */
 export const PlanSummary = ({ sets }: { sets: NightSet[] }): ReactNode => {
   const { t } = useTranslation();
-  const { run, failures } = usePlan();
+  const { plan, run, failures } = usePlan();
   const status = useJobStatus(NIGHT);
   const tally = (
     name: 'built' | 'failed' | 'toBuild' | 'toCheck' | 'blocked',
     test: (set: NightSet) => boolean,
+    more = 0,
   ): string | false => {
-    const n = sets.filter(test).length;
+    const n = sets.filter(test).length + more;
     return n > 0 && t(`masters.night.tally.${name}`, { n });
   };
   const facts =
@@ -44,7 +45,8 @@ export const PlanSummary = ({ sets }: { sets: NightSet[] }): ReactNode => {
             (set) =>
               set.ticked &&
               !(set.key in failures) &&
-              verdictOnSet(set).tone === 'warn',
+              (verdictOnSet(set).tone === 'warn' || warningsOn(set).length > 0),
+            plan?.untyped.length,
           ),
           tally(
             'blocked',

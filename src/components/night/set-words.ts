@@ -21,7 +21,7 @@ export const titleOf = (t: TFunction, { planned }: NightSet): string =>
     planned.isDarkFlat
       ? t('masters.night.darkFlat')
       : t(`common.type.${planned.type}`),
-    ...planned.title.map((fact) => sayPhrase(t, fact)),
+    ...planned.title.map((fact) => sayPhrase(t, fact).replace(' °', '\u00a0°')),
   ]);
 
 export const subtractionOf = (
