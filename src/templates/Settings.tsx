@@ -75,10 +75,10 @@ export const Settings = (): ReactNode => {
           </Words>
         </View>
         <View className="flex-1 gap-4">
+          <ThreadNotice />
           <NumberSetting name="defaultGamma" />
           <NumberSetting name="autoTarget" />
           <NumberSetting name="defaultKappa" />
-          <ThreadNotice />
         </View>
       </ScrollView>
     </Page>

@@ -17,8 +17,8 @@ const MOST_THREADS = 64;
 /** One thread reads for them all, and feeds no more. */
 const MOST_BY_DEFAULT = 8;
 
-const startWorker = (): TaskWorker => {
-  const worker = new Worker(bundled('tools/engine/worker.ts'));
+const startWorker = (script: string): TaskWorker => {
+  const worker = new Worker(script);
   let failure: Error | undefined;
   worker.on('error', (error) => (failure = error));
   // An idle worker does not keep the runner alive.
@@ -35,7 +35,8 @@ const startWorker = (): TaskWorker => {
 export const poolOf = (threads: number): Pool => {
   if (threads === 1) return IN_PLACE;
   // Started now, they are ready by the time that the frames are checked.
-  const workers = Array.from({ length: threads }, startWorker);
+  const script = bundled('tools/engine/worker.ts');
+  const workers = Array.from({ length: threads }, () => startWorker(script));
   let hasWarned = false;
   const warn = (failure: string | null): void => {
     if (failure === null || hasWarned) return;
