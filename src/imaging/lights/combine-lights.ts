@@ -1,6 +1,7 @@
 import type { ByteSink } from '@/fits/file';
 import { createFloatImageWriter } from '@/fits/writer';
 import { withOpenFiles } from '@/imaging/basics/open-files';
+import { transformOf } from '@/imaging/basics/placement';
 import { mapMasters } from '@/imaging/calibration/calibration';
 import type { Job } from '@/imaging/job';
 import { combiningReporter } from '@/imaging/job';
@@ -10,7 +11,8 @@ import { layOut } from './layout';
 import { createTileLoader } from './load-tiles';
 import { createTilePlanner, debayers } from './plan-tile';
 import type { LightsRequest, SkyLevels } from './request';
-import { createSkyMeter } from './sky-levels';
+import type { SkyMap } from './sky-levels';
+import { createSkyMeter, skyAgainst } from './sky-levels';
 import { STACK_TILE } from './stack-tile';
 import { createBandWriter } from './write-bands';
 
@@ -30,8 +32,11 @@ const stackTiles = async (
   report(0);
   const measureSky = await createSkyMeter(info, calibration, job);
   const skies: SkyLevels[] = [];
-  for (const { frame, darkFit } of lights) {
-    skies.push(await measureSky(frame, darkFit));
+  let reference: SkyMap | undefined;
+  for (const { frame, placement, darkFit } of lights) {
+    const sky = await measureSky(frame, darkFit);
+    reference ??= sky;
+    skies.push(skyAgainst(reference, sky, transformOf(placement, info)));
     report((SKY_SHARE_OF_TIME * skies.length) / total);
   }
 

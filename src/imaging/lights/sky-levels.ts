@@ -2,6 +2,7 @@ import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { readRows, withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
+import type { Transform } from '@/imaging/basics/placement';
 import { medianInPlace } from '@/imaging/basics/statistics';
 import type { Calibration, DarkFit } from '@/imaging/calibration/calibration';
 import { DARK_AS_IT_IS } from '@/imaging/calibration/calibration';
@@ -14,6 +15,29 @@ import type { SkyLevels } from './request';
 
 const ROW_PAIRS = 20;
 const CELLS_PER_ROW = 128;
+const FEWEST_SHARED_CELLS = 256;
+
+/** `count` mosaic cells, `step` pixels apart from `first` on. */
+interface Spread {
+  first: number;
+  step: number;
+  count: number;
+}
+
+/** A light's sky, with each channel's mean in a grid of cells. NaN where it has no pixels. */
+export interface SkyMap extends SkyLevels {
+  rows: Spread;
+  columns: Spread;
+  grids: Float32Array[];
+}
+
+const spreadOver = (pixels: number, most: number): Spread => {
+  const cells = Math.ceil(pixels / 2);
+  const apart = Math.ceil(cells / most);
+  const count = Math.ceil(cells / apart);
+  const first = 2 * ((cells - 1 - apart * (count - 1)) >> 1);
+  return { first, step: 2 * apart, count };
+};
 
 /** The most that a sky meter holds at once. */
 export const skyMeterBytes = ({ width, channels }: FrameInfo): number =>
@@ -24,20 +48,20 @@ export const createSkyMeter = async (
   { width, height, channels }: FrameInfo,
   calibration: Calibration,
   job: Job,
-): Promise<(frame: Frame, darkFit?: DarkFit) => Promise<SkyLevels>> => {
-  const pairs = Math.min(ROW_PAIRS, Math.ceil(height / 2));
+): Promise<(frame: Frame, darkFit?: DarkFit) => Promise<SkyMap>> => {
+  const rows = spreadOver(height, ROW_PAIRS);
+  const columns = spreadOver(width, CELLS_PER_ROW);
   const corrections: RowCorrection[] = [];
   for (let plane = 0; plane < channels; plane++) {
-    for (let n = 0; n < pairs; n++) {
+    for (let n = 0; n < rows.count; n++) {
       await job.checkpoint();
-      const first = 2 * Math.floor(((n + 0.5) * height) / pairs / 2);
+      const first = rows.first + n * rows.step;
       const count = Math.min(2, height - first);
       corrections.push(
         await readCorrection(calibration, { plane, first, count }),
       );
     }
   }
-  const stride = 2 * Math.ceil(width / 2 / CELLS_PER_ROW);
 
   return (frame, { scale } = DARK_AS_IT_IS) =>
     withFrame(frame, async (open) => {
@@ -46,30 +70,38 @@ export const createSkyMeter = async (
       const colours = Array.from(
         { length: bayerPattern ? 3 : channels },
         () => ({
+          grid: new Float32Array(rows.count * columns.count).fill(NaN),
+          counts: new Uint8Array(rows.count * columns.count),
           values: [] as number[],
           differences: [] as number[],
         }),
       );
       const read = await Promise.all(
-        corrections.map(({ rows }) => readRows(open, rows)),
+        corrections.map((each) => readRows(open, each.rows)),
       );
-      corrections.forEach(({ rows, offset, current, gain }, n) => {
+      corrections.forEach(({ rows: pair, offset, current, gain }, n) => {
         const stored = read[n]!;
         const calibrated = (i: number): number =>
           (stored[i]! -
             (offset ? offset[i]! : 0) -
             (current ? (scale - 1) * current[i]! : 0)) *
           (gain ? gain[i]! : 1);
-        for (let cell = 0; cell < 2 * rows.count; cell++) {
+        for (let cell = 0; cell < 2 * pair.count; cell++) {
           const [column, row] = [cell & 1, cell >> 1];
-          const { values, differences } =
+          const { grid, counts, values, differences } =
             colours[
-              bayerPattern ? channelAt(bayerPattern, column, row) : rows.plane
+              bayerPattern ? channelAt(bayerPattern, column, row) : pair.plane
             ]!;
           const end = (row + 1) * width;
-          for (let i = row * width + column; i < end; i += stride) {
+          let i = row * width + columns.first + column;
+          let at = (n % rows.count) * columns.count;
+          const last = at + columns.count;
+          for (; at < last && i < end; at++, i += columns.step) {
             const value = calibrated(i);
-            if (value === value) values.push(value);
+            if (value !== value) continue;
+            values.push(value);
+            const seen = counts[at]!++;
+            grid[at] = seen ? (seen * grid[at]! + value) / (seen + 1) : value;
             const difference = i + 2 < end ? value - calibrated(i + 2) : NaN;
             if (difference === difference)
               differences.push(difference < 0 ? -difference : difference);
@@ -77,10 +109,51 @@ export const createSkyMeter = async (
         }
       });
       return {
+        rows,
+        columns,
+        grids: colours.map(({ grid }) => grid),
         levels: colours.map(({ values }) => medianInPlace(values)),
         noise: colours.map(({ differences }) =>
           noiseOfDifferences(differences),
         ),
       };
     });
+};
+
+/**
+ * A light's sky as it would be if it showed the reference's field. The two are
+ * compared place for place: their own medians differ by whatever nebula has
+ * entered or left the frame.
+ */
+export const skyAgainst = (
+  reference: SkyMap,
+  { rows, columns, grids, levels, noise }: SkyMap,
+  { cos, sin, x0, y0 }: Transform,
+): SkyLevels => {
+  if (cos === 1 && !sin && !x0 && !y0) return { levels, noise };
+  const area = cos * cos + sin * sin;
+  const gaps = new Float64Array(rows.count * columns.count);
+  const levelOf = (grid: Float32Array, channel: number): number => {
+    const usual = reference.grids[channel]!;
+    let count = 0;
+    for (let row = 0, at = 0; row < rows.count; row++) {
+      const v = rows.first + row * rows.step - y0;
+      for (let column = 0; column < columns.count; column++, at++) {
+        const u = columns.first + column * columns.step - x0;
+        const x = ((cos * u + sin * v) / area - columns.first) / columns.step;
+        const y = ((cos * v - sin * u) / area - rows.first) / rows.step;
+        if (x < 0 || y < 0 || x > columns.count - 1 || y > rows.count - 1)
+          continue;
+        // The grid's rows lie far apart, and its columns close together.
+        const i = (y | 0) * columns.count + ((x + 0.5) | 0);
+        const rise = y % 1 && (y % 1) * (usual[i + columns.count]! - usual[i]!);
+        const gap = grid[at]! - usual[i]! - rise;
+        if (gap === gap) gaps[count++] = gap;
+      }
+    }
+    return count < FEWEST_SHARED_CELLS
+      ? levels[channel]!
+      : reference.levels[channel]! + medianInPlace(gaps, count);
+  };
+  return { levels: grids.map(levelOf), noise };
 };

@@ -163,3 +163,41 @@ test('a mosaic’s trail goes the same way across the edges of tiles', async () 
     stack(dithered(4), { light, pattern: 'GRBG', tileSide });
   expect(await inTiles(7)).toEqual(await inTiles(200));
 });
+
+test.each([
+  ['drifts', null, (k) => ({ dx: 9 * k, dy: 5 * k, angle: 0 })],
+  ['turns', 'GRBG', (k) => ({ dx: 3 * k, dy: 0, angle: 25 * k })],
+])(
+  'a nebula that fills a field which %s is not taken for a changing sky',
+  async (_, pattern, move) => {
+    const { normal } = createRandom(5);
+    const nebula = (x, y) => 600 * Math.exp(-((x / 70) ** 2) - (y / 25) ** 2);
+    const centred = (i) => [
+      (i % WIDTH) - (WIDTH - 1) / 2,
+      Math.floor(i / WIDTH) - (HEIGHT - 1) / 2,
+    ];
+    const glow = (x, y) => SKY + nebula(x, y) + 3 * x + 2 * y;
+    const lights = [];
+    for (let k = 0; k < 5; k++) {
+      const { dx, dy, angle } = move(k);
+      const [cos, sin] = [Math.cos, Math.sin].map((of) =>
+        of((angle * Math.PI) / 180),
+      );
+      const values = Array.from({ length: WIDTH * HEIGHT }, (_, i) => {
+        const [u, v] = [centred(i)[0] - dx, centred(i)[1] - dy];
+        const sky = glow(cos * u + sin * v, cos * v - sin * u) + 40 * k;
+        return Math.round(sky + NOISE * normal());
+      });
+      const shape = { width: WIDTH, height: HEIGHT, pattern };
+      lights.push({
+        frame: await memoryFrame(shape, values),
+        placement: move(k),
+      });
+    }
+    const { planes } = await combineLightsInMemory({ lights });
+    for (const plane of planes) {
+      const errors = plane.map((value, i) => value - glow(...centred(i)));
+      expect(Math.abs(median(errors))).toBeLessThan(2);
+    }
+  },
+);
