@@ -14,7 +14,7 @@ import { withMosaics } from './mosaics';
 
 export const FEWEST_LIGHTS = 2;
 
-export interface CheckedLight extends LightHeader {
+interface CheckedLight extends LightHeader {
   name?: string;
   figures?: LightFigures | null;
   verdict?: LightVerdict | null;

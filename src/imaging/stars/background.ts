@@ -7,7 +7,7 @@ import type { Job } from '@/imaging/job';
 import { neighbourNoise } from '@/imaging/measure/noise';
 
 /** What lies behind a frame's stars, in its green if it has colours. NaN if all pixels are missing. */
-export interface StarBackground {
+interface StarBackground {
   sky: number;
   noise: number;
   /** The rows that told them. */

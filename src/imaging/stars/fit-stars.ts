@@ -5,14 +5,14 @@ import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 
 /** A shift, turn and scale that lays guide stars on a light's. */
-export interface StarFit {
+interface StarFit {
   transform: Transform;
   /** For each guide, the place in the light's list of the star that it lands on, or −1. */
   partners: number[];
   matches: number;
 }
 
-export interface FitRules {
+interface FitRules {
   /** How near a guide has to land. */
   radius: number;
   /** How far the scale may be from 1. */
@@ -82,7 +82,7 @@ export const carry = (
 ): Point => ({ x: cos * x - sin * y + x0, y: sin * x + cos * y + y0 });
 
 /** How many of `points` a transform leaves within the frame. */
-export const countLanding = (
+const countLanding = (
   points: readonly Point[],
   { cos, sin, x0, y0 }: Transform,
   { width, height }: Size,

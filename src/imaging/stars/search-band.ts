@@ -17,7 +17,7 @@ export interface FoundStar extends Star {
   profile: StarProfile | null;
 }
 
-export interface BandSearch {
+interface BandSearch {
   bytes: Uint8Array;
   encoding: SampleEncoding;
   size: Size;
