@@ -10,6 +10,7 @@ import type { Patch } from './patch';
 import { boxAround, grown, overlapOf, patchUnder, wholePatch } from './patch';
 import type { LightsRequest, SkyLevels } from './request';
 import { DEBAYER_MARGIN } from './steps/finish';
+import { starShareOf } from './steps/guard';
 import { MEND_MARGIN } from './steps/mend';
 import { THIN_PILE_MARGIN } from './steps/thin-piles';
 import type { StoredPatch, TileLight, TileWork } from './tile-work';
@@ -92,9 +93,13 @@ export const createTilePlanner = (
   const frameArea = { x: 0, y: 0, width: info.width, height: info.height };
   const isMosaic = debayers(request);
   const target = skies[0]!.levels;
+  const starShare = starShareOf(
+    lights.map(({ frame }) => frame.info.exposureSec),
+  );
   const rules = target.map((level, channel) => ({
     method,
     kappa,
+    starShare,
     sky: {
       level: level || 0,
       noise: median(skies.map(({ noise }) => noise[channel]!)) || 0,

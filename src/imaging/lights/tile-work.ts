@@ -38,6 +38,8 @@ export interface LightGroup {
 export interface ChannelRule {
   method: CombineMethod;
   kappa: number;
+  /** Of its height above the sky, how far a star's core differs from light to light. */
+  starShare: number;
   /** The reference's sky, and the lights' usual noise. */
   sky: { level: number; noise: number };
 }

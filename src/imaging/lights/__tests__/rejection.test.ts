@@ -12,7 +12,13 @@ const [WIDTH, HEIGHT, SKY, NOISE] = [160, 120, 1000, 20];
 /** `light(x, y, k)` is what light k adds to the sky at the reference's (x, y), and `sensor` at its own. */
 const stack = async (
   moves,
-  { light = () => 0, sensor = () => 0, pattern = null, ...request },
+  {
+    light = () => 0,
+    sensor = () => 0,
+    pattern = null,
+    exposure = () => 10,
+    ...request
+  },
 ) => {
   const { normal } = createRandom(moves.length);
   const lights = [];
@@ -26,6 +32,7 @@ const stack = async (
     const frame = await memoryFrame(
       { width: WIDTH, height: HEIGHT, pattern },
       values,
+      { cards: { EXPTIME: exposure(k) } },
     );
     lights.push({ frame, placement: { dx, dy } });
   }
@@ -61,7 +68,7 @@ test('with the guard out of reach, a pile is clipped as the definition clips it'
       piles,
       0,
       1,
-      { method: 'sigma', kappa, sky: { level: 0, noise: 1e9 } },
+      { method: 'sigma', kappa, starShare: 0, sky: { level: 0, noise: 1e9 } },
       out,
       0,
     );
@@ -199,5 +206,25 @@ test.each([
       const errors = plane.map((value, i) => value - glow(...centred(i)));
       expect(Math.abs(median(errors))).toBeLessThan(2);
     }
+  },
+);
+
+test.each([
+  [null, 30],
+  [null, 2],
+  ['RGGB', 60],
+])(
+  'the stars and nebula in a few lights of another exposure are no outliers (%s, %d s among 10 s)',
+  async (pattern, other) => {
+    const exposure = (k) => (k % 3 === 1 ? other : 10);
+    const request = {
+      pattern,
+      exposure,
+      light: (x, y, k) =>
+        exposure(k) * 300 * Math.exp(-((x - 80) ** 2 + (y - 60) ** 2) / 200),
+    };
+    const [clipped] = await stack(dithered(9), request);
+    const [mean] = await stack(dithered(9), { ...request, method: 'mean' });
+    expect(Math.max(...clipped) / Math.max(...mean)).toBeCloseTo(1, 2);
   },
 );

@@ -9,7 +9,7 @@ import type {
   Piles,
 } from '@/imaging/lights/tile-work';
 
-import { guardPile, leastReach, STAR_SHARE } from './guard';
+import { guardPile, leastReach } from './guard';
 
 /** The second pass's bounds seldom come nearer than this share of the first's. */
 const OUTER_SHARE = 0.75;
@@ -60,8 +60,8 @@ function clipPile(
     const mean = sum / all;
     // Two outliers pull the mean towards them, and so seem nearer than they are to the median.
     const near =
-      (leastReach(rule, mean, STAR_SHARE) * (all - 1)) /
-      (all + 1 + 2 * STAR_SHARE);
+      (leastReach(rule, mean, rule.starShare) * (all - 1)) /
+      (all + 1 + 2 * rule.starShare);
     const inner =
       OUTER_SHARE * rule.kappa * Math.sqrt((squares - sum * mean) / all);
     const reach = inner < near ? inner : near;

@@ -3,14 +3,27 @@
  * among seven samples or fewer even one cannot lie 2.5σ from it. The guard goes
  * by the median instead.
  */
-import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import {
+  median as medianOf,
+  medianInPlace,
+  SIGMA_PER_MAD,
+} from '@/imaging/basics/statistics';
 import type { ChannelRule, Piles } from '@/imaging/lights/tile-work';
 
 /** More samples would move a median and its spread by too little to pay for sorting them. */
 export const MOST_VOTES = 25;
 
-/** Of its height above the sky, how far a star's core differs from light to light. */
-export const STAR_SHARE = 0.5;
+const SEEING_SHARE = 0.5;
+
+/** A rule's `starShare`: a star's core changes with the seeing, and with each light's exposure. */
+export const starShareOf = (exposures: (number | null)[]): number => {
+  const known = exposures.map((seconds) => seconds || NaN);
+  const usual = medianOf(known);
+  return known.reduce((most, seconds) => {
+    const times = seconds / usual;
+    return Math.max(most, Math.abs(times - 1) + SEEING_SHARE * times || 0);
+  }, SEEING_SHARE);
+};
 
 /** The samples around `level` that are never outliers lie within this. */
 export function leastReach(
@@ -70,5 +83,5 @@ export function guardPile(piles: Piles, pile: number, rule: ChannelRule): void {
   const step = all / count;
   for (let k = 0; k < count; k++)
     spare[k] = samples[pile + (((k + 0.5) * step) | 0) * stride]!;
-  dropOutvoted(piles, pile, count, rule, STAR_SHARE);
+  dropOutvoted(piles, pile, count, rule, rule.starShare);
 }

@@ -18,8 +18,8 @@ export const THIN_PILE_MARGIN = 1;
 /** From so many, a pile outvotes two outliers by itself. */
 const THICK = 5;
 const FEWEST_VOTES = 3;
-/** A sharp star's own pixel stands so many times their height above its neighbours. */
-const SHARP_STAR_SHARE = 2;
+/** A sharp star's own pixel stands twice their height above its neighbours, so it is allowed four times the share. */
+const SHARP_STAR_TIMES = 4;
 /** For so many pixels of a nebula, one vote vouches for the samples that agree with it. */
 const VOTE_LASTS = 16;
 
@@ -89,7 +89,13 @@ export function guardThinPiles(
       if (value === value) spare[count++] = value;
     }
     if (count < FEWEST_VOTES) continue;
-    voted = dropOutvoted(piles, pile, count, rule, SHARP_STAR_SHARE);
+    voted = dropOutvoted(
+      piles,
+      pile,
+      count,
+      rule,
+      SHARP_STAR_TIMES * rule.starShare,
+    );
     votedUntil = pile + VOTE_LASTS;
     if (ends[pile] !== pile) continue;
     // The vote stands in, so that no pixel is left without this colour.
