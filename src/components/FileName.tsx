@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { splitName } from '@/helpers/file-name';
 
@@ -12,6 +12,9 @@ interface FileNameProps extends Pick<
   name: string;
 }
 
+/** Up to this length, a phone's own cut in the middle spares the frame number. */
+const SHORT_NAME = Platform.OS === 'web' ? 0 : 20;
+
 /** One line that loses its middle, never its frame number. A browser can only cut the end of a text. */
 export const FileName = ({
   name,
@@ -20,7 +23,7 @@ export const FileName = ({
   className = '',
 }: FileNameProps): ReactNode => {
   const line = { kind, tone, numberOfLines: 1 };
-  const parts = splitName(name);
+  const parts = name.length > SHORT_NAME && splitName(name);
   if (!parts)
     return (
       <Words {...line} ellipsizeMode="middle" className={className}>

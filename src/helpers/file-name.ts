@@ -5,8 +5,6 @@ export interface NameParts {
   rest: string;
 }
 
-/** A name up to this long fits every row. */
-const SHORT_NAME = 20;
 /** As much of a name's end as is never cut. */
 const KEPT_END = 12;
 
@@ -29,7 +27,7 @@ const frameNumberIn = (name: string): RegExpMatchArray | undefined => {
 
 /** Splits a long name about its frame number; null for a short one. */
 export const splitName = (name: string): NameParts | null => {
-  if (name.length <= SHORT_NAME) return null;
+  if (name.length <= KEPT_END) return null;
   const number = frameNumberIn(name);
   if (!number) {
     const letters = [...name];
