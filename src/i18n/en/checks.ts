@@ -54,6 +54,7 @@ export const checks = {
     twice: 'The same frame twice: a duplicate of {{name}}',
     level:
       'Level {{counts}} above the others: stray light, or a longer exposure, more warmth or another offset',
+    blank: 'Part or all of it is empty: the download from the camera failed',
     lowLevel:
       'Level {{counts}} below the others: a shorter exposure, a colder sensor or another offset',
     leak: 'Part of the frame is {{counts}} off the others, as from a light leak',

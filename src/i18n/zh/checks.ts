@@ -55,6 +55,7 @@ export const checks: typeof english = {
     filter: '滤镜 {{found}}，其他帧为 {{usual}}',
     twice: '与 {{name}} 是同一帧',
     level: '比其他帧亮 {{counts}}：可能有杂光，或曝光更长、温度更高、偏移不同',
+    blank: '部分或全部是空的：从相机下载失败',
     lowLevel: '比其他帧暗 {{counts}}：可能曝光更短、温度更低或偏移不同',
     leak: '局部与其他帧相差 {{counts}}，像是漏光',
     noise: '噪声 {{found}}，其他帧为 {{usual}}：增益可能不同',

@@ -77,6 +77,41 @@ const darkestFirst = (set: Profile[]): Profile[] => {
     .map(({ profile }) => profile);
 };
 
+/** A failed download is darker than any dark, and would become the standard. Only 8 bits can round a real one to nothing. */
+export const blankCheck: Check = (set) => {
+  if (!canCompare(set) || set[0]!.frame.info.bitpix === 8) return [];
+  const usual = medianGrid(set.map(({ tiles }) => tiles));
+  // At offset 0 most of a real dark's pixels may be zeros.
+  const least = median(set.map(noiseOf));
+  return set.map(({ tiles }) =>
+    tiles.some((tile, i) => tile === 0 && usual[i]! > least)
+      ? verdictOf('level', undefined, 'checks.reasons.blank')
+      : null,
+  );
+};
+
+/** A bias among darks would become the standard too. It lacks their hot pixels, which neither a leak nor an offset brings. */
+export const unexposedCheck: Check = (set) => {
+  // Among lights, the spots may be sharp stars.
+  if (!isComparable(set) || set.some(({ spots }) => spots.wide > 0)) return [];
+  const hotCount = ({ spots }: Profile): number => spots.hot.places.length;
+  const middle = [...set].sort((a, b) => hotCount(a) - hotCount(b))[
+    (set.length - 1) >> 1
+  ]!;
+  const currentOf = currentAgainst(middle.spots);
+  return set.map((profile) =>
+    hotCount(middle) > HOT_PIXELS.times * hotCount(profile) + HOT_PIXELS.more &&
+    Number.isNaN(currentOf(profile.spots)) &&
+    profile.level < middle.level - noiseOf(profile)
+      ? verdictOf(
+          'level',
+          { counts: rounded(middle.level - profile.level) },
+          'checks.reasons.lowLevel',
+        )
+      : null,
+  );
+};
+
 /** Light all over a frame brings its own noise, which an offset does not, and leaves the hot pixels as they are, which warmth does not. */
 export const litCheck: Check = (set) => {
   if (!isComparable(set)) return [];

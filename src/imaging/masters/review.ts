@@ -8,7 +8,12 @@ import type { Job } from '@/imaging/job';
 
 import { flickerCheck } from './bands';
 import { twiceCheck } from './copies';
-import { darkChecks, litCheck } from './dark-checks';
+import {
+  blankCheck,
+  darkChecks,
+  litCheck,
+  unexposedCheck,
+} from './dark-checks';
 import { evennessCheck } from './evenness';
 import {
   dustCheck,
@@ -140,7 +145,8 @@ export const reviewSet = async (
       review.warnings.push({ key: 'checks.noBias' });
     }
   } else if (!otherType) {
-    const unlit = sift(alike, [litCheck], found);
+    const tooDark = [blankCheck, ...(type === 'dark' ? [unexposedCheck] : [])];
+    const unlit = sift(alike, [...tooDark, litCheck], found);
     const starCheck = await prepareStarCheck(unlit, job);
     const notes = type === 'dark' ? [warmthNote] : [];
     sift(unlit, [starCheck, ...darkChecks(type), ...notes], found);

@@ -3,6 +3,7 @@ import type { Frame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 import { findStars } from '@/imaging/stars/find-stars';
 import { searchFor } from '@/imaging/stars/measure-light';
+import type { StarProfile } from '@/imaging/stars/star-profile';
 
 import type { Profile } from './profile';
 import type { Check } from './verdict';
@@ -13,18 +14,32 @@ const FEWEST_STARS = 5;
 const STAR = { fluxPerPeak: 4, radius: 1, elongation: 1.6 };
 // Few of a real dark's spots are wide, so trailed stars show by their number.
 const TRAILED = { fewest: 20, share: 0.6 };
+// Undersampled stars on a mosaic differ this much.
+const ONE_SHAPE = { radius: 0.2, elongation: 0.1, share: 0.45 };
 const SUSPECTS = 2;
+
+/** One lens draws every star alike. A thick sensor's cosmic rays are as wide, but of every length. */
+const shareOneShape = (profiles: StarProfile[]): boolean => {
+  const countLike = ({ hfr, elongation }: StarProfile): number =>
+    profiles.filter(
+      (other) =>
+        Math.abs(other.hfr / hfr - 1) < ONE_SHAPE.radius &&
+        Math.abs(other.elongation / elongation - 1) < ONE_SHAPE.elongation,
+    ).length;
+  return (
+    Math.max(0, ...profiles.map(countLike)) >= ONE_SHAPE.share * profiles.length
+  );
+};
 
 export const showsStars = async (frame: Frame, job: Job): Promise<boolean> => {
   const spots = await findStars(frame, searchFor(frame.info), job);
   const wide = spots.filter(
     ({ flux, level }) => flux >= STAR.fluxPerPeak * level,
   );
-  const round = wide.filter(
-    ({ profile }) =>
-      profile &&
-      profile.hfr >= STAR.radius &&
-      profile.elongation < STAR.elongation,
+  const profiles = wide.flatMap(({ profile }) => profile ?? []);
+  if (!shareOneShape(profiles)) return false;
+  const round = profiles.filter(
+    ({ hfr, elongation }) => hfr >= STAR.radius && elongation < STAR.elongation,
   );
   return (
     round.length >= FEWEST_STARS ||

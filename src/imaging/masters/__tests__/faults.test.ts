@@ -121,6 +121,28 @@ describe('spoiled darks', () =>
       (rig, seed) => times(4, () => rig.dark({ light: stars(rig, seed) })),
     ],
     [
+      'two downloads that failed',
+      '2 level, 8 good',
+      ({ dark }) => times(10, (n) => dark(n < 2 ? { alter: () => 0 } : {})),
+    ],
+    [
+      'two downloads that broke off',
+      '6 good, 2 level',
+      ({ dark }) =>
+        times(8, (n) =>
+          dark({ alter: (value, x, y) => (n > 5 && y > n / 10 ? 0 : value) }),
+        ),
+    ],
+    [
+      'three that were read out unexposed',
+      '3 level, 9 good',
+      ({ dark, bias, sensor }) => {
+        sensor.darkCurrent.forEach((_, i) => (sensor.darkCurrent[i] += 1));
+        const cards = { IMAGETYP: null, EXPTIME: null };
+        return times(12, (n) => (n < 3 ? bias : dark)({ cards }));
+      },
+    ],
+    [
       'broad bands',
       '1 bands, 5 good',
       ({ dark }) =>
@@ -171,6 +193,31 @@ describe('good darks', () =>
                 (light[(y + (n & 1)) * sensor.width + x + (n >> 1)] =
                   random.between(200, 700)),
             );
+          });
+          return dark({ light });
+        }),
+    ],
+    [
+      'whose cosmic rays are as wide as stars',
+      '4 good',
+      ({ dark, sensor: { width, height }, everywhere, random: { between } }) =>
+        times(4, () => {
+          const light = everywhere(0);
+          times(40, () => {
+            const [x, y] = [between(15, width - 15), between(15, height - 15)];
+            const [length, angle] = [between(0.5, 3) ** 2, between(0, 7)];
+            times(21 * 21, (n) => {
+              const u = Math.floor(x) - 10 + (n % 21);
+              const v = Math.floor(y) - 10 + Math.floor(n / 21);
+              const along =
+                (u - x) * Math.cos(angle) + (v - y) * Math.sin(angle);
+              const squared =
+                (u - x) ** 2 +
+                (v - y) ** 2 -
+                along ** 2 +
+                Math.max(0, Math.abs(along) - length / 2) ** 2;
+              light[v * width + u] += 600 * Math.exp(-squared / 1.3);
+            });
           });
           return dark({ light });
         }),
