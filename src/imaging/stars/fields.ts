@@ -64,7 +64,11 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
       if (place > 0) fields.unshift(...fields.splice(place, 1));
     } else if (mayAnchor(at)) {
       const field: Field = { members: [], strays: [] };
-      if (join(at, field)) fields.unshift(field);
+      if (!join(at, field)) continue;
+      fields.unshift(field);
+      // Those passed over as its anchor count towards it too.
+      for (let back = Math.max(0, at - NEIGHBOURS); back < at; back++)
+        if (!homes[back]) join(back, field);
     }
   }
 

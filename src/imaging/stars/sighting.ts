@@ -40,8 +40,14 @@ const sight = (
     ceilings[zoneAt(x, y, size)] = flux;
     if (flux > 0 && (flux < faintest || faintest === 0)) faintest = flux;
   }
+  // A clump of hot pixels is missing from the sky because it has kept its place on the sensor.
+  const stayed = ({ x, y }: PatternStar): boolean =>
+    stars.some(
+      (star) => Math.abs(star.x - x) < radius && Math.abs(star.y - y) < radius,
+    );
   const fluxes = fit.partners.map((partner, n) => {
     if (partner >= 0) return stars[partner]!.flux;
+    if (stayed(guides[n]!)) return 0;
     const { x, y } = carry(fit.transform, guides[n]!);
     const zone = zoneAt(x, y, size);
     return zone < 0 || n >= PATTERN_STARS ? 0 : -(ceilings[zone] ?? faintest);

@@ -148,3 +148,22 @@ test('there is no verdict on two lights, an unmeasured one or a dark', async () 
     null,
   ]);
 });
+
+test('of three lights, a soft first one is named', async () => {
+  const lights = [await measured({ sigma: 3.2 }), ...night.slice(0, 2)];
+  expect(kindsOf(lights)).toEqual(['soft', 'good', 'good']);
+});
+
+test('stars that step aside among many soft hot clumps are not behind cloud', async () => {
+  const kinds = [];
+  for (const seed of [1, 2, 3, 4]) {
+    const [clumps, stars] = [starField(seed + 20, 60), starField(seed, 30)];
+    const lights = [];
+    for (const step of [0, 0, 0, 0, 9]) {
+      const moved = stars.map((star) => ({ ...star, x: star.x + step }));
+      lights.push(await measured({ placement: {} }, [...clumps, ...moved]));
+    }
+    kinds.push(...kindsOf(lights));
+  }
+  expect(kinds).toEqual(allGood(20));
+});
