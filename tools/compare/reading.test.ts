@@ -21,9 +21,6 @@ const REFUSALS = {
   'm13_gzip.fits': ['compressed', /compressed/],
 };
 
-// The least value of a frame whose last four rows are zeros, which count as missing.
-const ABOVE_BORDER = { 'artemis-atik383-subframe.fits': 300 };
-
 // A large frame's first picture holds at least so many pixels of each colour.
 const FEWEST_SAMPLES = 100_000;
 
@@ -38,8 +35,8 @@ def error(plane):
 out = []
 for path, pattern in args:
     data = fits.getdata(path).astype(float)
-    data[(data == 0).all(axis=1)] = np.nan
     low, high = np.nanmin(data), np.nanmax(data)
+    data[(data == 0).all(axis=1)] = np.nan
     x = (data - low) / (high - low)
     cells = [pattern.index(colour) for colour in 'RGB'] if pattern else []
     planes = [x[c // 2::2, c % 2::2] for c in cells] or [x]
@@ -82,8 +79,7 @@ describe('the real frames', needsFrames, () => {
     assert.ok(opened.length > 40);
     for (const { row, name, width, height, min, max, message } of opened) {
       assert.equal(`${width}x${height}`, row.axes, `${name}: ${message}`);
-      const lowest = ABOVE_BORDER[name] ?? +row.min;
-      near(min, lowest, 1e-6 * Math.abs(lowest), `${name} minimum`);
+      near(min, +row.min, 1e-6 * Math.abs(row.min), `${name} minimum`);
       near(max, +row.max, 1e-6 * Math.abs(row.max), `${name} maximum`);
     }
   });

@@ -26,6 +26,7 @@ export interface AveragedChannel {
   means: Float64Array;
   /** How many have a value. */
   pixels: number;
+  hasBorder: boolean;
   tails: Tails;
 }
 
@@ -124,6 +125,7 @@ function startTotals(across: number, down: number, limits: TailLimits): Totals {
   return {
     means: new Float64Array(across * down),
     pixels: 0,
+    hasBorder: false,
     tails: noTails(),
     limits,
     sums: new Float64Array(across),
@@ -164,7 +166,7 @@ function addStoredRow(
     (zeroRuns.atEdge <= width && (isZero(0) || isZero(width - 1)))
   ) {
     if (table) decode();
-    blankZeroRuns(decoded, zeroRuns);
+    if (blankZeroRuns(decoded, zeroRuns)) totals[0]!.hasBorder = true;
     words = decoded;
     table = null;
   }
@@ -194,9 +196,9 @@ function* averageStrip(
       takeMeans(totals[channel]!, Math.floor(y / step));
     yield;
   }
-  return totals.map(({ means, pixels, tails, inBins }) => {
+  return totals.map(({ means, pixels, hasBorder, tails, inBins }) => {
     tails.bins.counts = tails.bins.values.map((bin) => inBins[bin]!);
-    return { means, pixels, tails };
+    return { means, pixels, hasBorder, tails };
   });
 }
 

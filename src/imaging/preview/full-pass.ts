@@ -14,6 +14,7 @@ import { closeRange, layoutOf, stepWithin } from './picture';
 import { readStride } from './stride';
 import type { Counted, Tails } from './tails';
 import { countLowest, noTails, tailLimitsOf } from './tails';
+import { withZero } from './zero-border';
 
 /** Shares of the pixels that have a value, 0–1. */
 export interface Clipping {
@@ -85,6 +86,7 @@ export const readFullPass = async (
 
   const strips = stripsOf(frame, step);
   let pixels = 0;
+  let hasBorder = false;
   let done = 0;
   await inLanes(strips.length, lanesFor(job.pool.threads), async (n) => {
     const rows = strips[n]!;
@@ -109,6 +111,7 @@ export const readFullPass = async (
       inPlane[i]!.means.set(part.means, (rows.first / step) * width);
       addTails(inPlane[i]!.tails, part.tails);
       pixels += part.pixels;
+      hasBorder ||= part.hasBorder;
     });
     job.report({
       stage: 'reading',
@@ -127,7 +130,15 @@ export const readFullPass = async (
   });
   const planes = channels.map(({ means }) => means);
   return {
-    picture: { x: 0, y: 0, step, width, height, planes, range },
+    picture: {
+      x: 0,
+      y: 0,
+      step,
+      width,
+      height,
+      planes,
+      range: hasBorder ? withZero(range) : range,
+    },
     clipping: clippingOf(tails, range, pixels),
   };
 };

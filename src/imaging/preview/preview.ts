@@ -10,6 +10,7 @@ import { layoutOf, PREVIEW_SIDE, stepWithin } from './picture';
 import { readStride } from './stride';
 import type { Texture } from './texture';
 import { packTexture } from './texture';
+import { withZero } from './zero-border';
 
 /** What a few rows tell. Its statistics stand: single pixels have the noise that shows at 100%. */
 interface QuickPreview {
@@ -53,7 +54,7 @@ export const readQuickPreview = async (
   return {
     channels: await measureChannels(picture, job),
     texture: await packTexture(picture, job),
-    range: picture.range,
+    range: zeroRuns.inside < Infinity ? withZero(picture.range) : picture.range,
     isSampled: picture.step > 1,
   };
 };

@@ -1,4 +1,4 @@
-import type { Picture } from './picture';
+import type { Picture, Range } from './picture';
 import { closeRange, openRange, widenRange } from './picture';
 
 /** How long a run of zeros in a row has to be to count as missing. */
@@ -93,14 +93,25 @@ export const blankBorder = (picture: Picture): ZeroRuns => {
   return { atEdge: 1, inside: chanceRun(share) };
 };
 
-export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): void {
+/** The scale is the file's own minimum to its maximum, border and all. */
+export const withZero = ({ min, max }: Range): Range => ({
+  min: Math.min(min, 0),
+  max: Math.max(max, 0),
+});
+
+/** Says whether it found any. */
+export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): boolean {
   'worklet';
+  let found = false;
   for (let from = row.indexOf(0); from >= 0;) {
     let to = from + 1;
     while (row[to] === 0) to++;
     const atEdge = from === 0 || to === row.length;
-    if (to - from >= (atEdge ? runs.atEdge : runs.inside))
+    if (to - from >= (atEdge ? runs.atEdge : runs.inside)) {
       row.fill(NaN, from, to);
+      found = true;
+    }
     from = row.indexOf(0, to);
   }
+  return found;
 }

@@ -37,11 +37,12 @@ describe.each([
     expect(texelAt(full.texture, 0, 0)).toBeNaN();
   });
 
-  test('takes its minimum from the sky', async () => {
+  test('keeps the file’s own minimum as its scale', async () => {
     const values = fill(shape, (at) =>
       within(at, shape, 30, 0.8) ? 600 + (at.x % 50) : 0,
     );
-    expect((await preview(shape, values, { bitpix })).full.range.min).toBe(600);
+    const { first, full } = await preview(shape, values, { bitpix });
+    expect([first.range.min, full.range.min]).toEqual([0, 0]);
   });
 });
 
