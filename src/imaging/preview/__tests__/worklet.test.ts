@@ -20,7 +20,7 @@ const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
           ? 255
           : 59 + 10 * ((block % 6) + Math.floor(block / 6)),
     );
-    const expected = { range: { min: 60, max: 255 }, high: 100 / 2000, green };
+    const expected = { range: { min: 0, max: 255 }, high: 100 / 2000, green };
     expect(JSON.parse(printed)).toEqual(new Array(5).fill(expected));
   },
 );
