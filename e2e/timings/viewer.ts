@@ -74,6 +74,9 @@ const walk = (name, zoomedIn) => async (app) => {
     count: 8,
   };
   const lights = await putFrames(app, set);
+  // Putting the frames on the disk leaves a gigabyte of garbage.
+  await app.relaunch();
+  await page.requestGC();
   await keepDrawings(page);
   disk.queuePick(...lights);
   await tap('Open FITS');

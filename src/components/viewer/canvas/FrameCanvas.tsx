@@ -1,4 +1,3 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { PREVIEW_SIDE } from '@/imaging/preview/picture';
 
 import type { Shading } from './draw-frame';
 import type { Preview } from './preview-cache';
+import { Surface } from './Surface';
 import { useArea } from './use-area';
 import type { Camera } from './use-camera';
 import type { Touches } from './use-gestures';
@@ -64,16 +64,6 @@ const StagedFrame = ({
   );
   useArea(view, scene, onArea);
   const picture = usePicture(scene, view, levels);
-  // Each render of a canvas leaves a recorder that holds the picture of that moment.
-  const canvas = useMemo(
-    () => (
-      // On its default P3 surface, iOS would convert the packed codes as if they were colours.
-      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-        <Picture picture={picture} />
-      </Canvas>
-    ),
-    [picture],
-  );
 
   const surface = useRef<View>(null);
   const zoomByWheel = useCallback(
@@ -86,7 +76,7 @@ const StagedFrame = ({
   return (
     <GestureDetector gesture={useGestures(view, viewport, touches)}>
       <View ref={surface} style={StyleSheet.absoluteFill} collapsable={false}>
-        {canvas}
+        <Surface picture={picture} />
       </View>
     </GestureDetector>
   );

@@ -4,6 +4,7 @@ import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
 import { colours } from '@/helpers/theme';
 import type { Levels } from '@/imaging/preview/stretch';
 
+import { areaInView, isCovered } from './area';
 import type { Layer } from './layer';
 import type { Point, View, Viewport } from './viewport';
 import { centreOf } from './viewport';
@@ -145,9 +146,10 @@ export function drawFrame(
     canvas.scale(1, -1);
   }
   canvas.clipRect({ x: 0, y: 0, ...viewport.frame }, ClipOp.Intersect, false);
-  drawLayer(canvas, scene.overview, levels, true);
-  if (zoom >= scene.tilesFrom)
-    scene.tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));
+  const tiles = zoom >= scene.tilesFrom ? scene.tiles : [];
+  if (!isCovered(areaInView(view, viewport, scene.flipped), tiles))
+    drawLayer(canvas, scene.overview, levels, true);
+  tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));
   canvas.restore();
   if (scene.marked) drawMark(canvas, scene.marked, zoom);
   const picture = recorder.finishRecordingAsPicture();

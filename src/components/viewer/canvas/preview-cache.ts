@@ -61,6 +61,9 @@ const FRAMES_KEPT = 5;
 /** Tiles of the frame shown that are held beyond those in view: 19 MB in colour. */
 const SPARE_TILES = 24;
 
+/** After a step the screen is left alone for this long, to draw it. */
+const DRAWING_MS = 80;
+
 interface Read {
   file: FrameFile;
   /** Tells it from the file's other reads. */
@@ -95,6 +98,7 @@ export const createPreviewCache = (): PreviewCache => {
   let wanted: FrameFile[] = [];
   /** Settles when no picture is awaited. */
   let awaited = Promise.resolve();
+  let drawn = Promise.resolve();
 
   const previewOf = (file: FrameFile | null): Preview | undefined =>
     file ? store.getState().outcomes.get(file)?.preview : undefined;
@@ -225,7 +229,9 @@ export const createPreviewCache = (): PreviewCache => {
     });
 
   const pictures = createLane((read, signal) => {
-    awaited = giveWay(attempt(read, createJob({ signal }), signal));
+    const start = (): Promise<void> =>
+      attempt(read, createJob({ signal }), signal);
+    awaited = giveWay(read.file === wanted[0] ? start() : drawn.then(start));
     return awaited;
   });
 
@@ -233,6 +239,7 @@ export const createPreviewCache = (): PreviewCache => {
     const job = createJob({ signal, pool: devicePool() });
     const checkpoint = async (): Promise<void> => {
       for (let last; last !== awaited;) await (last = awaited);
+      await drawn;
       await job.checkpoint();
     };
     return attempt(read, { ...job, checkpoint }, signal);
@@ -242,6 +249,7 @@ export const createPreviewCache = (): PreviewCache => {
     store,
     want(files) {
       wanted = files;
+      drawn = new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
       update();
     },
     look(area) {
