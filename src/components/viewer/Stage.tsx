@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Box } from './canvas/viewport';
@@ -27,6 +27,8 @@ export const Stage = ({
 }: StageProps): ReactNode => {
   const insets = useSafeAreaInsets();
   const [clear, setClear] = useState<Box | null>(null);
+  // About a quarter of the screen, and even, so that the clear part's middle falls on a whole point.
+  const leftWidth = 2 * Math.round(0.13 * useWindowDimensions().width);
   const sides = {
     paddingLeft: insets.left + GAP,
     paddingRight: insets.right + GAP,
@@ -45,7 +47,8 @@ export const Stage = ({
         {left && (
           <View
             pointerEvents="box-none"
-            className="w-[26%] min-w-44 max-w-60 py-1"
+            className="min-w-44 max-w-60 py-1"
+            style={{ width: leftWidth }}
           >
             {left}
           </View>
