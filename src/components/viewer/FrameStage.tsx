@@ -147,10 +147,7 @@ export const FrameStage = ({
         />
       )}
       {isReading && <Reading />}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-0 top-1 max-w-xl gap-1"
-      >
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-1 gap-1">
         {canReject && !ticked && (
           <View className="self-center rounded-full bg-stop px-3 py-1">
             <DotChip label={t('viewer.rejected')} tone="bad" />

@@ -41,7 +41,7 @@ export const viewer: typeof english = {
     allGood: '没有可疑帧',
     doubtful: '{{doubtful}} 帧可疑',
     rejected: '已剔除 {{rejected}} 帧',
-    nextDoubtful: '下一个可疑帧',
+    nextDoubtful: '下一可疑帧',
   },
   figures: {
     title: '测量值',
