@@ -108,6 +108,14 @@ const judgeNight = (size, language) => async (app) => {
     await tap(t('viewer.reject'));
     await see(t('viewer.rejected'));
     await look(`${index + 1}-${SPOILED.get(index)}`);
+    const card = control('group', t('viewer.figures.title'));
+    const name = t(`stacking.verdict.${SPOILED.get(index)}`);
+    assert.equal((await card.innerText()).split(name).length, 2, 'said once');
+    assert.equal(
+      await card.evaluate((node) => node.scrollHeight - node.clientHeight),
+      0,
+      'cut off',
+    );
     found.push(index);
   }
   // The last is at dawn, and shows brighter than the night without dazzling.

@@ -28,7 +28,7 @@ interface LightRowProps {
 }
 
 const remarkOn = (
-  { file, misfit, flaw }: SetupLight,
+  { file, misfit, flaw, verdict }: SetupLight,
   { result }: ProjectRecord,
 ): Phrase | null => {
   const reason = result?.skipped.find(
@@ -36,7 +36,8 @@ const remarkOn = (
   )?.reason;
   return (
     misfit ??
-    flaw ??
+    // The chip names the verdict.
+    (verdict && verdict.kind !== 'good' ? verdict.grounds : flaw) ??
     (reason
       ? { key: 'projects.lights.skipped', values: { reason } }
       : otherKindOf(file.info))
@@ -68,7 +69,7 @@ export const LightRow = ({
       chip={verdict && <LightVerdictChip verdict={verdict} />}
       spoken={[
         stale && t(`files.access.${accessOf(file)}`),
-        verdict?.kind === 'good' && t('stacking.verdict.good'),
+        verdict && t(`stacking.verdict.${verdict.kind}`),
         remark && say(remark),
       ]}
       before={

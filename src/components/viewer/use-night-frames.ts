@@ -31,7 +31,7 @@ export const isDoubtful = ({ verdict }: NightFrame): boolean =>
 const inWords = (verdict: LightVerdict): Tick['verdict'] => ({
   label: { key: `stacking.verdict.${verdict.kind}` },
   tone: verdictTone(verdict),
-  reason: verdict.reason,
+  reason: verdict.grounds,
 });
 
 const useNoTicks = (): null => null;

@@ -7,14 +7,13 @@ export const stacking = {
     cloud: 'Cloud',
     brightSky: 'Bright sky',
   },
+  judged: '{{name}}: {{grounds}}',
   good: '{{stars}} stars of radius {{hfr}} px; the night’s is {{usual}}',
-  soft: 'Soft: its stars’ radius is {{hfr}} px, the night’s {{usual}}',
-  trailed:
-    'Trailed: its stars are {{elongation}} times as long as wide, the night’s {{usual}}',
-  brightSky: 'Bright sky: {{times}} times the night’s noise',
-  starsLost: 'Cloud: {{stars}} stars, where the night has {{usual}}',
-  starsDimmed:
-    'Cloud: a quarter of its stars show {{percent}}% of their usual light, or less',
+  soft: 'Radius {{hfr}} px, the night’s {{usual}}',
+  trailed: 'Elongation {{elongation}}, the night’s {{usual}}',
+  brightSky: '{{times}} times the night’s noise',
+  starsLost: '{{stars}} stars, the night’s {{usual}}',
+  starsDimmed: 'A quarter of its stars have faded to {{percent}}% or less',
   skipped: {
     size: 'Another size',
     colour: 'Another colour format',

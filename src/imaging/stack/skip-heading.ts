@@ -1,11 +1,6 @@
 import type { LabelKey, Phrase } from '@/i18n/phrase';
 
 const HEADINGS: Partial<Record<LabelKey, LabelKey>> = {
-  'stacking.soft': 'stacking.verdict.soft',
-  'stacking.trailed': 'stacking.verdict.trailed',
-  'stacking.brightSky': 'stacking.verdict.brightSky',
-  'stacking.starsLost': 'stacking.verdict.cloud',
-  'stacking.starsDimmed': 'stacking.verdict.cloud',
   'stacking.otherSize': 'stacking.skipped.size',
   'stacking.otherPattern': 'stacking.skipped.colour',
   'stacking.xTrans': 'stacking.skipped.colour',
@@ -20,5 +15,7 @@ const HEADINGS: Partial<Record<LabelKey, LabelKey>> = {
 };
 
 /** A few words that the lights skipped for one kind of reason share, whatever their figures. */
-export const skipHeading = ({ key }: Phrase): LabelKey =>
-  HEADINGS[key] ?? 'stacking.skipped.unmatched';
+export const skipHeading = ({ key, values }: Phrase): LabelKey =>
+  key === 'stacking.judged'
+    ? (values!.name as Phrase).key
+    : (HEADINGS[key] ?? 'stacking.skipped.unmatched');

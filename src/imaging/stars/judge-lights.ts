@@ -14,6 +14,8 @@ import { CLOUDED_SHARE, transparencies } from './transparency';
 export interface LightVerdict {
   kind: 'good' | 'soft' | 'trailed' | 'cloud' | 'brightSky';
   /** Its figures beside the night's. */
+  grounds: Phrase;
+  /** The verdict and its grounds, for where no chip names it. */
   reason: Phrase;
 }
 
@@ -77,7 +79,15 @@ const judge = (
     kind: LightVerdict['kind'],
     key: Phrase['key'],
     values: Phrase['values'],
-  ): LightVerdict => ({ kind, reason: { key, values } });
+  ): LightVerdict => {
+    const grounds = { key, values };
+    const name = { key: `stacking.verdict.${kind}` } as const;
+    const reason: Phrase = {
+      key: 'stacking.judged',
+      values: { name, grounds },
+    };
+    return { kind, grounds, reason };
+  };
   // Trailed stars are also wide. Cosmic rays, all that thick cloud leaves, are long and not wide.
   if (
     elongation >

@@ -30,14 +30,14 @@ beforeAll(async () => {
 });
 
 test.each([
-  ['soft', { sigma: 2.4 }, /radius is 2\.\d+ px, the night’s 1\.5/],
-  ['trailed', { trail: 10 }, /2\.\d times as long/],
-  ['trailed', { trail: 24 }, /[56](\.\d)? times as long/],
+  ['soft', { sigma: 2.4 }, /Radius 2\.\d+ px, the night’s 1\.5/],
+  ['trailed', { trail: 10 }, /^Trailed: Elongation 2\.\d,/],
+  ['trailed', { trail: 24 }, /Elongation [56](\.\d)?,/],
   ['brightSky', { sky: 2800 }, /(3|2\.9|3\.1) times the night’s noise/],
-  ['cloud', { clear: () => 0 }, /0 stars, where the night has \d+/],
-  ['cloud', { clear: () => 0.5 }, /(4[7-9]|5\d)% of their usual light/],
-  ['cloud', { clear: (x) => (x < 200 ? 0.3 : 1) }, /usual light/],
-  ['cloud', { clear: (x, y) => (y < 150 ? 0 : 1) }, /usual light/],
+  ['cloud', { clear: () => 0 }, /0 stars, the night’s \d+/],
+  ['cloud', { clear: () => 0.5 }, /faded to (4[7-9]|5\d)%/],
+  ['cloud', { clear: (x) => (x < 200 ? 0.3 : 1) }, /faded/],
+  ['cloud', { clear: (x, y) => (y < 150 ? 0 : 1) }, /faded/],
 ])('a first light that is %s is named: %j', async (kind, options, figures) => {
   const lights = [await measured(options), ...night];
   expect(kindsOf(lights)).toEqual([kind, ...allGood(5)]);
