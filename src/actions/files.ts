@@ -36,14 +36,6 @@ export const explainRefusal = ({ name, cause }: RefusedFile): Phrase => ({
   values: { name, cause },
 });
 
-/** The user's word that these frames are spoiled. Their files are not touched. */
-export const setRejected = (ids: string[], rejected: boolean): void =>
-  fileRecords.put(
-    ids
-      .flatMap((id) => fileRecords.find(id) ?? [])
-      .map((record) => ({ ...record, rejected })),
-  );
-
 /** A browser that only waits for a tap has not lost the file. */
 const isLoss = (error: unknown): boolean =>
   needsRelink(error) && toFault(error).phrase.key !== 'files.needsTap';

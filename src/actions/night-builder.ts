@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { BUILDER, EMPTY_DRAFT, useBuilder } from '@/stores/builder.store';
+import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
 import { askToConfirm } from '@/stores/question.store';
@@ -48,14 +49,18 @@ export const openInBuilder = async ({
     kappa: stored.kappa ?? null,
     biasId: bias?.id ?? null,
     biasByUser: bias !== undefined,
-    frames: planned.files.map(({ record }, n) => ({
-      key: record.id,
-      name: record.displayName,
-      file: record,
-      candidate: planned.checked[n]!,
-      verdict: planned.verdicts[n]!,
-      tickedByUser: ticks[n],
-    })),
+    frames: planned.files.map(({ record }, n) => {
+      const file = fileRecords.find(record.id) ?? record;
+      return {
+        key: file.id,
+        name: file.displayName,
+        file,
+        candidate: planned.checked[n]!,
+        verdict: planned.verdicts[n]!,
+        // A rejection is not a tick, and can be taken back in the Library.
+        tickedByUser: file.rejected && !ticks[n] ? undefined : ticks[n],
+      };
+    }),
   });
   router.navigate('/builder');
 };

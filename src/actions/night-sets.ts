@@ -101,7 +101,8 @@ export const nightSets = (): NightSet[] => {
     const stored = night.sets[key] ?? {};
     const ticks = planned.files.map(
       ({ record }) =>
-        frameTicks.get(record.id) ?? (record.rejected ? false : undefined),
+        frameTicks.get(record.id) ??
+        (fileRecords.find(record.id)?.rejected ? false : undefined),
     );
     const kept = planned.verdicts.filter((verdict, n) =>
       isKept(verdict, ticks[n]),

@@ -37,6 +37,7 @@ const relaunch = async () => {
       require('../masters'),
       require('../outputs'),
       require('../projects'),
+      require('../rejecting'),
       require('../relink'),
       require('@/fits/frame'),
       require('@/stores/files.store'),
@@ -96,7 +97,7 @@ const relinkFolder = (path) => {
 const adjust = (id, gamma) => {
   app.amendView(id, { gamma, isAuto: false });
   app.fileRecords.patch(id, { patternByHand: 'BGGR' });
-  app.setRejected([id], true);
+  app.setRejected(id, true);
 };
 const settingsOf = (id) => {
   const { patternByHand, rejected } = app.fileRecords.find(id);

@@ -7,11 +7,11 @@ import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { projectRecords } from '@/stores/projects.store';
 
-import { setRejected } from '../files';
 import { launch } from '../launch';
 import { addLights, includeAllLights, includeLight } from '../lights';
 import { measureAll } from '../measuring';
 import { lightFilesOf, setupOf } from '../project-setup';
+import { setRejected } from '../rejecting';
 import { startStack } from '../stacking';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
@@ -60,9 +60,17 @@ test.each([
 });
 
 test('a light rejected in the Library is unticked until the user ticks it', () => {
-  setRejected([idAt(2)], true);
+  setRejected(idAt(2), true);
   expect(ticks()).toEqual([1, 1, 0, 1, 1]);
   includeLight(id, idAt(2), true);
+  expect(ticks()).toEqual([1, 1, 1, 1, 1]);
+});
+
+test('a rejection in the Library outranks an earlier tick', () => {
+  includeLight(id, idAt(2), true);
+  setRejected(idAt(2), true);
+  expect(ticks()).toEqual([1, 1, 0, 1, 1]);
+  setRejected(idAt(2), false);
   expect(ticks()).toEqual([1, 1, 1, 1, 1]);
 });
 

@@ -7,24 +7,28 @@ import { freshInstall } from '@testing/render-app';
 
 import { findText } from '@/fits/cards';
 import { Fault } from '@/fits/fault';
+import { isTicked, useBuilder } from '@/stores/builder.store';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf, useJobs } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
 import { NIGHT, nightRecords, usePlan } from '@/stores/night.store';
 
-import { frameFileOf, registerFiles, setRejected } from '../files';
+import { frameFileOf, registerFiles } from '../files';
 import { cancelJob } from '../jobs';
 import { launch } from '../launch';
 import { awaitsSaving, saveMasters } from '../master-saving';
 import {
+  changeFrames,
   checkNight,
   chooseNight,
   dropFinishedNight,
   relinkNight,
 } from '../night';
+import { leaveSet, openInBuilder } from '../night-builder';
 import { buildNight } from '../night-building';
 import { changeSet, nightSets } from '../night-sets';
 import { listMasters } from '../project-setup';
+import { setRejected } from '../rejecting';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
@@ -226,11 +230,32 @@ test.each([1, 5, 13])(
 
 test('a frame rejected in the Library is left out', async () => {
   const { records } = await registerFiles(files.userFiles().slice(0, 1));
-  setRejected([records[0].id], true);
+  setRejected(records[0].id, true);
   await plan();
   await buildNight(setNamed('flat_L').key);
   expect(masterRecords.all()).toMatchObject([
     { type: 'bias', sourceCount: 3 },
     { type: 'flat', sourceCount: 4 },
   ]);
+});
+
+test('the Library’s word reaches a plan and a draft that are already made', async () => {
+  await plan();
+  const bias = () => setNamed('bias');
+  const drafted = () => useBuilder.getState().frames.map(isTicked);
+  const [first, second] = bias().planned.files.map(({ record }) => record.id);
+  changeFrames(new Map([[first, { ticked: true }]]));
+  setRejected(first, true);
+  expect(bias().kept).toBe(3);
+
+  await openInBuilder(bias());
+  expect(drafted()).toEqual([false, true, true, true]);
+  setRejected(second, true);
+  expect(drafted()).toEqual([false, false, true, true]);
+  await leaveSet();
+  expect(bias().kept).toBe(2);
+
+  setRejected(first, false);
+  await buildNight(bias().key);
+  expect(masterRecords.all()).toMatchObject([{ sourceCount: 3 }]);
 });

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { setRejected } from '@/actions/files';
 import { useNight } from '@/actions/measuring';
 import { canMeasure, useFailureCount } from '@/actions/measuring-queue';
+import { setRejected } from '@/actions/rejecting';
 import { verdictTone } from '@/components/LightVerdictChip';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
@@ -35,8 +35,7 @@ const inWords = (verdict: LightVerdict): Tick['verdict'] => ({
 });
 
 const useNoTicks = (): null => null;
-const markRecord: Ticks['setTicked'] = (id, ticked) =>
-  setRejected([id], !ticked);
+const markRecord: Ticks['setTicked'] = (id, ticked) => setRejected(id, !ticked);
 
 export const useNightFrames = (
   records: FileRecord[],

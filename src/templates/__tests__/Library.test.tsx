@@ -3,7 +3,7 @@ import { files } from '@testing/memory-files';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setRejected } from '@/actions/files';
+import { setRejected } from '@/actions/rejecting';
 import { fileRecords } from '@/stores/files.store';
 import { useFrameList } from '@/stores/frame-list.store';
 
@@ -96,6 +96,6 @@ test('the Viewer gets the rows in their order, which opening one does not change
 
 test('a rejected frame is marked', async () => {
   await openBoth();
-  setRejected([fileRecords.all()[0].id], true);
+  setRejected(fileRecords.all()[0].id, true);
   expect(await screen.findAllByText('Rejected')).toHaveLength(1);
 });

@@ -4,8 +4,9 @@ import { freshInstall, press, renderApp, see } from '@testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import { showBuilder } from '@/actions/builder';
-import { registerFiles, setRejected } from '@/actions/files';
+import { registerFiles } from '@/actions/files';
 import { addProject } from '@/actions/projects';
+import { setRejected } from '@/actions/rejecting';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/projects.store';
 
@@ -131,7 +132,7 @@ test('the sets dialog counts no saved master as a frame', async () => {
 test('a frame rejected in the Library comes unticked, and the Viewer changes its tick', async () => {
   const frames = darks(4);
   const { records } = await registerFiles(put(frames));
-  setRejected([records[1].id], true);
+  setRejected(records[1].id, true);
   await add(frames, 3);
   await see('Rejected');
 
