@@ -68,7 +68,7 @@ test('with the guard out of reach, a pile is clipped as the definition clips it'
       piles,
       0,
       1,
-      { method: 'sigma', kappa, starShare: 0, sky: { level: 0, noise: 1e9 } },
+      { method: 'sigma', kappa, starShare: 0.5, sky: { level: 0, noise: 1e9 } },
       out,
       0,
     );
@@ -214,17 +214,21 @@ test.each([
   [null, 2],
   ['RGGB', 60],
 ])(
-  'the stars and nebula in a few lights of another exposure are no outliers (%s, %d s among 10 s)',
+  'the stars and dark lanes in a few lights of another exposure are no outliers (%s, %d s among 10 s)',
   async (pattern, other) => {
+    const blob = (x, y) => Math.exp(-(x * x + y * y) / 200);
     const exposure = (k) => (k % 3 === 1 ? other : 10);
     const request = {
       pattern,
       exposure,
       light: (x, y, k) =>
-        exposure(k) * 300 * Math.exp(-((x - 80) ** 2 + (y - 60) ** 2) / 200),
+        exposure(k) *
+        (50 + 300 * blob(x - 80, y - 60) - 50 * blob(x - 30, y - 60)),
     };
     const [clipped] = await stack(dithered(9), request);
     const [mean] = await stack(dithered(9), { ...request, method: 'mean' });
     expect(Math.max(...clipped) / Math.max(...mean)).toBeCloseTo(1, 2);
+    const lane = 60 * WIDTH + 30;
+    expect(Math.abs(clipped[lane] - mean[lane])).toBeLessThan(NOISE);
   },
 );

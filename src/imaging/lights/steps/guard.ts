@@ -19,21 +19,24 @@ const SEEING_SHARE = 0.5;
 export const starShareOf = (exposures: (number | null)[]): number => {
   const known = exposures.map((seconds) => seconds || NaN);
   const usual = medianOf(known);
-  return known.reduce((most, seconds) => {
-    const times = seconds / usual;
-    return Math.max(most, Math.abs(times - 1) + SEEING_SHARE * times || 0);
-  }, SEEING_SHARE);
+  const furthest = known.reduce(
+    (most, seconds) => Math.max(most, Math.abs(seconds / usual - 1) || 0),
+    0,
+  );
+  return SEEING_SHARE + (1 + SEEING_SHARE) * furthest;
 };
 
 /** The samples around `level` that are never outliers lie within this. */
 export function leastReach(
-  { kappa, sky }: ChannelRule,
+  { kappa, sky, starShare: usualShare }: ChannelRule,
   level: number,
   starShare: number,
 ): number {
   'worklet';
-  const height = level > sky.level ? level - sky.level : 0;
-  return 2 * kappa * sky.noise + starShare * height;
+  const height = level - sky.level;
+  // Below the sky, only another exposure makes lights differ.
+  const share = height > 0 ? starShare : SEEING_SHARE - usualShare;
+  return 2 * kappa * sky.noise + share * height;
 }
 
 /** Drops the pile's samples that lie too far from the median of the first `count` of `piles.spare`, and gives that median. */
