@@ -23,6 +23,10 @@ const takeOneSet = async (
   const sets = groupIntoSets(files);
   if (sets.filter((set) => set.length >= FEWEST_FRAMES).length < 2)
     return files;
+  const { type } = getState();
+  const isWanted = ([first]: FileRecord[]): number =>
+    Number(type !== null && first!.info.imageType === type);
+  sets.sort((a, b) => isWanted(b) - isWanted(a));
   const taken = await new Promise<FileRecord[] | null>((answer) =>
     setState({ offer: { sets, answer } }),
   );
