@@ -13,7 +13,7 @@ export const stacking = {
   trailed: 'Elongation {{elongation}}, the night’s {{usual}}',
   brightSky: '{{times}} times the night’s noise',
   starsLost: '{{stars}} stars, the night’s {{usual}}',
-  starsDimmed: 'A quarter of its stars have faded to {{percent}}% or less',
+  starsDimmed: 'A quarter of its stars fade to {{percent}}% or less',
   skipped: {
     size: 'Another size',
     colour: 'Another colour format',

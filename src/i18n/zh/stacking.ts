@@ -15,7 +15,7 @@ export const stacking: typeof english = {
   trailed: '拉长比 {{elongation}}，当晚为 {{usual}}',
   brightSky: '噪声是当晚的 {{times}} 倍',
   starsLost: '{{stars}} 颗星点，当晚为 {{usual}} 颗',
-  starsDimmed: '四分之一的星点亮度不超过平时的 {{percent}}%',
+  starsDimmed: '四分之一的星点暗至 {{percent}}% 或更低',
   skipped: {
     size: '尺寸不同',
     colour: '色彩格式不同',

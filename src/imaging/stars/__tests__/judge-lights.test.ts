@@ -35,9 +35,9 @@ test.each([
   ['trailed', { trail: 24 }, /Elongation [56](\.\d)?,/],
   ['brightSky', { sky: 2800 }, /(3|2\.9|3\.1) times the night’s noise/],
   ['cloud', { clear: () => 0 }, /0 stars, the night’s \d+/],
-  ['cloud', { clear: () => 0.5 }, /faded to (4[7-9]|5\d)%/],
-  ['cloud', { clear: (x) => (x < 200 ? 0.3 : 1) }, /faded/],
-  ['cloud', { clear: (x, y) => (y < 150 ? 0 : 1) }, /faded/],
+  ['cloud', { clear: () => 0.5 }, /fade to (4[7-9]|5\d)%/],
+  ['cloud', { clear: (x) => (x < 200 ? 0.3 : 1) }, /fade/],
+  ['cloud', { clear: (x, y) => (y < 150 ? 0 : 1) }, /fade/],
 ])('a first light that is %s is named: %j', async (kind, options, figures) => {
   const lights = [await measured(options), ...night];
   expect(kindsOf(lights)).toEqual([kind, ...allGood(5)]);
