@@ -5,6 +5,7 @@ import { freshInstall } from '@testing/render-app';
 
 import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
+import { skipHeading } from '@/imaging/stack/skip-heading';
 import { projectRecords } from '@/stores/projects.store';
 
 import { launch } from '../launch';
@@ -34,6 +35,7 @@ test('a clouded light comes unticked with its reason, and a good one leads', asy
   const { lights, usable } = setupOf(project());
   expect(ticks()).toEqual([0, 1, 1, 1, 1]);
   expect(say(lights[0].flaw)).toMatch(/^Cloud: /);
+  expect(say({ key: skipHeading(lights[0].flaw) })).toBe('Cloud');
   expect(usable[0].displayName).toBe('2.fits');
 });
 
