@@ -24,6 +24,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 300000,
+  // The phone presets leak each suite's modules, and one process would run out of heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...shared,

@@ -70,7 +70,7 @@ export const FramePicture = ({
           <InlineMessage phrase={explainFault(fault)} />
         </View>
       ) : preview ? (
-        <AutoStretched {...canvas} preview={preview} onArea={cache.look} />
+        <AutoStretched {...canvas} preview={preview} onArea={cache.setArea} />
       ) : (
         <Reading />
       )}

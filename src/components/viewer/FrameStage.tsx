@@ -44,7 +44,7 @@ export const isPortrait = ({ width, height }: FileRecord['info']): boolean =>
 export const FrameStage = ({
   records,
   ticks,
-  list: { stepping, record, shown, isReading, fault, retry, look },
+  list: { stepping, record, shown, isReading, fault, retry, setArea },
   onType,
   children,
 }: FrameStageProps): ReactNode => {
@@ -86,7 +86,7 @@ export const FrameStage = ({
             preview={shown.preview}
             control={shown.control}
             turned={turnPortrait && isPortrait(shown.preview.frame.info)}
-            onArea={look}
+            onArea={setArea}
             onSwipe={step}
             onHold={hold}
           />

@@ -8,7 +8,7 @@ import type { Stepping } from './use-stepping';
 /** Under three flashes a second, whatever the frames show. */
 const FRAME_MS = 400;
 
-/** Moves on once the next frame is whole, since a first look would blink against a finished picture. */
+/** Moves on once the next frame is whole, since a quick preview would blink against a finished picture. */
 export const usePlay = (
   { isPlaying, playOn }: Stepping,
   cache: PreviewCache,

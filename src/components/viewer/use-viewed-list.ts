@@ -21,7 +21,7 @@ export interface ViewedList {
   /** Why the frame of `record` cannot be shown. */
   fault: Fault | null;
   retry(): void;
-  look: PreviewCache['look'];
+  setArea: PreviewCache['setArea'];
 }
 
 /** Goes through `records`, of which there is at least one. */
@@ -70,6 +70,6 @@ export const useViewedList = (
     isReading,
     fault: (!isReading && outcome?.fault) || null,
     retry: () => reopen(record.id),
-    look: cache.look,
+    setArea: cache.setArea,
   };
 };

@@ -44,7 +44,7 @@ afterEach(() => cache.want([]));
 test('a step to a neighbour reads nothing, also at 100%', async () => {
   const [a, b] = frames(2);
   cache.want([a, b]);
-  cache.look(AREA);
+  cache.setArea(AREA);
   await until(() => previewOf(a)?.clipping && previewOf(b)?.clipping);
   const reads = [a, b].map((file) => jest.spyOn(file, 'read'));
   cache.want([b, a]);
@@ -95,7 +95,7 @@ test('a long walk holds five frames, and leaving gives back every layer once', a
   const made = jest.spyOn(layers, 'toLayer');
   const released = jest.spyOn(layers, 'releaseLayers');
   const files = frames(12);
-  cache.look(AREA);
+  cache.setArea(AREA);
   for (let at = 1; at < 11; at++) {
     cache.want([files[at], files[at + 1], files[at - 1]]);
     await until(() => cache.isSettled(files[at]));

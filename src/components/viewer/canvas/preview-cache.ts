@@ -51,7 +51,7 @@ export interface PreviewCache {
   store: StoreApi<CacheState>;
   /** The file to show, then those to read ahead. With none, everything is given back. */
   want(files: FrameFile[]): void;
-  look(area: Tile | null): void;
+  setArea(area: Tile | null): void;
   /** Nothing more would be drawn of it in this view. */
   isSettled(file: FrameFile): boolean;
 }
@@ -67,7 +67,7 @@ const DRAWING_MS = 80;
 interface Read {
   file: FrameFile;
   /** Tells it from the file's other reads. */
-  part: 'first look' | 'full pass' | Tile;
+  part: 'quick preview' | 'full pass' | Tile;
   run(job: Job, leaving: AbortSignal): Promise<void>;
 }
 
@@ -169,9 +169,9 @@ export const createPreviewCache = (): PreviewCache => {
     update({ file, preview: { ...preview, ...change(preview) } });
   };
 
-  const firstLook = (file: FrameFile): Read => ({
+  const quickRead = (file: FrameFile): Read => ({
     file,
-    part: 'first look',
+    part: 'quick preview',
     async run(job, leaving) {
       const { texture, ...first } = await withFrame(file, async (open) => {
         const { source, ...frame } = open;
@@ -188,7 +188,7 @@ export const createPreviewCache = (): PreviewCache => {
 
   const pictureRead = (file: FrameFile): Read | undefined => {
     const { outcomes, area } = store.getState();
-    if (!outcomes.has(file)) return firstLook(file);
+    if (!outcomes.has(file)) return quickRead(file);
     const preview = previewOf(file);
     const missing = preview ? missingTiles(preview) : [];
     if (!preview || !area || missing.length === 0) return undefined;
@@ -252,7 +252,7 @@ export const createPreviewCache = (): PreviewCache => {
       drawn = new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
       update();
     },
-    look(area) {
+    setArea(area) {
       store.setState({ area });
       update();
     },
