@@ -4,6 +4,7 @@ import { tenths } from '@/imaging/basics/wording';
 
 import { isStriped } from './bands';
 import { setFullScale } from './flat-checks';
+import { GRID } from './frame-sample';
 import {
   canCompare,
   medianGrid,
@@ -30,6 +31,10 @@ const DARK = 0.2;
 const HIGHEST_PEDESTAL = 0.15;
 // Fewer early frames than this, unlike a steady rest, are the odd ones themselves.
 const FALSE_START = 0.2;
+// The same where the change is sudden, as dew seldom is.
+const SUDDEN_FALSE_START = 0.3;
+/** The share of a set's whole change that counts as a step on the way. */
+const STEP = 0.15;
 
 /** The level of the lit frames, however many were shot with the cap on. */
 const litLevel = (levels: number[]): number => {
@@ -93,7 +98,42 @@ const shapeOf = (flats: Flat[]): number[] =>
 const chanceOf = ({ profile, level }: Flat): number =>
   (TIMES_USUAL * profile.tileNoise) / level;
 
-/** Dew only grows, so the earliest flats are the standard. Twilight's gradient turns, so a plane comes off first. */
+/** Dew dims the middle and stray light comes in at the rim, so either makes this negative. */
+const middleGain = (change: number[]): number =>
+  meanOf(
+    change.map((gain, tile) => {
+      const x = ((tile % GRID.columns) + 0.5) / GRID.columns - 0.5;
+      const y = (Math.floor(tile / GRID.columns) + 0.5) / GRID.rows - 0.5;
+      return -gain * (x * x + y * y);
+    }),
+  );
+
+/** Whether the early flats are the spoiled ones, from the changes since them of all flats and of the steady `later` ones. */
+const isBadStart = (
+  all: number[][],
+  later: number[][],
+  hasDimmed: boolean,
+): boolean => {
+  const change = medianGrid(later);
+  const along = (grid: number[]): number =>
+    meanOf(grid.map((gain, tile) => gain * change[tile]!));
+  const progress = all.map((grid) => along(grid) / along(change));
+  const gradual = progress.some((share) => share > STEP && share < 1 - STEP);
+  const lostLight = -Math.min(...change) > Math.max(...change);
+  const earlyShare = (all.length - later.length) / all.length;
+  if (middleGain(change) < 0)
+    return lostLight && !gradual && earlyShare < SUDDEN_FALSE_START;
+  const steadyStart =
+    Math.abs(progress[STANDARD_FRAMES - 1]! - progress[0]!) < STEP;
+  // Dew that creeps in from the rim. Otherwise stray light has ended, or dew has cleared.
+  if (gradual && steadyStart && (lostLight || hasDimmed)) return false;
+  return !lostLight || earlyShare <= 0.5;
+};
+
+/**
+ * The earliest flats are the standard, unless more agree later and the change
+ * is no spoiling. Twilight's gradient turns, so a plane comes off first.
+ */
 const findCreep = (flats: Flat[], spared: number): Map<Flat, number[]> => {
   const changesFrom = (standard: number[]): number[][] => {
     // A tile in deep shadow holds too little light to be divided by.
@@ -116,10 +156,16 @@ const findCreep = (flats: Flat[], spared: number): Map<Flat, number[]> => {
       ),
     );
   const crept = beyond(sinceStart);
+  if (2 * crept.size < flats.length) return crept;
+  const [odd] = [flats, flats.slice(-STANDARD_FRAMES)]
+    .map((later) => beyond(changesFrom(shapeOf(later))))
+    .sort((a, b) => a.size - b.size) as [Map<Flat, number[]>];
+  if (odd.size >= crept.size) return crept;
   const few = Math.max(FALSE_START * flats.length, STANDARD_FRAMES - 1);
-  if (flats.length - crept.size > few) return crept;
-  const odd = beyond(changesFrom(shapeOf(flats)));
-  return odd.size <= few ? odd : crept;
+  if (Math.max(odd.size, flats.length - crept.size) <= few) return odd;
+  const later = sinceStart.filter((_, n) => !odd.has(flats[n]!));
+  const hasDimmed = flats.at(-1)!.level < flats[0]!.level;
+  return isBadStart(sinceStart, later, hasDimmed) ? odd : crept;
 };
 
 /** The odd flat, whose light has tilted far more than the others'. */

@@ -28,6 +28,8 @@ const stars = ({ sensor }, seed) =>
     sensor,
     createSky(sensor, { seed, stars: 30, background: [0, 0, 0] }),
   );
+const inCorner = (share) => (value, x, y) =>
+  value * (1 + share * Math.exp(-4 * Math.hypot(x, y)));
 const warming = (n) => 8 * (1 - Math.exp(-n / 4)) - 10;
 
 /** Each makes a set from a rig and its seed. */
@@ -351,6 +353,75 @@ describe('spoiled flats', () =>
       '3 uneven, 15 good',
       ({ flat, dew }) =>
         times(18, (n) => flat({ alter: dew(n < 3 ? -0.05 : 0) })),
+    ],
+    [
+      'stray light in the first few',
+      '4 uneven, 11 good',
+      ({ flat }) =>
+        times(15, (n) => flat({ alter: inCorner(n < 4 ? 0.12 : 0) })),
+    ],
+    [
+      'stray light in the middle of the first few',
+      '4 uneven, 11 good',
+      ({ flat, dew }) =>
+        times(15, (n) => flat({ alter: dew(n < 4 ? -0.05 : 0) })),
+    ],
+    [
+      'stray light that fades',
+      '[56] uneven, (9|10) good',
+      ({ flat }) =>
+        times(15, (n) => flat({ alter: inCorner(0.05 * Math.max(0, 6 - n)) })),
+    ],
+    [
+      'stray light in all but the first few',
+      '4 good, 11 uneven',
+      ({ flat }) =>
+        times(15, (n) => flat({ alter: inCorner(n < 4 ? 0 : 0.12) })),
+    ],
+    [
+      'dew that clears',
+      '[45] uneven, 1[01] good',
+      ({ flat, dew }) =>
+        times(15, (n) => flat({ alter: dew(0.02 * Math.max(0, 5 - n)) })),
+    ],
+    [
+      'dew that clears late',
+      '[89] uneven, [67] good',
+      ({ flat, dew }) =>
+        times(15, (n) => flat({ alter: dew(0.025 * Math.max(0, 9 - n)) })),
+    ],
+    [
+      'dew that grows and then stays level',
+      '[45] good, 1[56] uneven',
+      ({ flat, dew }) =>
+        times(20, (n) =>
+          flat({ alter: dew(0.025 * Math.min(Math.max(0, n - 3), 4)) }),
+        ),
+    ],
+    [
+      'dew in a corner that grows and then stays level',
+      '[45] good, 1[56] uneven',
+      ({ flat }) =>
+        times(20, (n) =>
+          flat({ alter: inCorner(-0.05 * Math.min(Math.max(0, n - 3), 4)) }),
+        ),
+    ],
+    [
+      'dew all round the rim that grows and then stays level',
+      '[45] good, 1[56] uneven',
+      ({ flat, dew }) =>
+        times(20, (n) => {
+          const share = 0.025 * Math.min(Math.max(0, n - 3), 4);
+          return flat({ level: 30000 * (1 - share), alter: dew(-share) });
+        }),
+    ],
+    [
+      'dew that stays and then clears',
+      '[67] uneven, 1[34] good',
+      ({ flat, dew }) =>
+        times(20, (n) =>
+          flat({ alter: dew(0.025 * Math.min(Math.max(0, 7 - n), 4)) }),
+        ),
     ],
     [
       'flicker in all',
