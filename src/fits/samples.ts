@@ -5,7 +5,7 @@ export interface SampleEncoding {
   bitpix: Bitpix;
   bzero: number;
   bscale: number;
-  /** The stored integer that marks a missing pixel. */
+  /** The stored value that marks a missing pixel. */
   blank: number | null;
 }
 
@@ -36,7 +36,7 @@ export function decodeByView(
   'worklet';
   const count = bytes.length / bytesPerSample(bitpix);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (bitpix === -32 && bzero === 0 && bscale === 1)
+  if (bitpix === -32 && bzero === 0 && bscale === 1 && blank === null)
     return decodeFloats(view, out);
   if (bitpix > 0) {
     for (let i = 0; i < count; i++) {
@@ -54,7 +54,7 @@ export function decodeByView(
       const raw =
         bitpix === -32 ? view.getFloat32(4 * i) : view.getFloat64(8 * i);
       const value = bzero + bscale * raw;
-      out[i] = value < most && value > -most ? value : NaN;
+      out[i] = value < most && value > -most && raw !== blank ? value : NaN;
     }
   }
 }

@@ -106,7 +106,8 @@ function* sumColumns({
     let sums: ColumnSums | null = null;
     if (width % 2 === 0 && bitpix === 16 && blank === null)
       sums = sumPairs(row, encoding);
-    if (width % 2 === 0 && bitpix === -32) sums = sumFloats(row, encoding);
+    if (width % 2 === 0 && bitpix === -32 && blank === null)
+      sums = sumFloats(row, encoding);
     rows.push(sums ?? sumPresent(row, encoding, values));
     yield;
   }

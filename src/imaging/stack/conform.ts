@@ -4,6 +4,8 @@ import type { MeasuredFrame } from '@/imaging/calibration/units';
 import { measureFrame, scaleBetween } from '@/imaging/calibration/units';
 import type { Job } from '@/imaging/job';
 
+import { withoutZeroBorder } from './zero-border';
+
 const BYTE_TO_WORD = 65535 / 255;
 
 const scaleToReference = (
@@ -20,14 +22,14 @@ const scaleToReference = (
   return inBytes ? BYTE_TO_WORD : 1 / BYTE_TO_WORD;
 };
 
-/** A light that reads as the reference does: the same way up and in its units. */
+/** A light that reads as the reference does: the same way up, in its units, and with no border of zeros. */
 export const conformLight = async (
   light: Frame,
   reference: MeasuredFrame,
   job: Job,
 ): Promise<Frame> => {
   const wanted = reference.frame.info;
-  const frame = inRowOrderOf(light, wanted);
+  const frame = inRowOrderOf(await withoutZeroBorder(light), wanted);
   const { info, encoding } = frame;
   const sameUnits = info.bitpix === 16 && wanted.bitpix === 16;
   const scale = sameUnits
