@@ -175,7 +175,9 @@ describe('on a list', () => {
     );
     files.queuePick(...names);
     await renderApp();
-    const { records } = await registerFiles(await files.pickFiles({ multiple: true }));
+    const { records } = await registerFiles(
+      await files.pickFiles({ multiple: true }),
+    );
     const ids = records.map(({ id }) => id);
     act(() => showInViewer(ids[1], ids, ticks?.(ids)));
     await screen.findByText(/Clipped high/);
