@@ -67,7 +67,12 @@ const placeOf = ({ folder, displayName }: FileRecord): string[] => [
 ];
 
 const KEYS: Record<LibraryOrder, (file: FileRecord) => (string | number)[]> = {
-  opened: (file) => [-Date.parse(listedTime(file)!), ...placeOf(file)],
+  // Of a night that was opened at once, the lights are what there is to judge.
+  opened: (file) => [
+    -Date.parse(listedTime(file)!),
+    Number((file.info.imageType ?? 'light') !== 'light'),
+    ...placeOf(file),
+  ],
   name: (file) => placeOf(file).reverse(),
   captured: (file) => [timeOf(file.info) ?? Infinity, ...placeOf(file)],
   // The widest stars first, as those are the frames to look at.

@@ -30,7 +30,7 @@ interface FullPreview {
 }
 
 /** Three channels at the full preview size would take three times as long to appear. */
-const QUICK_PREVIEW_SAMPLES = 400_000;
+const QUICK_PREVIEW_SAMPLES = 330_000;
 
 const strideOf = ({ info }: OpenFrame): number => {
   const { period, channels } = layoutOf(info);

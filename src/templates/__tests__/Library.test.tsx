@@ -44,6 +44,17 @@ test('lists every picked file once, with its facts', async () => {
   expect(screen.getAllByText('4×2')).toHaveLength(2);
 });
 
+test('of files added together, the lights come first', async () => {
+  files.put('a.fits', frame({ IMAGETYP: 'Dark', EXPTIME: 1 }));
+  files.put('b.fits', frame({ IMAGETYP: 'Light', EXPTIME: 2 }));
+  files.queuePick('a.fits', 'b.fits');
+  await renderApp();
+  press('Open FITS');
+  await screen.findByText('b.fits');
+  press('b.fits');
+  await screen.findByText('1 / 2');
+});
+
 test('removing a row keeps the file, and can be undone', async () => {
   await openBoth();
   press('Remove a.fits from the Library');
