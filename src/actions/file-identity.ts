@@ -1,5 +1,5 @@
 import { isFault } from '@/fits/fault';
-import { createJob } from '@/imaging/job';
+import { createJob, reportFrames } from '@/imaging/job';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -154,7 +154,7 @@ export const matchLost = async (
       lost[0];
     if (record) taken.add(record.id);
     const [done, total] = [matches.push({ seen, record }), seenFiles.length];
-    job.report({ stage: 'checking', done, total, fraction: done / total });
+    reportFrames(job, 'checking', done, total);
   }
   return matches;
 };

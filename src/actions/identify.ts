@@ -10,6 +10,7 @@ import { inBatches } from '@/helpers/batches';
 import { hashOf } from '@/helpers/hash';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
@@ -139,7 +140,7 @@ export const identifyAll = async (
       if (outcome.status === 'fulfilled') seenFiles.push(outcome.value);
       else refused.push({ name, cause: toFault(outcome.reason).phrase });
     }
-    job.report({ stage: 'reading', done, total, fraction: done / total });
+    reportFrames(job, 'reading', done, total);
     await job.checkpoint();
   }
   return { seenFiles, refused };

@@ -1,6 +1,7 @@
 import { explainFault } from '@/fits/fault';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import { planSampleNight } from '@/imaging/simulation/sample-night';
 import type { FileLocation } from '@/services/file-access';
 import type { FileRecord } from '@/stores/files.store';
@@ -164,7 +165,7 @@ const writeSampleNight = async (job: Job): Promise<FileRecord[]> => {
     );
     await job.checkpoint();
     const [done, total] = [records.push(record), night.length];
-    job.report({ stage: 'reading', done, total, fraction: done / total });
+    reportFrames(job, 'reading', done, total);
   }
   return records;
 };

@@ -1,5 +1,6 @@
 import { explainFault, Fault, toFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import type { SaveFolder } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { showNotice } from '@/stores/notice.store';
@@ -22,7 +23,7 @@ const saveInto = async (
   const total = masters.length;
   const faults: Fault[] = [];
   for (const [done, { name, file }] of masters.entries()) {
-    job.report({ stage: 'reading', done, total, fraction: done / total });
+    reportFrames(job, 'reading', done, total);
     try {
       await recordSaved(file.id, await folder.add(file, name));
     } catch (error) {

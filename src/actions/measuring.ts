@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { judgeLights } from '@/imaging/stars/judge-lights';
@@ -73,7 +74,7 @@ export const measureAll = async (
     .filter((file) => !figuresOf(file));
   const total = waiting.length;
   for (const [done, file] of waiting.entries()) {
-    job.report({ stage: 'measuring', done, total, fraction: done / total });
+    reportFrames(job, 'measuring', done, total);
     await measureFile(file, job);
   }
 };

@@ -83,3 +83,11 @@ export const combiningReporter =
       total,
       fraction,
     });
+
+/** For a stage whose frames take alike shares of its time. */
+export const reportFrames = (
+  job: Job,
+  stage: Stage,
+  done: number,
+  total: number,
+): void => job.report({ stage, done, total, fraction: done / total });

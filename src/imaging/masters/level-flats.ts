@@ -5,6 +5,7 @@ import type { SubtractedMaster } from '@/imaging/calibration/calibration';
 import { colourMeans } from '@/imaging/calibration/flat-means';
 import type { CombineInput } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
 import type { Profile } from './profile';
@@ -63,7 +64,7 @@ export const levelFlats = async (
     }
     tints.push(colours.map((mean) => mean / level));
     const done = levels.push(level);
-    job.report({ stage: 'reading', done, total, fraction: done / total });
+    reportFrames(job, 'reading', done, total);
   }
   const cellScales = evenTints(tints, flats[0]!);
   return levels.map((level, n) => ({

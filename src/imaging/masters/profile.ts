@@ -8,6 +8,7 @@ import type { Phrase } from '@/i18n/phrase';
 import { meanOf } from '@/imaging/basics/statistics';
 import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import { neighbourNoise } from '@/imaging/measure/noise';
 
 import { GRID, sampleFrame } from './frame-sample';
@@ -127,7 +128,7 @@ export const profileFiles = async (
     }
     const done = checked.length;
     const total = files.length;
-    job.report({ stage: 'checking', done, total, fraction: done / total });
+    reportFrames(job, 'checking', done, total);
   }
   return checked;
 };

@@ -6,6 +6,7 @@ import { UNMOVED } from '@/imaging/basics/placement';
 import { storedOppositeWays } from '@/imaging/basics/row-order';
 import { rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
 import { FEWEST_STARS } from '@/imaging/stars/figures';
 import { findStars } from '@/imaging/stars/find-stars';
 import type { GuideStar, PackedGuides } from '@/imaging/stars/guide-stars';
@@ -15,7 +16,6 @@ import { matchStars } from '@/imaging/stars/match-stars';
 
 import type { Alignment } from './alignment';
 import type { SkippedLight } from './check';
-import { reportFrames } from './report-frames';
 
 export interface StarredLight {
   index: number;

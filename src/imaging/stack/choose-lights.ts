@@ -3,7 +3,7 @@ import type { Frame } from '@/fits/frame';
 import { UNMOVED } from '@/imaging/basics/placement';
 import { masterName } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
-import { partOfJob } from '@/imaging/job';
+import { partOfJob, reportFrames } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { PackedGuides } from '@/imaging/stars/guide-stars';
@@ -15,7 +15,6 @@ import type { AlignedLights, StarredLight } from './align';
 import { alignLights } from './align';
 import type { Alignment } from './alignment';
 import { checkStack, FEWEST_LIGHTS } from './check';
-import { reportFrames } from './report-frames';
 
 interface FittingLight {
   index: number;

@@ -15,7 +15,7 @@ import { finishPlan } from '@/imaging/calibration/plan-lights';
 import { measureFrame } from '@/imaging/calibration/units';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
-import { partOfJob } from '@/imaging/job';
+import { partOfJob, reportFrames } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 
@@ -26,7 +26,6 @@ import { chooseLights } from './choose-lights';
 import { conformLight } from './conform';
 import { withMosaics } from './mosaics';
 import { planStack } from './plan-stack';
-import { reportFrames } from './report-frames';
 import { NEEDED_KEYS, stackCards, totalExposure } from './stack-header';
 
 interface StackRequest {
