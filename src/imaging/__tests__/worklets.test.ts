@@ -1,32 +1,23 @@
-import { execFileSync } from 'node:child_process';
-
 import {
   expectedPlanes,
   randomRequest,
   wrongPixels,
 } from '@testing/combine-cases';
+import { hermesTest, printedOnHermes } from '@testing/on-hermes';
 
 import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { createJob } from '@/imaging/job';
 import { sumCells } from '@/imaging/measure/frame-sums';
 
-// hermes-engine-cli has no build for Linux on Arm.
-const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
-
-(hasHermes ? test : test.skip)(
+hermesTest(
   'what a worklet runtime is sent is complete, and right on Hermes',
   async () => {
     const jobs = [1, 2, 3, 4, 5, 6, 7, 8, 10, 12, 20, 33, 40].flatMap(
       (frames) => COMBINE_METHODS.map((method) => ({ frames, method })),
     );
-    const printed = execFileSync(
-      process.execPath,
-      [
-        'tools/bench/hermes.js',
-        'testing/worklet-program.ts',
-        JSON.stringify(jobs),
-      ],
-      { encoding: 'utf8' },
+    const printed = printedOnHermes(
+      'testing/worklet-program.ts',
+      JSON.stringify(jobs),
     );
     expect(printed).toMatch(/^\[/);
 

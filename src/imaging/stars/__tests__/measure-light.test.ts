@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
-
 import { memoryFits } from '@testing/frames';
+import { hermesTest, printedOnHermes } from '@testing/on-hermes';
 import { drawLight, FIELD, starField } from '@testing/star-frames';
 
 import { inspectFrame } from '@/fits/frame';
@@ -147,27 +146,16 @@ test('a fingerprint follows the pixels, not the header', async () => {
   expect(next.fingerprint).not.toBe(fingerprint);
 });
 
-// hermes-engine-cli has no build for Linux on Arm.
-const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
-
-(hasHermes ? test : test.skip)(
-  'a worklet runtime on Hermes finds the same figures',
-  async () => {
-    const formats = [{}, RGGB, { bitpix: -32 }, { bitpix: 32 }];
-    const printed = execFileSync(
-      process.execPath,
-      [
-        'tools/bench/hermes.js',
-        'testing/worklet-stars-program.ts',
-        JSON.stringify(formats),
-      ],
-      { encoding: 'utf8' },
-    );
-    expect(printed).toMatch(/^\[/);
-    const counts = drawLight(starField(1, 120, 4000), { seed: 1 });
-    for (const [n, figures] of JSON.parse(printed).entries()) {
-      expect(figures.count).toBeGreaterThan(80);
-      expect(figures).toEqual(await measure(counts, formats[n]));
-    }
-  },
-);
+hermesTest('a worklet runtime on Hermes finds the same figures', async () => {
+  const formats = [{}, RGGB, { bitpix: -32 }, { bitpix: 32 }];
+  const printed = printedOnHermes(
+    'testing/worklet-stars-program.ts',
+    JSON.stringify(formats),
+  );
+  expect(printed).toMatch(/^\[/);
+  const counts = drawLight(starField(1, 120, 4000), { seed: 1 });
+  for (const [n, figures] of JSON.parse(printed).entries()) {
+    expect(figures.count).toBeGreaterThan(80);
+    expect(figures).toEqual(await measure(counts, formats[n]));
+  }
+});
