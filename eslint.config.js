@@ -35,6 +35,19 @@ const IMAGING = [
   'pool',
   'basics',
 ];
+// And down the domains of src/actions, below `launch.ts`.
+const ACTIONS = [
+  'build-all',
+  'master-builder',
+  'masters',
+  'library',
+  'project',
+  'viewer',
+  'figures',
+  'files',
+];
+// And down the stages of a master, below its plan.
+const MASTERS = ['building', 'checking', 'sorting'];
 const TESTS = ['**/__tests__/**', 'testing/**'];
 
 const importRule = (layer, files, ...patterns) => ({
@@ -71,13 +84,36 @@ const importRule = (layer, files, ...patterns) => ({
   },
 });
 
+const above = (folder, top, parts, part) => ({
+  regex: `^@/${folder}/(${[...top, ...parts.slice(0, parts.indexOf(part))].join('|')})(/|$)`,
+  message: `Imports point down the parts of src/${folder}.`,
+});
+
+const aboveInImaging = (part) => above('imaging', ['tasks'], IMAGING, part);
+
 const layerRules = [
   ...LAYERS.map((layer) => importRule(layer, [`src/${layer}/**`])),
-  ...IMAGING.map((part, depth) =>
-    importRule('imaging', [`src/imaging/${part}{.ts,/**}`], {
-      regex: `^@/imaging/(${['tasks', ...IMAGING.slice(0, depth)].join('|')})(/|$)`,
-      message: 'Imports point down the parts of src/imaging.',
-    }),
+  ...ACTIONS.map((part) =>
+    importRule(
+      'actions',
+      [`src/actions/${part}/**`],
+      above('actions', ['launch'], ACTIONS, part),
+    ),
+  ),
+  ...IMAGING.map((part) =>
+    importRule(
+      'imaging',
+      [`src/imaging/${part}{.ts,/**}`],
+      aboveInImaging(part),
+    ),
+  ),
+  ...MASTERS.map((part) =>
+    importRule(
+      'imaging',
+      [`src/imaging/masters/${part}/**`],
+      aboveInImaging('masters'),
+      above('imaging/masters', ['plan', 'build-set'], MASTERS, part),
+    ),
   ),
 ];
 

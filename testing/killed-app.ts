@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { files } from '@testing/memory-files';
 
 import { launch } from '@/actions/launch';
+import { usePlan } from '@/stores/build-all.store';
 import { useJobs } from '@/stores/jobs.store';
-import { usePlan } from '@/stores/night.store';
 import { flushRecords } from '@/stores/record-storage';
 
 /** Starts again from what storage and the disk held when `snapshot` was taken. */

@@ -1,7 +1,7 @@
-import { registerFile } from '@/actions/files';
-import { addLights } from '@/actions/lights';
-import { addMaster } from '@/actions/masters';
-import { addProject, editProject } from '@/actions/projects';
+import { registerFile } from '@/actions/files/files';
+import { addMaster } from '@/actions/masters/masters';
+import { addLights } from '@/actions/project/lights';
+import { addProject, editProject } from '@/actions/project/project';
 import { useQuestion } from '@/stores/question.store';
 
 import { memoryFits } from './frames';

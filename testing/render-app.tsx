@@ -5,10 +5,10 @@ import { files } from '@testing/memory-files';
 import { act, configure, fireEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
-import { useBuilder } from '@/stores/builder.store';
+import { usePlan } from '@/stores/build-all.store';
 import { useJobs } from '@/stores/jobs.store';
 import { useLibrary } from '@/stores/library.store';
-import { usePlan } from '@/stores/night.store';
+import { useBuilder } from '@/stores/master-builder.store';
 import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
 

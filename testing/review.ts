@@ -1,7 +1,7 @@
 import { inspectFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
-import { profileFiles } from '@/imaging/masters/profile';
-import { reviewSet } from '@/imaging/masters/review';
+import { profileFiles } from '@/imaging/masters/checking/profile';
+import { reviewSet } from '@/imaging/masters/checking/review';
 
 export const review = async (type, files, bias?) =>
   reviewSet(

@@ -1,16 +1,16 @@
 import { i18n } from '@/i18n';
+import { nightRecords } from '@/stores/build-all.store';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { useJobs } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
-import { nightRecords } from '@/stores/night.store';
-import { projectRecords } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/project.store';
 import { useStorageHealth } from '@/stores/record-storage';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
-import { viewRecords } from '@/stores/views.store';
+import { viewRecords } from '@/stores/viewer.store';
 
-import { refreshSummaries } from './file-checks';
-import { forgetFiles } from './housekeeping';
+import { refreshSummaries } from './files/checks';
+import { forgetFiles } from './files/housekeeping';
 
 const STORES = [
   settingsRecords,

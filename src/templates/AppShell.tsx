@@ -8,8 +8,9 @@ import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { openIncomingFiles } from '@/actions/incoming';
 import { launch } from '@/actions/launch';
+import { openIncomingFiles } from '@/actions/library/incoming';
+import { UnderDialog } from '@/components/layout/UnderDialog';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
@@ -18,7 +19,6 @@ import {
   useIsRelinkShown,
 } from '@/components/shell/RelinkProgress';
 import { UnsavedRecordsBar } from '@/components/shell/UnsavedRecordsBar';
-import { UnderDialog } from '@/components/UnderDialog';
 import { colours } from '@/helpers/theme';
 import { i18n } from '@/i18n';
 import { prepareDisplay } from '@/services/display.service';

@@ -2,25 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { checkNight, chooseNight, relinkNight } from '@/actions/night';
-import { lostFrames } from '@/actions/night-sets';
-import { ActionButton } from '@/components/ActionButton';
-import { goBack } from '@/components/BackButton';
-import { EmptyState } from '@/components/EmptyState';
-import { GlyphButton } from '@/components/GlyphButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import { JobProgress } from '@/components/JobProgress';
+import {
+  checkNight,
+  chooseNight,
+  relinkNight,
+} from '@/actions/build-all/folder';
+import { lostFrames } from '@/actions/build-all/sets';
+import { PlanActions } from '@/components/build-all/PlanActions';
+import { PlanGrid } from '@/components/build-all/PlanGrid';
+import { PlanSummary } from '@/components/build-all/PlanSummary';
+import { useNightSets } from '@/components/build-all/use-sets';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { goBack } from '@/components/controls/BackButton';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { JobProgress } from '@/components/jobs/JobProgress';
+import { useAttempt } from '@/components/jobs/use-attempt';
+import { useWatch } from '@/components/jobs/use-job';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Page } from '@/components/layout/Page';
 import { LostFiles } from '@/components/masters/LostFiles';
-import { PlanActions } from '@/components/night/PlanActions';
-import { PlanGrid } from '@/components/night/PlanGrid';
-import { PlanSummary } from '@/components/night/PlanSummary';
-import { useNightSets } from '@/components/night/use-night-sets';
-import { Page } from '@/components/Page';
-import { useAttempt } from '@/components/use-attempt';
-import { useWatch } from '@/components/use-job';
 import { joinFacts } from '@/helpers/format';
+import { NIGHT, useNightRecord, usePlan } from '@/stores/build-all.store';
 import { useBusy } from '@/stores/jobs.store';
-import { NIGHT, useNightRecord, usePlan } from '@/stores/night.store';
 
 export const BuildAll = (): ReactNode => {
   const { t } = useTranslation();

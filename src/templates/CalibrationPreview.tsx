@@ -4,24 +4,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { previewCalibration } from '@/actions/calibration';
-import { ActionButton } from '@/components/ActionButton';
-import { goBack } from '@/components/BackButton';
-import { FileName } from '@/components/FileName';
-import { InlineMessage } from '@/components/InlineMessage';
-import { JobProgress } from '@/components/JobProgress';
-import { OptionBar } from '@/components/OptionBar';
-import { Page } from '@/components/Page';
+import { previewCalibration } from '@/actions/project/calibration';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { goBack } from '@/components/controls/BackButton';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { FileName } from '@/components/files/FileName';
+import { JobProgress } from '@/components/jobs/JobProgress';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Page } from '@/components/layout/Page';
+import { SummaryCard } from '@/components/layout/SummaryCard';
+import { Words } from '@/components/layout/Words';
 import { Remark } from '@/components/project/Remark';
 import { useCalibration } from '@/components/project/use-calibration';
 import { useSetup } from '@/components/project/use-setup';
-import { SummaryCard } from '@/components/SummaryCard';
 import { FramePicture } from '@/components/viewer/FramePicture';
-import { Words } from '@/components/Words';
 import { formatPercent } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
-import type { ProjectRecord } from '@/stores/projects.store';
-import { useProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
+import { useProjectRecord } from '@/stores/project.store';
 
 const SIDES = ['raw', 'calibrated'] as const;
 

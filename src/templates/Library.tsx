@@ -8,17 +8,17 @@ import {
   openFromPicker,
   relinkRecentsInFolder,
   removeAllRecents,
-} from '@/actions/library';
-import { ActionButton } from '@/components/ActionButton';
-import { CancelAction } from '@/components/CancelAction';
-import { EmptyState } from '@/components/EmptyState';
+} from '@/actions/library/library';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { RoundAction } from '@/components/controls/RoundAction';
+import { CancelAction } from '@/components/jobs/CancelAction';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { Page } from '@/components/layout/Page';
+import { UnderDialog } from '@/components/layout/UnderDialog';
 import { LibraryProblems } from '@/components/library/LibraryProblems';
 import { OrderDialog } from '@/components/library/OrderDialog';
 import { RecentList } from '@/components/library/RecentList';
 import { useRows } from '@/components/library/use-rows';
-import { Page } from '@/components/Page';
-import { RoundAction } from '@/components/RoundAction';
-import { UnderDialog } from '@/components/UnderDialog';
 import { jobOf, useJobs } from '@/stores/jobs.store';
 import { LIBRARY, useHasStaleRecents } from '@/stores/library.store';
 import { useSetting } from '@/stores/settings.store';

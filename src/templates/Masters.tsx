@@ -4,26 +4,30 @@ import type { ReactNode } from 'react';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showBuilder } from '@/actions/builder';
-import { chooseMasterFile } from '@/actions/master-files';
-import { checkMasters, showMaster } from '@/actions/masters';
-import { chooseNight, dropFinishedNight, showNight } from '@/actions/night';
-import { EmptyState } from '@/components/EmptyState';
-import { FRAME_GLYPHS } from '@/components/frame-glyphs';
-import { InlineMessage } from '@/components/InlineMessage';
+import {
+  chooseNight,
+  dropFinishedNight,
+  showNight,
+} from '@/actions/build-all/folder';
+import { showBuilder } from '@/actions/master-builder/draft';
+import { chooseMasterFile } from '@/actions/masters/choose-file';
+import { checkMasters, showMaster } from '@/actions/masters/masters';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { RoundAction } from '@/components/controls/RoundAction';
+import { FRAME_GLYPHS } from '@/components/files/frame-glyphs';
+import type { Attempt } from '@/components/jobs/use-attempt';
+import { useAttempt } from '@/components/jobs/use-attempt';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Page } from '@/components/layout/Page';
 import { MasterRow } from '@/components/masters/MasterRow';
 import { Unfinished } from '@/components/masters/Unfinished';
-import { OptionBar } from '@/components/OptionBar';
-import { Page } from '@/components/Page';
-import { RoundAction } from '@/components/RoundAction';
-import type { Attempt } from '@/components/use-attempt';
-import { useAttempt } from '@/components/use-attempt';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { BUILDER } from '@/stores/builder.store';
+import { NIGHT } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
+import { BUILDER } from '@/stores/master-builder.store';
 import { masterRecords } from '@/stores/masters.store';
-import { NIGHT } from '@/stores/night.store';
 
 const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
   const { t } = useTranslation();

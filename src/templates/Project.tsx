@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ProjectEditor } from '@/components/project/ProjectEditor';
 import { useBusy } from '@/stores/jobs.store';
-import { useProjectRecord } from '@/stores/projects.store';
+import { useProjectRecord } from '@/stores/project.store';
 
 import { StackFailure, StackProgress } from './StackProgress';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { changeSettings } from '@/actions/settings';
-import { Field } from '@/components/Field';
-import { NumberStepper } from '@/components/NumberStepper';
-import { OptionBar } from '@/components/OptionBar';
-import { Page } from '@/components/Page';
-import { ThreadNotice } from '@/components/ThreadNotice';
-import { Words } from '@/components/Words';
+import { Field } from '@/components/controls/Field';
+import { NumberStepper } from '@/components/controls/NumberStepper';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { ThreadNotice } from '@/components/jobs/ThreadNotice';
+import { Page } from '@/components/layout/Page';
+import { Words } from '@/components/layout/Words';
 import { LANGUAGES } from '@/i18n';
 import { KAPPA } from '@/imaging/combine/method';
 import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';

@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { leaveFailure } from '@/actions/stacking';
-import { ActionButton } from '@/components/ActionButton';
-import { goBack } from '@/components/BackButton';
-import { CancelAction } from '@/components/CancelAction';
-import { EmptyState } from '@/components/EmptyState';
-import { InlineMessage } from '@/components/InlineMessage';
-import { JobProgress } from '@/components/JobProgress';
-import { Page } from '@/components/Page';
+import { leaveFailure } from '@/actions/project/stacking';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { goBack } from '@/components/controls/BackButton';
+import { CancelAction } from '@/components/jobs/CancelAction';
+import { JobProgress } from '@/components/jobs/JobProgress';
+import { useWatch } from '@/components/jobs/use-job';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Page } from '@/components/layout/Page';
+import { Words } from '@/components/layout/Words';
 import { describeOptions } from '@/components/project/StackOptions';
-import { useWatch } from '@/components/use-job';
-import { Words } from '@/components/Words';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 export const StackProgress = ({
   project,

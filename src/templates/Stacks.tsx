@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createProject, deleteProject } from '@/actions/projects';
-import { EmptyState } from '@/components/EmptyState';
-import { InlineMessage } from '@/components/InlineMessage';
-import { Page } from '@/components/Page';
+import { createProject, deleteProject } from '@/actions/project/project';
+import { RoundAction } from '@/components/controls/RoundAction';
+import { useAttempt } from '@/components/jobs/use-attempt';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Page } from '@/components/layout/Page';
 import { ProjectRow } from '@/components/project/ProjectRow';
-import { RoundAction } from '@/components/RoundAction';
-import { useAttempt } from '@/components/use-attempt';
 import { formatMoment } from '@/helpers/format';
-import { projectRecords } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/project.store';
 
 export const Stacks = (): ReactNode => {
   const { t } = useTranslation();

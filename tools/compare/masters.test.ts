@@ -13,8 +13,8 @@ import { createCamera, times } from '@testing/calibration-sets';
 
 import { inspectFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
-import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
-import { judgeLikeness } from '@/imaging/masters/likeness';
+import { buildMasterFromFiles } from '@/imaging/masters/building/build-from-files';
+import { judgeLikeness } from '@/imaging/masters/checking/likeness';
 
 import { nodeFile, withNodeOutput } from '../engine/node-files';
 import {

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { COMBINE_METHODS } from '@/imaging/combine/method';
-import type { MasterReport } from '@/imaging/masters/build-from-files';
-import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
-import { MASTER_METHOD } from '@/imaging/masters/build-master';
+import type { MasterReport } from '@/imaging/masters/building/build-from-files';
+import { buildMasterFromFiles } from '@/imaging/masters/building/build-from-files';
+import { MASTER_METHOD } from '@/imaging/masters/building/build-master';
 
 import type { Command } from './command';
 import { inEnglish, print } from './command';

@@ -13,13 +13,13 @@ import { inspectFrame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
-import { unusedName } from '@/imaging/masters/master-name';
+import { unusedName } from '@/imaging/masters/building/master-name';
 import type {
   KnownMaster,
   NightFile,
   PlannedSet,
-} from '@/imaging/masters/night-plan';
-import { planNight } from '@/imaging/masters/night-plan';
+} from '@/imaging/masters/plan';
+import { planNight } from '@/imaging/masters/plan';
 import { isFitsName, isHidden } from '@/services/files/names';
 
 import type { Command } from './command';

@@ -17,8 +17,8 @@ const launchOn = async (phone: Phone) => {
   await require('../launch').launch();
   const { fileRecords } = require('@/stores/files.store');
   return {
-    ...require('../files'),
-    ...require('../outputs'),
+    ...require('../files/files'),
+    ...require('../files/outputs'),
     fileRecords,
     list: (id, listed = true) =>
       fileRecords.patch(id, {
@@ -79,7 +79,7 @@ test('a moved file is followed on iOS and needs a relink on Android', async () =
 test('a pick that Android will forget is added only with consent', async () => {
   const phone = new Phone({ apiLevel: 29 });
   await launchOn(phone);
-  const { pickFrames } = require('../frame-sources');
+  const { pickFrames } = require('../files/sources');
   const { useQuestion } = require('@/stores/question.store');
   const pick = async (count, answer) => {
     const names = Array.from({ length: count }, (_, i) => `${count}/${i}.fits`);

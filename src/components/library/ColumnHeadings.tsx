@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Words } from '@/components/Words';
+import { Words } from '@/components/layout/Words';
 
 import type { Fact } from './Columns';
 import { Columns } from './Columns';

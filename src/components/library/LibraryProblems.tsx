@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { clearProblems, relinkRecent } from '@/actions/library';
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import { useAttempt } from '@/components/use-attempt';
+import { clearProblems, relinkRecent } from '@/actions/library/library';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { useAttempt } from '@/components/jobs/use-attempt';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import type { LibraryProblem } from '@/stores/library.store';
 import { LIBRARY, useLibrary } from '@/stores/library.store';
 import { useStorageHealth } from '@/stores/record-storage';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { orderRecents } from '@/actions/library';
-import { Dialog } from '@/components/Dialog';
-import { OptionBar } from '@/components/OptionBar';
+import { orderRecents } from '@/actions/library/library';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { Dialog } from '@/components/layout/Dialog';
 import { LIBRARY_ORDERS, useSetting } from '@/stores/settings.store';
 
 export const OrderDialog = ({

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { openRecent } from '@/actions/library';
-import type { JudgedLights } from '@/actions/measuring';
+import type { JudgedLights } from '@/actions/figures/measuring';
+import { openRecent } from '@/actions/library/library';
 import { useLibrary } from '@/stores/library.store';
 
 import { ColumnHeadings } from './ColumnHeadings';

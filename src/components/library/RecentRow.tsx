@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { accessOf } from '@/actions/file-checks';
-import { infoOf } from '@/actions/files';
-import { removeFromRecents } from '@/actions/library';
-import { useFigures } from '@/actions/measuring';
-import { AccessChip } from '@/components/AccessChip';
-import { FileName } from '@/components/FileName';
-import { FrameThumbnail } from '@/components/FrameThumbnail';
-import { GlyphButton } from '@/components/GlyphButton';
-import { LightVerdictChip } from '@/components/LightVerdictChip';
-import { RejectedMark } from '@/components/RejectedMark';
-import { Tappable } from '@/components/Tappable';
-import { useFileCheck } from '@/components/use-file-check';
-import { Words } from '@/components/Words';
+import { useFigures } from '@/actions/figures/measuring';
+import { accessOf } from '@/actions/files/checks';
+import { infoOf } from '@/actions/files/files';
+import { removeFromRecents } from '@/actions/library/library';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { Tappable } from '@/components/controls/Tappable';
+import { LightVerdictChip } from '@/components/figures/LightVerdictChip';
+import { AccessChip } from '@/components/files/AccessChip';
+import { FileName } from '@/components/files/FileName';
+import { FrameThumbnail } from '@/components/files/FrameThumbnail';
+import { RejectedMark } from '@/components/files/RejectedMark';
+import { useFileCheck } from '@/components/files/use-file-check';
+import { Words } from '@/components/layout/Words';
 import {
   formatColour,
   formatExposure,

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Glyph } from '@/components/Glyph';
-import { Words } from '@/components/Words';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 
 interface SwipeToRemoveProps {
   onRemove: () => void;

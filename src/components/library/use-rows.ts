@@ -1,9 +1,9 @@
 import { useIsFocused, useSegments } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { releaseRows } from '@/actions/library';
-import type { JudgedLights } from '@/actions/measuring';
-import { useNight } from '@/actions/measuring';
+import type { JudgedLights } from '@/actions/figures/measuring';
+import { useNight } from '@/actions/figures/measuring';
+import { releaseRows } from '@/actions/library/library';
 import type { FileRecord } from '@/stores/files.store';
 import { recentsOf, useLibrary } from '@/stores/library.store';
 import type { LibraryOrder } from '@/stores/settings.store';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard } from '@/components/SummaryCard';
+import { SummaryCard } from '@/components/layout/SummaryCard';
 import {
   formatExposure,
   formatNumber,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard } from '@/components/SummaryCard';
-import { Words } from '@/components/Words';
+import { SummaryCard } from '@/components/layout/SummaryCard';
+import { Words } from '@/components/layout/Words';
 import { formatNumber, formatPercent } from '@/helpers/format';
-import type { MasterFigures } from '@/imaging/masters/figures';
+import type { MasterFigures } from '@/imaging/masters/building/figures';
 
 interface FiguresCardProps {
   /** Absent while they are being measured. */

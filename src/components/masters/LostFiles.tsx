@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import type { FileRecord } from '@/stores/files.store';
 
 interface LostFilesProps {

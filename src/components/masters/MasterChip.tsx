@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { accessOf } from '@/actions/file-checks';
-import { isUnsaved } from '@/actions/outputs';
-import { AccessChip } from '@/components/AccessChip';
-import { DotChip } from '@/components/DotChip';
+import { accessOf } from '@/actions/files/checks';
+import { isUnsaved } from '@/actions/files/outputs';
+import { AccessChip } from '@/components/files/AccessChip';
+import { DotChip } from '@/components/layout/DotChip';
 import type { FileRecord } from '@/stores/files.store';
 
 export const MasterChip = ({ file }: { file?: FileRecord }): ReactNode => {

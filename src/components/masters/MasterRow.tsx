@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { showMaster } from '@/actions/masters';
-import { FrameThumbnail } from '@/components/FrameThumbnail';
-import { RowCard } from '@/components/RowCard';
-import { useFileCheck } from '@/components/use-file-check';
-import { Words } from '@/components/Words';
+import { showMaster } from '@/actions/masters/masters';
+import { FrameThumbnail } from '@/components/files/FrameThumbnail';
+import { useFileCheck } from '@/components/files/use-file-check';
+import { RowCard } from '@/components/layout/RowCard';
+import { Words } from '@/components/layout/Words';
 import { formatSize, joinFacts } from '@/helpers/format';
 import { useFileRecord } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { removeMaster, renameMaster } from '@/actions/masters';
-import { shareFile } from '@/actions/outputs';
-import { goBack } from '@/components/BackButton';
-import { GlyphButton } from '@/components/GlyphButton';
+import { shareFile } from '@/actions/files/outputs';
+import { removeMaster, renameMaster } from '@/actions/masters/masters';
+import { goBack } from '@/components/controls/BackButton';
+import { GlyphButton } from '@/components/controls/GlyphButton';
 import type { MasterRecord } from '@/stores/masters.store';
 
 interface MasterToolsProps {

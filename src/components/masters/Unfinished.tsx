@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { awaitsSaving, saveMasters, SAVING } from '@/actions/master-saving';
-import { dropNight, showNight } from '@/actions/night';
-import { listMasters } from '@/actions/project-setup';
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import type { Attempt } from '@/components/use-attempt';
+import { dropNight, showNight } from '@/actions/build-all/folder';
+import { awaitsSaving, saveMasters, SAVING } from '@/actions/masters/saving';
+import { listMasters } from '@/actions/project/setup';
+import { ActionButton } from '@/components/controls/ActionButton';
+import type { Attempt } from '@/components/jobs/use-attempt';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { NIGHT, useNightRecord } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { useBusy } from '@/stores/jobs.store';
 import { masterRecords } from '@/stores/masters.store';
-import { NIGHT, useNightRecord } from '@/stores/night.store';
 
 /** Over the list of masters: a night that is part built, and masters that wait to be saved. */
 export const Unfinished = ({

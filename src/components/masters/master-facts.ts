@@ -9,7 +9,7 @@ import {
 } from '@/helpers/format';
 import type { Tone } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
-import type { Verdict } from '@/imaging/masters/verdict';
+import type { Verdict } from '@/imaging/masters/checking/verdict';
 import type { Fit } from '@/imaging/matching/match';
 import type { MasterRecord } from '@/stores/masters.store';
 

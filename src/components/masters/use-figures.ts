@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { measureMasterFile } from '@/actions/masters';
+import { measureMasterFile } from '@/actions/masters/masters';
 import type { Fault } from '@/fits/fault';
 import { toFault } from '@/fits/fault';
 import type { MasterType } from '@/fits/frame-info';
-import type { MasterFigures } from '@/imaging/masters/figures';
+import type { MasterFigures } from '@/imaging/masters/building/figures';
 
 interface Measured {
   figures?: MasterFigures;

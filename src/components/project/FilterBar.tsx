@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { filtersOf, includeFilter } from '@/actions/lights';
-import type { ProjectSetup } from '@/actions/project-setup';
-import { OptionBar } from '@/components/OptionBar';
+import { filtersOf, includeFilter } from '@/actions/project/lights';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { OptionBar } from '@/components/controls/OptionBar';
 import { sameFilter } from '@/imaging/matching/settings';
 
 interface FilterBarProps {

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
-import type { FrameSource } from '@/actions/frame-sources';
-import { addLights, includeAllLights } from '@/actions/lights';
-import type { ProjectSetup } from '@/actions/project-setup';
-import { FrameSourceButtons } from '@/components/FrameSourceButtons';
-import { InlineMessage } from '@/components/InlineMessage';
-import { TickBox } from '@/components/TickBox';
-import type { Attempt } from '@/components/use-attempt';
-import { Words } from '@/components/Words';
+import type { FrameSource } from '@/actions/files/sources';
+import { addLights, includeAllLights } from '@/actions/project/lights';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { TickBox } from '@/components/controls/TickBox';
+import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
+import type { Attempt } from '@/components/jobs/use-attempt';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Words } from '@/components/layout/Words';
 import { colours } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 import { FilterBar } from './FilterBar';
 import { LightRow } from './LightRow';

@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { accessOf } from '@/actions/file-checks';
-import { includeLight, otherKindOf, removeLight } from '@/actions/lights';
-import { useFigures } from '@/actions/measuring';
-import { regainFile } from '@/actions/project-access';
-import type { SetupLight } from '@/actions/project-setup';
-import { AccessChip } from '@/components/AccessChip';
-import { FrameThumbnail } from '@/components/FrameThumbnail';
-import { GlyphButton } from '@/components/GlyphButton';
-import { LightVerdictChip } from '@/components/LightVerdictChip';
-import { RowCard } from '@/components/RowCard';
-import { TickBox } from '@/components/TickBox';
-import type { Attempt } from '@/components/use-attempt';
-import { Words } from '@/components/Words';
+import { useFigures } from '@/actions/figures/measuring';
+import { accessOf } from '@/actions/files/checks';
+import { regainFile } from '@/actions/project/access';
+import {
+  includeLight,
+  otherKindOf,
+  removeLight,
+} from '@/actions/project/lights';
+import type { SetupLight } from '@/actions/project/setup';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { TickBox } from '@/components/controls/TickBox';
+import { LightVerdictChip } from '@/components/figures/LightVerdictChip';
+import { AccessChip } from '@/components/files/AccessChip';
+import { FrameThumbnail } from '@/components/files/FrameThumbnail';
+import type { Attempt } from '@/components/jobs/use-attempt';
+import { RowCard } from '@/components/layout/RowCard';
+import { Words } from '@/components/layout/Words';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 import { showLight } from './show-light';
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { regainFile } from '@/actions/project-access';
-import type { ProjectSetup } from '@/actions/project-setup';
-import { relinkFolder } from '@/actions/relink';
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import type { Attempt } from '@/components/use-attempt';
+import { relinkFolder } from '@/actions/files/relink';
+import { regainFile } from '@/actions/project/access';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { ActionButton } from '@/components/controls/ActionButton';
+import type { Attempt } from '@/components/jobs/use-attempt';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import type { Phrase } from '@/i18n/phrase';
 
 interface ObstacleProps {

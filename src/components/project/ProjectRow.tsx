@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { accessOf } from '@/actions/file-checks';
-import { isUnsaved } from '@/actions/outputs';
-import { renameProject, showProject } from '@/actions/projects';
-import { AccessChip } from '@/components/AccessChip';
-import { DotChip } from '@/components/DotChip';
-import { FrameThumbnail } from '@/components/FrameThumbnail';
-import { Glyph } from '@/components/Glyph';
-import { GlyphButton } from '@/components/GlyphButton';
-import { RowCard } from '@/components/RowCard';
-import { useFileCheck } from '@/components/use-file-check';
-import { Words } from '@/components/Words';
+import { accessOf } from '@/actions/files/checks';
+import { isUnsaved } from '@/actions/files/outputs';
+import { renameProject, showProject } from '@/actions/project/project';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { AccessChip } from '@/components/files/AccessChip';
+import { FrameThumbnail } from '@/components/files/FrameThumbnail';
+import { useFileCheck } from '@/components/files/use-file-check';
+import { DotChip } from '@/components/layout/DotChip';
+import { Glyph } from '@/components/layout/Glyph';
+import { RowCard } from '@/components/layout/RowCard';
+import { Words } from '@/components/layout/Words';
 import { formatMoment, formatPercent, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { useFileRecord } from '@/stores/files.store';
 import { useJobStatus } from '@/stores/jobs.store';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 const TONES = {
   draft: 'dim',

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 import { joinFacts } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 import type { RemarkProps } from './Remark';
 import { Remark } from './Remark';

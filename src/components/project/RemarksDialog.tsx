@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
-import { Words } from '@/components/Words';
+import { Dialog } from '@/components/layout/Dialog';
+import { Words } from '@/components/layout/Words';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
 

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { ProjectSetup } from '@/actions/project-setup';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { Tappable } from '@/components/controls/Tappable';
+import { Words } from '@/components/layout/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 import { SlotRow } from './SlotRow';
 import { StackOptions } from './StackOptions';

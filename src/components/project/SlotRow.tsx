@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showBuilder } from '@/actions/builder';
-import { accessOf } from '@/actions/file-checks';
-import type { ProjectSetup } from '@/actions/project-setup';
-import { AccessChip } from '@/components/AccessChip';
-import { DotChip } from '@/components/DotChip';
-import { FRAME_GLYPHS } from '@/components/frame-glyphs';
-import { Glyph } from '@/components/Glyph';
+import { accessOf } from '@/actions/files/checks';
+import { showBuilder } from '@/actions/master-builder/draft';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { Tappable } from '@/components/controls/Tappable';
+import { AccessChip } from '@/components/files/AccessChip';
+import { FRAME_GLYPHS } from '@/components/files/frame-glyphs';
+import { DotChip } from '@/components/layout/DotChip';
+import { Glyph } from '@/components/layout/Glyph';
+import { RowCard } from '@/components/layout/RowCard';
+import { Words } from '@/components/layout/Words';
 import { describeSettings, FIT_TONES } from '@/components/masters/master-facts';
-import { RowCard } from '@/components/RowCard';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
 import type { MasterType } from '@/fits/frame-info';
 import { joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ProjectSetup } from '@/actions/project-setup';
-import { editProject } from '@/actions/projects';
-import { stateFlatHoldsBias } from '@/actions/slots';
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { editProject } from '@/actions/project/project';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { stateFlatHoldsBias } from '@/actions/project/slots';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 import type { MasterType } from '@/fits/frame-info';
 
 interface SwitchProps {

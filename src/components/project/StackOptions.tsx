@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { editProject } from '@/actions/projects';
-import { CombineFields } from '@/components/CombineFields';
-import { Field } from '@/components/Field';
-import { OptionBar } from '@/components/OptionBar';
-import { Words } from '@/components/Words';
+import { editProject } from '@/actions/project/project';
+import { CombineFields } from '@/components/controls/CombineFields';
+import { Field } from '@/components/controls/Field';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { Words } from '@/components/layout/Words';
 import { formatNumber, joinFacts } from '@/helpers/format';
 import { ALIGNMENTS } from '@/imaging/stack/alignment';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 export const describeOptions = (
   t: TFunction,

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { showInViewer } from '@/actions/frame-list';
-import { includeLight } from '@/actions/lights';
-import type { ProjectRecord } from '@/stores/projects.store';
-import { useProjectRecord } from '@/stores/projects.store';
+import { includeLight } from '@/actions/project/lights';
+import { showInViewer } from '@/actions/viewer/frame-list';
+import type { ProjectRecord } from '@/stores/project.store';
+import { useProjectRecord } from '@/stores/project.store';
 
 import { useSetup } from './use-setup';
 

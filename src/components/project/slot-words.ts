@@ -1,4 +1,4 @@
-import type { ProjectSetup, Slot } from '@/actions/project-setup';
+import type { ProjectSetup, Slot } from '@/actions/project/setup';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 
 // A master that differs in one of these is no stand-in.

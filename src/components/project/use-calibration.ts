@@ -1,8 +1,12 @@
-import type { CalibrationInput } from '@/actions/calibration';
-import { fitLights, planFor, summariseFor } from '@/actions/calibration';
-import type { ProjectSetup } from '@/actions/project-setup';
-import type { JobResult } from '@/components/use-job';
-import { useJobResult } from '@/components/use-job';
+import type { CalibrationInput } from '@/actions/project/calibration';
+import {
+  fitLights,
+  planFor,
+  summariseFor,
+} from '@/actions/project/calibration';
+import type { ProjectSetup } from '@/actions/project/setup';
+import type { JobResult } from '@/components/jobs/use-job';
+import { useJobResult } from '@/components/jobs/use-job';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
 import { warnOfDifferences } from '@/imaging/matching/match';

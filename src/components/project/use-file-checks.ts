@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 
-import { checkProjectFiles } from '@/actions/project-access';
+import { checkProjectFiles } from '@/actions/project/access';
 
 /** Files are moved in another app, so they are also checked on each return from one. */
 export const useFileChecks = (projectId: string): void =>

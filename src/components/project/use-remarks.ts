@@ -1,11 +1,11 @@
-import { accessOf } from '@/actions/file-checks';
-import type { ProjectSetup } from '@/actions/project-setup';
+import { accessOf } from '@/actions/files/checks';
+import type { ProjectSetup } from '@/actions/project/setup';
 import type { Phrase } from '@/i18n/phrase';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { useFileRecord } from '@/stores/files.store';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 import type { RemarkProps } from './Remark';
 

@@ -1,11 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useNight } from '@/actions/measuring';
-import type { ProjectSetup } from '@/actions/project-setup';
-import { lightFilesOf, setupOf } from '@/actions/project-setup';
+import { useNight } from '@/actions/figures/measuring';
+import type { ProjectSetup } from '@/actions/project/setup';
+import { lightFilesOf, setupOf } from '@/actions/project/setup';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
-import type { ProjectRecord } from '@/stores/projects.store';
+import type { ProjectRecord } from '@/stores/project.store';
 
 const SETTLE_MS = 150;
 

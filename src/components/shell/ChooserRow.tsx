@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { accessOf } from '@/actions/file-checks';
-import { AccessChip } from '@/components/AccessChip';
-import { RejectedMark } from '@/components/RejectedMark';
-import { RowCard } from '@/components/RowCard';
-import { TickBox } from '@/components/TickBox';
-import { useFileCheck } from '@/components/use-file-check';
+import { accessOf } from '@/actions/files/checks';
+import { TickBox } from '@/components/controls/TickBox';
+import { AccessChip } from '@/components/files/AccessChip';
+import { RejectedMark } from '@/components/files/RejectedMark';
+import { useFileCheck } from '@/components/files/use-file-check';
+import { RowCard } from '@/components/layout/RowCard';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
 import { useFileRecord } from '@/stores/files.store';
 

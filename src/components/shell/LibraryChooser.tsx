@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { Dialog } from '@/components/Dialog';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Dialog } from '@/components/layout/Dialog';
 import type { FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES } from '@/fits/frame-info';
 import { recentsOf } from '@/stores/library.store';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
-import { useAnnouncement } from '@/components/use-announcement';
-import { Words } from '@/components/Words';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { useAnnouncement } from '@/components/layout/use-announcement';
+import { Words } from '@/components/layout/Words';
 import { usePhrase } from '@/i18n/use-phrase';
 import { clearNotice, useNotice } from '@/stores/notice.store';
 

@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { BlackInput } from '@/components/BlackInput';
-import { Dialog } from '@/components/Dialog';
-import { Field } from '@/components/Field';
-import { Words } from '@/components/Words';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { BlackInput } from '@/components/controls/BlackInput';
+import { Field } from '@/components/controls/Field';
+import { Dialog } from '@/components/layout/Dialog';
+import { Words } from '@/components/layout/Words';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { Question } from '@/stores/question.store';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 
 const DESTINATIONS = [
   { route: 'index', name: 'library', icon: 'image-multiple' },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RELINK } from '@/actions/files/relink';
 import { cancelJob } from '@/actions/jobs';
-import { RELINK } from '@/actions/relink';
-import { ActionButton } from '@/components/ActionButton';
-import { Dialog } from '@/components/Dialog';
-import { JobProgress } from '@/components/JobProgress';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { JobProgress } from '@/components/jobs/JobProgress';
+import { Dialog } from '@/components/layout/Dialog';
 import { jobOf, useJobs } from '@/stores/jobs.store';
 
 /** A small folder is done before this, and so flashes no dialog. */

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 
 export const UnsavedRecordsBar = (): ReactNode => {

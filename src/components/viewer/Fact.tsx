@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '@/components/Words';
+import { Words } from '@/components/layout/Words';
 
 interface FactProps {
   /** Left out where the value's unit says what it is. */

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useFigures } from '@/actions/measuring';
-import { DotChip } from '@/components/DotChip';
-import { Words } from '@/components/Words';
+import { useFigures } from '@/actions/figures/measuring';
+import { DotChip } from '@/components/layout/DotChip';
+import { Words } from '@/components/layout/Words';
 import {
   formatLevel,
   formatNumber,

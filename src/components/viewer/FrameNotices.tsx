@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 
-import { InlineMessage } from '@/components/InlineMessage';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import { formatLevel } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
 

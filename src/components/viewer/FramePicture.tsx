@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { InlineMessage } from '@/components/InlineMessage';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import { explainFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';
 import type { Tile } from '@/imaging/basics/tile';

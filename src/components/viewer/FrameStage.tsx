@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { DotChip } from '@/components/DotChip';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { DotChip } from '@/components/layout/DotChip';
 import type { FileRecord } from '@/stores/files.store';
 import type { Ticks } from '@/stores/frame-list.store';
 import { useSetting } from '@/stores/settings.store';

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GlyphButton } from '@/components/GlyphButton';
-import { useHardwareBack } from '@/components/use-hardware-back';
-import { Words } from '@/components/Words';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { useHardwareBack } from '@/components/layout/use-hardware-back';
+import { Words } from '@/components/layout/Words';
 import type { HeaderCard } from '@/fits/cards';
 import { colours } from '@/helpers/theme';
 

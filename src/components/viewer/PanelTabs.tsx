@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/GlyphButton';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { Tappable } from '@/components/controls/Tappable';
+import { Words } from '@/components/layout/Words';
 
 export interface PanelChoice {
   isFolded: boolean;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setPatternByHand } from '@/actions/viewer';
-import { Dialog } from '@/components/Dialog';
-import { OptionBar } from '@/components/OptionBar';
-import { Words } from '@/components/Words';
+import { setPatternByHand } from '@/actions/viewer/viewer';
+import { OptionBar } from '@/components/controls/OptionBar';
+import { Dialog } from '@/components/layout/Dialog';
+import { Words } from '@/components/layout/Words';
 import type { BayerPattern } from '@/fits/bayer';
 import { BAYER_PATTERNS } from '@/fits/bayer';
 import { formatColour, formatPattern } from '@/helpers/format';

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/GlyphButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import { Words } from '@/components/Words';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { Words } from '@/components/layout/Words';
 import { explainFault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';

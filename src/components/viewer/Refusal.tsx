@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { needsRelink } from '@/actions/files';
-import { relinkFile } from '@/actions/relink';
-import { ActionButton } from '@/components/ActionButton';
-import { InlineMessage } from '@/components/InlineMessage';
-import { useAttempt } from '@/components/use-attempt';
+import { needsRelink } from '@/actions/files/files';
+import { relinkFile } from '@/actions/files/relink';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { useAttempt } from '@/components/jobs/use-attempt';
+import { InlineMessage } from '@/components/layout/InlineMessage';
 import type { Fault } from '@/fits/fault';
 
 interface RefusalProps {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
-import { GlyphButton } from '@/components/GlyphButton';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { GlyphButton } from '@/components/controls/GlyphButton';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 
 import type { Stepping } from './use-stepping';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '@/components/BackButton';
-import { FileName } from '@/components/FileName';
-import { Words } from '@/components/Words';
+import { BackButton } from '@/components/controls/BackButton';
+import { FileName } from '@/components/files/FileName';
+import { Words } from '@/components/layout/Words';
 import type { FrameInfo } from '@/fits/frame-info';
 import {
   formatColour,

@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { ViewControl } from '@/actions/view-control';
+import type { ViewControl } from '@/actions/viewer/view-control';
 import { levelsOf, shownAs } from '@/imaging/preview/stretch';
 
 import type { Shading } from './canvas/draw-frame';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { frameFileOf } from '@/actions/files';
+import { frameFileOf } from '@/actions/files/files';
 import type { FrameFile } from '@/fits/file';
 import type { FileRecord } from '@/stores/files.store';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useNight } from '@/actions/measuring';
-import { canMeasure, useFailureCount } from '@/actions/measuring-queue';
-import { setRejected } from '@/actions/rejecting';
-import { verdictTone } from '@/components/LightVerdictChip';
+import { useNight } from '@/actions/figures/measuring';
+import { canMeasure, useFailureCount } from '@/actions/figures/measuring-queue';
+import { setRejected } from '@/actions/files/rejecting';
+import { verdictTone } from '@/components/figures/LightVerdictChip';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import type { Tick, Ticks } from '@/stores/frame-list.store';

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 
-import type { Place } from '@/actions/viewer';
-import { keepPlace, placeOf } from '@/actions/viewer';
+import type { Place } from '@/actions/viewer/viewer';
+import { keepPlace, placeOf } from '@/actions/viewer/viewer';
 
 import type { Camera } from './canvas/use-camera';
 import { useCamera } from './canvas/use-camera';

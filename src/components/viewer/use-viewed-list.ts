@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { ViewControl } from '@/actions/view-control';
-import { startViewing } from '@/actions/viewer';
+import type { ViewControl } from '@/actions/viewer/view-control';
+import { startViewing } from '@/actions/viewer/viewer';
 import type { Fault } from '@/fits/fault';
 import type { FileRecord } from '@/stores/files.store';
 

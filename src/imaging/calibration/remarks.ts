@@ -8,9 +8,8 @@ import { warnOfDifferences } from '@/imaging/matching/match';
 import type { BiasOrDark } from './bias-and-dark';
 import { isAbove, levelOf, looksBiasFree } from './bias-and-dark';
 import { wasApplied } from './cards';
-import type { MeasuredFit } from './dark-fit';
+import type { DarkPlan, MeasuredFit } from './dark-fit';
 import { isMendedOnly, isScaled, rangeText } from './dark-fit';
-import type { CalibrationPlan } from './plan';
 import type { MeasuredFrame } from './units';
 
 /** What is done to a master so that it lies on the frames, in their units. */
@@ -92,7 +91,7 @@ export const warnOfStrength = (fits: readonly MeasuredFit[]): Phrase[] => {
 
 /** What is done about those lights. */
 export const noteOnFits = (
-  { bias, darkPlan }: CalibrationPlan,
+  { bias, darkPlan }: { bias: BiasOrDark | null; darkPlan: DarkPlan | null },
   fits: readonly MeasuredFit[],
 ): Phrase[] => {
   const notes: Phrase[] = [];

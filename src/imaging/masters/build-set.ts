@@ -5,12 +5,12 @@ import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import type { MasterHeader } from '@/imaging/matching/rank';
 
-import type { MasterReport, Ticks } from './build-from-files';
-import { buildCheckedFiles } from './build-from-files';
-import { MASTER_METHOD } from './build-master';
-import type { KnownMaster, NightFile, PlannedSet } from './night-plan';
-import { subtractionFor } from './night-plan';
-import { checkFrameCount } from './profile';
+import type { MasterReport, Ticks } from './building/build-from-files';
+import { buildCheckedFiles } from './building/build-from-files';
+import { MASTER_METHOD } from './building/build-master';
+import { checkFrameCount } from './checking/profile';
+import type { KnownMaster, NightFile, PlannedSet } from './plan';
+import { subtractionFor } from './plan';
 
 export interface SetChoices<M> {
   method?: CombineMethod;

@@ -1,4 +1,4 @@
-import { unusedName } from '@/imaging/masters/master-name';
+import { unusedName } from '@/imaging/masters/building/master-name';
 
 import { fitsFileName, isFitsName } from './names';
 

@@ -3,20 +3,20 @@ import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
 import { freshInstall } from '@testing/render-app';
 
-import { refreshSummaries } from '@/actions/file-checks';
-import { registerFile } from '@/actions/files';
+import { refreshSummaries } from '@/actions/files/checks';
+import { registerFile } from '@/actions/files/files';
 import { launch } from '@/actions/launch';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 
+import { nightRecords } from '../build-all.store';
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
 import { masterRecords } from '../masters.store';
-import { nightRecords } from '../night.store';
-import { projectRecords } from '../projects.store';
+import { projectRecords } from '../project.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
 import { settingsRecords } from '../settings.store';
-import { viewRecords } from '../views.store';
+import { viewRecords } from '../viewer.store';
 // What users have stored. Never edit it: a new format gets a file of its own.
 import format1 from './format-1.json';
 // The labels that its projects can hold, each with the values stored for it.

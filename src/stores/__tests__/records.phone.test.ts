@@ -4,15 +4,15 @@ import { capStore, uncapStore } from '@testing/full-store';
 import { files } from '@testing/memory-files';
 import { freshInstall } from '@testing/render-app';
 
-import { registerFile } from '@/actions/files';
-import { forgetFiles } from '@/actions/housekeeping';
+import { registerFile } from '@/actions/files/files';
+import { forgetFiles } from '@/actions/files/housekeeping';
+import { writeOutput } from '@/actions/files/outputs';
 import { launch } from '@/actions/launch';
-import { writeOutput } from '@/actions/outputs';
 import { changeSettings } from '@/actions/settings';
 import { createJob } from '@/imaging/job';
 
-import { useBuilder } from '../builder.store';
 import { fileRecords } from '../files.store';
+import { useBuilder } from '../master-builder.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
 import { currentSettings } from '../settings.store';
 

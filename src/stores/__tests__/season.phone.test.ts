@@ -4,16 +4,16 @@ import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
 import { freshInstall } from '@testing/render-app';
 
-import { registerFile, registerFiles } from '@/actions/files';
-import { forgetFiles } from '@/actions/housekeeping';
+import { registerFile, registerFiles } from '@/actions/files/files';
+import { forgetFiles } from '@/actions/files/housekeeping';
 import { launch } from '@/actions/launch';
-import { addProject } from '@/actions/projects';
+import { addProject } from '@/actions/project/project';
 
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
-import { projectRecords } from '../projects.store';
+import { projectRecords } from '../project.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
-import { amendView } from '../views.store';
+import { amendView } from '../viewer.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 

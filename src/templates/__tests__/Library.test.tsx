@@ -3,7 +3,7 @@ import { files } from '@testing/memory-files';
 import { freshInstall, renderApp } from '@testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setRejected } from '@/actions/rejecting';
+import { setRejected } from '@/actions/files/rejecting';
 import { fileRecords } from '@/stores/files.store';
 import { useFrameList } from '@/stores/frame-list.store';
 

@@ -3,12 +3,12 @@ import { files } from '@testing/memory-files';
 import { freshInstall, press, renderApp, see } from '@testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
-import { showBuilder } from '@/actions/builder';
-import { registerFiles } from '@/actions/files';
-import { addProject } from '@/actions/projects';
-import { setRejected } from '@/actions/rejecting';
+import { registerFiles } from '@/actions/files/files';
+import { setRejected } from '@/actions/files/rejecting';
+import { showBuilder } from '@/actions/master-builder/draft';
+import { addProject } from '@/actions/project/project';
 import { masterRecords } from '@/stores/masters.store';
-import { projectRecords } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/project.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 

@@ -9,8 +9,8 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import { addProject } from '@/actions/projects';
-import { chooseForSlot } from '@/actions/slots';
+import { addProject } from '@/actions/project/project';
+import { chooseForSlot } from '@/actions/project/slots';
 import { masterRecords } from '@/stores/masters.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));

@@ -12,16 +12,16 @@ import { freshInstall, renderApp } from '@testing/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { registerFile } from '@/actions/files';
+import { registerFile } from '@/actions/files/files';
 import { launch } from '@/actions/launch';
-import { addLights } from '@/actions/lights';
-import { addMaster, removeMaster } from '@/actions/masters';
-import { addProject } from '@/actions/projects';
+import { addMaster, removeMaster } from '@/actions/masters/masters';
+import { addLights } from '@/actions/project/lights';
+import { addProject } from '@/actions/project/project';
+import { chooseForSlot } from '@/actions/project/slots';
 import { changeSettings } from '@/actions/settings';
-import { chooseForSlot } from '@/actions/slots';
 import { i18n } from '@/i18n';
 import { masterRecords } from '@/stores/masters.store';
-import { projectRecords } from '@/stores/projects.store';
+import { projectRecords } from '@/stores/project.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 jest.mock('expo-haptics', () => ({

@@ -6,8 +6,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { create } from 'zustand';
 
-import { registerFiles } from '@/actions/files';
-import { showInViewer } from '@/actions/frame-list';
+import { registerFiles } from '@/actions/files/files';
+import { showInViewer } from '@/actions/viewer/frame-list';
 import { fileRecords } from '@/stores/files.store';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
 

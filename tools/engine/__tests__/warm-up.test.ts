@@ -1,7 +1,7 @@
 import { MemoryFile } from '@testing/memory-file';
 
 import { createJob } from '@/imaging/job';
-import { buildMasterFromFiles } from '@/imaging/masters/build-from-files';
+import { buildMasterFromFiles } from '@/imaging/masters/building/build-from-files';
 import { IN_PLACE } from '@/imaging/pool/pool';
 
 import { frameSet } from '../../bench/case';

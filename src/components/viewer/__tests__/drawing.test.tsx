@@ -13,7 +13,7 @@ import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import * as fileActions from '@/actions/files';
+import * as fileActions from '@/actions/files/files';
 import { i18n } from '@/i18n';
 
 import * as drawing from '../canvas/draw-frame';

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 
-import { giveWay } from '@/actions/measuring';
+import { giveWay } from '@/actions/figures/measuring';
 import type { Fault } from '@/fits/fault';
 import { toFault } from '@/fits/fault';
 import type { FrameFile } from '@/fits/file';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ViewControl } from '@/actions/view-control';
+import type { ViewControl } from '@/actions/viewer/view-control';
 import type { Camera } from '@/components/viewer/canvas/use-camera';
 import type { StretchKey } from '@/imaging/preview/stretch';
 

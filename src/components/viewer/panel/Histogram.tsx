@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ViewControl, ViewState } from '@/actions/view-control';
-import { Words } from '@/components/Words';
+import type { ViewControl, ViewState } from '@/actions/viewer/view-control';
+import { Words } from '@/components/layout/Words';
 import { formatLevel } from '@/helpers/format';
 import {
   clamp,

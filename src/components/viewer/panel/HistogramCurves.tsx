@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ViewControl } from '@/actions/view-control';
+import type { ViewControl } from '@/actions/viewer/view-control';
 import { colours } from '@/helpers/theme';
 import { FULL_AXIS, histogramOf } from '@/imaging/preview/histogram';
 import { channelScales, NO_BALANCE } from '@/imaging/preview/stretch';

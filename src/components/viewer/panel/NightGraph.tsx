@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Words } from '@/components/layout/Words';
 import { Fact } from '@/components/viewer/Fact';
 import type { NightFrame } from '@/components/viewer/use-night-frames';
 import { isDoubtful } from '@/components/viewer/use-night-frames';
-import { Words } from '@/components/Words';
 import { formatLevel, formatRadius, joinFacts } from '@/helpers/format';
 import { colours } from '@/helpers/theme';
 

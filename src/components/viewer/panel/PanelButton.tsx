@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { GlyphName } from '@/components/Glyph';
-import { Glyph } from '@/components/Glyph';
-import type { TappableProps } from '@/components/Tappable';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import type { TappableProps } from '@/components/controls/Tappable';
+import { Tappable } from '@/components/controls/Tappable';
+import type { GlyphName } from '@/components/layout/Glyph';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 import type { Fill } from '@/helpers/theme';
 import { FILL_CLASS } from '@/helpers/theme';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ViewControl } from '@/actions/view-control';
+import type { ViewControl } from '@/actions/viewer/view-control';
 import type { StretchKey } from '@/imaging/preview/stretch';
 
 import { Histogram } from './Histogram';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ViewControl } from '@/actions/view-control';
-import { GlyphButton } from '@/components/GlyphButton';
+import type { ViewControl } from '@/actions/viewer/view-control';
+import { GlyphButton } from '@/components/controls/GlyphButton';
 import { colours } from '@/helpers/theme';
 import type { StretchKey } from '@/imaging/preview/stretch';
 

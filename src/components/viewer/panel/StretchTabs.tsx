@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ViewControl } from '@/actions/view-control';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import type { ViewControl } from '@/actions/viewer/view-control';
+import { Tappable } from '@/components/controls/Tappable';
+import { Words } from '@/components/layout/Words';
 import { formatLevel } from '@/helpers/format';
 import type { StretchKey } from '@/imaging/preview/stretch';
 import { countsOf } from '@/imaging/preview/stretch';

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { HistogramChoices, ViewControl } from '@/actions/view-control';
+import type {
+  HistogramChoices,
+  ViewControl,
+} from '@/actions/viewer/view-control';
 
 import { PanelButton } from './PanelButton';
 

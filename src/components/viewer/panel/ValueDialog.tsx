@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ViewControl } from '@/actions/view-control';
-import { ActionButton } from '@/components/ActionButton';
-import { BlackInput } from '@/components/BlackInput';
-import { Dialog } from '@/components/Dialog';
-import { Words } from '@/components/Words';
+import type { ViewControl } from '@/actions/viewer/view-control';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { BlackInput } from '@/components/controls/BlackInput';
+import { Dialog } from '@/components/layout/Dialog';
+import { Words } from '@/components/layout/Words';
 import { parseTyped } from '@/helpers/format';
 import type { StretchKey } from '@/imaging/preview/stretch';
 

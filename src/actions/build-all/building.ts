@@ -1,0 +1,117 @@
+import { attempt, runJob } from '@/actions/jobs';
+import { writeMaster } from '@/actions/masters/masters';
+import { explainFault, isFault } from '@/fits/fault';
+import type { Job } from '@/imaging/job';
+import { buildPlannedSet } from '@/imaging/masters/build-set';
+import { NIGHT, usePlan } from '@/stores/build-all.store';
+import { isWatched, jobOf } from '@/stores/jobs.store';
+import { showNotice } from '@/stores/notice.store';
+import { flushRecords } from '@/stores/record-storage';
+import { currentSettings } from '@/stores/settings.store';
+
+import { checkNight } from './folder';
+import type { NightSet } from './sets';
+import {
+  builtMasters,
+  changeSet,
+  chosenBias,
+  lostFrames,
+  nightSets,
+} from './sets';
+
+/** Flats are read twice, and are levelled on the way. */
+const FLAT_COST = 1.25;
+
+const costOf = ({ kept, planned: { type, info } }: NightSet): number =>
+  kept *
+  info.width *
+  info.height *
+  info.channels *
+  (type === 'flat' ? FLAT_COST : 1);
+
+const buildSet = async (
+  { key, planned, stored, ticks }: NightSet,
+  failed: NightSet[],
+  job: Job,
+): Promise<void> => {
+  const { id, subtracted } = await writeMaster(
+    planned.type,
+    planned.name,
+    job,
+    (sink) =>
+      buildPlannedSet(planned, builtMasters(), sink, job, {
+        method: stored.method,
+        kappa: stored.kappa ?? currentSettings().defaultKappa,
+        ticks,
+        bias: chosenBias(stored),
+        failed: failed.map((set) => set.planned),
+      }),
+  );
+  changeSet(key, {
+    ticked: undefined,
+    built: { masterId: id, subtracted: subtracted?.name ?? null },
+  });
+  // A finished master is then safe, whatever becomes of the app.
+  await flushRecords();
+};
+
+const buildInOrder = async (sets: NightSet[], job: Job): Promise<void> => {
+  const keys = sets.map(({ key }) => key);
+  const whole = sets.reduce((sum, set) => sum + costOf(set), 0);
+  const failed: NightSet[] = [];
+  let to = 0;
+  for (const [done, set] of sets.entries()) {
+    const { key } = set;
+    const from = to;
+    const share = costOf(set) / whole;
+    to += share;
+    usePlan.setState({ run: { keys, current: { key, from, to } } });
+    // One stage throughout, so that the time left goes by the pace of the whole night.
+    const advance = (fraction: number): void =>
+      job.report({
+        stage: 'combining',
+        done,
+        total: sets.length,
+        fraction: from + share * fraction,
+      });
+    advance(0);
+    try {
+      await buildSet(set, failed, {
+        ...job,
+        report: ({ fraction }) => advance(fraction),
+      });
+    } catch (error) {
+      if (isFault(error, 'cancelled')) throw error;
+      failed.push(set);
+      usePlan.setState(({ failures }) => ({
+        failures: { ...failures, [key]: explainFault(error) },
+      }));
+    }
+  }
+  if (!isWatched(NIGHT))
+    showNotice({
+      key: 'masters.night.finished',
+      values: { built: sets.length - failed.length, total: sets.length },
+    });
+};
+
+/** Builds the ticked sets or, given a key, that set and what it needs. One failure stops no other. */
+export const buildNight = (onlyKey?: string): Promise<void> =>
+  attempt(NIGHT, async () => {
+    const ticked = nightSets().filter((set) => set.ticked);
+    const only = ticked.find(({ key }) => key === onlyKey);
+    const sets = onlyKey
+      ? ticked.filter((set) => set === only || set === only?.subtraction)
+      : ticked;
+    if (sets.length === 0 || jobOf(NIGHT)) return;
+    const lost = lostFrames().length;
+    usePlan.setState({
+      failures: {},
+      run: { keys: sets.map(({ key }) => key), current: null },
+    });
+    await runJob(NIGHT, (job) => buildInOrder(sets, job)).finally(() =>
+      usePlan.setState({ run: null }),
+    );
+    // Frames that have gone then show as such, and the rest can be built.
+    if (lostFrames().length > lost) await checkNight();
+  });

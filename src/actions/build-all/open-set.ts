@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+
+import { clearDraft } from '@/actions/master-builder/draft';
+import { changeDraft } from '@/actions/master-builder/review';
+import { fileRecords } from '@/stores/files.store';
+import { jobOf } from '@/stores/jobs.store';
+import {
+  BUILDER,
+  EMPTY_DRAFT,
+  useBuilder,
+} from '@/stores/master-builder.store';
+import { showNotice } from '@/stores/notice.store';
+import { askToConfirm } from '@/stores/question.store';
+
+import { buildNight } from './building';
+import { changeFrames, checkNight } from './folder';
+import type { NightSet } from './sets';
+import { changeSet, chosenBias, nightSets } from './sets';
+
+// A set of the plan in the builder: what the user changes there goes back to the plan.
+
+const mayTakeBuilder = async (): Promise<boolean> => {
+  const { frames, builtId } = useBuilder.getState();
+  if (jobOf(BUILDER)) {
+    showNotice({ key: 'masters.night.builderBusy' });
+    return false;
+  }
+  return (
+    frames.length === 0 ||
+    builtId !== null ||
+    askToConfirm(
+      { key: 'masters.night.replaceDraft.title' },
+      { key: 'masters.night.replaceDraft.message' },
+      { key: 'masters.builder.clear' },
+    )
+  );
+};
+
+export const openInBuilder = async ({
+  key,
+  planned,
+  stored,
+  ticks,
+}: NightSet): Promise<void> => {
+  if (!(await mayTakeBuilder())) return;
+  await clearDraft(null);
+  const bias = chosenBias(stored);
+  void changeDraft({
+    setKey: key,
+    type: planned.type,
+    typeByUser: true,
+    method: stored.method ?? EMPTY_DRAFT.method,
+    kappa: stored.kappa ?? null,
+    biasId: bias?.id ?? null,
+    biasByUser: bias !== undefined,
+    frames: planned.files.map(({ record }, n) => {
+      const file = fileRecords.find(record.id) ?? record;
+      return {
+        key: file.id,
+        name: file.displayName,
+        file,
+        candidate: planned.checked[n]!,
+        verdict: planned.verdicts[n]!,
+        // A rejection is not a tick, and can be taken back in the Library.
+        tickedByUser: file.rejected && !ticks[n] ? undefined : ticks[n],
+      };
+    }),
+  });
+  router.navigate('/builder');
+};
+
+const keepChanges = async (key: string): Promise<void> => {
+  const { frames, method, kappa, biasId, biasByUser } = useBuilder.getState();
+  changeFrames(
+    new Map(frames.map((frame) => [frame.key, { ticked: frame.tickedByUser }])),
+  );
+  changeSet(key, {
+    method,
+    kappa: kappa ?? undefined,
+    biasId: biasByUser ? biasId : undefined,
+  });
+  const checked = nightSets().find((set) => set.key === key)?.planned.checked;
+  // After a relink the plan's samples are out of date.
+  if (checked && frames.some(({ candidate }, n) => candidate !== checked[n]))
+    await checkNight();
+};
+
+export const leaveBiasToPlan = (key: string): Promise<void> => {
+  changeSet(key, { biasId: undefined });
+  return changeDraft({ biasByUser: false });
+};
+
+export const leaveSet = async (): Promise<void> => {
+  const { setKey } = useBuilder.getState();
+  if (setKey) await Promise.all([keepChanges(setKey), clearDraft(null)]);
+};
+
+/** Goes back to the plan, which builds this set and what it needs. */
+export const buildOpenSet = async (key: string): Promise<void> => {
+  router.back();
+  await keepChanges(key);
+  changeSet(key, { ticked: true });
+  await buildNight(key);
+};

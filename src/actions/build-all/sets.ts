@@ -1,0 +1,169 @@
+import { frameFileOf } from '@/actions/files/files';
+import type { ListedMaster } from '@/actions/project/setup';
+import { listMasters } from '@/actions/project/setup';
+import type { Phrase } from '@/i18n/phrase';
+import type { Ticks } from '@/imaging/masters/building/build-from-files';
+import { isKept } from '@/imaging/masters/checking/verdict';
+import type { KnownMaster, PlannedSet } from '@/imaging/masters/plan';
+import { subtractionFor } from '@/imaging/masters/plan';
+import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import type { PlanFile, PlanMaster, SetRecord } from '@/stores/build-all.store';
+import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
+import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+
+/** A set of the plan, joined with the user's choices and the masters as they now are. */
+export interface NightSet {
+  key: string;
+  planned: PlannedSet<PlanFile, PlanMaster>;
+  stored: SetRecord;
+  ticks: Ticks;
+  kept: number;
+  /** Why it cannot be built. */
+  obstacle: Phrase | null;
+  /** The one that it has already. */
+  master: ListedMaster | null;
+  /** That master was built from this plan. */
+  isBuilt: boolean;
+  /** It is to be built. */
+  ticked: boolean;
+  /** What comes off a flat: another set, or a master by its name. */
+  subtraction: NightSet | string | null;
+}
+
+export const asPlanMaster = ({
+  id,
+  name,
+  type,
+  info,
+  file,
+}: ListedMaster): PlanMaster => ({
+  id,
+  name,
+  type,
+  info,
+  file: frameFileOf(file),
+});
+
+export const mastersInReach = (): ListedMaster[] =>
+  listMasters().filter(({ file }) => file.accessState === 'ok');
+
+/** What could come off a flat at this moment, newest first. */
+export const builtMasters = (): KnownMaster[] => [
+  ...mastersInReach().map(asPlanMaster),
+  ...(usePlan.getState().plan?.saved ?? []),
+];
+
+/** The user's choice for a flat; undefined where there is none, or its master has been removed. */
+export const chosenBias = ({
+  biasId,
+}: SetRecord): PlanMaster | null | undefined =>
+  biasId === null
+    ? null
+    : listMasters()
+        .filter(({ id }) => id === biasId)
+        .map(asPlanMaster)[0];
+
+const findSubtraction = (
+  { planned, stored, master, ticked }: NightSet,
+  sets: NightSet[],
+  masters: KnownMaster[],
+): NightSet['subtraction'] => {
+  const setOr = (name: string | null | undefined): NightSet['subtraction'] =>
+    sets.find((set) => !set.ticked && set.master && set.master.name === name) ??
+    name ??
+    null;
+  if (master && !ticked) return setOr(stored.built?.subtracted);
+  const chosen = chosenBias(stored);
+  if (chosen !== undefined) return setOr(chosen?.name);
+  const toBuild = sets.filter((set) => set.ticked);
+  const best = subtractionFor(planned, [
+    ...toBuild.map((set) => set.planned),
+    ...masters,
+  ]);
+  return toBuild.find((set) => set.planned === best) ?? setOr(best?.name);
+};
+
+/** In the order that they are built in. */
+export const nightSets = (): NightSet[] => {
+  const night = nightRecords.find(NIGHT);
+  const { plan } = usePlan.getState();
+  if (!night || !plan) return [];
+  const frameTicks = new Map(
+    night.frames.map(({ fileRefId, ticked }) => [fileRefId, ticked]),
+  );
+  const masters = new Map(
+    mastersInReach().map((master) => [master.id, master]),
+  );
+
+  const sets = plan.sets.map((planned): NightSet => {
+    const key = planned.files[0]!.record.id;
+    const stored = night.sets[key] ?? {};
+    const ticks = planned.files.map(
+      ({ record }) =>
+        frameTicks.get(record.id) ??
+        (fileRecords.find(record.id)?.rejected ? false : undefined),
+    );
+    const kept = planned.verdicts.filter((verdict, n) =>
+      isKept(verdict, ticks[n]),
+    ).length;
+    const obstacle: Phrase | null =
+      kept >= FEWEST_FRAMES
+        ? null
+        : (planned.fault ?? {
+            key: 'checks.tooFew',
+            values: { usable: kept, fewest: FEWEST_FRAMES },
+          });
+    const master =
+      masters.get(stored.built?.masterId ?? '') ??
+      masters.get(planned.existing?.id ?? '') ??
+      null;
+    const ticked = !obstacle && (stored.ticked ?? !master);
+    return {
+      key,
+      planned,
+      stored,
+      ticks,
+      kept,
+      obstacle,
+      master,
+      isBuilt: master !== null && master.id === stored.built?.masterId,
+      ticked,
+      subtraction: null,
+    };
+  });
+  const sources = builtMasters();
+  for (const set of sets) set.subtraction = findSubtraction(set, sets, sources);
+  return sets;
+};
+
+/** The frames that a relink would bring back. */
+export const lostFrames = (
+  sets = usePlan.getState().plan?.sets ?? [],
+): FileRecord[] =>
+  sets
+    .flatMap(({ files }) => files)
+    .flatMap(({ record }) => fileRecords.find(record.id) ?? [])
+    .filter(({ accessState }) => accessState === 'stale');
+
+// A night is not over because its card is out of the reader.
+const isStillToBuild = ({
+  ticked,
+  stored,
+  master,
+  planned,
+}: NightSet): boolean =>
+  ticked || ((stored.ticked ?? !master) && lostFrames([planned]).length > 0);
+
+export const countToBuild = (): void =>
+  nightRecords.patch(NIGHT, {
+    toBuild: nightSets().filter(isStillToBuild).length,
+  });
+
+export const changeSet = (key: string, change: SetRecord): void => {
+  const sets = nightRecords.find(NIGHT)?.sets ?? {};
+  nightRecords.patch(NIGHT, {
+    sets: { ...sets, [key]: { ...sets[key], ...change } },
+  });
+  countToBuild();
+};

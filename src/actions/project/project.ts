@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+
+import { forgetFiles } from '@/actions/files/housekeeping';
+import type { Phrase } from '@/i18n/phrase';
+import { STACK_DEFAULTS } from '@/imaging/stack/alignment';
+import type { ProjectRecord } from '@/stores/project.store';
+import { fileIdsOfProject, projectRecords } from '@/stores/project.store';
+import { askName, askToConfirm } from '@/stores/question.store';
+import { newId } from '@/stores/record-store';
+import { currentSettings } from '@/stores/settings.store';
+
+import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
+
+type Recipe = Pick<
+  ProjectRecord,
+  'lights' | 'chosenMasters' | 'fitDark' | 'alignment' | 'combine' | 'kappa'
+>;
+
+export const showProject = (id: string): void =>
+  router.navigate(`/project/${id}`);
+
+export const addProject = (name: string): string => {
+  const id = newId();
+  const now = new Date().toISOString();
+  projectRecords.put({
+    id,
+    name,
+    lights: [],
+    chosenMasters: {},
+    removedMasters: {},
+    fitDark: true,
+    alignment: STACK_DEFAULTS.alignment,
+    combine: STACK_DEFAULTS.method,
+    kappa: currentSettings().defaultKappa,
+    status: 'draft',
+    error: null,
+    result: null,
+    createdAt: now,
+    updatedAt: now,
+  });
+  return id;
+};
+
+/** Suggests `plainName`, numbered if another project has it. */
+export const createProject = async (plainName: string): Promise<void> => {
+  const taken = new Set(projectRecords.all().map(({ name }) => name));
+  let suggested = plainName;
+  for (let n = 2; taken.has(suggested); n++) suggested = `${plainName} (${n})`;
+  const name = await askName(suggested, { key: 'projects.new' });
+  if (name) showProject(addProject(name));
+};
+
+export const renameProject = async ({
+  id,
+  name,
+}: ProjectRecord): Promise<void> => {
+  const typed = await askName(name);
+  if (!typed) return;
+  projectRecords.patch(id, { name: typed });
+  nameResult(id);
+};
+
+/** A changed project is a draft again. Its last result stays until a run replaces it. */
+export const markChanged = (
+  { id, status }: ProjectRecord,
+  change: Partial<Recipe> = {},
+): void =>
+  projectRecords.patch(id, {
+    ...change,
+    status: status === 'running' ? 'running' : 'draft',
+    error: null,
+    updatedAt: new Date().toISOString(),
+  });
+
+/** An edit that changes nothing leaves the project as it is. */
+export const editProject = (
+  id: string,
+  edit: (project: ProjectRecord) => Partial<Recipe>,
+): void => {
+  const project = projectRecords.find(id);
+  if (!project) return;
+  const change = edit(project);
+  if (JSON.stringify({ ...project, ...change }) !== JSON.stringify(project))
+    markChanged(project, change);
+};
+
+/** Deletes the record once the user agrees. A file of the user's is never touched. */
+export const deleteProject = async (project: ProjectRecord): Promise<void> => {
+  const title: Phrase = {
+    key: 'projects.deletion.title',
+    values: { name: project.name },
+  };
+  const agreed = (await holdsUnsavedResult(project))
+    ? await settleUnsavedResult(project, title, 'delete')
+    : await askToConfirm(
+        title,
+        { key: 'projects.deletion.filesStay' },
+        { key: 'projects.delete' },
+      );
+  if (!agreed) return;
+  projectRecords.remove(project.id);
+  await forgetFiles(fileIdsOfProject(project));
+};

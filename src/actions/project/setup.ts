@@ -1,0 +1,230 @@
+import { nightOf } from '@/actions/figures/measuring';
+import { frameFileOf, infoOf } from '@/actions/files/files';
+import { explainFault } from '@/fits/fault';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
+import type { MasterFiles } from '@/imaging/calibration/masters';
+import { findMasterFault } from '@/imaging/calibration/masters';
+import type { Ranked } from '@/imaging/matching/rank';
+import { rankForLights } from '@/imaging/matching/rank';
+import { checkStack } from '@/imaging/stack/check';
+import { withMosaics } from '@/imaging/stack/mosaics';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
+import type { MasterRecord } from '@/stores/masters.store';
+import { masterRecords } from '@/stores/masters.store';
+import type { ProjectRecord } from '@/stores/project.store';
+
+export type ListedMaster = MasterRecord & { file: FileRecord; info: FrameInfo };
+
+export interface Slot {
+  type: MasterType;
+  /** Every master of this type, best first. */
+  ranked: Ranked<ListedMaster>[];
+  filled: Ranked<ListedMaster> | null;
+  /** The user has made no choice, so a full match fills it. */
+  automatic: boolean;
+  /** Why the slot can do without a master, or null if it should have one. */
+  excuse: 'calibrated' | 'spare' | null;
+  /** The name of a master that was removed from it, while it is empty. */
+  removed: string | null;
+}
+
+export interface SetupLight {
+  file: FileRecord;
+  /** Its tick, as shown. */
+  included: boolean;
+  verdict: LightVerdict | null;
+  /** Its bad verdict or its rejection, which leaves it unticked unless the user ticks it. */
+  flaw: Phrase | null;
+  /** Why an included light will be skipped. */
+  misfit: Phrase | null;
+}
+
+/** A project with its records joined: what a run would be given, and what stops one. */
+export interface ProjectSetup {
+  lights: SetupLight[];
+  included: FileRecord[];
+  /** The included lights that fit each other, the reference first, each with the mosaic that it is stacked by. */
+  usable: FileRecord[];
+  slots: Record<MasterType, Slot>;
+  /** Those that fill the slots, less a lost bias that is not needed. */
+  masters: ListedMaster[];
+  fitDark: boolean;
+  /** The included lights and the chosen masters that need a relink. */
+  stale: FileRecord[];
+  blocker: Phrase | null;
+}
+
+const fillSlot = (
+  type: MasterType,
+  { chosenMasters, removedMasters }: ProjectRecord,
+  masters: ListedMaster[],
+  lights: FrameInfo[],
+): Slot => {
+  const ranked = rankForLights(type, masters, lights);
+  const chosen = chosenMasters[type];
+  const automatic = chosen === undefined;
+  // Lights that have been calibrated would be spoiled by a second calibration.
+  const calibrated = lights.some(({ biasRemoved }) => biasRemoved);
+  const raw = lights.length > 0 && !calibrated;
+  const filled = ranked.find(({ fit, master }) =>
+    automatic ? raw && fit === 'full' : master.id === chosen,
+  );
+  return {
+    type,
+    ranked,
+    automatic,
+    filled: filled ?? null,
+    excuse: calibrated ? 'calibrated' : null,
+    removed: (!filled && removedMasters[type]) || null,
+  };
+};
+
+const fillSlots = (
+  project: ProjectRecord,
+  masters: ListedMaster[],
+  lights: FrameInfo[],
+): ProjectSetup['slots'] => {
+  const [bias, dark, flat] = MASTER_TYPES.map((type) =>
+    fillSlot(type, project, masters, lights),
+  ) as [Slot, Slot, Slot];
+  const darkHoldsBias =
+    dark.filled !== null &&
+    !dark.filled.master.info.biasRemoved &&
+    !dark.filled.master.foundBiasFree;
+  const needsScaling = project.fitDark && dark.filled?.fit === 'differs';
+  if (flat.filled?.master.holdsBias) bias.excuse = null;
+  else if (darkHoldsBias && !needsScaling) bias.excuse ??= 'spare';
+  return { bias, dark, flat };
+};
+
+const masterIn = ({ type, filled, excuse }: Slot): ListedMaster[] =>
+  !filled ||
+  (type === 'bias' && excuse && filled.master.file.accessState === 'stale')
+    ? []
+    : [filled.master];
+
+const holdsBias = (masters: ListedMaster[]): boolean =>
+  masters.some(({ type, holdsBias }) => type === 'flat' && holdsBias);
+
+export const masterFilesOf = ({
+  masters,
+  fitDark,
+}: Pick<ProjectSetup, 'masters' | 'fitDark'>): MasterFiles => ({
+  ...Object.fromEntries(
+    masters.map(({ type, file }) => [type, frameFileOf(file)]),
+  ),
+  fitDark,
+  flatHoldsBias: holdsBias(masters),
+});
+
+const nameStale = ([first, ...others]: FileRecord[]): Phrase | null => {
+  if (!first) return null;
+  const name = first.displayName;
+  if (others.length > 0)
+    return {
+      key: 'projects.start.staleMany',
+      values: { name, count: others.length },
+    };
+  return first.replaced
+    ? {
+        key: 'faults.inFile',
+        values: { name, cause: { key: 'files.replaced' } },
+      }
+    : { key: 'projects.start.stale', values: { name } };
+};
+
+/** Newest first. */
+export const listMasters = (
+  filesById = fileRecords.use.getState().byId,
+  mastersById = masterRecords.use.getState().byId,
+): ListedMaster[] =>
+  Object.values(mastersById)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .flatMap((master) => {
+      const file = filesById[master.fileRefId];
+      return file ? [{ ...master, file, info: infoOf(file) }] : [];
+    });
+
+const flawOf = (
+  { rejected }: FileRecord,
+  verdict: LightVerdict | null,
+): Phrase | null => {
+  if (verdict && verdict.kind !== 'good') return verdict.reason;
+  return rejected ? { key: 'projects.lights.rejected' } : null;
+};
+
+/** All that the project lists, ticked or not. */
+export const lightFilesOf = (
+  { lights }: Pick<ProjectRecord, 'lights'>,
+  filesById = fileRecords.use.getState().byId,
+): FileRecord[] =>
+  lights.flatMap(({ fileRefId }) => filesById[fileRefId] ?? []);
+
+export const setupOf = (
+  project: ProjectRecord,
+  filesById = fileRecords.use.getState().byId,
+  mastersById = masterRecords.use.getState().byId,
+  night = nightOf(lightFilesOf(project, filesById)),
+): ProjectSetup => {
+  const listed = project.lights.flatMap(({ fileRefId, included, choice }) => {
+    const file = filesById[fileRefId];
+    if (!file) return [];
+    const verdict = night.get(file.id)?.verdict ?? null;
+    const flaw = flawOf(file, verdict);
+    const ticked = included && (!flaw || choice === 'kept');
+    return [{ file, included: ticked, verdict, flaw }];
+  });
+  const included = listed
+    .filter((light) => light.included)
+    .map(({ file }) => file);
+  const checked = included.map((file) => ({
+    name: file.displayName,
+    info: infoOf(file),
+    patternByHand: file.patternByHand,
+    figures: night.get(file.id)?.figures,
+    verdict: night.get(file.id)?.verdict,
+    kept: true,
+  }));
+  const fitting = checkStack(checked, {});
+  const mosaics = withMosaics(checked);
+  // One light is too few to stack, but enough to find masters for.
+  const usable = (included.length === 1 ? [0] : fitting.usable).map(
+    (index) => ({
+      ...included[index]!,
+      patternByHand: mosaics[index]!.patternByHand ?? null,
+    }),
+  );
+  const misfits = new Map(
+    fitting.skipped.map(({ index, reason }) => [included[index], reason]),
+  );
+
+  const library = listMasters(filesById, mastersById);
+  const slots = fillSlots(project, library, usable.map(infoOf));
+  const masters = Object.values(slots).flatMap(masterIn);
+  const stale = [...included, ...masters.map(({ file }) => file)].filter(
+    ({ accessState }) => accessState === 'stale',
+  );
+  const blocker =
+    fitting.blocker ??
+    findMasterFault(infoOf(usable[0]!), {
+      ...Object.fromEntries(masters.map((master) => [master.type, master])),
+      flatHoldsBias: holdsBias(masters),
+    });
+  return {
+    lights: listed.map((light) => ({
+      ...light,
+      misfit: misfits.get(light.file) ?? null,
+    })),
+    included,
+    usable,
+    slots,
+    masters,
+    fitDark: project.fitDark,
+    stale,
+    blocker: nameStale(stale) ?? (blocker && explainFault(blocker)),
+  };
+};

@@ -1,0 +1,167 @@
+import { measureAll, nightOf } from '@/actions/figures/measuring';
+import { frameFileOf } from '@/actions/files/files';
+import { forgetFiles } from '@/actions/files/housekeeping';
+import { writeOutput } from '@/actions/files/outputs';
+import { runJob } from '@/actions/jobs';
+import { showInViewer } from '@/actions/viewer/frame-list';
+import { explainFault, isFault } from '@/fits/fault';
+import type { Phrase } from '@/i18n/phrase';
+import type { Job } from '@/imaging/job';
+import { partOfJob } from '@/imaging/job';
+import { stackLights } from '@/imaging/stack/stack-lights';
+import { figuresOf } from '@/stores/figures.store';
+import type { FileRecord } from '@/stores/files.store';
+import { isWatched, jobOf } from '@/stores/jobs.store';
+import { showNotice } from '@/stores/notice.store';
+import type { ProjectRecord } from '@/stores/project.store';
+import { projectRecords } from '@/stores/project.store';
+import { flushRecords } from '@/stores/record-storage';
+
+import { passMemoryGuard } from './memory-guard';
+import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
+import { lightFilesOf, masterFilesOf, setupOf } from './setup';
+
+type StackResult = NonNullable<ProjectRecord['result']>;
+
+// Of the whole job's time, when no light has been measured yet.
+const MEASURING_SHARE = 0.15;
+
+const skip = (
+  file: FileRecord,
+  reason: Phrase,
+): StackResult['skipped'][number] => ({
+  fileRefId: file.id,
+  name: file.displayName,
+  reason,
+});
+
+const stack = async (
+  project: ProjectRecord,
+  job: Job,
+): Promise<StackResult> => {
+  const tickedAtStart = new Set(setupOf(project).included.map(({ id }) => id));
+  const listed = lightFilesOf(project);
+  const measuredAt =
+    MEASURING_SHARE * (1 - nightOf(listed).size / listed.length);
+  await measureAll(listed, partOfJob(job, 0, measuredAt));
+
+  const setup = setupOf(project);
+  const { included } = setup;
+  const foundFlawed = setup.lights.flatMap(({ file, included, flaw }) =>
+    flaw && !included && tickedAtStart.has(file.id) ? [skip(file, flaw)] : [],
+  );
+  const tickedByHand = new Set(
+    project.lights.flatMap(({ fileRefId, choice }) =>
+      choice === 'kept' ? fileRefId : [],
+    ),
+  );
+  const request = {
+    lights: included.map(frameFileOf),
+    // The run judges only a light that could not be measured here, and that the user has not ticked.
+    kept: included.map(
+      (file) => !!figuresOf(file) || tickedByHand.has(file.id),
+    ),
+    masters: masterFilesOf(setup),
+    alignment: project.alignment,
+    method: project.combine,
+    kappa: project.kappa,
+  };
+  const { record, result } = await writeOutput(
+    project.name,
+    'temporary',
+    job,
+    (sink) => stackLights(request, sink, partOfJob(job, measuredAt, 1)),
+  );
+  return {
+    fileRefId: record.id,
+    stacked: result.frames.length,
+    exposureSec: result.exposureSec,
+    skipped: [
+      ...foundFlawed,
+      ...result.skipped.map(({ index, reason }) =>
+        skip(included[index]!, reason),
+      ),
+    ],
+  };
+};
+
+// Long enough to see the count reach its end, and for a double tap on Cancel not to land on Start.
+const linger = (): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, 500));
+
+const present = async (
+  { id, name }: ProjectRecord,
+  fileId: string,
+): Promise<void> => {
+  if (isWatched(id)) await linger();
+  if (isWatched(id)) showInViewer(fileId);
+  else showNotice({ key: 'projects.progress.finished', values: { name } });
+};
+
+const run = async (project: ProjectRecord): Promise<void> => {
+  const { id } = project;
+  const mark = (change: Partial<ProjectRecord>): void =>
+    projectRecords.patch(id, {
+      error: null,
+      updatedAt: new Date().toISOString(),
+      ...change,
+    });
+  const markFailure = (error: unknown): void => {
+    // A file lost before the run began blocks Start, as it would have if known.
+    const blocked =
+      jobOf(id)?.status.stage === 'reading' &&
+      setupOf(project).stale.length > 0;
+    mark(
+      blocked || isFault(error, 'cancelled')
+        ? { status: 'draft' }
+        : { status: 'failed', error: explainFault(error) },
+    );
+  };
+  mark({ status: 'running' });
+  await runJob(id, async (job, signal) => {
+    try {
+      // Stored first, so that the next launch knows of a run that was killed.
+      await flushRecords();
+      const result = await stack(project, job);
+      mark({ status: 'done', result });
+      // It may have been renamed while it ran.
+      nameResult(id);
+      await present(project, result.fileRefId);
+    } catch (error) {
+      markFailure(error);
+      if (signal.aborted && isWatched(id)) await linger();
+    }
+  }).catch(markFailure);
+  // The earlier result goes only now that another has taken its place.
+  await forgetFiles(project.result ? [project.result.fileRefId] : []);
+};
+
+const readyProject = (id: string): ProjectRecord | undefined => {
+  const project = projectRecords.find(id);
+  return project && !jobOf(id) && !setupOf(project).blocker
+    ? project
+    : undefined;
+};
+
+/** Asks what has to be asked, then runs to the end. How the run ended is in the project's record. */
+export const startStack = async (id: string): Promise<void> => {
+  const project = readyProject(id);
+  if (!project || !(await passMemoryGuard(project))) return;
+  const mayReplace =
+    !(await holdsUnsavedResult(project)) ||
+    (await settleUnsavedResult(
+      project,
+      { key: 'projects.unsaved.title' },
+      'replace',
+    ));
+  // Asked again, since a second tap may have got here first.
+  const current = mayReplace && readyProject(id);
+  if (current) await run(current);
+};
+
+/** The reason stays on the project's screen, unless that already asks for a relink. */
+export const leaveFailure = (project: ProjectRecord): void =>
+  projectRecords.patch(project.id, {
+    status: 'draft',
+    error: setupOf(project).stale.length > 0 ? null : project.error,
+  });

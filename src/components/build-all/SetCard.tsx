@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openInBuilder } from '@/actions/build-all/open-set';
+import type { NightSet } from '@/actions/build-all/sets';
+import { changeSet } from '@/actions/build-all/sets';
+import { showMaster } from '@/actions/masters/masters';
+import { TickBox } from '@/components/controls/TickBox';
+import { FrameThumbnail } from '@/components/files/FrameThumbnail';
+import { DotChip } from '@/components/layout/DotChip';
+import { Glyph } from '@/components/layout/Glyph';
+import { RowCard } from '@/components/layout/RowCard';
+import { Words } from '@/components/layout/Words';
+import { usePhrase } from '@/i18n/use-phrase';
+import { isKept } from '@/imaging/masters/checking/verdict';
+import { NIGHT, usePlan } from '@/stores/build-all.store';
+import { useJobStatus } from '@/stores/jobs.store';
+
+import { detailOf, stateOf, titleOf, warningsOn } from './set-words';
+
+const SetProgress = ({ from, to }: { from: number; to: number }): ReactNode => {
+  const fraction = useJobStatus(NIGHT)?.fraction ?? 0;
+  const done = Math.min(1, Math.max(0, (fraction - from) / (to - from)));
+  return (
+    <View className="absolute inset-x-0 -bottom-1 h-0.5 rounded-full bg-raised">
+      <View className="h-0.5 bg-good" style={{ width: `${100 * done}%` }} />
+    </View>
+  );
+};
+
+export const SetCard = ({ set }: { set: NightSet }): ReactNode => {
+  const { t } = useTranslation();
+  const say = usePhrase();
+  const { key, planned, ticks, ticked, obstacle } = set;
+  const run = usePlan((state) => state.run);
+  const failure = usePlan((state) => state.failures[key]);
+  const title = titleOf(t, set);
+  const state = stateOf(set, run, failure);
+  // Ticking a set that has a master asks for another.
+  const master = ticked ? null : set.master;
+  const problem = failure ?? (master ? null : obstacle);
+  const remarks = problem ? [problem] : warningsOn(set);
+  const firstKept = planned.verdicts.findIndex((verdict, n) =>
+    isKept(verdict, ticks[n]),
+  );
+  const cover = planned.files[Math.max(0, firstKept)]!.record;
+  const current = ticked && run?.current?.key === key && run.current;
+
+  const open = (): unknown =>
+    master ? showMaster(master.id) : openInBuilder(set);
+  return (
+    <RowCard
+      className="grow"
+      title={title}
+      wraps
+      detail={detailOf(t, set)}
+      before={
+        master && set.isBuilt ? (
+          <View className="w-11 items-center">
+            <Glyph name="check" tone="good" />
+          </View>
+        ) : (
+          <TickBox
+            label={t('masters.night.include', { title })}
+            ticked={ticked}
+            disabled={run !== null || obstacle !== null}
+            onChange={(value) => changeSet(key, { ticked: value })}
+          />
+        )
+      }
+      picture={
+        <FrameThumbnail fileId={master?.fileRefId ?? cover.id} size={40} />
+      }
+      chip={<DotChip label={say(state.label)} tone={state.tone} />}
+      spoken={[state.label, ...remarks].map(say)}
+      onPress={
+        master || (!run && planned.checked.length > 0) ? open : undefined
+      }
+    >
+      {remarks.map((phrase, index) => (
+        <Words key={index} kind="caption" tone={problem ? 'bad' : 'warn'}>
+          {say(phrase)}
+        </Words>
+      ))}
+      {current && <SetProgress from={current.from} to={current.to} />}
+    </RowCard>
+  );
+};

@@ -1,0 +1,106 @@
+import type { TFunction } from 'i18next';
+
+import type { NightSet } from '@/actions/build-all/sets';
+import { verdictChip } from '@/components/masters/master-facts';
+import { joinFacts } from '@/helpers/format';
+import type { Tone } from '@/helpers/theme';
+import type { Phrase } from '@/i18n/phrase';
+import { sayPhrase } from '@/i18n/phrase';
+import { majorityOf } from '@/imaging/basics/majority';
+import { MASTER_METHOD } from '@/imaging/masters/building/build-master';
+import { isKept, verdictOf } from '@/imaging/masters/checking/verdict';
+import type { PlanRun } from '@/stores/build-all.store';
+
+interface Chip {
+  label: Phrase;
+  tone: Tone;
+}
+
+export const titleOf = (t: TFunction, { planned }: NightSet): string =>
+  joinFacts([
+    planned.isDarkFlat
+      ? t('masters.night.darkFlat')
+      : t(`common.type.${planned.type}`),
+    ...planned.title.map((fact) => sayPhrase(t, fact).replace(' °', '\u00a0°')),
+  ]);
+
+export const subtractionOf = (
+  t: TFunction,
+  { subtraction }: NightSet,
+): string | null =>
+  subtraction === null || typeof subtraction === 'string'
+    ? subtraction
+    : titleOf(t, subtraction);
+
+/** The commonest fault among the frames that are left out or, failing that, among those that are kept. */
+export const verdictOnSet = ({ planned, ticks, obstacle }: NightSet): Chip => {
+  const faulted = (kept: boolean): typeof planned.verdicts =>
+    planned.verdicts.filter(
+      (verdict, n) =>
+        verdict.severity !== 'good' && isKept(verdict, ticks[n]) === kept,
+    );
+  const commonest = (kept: boolean) =>
+    majorityOf(faulted(kept).map(({ finding }) => finding));
+  const finding = commonest(false) ?? commonest(true);
+  const { label } = verdictChip(verdictOf(finding ?? 'good'));
+  if (obstacle)
+    return {
+      label: finding ? label : { key: 'masters.night.notBuildable' },
+      tone: 'bad',
+    };
+  if (finding) return { label, tone: 'warn' };
+  return planned.warnings.length > 0
+    ? { label: { key: 'masters.night.doubtful' }, tone: 'warn' }
+    : { label, tone: 'good' };
+};
+
+export const stateOf = (
+  set: NightSet,
+  run: PlanRun | null,
+  failure?: Phrase,
+): Chip => {
+  const state = (
+    name: 'failed' | 'building' | 'waiting' | 'built' | 'hasMaster' | 'leftOut',
+    tone: Tone,
+  ): Chip => ({ label: { key: `masters.night.${name}` }, tone });
+  if (failure) return state('failed', 'bad');
+  if (set.ticked && run?.keys.includes(set.key))
+    return run.current?.key === set.key
+      ? state('building', 'ink')
+      : state('waiting', 'dim');
+  if (set.ticked) return verdictOnSet(set);
+  if (set.master)
+    return set.isBuilt ? state('built', 'good') : state('hasMaster', 'dim');
+  return set.obstacle ? verdictOnSet(set) : state('leftOut', 'dim');
+};
+
+/** The frames that go in, what comes off them and, if it is not the usual one, the method. */
+export const detailOf = (t: TFunction, set: NightSet): string => {
+  const { planned, stored, master, isBuilt, ticked } = set;
+  if (master && !isBuilt && !ticked) return master.name;
+  const count = (isBuilt && master?.sourceCount) || set.kept;
+  const n = planned.files.length - count;
+  const name = subtractionOf(t, set)?.replace(/ · /g, ' ');
+  const { method = MASTER_METHOD } = stored;
+  return joinFacts([
+    t('masters.frames', { count }),
+    n > 0 && t('masters.night.framesLeftOut', { n }),
+    !!name && t('masters.night.minus', { name }),
+    method !== MASTER_METHOD && t(`common.method.${method}`),
+  ]);
+};
+
+/** What is doubtful about a set that is, or has just been, built. */
+export const warningsOn = ({
+  planned,
+  subtraction,
+  ticked,
+  isBuilt,
+}: NightSet): Phrase[] => {
+  if (!ticked && !isBuilt) return [];
+  const keepsBias =
+    planned.type === 'flat' && !subtraction && !planned.info.biasRemoved;
+  return keepsBias
+    ? [...planned.warnings, { key: 'masters.night.noBias' }]
+    : planned.warnings;
+};

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addFrames } from '@/actions/master-builder/frames';
+import { showInViewer } from '@/actions/viewer/frame-list';
+import { FRAME_GLYPHS } from '@/components/files/frame-glyphs';
+import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
+import { JobProgress } from '@/components/jobs/JobProgress';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { InlineMessage } from '@/components/layout/InlineMessage';
+import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { useBusy } from '@/stores/jobs.store';
+import type { BuilderFrame } from '@/stores/master-builder.store';
+import { BUILDER, filesOf, useBuilder } from '@/stores/master-builder.store';
+
+import { BiasField } from './BiasField';
+import { DraftProblems } from './DraftProblems';
+import { FrameRow } from './FrameRow';
+import { BUILDER_TICKS } from './ticks';
+import { usePlannedBias } from './use-open-set';
+
+// Among 200 frames, the few that need a look come first.
+const PLACES = { spoiled: 0, unusable: 1, note: 2, good: 3 };
+const placeOf = ({ verdict }: BuilderFrame): number =>
+  PLACES[verdict?.severity ?? 'good'];
+
+const SetMessages = (): ReactNode => {
+  const review = useBuilder((state) => state.review);
+  const planned = usePlannedBias();
+  const warnings = (review?.warnings ?? []).filter(
+    ({ key }) => !planned || key !== 'checks.noBias',
+  );
+  const notes = review?.subtraction?.notes ?? [];
+  return [...warnings, ...notes].map((phrase, index) => (
+    <View key={index} className="mb-1.5">
+      <InlineMessage
+        phrase={phrase}
+        tone={index < warnings.length ? 'warn' : 'dim'}
+      />
+    </View>
+  ));
+};
+
+export const FrameList = ({
+  onChooseBias,
+}: {
+  onChooseBias: () => void;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const frames = useBuilder((state) => state.frames);
+  const type = useBuilder((state) => state.type);
+  const busy = useBusy(BUILDER);
+  const sorted = useMemo(
+    () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
+    [frames],
+  );
+  const open = (fileId: string): void =>
+    showInViewer(
+      fileId,
+      filesOf(sorted).map(({ id }) => id),
+      BUILDER_TICKS,
+    );
+
+  return (
+    <View className="flex-1 gap-1.5">
+      <JobProgress owner={BUILDER} />
+      <DraftProblems />
+      {frames.length > 0 && (
+        <FlashList
+          data={sorted}
+          keyExtractor={({ key }) => key}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <>
+              {type === 'flat' && <BiasField onPress={onChooseBias} />}
+              <SetMessages />
+            </>
+          }
+          renderItem={({ item }) => (
+            <FrameRow frame={item} onOpen={() => open(item.key)} />
+          )}
+        />
+      )}
+      {frames.length === 0 && !busy && (
+        <EmptyState
+          icon={type ? FRAME_GLYPHS[type] : 'layers-plus'}
+          message={t('masters.builder.empty', { fewest: FEWEST_FRAMES })}
+          note={t(`masters.builder.advice.${type ?? 'any'}`)}
+        >
+          <FrameSourceButtons onChoose={addFrames} />
+        </EmptyState>
+      )}
+    </View>
+  );
+};

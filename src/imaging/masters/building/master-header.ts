@@ -1,0 +1,88 @@
+import type { HeaderCard } from '@/fits/cards';
+import { makeCard } from '@/fits/cards';
+import type { Frame } from '@/fits/frame';
+import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { combineCards, inheritCards } from '@/fits/output-cards';
+import { median } from '@/imaging/basics/statistics';
+import { tenths } from '@/imaging/basics/wording';
+import { calibrationCards } from '@/imaging/calibration/cards';
+import type { CombineMethod } from '@/imaging/combine/method';
+import type { Profile } from '@/imaging/masters/checking/profile';
+import { alikeFrames } from '@/imaging/masters/checking/review';
+
+import { nameMaster } from './master-name';
+
+const IMAGE_TYPES = {
+  bias: 'Master Bias',
+  dark: 'Master Dark',
+  flat: 'Master Flat',
+} as const;
+
+// They would contradict IMAGETYP and NCOMBINE.
+const SUPERSEDED = /^(FRAME|FRAMETYP|STACKCNT|NIMAGES|SNAPSHOT|LIVETIME)$/;
+// In counts, which a flat no longer is.
+const IN_COUNTS = /^(BUNIT|PEDESTAL|SATURATE|CBLACK|CWHITE)$/;
+
+interface MasterFacts {
+  type: MasterType;
+  frames: Profile[];
+  method: CombineMethod;
+  kappa: number;
+  subtracted: Frame | null;
+}
+
+/** A frame ticked against its verdict does not speak for the set. */
+const referenceOf = (type: MasterType, frames: Profile[]): Frame =>
+  (alikeFrames(type, frames)[0] ?? frames[0]!).frame;
+
+/** NaN where no header states one. */
+const temperatureOf = (frames: Profile[]): number =>
+  tenths(median(frames.map(({ frame }) => frame.info.ccdTempC ?? NaN)));
+
+const subtractionCards = (
+  reference: Frame,
+  subtracted: Frame | null,
+): HeaderCard[] => {
+  if (!subtracted) return [makeCard('HISTORY', 'No bias was subtracted')];
+  const type = subtracted.info.imageType === 'dark' ? 'dark' : 'bias';
+  return calibrationCards(reference, { [type]: subtracted }, [type]);
+};
+
+export const masterCards = (facts: MasterFacts): HeaderCard[] => {
+  const { type, frames, method, kappa, subtracted } = facts;
+  const reference = referenceOf(type, frames);
+  const tempC = temperatureOf(frames);
+  return inheritCards(
+    reference.cards.filter(
+      ({ key }) =>
+        !SUPERSEDED.test(key) && !(type === 'flat' && IN_COUNTS.test(key)),
+    ),
+    [
+      makeCard('IMAGETYP', IMAGE_TYPES[type]),
+      ...combineCards(frames.length, method, kappa),
+      ...(Number.isNaN(tempC)
+        ? []
+        : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),
+      ...(type === 'flat' ? subtractionCards(reference, subtracted) : []),
+    ],
+  );
+};
+
+/** What the master of these frames will say of itself. */
+export const describeMaster = (
+  type: MasterType,
+  frames: Profile[],
+): FrameInfo => {
+  const tempC = temperatureOf(frames);
+  return {
+    ...referenceOf(type, frames).info,
+    imageType: type,
+    ccdTempC: Number.isNaN(tempC) ? null : tempC,
+    combinedCount: frames.length,
+  };
+};
+
+export const defaultMasterName = (
+  type: MasterType,
+  frames: Profile[],
+): string => nameMaster(type, describeMaster(type, frames));

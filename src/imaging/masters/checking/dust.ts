@@ -1,0 +1,70 @@
+import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+
+import { GRID } from './frame-sample';
+import type { Profile } from './profile';
+
+// As a share of the level. Dew of 10% leaves a little over half of this.
+const LEAST_CHANGE = 0.0025;
+const CHANGE_SIGMAS = 6;
+// The pedestal casts no shadow, so dust pales as the light fades.
+const FADING = 0.4;
+// Enough to stand for a group, whatever one of them shows.
+const COMPARED = 4;
+
+/**
+ * Second differences across and down. They keep what differs from one tile to
+ * the next, and lose vignetting, gradients, dew and bands.
+ */
+const dustOf = ({ tiles, level }: Profile): number[] => {
+  const across = (i: number): number =>
+    tiles[i - 1]! - 2 * tiles[i]! + tiles[i + 1]!;
+  const { columns, rows } = GRID;
+  const dust: number[] = [];
+  for (let row = 1; row < rows - 1; row++) {
+    for (let i = row * columns + 1; i < (row + 1) * columns - 1; i++) {
+      dust.push(
+        (across(i - columns) - 2 * across(i) + across(i + columns)) / 4 / level,
+      );
+    }
+  }
+  return dust;
+};
+
+/**
+ * Sorts flats by their dust, the largest group first. A frame that is like
+ * too few others for a master stays with that group, for the checks to judge.
+ */
+export const groupByDust = (flats: Profile[]): Profile[][] => {
+  const dust = flats.map(dustOf);
+  const chance = flats.map(({ tileNoise, level }) => (1.5 * tileNoise) / level);
+  const alike = (a: number, b: number): boolean => {
+    const limit = Math.max(
+      LEAST_CHANGE,
+      CHANGE_SIGMAS * Math.hypot(chance[a]!, chance[b]!),
+    );
+    return !dust[a]!.some((one, i) => {
+      const other = dust[b]![i]!;
+      const depth = Math.max(Math.abs(one), Math.abs(other));
+      return Math.abs(one - other) > limit + FADING * depth;
+    });
+  };
+  const groups: number[][] = [];
+  // The quietest first, since a dim frame is like every other.
+  const order = flats.map((_, n) => n).sort((a, b) => chance[a]! - chance[b]!);
+  for (const n of order) {
+    const group = groups.find((members) =>
+      members.slice(0, COMPARED).some((member) => alike(member, n)),
+    );
+    if (group) group.push(n);
+    else groups.push([n]);
+  }
+  const [, ...others] = groups
+    .filter(({ length }) => length >= FEWEST_FRAMES)
+    .map((members) => members.sort((a, b) => a - b))
+    .sort((a, b) => b.length - a.length || a[0]! - b[0]!);
+  const apart = new Set(others.flat());
+  return [
+    flats.filter((_, n) => !apart.has(n)),
+    ...others.map((members) => members.map((n) => flats[n]!)),
+  ];
+};
