@@ -118,7 +118,7 @@ export const randomLights = async (seed, method) => {
         k === 0 ? UNMOVED : turns && sometimes(0.8) ? turned() : shifted(),
       darkFit: {
         scale: hasDark ? oneOf(1, 1, 0.6, 2) : 1,
-        mend: sometimes(0.25),
+        cosmetic: sometimes(0.25),
       },
     });
   }
@@ -165,7 +165,7 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
   const skies = [0, 1, 2].map((channel) =>
     median(calibrated.filter((_, i) => channelOf(i) === channel)),
   );
-  const hot = new Set(darkFit.mend ? calibration.hotPixels : []);
+  const hot = new Set(darkFit.cosmetic ? calibration.hotPixels : []);
   const steps = bayerPattern ? [-2, 0, 2] : [-1, 0, 1];
   const mended = calibrated.map((value, i) => {
     if (!hot.has(i)) return value;

@@ -4,7 +4,11 @@ import { create } from 'zustand';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { COMBINE_METHODS } from '@/imaging/combine/method';
-import type { KnownMaster, NightFile, NightPlan } from '@/imaging/masters/plan';
+import type {
+  KnownMaster,
+  MastersPlan,
+  PlacedFile,
+} from '@/imaging/masters/plan';
 
 import type { FileRecord } from './files.store';
 import { createRecordStore } from './record-store';
@@ -52,7 +56,7 @@ export const nightRecords = createRecordStore('night', nightRecord);
 export const useNightRecord = (): NightRecord | undefined =>
   nightRecords.use(({ byId }) => byId[NIGHT]);
 
-export type PlanFile = NightFile & { record: FileRecord };
+export type PlanFile = PlacedFile & { record: FileRecord };
 export type PlanMaster = KnownMaster & { id: string };
 
 export interface PlanRun {
@@ -63,7 +67,7 @@ export interface PlanRun {
 
 interface PlanState {
   /** Null until the frames have been checked. */
-  plan: NightPlan<PlanFile, PlanMaster> | null;
+  plan: MastersPlan<PlanFile, PlanMaster> | null;
   /** Why files of the folder could not be opened. */
   refusals: Phrase[];
   /** Why sets could not be built. */

@@ -16,10 +16,10 @@ import { buildPlannedSet } from '@/imaging/masters/build-set';
 import { unusedName } from '@/imaging/masters/building/master-name';
 import type {
   KnownMaster,
-  NightFile,
+  PlacedFile,
   PlannedSet,
 } from '@/imaging/masters/plan';
-import { planNight } from '@/imaging/masters/plan';
+import { planMasters } from '@/imaging/masters/plan';
 import { isFitsName, isHidden } from '@/services/files/names';
 
 import type { Command } from './command';
@@ -52,12 +52,12 @@ const buildAll = async (
   out: string,
   job: Job,
 ): Promise<object> => {
-  const files: NightFile[] = [];
+  const files: PlacedFile[] = [];
   const skipped: { files: string[]; reason: string }[] = [];
   const skip = (names: string[], reason: Phrase): void => {
     skipped.push({ files: names, reason: inEnglish(reason) });
   };
-  const namesOf = (set: NightFile[]): string[] =>
+  const namesOf = (set: PlacedFile[]): string[] =>
     set.map(({ file }) => file.name);
 
   for (const path of findFiles(paths)) {
@@ -66,7 +66,7 @@ const buildAll = async (
       (error) => skip([path], explainFault(error)),
     );
   }
-  const plan = await planNight(files, [], job);
+  const plan = await planMasters(files, [], job);
   for (const set of plan.untyped) skip(namesOf(set), { key: 'checks.untyped' });
 
   const built: KnownMaster[] = [];

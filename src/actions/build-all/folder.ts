@@ -13,7 +13,7 @@ import { checkMasters, relinkLost } from '@/actions/masters/masters';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
-import { planNight } from '@/imaging/masters/plan';
+import { planMasters } from '@/imaging/masters/plan';
 import type { NightRecord, PlanFile } from '@/stores/build-all.store';
 import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
@@ -44,7 +44,11 @@ const makePlan = async (job: Job): Promise<void> => {
     return [{ record, info, folder: record.folder, file: frameFileOf(record) }];
   });
   await checkMasters();
-  const plan = await planNight(files, mastersInReach().map(asPlanMaster), job);
+  const plan = await planMasters(
+    files,
+    mastersInReach().map(asPlanMaster),
+    job,
+  );
   usePlan.setState({ plan });
   countToBuild();
 };

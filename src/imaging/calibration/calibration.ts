@@ -26,7 +26,7 @@ export interface Calibration<Pixels = Frame> {
   flat: AppliedFlat<Pixels> | null;
   /** The dark less its bias, where a light needs it scaled. */
   darkCurrent?: SubtractedMaster<Pixels>[];
-  /** The dark's hot pixels, where a light needs them mended: `(plane × height + y) × width + x`, ascending. */
+  /** The dark's hot pixels, where a light needs cosmetic correction: `(plane × height + y) × width + x`, ascending. */
   hotPixels?: Uint32Array;
 }
 
@@ -36,11 +36,11 @@ export const NO_CALIBRATION: Calibration = { subtract: [], flat: null };
 export interface DarkFit {
   /** Of the dark's current. */
   scale: number;
-  /** The dark's hot pixels are taken from their neighbours. */
-  mend: boolean;
+  /** Cosmetic correction: the dark's hot pixels take their neighbours' value. */
+  cosmetic: boolean;
 }
 
-export const DARK_AS_IT_IS: DarkFit = { scale: 1, mend: false };
+export const DARK_AS_IT_IS: DarkFit = { scale: 1, cosmetic: false };
 
 /** The same formula on other pixels. `take` is called once for each frame, however often it takes part. */
 export function mapMasters<From, To>(

@@ -46,10 +46,10 @@ export const calibrationCards = (
 /** How the dark was made to fit, where it had to be. */
 export const darkFitCards = (
   fits: readonly DarkFit[],
-  mendedPixels: number,
+  correctedPixels: number,
 ): HeaderCard[] => {
   const scales = fits.filter(isScaled).map(({ scale }) => scale);
-  const mended = fits.filter(({ mend }) => mend).length;
+  const corrected = fits.filter(({ cosmetic }) => cosmetic).length;
   const among = (count: number): string =>
     fits.length > 1 ? ` in ${count} of ${fits.length}` : '';
   const cards: HeaderCard[] = [];
@@ -58,9 +58,9 @@ export const darkFitCards = (
     const comment = `dark current scaled${among(scales.length)}`;
     cards.push(makeCard('CALIBSCL', scale, comment));
   }
-  if (mended > 0 && mendedPixels > 0) {
-    const comment = `hot pixels mended${among(mended)}`;
-    cards.push(makeCard('CALIBHOT', mendedPixels, comment));
+  if (corrected > 0 && correctedPixels > 0) {
+    const comment = `hot pixels mended${among(corrected)}`;
+    cards.push(makeCard('CALIBHOT', correctedPixels, comment));
   }
   return cards;
 };

@@ -51,14 +51,14 @@ export const fitDark = async (
   // Another camera's hot pixels say nothing of this one's current.
   const scales =
     darkPlan.current.length > 0 && strength > Math.max(NEAR_ZERO, doubt);
-  return { scale: scales ? strength : 1, mend: true, misfit };
+  return { scale: scales ? strength : 1, cosmetic: true, misfit };
 };
 
 export const isScaled = ({ scale }: DarkFit): boolean => scale !== 1;
 
-/** A scaled dark has only its hottest pixels mended, which goes unsaid. */
-export const isMendedOnly = (fit: DarkFit): boolean =>
-  fit.mend && !isScaled(fit);
+/** Cosmetic correction in place of scaling. Beside scaling it touches few pixels, and the user is not told. */
+export const isCosmeticOnly = (fit: DarkFit): boolean =>
+  fit.cosmetic && !isScaled(fit);
 
 /** "0.67", or "0.67–1.40" where the values differ. */
 export const rangeText = (values: number[], digits: number): string =>

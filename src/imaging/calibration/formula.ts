@@ -1,7 +1,7 @@
 import type { Phrase } from '@/i18n/phrase';
 
 import type { MeasuredFit } from './dark-fit';
-import { isMendedOnly, isScaled, rangeText } from './dark-fit';
+import { isCosmeticOnly, isScaled, rangeText } from './dark-fit';
 import type { CalibrationPlan } from './plan';
 
 /** Whether the chosen bias takes part: off the lights, off the flat, or to scale the dark. */
@@ -54,9 +54,9 @@ export const describeFormula = (
       : { key: 'calibration.lightOver', values: { divisor } };
   if (varies)
     formula = { key: 'calibration.withRange', values: { formula, range } };
-  if (fits.some(isMendedOnly))
+  if (fits.some(isCosmeticOnly))
     formula = { key: 'calibration.withMending', values: { formula } };
-  return plan.bias && !usesBias(plan, fits) && !fits.some(isMendedOnly)
+  return plan.bias && !usesBias(plan, fits) && !fits.some(isCosmeticOnly)
     ? { key: 'calibration.biasNotNeeded', values: { formula } }
     : formula;
 };

@@ -9,13 +9,13 @@ import type { Job } from '@/imaging/job';
 import type { Calibration } from './calibration';
 import { calibrationCards, darkFitCards } from './cards';
 import { isBiasLeft, measureCornerError, warnOfCorners } from './corners';
+import { listPixelsToCorrect } from './cosmetic';
 import type { MeasuredFit } from './dark-fit';
 import { fitDark, isScaled } from './dark-fit';
 import { describeFormula, usesBias } from './formula';
 import type { MasterFiles, MasterFrames } from './masters';
 import { inspectMasters } from './masters';
 import { inspectLight } from './pedestal';
-import { listPixelsToMend } from './pixels-to-mend';
 import type { CalibrationPlan } from './plan';
 import { planCalibration } from './plan';
 import { noteOnFits, warnOfStrength } from './remarks';
@@ -82,7 +82,7 @@ export const summarisePlan = (
   warnings: [...plan.warnings, ...warnOfStrength(fits)],
 });
 
-/** Adds what the lights' fits need. Mending takes a pass over the dark. */
+/** Adds what the lights' fits need. Cosmetic correction takes a pass over the dark. */
 export const finishPlan = async (
   plan: LightsPlan,
   fits: readonly MeasuredFit[],
@@ -92,8 +92,8 @@ export const finishPlan = async (
   const calibration = { ...plan.calibration };
   if (darkPlan && fits.some(isScaled))
     calibration.darkCurrent = darkPlan.current;
-  if (darkPlan && fits.some(({ mend }) => mend))
-    calibration.hotPixels = await listPixelsToMend(darkPlan, fits, job);
+  if (darkPlan && fits.some(({ cosmetic }) => cosmetic))
+    calibration.hotPixels = await listPixelsToCorrect(darkPlan, fits, job);
   const summary = summarisePlan(plan, fits);
   return {
     ...summary,

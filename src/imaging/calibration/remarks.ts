@@ -9,7 +9,7 @@ import type { BiasOrDark } from './bias-and-dark';
 import { isAbove, levelOf, looksBiasFree } from './bias-and-dark';
 import { wasApplied } from './cards';
 import type { DarkPlan, MeasuredFit } from './dark-fit';
-import { isMendedOnly, isScaled, rangeText } from './dark-fit';
+import { isCosmeticOnly, isScaled, rangeText } from './dark-fit';
 import type { MeasuredFrame } from './units';
 
 /** What is done to a master so that it lies on the frames, in their units. */
@@ -96,7 +96,7 @@ export const noteOnFits = (
 ): Phrase[] => {
   const notes: Phrase[] = [];
   if (fits.some(isScaled)) notes.push({ key: 'calibration.darkScaled' });
-  if (fits.some(isMendedOnly)) {
+  if (fits.some(isCosmeticOnly)) {
     const why =
       darkPlan!.current.length > 0 ? 'alien' : bias ? 'otherBias' : 'noBias';
     notes.push({ key: `calibration.darkMended.${why}` });

@@ -122,7 +122,7 @@ export const createTilePlanner = (
       offsets: target.map((level, n) => level - skies[k]!.levels[n]! || 0),
       margin:
         (isMosaic && method !== 'mean' ? THIN_PILE_MARGIN : 0) +
-        (darkFit.mend ? MEND_MARGIN : 0),
+        (darkFit.cosmetic ? MEND_MARGIN : 0),
     };
   });
 
@@ -163,7 +163,7 @@ export const createTilePlanner = (
         ),
         hotPixels:
           calibration.hotPixels &&
-          group.lights.some(({ darkFit }) => darkFit.mend)
+          group.lights.some(({ darkFit }) => darkFit.cosmetic)
             ? hotPixelsIn(calibration.hotPixels, group.area, plane, frameArea)
             : null,
       };

@@ -43,7 +43,7 @@ function* calibrateAndMend(
       const values = new Float32Array(room.buffer, 4 * taken, length);
       taken += length;
       const calibrated = calibrate(work, light, correction, group.area, values);
-      if (light.darkFit.mend && group.hotPixels)
+      if (light.darkFit.cosmetic && group.hotPixels)
         mend(calibrated, group.hotPixels);
       lights.push(calibrated);
     }

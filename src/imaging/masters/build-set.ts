@@ -9,7 +9,7 @@ import type { MasterReport, Ticks } from './building/build-from-files';
 import { buildCheckedFiles } from './building/build-from-files';
 import { MASTER_METHOD } from './building/build-master';
 import { checkFrameCount } from './checking/profile';
-import type { KnownMaster, NightFile, PlannedSet } from './plan';
+import type { KnownMaster, PlacedFile, PlannedSet } from './plan';
 import { subtractionFor } from './plan';
 
 export interface SetChoices<M> {
@@ -24,7 +24,7 @@ export interface SetChoices<M> {
 
 /** Builds one set of a plan from the samples that the plan took. A flat has the best of `masters` taken off. */
 export const buildPlannedSet = async <M extends KnownMaster>(
-  set: PlannedSet<NightFile, unknown>,
+  set: PlannedSet<PlacedFile, unknown>,
   masters: readonly M[],
   sink: ByteSink,
   job: Job,

@@ -21,7 +21,7 @@ import { groupIntoSets, isCombined } from './sorting/frame-sets';
 import { folderLabel, titleSets } from './sorting/set-titles';
 import { typeByPlace } from './sorting/type-by-place';
 
-export interface NightFile extends PlacedFrame {
+export interface PlacedFile extends PlacedFrame {
   file: FrameFile;
 }
 
@@ -33,14 +33,14 @@ export interface KnownMaster extends MasterHeader {
 
 /** One master to be. `info` is the header that it will have. */
 export interface PlannedSet<
-  F = NightFile,
+  F = PlacedFile,
   M = KnownMaster,
 > extends MasterHeader {
   /** Unique in the plan and safe on any disk, with no extension. */
   name: string;
   /** What tells it from the other sets of its type. */
   title: Phrase[];
-  /** Darks as long as some of the night's flats. */
+  /** Darks as long as some of the plan's flats. */
   isDarkFlat: boolean;
   files: F[];
   /** One for each file. Both are empty for a set past the frame limit. */
@@ -54,7 +54,7 @@ export interface PlannedSet<
   existing: M | null;
 }
 
-export interface NightPlan<F = NightFile, M = KnownMaster> {
+export interface MastersPlan<F = PlacedFile, M = KnownMaster> {
   /** In the order to build them: bias, dark-flats, darks, flats. */
   sets: PlannedSet<F, M>[];
   /** Sets whose type neither header, name nor folder tells. */
@@ -67,7 +67,7 @@ export interface NightPlan<F = NightFile, M = KnownMaster> {
 type JudgedSet<F> = PlacedFrame &
   Omit<PlannedSet<F>, 'name' | 'title' | 'isDarkFlat' | 'existing'>;
 
-const judgeSet = async <F extends NightFile>(
+const judgeSet = async <F extends PlacedFile>(
   { type, files, checked }: CheckedSet<F>,
   job: Job,
 ): Promise<JudgedSet<F>> => {
@@ -111,7 +111,7 @@ export const subtractionFor = <S extends MasterHeader>(
 /** A master bears the time of one of its frames. */
 const couldBeMadeOf = (
   { type, info }: MasterHeader,
-  set: MasterHeader & { files: NightFile[] },
+  set: MasterHeader & { files: PlacedFile[] },
 ): boolean =>
   type === set.type &&
   set.files.some(
@@ -122,12 +122,12 @@ const couldBeMadeOf = (
   matchMaster(type, info, { kind: 'lights', frames: [set.info] }).fit ===
     'full';
 
-/** Sorts a night's files into the masters that they make, and checks each set. */
-export const planNight = async <F extends NightFile, M extends KnownMaster>(
+/** Sorts files into the masters that they make, and checks each set. */
+export const planMasters = async <F extends PlacedFile, M extends KnownMaster>(
   files: readonly F[],
   masters: readonly M[],
   job: Job,
-): Promise<NightPlan<F, M>> => {
+): Promise<MastersPlan<F, M>> => {
   const typed = files.map((source): TypedFile<F> => {
     const { info, folder, file } = source;
     const imageType = info.imageType ?? typeByPlace(file.name, folder);

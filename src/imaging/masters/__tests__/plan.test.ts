@@ -6,14 +6,14 @@ import { inspectFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
 import { buildMasterFromFiles } from '@/imaging/masters/building/build-from-files';
-import { planNight, subtractionFor } from '@/imaging/masters/plan';
+import { planMasters, subtractionFor } from '@/imaging/masters/plan';
 
 const SIZE = { width: 192, height: 128 };
 const camera = createCamera(SIZE);
 const NO_TYPE = { IMAGETYP: null };
 
 const plan = async (folders, masters = [], job = createJob()) =>
-  planNight(
+  planMasters(
     await Promise.all(
       Object.entries(folders).flatMap(([folder, files]) =>
         files.map(async (file) => ({ ...(await inspectFrame(file)), folder })),

@@ -43,7 +43,7 @@ const splitByDust = <F>(set: CheckedSet<F>): CheckedSet<F>[] => {
   });
 };
 
-/** Samples each frame once, with progress over the whole night. */
+/** Samples each frame once, with progress over all the sets. */
 export const checkSets = async <F extends { file: FrameFile }>(
   sets: TypedFile<F>[][],
   job: Job,

@@ -5,7 +5,7 @@ import { excessAt } from '@/imaging/measure/hot-pixels';
 import { forEachStrip } from '@/imaging/measure/strips';
 
 import type { DarkPlan, MeasuredFit } from './dark-fit';
-import { isMendedOnly } from './dark-fit';
+import { isCosmeticOnly } from './dark-fit';
 import { scaleBetween } from './units';
 
 const DARK_SIGMAS = 5;
@@ -62,7 +62,7 @@ const findHotPixels = (
  * The dark's pixels that would leave a pit or a speck in one of these lights.
  * Once scaled, those are the ones that may have clipped, in the dark or in the light.
  */
-export const listPixelsToMend = async (
+export const listPixelsToCorrect = async (
   plan: DarkPlan,
   fits: readonly MeasuredFit[],
   job: Job,
@@ -71,7 +71,7 @@ export const listPixelsToMend = async (
   const units = scaleBetween(dark, reference);
   const left = Math.max(
     0,
-    ...fits.filter(isMendedOnly).map(({ misfit }) => Math.abs(misfit! - 1)),
+    ...fits.filter(isCosmeticOnly).map(({ misfit }) => Math.abs(misfit! - 1)),
   );
   const clipping = NEAR_CLIPPING / Math.max(1, ...fits.map((fit) => fit.scale));
   const sampled = sample.flatMap(({ pixels }) => pixels);
