@@ -3,6 +3,12 @@ import { SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 
 import type { Distribution } from './distribution';
 import { countBelow, medianOf, quantile, sampleCount } from './distribution';
+import {
+  BLACK_MADS,
+  FLAT_BRIGHTEST,
+  HIGHLIGHT_SHARE,
+  MOST_TINT,
+} from './limits';
 import type { Range } from './picture';
 import type {
   ChannelScale,
@@ -28,12 +34,7 @@ import {
 /** How bright auto stretch shows the median. */
 export const AUTO_TARGET = { min: 0.05, max: 0.4, initial: 0.15 } as const;
 
-const BLACK_MADS = 2.8;
-const HIGHLIGHT_SHARE = 0.9995;
-/** By how much gains from the minimum may exceed those from zero before stars look tinted. */
-const MOST_TINT = 1.2;
-const FLAT_BRIGHTEST = 0.6;
-/** Less than this share of the range is the rounding of the search below. */
+/** A share of the range that is only `searchRank`'s rounding. */
 const NEGLIGIBLE = 1e-11;
 
 /** All channels together, 0–1 over the frame's range, after white balance. */
@@ -41,12 +42,13 @@ export interface StretchStatistics {
   balance: WhiteBalance;
   median: number;
   /** The median absolute deviation, or the mean one where that is 0. */
-  spread: number;
+  mad: number;
+  /** The level under which `HIGHLIGHT_SHARE` of the pixels lie. */
   brightest: number;
 }
 
 // Raising the weak channels, rather than lowering the strong one, keeps saturated stars white.
-const levellingGains = (medians: number[]): number[] => {
+const neutralisingGains = (medians: number[]): number[] => {
   const lit = medians.filter((median) => median > 0);
   const strongest = Math.max(...lit);
   const level = clamp(
@@ -64,19 +66,19 @@ const balanceOf = (channels: Distribution[], scale: Range): WhiteBalance => {
   const medians = channels.map(medianOf);
   const imbalance = (pivot: number): number =>
     (Math.max(...medians) - pivot) / (Math.min(...medians) - pivot);
-  // A stack's minimum lies just under its weakest sky, and levelling from there
-  // would multiply that colour many times. The samples decide, so that the
-  // choice stands when the true minimum arrives.
+  // A stack's minimum lies just under its weakest sky, so gains counted from there
+  // would multiply that colour many times. The sampled minimum decides, so that
+  // the choice does not change when the full pass finds the true one.
   const lowest = Math.min(...channels.map(({ levels }) => levels[0]!));
   const fromZero = lowest > 0 && imbalance(lowest) > MOST_TINT * imbalance(0);
   const pivot = fromZero ? 0 : scale.min;
-  const [wbR = 1, wbG = 1, wbB = 1] = levellingGains(
+  const [wbR = 1, wbG = 1, wbB = 1] = neutralisingGains(
     medians.map((median) => median - pivot),
   );
   return { wbR, wbG, wbB, fromZero };
 };
 
-/** The least value from 0 that more than `rank` samples are counted within. */
+/** Bisects for the least value at which `countWithin` exceeds `rank`. */
 const searchRank =
   (countWithin: (value: number) => number) =>
   (rank: number): number => {
@@ -103,7 +105,7 @@ export const measureForStretch = (
       0,
     );
   const total = sum(sampleCount);
-  if (total === 0) return { balance, median: 0, spread: 0, brightest: 1 };
+  if (total === 0) return { balance, median: 0, mad: 0, brightest: 1 };
 
   const below = (level: number): number =>
     sum((channel, { toValue }) => countBelow(channel, toValue(level)));
@@ -119,21 +121,20 @@ export const measureForStretch = (
         0,
       ),
     ) / total;
-  const spread = quantile(0.5, total, searchRank(within)) || meanDeviation();
+  const mad = quantile(0.5, total, searchRank(within)) || meanDeviation();
   return {
     balance,
     median,
-    spread: spread < NEGLIGIBLE ? 0 : spread,
+    mad: mad < NEGLIGIBLE ? 0 : mad,
     brightest: quantile(HIGHLIGHT_SHARE, total, searchRank(below)),
   };
 };
 
-// With no spread, black would fall on the median itself.
+// With a MAD of 0, black would fall on the median itself.
 const blackUnder = (
-  { median, spread }: StretchStatistics,
+  { median, mad }: StretchStatistics,
   mads: number,
-): number =>
-  spread > 0 ? clamp(median - mads * spread, 0, 1 - LEAST_WINDOW) : 0;
+): number => (mad > 0 ? clamp(median - mads * mad, 0, 1 - LEAST_WINDOW) : 0);
 
 const autoGamma = (sky: StretchStatistics, target: number): Stretch => {
   const { balance, median, brightest } = sky;
@@ -187,7 +188,7 @@ export const autoLevels = (
   const sky = measureForStretch(channels, scale);
   const stretch = autoStretch(sky, target);
   if (imageType === 'flat' && sky.brightest > stretch.black) {
-    stretch.black = Math.max(0, sky.median - 2 * BLACK_MADS * sky.spread);
+    stretch.black = Math.max(0, sky.median - 2 * BLACK_MADS * sky.mad);
     stretch.highlight =
       stretch.black + (sky.brightest - stretch.black) / FLAT_BRIGHTEST;
     stretch.gamma = 1;

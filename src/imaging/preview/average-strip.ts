@@ -2,7 +2,7 @@ import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, decodeByView } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
-import type { TailLimits, Tails } from './tails';
+import type { TailBounds, Tails } from './tails';
 import { BIN_SHIFT, countLowest, noTails } from './tails';
 import type { ZeroRuns } from './zero-border';
 import { blankZeroRuns } from './zero-border';
@@ -18,13 +18,13 @@ export interface StripToAverage {
   period: number;
   zeroRuns: ZeroRuns;
   /** The plane's channels, each with where it lies in the repeating cell. */
-  channels: { sites: { dx: number; dy: number }[]; limits: TailLimits }[];
+  channels: { sites: { dx: number; dy: number }[]; bounds: TailBounds }[];
 }
 
 export interface AveragedChannel {
   /** Of each block. */
   means: Float64Array;
-  /** How many have a value. */
+  /** How many pixels have a value. */
   pixels: number;
   hasBorder: boolean;
   tails: Tails;
@@ -32,11 +32,11 @@ export interface AveragedChannel {
 
 /** One channel's running totals. */
 interface Totals extends AveragedChannel {
-  limits: TailLimits;
-  /** For a row of blocks. */
+  bounds: TailBounds;
+  /** Of each block in the current row of blocks. */
   sums: Float64Array;
   missing: Uint32Array;
-  /** Added to each block so far, and to the last, which may be narrower. */
+  /** Samples added so far to each whole block, and to the last, which may be narrower. */
   samples: number;
   lastSamples: number;
   inBins: Uint32Array;
@@ -46,12 +46,12 @@ interface Totals extends AveragedChannel {
 
 function countInTails(totals: Totals, value: number, count: number): void {
   'worklet';
-  const { limits, tails } = totals;
-  if (value <= limits.low) countLowest(tails.darkest, value, count);
-  if (value < limits.high) return;
+  const { bounds, tails } = totals;
+  if (value <= bounds.low) countLowest(tails.darkest, value, count);
+  if (value < bounds.high) return;
   countLowest(tails.brightest, -value, count);
-  if (value < limits.median) return;
-  totals.float[0] = value - limits.median || 0;
+  if (value < bounds.median) return;
+  totals.float[0] = value - bounds.median || 0;
   const bin = totals.bits[0]! >> BIN_SHIFT;
   if (totals.inBins[bin] === 0) tails.bins.values.push(bin);
   totals.inBins[bin]! += count;
@@ -68,7 +68,7 @@ function addRow(
 ): void {
   'worklet';
   const { sums, missing } = totals;
-  const { low, high } = totals.limits;
+  const { low, high } = totals.bounds;
   const to = words.length;
   // Clipped pixels are many and alike, so they are counted in runs.
   let held = 0;
@@ -78,7 +78,7 @@ function addRow(
     let sum = 0;
     do {
       const value = table ? table[words[i]!]! : words[i]!;
-      // Two comparisons set aside all that is rare: a tail, or no value.
+      // Nearly every pixel passes this test; only the tails and NaN go further.
       if (value > low && value < high) sum += value;
       else if (value !== value) missing[block]!++;
       else {
@@ -119,7 +119,7 @@ function takeMeans(totals: Totals, blockRow: number): void {
   totals.samples = totals.lastSamples = 0;
 }
 
-function startTotals(across: number, down: number, limits: TailLimits): Totals {
+function startTotals(across: number, down: number, bounds: TailBounds): Totals {
   'worklet';
   const float = new Float32Array(1);
   return {
@@ -127,7 +127,7 @@ function startTotals(across: number, down: number, limits: TailLimits): Totals {
     pixels: 0,
     hasBorder: false,
     tails: noTails(),
-    limits,
+    bounds,
     sums: new Float64Array(across),
     missing: new Uint32Array(across),
     samples: 0,
@@ -185,8 +185,8 @@ function* averageStrip(
   const { width, step } = strip;
   const height =
     strip.bytes.length / (width * bytesPerSample(strip.encoding.bitpix));
-  const totals = strip.channels.map(({ limits }) =>
-    startTotals(Math.ceil(width / step), Math.ceil(height / step), limits),
+  const totals = strip.channels.map(({ bounds }) =>
+    startTotals(Math.ceil(width / step), Math.ceil(height / step), bounds),
   );
   const decoded = new Float64Array(width);
   for (let y = 0; y < height; y++) {

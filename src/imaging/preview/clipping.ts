@@ -1,6 +1,7 @@
+import { OUTLIERS, SATURATION_SPREAD, SPIKE_RATIO } from './limits';
 import type { Range } from './picture';
 import type { Counted } from './tails';
-import { binOf, CEILING_BAND, EDGE_RANK } from './tails';
+import { binOf } from './tails';
 
 /** A channel's tails over the whole frame. */
 export interface ChannelTails {
@@ -10,30 +11,38 @@ export interface ChannelTails {
   bins: Map<number, number>;
 }
 
-/** How many times its neighbour a pile holds. */
-const PILE = 5;
-
 /**
- * The pixels at one value where the data ends abruptly, and the strays past it.
- * A tail that nothing has cut thins out first.
+ * The pixels of a spike at one value near the histogram's end, with the outliers
+ * beyond it. A tail that is not clipped thins out before it ends.
  */
-const inLevelPile = ({ values, counts }: Counted, extreme: number): number => {
+const clippedAtValue = (
+  { values, counts }: Counted,
+  extreme: number,
+): number => {
   if (values.length === 1) return values[0] === extreme ? counts[0]! : 0;
-  let piled = 0;
-  for (let at = 0, past = 0; past < EDGE_RANK && at + 1 < counts.length; at++) {
+  let clipped = 0;
+  for (
+    let at = 0, beyond = 0;
+    beyond < OUTLIERS && at + 1 < counts.length;
+    at++
+  ) {
     const count = counts[at]!;
-    if (count > 1 && count >= PILE * past && 2 * count > counts[at + 1]!)
-      piled = past + count;
-    past += count;
+    if (
+      count > 1 &&
+      count >= SPIKE_RATIO * beyond &&
+      2 * count > counts[at + 1]!
+    )
+      clipped = beyond + count;
+    beyond += count;
   }
-  return piled;
+  return clipped;
 };
 
-/** The pixels in and above the band under `top`, if it holds far more than the next one down. */
-const inBandPile = ({ median, bins }: ChannelTails, top: number): number => {
+/** The pixels in and above the band of values just under `top`, if that band is a spike against the next one down. */
+const clippedInBand = ({ median, bins }: ChannelTails, top: number): number => {
   if (!(top > median)) return 0;
   const [highest, lowest, nextLowest] = [0, 1, 2].map((bands) =>
-    binOf((top - median) * (1 - bands * CEILING_BAND)),
+    binOf((top - median) * (1 - bands * SATURATION_SPREAD)),
   ) as [number, number, number];
   let [above, within, next, firstUnder] = [0, 0, 0, -1];
   for (const [bin, count] of bins) {
@@ -44,20 +53,21 @@ const inBandPile = ({ median, bins }: ChannelTails, top: number): number => {
       firstUnder = Math.max(firstUnder, bin);
     }
   }
-  // Whole counts can step over the next band.
+  // Coarse integer data may have no value in the next band.
   const under = Math.max(next, bins.get(firstUnder) ?? Infinity);
-  return within >= PILE * under ? above + within : 0;
+  return within >= SPIKE_RATIO * under ? above + within : 0;
 };
 
+/** Where saturation may lie: at the maximum, or under the outliers. */
 const topsOf = ({ values, counts }: Counted): number[] => {
   let brighter = 0;
-  const edge = counts.findIndex((count) => (brighter += count) >= EDGE_RANK);
+  const edge = counts.findIndex((count) => (brighter += count) >= OUTLIERS);
   return [-values[0]!, -values[edge]!];
 };
 
 /**
- * A full well differs from pixel to pixel, so a ceiling is a band. A floor is one
- * value: a band down there is the bias, in an overscan or beside the Moon.
+ * The full well differs from pixel to pixel, so saturation can be a band of values.
+ * Black clipping is one value: a band there is the bias, in an overscan or beside the Moon.
  */
 export const clippingOf = (
   channels: ChannelTails[],
@@ -69,11 +79,11 @@ export const clippingOf = (
       ? channels.reduce((sum, tails) => sum + clipped(tails), 0) / pixels
       : 0;
   return {
-    low: share(({ darkest }) => inLevelPile(darkest, min)),
+    low: share(({ darkest }) => clippedAtValue(darkest, min)),
     high: share((tails) =>
       Math.max(
-        inLevelPile(tails.brightest, -max),
-        ...topsOf(tails.brightest).map((top) => inBandPile(tails, top)),
+        clippedAtValue(tails.brightest, -max),
+        ...topsOf(tails.brightest).map((top) => clippedInBand(tails, top)),
       ),
     ),
   };

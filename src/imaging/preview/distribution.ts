@@ -12,28 +12,29 @@ export interface Distribution {
   below: number[];
 }
 
-const PILOT_SAMPLES = 1024;
-/** A level a bin for any 16-bit frame, whose statistics are therefore exact. */
+const CORE_SAMPLES = 1024;
+/** One bin for each value of a 16-bit frame, whose statistics are therefore exact. */
 const MOST_BINS = 1 << 16;
 /** These place a float frame's median within a thousandth of its MAD. */
 const CORE_BINS = 1 << 13;
 
-/** The band that holds nine tenths of the samples, judged from a few. */
+/** The range that holds nine tenths of the samples, judged from a few. */
 const coreOf = (values: ArrayLike<number>): Range => {
-  const pilot: number[] = [];
-  const skip = Math.max(1, values.length / PILOT_SAMPLES - 0.37);
+  const few: number[] = [];
+  // A fractional stride does not fall in step with the rows.
+  const skip = Math.max(1, values.length / CORE_SAMPLES - 0.37);
   for (let at = 0; at < values.length; at += skip) {
     const value = values[Math.floor(at)]!;
-    if (value === value) pilot.push(value);
+    if (value === value) few.push(value);
   }
-  const margin = Math.floor(pilot.length / 20);
+  const margin = Math.floor(few.length / 20);
   return {
-    min: selectRank(pilot, margin),
-    max: selectRank(pilot, pilot.length - 1 - margin),
+    min: selectRank(few, margin),
+    max: selectRank(few, few.length - 1 - margin),
   };
 };
 
-/** Bins to a unit; none where the range is empty. */
+/** Bins per unit of value; 0 for an empty range. */
 const density = (bins: number, { min, max }: Range): number =>
   max > min ? bins / (max - min) : 0;
 

@@ -13,7 +13,7 @@ import type { Picture } from './picture';
 import { closeRange, layoutOf, stepWithin } from './picture';
 import { readStride } from './stride';
 import type { Counted, Tails } from './tails';
-import { countLowest, noTails, tailLimitsOf } from './tails';
+import { countLowest, noTails, tailBoundsOf } from './tails';
 import { withZero } from './zero-border';
 
 /** Shares of the pixels that have a value, 0–1. */
@@ -31,7 +31,7 @@ interface FullPass {
 /** Short enough that a worker is soon free for the next frame. */
 const STRIP_SAMPLES = 1_000_000;
 /** A picture of this size tells where the tails begin, and whether there is a border. */
-const PILOT_SIDE = 128;
+const SAMPLE_SIDE = 128;
 
 const stripsOf = ({ info }: OpenFrame, step: number): RowRange[] => {
   const rows = step * Math.ceil(STRIP_SAMPLES / info.width / step);
@@ -69,20 +69,22 @@ export const readFullPass = async (
   const { period, sites } = layoutOf(info);
   const width = Math.ceil(info.width / step);
   const height = Math.ceil(info.height / step);
-  const pilot = await readStride(frame, stepWithin(info, PILOT_SIDE), job);
-  const channels = (await measureChannels(pilot, job)).map((sampled, index) => {
-    const limits = tailLimitsOf(sampled);
-    return {
-      sites: sites.filter(({ channel }) => channel === index),
-      limits,
-      means: new Float64Array(width * height),
-      tails: {
-        ...noTails(),
-        median: limits.median,
-        bins: new Map<number, number>(),
-      },
-    };
-  });
+  const sample = await readStride(frame, stepWithin(info, SAMPLE_SIDE), job);
+  const channels = (await measureChannels(sample, job)).map(
+    (sampled, index) => {
+      const bounds = tailBoundsOf(sampled);
+      return {
+        sites: sites.filter(({ channel }) => channel === index),
+        bounds,
+        means: new Float64Array(width * height),
+        tails: {
+          ...noTails(),
+          median: bounds.median,
+          bins: new Map<number, number>(),
+        },
+      };
+    },
+  );
 
   const strips = stripsOf(frame, step);
   let pixels = 0;
@@ -100,10 +102,10 @@ export const readFullPass = async (
       width: info.width,
       step,
       period,
-      zeroRuns: pilot.zeroRuns,
+      zeroRuns: sample.zeroRuns,
       channels: inPlane.map((each) => ({
         sites: each.sites,
-        limits: each.limits,
+        bounds: each.bounds,
       })),
     });
     const parts = await job.pool.run(AVERAGE_STRIP, load, job.checkpoint);

@@ -1,5 +1,6 @@
 import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, sampleCount } from './distribution';
+import { LEAST_WINDOW_SHARE, OFF_STEP_SHARE, WINDOW_MARGIN } from './limits';
 import type { ChannelScale, Stretch } from './stretch';
 import { clamp } from './stretch';
 
@@ -12,9 +13,6 @@ export interface Axis {
 }
 
 export const FULL_AXIS: Axis = { from: 0, to: 1 };
-
-const WINDOW_MARGIN = 0.08;
-const LEAST_WINDOW_SHARE = 0.4;
 
 /**
  * An axis over the black–highlight window. The one in use is kept while it
@@ -38,11 +36,10 @@ export const windowAxis = (
   };
 };
 
+/** The values looked at to either side of the median. */
 const NEAR_LEVELS = 32;
-/** A camera that mends pixels puts a few between its steps; a level with less of the fullest one's samples is such. */
-const STRAY_SHARE = 0.1;
 
-/** By how much values step near the median: 16 for 12 bits stored in 16, about 3 on a Seestar. */
+/** The data's quantisation step near the median: 16 for 12 bits stored in 16, about 3 on a Seestar. */
 const stepOf = (channel: Distribution): number => {
   const { levels, below } = channel;
   const middle = levelOfRank(channel, sampleCount(channel) >> 1);
@@ -50,18 +47,19 @@ const stepOf = (channel: Distribution): number => {
   const near = levels.slice(first, middle + NEAR_LEVELS);
   const counts = near.map((_, i) => below[first + i + 1]! - below[first + i]!);
   // The lowest level may hold all that was clipped.
-  const least = STRAY_SHARE * Math.max(...counts.slice(first === 0 ? 1 : 0));
+  const least = OFF_STEP_SHARE * Math.max(...counts.slice(first === 0 ? 1 : 0));
   const steps = near.filter((_, i) => counts[i]! >= least);
   return (steps[steps.length - 1]! - steps[0]!) / (steps.length - 1) || 0;
 };
 
 /** A bin this many steps wide shows no comb. */
 const WIDE_BIN = 16;
+/** Bounds the work for a float frame, whose step is tiny. */
 const MOST_STEPS_SPREAD = 8;
 
 /**
- * How far each level is spread to either side. Uneven steps need several, and
- * a quarter of the MAD is too little to widen the curve.
+ * How far each value is spread to either side, so that quantised data draws no comb.
+ * Uneven steps need more than one step; a quarter of the MAD does not widen the curve.
  */
 const reachOf = (channel: Distribution, binWidth: number): number => {
   const step = stepOf(channel);
@@ -77,7 +75,7 @@ const reachOf = (channel: Distribution, binWidth: number): number => {
   );
 };
 
-/** The samples under `value`, with each level spread in a triangle. A clipped pile stays a spike. */
+/** The samples under `value`, with each level spread in a triangle. Clipped pixels stay a spike. */
 const spreadBelow = (
   channel: Distribution,
   value: number,
@@ -93,10 +91,10 @@ const spreadBelow = (
     at++
   ) {
     const past = (value - levels[at]!) / reach;
-    const isPile =
+    const isClipped =
       (at === 0 && countAt(0) > countAt(1)) ||
       (at === last && countAt(last) > countAt(last - 1));
-    const share = isPile
+    const share = isClipped
       ? Number(past > 0)
       : 0.5 + past - (past * Math.abs(past)) / 2;
     total += share * countAt(at);
@@ -104,7 +102,7 @@ const spreadBelow = (
   return total;
 };
 
-/** Samples a bin for each channel, on its scale. The full axis holds every sample. */
+/** The samples in each bin, for each channel on its own scale. The full axis holds every sample. */
 export const histogramOf = (
   channels: Distribution[],
   scales: ChannelScale[],

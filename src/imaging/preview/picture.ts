@@ -15,13 +15,13 @@ export interface Picture {
   /** The frame pixel at which it begins. */
   x: number;
   y: number;
-  /** Frame pixels to a side of one of its own. */
+  /** The binning: frame pixels along one side of a picture pixel. */
   step: number;
   width: number;
   height: number;
   /** One, or red, green and blue. */
   planes: (Float32Array | Float64Array)[];
-  /** Encloses its values. */
+  /** No value lies outside it. */
   range: Range;
 }
 

@@ -12,7 +12,7 @@ import type { Texture } from './texture';
 import { packTexture } from './texture';
 import { withZero } from './zero-border';
 
-/** What a few rows tell. Its statistics stand: single pixels have the noise that shows at 100%. */
+/** From a few rows. The full pass does not replace its statistics, since only single pixels have the noise that shows at 100%. */
 interface QuickPreview {
   texture: Texture;
   channels: Distribution[];
@@ -22,7 +22,7 @@ interface QuickPreview {
   isSampled: boolean;
 }
 
-/** What only every pixel tells. */
+/** From every pixel. */
 interface FullPreview {
   texture: Texture;
   range: Range;

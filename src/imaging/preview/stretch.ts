@@ -158,7 +158,7 @@ export const countsOf = (
   return { black: blacks[1]!, highlight: whites[1]! };
 };
 
-/** The stretch over `to` that shows the channels' `medians` as `stretch` does over `from`. The whole range stays whole. */
+/** The same look on another scale: over `to`, it shows the channels' `medians` as `stretch` does over `from`. Black 0 with highlight 1 is left alone. */
 export const rescaleStretch = (
   stretch: Stretch,
   from: Range,

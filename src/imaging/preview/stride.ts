@@ -8,7 +8,7 @@ import { closeRange, layoutOf, openRange } from './picture';
 import type { ZeroRuns } from './zero-border';
 import { blankBorder } from './zero-border';
 
-// A browser answers each read after a delay, which reads in flight share.
+// A browser answers each read after a delay, so several are kept in flight.
 const READS_AT_ONCE = 16;
 
 /** The cell nearest the middle of each block along one axis. */

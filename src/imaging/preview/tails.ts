@@ -1,10 +1,6 @@
 import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, medianOf, sampleCount } from './distribution';
-
-/** Up to this many pixels less one may stray past a ceiling or a floor. */
-export const EDGE_RANK = 20;
-/** How uneven a ceiling may be, as a share of its height above the median. */
-export const CEILING_BAND = 0.02;
+import { OUTLIERS, SATURATION_SPREAD } from './limits';
 
 /** Values that occur, with how often. */
 export interface Counted {
@@ -13,31 +9,32 @@ export interface Counted {
 }
 
 /** Where a channel's tails begin. Only the few pixels outside `low`–`high` can be clipped. */
-export interface TailLimits {
+export interface TailBounds {
   low: number;
   median: number;
   high: number;
 }
 
 export interface Tails {
-  /** From the darkest inwards, to one level past the `EDGE_RANK`th pixel. */
+  /** The lowest values, rising, to one past that of the `OUTLIERS`th pixel. */
   darkest: Counted;
-  /** The same from the brightest, with the sign changed. */
+  /** The highest values likewise, negated so that they rise too. */
   brightest: Counted;
-  /** The bright tail in `binOf`'s bins, which are its values. */
+  /** A histogram of the bright tail, whose `values` are `binOf`'s bins. */
   bins: Counted;
 }
 
-export const tailLimitsOf = (sampled: Distribution): TailLimits => {
+export const tailBoundsOf = (sampled: Distribution): TailBounds => {
   const { levels } = sampled;
   const total = sampleCount(sampled);
   const median = medianOf(sampled) || 0;
-  if (total <= 2 * EDGE_RANK) return { low: Infinity, median, high: -Infinity };
-  // The frame holds these samples, so its own top is no lower than theirs.
-  const top = levels[levelOfRank(sampled, total - EDGE_RANK)]!;
-  const underBands = top - 2.5 * CEILING_BAND * (top - median);
+  if (total <= 2 * OUTLIERS) return { low: Infinity, median, high: -Infinity };
+  // The whole frame's top is no lower than this sample's, so the two bands that
+  // `clippingOf` compares under it lie above `underBands`.
+  const top = levels[levelOfRank(sampled, total - OUTLIERS)]!;
+  const underBands = top - 2.5 * SATURATION_SPREAD * (top - median);
   return {
-    low: levels[levelOfRank(sampled, EDGE_RANK) + 1] ?? Infinity,
+    low: levels[levelOfRank(sampled, OUTLIERS) + 1] ?? Infinity,
     median,
     high:
       levels[levelOfRank(sampled, countBelow(sampled, underBands)) - 1] ??
@@ -45,7 +42,7 @@ export const tailLimitsOf = (sampled: Distribution): TailLimits => {
   };
 };
 
-/** Counts `value` if it is among the lowest, as `Tails` lists them. */
+/** Adds `count` pixels of `value` to a list of the lowest values, if it belongs there. */
 export function countLowest(
   { values, counts }: Counted,
   value: number,
@@ -55,7 +52,7 @@ export function countLowest(
   let before = 0;
   let at = 0;
   for (; at < values.length && values[at]! < value; at++) {
-    if (before >= EDGE_RANK) return;
+    if (before >= OUTLIERS) return;
     before += counts[at]!;
   }
   if (values[at] === value) {
@@ -64,11 +61,11 @@ export function countLowest(
   }
   values.splice(at, 0, value);
   counts.splice(at, 0, count);
-  if (values.length > EDGE_RANK + 1)
-    values.length = counts.length = EDGE_RANK + 1;
+  if (values.length > OUTLIERS + 1)
+    values.length = counts.length = OUTLIERS + 1;
 }
 
-/** A float's exponent and first nine bits: bins about 0.15% wide. */
+/** Keeps a float's exponent and first nine bits, which makes logarithmic bins about 0.15% wide. */
 export const BIN_SHIFT = 14;
 
 export const binOf = (aboveMedian: number): number =>

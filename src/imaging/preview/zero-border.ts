@@ -1,3 +1,8 @@
+import {
+  BORDER_OVER_CHANCE,
+  LEAST_COVERED,
+  MOST_SCATTERED_ZEROS,
+} from './limits';
 import type { Picture, Range } from './picture';
 import { closeRange, openRange, widenRange } from './picture';
 
@@ -10,9 +15,6 @@ export interface ZeroRuns {
 }
 
 const NO_RUNS: ZeroRuns = { atEdge: Infinity, inside: Infinity };
-/** Less picture than this share is a few stars or a planet on a black sky. */
-const LEAST_PICTURE = 0.05;
-const FEWEST_BORDER_SAMPLES = 8;
 
 /** Flags the zeros that a straight run of zeros joins to an edge. */
 function flagBorder(
@@ -60,13 +62,14 @@ function blankFlagged(
 }
 
 /**
- * Other programs fill what a stack does not cover with zeros. This makes such a
- * border missing in a picture of single samples, and says how to know it in the
- * frame's rows. A camera at offset 0 scatters zeros too, and those are real.
+ * Other programs fill what a stack does not cover with zeros. This sets such a border
+ * to NaN in a sampled picture, and returns how to recognise it in the frame's full
+ * rows. A camera at offset 0 scatters zeros too, and those are real.
  */
 export const blankBorder = (picture: Picture): ZeroRuns => {
   const { width, height, step, planes, range } = picture;
   const size = width * height;
+  // The run that scattered zeros would make in one frame of a hundred.
   const chanceRun = (share: number): number =>
     Math.ceil(Math.log(0.01 / (size * step * step)) / Math.log(share));
   if (!(range.min <= 0 && range.max >= 0))
@@ -79,9 +82,13 @@ export const blankBorder = (picture: Picture): ZeroRuns => {
   });
   const share = Math.max(...found.map((plane) => plane.share));
   const flagged = Math.min(...found.map((plane) => plane.flagged));
-  if (share >= 0.5 || flagged > (1 - LEAST_PICTURE) * size) return NO_RUNS;
+  if (share >= MOST_SCATTERED_ZEROS || flagged > (1 - LEAST_COVERED) * size)
+    return NO_RUNS;
   const byChance = (2 * (width + height) * share) / (1 - share);
-  if (flagged < 3 * byChance + FEWEST_BORDER_SAMPLES)
+  if (
+    flagged <
+    BORDER_OVER_CHANCE.times * byChance + BORDER_OVER_CHANCE.samples
+  )
     return { ...NO_RUNS, atEdge: chanceRun(share) };
 
   const left = openRange();
@@ -99,7 +106,7 @@ export const withZero = ({ min, max }: Range): Range => ({
   max: Math.max(max, 0),
 });
 
-/** Says whether it found any. */
+/** Sets the long runs of zeros to NaN, and says whether there were any. */
 export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): boolean {
   'worklet';
   let found = false;

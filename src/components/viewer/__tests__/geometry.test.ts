@@ -123,9 +123,9 @@ describe('a slider', () => {
 
   it('moves the black point by a fraction of the noise a pixel near the sky', () => {
     const { toPosition, toValue } = scaleFor('black', sky);
-    const black = sky.median - 2.8 * sky.spread;
+    const black = sky.median - 2.8 * sky.mad;
     const moved = toValue(toPosition(black) + 1 / 200) - black;
     expect(moved).toBeGreaterThan(0);
-    expect(moved).toBeLessThan(sky.spread / 3);
+    expect(moved).toBeLessThan(sky.mad / 3);
   });
 });

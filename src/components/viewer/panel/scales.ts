@@ -76,7 +76,7 @@ export const scaleFor = (
 ): SliderScale => {
   if (key === 'gamma') return GAMMA_SCALE;
   if (key === 'midtones') return MIDTONES_SCALE;
-  const noise = Math.max(sky.spread, 1e-5);
+  const noise = Math.max(sky.mad, 1e-5);
   if (key === 'black' || key === 'highlight')
     return finestAround(
       sky.median,

@@ -19,7 +19,7 @@ const glare = ({ x, y }) =>
   2e5 * Math.exp(-((x - 200) ** 2 + (y - 140) ** 2) / 3000);
 
 describe.each(SEEDS)('seed %d', (seed) => {
-  test('stray pixels above the ceiling do not hide it', async () => {
+  test('outliers above the saturation level do not hide it', async () => {
     const values = fill(FIELD, (at) => Math.min(13583, starry(at)), seed);
     const saturated = count(values, (value) => value === 13583);
     values.set([13639, 40000, 65535], 900);
@@ -94,7 +94,7 @@ describe.each(SEEDS)('seed %d', (seed) => {
     [2, 4],
     [-3, 5],
   ])(
-    'a sky of %d ± %d is clipped at zero, also past a stray',
+    'a sky of %d ± %d is clipped at zero, also with an outlier below',
     async (level, noise) => {
       const values = fill(
         FIELD,
@@ -113,7 +113,7 @@ describe.each(SEEDS)('seed %d', (seed) => {
   );
 });
 
-test('each colour has a ceiling of its own', async () => {
+test('each colour saturates at its own level', async () => {
   const shape = { ...FIELD, pattern: 'RGGB' };
   const ceilings = [60000, 32000, 45000];
   const values = fill(shape, (at) =>

@@ -250,7 +250,7 @@ describe('the histogram', () => {
   it.each([
     ['steps of 3 and 4 counts', 16, stepped(3.2)],
     [
-      'such steps with a few mended pixels between',
+      'such steps with a few corrected pixels between',
       16,
       (value, random) =>
         random.uniform() < 0.005 ? Math.round(value) : stepped(3.2)(value),
@@ -283,7 +283,7 @@ describe('the histogram', () => {
     expect(Math.max(...errors)).toBeLessThan(0.06);
   });
 
-  it('keeps a clipped pile as a spike', async () => {
+  it('keeps clipped pixels as a spike', async () => {
     const values = fill(FIELD, ({ random }) =>
       Math.max(0, stepped(3.2)(60 + 50 * random.normal())),
     );

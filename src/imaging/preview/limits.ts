@@ -1,0 +1,37 @@
+// Auto stretch
+
+/** MADs from the median down to the black point. From the specification. */
+export const BLACK_MADS = 2.8;
+/** The share of the pixels that lie under the highlight. From the specification. */
+export const HIGHLIGHT_SHARE = 0.9995;
+/** How many times as uneven as those from zero the gains from the minimum may be. By eye: beyond it, stars look tinted. */
+export const MOST_TINT = 1.2;
+/** How bright a flat's brightest part is shown, 0–1. By eye, in the dark. */
+export const FLAT_BRIGHTEST = 0.6;
+
+// Clipping
+
+/** Fewer pixels than this may lie beyond a clipping level. A real Canon frame has one above its saturation. */
+export const OUTLIERS = 20;
+/** A histogram spike holds this many times the pixels beside it. A Gaussian's or a star field's tail falls instead. */
+export const SPIKE_RATIO = 5;
+/** How far saturation may differ between pixels, as a share of its height above the median: ±3σ of a full well that varies by 0.3%. */
+export const SATURATION_SPREAD = 0.02;
+
+// Zero borders
+
+/** With less than this share of the frame inside them, zeros are the black sky around a planet. By choice. */
+export const LEAST_COVERED = 0.05;
+/** From this share of zeros away from the edges, they are a sky clipped at zero: the median itself is then 0. */
+export const MOST_SCATTERED_ZEROS = 0.5;
+/** A border has this many times the zeros that chance puts at the edges, and `samples` more, so that noise does not reach it. */
+export const BORDER_OVER_CHANCE = { times: 3, samples: 8 };
+
+// Histogram
+
+/** Shown to either side of the black–highlight window, as a share of it, so that both markers are in view. */
+export const WINDOW_MARGIN = 0.08;
+/** The axis follows the window once that takes less than this share of it. By eye. */
+export const LEAST_WINDOW_SHARE = 0.4;
+/** A value with under this share of the commonest one's pixels lies between the data's steps. Chosen on Seestar frames, which have a few such values. */
+export const OFF_STEP_SHARE = 0.1;
