@@ -103,7 +103,7 @@ describe('the night graph', () => {
 describe('a slider', () => {
   const sky = {
     median: 0.03,
-    spread: 0.0002,
+    mad: 0.0002,
     brightest: 0.2,
     balance: { wbR: 1.6, wbG: 1, wbB: 2 },
   };
