@@ -1,2 +1,1 @@
-import '@/services/turns.service';
 import 'expo-router/entry';

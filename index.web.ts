@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import '@/services/turns.service';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';

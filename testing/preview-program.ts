@@ -1,9 +1,9 @@
-// Runs on the Hermes VM: full passes whose task goes through what a worklet runtime is sent.
+// Runs on the Hermes VM: full passes.
 import { memoryFits } from '@testing/frames';
 import { fill } from '@testing/preview';
-import { workletJob } from '@testing/worklet-job';
 
 import { withFrame } from '@/fits/frame';
+import { createJob } from '@/imaging/job';
 import { readFullPass } from '@/imaging/preview/full-pass';
 
 /** A mosaic in each encoding: a border of zeros 10 px wide, a sky of 50 and more, and a saturated corner. */
@@ -16,7 +16,7 @@ const main = async () => {
   for (const bitpix of [8, 16, 32, -32, -64]) {
     const { picture, clipping } = await withFrame(
       memoryFits(shape, values, { bitpix }),
-      (frame) => readFullPass(frame, 10, workletJob()),
+      (frame) => readFullPass(frame, 10, createJob()),
     );
     const green = Array.from(picture.planes[1]);
     passes.push({ range: picture.range, high: clipping.high, green });

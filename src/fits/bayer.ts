@@ -5,7 +5,6 @@ export type BayerPattern = (typeof BAYER_PATTERNS)[number];
 
 /** Which of the 2×2 mosaic's cells a stored pixel is in, 0–3, counting on through the planes. */
 export function cellAt(x: number, y: number, plane = 0): number {
-  'worklet';
   return 4 * plane + 2 * (y & 1) + (x & 1);
 }
 

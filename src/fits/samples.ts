@@ -13,13 +13,11 @@ export interface SampleEncoding {
 export const LARGEST_SAMPLE = 3.4e38;
 
 export function bytesPerSample(bitpix: Bitpix): number {
-  'worklet';
   return Math.abs(bitpix) / 8;
 }
 
 /** The commonest case after 16 bits, in a loop that tests nothing else. */
 function decodeFloats(view: DataView, out: Float32Array | Float64Array): void {
-  'worklet';
   for (let i = 0, count = view.byteLength / 4; i < count; i++) {
     const value = view.getFloat32(4 * i);
     // Infinity less itself is NaN.
@@ -33,7 +31,6 @@ export function decodeByView(
   { bitpix, bzero, bscale, blank }: SampleEncoding,
   out: Float32Array | Float64Array,
 ): void {
-  'worklet';
   const count = bytes.length / bytesPerSample(bitpix);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bitpix === -32 && bzero === 0 && bscale === 1 && blank === null)

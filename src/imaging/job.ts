@@ -73,7 +73,7 @@ export const partOfJob = (job: Job, from: number, to: number): Job => ({
     }),
 });
 
-/** Gives what reports a share of combining `total` frames, which are all read at once, as so many of them. */
+/** Combining reads all frames at once, so its progress is a fraction. This reports it as n of `total` frames. */
 export const combiningReporter =
   (job: Job, total: number) =>
   (fraction: number): void =>

@@ -18,7 +18,6 @@ const TASKS = [
 
 /** Runs a task to its end, as a worker does. */
 export function runTask({ name, input }: TaskCall): unknown {
-  'worklet';
   const steps = TASKS.find((task) => task.name === name)!.steps(input as never);
   let step = steps.next();
   while (!step.done) step = steps.next();

@@ -7,6 +7,7 @@ import type { Phrase } from '@/i18n/phrase';
 import { figuresOf } from './figures.store';
 import type { FileRecord } from './files.store';
 import { fileRecords } from './files.store';
+import type { RecordChange } from './record-store';
 import type { LibraryOrder } from './settings.store';
 
 /** The owner of the Library's jobs and failures. */
@@ -48,8 +49,8 @@ const LISTED_BY = [
   'patternByHand',
 ] as const;
 
-// Sorting a season takes too long to repeat whenever a row is checked or rejected.
-fileRecords.watch((changes) => {
+/** Sorting a season takes too long to repeat whenever a row is checked or rejected. */
+export const reviseLibrary = (changes: RecordChange<FileRecord>[]): void => {
   const changesList = changes.some(
     ({ before, after }) =>
       listedTime(before) !== listedTime(after) ||
@@ -58,7 +59,7 @@ fileRecords.watch((changes) => {
   );
   if (changesList)
     useLibrary.setState(({ revision }) => ({ revision: revision + 1 }));
-});
+};
 
 /** Files picked together have one time, and then each folder's stay together. */
 const placeOf = ({ folder, displayName }: FileRecord): string[] => [

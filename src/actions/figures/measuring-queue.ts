@@ -104,19 +104,16 @@ const run = async (): Promise<void> => {
   isRunning = false;
 };
 
-const resume = (): void => {
+export const resumeMeasuring = (): void => {
   if (isRunning || rows.size + lists.size === 0 || mustGiveWay()) return;
   isRunning = true;
   void run();
 };
 
-useJobs.subscribe(resume);
-fileRecords.watch(resume);
-
 const request = (among: Set<Request>, ids: readonly string[]): (() => void) => {
   const made = { ids, next: 0 };
   among.add(made);
-  resume();
+  resumeMeasuring();
   return () => void among.delete(made);
 };
 
@@ -132,6 +129,6 @@ export const giveWay = <T>(work: Promise<T>): Promise<T> => {
   rightsOfWay++;
   return work.finally(() => {
     rightsOfWay--;
-    resume();
+    resumeMeasuring();
   });
 };

@@ -4,6 +4,7 @@ import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
+import type { RecordChange } from '@/stores/record-store';
 import { viewRecords } from '@/stores/viewer.store';
 
 import { heldFileIds } from './holders';
@@ -48,13 +49,13 @@ export const forgetFiles = async (ids = everyFileId()): Promise<void> => {
 
 // A row that leaves the Library keeps its record until the next launch, for
 // Undo. A full store cannot wait for that.
-fileRecords.watch((changes) => {
+export const freeFullStore = (changes: RecordChange<FileRecord>[]): void => {
   if (!useStorageHealth.getState().saveFailed) return;
   const unlisted = changes.flatMap(({ before, after }) =>
     before?.lastOpenedAt && after?.lastOpenedAt === null ? after.id : [],
   );
   if (unlisted.length > 0) void forgetFiles(unlisted);
-});
+};
 
 export const ensureRoomFor = (locations: FileLocation[]): void => {
   if (fileRecords.count() + locations.length <= MOST_FILES) return;

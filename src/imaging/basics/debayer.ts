@@ -19,7 +19,6 @@ export const mosaicAround = (
 
 /** The index of a neighbour, mirrored at the edges. */
 function mirror(at: number, length: number): number {
-  'worklet';
   return length > 1 ? Math.min(Math.abs(at), 2 * length - 2 - at) : 0;
 }
 
@@ -35,7 +34,6 @@ export function debayerTile(
   pattern: BayerPattern,
   into?: Float32Array[],
 ): Float32Array[] {
-  'worklet';
   const { width, height } = tile;
   const planes = into ?? [0, 1, 2].map(() => new Float32Array(width * height));
   const green = planes[1]!;

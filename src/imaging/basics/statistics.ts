@@ -9,7 +9,6 @@ export function selectRank(
   rank: number,
   count: number = values.length,
 ): number {
-  'worklet';
   let low = 0;
   let high = count - 1;
   while (low < high) {
@@ -37,7 +36,6 @@ export function medianInPlace(
   values: Values,
   count: number = values.length,
 ): number {
-  'worklet';
   if (count === 0) return NaN;
   const middle = count >> 1;
   const upper = selectRank(values, middle, count);

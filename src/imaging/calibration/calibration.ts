@@ -47,7 +47,6 @@ export function mapMasters<From, To>(
   { subtract, flat, darkCurrent }: Calibration<From>,
   take: (frame: From) => To,
 ): Calibration<To> {
-  'worklet';
   const taken = new Map<From, To>();
   const once = (frame: From): To => {
     if (!taken.has(frame)) taken.set(frame, take(frame));

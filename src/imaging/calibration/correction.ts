@@ -17,7 +17,6 @@ type Pixels = Float32Array;
 
 /** A master's missing pixel takes nothing off. */
 function sumOf(masters: SubtractedMaster<Pixels>[]): Pixels | null {
-  'worklet';
   if (masters.length === 0) return null;
   const first = masters[0]!;
   // Searching is native, and far cheaper than the loop that it mostly saves.
@@ -33,7 +32,6 @@ function sumOf(masters: SubtractedMaster<Pixels>[]): Pixels | null {
 }
 
 function gainOf(flat: AppliedFlat<Pixels>, area: Tile, plane: number): Pixels {
-  'worklet';
   const { width, height } = area;
   const bias = sumOf(flat.subtract ?? []);
   const lit = bias
@@ -59,7 +57,6 @@ export function correctionOf(
   area: Tile,
   plane: number,
 ): Correction {
-  'worklet';
   return {
     offset: sumOf(masters.subtract),
     current: sumOf(masters.darkCurrent ?? []),

@@ -39,7 +39,6 @@ export function decoderOf({
   encoding,
   table,
 }: StoredSamples): (index: number) => number {
-  'worklet';
   if (!encoding) {
     const floats = new Float32Array(buffer);
     return (index) => floats[index]!;
@@ -70,7 +69,6 @@ export function plainPixelOf(
   block: Block,
   definition: Definition,
 ): (i: number) => number {
-  'worklet';
   const { starts, offset, scales, rule } = block;
   const decode = decoderOf(block);
   const frames = starts.length;
@@ -95,7 +93,6 @@ export function plainKernel(
   to: number,
   plainPixel: (i: number) => number,
 ): number {
-  'worklet';
   let sum = 0;
   for (let i = from; i < to; i++) {
     const pixel = plainPixel(i);

@@ -45,7 +45,6 @@ const SAMPLES_PER_STEP = 400_000;
 
 /** One frame's rows less the offset, with each colour scaled. */
 function decodeInto(out: Float32Array, strip: Strip, frame: StripFrame): void {
-  'worklet';
   const { width, first, rows, stored, table, offset } = strip;
   const { encoding, start, cellScales } = frame;
   const decode = decoderOf({ buffer: stored.buffer, encoding, table });
@@ -62,7 +61,6 @@ function decodeInto(out: Float32Array, strip: Strip, frame: StripFrame): void {
 }
 
 function* combineStrip(strip: Strip): Generator<void, CombinedRows> {
-  'worklet';
   const { width, rows, frames } = strip;
   const bytes = new Uint8Array(4 * width * rows);
   const block: Block = {

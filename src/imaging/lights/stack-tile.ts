@@ -11,18 +11,14 @@ import type { CalibratedLight, TileWork } from './tile-work';
 const SAMPLES_PER_STEP = 20_000;
 
 /** A runtime's last tile leaves its memory to the next, since fresh memory costs more than filling it. */
-interface Runtime {
-  fieldStackRoom?: Float32Array;
-}
+let spareRoom: Float32Array | undefined;
 
 function takeRoom({ groups }: TileWork): Float32Array {
-  'worklet';
   let length = 0;
   for (const { lights } of groups)
     for (const { patch } of lights) length += patch.width * patch.height;
-  const runtime = globalThis as Runtime;
-  const room = runtime.fieldStackRoom;
-  runtime.fieldStackRoom = undefined;
+  const room = spareRoom;
+  spareRoom = undefined;
   return room && room.length >= length
     ? room
     : new Float32Array(Math.ceil(1.1 * length));
@@ -32,7 +28,6 @@ function* calibrateAndMend(
   work: TileWork,
   room: Float32Array,
 ): Generator<void, CalibratedLight[]> {
-  'worklet';
   const lights: CalibratedLight[] = [];
   let taken = 0;
   for (const group of work.groups) {
@@ -53,7 +48,6 @@ function* calibrateAndMend(
 
 /** The steps that follow `steps/read.ts`, in order, for one tile of the stack. */
 function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
-  'worklet';
   const { area, rules } = work;
   const { x, y, width, height } = work.combined;
   const isMosaic = rules.length > 1;
@@ -85,7 +79,7 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
     if (n % rowsPerStep === 0) yield;
     stackRow(n);
   }
-  (globalThis as Runtime).fieldStackRoom = room;
+  spareRoom = room;
 
   const planes: FinishedPlane[] = [];
   for (let colour = 0; colour < rules.length; colour++) {

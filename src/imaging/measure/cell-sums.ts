@@ -23,7 +23,6 @@ function addPairs(
   to: number,
   sums: number[],
 ): void {
-  'worklet';
   // The same sums of bytes as in the kernel for a mean.
   const signs = 0x80800080 | 0;
   let words = (to - from) * 2147483648;
@@ -42,7 +41,6 @@ function sumPairs(
   bytes: Uint8Array,
   { bzero, bscale }: SampleEncoding,
 ): ColumnSums {
-  'worklet';
   const count = bytes.length / 4;
   const pairs = new Int32Array(bytes.buffer, bytes.byteOffset, count);
   const sums = [0, 0];
@@ -56,7 +54,6 @@ function sumFloats(
   bytes: Uint8Array,
   { bzero, bscale }: SampleEncoding,
 ): ColumnSums | null {
-  'worklet';
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   let even = 0;
   let odd = 0;
@@ -75,7 +72,6 @@ function sumPresent(
   encoding: SampleEncoding,
   values: Float64Array,
 ): ColumnSums {
-  'worklet';
   decodeByView(bytes, encoding, values);
   return [0, 1].map((column) => {
     let sum = 0;
@@ -96,7 +92,6 @@ function* sumColumns({
   encoding,
   width,
 }: StoredRows): Generator<void, ColumnSums[]> {
-  'worklet';
   const { bitpix, blank } = encoding;
   const rowBytes = width * bytesPerSample(bitpix);
   const values = new Float64Array(width);

@@ -1,7 +1,6 @@
 /**
  * A loop that a worker can run, once it is listed in `tasks.ts`. `steps` takes
  * and returns plain data, and yields wherever the interface may have a turn.
- * It, and all that it calls, is marked 'worklet' and is defined above its first use.
  */
 export interface Task<Input, Output> {
   name: string;

@@ -45,7 +45,6 @@ interface Totals extends AveragedChannel {
 }
 
 function countInTails(totals: Totals, value: number, count: number): void {
-  'worklet';
   const { bounds, tails } = totals;
   if (value <= bounds.low) countLowest(tails.darkest, value, count);
   if (value < bounds.high) return;
@@ -66,7 +65,6 @@ function addRow(
   step: number,
   totals: Totals,
 ): void {
-  'worklet';
   const { sums, missing } = totals;
   const { low, high } = totals.bounds;
   const to = words.length;
@@ -103,7 +101,6 @@ function addRow(
 
 /** Writes the means of a row of blocks, and empties them. */
 function takeMeans(totals: Totals, blockRow: number): void {
-  'worklet';
   const { sums, missing, means, samples, lastSamples } = totals;
   const across = sums.length;
   let pixels = 0;
@@ -120,7 +117,6 @@ function takeMeans(totals: Totals, blockRow: number): void {
 }
 
 function startTotals(across: number, down: number, bounds: TailBounds): Totals {
-  'worklet';
   const float = new Float32Array(1);
   return {
     means: new Float64Array(across * down),
@@ -145,7 +141,6 @@ function addStoredRow(
   decoded: Float64Array,
   totals: Totals[],
 ): void {
-  'worklet';
   const { bytes, encoding, width, step, period, zeroRuns } = strip;
   const rowBytes = width * bytesPerSample(encoding.bitpix);
   let { table } = strip;
@@ -181,7 +176,6 @@ function addStoredRow(
 function* averageStrip(
   strip: StripToAverage,
 ): Generator<void, AveragedChannel[]> {
-  'worklet';
   const { width, step } = strip;
   const height =
     strip.bytes.length / (width * bytesPerSample(strip.encoding.bitpix));

@@ -48,7 +48,6 @@ export function countLowest(
   value: number,
   count: number,
 ): void {
-  'worklet';
   let before = 0;
   let at = 0;
   for (; at < values.length && values[at]! < value; at++) {
@@ -72,7 +71,6 @@ export const binOf = (aboveMedian: number): number =>
   new Int32Array(Float32Array.of(aboveMedian).buffer)[0]! >> BIN_SHIFT;
 
 export function noTails(): Tails {
-  'worklet';
   return {
     darkest: { values: [], counts: [] },
     brightest: { values: [], counts: [] },

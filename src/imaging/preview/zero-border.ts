@@ -108,7 +108,6 @@ export const withZero = ({ min, max }: Range): Range => ({
 
 /** Sets the long runs of zeros to NaN, and says whether there were any. */
 export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): boolean {
-  'worklet';
   let found = false;
   for (let from = row.indexOf(0); from >= 0;) {
     let to = from + 1;

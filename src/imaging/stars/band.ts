@@ -12,7 +12,6 @@ export interface Band {
 
 /** Most pixels are told from the level by their high byte alone. */
 function searchWords(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
-  'worklet';
   const signed = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   return (start, end, step, level) => {
     const highs = signed;
@@ -33,7 +32,6 @@ function searchWords(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
 
 /** Floats above zero are in the order of their bytes, so two of them rule out most pixels. */
 function searchFloats(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
-  'worklet';
   const signed = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const float = new Float32Array(1);
@@ -62,7 +60,6 @@ export function openBand(
   { bitpix, bscale }: SampleEncoding,
   width: number,
 ): Band {
-  'worklet';
   const { buffer, byteOffset, length } = bytes;
   const view = new DataView(buffer, byteOffset, length);
   const words = new Uint16Array(buffer, byteOffset, length >> 1);

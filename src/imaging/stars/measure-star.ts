@@ -59,7 +59,6 @@ export const PIXEL_VARIANCE = 1 / 12;
 
 /** The long axis over the short, from second moments. */
 export function elongationOf(xx: number, yy: number, xy: number): number {
-  'worklet';
   const mean = (xx + yy) / 2;
   const stretch = Math.hypot((xx - yy) / 2, xy);
   return Math.sqrt((mean + stretch) / (mean - stretch));
@@ -71,7 +70,6 @@ export function createStarMeter(
   colourFormat: FrameInfo['colourFormat'],
   skyNoise: number,
 ): (x: number, y: number) => Star | null {
-  'worklet';
   const marks = new Uint8Array(width * height);
   const radius = Math.min(SKY_RADIUS, 2 * (Math.min(width, height) >> 3));
   const steps = colourFormat === 'bayer' ? 12 : 8;

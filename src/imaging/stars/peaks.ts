@@ -15,7 +15,6 @@ const SPIKE = { drop: 0.7, spill: 0.08 };
 
 /** A quick test that spares most hot pixels a full measurement. Each difference is of one mosaic colour. */
 export function isSpike(band: Band, peak: Peak): boolean {
-  'worklet';
   const { width, height, at } = band;
   const { x, y } = peak;
   if (x < 3 || y < 3 || x >= width - 3 || y >= height - 3) return false;
@@ -32,7 +31,6 @@ export function isSpike(band: Band, peak: Peak): boolean {
 
 /** The brightest pixel of the same colour among those that a glance has passed over. */
 export function brightestBeside(band: Band, peak: Peak): number {
-  'worklet';
   const { width, height, at } = band;
   const { x: column, y: row } = peak;
   let best = row * width + column;
@@ -58,7 +56,6 @@ export function scanRow(
   rise: number,
   peaks: Peak[],
 ): void {
-  'worklet';
   const { width, at, nextAbove } = band;
   const down = step * width;
   const stretch = step * STRETCH;

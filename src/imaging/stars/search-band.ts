@@ -54,18 +54,15 @@ const ROWS_A_TURN = 32;
 
 /** How high a peak has to be if it may belong to a brighter star. */
 export function heightToRival(star: Star): number {
-  'worklet';
   return star.level * (star.clipped ? SEEN_SHARE.clipped : SEEN_SHARE.peaked);
 }
 
 function descending(a: number, b: number): number {
-  'worklet';
   return b - a;
 }
 
 /** Of `peaks`, highest first, the bright ones nearest to a star. */
 function peaksNear(star: Star, peaks: Peak[], noise: number): Peak[] {
-  'worklet';
   const near: { peak: Peak; squared: number }[] = [];
   for (let n = 0; n < peaks.length; n++) {
     const peak = peaks[n]!;
@@ -83,7 +80,6 @@ function peaksNear(star: Star, peaks: Peak[], noise: number): Peak[] {
 }
 
 function* searchBand(search: BandSearch): Generator<void, BandStars> {
-  'worklet';
   const { size, noise, top, step, cells, green } = search;
   const band = openBand(search.bytes, search.encoding, size.width);
   const peaks: Peak[] = [];

@@ -31,7 +31,6 @@ function skiesOnRim(
   top: number,
   bottom: number,
 ): number[] {
-  'worklet';
   const { width, at } = band;
   const cells: number[][] = [[], [], [], []];
   for (let y = top; y <= bottom; y++) {
@@ -46,7 +45,6 @@ function skiesOnRim(
 
 /** Where half of `rings` is reached, if each pixel's light spreads over `span` rings. */
 function halfFluxRadius(rings: number[], flux: number, span: number): number {
-  'worklet';
   let within = 0;
   let rate = 0;
   for (let ring = 0; ring < rings.length + span; ring++) {
@@ -65,7 +63,6 @@ export function profileStar(
   green: number,
   noise: number,
 ): StarProfile | null {
-  'worklet';
   const { width, height, at } = band;
   const { x: centreX, y: centreY, level } = star;
   // A sharp star's outline is too few pixels to show how far it reaches.

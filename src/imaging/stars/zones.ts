@@ -14,7 +14,6 @@ export const STARS_A_ZONE = 8;
 
 /** −1 outside the frame. */
 export function zoneAt(x: number, y: number, size: Size): number {
-  'worklet';
   const { width, height } = size;
   if (!(x >= 0 && y >= 0 && x < width && y < height)) return -1;
   return (

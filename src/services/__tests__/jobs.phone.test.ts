@@ -85,8 +85,9 @@ test('a job resumes through the scheduler, and waits for a timer only when timer
   jest.useFakeTimers();
   const schedule = jest.fn((_, resume) => resume());
   jest.doMock('scheduler', () => ({ unstable_scheduleCallback: schedule }));
-  require('@/services/turns.service');
-  const job = require('@/imaging/job').createJob();
+  const { createJob, giveTurnsBy } = require('@/imaging/job');
+  giveTurnsBy(require('@/services/turns.service').giveTurn);
+  const job = createJob();
   /** Works without letting any timer fire. */
   const slice = () => {
     jest.setSystemTime(Date.now() + 50);

@@ -7,7 +7,7 @@ export interface PixelRule {
 
 /**
  * Makes one value of the first `count` of `values`, and NaN of none. It may
- * reorder them. None is missing. It is a worklet, as is all that it calls.
+ * reorder them. None is missing.
  */
 export type Definition = (
   values: Float64Array,

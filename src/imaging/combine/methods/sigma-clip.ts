@@ -8,7 +8,6 @@ export const TIE_MARGIN = 1 + 1e-9;
 
 /** No sample lies further than √(N−1) σ from the mean. */
 export function clipCanReject(kappa: number, count: number): boolean {
-  'worklet';
   return kappa * kappa < count - 1;
 }
 
@@ -18,7 +17,6 @@ export function meanWithin(
   low: number,
   high: number,
 ): number {
-  'worklet';
   let sum = 0;
   let kept = 0;
   for (let k = 0; k < count; k++) {
@@ -40,7 +38,6 @@ export function clippedMean(
   count: number,
   kappa: number,
 ): number {
-  'worklet';
   let low = -Infinity;
   let high = Infinity;
   for (let pass = 0; pass < 2; pass++) {
@@ -83,7 +80,6 @@ function meanNearMedian(
   kappa: number,
   sky: NonNullable<PixelRule['sky']>,
 ): number {
-  'worklet';
   const lower = selectRank(values, (count - 1) >> 1, count);
   const upper = selectRank(values, count >> 1, count);
   const median = (lower + upper) / 2;
@@ -102,7 +98,6 @@ export function sigmaClip(
   count: number,
   { kappa, sky }: PixelRule,
 ): number {
-  'worklet';
   if (clipCanReject(kappa, count)) return clippedMean(values, count, kappa);
   return sky && count > 0
     ? meanNearMedian(values, count, kappa, sky)

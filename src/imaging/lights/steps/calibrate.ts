@@ -16,7 +16,6 @@ function decodePatch(
   { buffer }: Uint8Array,
   { patch, start, encoding }: StoredPatch,
 ): Float32Array {
-  'worklet';
   const values = new Float32Array(patch.pixels);
   const length = patch.pixels * bytesPerSample(encoding.bitpix);
   decodeByView(new Uint8Array(buffer, start, length), encoding, values);
@@ -25,7 +24,6 @@ function decodePatch(
 
 /** Worked out once for all of a group's lights. */
 export function correctionFor(work: TileWork, group: LightGroup): Correction {
-  'worklet';
   const masters = mapMasters(group.masters, (master) =>
     decodePatch(work.stored, master),
   );
@@ -51,7 +49,6 @@ type RunLoop = (
 ) => void;
 
 const anyRun: RunLoop = (passage, i, end, toMasters, toValues, level) => {
-  'worklet';
   const { stored, table, offset, gain, values, step } = passage;
   for (; i < end; i += step) {
     let value = stored[i]!;
@@ -71,7 +68,6 @@ const calibratedRun: RunLoop = (
   toValues,
   level,
 ) => {
-  'worklet';
   const { stored, table, offset, gain, values, step } = passage;
   for (; i < end; i += step) {
     const at = i + toMasters;
@@ -81,7 +77,6 @@ const calibratedRun: RunLoop = (
 };
 
 const rawRun: RunLoop = (passage, i, end, _toMasters, toValues, level) => {
-  'worklet';
   const { stored, table, values, step } = passage;
   for (; i < end; i += step) values[i + toValues] = table![stored[i]!]! + level;
 };
@@ -95,7 +90,6 @@ const scaleDarkRun: RunLoop = (
   toValues,
   excess,
 ) => {
-  'worklet';
   const { current, gain, values, step } = passage;
   for (; i < end; i += step) {
     const at = i + toMasters;
@@ -114,7 +108,6 @@ export function calibrate(
   area: Tile,
   values: Float32Array,
 ): CalibratedLight {
-  'worklet';
   const { patch, levels, period: step } = light;
   const { spans, width, height } = patch;
   const table = light.usesTable ? work.table : null;

@@ -23,7 +23,6 @@ function setAside(
   low: number,
   high: number,
 ): number {
-  'worklet';
   let count = 0;
   for (
     let i = pile, end = ends[pile]!, stride = ends.length;
@@ -46,7 +45,6 @@ function clipPile(
   at: number,
   mayGuard: boolean,
 ): boolean {
-  'worklet';
   const { ends, spare } = piles;
   const allSum = out.sums[at]!;
   const all = out.counts[at]!;
@@ -116,7 +114,6 @@ function isWithin(
   mean: number,
   squared: number,
 ): boolean {
-  'worklet';
   for (; i < end; i += stride) {
     const distance = samples[i]! - mean;
     if (distance * distance > squared) return false;
@@ -134,7 +131,6 @@ function clipOrGuard(
   rowStart: number,
   mayGuard: boolean,
 ): number[] {
-  'worklet';
   const { samples, ends } = piles;
   const { sums, counts } = out;
   const stride = ends.length;
@@ -185,7 +181,6 @@ export function clipPiles(
   out: CombinedPiles,
   rowStart: number,
 ): void {
-  'worklet';
   clipOrGuard(piles, first, last, rule, out, rowStart, true).forEach((pile) =>
     clipOrGuard(piles, pile, pile + 1, rule, out, rowStart, false),
   );

@@ -16,7 +16,6 @@ export function combine(
   out: CombinedPiles,
   rowStart: number,
 ): void {
-  'worklet';
   if (rule.method === 'sigma')
     return clipPiles(piles, first, last, rule, out, rowStart);
   const { samples, ends, spare } = piles;

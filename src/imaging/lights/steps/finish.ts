@@ -19,7 +19,6 @@ type RowFinisher = (
 ) => number;
 
 const greyRow: RowFinisher = ({ sums, counts }, y, width, _colour, out) => {
-  'worklet';
   const most = LARGEST_SAMPLE;
   const least = -most;
   let maximum = -Infinity;
@@ -34,7 +33,6 @@ const greyRow: RowFinisher = ({ sums, counts }, y, width, _colour, out) => {
 
 /** Bilinear debayering is linear, so it can come last: the blur of the sums over the blur of the counts. */
 const colourRow: RowFinisher = ({ sums, counts }, y, width, colour, out) => {
-  'worklet';
   const most = LARGEST_SAMPLE;
   const least = -most;
   const down = 3 * (width + 2);
@@ -84,7 +82,6 @@ export function finish(
   height: number,
   colour: number | null,
 ): FinishedPlane {
-  'worklet';
   const bytes = new Uint8Array(4 * width * height);
   const out = new DataView(bytes.buffer);
   const finishRow = colour === null ? greyRow : colourRow;

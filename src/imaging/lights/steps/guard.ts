@@ -32,7 +32,6 @@ export function leastReach(
   level: number,
   starShare: number,
 ): number {
-  'worklet';
   const height = level - sky.level;
   // Below the sky, only another exposure makes lights differ.
   const share = height > 0 ? starShare : SEEING_SHARE - usualShare;
@@ -47,7 +46,6 @@ export function dropOutvoted(
   rule: ChannelRule,
   starShare: number,
 ): number {
-  'worklet';
   const stride = ends.length;
   const end = ends[pile]!;
   const median = medianInPlace(spare, count);
@@ -78,7 +76,6 @@ export function dropOutvoted(
 
 /** Holds a pile against itself. */
 export function guardPile(piles: Piles, pile: number, rule: ChannelRule): void {
-  'worklet';
   const { samples, ends, spare } = piles;
   const stride = ends.length;
   const all = (ends[pile]! - pile) / stride;

@@ -9,7 +9,6 @@ export const MEND_MARGIN = 2;
  * takes the median of the sound pixels of its colour around it.
  */
 export function mend(light: CalibratedLight, hotPixels: Int32Array): void {
-  'worklet';
   const { values, patch } = light;
   const { width, height } = patch;
   const reach = light.period;

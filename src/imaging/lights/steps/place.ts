@@ -7,7 +7,6 @@ export function placeInBox(
   x: number,
   y: number,
 ): { u: number; v: number } {
-  'worklet';
   return {
     u: cos * x - sin * y + x0 + 0.5 - patch.x,
     v: sin * x + cos * y + y0 + 0.5 - patch.y,
@@ -20,7 +19,6 @@ function placeGrey(
   y: number,
   { samples, ends }: Piles,
 ): void {
-  'worklet';
   const { values } = light;
   const { cos, sin } = light.transform;
   const stride = light.patch.width;
@@ -42,7 +40,6 @@ function placeMosaic(
   y: number,
   { samples, ends }: Piles,
 ): void {
-  'worklet';
   const { values, patch } = light;
   const { cos, sin } = light.transform;
   const stride = patch.width;
@@ -81,7 +78,6 @@ function closeGaps(
   first: number,
   last: number,
 ): void {
-  'worklet';
   const stride = ends.length;
   for (let pile = first; pile < last; pile++) {
     let kept = pile;
@@ -102,7 +98,6 @@ function placeRuns(
   y: number,
   piles: Piles,
 ): void {
-  'worklet';
   const { samples, ends } = piles;
   const count = ends.length;
   let filled = 0;
@@ -136,7 +131,6 @@ export function createPlacer(
   lights: CalibratedLight[],
   piles: Piles,
 ): (x: number, y: number) => void {
-  'worklet';
   const givesRuns = ({ colours, transform }: CalibratedLight): boolean =>
     !colours && transform.cos === 1 && transform.sin === 0;
   const shifted = lights.filter(givesRuns);

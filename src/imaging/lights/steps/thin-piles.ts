@@ -30,7 +30,6 @@ function colourAt(
   y: number,
   colour: number,
 ): number {
-  'worklet';
   const { values, patch } = light;
   const colours = light.colours!;
   const { u, v } = placeInBox(light, x, y);
@@ -58,7 +57,6 @@ export function guardThinPiles(
   colour: number,
   rule: ChannelRule,
 ): void {
-  'worklet';
   if (lights.length < FEWEST_VOTES) return;
   const { samples, ends, spare } = piles;
   const stride = ends.length;

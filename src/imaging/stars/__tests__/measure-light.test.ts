@@ -146,10 +146,10 @@ test('a fingerprint follows the pixels, not the header', async () => {
   expect(next.fingerprint).not.toBe(fingerprint);
 });
 
-hermesTest('a worklet runtime on Hermes finds the same figures', async () => {
+hermesTest('Hermes finds the same figures', async () => {
   const formats = [{}, RGGB, { bitpix: -32 }, { bitpix: 32 }];
   const printed = printedOnHermes(
-    'testing/worklet-stars-program.ts',
+    'testing/stars-program.ts',
     JSON.stringify(formats),
   );
   expect(printed).toMatch(/^\[/);

@@ -1,10 +1,10 @@
-// Runs on the Hermes VM: seeded stacks whose tiles go through what a worklet runtime is sent.
-import { combineLightsInMemory, randomLights } from '@testing/light-cases';
+// Runs on the Hermes VM: seeded stacks.
+import { createJob } from '@/imaging/job';
 
-import { workletJob } from './worklet-job';
+import { combineLightsInMemory, randomLights } from './light-cases';
 
 const main = async () => {
-  const job = workletJob();
+  const job = createJob();
   const results = [];
   for (const [seed, method] of JSON.parse(args[0]).entries()) {
     const { planes } = await combineLightsInMemory(

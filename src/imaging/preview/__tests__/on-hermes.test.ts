@@ -1,6 +1,6 @@
 import { hermesTest, printedOnHermes } from '@testing/on-hermes';
 
-hermesTest('the full pass is right on a worklet runtime', () => {
+hermesTest('the full pass is right on Hermes', () => {
   const printed = printedOnHermes('testing/preview-program.ts');
   expect(printed).toMatch(/^\[/);
   // JSON writes NaN as null.

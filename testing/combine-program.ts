@@ -1,12 +1,11 @@
-// Runs on the Hermes VM: seeded jobs whose tasks go through what a worklet runtime is sent.
-import { combineInMemory, randomRequest } from '@testing/combine-cases';
-
+// Runs on the Hermes VM: seeded jobs.
+import { createJob } from '@/imaging/job';
 import { sumCells } from '@/imaging/measure/frame-sums';
 
-import { workletJob } from './worklet-job';
+import { combineInMemory, randomRequest } from './combine-cases';
 
 const main = async () => {
-  const job = workletJob();
+  const job = createJob();
   const results = [];
   for (const [seed, options] of JSON.parse(args[0]).entries()) {
     const request = await randomRequest(seed, options);
