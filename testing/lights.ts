@@ -4,6 +4,7 @@ import { transformOf } from '@/imaging/basics/placement';
 import { createJob } from '@/imaging/job';
 import { createSensor, expose } from '@/imaging/simulation/sensor';
 import { createSky, renderSky } from '@/imaging/simulation/sky';
+import { stackFromFiles } from '@/imaging/stack/stack-from-files';
 import { stackLights } from '@/imaging/stack/stack-lights';
 
 import { memoryFits, readWhole } from './frames';
@@ -64,20 +65,26 @@ export const stackRequest = (lights, options = {}) => ({
   ...options,
 });
 
-/** The result of a stack together with the file that it wrote. */
-export const stackInMemory = async (
-  lights,
-  options = {},
-  job = createJob(),
-) => {
-  const sink = new MemoryFile('stack.fits');
-  const result = await stackLights(stackRequest(lights, options), sink, job);
-  return {
-    ...result,
-    ...(await readWhole(sink)),
-    offsets: result.frames.map(({ dx, dy }) => [dx, dy]),
+/** Gives the result of a stack together with the file that it wrote. */
+const inMemory =
+  (stack, prepare = (light) => light) =>
+  async (lights, options = {}, job = createJob()) => {
+    const sink = new MemoryFile('stack.fits');
+    const request = stackRequest(lights.map(prepare), options);
+    const result = await stack(request, sink, job);
+    return {
+      ...result,
+      ...(await readWhole(sink)),
+      offsets: result.frames.map(({ dx, dy }) => [dx, dy]),
+    };
   };
-};
+
+export const stackInMemory = inMemory(stackFromFiles);
+
+/** Stacks all of the lights, unjudged. Each is a file, or a file with its stars. */
+export const stackChosen = inMemory(stackLights, (light) =>
+  light.file ? light : { file: light },
+);
 
 export const turnOver = (values, width) =>
   values.map(

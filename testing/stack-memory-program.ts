@@ -3,7 +3,7 @@ import { stackRequest } from '@testing/lights';
 
 import { inspectFrame } from '@/fits/frame';
 import { estimateStackMemory } from '@/imaging/stack/memory';
-import { stackLights } from '@/imaging/stack/stack-lights';
+import { stackFromFiles } from '@/imaging/stack/stack-from-files';
 
 import { syntheticFiles } from '../tools/bench/frames';
 import { withThreads } from '../tools/engine/threads';
@@ -48,7 +48,7 @@ const main = async ({ method = 'sigma', threads = 1, ...frames }) => {
     masters: { dark: watched(dark), flat: watched(flat) },
   });
   await withThreads(String(threads), (job) =>
-    stackLights(request, { write: sample }, job),
+    stackFromFiles(request, { write: sample }, job),
   );
   console.log(JSON.stringify({ peak: peak - before, estimate, largestRead }));
 };

@@ -11,7 +11,7 @@ const main = async () => {
   const results = [];
   for (const options of JSON.parse(args[0])) {
     const frame = await inspectFrame(memoryFits(FIELD, counts, options));
-    results.push(await measureLight(frame, createJob()));
+    results.push((await measureLight(frame, createJob())).figures);
   }
   console.log(JSON.stringify(results));
 };

@@ -29,7 +29,7 @@ const QUICK_SEC = 0.2;
 export const Library = (): ReactNode => {
   const { t } = useTranslation();
   const order = useSetting('libraryOrder');
-  const { ids, night } = useRows(order);
+  const { ids, judged } = useRows(order);
   const hasStale = useHasStaleRecents();
   const isAdding = useJobs(
     (jobs) => (jobOf(LIBRARY, jobs)?.status.elapsedSec ?? 0) > QUICK_SEC,
@@ -99,7 +99,7 @@ export const Library = (): ReactNode => {
               note={t('library.samplesNote')}
             />
           ) : (
-            <RecentList ids={ids} night={night} />
+            <RecentList ids={ids} judged={judged} />
           )}
         </Page>
       </UnderDialog>

@@ -24,7 +24,7 @@ const describe = async (frame: OpenFrame): Promise<object> => {
     measureForStretch(channels, scaleOf(range)),
     AUTO_TARGET.initial,
   );
-  const { count, hfr, elongation } = await measureLight(frame, job);
+  const { count, hfr, elongation } = (await measureLight(frame, job)).figures;
   return {
     ...frame.info,
     ...range,

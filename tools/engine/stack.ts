@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { ALIGNMENTS, STACK_DEFAULTS } from '@/imaging/stack/alignment';
-import { stackLights } from '@/imaging/stack/stack-lights';
+import { stackFromFiles } from '@/imaging/stack/stack-from-files';
 
 import type { Command } from './command';
 import { inEnglish, print } from './command';
@@ -44,12 +44,16 @@ export const stack: Command = async (args) => {
     readOut(values.out),
     [...positionals, ...paths],
     (sink) =>
-      withThreads(values.threads, (job) => stackLights(request, sink, job)),
+      withThreads(values.threads, (job) => stackFromFiles(request, sink, job)),
   );
+  const nameAt = (index: number): string => request.lights[index]!.name;
   print({
-    frames: frames.map(({ index, ...frame }) => frame),
-    skipped: skipped.map(({ file, reason }) => ({
-      file,
+    frames: frames.map(({ index, ...placement }) => ({
+      file: nameAt(index),
+      ...placement,
+    })),
+    skipped: skipped.map(({ index, reason }) => ({
+      file: nameAt(index),
       reason: inEnglish(reason),
     })),
     warnings: [...warnings, ...notes].map(inEnglish),

@@ -3,9 +3,12 @@ import { create } from 'zustand';
 import { frameFileOf } from '@/actions/files/files';
 import { isFault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
+import { LIMITS } from '@/fits/limits';
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import type { LightFigures } from '@/imaging/stars/figures';
 import { measureLight } from '@/imaging/stars/measure-light';
+import type { PackedStars } from '@/imaging/stars/packed-stars';
 import { devicePool } from '@/services/pool.service';
 import { figuresOf, figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
@@ -21,25 +24,38 @@ export const canMeasure = (file: FileRecord): boolean =>
   (file.info.imageType ?? 'light') === 'light' &&
   !failed.has(file);
 
-/** Keeps a light's figures. Only a cancel throws: whatever uses an unreadable file reports that. */
+/** Stars take five times the room of figures, so they are not stored: those of the last lights measured are held, up to 5 MB. */
+const heldStars = new Map<LightFigures | undefined, PackedStars>();
+const MOST_HELD = 2 * LIMITS.framesPerJob;
+
+/** The stars that were found with a light's figures, if they are still held. */
+export const starsOf = (file: FileRecord): PackedStars | undefined =>
+  heldStars.get(figuresOf(file));
+
+/** Stores a light's figures, and holds its stars. */
 export const measureFile = async (
   file: FileRecord,
   job: Job,
 ): Promise<void> => {
   const { id } = file;
-  try {
-    const frame = await inspectFrame(frameFileOf(file));
-    const fingerprint = fileRecords.find(id)?.fingerprint ?? null;
-    const patternByHand = frame.file.patternByHand ?? null;
-    const figures = await measureLight(frame, job);
-    if (fileRecords.find(id))
-      figuresRecords.put({ id, fingerprint, patternByHand, figures });
-  } catch (error) {
-    if (isFault(error, 'cancelled')) throw error;
-    failed.add(fileRecords.find(id) ?? file);
-    useFailureCount.setState((count) => count + 1);
-  }
+  const frame = await inspectFrame(frameFileOf(file));
+  const fingerprint = fileRecords.find(id)?.fingerprint ?? null;
+  const patternByHand = frame.file.patternByHand ?? null;
+  const { figures, stars } = await measureLight(frame, job);
+  if (!fileRecords.find(id)) return;
+  heldStars.set(figures, stars);
+  if (heldStars.size > MOST_HELD)
+    heldStars.delete(heldStars.keys().next().value);
+  figuresRecords.put({ id, fingerprint, patternByHand, figures });
 };
+
+/** Only a cancel throws: whatever uses an unreadable file reports that. */
+export const tryToMeasure = (file: FileRecord, job: Job): Promise<void> =>
+  measureFile(file, job).catch((error: unknown) => {
+    if (isFault(error, 'cancelled')) throw error;
+    failed.add(fileRecords.find(file.id) ?? file);
+    useFailureCount.setState((count) => count + 1);
+  });
 
 interface Request {
   ids: readonly string[];
@@ -99,7 +115,7 @@ const run = async (): Promise<void> => {
     const file = mustGiveWay() ? undefined : nextLight();
     if (!file) break;
     const job = createJob({ signal, pool: devicePool(), timeSliceMs: 10 });
-    await measureFile(file, job).catch(() => {});
+    await tryToMeasure(file, job).catch(() => {});
   }
   isRunning = false;
 };

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Job } from '@/imaging/job';
-import { reportFrames } from '@/imaging/job';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { judgeLights } from '@/imaging/stars/judge-lights';
+import { measureEach } from '@/imaging/stars/measure-light';
 import type { ListedLight } from '@/imaging/stars/nights';
 import { splitIntoNights } from '@/imaging/stars/nights';
 import { figuresOf, figuresRecords } from '@/stores/figures.store';
@@ -13,13 +13,13 @@ import { fileRecords, useFileRecord } from '@/stores/files.store';
 
 import {
   canMeasure,
-  measureFile,
   measureInBackground,
   measureSoon,
+  tryToMeasure,
   useFailureCount,
 } from './measuring-queue';
 
-export { giveWay } from './measuring-queue';
+export { giveWay, measureFile, starsOf } from './measuring-queue';
 
 export interface JudgedLight {
   readonly figures: LightFigures;
@@ -48,7 +48,7 @@ class LightOfNight implements JudgedLight {
 }
 
 /** The kept figures of these files, each judged among the others. It measures nothing. */
-export const nightOf = (files: readonly FileRecord[]): JudgedLights => {
+export const judgedLightsOf = (files: readonly FileRecord[]): JudgedLights => {
   const measured: ListedLight[] = [];
   files.forEach((file, index) => {
     const figures = figuresOf(file);
@@ -72,11 +72,7 @@ export const measureAll = async (
   const waiting = files
     .flatMap(({ id }) => fileRecords.find(id) ?? [])
     .filter((file) => !figuresOf(file));
-  const total = waiting.length;
-  for (const [done, file] of waiting.entries()) {
-    reportFrames(job, 'measuring', done, total);
-    await measureFile(file, job);
-  }
+  await measureEach(waiting, job, (file) => tryToMeasure(file, job));
 };
 
 /** Undefined while it is being measured, which comes before any list; null if it cannot be. */
@@ -95,20 +91,20 @@ const SHORTEST_WAIT_MS = 400;
 const WAIT_MS_A_FILE = 0.3;
 
 /** Measures a list in the background, and follows its figures twice a second or less. Keep `files` stable. */
-export const useNight = (files: readonly FileRecord[]): JudgedLights => {
+export const useJudgedLights = (files: readonly FileRecord[]): JudgedLights => {
   const [atFirst, figuresAtFirst] = useMemo(
-    () => [nightOf(files), figuresRecords.use.getState()],
+    () => [judgedLightsOf(files), figuresRecords.use.getState()],
     [files],
   );
   const [since, setSince] = useState<{
     of: JudgedLights;
-    night: JudgedLights;
+    judged: JudgedLights;
   }>();
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const redraw = (): void => {
       timer = undefined;
-      setSince({ of: atFirst, night: nightOf(files) });
+      setSince({ of: atFirst, judged: judgedLightsOf(files) });
     };
     const waitMs = Math.max(SHORTEST_WAIT_MS, WAIT_MS_A_FILE * files.length);
     const redrawSoon = (): void => void (timer ??= setTimeout(redraw, waitMs));
@@ -122,5 +118,5 @@ export const useNight = (files: readonly FileRecord[]): JudgedLights => {
       clearTimeout(timer);
     };
   }, [files, atFirst, figuresAtFirst]);
-  return since?.of === atFirst ? since.night : atFirst;
+  return since?.of === atFirst ? since.judged : atFirst;
 };

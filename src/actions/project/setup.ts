@@ -1,4 +1,4 @@
-import { nightOf } from '@/actions/figures/measuring';
+import { judgedLightsOf } from '@/actions/figures/measuring';
 import { frameFileOf, infoOf } from '@/actions/files/files';
 import { explainFault } from '@/fits/fault';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
@@ -8,9 +8,10 @@ import type { MasterFiles } from '@/imaging/calibration/masters';
 import { findMasterFault } from '@/imaging/calibration/masters';
 import type { Ranked } from '@/imaging/matching/rank';
 import { rankForLights } from '@/imaging/matching/rank';
-import { checkStack } from '@/imaging/stack/check';
+import { chooseLights } from '@/imaging/stack/choose-lights';
 import { withMosaics } from '@/imaging/stack/mosaics';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import { flawIn } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
@@ -57,6 +58,8 @@ export interface ProjectSetup {
   stale: FileRecord[];
   blocker: Phrase | null;
 }
+
+const REJECTED: Phrase = { key: 'projects.lights.rejected' };
 
 const fillSlot = (
   type: MasterType,
@@ -149,14 +152,6 @@ export const listMasters = (
       return file ? [{ ...master, file, info: infoOf(file) }] : [];
     });
 
-const flawOf = (
-  { rejected }: FileRecord,
-  verdict: LightVerdict | null,
-): Phrase | null => {
-  if (verdict && verdict.kind !== 'good') return verdict.reason;
-  return rejected ? { key: 'projects.lights.rejected' } : null;
-};
-
 /** All that the project lists, ticked or not. */
 export const lightFilesOf = (
   { lights }: Pick<ProjectRecord, 'lights'>,
@@ -168,29 +163,33 @@ export const setupOf = (
   project: ProjectRecord,
   filesById = fileRecords.use.getState().byId,
   mastersById = masterRecords.use.getState().byId,
-  night = nightOf(lightFilesOf(project, filesById)),
+  judged = judgedLightsOf(lightFilesOf(project, filesById)),
 ): ProjectSetup => {
   const listed = project.lights.flatMap(({ fileRefId, included, choice }) => {
     const file = filesById[fileRefId];
     if (!file) return [];
-    const verdict = night.get(file.id)?.verdict ?? null;
-    const flaw = flawOf(file, verdict);
+    const verdict = judged.get(file.id)?.verdict ?? null;
+    const flaw = flawIn(verdict) ?? (file.rejected ? REJECTED : null);
     const ticked = included && (!flaw || choice === 'kept');
     return [{ file, included: ticked, verdict, flaw }];
   });
   const included = listed
     .filter((light) => light.included)
     .map(({ file }) => file);
-  const checked = included.map((file) => ({
-    name: file.displayName,
-    info: infoOf(file),
-    patternByHand: file.patternByHand,
-    figures: night.get(file.id)?.figures,
-    verdict: night.get(file.id)?.verdict,
-    kept: true,
-  }));
-  const fitting = checkStack(checked, {});
-  const mosaics = withMosaics(checked);
+  const mosaics = withMosaics(
+    included.map((file) => ({
+      info: infoOf(file),
+      patternByHand: file.patternByHand,
+    })),
+  );
+  const fitting = chooseLights(
+    included.map(({ id, displayName }, n) => ({
+      name: displayName,
+      info: mosaics[n]!.info,
+      figures: judged.get(id)?.figures,
+      verdict: judged.get(id)?.verdict,
+    })),
+  );
   // One light is too few to stack, but enough to find masters for.
   const usable = (included.length === 1 ? [0] : fitting.usable).map(
     (index) => ({

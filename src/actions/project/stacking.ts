@@ -1,14 +1,14 @@
-import { measureAll, nightOf } from '@/actions/figures/measuring';
+import { measureAll, measureFile, starsOf } from '@/actions/figures/measuring';
 import { frameFileOf } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
 import { writeOutput } from '@/actions/files/outputs';
 import { runJob } from '@/actions/jobs';
 import { showInViewer } from '@/actions/viewer/frame-list';
-import { explainFault, isFault } from '@/fits/fault';
+import { explainFault, Fault, isFault } from '@/fits/fault';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
-import { stackLights } from '@/imaging/stack/stack-lights';
+import { MEASURING_SHARE, stackLights } from '@/imaging/stack/stack-lights';
 import { figuresOf } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
@@ -22,9 +22,6 @@ import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
 import { lightFilesOf, masterFilesOf, setupOf } from './setup';
 
 type StackResult = NonNullable<ProjectRecord['result']>;
-
-// Of the whole job's time, when no light has been measured yet.
-const MEASURING_SHARE = 0.15;
 
 const skip = (
   file: FileRecord,
@@ -41,26 +38,21 @@ const stack = async (
 ): Promise<StackResult> => {
   const tickedAtStart = new Set(setupOf(project).included.map(({ id }) => id));
   const listed = lightFilesOf(project);
-  const measuredAt =
-    MEASURING_SHARE * (1 - nightOf(listed).size / listed.length);
+  const unmeasured = listed.filter((file) => !figuresOf(file));
+  const measuredAt = (MEASURING_SHARE * unmeasured.length) / listed.length;
   await measureAll(listed, partOfJob(job, 0, measuredAt));
+  // No light is stacked unjudged: one that failed above is read again, and a second fault ends the run.
+  for (const file of setupOf(project).included)
+    if (!figuresOf(file)) await measureFile(file, job);
 
   const setup = setupOf(project);
-  const { included } = setup;
-  const foundFlawed = setup.lights.flatMap(({ file, included, flaw }) =>
-    flaw && !included && tickedAtStart.has(file.id) ? [skip(file, flaw)] : [],
-  );
-  const tickedByHand = new Set(
-    project.lights.flatMap(({ fileRefId, choice }) =>
-      choice === 'kept' ? fileRefId : [],
-    ),
-  );
+  if (setup.blocker) throw new Fault('bad-input', setup.blocker);
+  const { usable } = setup;
   const request = {
-    lights: included.map(frameFileOf),
-    // The run judges only a light that could not be measured here, and that the user has not ticked.
-    kept: included.map(
-      (file) => !!figuresOf(file) || tickedByHand.has(file.id),
-    ),
+    lights: usable.map((file) => ({
+      file: frameFileOf(file),
+      stars: starsOf(file),
+    })),
     masters: masterFilesOf(setup),
     alignment: project.alignment,
     method: project.combine,
@@ -72,16 +64,21 @@ const stack = async (
     job,
     (sink) => stackLights(request, sink, partOfJob(job, measuredAt, 1)),
   );
+  const unaligned = new Map(
+    result.skipped.map(({ index, reason }) => [usable[index]!.id, reason]),
+  );
+  const foundFlawed = setup.lights.flatMap(({ file, included, flaw }) =>
+    flaw && !included && tickedAtStart.has(file.id) ? [skip(file, flaw)] : [],
+  );
+  const unusable = setup.lights.flatMap(({ file, misfit }) => {
+    const reason = misfit ?? unaligned.get(file.id);
+    return reason ? [skip(file, reason)] : [];
+  });
   return {
     fileRefId: record.id,
     stacked: result.frames.length,
     exposureSec: result.exposureSec,
-    skipped: [
-      ...foundFlawed,
-      ...result.skipped.map(({ index, reason }) =>
-        skip(included[index]!, reason),
-      ),
-    ],
+    skipped: [...foundFlawed, ...unusable],
   };
 };
 
@@ -109,7 +106,7 @@ const run = async (project: ProjectRecord): Promise<void> => {
   const markFailure = (error: unknown): void => {
     // A file lost before the run began blocks Start, as it would have if known.
     const blocked =
-      jobOf(id)?.status.stage === 'reading' &&
+      ['measuring', 'reading'].includes(jobOf(id)?.status.stage ?? '') &&
       setupOf(project).stale.length > 0;
     mark(
       blocked || isFault(error, 'cancelled')

@@ -13,10 +13,10 @@ import { RecentRow } from './RecentRow';
 
 interface RecentListProps {
   ids: string[];
-  night: JudgedLights;
+  judged: JudgedLights;
 }
 
-export const RecentList = ({ ids, night }: RecentListProps): ReactNode => {
+export const RecentList = ({ ids, judged }: RecentListProps): ReactNode => {
   const list = useRef<FlashListRef<string>>(null);
   const sortings = useLibrary((library) => library.sortings);
   useEffect(() => list.current?.scrollToTop(), [sortings]);
@@ -33,7 +33,7 @@ export const RecentList = ({ ids, night }: RecentListProps): ReactNode => {
         renderItem={({ item: id }) => (
           <RecentRow
             id={id}
-            verdict={night.get(id)?.verdict ?? null}
+            verdict={judged.get(id)?.verdict ?? null}
             onOpen={() => openRecent(id, ids)}
           />
         )}

@@ -2,7 +2,7 @@ import { useIsFocused, useSegments } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { JudgedLights } from '@/actions/figures/measuring';
-import { useNight } from '@/actions/figures/measuring';
+import { useJudgedLights } from '@/actions/figures/measuring';
 import { releaseRows } from '@/actions/library/library';
 import type { FileRecord } from '@/stores/files.store';
 import { recentsOf, useLibrary } from '@/stores/library.store';
@@ -20,7 +20,7 @@ const useHeld = <T>(value: T, isHeld: boolean): T => {
 /** The ids of the Library's rows in `order`. Out of view, it neither sorts nor measures. */
 export const useRows = (
   order: LibraryOrder,
-): { ids: string[]; night: JudgedLights } => {
+): { ids: string[]; judged: JudgedLights } => {
   const isHidden = !useIsFocused();
   const [group, tab]: (string | undefined)[] = useSegments();
   const isOnOtherTab = group === '(rail)' && tab !== undefined;
@@ -36,11 +36,14 @@ export const useRows = (
   const files = useMemo(() => recentsOf(order), [order, revision]);
   // The rows show first, since a season takes a moment to judge.
   const isResting = useDeferredValue(isHidden, true) || isHidden;
-  const night = useHeld(useNight(isResting ? NO_FILES : files), isResting);
-  const radii = order === 'radius' ? night : null;
+  const judged = useHeld(
+    useJudgedLights(isResting ? NO_FILES : files),
+    isResting,
+  );
+  const radii = order === 'radius' ? judged : null;
   const ids = useMemo(
     () => (radii ? recentsOf('radius') : files).map(({ id }) => id),
     [files, radii],
   );
-  return { ids, night };
+  return { ids, judged };
 };

@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useNight } from '@/actions/figures/measuring';
+import { useJudgedLights } from '@/actions/figures/measuring';
 import type { ProjectSetup } from '@/actions/project/setup';
 import { lightFilesOf, setupOf } from '@/actions/project/setup';
 import { fileRecords } from '@/stores/files.store';
@@ -31,11 +31,11 @@ export const useSetup = (project: ProjectRecord): ProjectSetup => {
   );
   const masters = masterRecords.use(({ byId }) => byId);
   const { lights } = project;
-  const night = useNight(
+  const judged = useJudgedLights(
     useMemo(() => lightFilesOf({ lights }, files), [lights, files]),
   );
   return useMemo(
-    () => setupOf(project, files, masters, night),
-    [project, files, masters, night],
+    () => setupOf(project, files, masters, judged),
+    [project, files, masters, judged],
   );
 };

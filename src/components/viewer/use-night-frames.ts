@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useNight } from '@/actions/figures/measuring';
+import { useJudgedLights } from '@/actions/figures/measuring';
 import { canMeasure, useFailureCount } from '@/actions/figures/measuring-queue';
 import { setRejected } from '@/actions/files/rejecting';
 import { verdictTone } from '@/components/figures/LightVerdictChip';
@@ -44,7 +44,7 @@ export const useNightFrames = (
 ): NightFrames => {
   const useTicks = ticks?.useTicks ?? useNoTicks;
   const tickOf = useTicks();
-  const night = useNight(records);
+  const judged = useJudgedLights(records);
   const failures = useFailureCount();
   const size = Math.ceil(
     records.length / Math.ceil(records.length / MOST_FRAMES),
@@ -54,7 +54,7 @@ export const useNightFrames = (
     () =>
       records.slice(first, first + size).map((record): NightFrame => {
         const { id, rejected } = record;
-        const light = night.get(id);
+        const light = judged.get(id);
         const tick = tickOf?.(id) ?? { ticked: !rejected };
         return {
           id,
@@ -68,7 +68,7 @@ export const useNightFrames = (
         };
       }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A failure changes what can be measured.
-    [records, first, size, night, tickOf, failures],
+    [records, first, size, judged, tickOf, failures],
   );
   return { frames, first, setTicked: ticks?.setTicked ?? markRecord };
 };

@@ -4,23 +4,24 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Placement } from '@/imaging/basics/placement';
 import { UNMOVED } from '@/imaging/basics/placement';
 import { storedOppositeWays } from '@/imaging/basics/row-order';
-import { rounded } from '@/imaging/basics/wording';
+import { masterName, rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
 import { FEWEST_STARS } from '@/imaging/stars/figures';
 import { findStars } from '@/imaging/stars/find-stars';
-import type { GuideStar, PackedGuides } from '@/imaging/stars/guide-stars';
-import { unpackGuides } from '@/imaging/stars/guide-stars';
 import type { StarMatch } from '@/imaging/stars/match-stars';
 import { matchStars } from '@/imaging/stars/match-stars';
+import type { AlignmentStar, PackedStars } from '@/imaging/stars/packed-stars';
+import { unpackStars } from '@/imaging/stars/packed-stars';
 
 import type { Alignment } from './alignment';
-import type { SkippedLight } from './check';
+import type { SkippedLight } from './choose-lights';
+import { FEWEST_LIGHTS } from './choose-lights';
 
-export interface StarredLight {
+interface Light {
   index: number;
   frame: Frame;
-  guides: PackedGuides;
+  stars: PackedStars;
 }
 
 export interface AlignedLight {
@@ -29,7 +30,7 @@ export interface AlignedLight {
   placement: Placement;
 }
 
-export interface AlignedLights {
+interface AlignedLights {
   /** The reference comes first. */
   aligned: AlignedLight[];
   skipped: SkippedLight[];
@@ -54,9 +55,9 @@ const explainMiss = (found: number, guides: number): Phrase => {
 
 const matchLight = (
   reference: Frame,
-  guides: GuideStar[],
+  guides: AlignmentStar[],
   { info }: Frame,
-  stars: GuideStar[],
+  stars: AlignmentStar[],
 ): StarMatch | null =>
   matchStars(
     guides,
@@ -66,21 +67,21 @@ const matchLight = (
     info,
   );
 
-type Matches = Map<StarredLight, StarMatch>;
+type Matches = Map<Light, StarMatch>;
 
 const matchAll = async (
-  reference: StarredLight,
-  lights: StarredLight[],
+  reference: Light,
+  lights: Light[],
   job: Job,
 ): Promise<Matches> => {
-  const guides = unpackGuides(reference.guides);
+  const guides = unpackStars(reference.stars);
   const matches: Matches = new Map([
     [reference, { placement: UNMOVED, turn: 0 }],
   ]);
   for (const light of lights) {
     await job.checkpoint();
     if (light === reference) continue;
-    const stars = unpackGuides(light.guides);
+    const stars = unpackStars(light.stars);
     const match = matchLight(reference.frame, guides, light.frame, stars);
     if (match) matches.set(light, match);
   }
@@ -89,7 +90,7 @@ const matchAll = async (
 
 /** The first light's field, unless more lights show another. Its reference comes first. */
 const matchLargestField = async (
-  lights: StarredLight[],
+  lights: Light[],
   job: Job,
 ): Promise<Matches> => {
   let largest: Matches = new Map();
@@ -120,17 +121,16 @@ const place = (
       };
 };
 
-/** Places each light by the stars that measuring found. `lights` has the best reference first. */
-export const alignLights = async (
-  lights: StarredLight[],
-  alignment: Exclude<Alignment, 'none'>,
+const placeByStars = async (
+  lights: Light[],
+  alignment: Alignment,
   job: Job,
 ): Promise<AlignedLights> => {
   reportFrames(job, 'aligning', 0, lights.length);
   const matches = await matchLargestField(lights, job);
   const { frame: reference } = matches.keys().next().value!;
 
-  let guides: GuideStar[] | undefined;
+  let guides: AlignmentStar[] | undefined;
   const searchAgain = async (frame: Frame): Promise<StarMatch | Phrase> => {
     guides ??= await findStars(reference, 'thorough', job);
     if (guides.length < FEWEST_STARS) {
@@ -163,4 +163,42 @@ export const alignLights = async (
     reportFrames(job, 'aligning', done, lights.length);
   }
   return { aligned, skipped };
+};
+
+/** With no stars to show that a frame labelled as a dark, say, is a light, its header decides. */
+const leaveUnmoved = (lights: Light[]): AlignedLights => {
+  const labelled = lights.some(({ frame }) => frame.info.imageType === 'light');
+  const result: AlignedLights = { aligned: [], skipped: [] };
+  for (const { index, frame } of lights) {
+    const { imageType } = frame.info;
+    if (labelled && imageType && imageType !== 'light') {
+      const values = { type: masterName(imageType) };
+      const reason = { key: 'stacking.notALight', values } as const;
+      result.skipped.push({ index, reason });
+    } else result.aligned.push({ index, frame, placement: UNMOVED });
+  }
+  return result;
+};
+
+/** Gives each light its place, or the reason why it has none. `lights` has the best reference first. */
+export const alignLights = async (
+  lights: Light[],
+  alignment: Alignment,
+  job: Job,
+): Promise<AlignedLights> => {
+  const { aligned, skipped } =
+    alignment === 'none'
+      ? leaveUnmoved(lights)
+      : await placeByStars(lights, alignment, job);
+  if (aligned.length >= FEWEST_LIGHTS) return { aligned, skipped };
+  const { index, reason } = skipped[0]!;
+  const unmatched = alignment !== 'none' && reason.key !== 'stacking.turned';
+  throw new Fault('too-few-frames', {
+    key: unmatched ? 'stacking.noneAligned' : 'stacking.oneLeft',
+    values: {
+      reference: aligned[0]!.frame.file.name,
+      name: lights[index]!.frame.file.name,
+      reason,
+    },
+  });
 };

@@ -1,112 +1,103 @@
 import { Fault } from '@/fits/fault';
-import type { Frame } from '@/fits/frame';
-import { UNMOVED } from '@/imaging/basics/placement';
-import { masterName } from '@/imaging/basics/wording';
-import type { Job } from '@/imaging/job';
-import { partOfJob, reportFrames } from '@/imaging/job';
-import { inLanes, lanesFor } from '@/imaging/pool/lanes';
+import type { FrameInfo } from '@/fits/frame-info';
+import { findFrameLimitFault } from '@/fits/limits';
+import type { Phrase } from '@/i18n/phrase';
+import { findOriginals } from '@/imaging/basics/copies';
 import type { LightFigures } from '@/imaging/stars/figures';
-import type { PackedGuides } from '@/imaging/stars/guide-stars';
-import { packGuides } from '@/imaging/stars/guide-stars';
-import { judgeLights } from '@/imaging/stars/judge-lights';
-import { measureLightWithStars } from '@/imaging/stars/measure-light';
+import { FEWEST_STARS } from '@/imaging/stars/figures';
+import type { LightVerdict } from '@/imaging/stars/judge-lights';
 
-import type { AlignedLights, StarredLight } from './align';
-import { alignLights } from './align';
-import type { Alignment } from './alignment';
-import { checkStack, FEWEST_LIGHTS } from './check';
+import { findMisfits } from './misfit';
 
-interface FittingLight {
+export const FEWEST_LIGHTS = 2;
+
+interface Candidate {
+  name: string;
+  /** With the Bayer pattern that `withMosaics` gives it. */
+  info: FrameInfo;
+  figures?: LightFigures | null;
+  /** A bad one only keeps the light from being the reference. */
+  verdict?: LightVerdict | null;
+  /** Why the caller leaves it out. */
+  flaw?: Phrase | null;
+}
+
+export interface SkippedLight {
   index: number;
-  frame: Frame;
-  kept: boolean;
+  reason: Phrase;
 }
 
-interface Measurement {
-  figures: LightFigures;
-  guides: PackedGuides;
+/** Lights are named by their place among the candidates. */
+interface Choice {
+  /** Why the stack cannot start. */
+  blocker: Fault | null;
+  /** The reference comes first. */
+  usable: number[];
+  skipped: SkippedLight[];
 }
 
-const MEASURED_UNTIL = 0.9;
+export const findCountFault = (count: number): Fault | null =>
+  count < FEWEST_LIGHTS
+    ? new Fault('too-few-frames', { key: 'stacking.needTwo' })
+    : findFrameLimitFault(count);
 
-const measureAll = async (
-  lights: FittingLight[],
-  job: Job,
-): Promise<Measurement[]> => {
-  const measurements = new Array<Measurement>(lights.length);
-  let done = 0;
-  reportFrames(job, 'measuring', done, lights.length);
-  await inLanes(lights.length, lanesFor(job.pool.threads), async (n) => {
-    const { figures, stars } = await measureLightWithStars(
-      lights[n]!.frame,
-      job,
-    );
-    measurements[n] = { figures, guides: packGuides(stars) };
-    reportFrames(job, 'measuring', ++done, lights.length);
-  });
-  return measurements;
+/** For each light, why it cannot be stacked, or null. */
+const findReasons = (
+  lights: readonly Candidate[],
+  misfits: (Phrase | null)[],
+): (Phrase | null)[] => {
+  const reasons = lights.map(
+    ({ figures, flaw = null }, n): Phrase | null =>
+      misfits[n] ?? (figures?.sky === null ? { key: 'stacking.blank' } : flaw),
+  );
+  return findOriginals(
+    lights.map(({ name, figures }, n) => ({
+      name,
+      pixelHash: reasons[n] ? null : figures?.fingerprint,
+    })),
+  ).map((name, n) =>
+    name === null ? reasons[n]! : { key: 'stacking.copy', values: { name } },
+  );
 };
 
-/** Stars vouch for a mislabelled light; without them the header has the last word. */
-const leaveUnaligned = (lights: StarredLight[]): AlignedLights => {
-  const labelled = lights.some(({ frame }) => frame.info.imageType === 'light');
-  const result: AlignedLights = { aligned: [], skipped: [] };
-  for (const { index, frame } of lights) {
-    const { imageType } = frame.info;
-    if (labelled && imageType && imageType !== 'light') {
-      const values = { type: masterName(imageType) };
-      const reason = { key: 'stacking.notALight', values } as const;
-      result.skipped.push({ index, reason });
-    } else result.aligned.push({ index, frame, placement: UNMOVED });
-  }
-  return result;
+/** Lower for a better reference. An unjudged light will do, unless it is starless or no light by its header. */
+const unfitnessOf = ({ info, figures, verdict }: Candidate): number => {
+  if (verdict?.kind === 'good') return 0;
+  if (figures && figures.count < FEWEST_STARS) return 3;
+  if ((info.imageType ?? 'light') !== 'light') return 2;
+  return verdict ? 1 : 0;
 };
 
-/** Measures, judges and aligns lights whose headers agree. Each is searched for stars once. */
-export const chooseLights = async (
-  lights: FittingLight[],
-  alignment: Alignment,
-  job: Job,
-): Promise<AlignedLights> => {
-  const measurements = await measureAll(
-    lights,
-    partOfJob(job, 0, MEASURED_UNTIL),
-  );
-  const measured = lights.map(({ frame: { file, info }, kept }, n) => ({
-    name: file.name,
-    patternByHand: file.patternByHand,
-    info,
-    kept,
-    figures: measurements[n]!.figures,
-  }));
-  const verdicts = judgeLights(measured);
-  const check = checkStack(
-    measured.map((light, n) => ({ ...light, verdict: verdicts[n] })),
-    {},
-  );
-  if (check.blocker) throw check.blocker;
+/** Which of the lights go into a stack, and which is its reference. It reads no file. */
+export const chooseLights = (lights: readonly Candidate[]): Choice => {
+  const countFault = findCountFault(lights.length);
+  if (countFault) return { blocker: countFault, usable: [], skipped: [] };
 
-  const usable = check.usable.map((n) => ({
-    ...lights[n]!,
-    guides: measurements[n]!.guides,
-  }));
-  const { aligned, skipped } =
-    alignment === 'none'
-      ? leaveUnaligned(usable)
-      : await alignLights(usable, alignment, partOfJob(job, MEASURED_UNTIL, 1));
-  if (aligned.length < FEWEST_LIGHTS) {
-    const { index, reason } = skipped[0]!;
-    const unmatched = alignment !== 'none' && reason.key !== 'stacking.turned';
-    throw new Fault('too-few-frames', {
-      key: unmatched ? 'stacking.noneAligned' : 'stacking.oneLeft',
-      values: {
-        reference: aligned[0]!.frame.file.name,
-        name: lights.find((light) => light.index === index)!.frame.file.name,
-        reason,
-      },
+  const misfits = findMisfits(lights.map(({ info }) => info));
+  const reasons = findReasons(lights, misfits);
+  const skipped = reasons.flatMap((reason, index) =>
+    reason ? [{ index, reason }] : [],
+  );
+  const fitting = reasons.flatMap((reason, index) => (reason ? [] : [index]));
+  const reference = fitting.reduce(
+    (best, index) =>
+      unfitnessOf(lights[index]!) < unfitnessOf(lights[best]!) ? index : best,
+    fitting[0] ?? 0,
+  );
+  const usable = fitting.sort(
+    (a, b) => Number(b === reference) - Number(a === reference) || a - b,
+  );
+
+  const findBlocker = (): Fault | null => {
+    if (usable.length >= FEWEST_LIGHTS) return null;
+    const { index, reason } =
+      skipped.find((light) => !misfits[light.index]) ?? skipped[0]!;
+    if (reason.key === 'stacking.xTrans')
+      return new Fault('unsupported', reason);
+    return new Fault('too-few-frames', {
+      key: misfits[index] ? 'stacking.noTwoAlike' : 'stacking.oneLeft',
+      values: { name: lights[index]!.name, reason },
     });
-  }
-  for (const { index, reason } of check.skipped)
-    skipped.push({ index: lights[index]!.index, reason });
-  return { aligned, skipped };
+  };
+  return { blocker: findBlocker(), usable, skipped };
 };

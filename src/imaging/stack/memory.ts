@@ -7,7 +7,7 @@ import { runtimeBytes } from '@/imaging/pool/memory';
 import { starSearchBytes } from '@/imaging/stars/find-stars';
 
 interface StackLoad {
-  /** The lights that `checkStack` finds usable, the reference first. */
+  /** The lights that `chooseLights` finds usable, the reference first. */
   lights: readonly FrameInfo[];
   /** How many masters are chosen. */
   masters: number;

@@ -5,7 +5,7 @@ import { withPatternByHand } from '@/fits/frame-info';
 import { storedOppositeWays } from '@/imaging/basics/row-order';
 import { sizeText } from '@/imaging/basics/wording';
 
-export interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
+interface LightHeader extends Pick<FrameFile, 'patternByHand'> {
   info: FrameInfo;
 }
 

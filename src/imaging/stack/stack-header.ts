@@ -10,7 +10,7 @@ const OUTDATED_KEY =
   /^(LIVETIME|TOTALEXP|STACKCNT|NIMAGES|SNAPSHOT|NUMFRAME|LIGH_CNT|SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG)|CALIB(IAS|DRK|FLT|SCL|HOT))$/;
 
 /** The cards of a light that are read after its header has been summed up. */
-export const NEEDED_KEYS = ['OBJECT', 'LIVETIME', 'TOTALEXP'];
+export const NEEDED_KEYS = ['LIVETIME', 'TOTALEXP'];
 
 const secondsIn = ({ info, cards }: Frame): number => {
   const seconds = info.exposureSec ?? NaN;

@@ -1,3 +1,4 @@
+import { Fault } from '@/fits/fault';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { MASTER_TYPES } from '@/fits/frame-info';
@@ -8,7 +9,7 @@ import type { Placement } from '@/imaging/basics/placement';
 import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
 import { fitDark } from '@/imaging/calibration/dark-fit';
 import type { MasterFiles } from '@/imaging/calibration/masters';
-import { inspectMasters } from '@/imaging/calibration/masters';
+import { findMasterFault, inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
 import type { LightsPlan } from '@/imaging/calibration/plan-lights';
 import { finishPlan } from '@/imaging/calibration/plan-lights';
@@ -18,32 +19,38 @@ import type { Job } from '@/imaging/job';
 import { partOfJob, reportFrames } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
+import { measureEach, measureLight } from '@/imaging/stars/measure-light';
+import type { PackedStars } from '@/imaging/stars/packed-stars';
 
 import type { AlignedLight } from './align';
+import { alignLights } from './align';
 import type { Alignment } from './alignment';
-import { checkStack, findCountFault } from './check';
-import { chooseLights } from './choose-lights';
+import type { SkippedLight } from './choose-lights';
 import { conformLight } from './conform';
-import { withMosaics } from './mosaics';
+import { findMisfits } from './misfit';
 import { planStack } from './plan-stack';
 import { NEEDED_KEYS, stackCards, totalExposure } from './stack-header';
 
-interface StackRequest {
-  /** The included lights, in the project's order. */
-  lights: FrameFile[];
-  /** For each light, whether it is stacked whatever its verdict. */
-  kept?: readonly boolean[];
+interface ChosenLight {
+  /** With the Bayer pattern that `withMosaics` gives it. */
+  file: FrameFile;
+  /** As `measureLight` gave them. A light without them is searched, if it is to be aligned. */
+  stars?: PackedStars;
+}
+
+export interface StackRequest<Light = ChosenLight> {
+  lights: Light[];
   masters: MasterFiles;
   alignment: Alignment;
   method: CombineMethod;
   kappa: number;
 }
 
-/** `file` is a light's name and `index` its place in the request. */
-interface StackResult {
+/** `index` is a light's place in the request. */
+export interface StackResult {
   /** The reference comes first. */
-  frames: (Placement & { file: string; index: number })[];
-  skipped: { file: string; index: number; reason: Phrase }[];
+  frames: (Placement & { index: number })[];
+  skipped: SkippedLight[];
   /** The total; null unless every light states its own. */
   exposureSec: number | null;
   /** What was done to a master to make it fit. */
@@ -51,24 +58,30 @@ interface StackResult {
   warnings: Phrase[];
 }
 
-// Shares of the whole job's time.
-const READ_UNTIL = 0.02;
-const CHOSEN_UNTIL = 0.17;
-const FITTED_UNTIL = 0.2;
+/** Of a stack's time, what a search of every light for stars takes. */
+export const MEASURING_SHARE = 0.15;
+const SHARES = { reading: 0.02, aligning: 0.02, fitting: 0.03 };
+const NO_STARS: PackedStars = new Float32Array();
 
 const inspectLights = async (
-  { lights: files, masters }: StackRequest,
+  { lights, masters }: StackRequest,
   job: Job,
 ): Promise<Frame[]> => {
   const frames: Frame[] = [];
-  for (const file of files) {
+  for (const { file } of lights) {
     await job.checkpoint();
     const frame = await inspectLight(file, masters, job);
     // A thousand headers' cards would weigh as much as the tiles.
     const cards = frame.cards.filter(({ key }) => NEEDED_KEYS.includes(key));
     frames.push({ ...frame, cards });
-    reportFrames(job, 'reading', frames.length, files.length);
+    reportFrames(job, 'reading', frames.length, lights.length);
   }
+  // Another program may have edited a header since the lights were chosen.
+  findMisfits(frames.map(({ info }) => info)).forEach((misfit, n) => {
+    const fileName = frames[n]!.file.name;
+    if (misfit)
+      throw Object.assign(new Fault('bad-input', misfit), { fileName });
+  });
   return frames;
 };
 
@@ -96,38 +109,43 @@ const stack = async (
   sink: ByteSink,
   job: Job,
 ): Promise<StackResult> => {
-  const { lights: files, alignment, method, kappa } = request;
-  const frames = await inspectLights(request, partOfJob(job, 0, READ_UNTIL));
-  const masterFrames = await inspectMasters(request.masters);
-  const headers = withMosaics(
-    frames.map(({ info, file }) => ({
-      info,
-      patternByHand: file.patternByHand,
-    })),
+  const { alignment, method, kappa } = request;
+  const frames = await inspectLights(
+    request,
+    partOfJob(job, 0, SHARES.reading),
   );
-  const check = checkStack(headers, masterFrames);
-  if (check.blocker) throw check.blocker;
+  const masterFrames = await inspectMasters(request.masters);
+  const masterFault = findMasterFault(frames[0]!.info, masterFrames);
+  if (masterFault) throw masterFault;
 
   const masters = { ...request.masters };
   for (const type of MASTER_TYPES) {
     const frame = masterFrames[type];
     if (frame) masters[type] = keepOpen(frame).file;
   }
-  const fitting = [...check.usable]
-    .sort((a, b) => a - b)
-    .map((index) => {
-      const { info, patternByHand } = headers[index]!;
-      const frame = keepOpen(frames[index]!);
-      return {
-        index,
-        frame: { ...frame, info, file: { ...frame.file, patternByHand } },
-        kept: request.kept?.[index] ?? false,
-      };
-    });
-  const { aligned, skipped } = await chooseLights(
-    fitting,
+  const chosen = request.lights.map(({ stars = NO_STARS }, index) => ({
+    index,
+    frame: keepOpen(frames[index]!),
+    stars,
+  }));
+  const unsearched = chosen.filter(
+    ({ stars }) => stars === NO_STARS && alignment !== 'none',
+  );
+  const searchedAt =
+    SHARES.reading + (MEASURING_SHARE * unsearched.length) / chosen.length;
+  await measureEach(
+    unsearched,
+    partOfJob(job, SHARES.reading, searchedAt),
+    async (light) => {
+      light.stars = (await measureLight(light.frame, job)).stars;
+    },
+  );
+  const alignedAt = searchedAt + SHARES.aligning;
+  const fittedAt = alignedAt + SHARES.fitting;
+  const { aligned, skipped } = await alignLights(
+    chosen,
     alignment,
-    partOfJob(job, READ_UNTIL, CHOSEN_UNTIL),
+    partOfJob(job, searchedAt, alignedAt),
   );
 
   const infos = aligned.map(({ frame }) => frame.info);
@@ -135,7 +153,7 @@ const stack = async (
   const lights = await fitLights(
     aligned,
     plan,
-    partOfJob(job, CHOSEN_UNTIL, FITTED_UNTIL),
+    partOfJob(job, alignedAt, fittedAt),
   );
   const fits = lights.map(({ darkFit }) => darkFit);
   const { calibration, notes, warnings, ...finished } = await finishPlan(
@@ -151,30 +169,21 @@ const stack = async (
   await combineLights(
     { lights, calibration, method, kappa, cards },
     sink,
-    partOfJob(job, FITTED_UNTIL, 1),
+    partOfJob(job, fittedAt, 1),
   );
   return {
-    frames: lights.map(({ index, placement }) => ({
-      file: files[index]!.name,
-      index,
-      ...placement,
-    })),
-    skipped: [...check.skipped, ...skipped]
-      .sort((a, b) => a.index - b.index)
-      .map((light) => ({ file: files[light.index]!.name, ...light })),
+    frames: lights.map(({ index, placement }) => ({ index, ...placement })),
+    skipped,
     exposureSec,
     notes,
     warnings: [...warnings, ...warnOfMixedLights(infos)],
   };
 };
 
-/** Judges, aligns, calibrates and combines lights into one float FITS file. */
-export const stackLights = async (
+/** Aligns, calibrates and combines the lights that `chooseLights` finds usable, in its order, into one float FITS file. */
+export const stackLights = (
   request: StackRequest,
   sink: ByteSink,
   job: Job,
-): Promise<StackResult> => {
-  const countFault = findCountFault(request.lights.length);
-  if (countFault) throw countFault;
-  return withOpenFiles((keepOpen) => stack(request, keepOpen, sink, job));
-};
+): Promise<StackResult> =>
+  withOpenFiles((keepOpen) => stack(request, keepOpen, sink, job));

@@ -19,6 +19,10 @@ export interface LightVerdict {
   reason: Phrase;
 }
 
+/** The reason to leave a light out, if its verdict is bad. */
+export const flawIn = (verdict: LightVerdict | null): Phrase | null =>
+  verdict && verdict.kind !== 'good' ? verdict.reason : null;
+
 type Figure = 'hfr' | 'elongation' | 'count' | 'noise';
 /** The night's medians. NaN, which passes every test, where too few lights tell one. */
 type Usual = Record<Figure, number>;

@@ -3,8 +3,8 @@ import { median } from '@/imaging/basics/statistics';
 
 import { FEWEST_STARS } from './figures';
 import { carry, fitStars } from './fit-stars';
-import type { GuideStar } from './guide-stars';
 import { CLUMP_AREA } from './measure-star';
+import type { AlignmentStar } from './packed-stars';
 import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 
@@ -22,7 +22,7 @@ interface Match extends StarMatch {
 }
 
 /** The reference's stars that have left their place on the sensor, and the light's that are new there. */
-type Leavers = [GuideStar[], GuideStar[]];
+type Leavers = [AlignmentStar[], AlignmentStar[]];
 
 const RULES = { radius: 2, scaling: 0.015, guides: 24, stars: 32, share: 0.5 };
 const GUIDE_STARS = 64;
@@ -104,20 +104,23 @@ const findMatch = (
 
 /** Those of `stars` that have none of `others` within `radius` on the sensor. */
 const thatLeft = (
-  stars: GuideStar[],
-  others: GuideStar[],
+  stars: AlignmentStar[],
+  others: AlignmentStar[],
   radius: number,
   size: Size,
-): GuideStar[] => {
+): AlignmentStar[] => {
   const find = createFinder(others, radius, size);
   return stars.filter(({ x, y }) => find(x, y) < 0);
 };
 
-const brightestOf = (stars: GuideStar[]): GuideStar[] =>
+const brightestOf = (stars: AlignmentStar[]): AlignmentStar[] =>
   [...stars].sort((a, b) => b.flux - a.flux).slice(0, BRIGHTEST);
 
 /** Whether a few stars, too few to align on, have all moved one way. */
-const movedTogether = (before: GuideStar[], after: GuideStar[]): boolean => {
+const movedTogether = (
+  before: AlignmentStar[],
+  after: AlignmentStar[],
+): boolean => {
   const moves = brightestOf(before).flatMap((from) =>
     brightestOf(after).map((to) => ({ x: to.x - from.x, y: to.y - from.y })),
   );
@@ -129,8 +132,8 @@ const movedTogether = (before: GuideStar[], after: GuideStar[]): boolean => {
   );
 };
 
-const areHardEdged = (stars: GuideStar[]): boolean => {
-  const skirtOf = (some: GuideStar[]): number =>
+const areHardEdged = (stars: AlignmentStar[]): boolean => {
+  const skirtOf = (some: AlignmentStar[]): number =>
     median(some.map(({ skirt }) => skirt));
   return (
     skirtOf(stars) < SKIRT.none &&
@@ -140,7 +143,10 @@ const areHardEdged = (stars: GuideStar[]): boolean => {
 };
 
 /** How many of the brightest stars too wide to be clumps there are, if nearly all are among `left`; else 0. */
-const countWideLeavers = (stars: GuideStar[], left: GuideStar[]): number => {
+const countWideLeavers = (
+  stars: AlignmentStar[],
+  left: AlignmentStar[],
+): number => {
   const wide = brightestOf(stars.filter(({ area }) => area > CLUMP_AREA));
   const stayed = wide.filter((star) => !left.includes(star));
   return stayed.length < wide.length / 4 ? wide.length : 0;
@@ -148,8 +154,8 @@ const countWideLeavers = (stars: GuideStar[], left: GuideStar[]): number => {
 
 /** Whether a match at no shift rests on clumps alone. `before` and `after` are the stars that left. */
 const onlyClumpsStayed = (
-  reference: GuideStar[],
-  stars: GuideStar[],
+  reference: AlignmentStar[],
+  stars: AlignmentStar[],
   [before, after]: Leavers,
 ): boolean => {
   const gone = new Set(before);
@@ -168,8 +174,8 @@ const onlyClumpsStayed = (
 
 /** Where a reference's stars lie among a light's; null if no shift, turn and scale joins them. */
 export const matchStars = (
-  reference: GuideStar[],
-  stars: GuideStar[],
+  reference: AlignmentStar[],
+  stars: AlignmentStar[],
   size: Size,
 ): StarMatch | null => {
   const leaversBy = (radius: number): Leavers => [

@@ -1,9 +1,12 @@
 import { findText } from '@/fits/cards';
+import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { median, selectRank } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
+import { reportFrames } from '@/imaging/job';
+import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import { measureBackground } from './background';
 import type { LightFigures } from './figures';
@@ -11,6 +14,8 @@ import { FEWEST_STARS } from './figures';
 import type { Search } from './find-stars';
 import { searchStars } from './find-stars';
 import { CLUMP_AREA } from './measure-star';
+import type { PackedStars } from './packed-stars';
+import { packStars } from './packed-stars';
 import type { FoundStar } from './search-band';
 import { packPattern } from './star-pattern';
 import type { StarProfile } from './star-profile';
@@ -79,13 +84,13 @@ const fingerprintOf = (rows: Float32Array, stars: FoundStar[]): string => {
 const shortened = (value: number, digits: number): number | null =>
   Number.isFinite(value) ? Number(value.toPrecision(digits)) : null;
 
-/** A light's figures, with the stars that they came from, which an aligner can use. */
-export const measureLightWithStars = (
-  frame: Frame,
+/** A light's figures, which judge it, and its stars, which align it. */
+export const measureLight = (
+  light: FrameFile | Frame,
   job: Job,
-): Promise<{ figures: LightFigures; stars: FoundStar[] }> =>
-  withFrame(frame, async (open) => {
-    const { info, cards } = frame;
+): Promise<{ figures: LightFigures; stars: PackedStars }> =>
+  withFrame(light, async (open) => {
+    const { info, cards } = open;
     const { sky, noise, rows } = await measureBackground(open, job);
     const { stars, count: found } = await searchStars(
       open,
@@ -109,10 +114,21 @@ export const measureLightWithStars = (
       pattern: packPattern(stars, info),
       target: findText(cards, 'OBJECT')?.slice(0, LONGEST_TARGET) ?? null,
     };
-    return { figures, stars };
+    return { figures, stars: packStars(stars) };
   });
 
-export const measureLight = async (
-  frame: Frame,
+/** Runs `measure` on the lights side by side, as many as keep the pool's threads busy, and reports the count. */
+export const measureEach = async <Light, Result>(
+  lights: readonly Light[],
   job: Job,
-): Promise<LightFigures> => (await measureLightWithStars(frame, job)).figures;
+  measure: (light: Light, index: number) => Promise<Result>,
+): Promise<Result[]> => {
+  const results = new Array<Result>(lights.length);
+  let done = 0;
+  if (lights.length > 0) reportFrames(job, 'measuring', done, lights.length);
+  await inLanes(lights.length, lanesFor(job.pool.threads), async (n) => {
+    results[n] = await measure(lights[n]!, n);
+    reportFrames(job, 'measuring', ++done, lights.length);
+  });
+  return results;
+};

@@ -13,10 +13,10 @@ import { flushRecords } from '@/stores/record-storage';
 
 import {
   giveWay,
+  judgedLightsOf,
   measureAll,
-  nightOf,
   useFigures,
-  useNight,
+  useJudgedLights,
 } from '../measuring';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
@@ -72,7 +72,7 @@ test('a list is measured from its visible row on, and judged, with no change to 
   );
   const table = fileRecords.use.getState();
   const { result } = renderHook(() => [
-    useNight(lights),
+    useJudgedLights(lights),
     useFigures(lights[4].id),
   ]);
   await waitFor(() => expect(result.current[0].size).toBe(6));
@@ -93,7 +93,7 @@ test.each([
   const lights = await addNight();
   let finish;
   const held = hold(new Promise((resolve) => (finish = resolve)));
-  renderHook(() => useNight(lights));
+  renderHook(() => useJudgedLights(lights));
   await pause();
   expect(figuresRecords.count()).toBe(0);
   finish();
@@ -107,7 +107,7 @@ test('figures are kept across a launch, until the pattern or the frame changes',
   await flushRecords();
   await launch();
   const now = () => lights.map(({ id }) => fileRecords.find(id));
-  expect(nightOf(now()).size).toBe(6);
+  expect(judgedLightsOf(now()).size).toBe(6);
 
   fileRecords.patch(lights[0].id, { patternByHand: 'RGGB' });
   putLight(1, 3);

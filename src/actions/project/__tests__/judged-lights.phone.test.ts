@@ -9,7 +9,9 @@ import { launch } from '@/actions/launch';
 import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { skipHeading } from '@/imaging/stack/skip-heading';
+import { SEARCH_BAND } from '@/imaging/stars/search-band';
 import { projectRecords } from '@/stores/project.store';
+import { flushRecords } from '@/stores/record-storage';
 
 import { addLights, includeAllLights, includeLight } from '../lights';
 import { lightFilesOf, setupOf } from '../setup';
@@ -54,12 +56,36 @@ test('Start measures first, also after all were ticked unseen', async () => {
 test.each([
   ['its own tick', () => includeLight(id, idAt(0), true)],
   ['the tick for all', () => includeAllLights(id, true)],
-])('%s outranks a verdict that is shown', async (_, tick) => {
-  await measure();
-  tick();
-  await startStack(id);
-  expect(project().result).toMatchObject({ stacked: 5, skipped: [] });
-});
+])(
+  '%s outranks a verdict that is shown, but makes no reference',
+  async (_, tick) => {
+    await measure();
+    tick();
+    expect(
+      setupOf(project())
+        .usable.map(({ displayName }) => displayName[0])
+        .join(''),
+    ).toBe('21345');
+    await startStack(id);
+    expect(project().result).toMatchObject({ stacked: 5, skipped: [] });
+  },
+);
+
+test.each([
+  ['Start', 5, async () => {}],
+  ['an earlier step', 0, measure],
+  ['an earlier launch', 4, () => measure().then(flushRecords).then(launch)],
+])(
+  'lights measured by %s take %d searches after Start',
+  async (_, searches, before) => {
+    await before();
+    const search = jest.spyOn(SEARCH_BAND, 'steps');
+    await startStack(id);
+    expect(project().result.stacked).toBe(4);
+    expect(search).toHaveBeenCalledTimes(searches);
+    search.mockRestore();
+  },
+);
 
 test('a light rejected in the Library is unticked until the user ticks it', () => {
   setRejected(idAt(2), true);

@@ -14,7 +14,7 @@ test('the sample night shows a newcomer a soft and a clouded light', async () =>
     const frame = await inspectFrame(new MemoryFile(name, encode()));
     lights.push({
       info: frame.info,
-      figures: await measureLight(frame, createJob()),
+      ...(await measureLight(frame, createJob())),
     });
   }
   expect(

@@ -7,8 +7,7 @@ import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 import { alignLights } from '@/imaging/stack/align';
 import { findStars } from '@/imaging/stars/find-stars';
-import { packGuides } from '@/imaging/stars/guide-stars';
-import { measureLightWithStars } from '@/imaging/stars/measure-light';
+import { measureLight } from '@/imaging/stars/measure-light';
 
 const SEEDS = Array.from(
   { length: Number(process.env.FIELDSTACK_SEEDS ?? 1) },
@@ -32,20 +31,21 @@ const nightOf = (seed, sensor = {}, sky = {}) =>
 const place = async (reference, others, alignment = 'rotation') => {
   const starred = async (file, index) => {
     const frame = await inspectFrame(file);
-    const { stars } = await measureLightWithStars(frame, createJob());
-    return { index, frame, guides: packGuides(stars) };
+    return { index, frame, ...(await measureLight(frame, createJob())) };
   };
   const first = await starred(reference, 0);
   const placements = [];
   for (const other of others) {
-    const { aligned, skipped } = await alignLights(
-      [first, await starred(other, 1)],
-      alignment,
-      createJob(),
+    const lights = [first, await starred(other, 1)];
+    placements.push(
+      await alignLights(lights, alignment, createJob()).then(
+        ({ aligned }) => {
+          const { dx, dy, angle, scale } = aligned[1].placement;
+          return angle ? [dx, dy, angle, scale] : [dx, dy];
+        },
+        ({ phrase }) => say(phrase.values.reason ?? phrase),
+      ),
     );
-    const { dx, dy, angle, scale } = aligned[1]?.placement ?? {};
-    if (skipped[0]) placements.push(say(skipped[0].reason));
-    else placements.push(angle ? [dx, dy, angle, scale] : [dx, dy]);
   }
   return placements;
 };
@@ -295,9 +295,7 @@ describe.each([
 
   test.each([3, 4])('do not outvote %d stars', async (stars) => {
     const night = clumpedNight({ stars });
-    const outcome = await place(night.shoot(), [night.shoot(9, -14)]).catch(
-      ({ phrase }) => [say(phrase)],
-    );
+    const outcome = await place(night.shoot(), [night.shoot(9, -14)]);
     expect(outcome).toEqual([expect.stringContaining('stars')]);
   });
 });

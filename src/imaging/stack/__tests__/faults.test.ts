@@ -3,7 +3,7 @@ import { memoryFits } from '@testing/frames';
 import { createNight, stackRequest, turnOver } from '@testing/lights';
 
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
-import { stackLights } from '@/imaging/stack/stack-lights';
+import { stackFromFiles } from '@/imaging/stack/stack-from-files';
 
 const night = createNight(
   { width: 100, height: 20, hotPixels: 9 },
@@ -25,7 +25,7 @@ const [dark, flat] = [night.dark(), night.flat()];
 
 test('a fault at any read or write of a stack ends it cleanly', async () => {
   const operations = await expectCleanFailures(({ file, sink, job }) =>
-    stackLights(
+    stackFromFiles(
       stackRequest(lights.map(file), {
         masters: { dark: file(dark), flat: file(flat) },
       }),

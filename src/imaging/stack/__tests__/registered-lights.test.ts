@@ -1,5 +1,5 @@
 import { memoryFits } from '@testing/frames';
-import { stackInMemory } from '@testing/lights';
+import { stackChosen } from '@testing/lights';
 
 import { meanOf } from '@/imaging/basics/statistics';
 import { createRandom } from '@/imaging/simulation/random';
@@ -16,9 +16,9 @@ const shoot = (valueAt) =>
   Float32Array.from({ length: 240 * 160 }, (_, i) => valueAt(i));
 const stackOf = async (lights, bitpix, method) =>
   (
-    await stackInMemory(
+    await stackChosen(
       lights.map((values) => memoryFits(SIZE, values, { bitpix })),
-      { alignment: 'none', method, kept: lights.map(() => true) },
+      { alignment: 'none', method },
     )
   ).planes[0];
 

@@ -123,15 +123,15 @@ test.each(['sigma', 'median'])(
   },
 );
 
-test('a mirrored frame is skipped by name, and leaves no trace', async () => {
+test('a mirrored frame is skipped with its reason, and leaves no trace', async () => {
   const night = createNight();
   const good = DITHERS.slice(0, 3).map((dither) => night.shoot(...dither));
   const mirrored = memoryFits(night.sensor, turnOver(night.counts(), WIDTH), {
     name: 'mirrored.fits',
   });
   const stack = await stackInMemory([good[0], mirrored, good[1], good[2]]);
-  expect(stack.skipped.map(({ file, reason }) => [file, say(reason)])).toEqual([
-    ['mirrored.fits', expect.stringContaining('mirrored')],
+  expect(stack.skipped.map(({ index, reason }) => [index, say(reason)])).toEqual([
+    [1, expect.stringContaining('mirrored')],
   ]);
   expect(stack.info.combinedCount).toBe(3);
   expect(stack.planes).toEqual((await stackInMemory(good)).planes);

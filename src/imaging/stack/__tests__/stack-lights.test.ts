@@ -1,8 +1,9 @@
 import { memoryFits } from '@testing/frames';
-import { createNight, say, stackInMemory } from '@testing/lights';
+import { createNight, say, stackChosen, stackInMemory } from '@testing/lights';
 
 import { findText } from '@/fits/cards';
 import { createJob } from '@/imaging/job';
+import { measureLight } from '@/imaging/stars/measure-light';
 
 const night = createNight({ width: 200, height: 160 });
 const overcast = (light) => light.map(() => 3000);
@@ -62,18 +63,41 @@ test('the header keeps the reference’s true cards and records the stack', asyn
   expect(stack.info).toMatchObject({ bitpix: -32, channels: 3 });
 });
 
-test('lights of another size are skipped and named, even the first', async () => {
+test('a first light of another size is skipped, and masters go by the next', async () => {
   const odd = plain([1, 2], { name: 'odd.fits' });
-  const { frames, skipped } = await stackInMemory([
-    odd,
-    night.shoot(),
-    night.shoot(3, 1),
-  ]);
+  const lights = [odd, night.shoot(), night.shoot(3, 1)];
+  const { frames, skipped } = await stackInMemory(lights, {
+    masters: { dark: night.dark() },
+  });
   expect(frames).toMatchObject([
     { index: 1, dx: 0, dy: 0 },
     { index: 2, dx: 3, dy: 1 },
   ]);
-  expect(skipped).toMatchObject([{ file: 'odd.fits', index: 0 }]);
+  expect(skipped).toMatchObject([{ index: 0 }]);
+  expect(await failure(lights, { masters: { dark: odd } })).toEqual([
+    'size-mismatch',
+    expect.stringContaining('Calibration size mismatch'),
+  ]);
+});
+
+test('a light whose header no longer fits the others ends the stack', async () => {
+  const cards = { BAYERPAT: 'RGGB' };
+  const edited = memoryFits(night.sensor, night.counts(), { cards });
+  await expect(
+    stackChosen([night.shoot(), night.shoot(), edited]),
+  ).rejects.toMatchObject({
+    fileName: edited.name,
+    phrase: { key: 'stacking.otherPattern' },
+  });
+});
+
+test('a light is placed by the stars that it is handed, or else by those of a search', async () => {
+  const [first, second] = [night.shoot(), night.shoot(3, 1)];
+  const { stars } = await measureLight(night.shoot(7, -4), createJob());
+  const offsetOf = async (light) =>
+    (await stackChosen([first, light])).offsets[1];
+  expect(await offsetOf({ file: second, stars })).toEqual([7, -4]);
+  expect(await offsetOf(second)).toEqual([3, 1]);
 });
 
 test.each([
@@ -177,7 +201,7 @@ test('a light that is blank all over is not counted', async () => {
 
 test('progress goes forward through its stages, each to n of N', async () => {
   const reports = [];
-  await stackInMemory(
+  await stackChosen(
     [night.shoot(), night.shoot(1, 1), night.shoot(2, 2)],
     { masters: { dark: night.dark() } },
     createJob({ onProgress: (progress) => reports.push(progress) }),

@@ -13,7 +13,7 @@ const { between } = createRandom(1);
 const measured = async (options = {}, stars = STARS) => {
   const placement = { dx: between(-12, 12), dy: between(-12, 12) };
   const frame = await inspectFrame(lightFile(stars, { placement, ...options }));
-  return { info: frame.info, figures: await measureLight(frame, createJob()) };
+  return { info: frame.info, ...(await measureLight(frame, createJob())) };
 };
 
 const several = (count, options = () => ({}), stars = STARS) =>

@@ -2,7 +2,6 @@ import { memoryFits } from '@testing/frames';
 import { hermesTest, printedOnHermes } from '@testing/on-hermes';
 import { drawLight, FIELD, starField } from '@testing/star-frames';
 
-import { inspectFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 import { measureLight } from '@/imaging/stars/measure-light';
@@ -13,10 +12,7 @@ const STARS = starField(1, 80, 1500);
 const RGGB = { cards: { BAYERPAT: 'RGGB' } };
 
 const measure = async (counts, options = {}, size = FIELD) =>
-  measureLight(
-    await inspectFrame(memoryFits(size, counts, options)),
-    createJob(),
-  );
+  (await measureLight(memoryFits(size, counts, options), createJob())).figures;
 
 const expectWithin = (value, truth, share) =>
   expect(Math.abs(value / truth - 1)).toBeLessThan(share);

@@ -1,14 +1,14 @@
 import type { Star } from './measure-star';
 
 /** What matching needs of a star. */
-export type GuideStar = Pick<Star, 'x' | 'y' | 'flux' | 'area' | 'skirt'>;
+export type AlignmentStar = Pick<Star, 'x' | 'y' | 'flux' | 'area' | 'skirt'>;
 
 /** A light's stars as they wait to be aligned: a tenth of the memory that objects take. */
-export type PackedGuides = Float32Array;
+export type PackedStars = Float32Array;
 
 const FIELDS = 5;
 
-export const packGuides = (stars: readonly GuideStar[]): PackedGuides => {
+export const packStars = (stars: readonly AlignmentStar[]): PackedStars => {
   const packed = new Float32Array(FIELDS * stars.length);
   stars.forEach(({ x, y, flux, area, skirt }, n) =>
     packed.set([x, y, flux, area, skirt], FIELDS * n),
@@ -16,8 +16,8 @@ export const packGuides = (stars: readonly GuideStar[]): PackedGuides => {
   return packed;
 };
 
-export const unpackGuides = (packed: PackedGuides): GuideStar[] => {
-  const stars: GuideStar[] = [];
+export const unpackStars = (packed: PackedStars): AlignmentStar[] => {
+  const stars: AlignmentStar[] = [];
   for (let at = 0; at < packed.length; at += FIELDS) {
     stars.push({
       x: packed[at]!,

@@ -1,0 +1,61 @@
+import type { ByteSink, FrameFile } from '@/fits/file';
+import { inspectFrame } from '@/fits/frame';
+import type { Job } from '@/imaging/job';
+import { partOfJob } from '@/imaging/job';
+import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
+import { measureEach, measureLight } from '@/imaging/stars/measure-light';
+
+import { chooseLights, findCountFault } from './choose-lights';
+import { withMosaics } from './mosaics';
+import type { StackRequest, StackResult } from './stack-lights';
+import { MEASURING_SHARE, stackLights } from './stack-lights';
+
+/** What a project does at Start, with every tick left as the verdicts set it. */
+export const stackFromFiles = async (
+  { lights: files, ...request }: StackRequest<FrameFile>,
+  sink: ByteSink,
+  job: Job,
+): Promise<StackResult> => {
+  const countFault = findCountFault(files.length);
+  if (countFault) throw countFault;
+  const headers = [];
+  for (const file of files) {
+    await job.checkpoint();
+    const { info } = await inspectFrame(file);
+    headers.push({ info, patternByHand: file.patternByHand });
+  }
+  const lights = await measureEach(
+    withMosaics(headers),
+    partOfJob(job, 0, MEASURING_SHARE),
+    async ({ info, patternByHand }, n) => {
+      const { name } = files[n]!;
+      const file = { name, patternByHand, open: () => files[n]!.open() };
+      return { name, info, file, ...(await measureLight(file, job)) };
+    },
+  );
+  const { blocker, usable, skipped } = chooseLights(
+    judgeLights(lights).map((verdict, n) => ({
+      ...lights[n]!,
+      verdict,
+      flaw: flawIn(verdict),
+    })),
+  );
+  if (blocker) throw blocker;
+
+  const result = await stackLights(
+    { ...request, lights: usable.map((index) => lights[index]!) },
+    sink,
+    partOfJob(job, MEASURING_SHARE, 1),
+  );
+  const amongFiles = <T extends { index: number }>(light: T): T => ({
+    ...light,
+    index: usable[light.index]!,
+  });
+  return {
+    ...result,
+    frames: result.frames.map(amongFiles),
+    skipped: [...skipped, ...result.skipped.map(amongFiles)].sort(
+      (a, b) => a.index - b.index,
+    ),
+  };
+};
