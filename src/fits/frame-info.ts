@@ -3,6 +3,7 @@ import { BAYER_PATTERNS, shiftPattern } from './bayer';
 import type { HeaderCard } from './cards';
 import { findNumber, findText, findValue, parseNumber } from './cards';
 import type { FrameFile } from './file';
+import { ASTAP_COUNTS, KEYWORDS } from './keywords';
 import { cardsInName } from './named-cards';
 import type { Bitpix, FrameShape } from './shape';
 import { badCard } from './shape';
@@ -40,17 +41,6 @@ export interface FrameInfo extends FrameShape {
   biasRemoved: boolean;
 }
 
-const TYPE_KEYS = ['IMAGETYP', 'FRAME', 'FRAMETYP', 'CALFRAME'];
-const PATTERN_KEYS = ['BAYERPAT', 'COLORTYP', 'CFAIMAGE'];
-const TEMPERATURE_KEYS = [
-  'CCD-TEMP',
-  'CCD_TEMP',
-  'CCDTEMP',
-  'DET-TEMP',
-  'CMOSTEMP',
-  'TEMPERAT',
-  'TEMP',
-];
 // In this order, so that a dark-flat is a dark.
 const TYPE_WORDS: [FrameType, RegExp][] = [
   ['dark', /dark/i],
@@ -87,7 +77,7 @@ const readStatedExposure = (cards: HeaderCard[]): number | null => {
       ? { ...card, value: String((parseNumber(card.value) ?? NaN) / 1000) }
       : card,
   );
-  return findNumber(inSeconds, 'EXPTIME', 'EXPOSURE', 'EXP');
+  return findNumber(inSeconds, ...KEYWORDS.exposure);
 };
 
 /** A SharpCap live stack states its total as the exposure, and one frame's in SUBEXP. */
@@ -114,13 +104,13 @@ const readRowOrder = (cards: HeaderCard[]): FrameInfo['rowOrder'] => {
 };
 
 const isXTrans = (cards: HeaderCard[]): boolean =>
-  /^[RGB]{36}$/i.test(findText(cards, ...PATTERN_KEYS) ?? '');
+  /^[RGB]{36}$/i.test(findText(cards, ...KEYWORDS.pattern) ?? '');
 
 const readPattern = (
   cards: HeaderCard[],
   height: number,
 ): BayerPattern | null => {
-  const stated = findValue(cards, PATTERN_KEYS, (value) =>
+  const stated = findValue(cards, KEYWORDS.pattern, (value) =>
     BAYER_PATTERNS.find((pattern) => pattern === value.trim().toUpperCase()),
   );
   if (!stated) return null;
@@ -133,18 +123,12 @@ const readPattern = (
   );
 };
 
-const ASTAP_COUNTS: Record<FrameType, string> = {
-  light: 'LIGH_CNT',
-  flat: 'FLAT_CNT',
-  dark: 'DARK_CNT',
-  bias: 'BIAS_CNT',
-};
-
 // ASTAP also counts the frames that a file was calibrated with, and writes 0 for none.
 const readAstapCount = (cards: HeaderCard[]): number | null => {
   const isCalibrated = /[DF]/i.test(findText(cards, 'CALSTAT') ?? '');
   const type =
-    findValue(cards, TYPE_KEYS, readType) ?? (isCalibrated ? 'light' : null);
+    findValue(cards, KEYWORDS.type, readType) ??
+    (isCalibrated ? 'light' : null);
   const keys = type ? [ASTAP_COUNTS[type]] : Object.values(ASTAP_COUNTS);
   return findValue(cards, keys, (value) => parseNumber(value) || null);
 };
@@ -157,21 +141,15 @@ const readCombinedCount = (cards: HeaderCard[]): number | null => {
     )
     .find(Boolean);
   return (
-    findNumber(
-      cards,
-      'NCOMBINE',
-      'STACKCNT',
-      'NIMAGES',
-      'SNAPSHOT',
-      'NUMFRAME',
-    ) ?? (integrated ? Number(integrated[1]) : readAstapCount(cards))
+    findNumber(cards, ...KEYWORDS.frameCount) ??
+    (integrated ? Number(integrated[1]) : readAstapCount(cards))
   );
 };
 
 const readBiasRemoved = (cards: HeaderCard[]): boolean => {
   // The bias leaves a light or a flat with its dark.
   const steps =
-    findValue(cards, TYPE_KEYS, readType) === 'dark' ? /B/i : /[BD]/i;
+    findValue(cards, KEYWORDS.type, readType) === 'dark' ? /B/i : /[BD]/i;
   return (
     cards.some(({ key, value }) => key === 'SUBBIAS' && value !== 'F') ||
     steps.test(findText(cards, 'CALSTAT') ?? '')
@@ -193,7 +171,7 @@ export const describeFrame = (
   fileName = '',
 ): FrameInfo => {
   const isBare =
-    findText(header, ...TYPE_KEYS) === null &&
+    findText(header, ...KEYWORDS.type) === null &&
     readStatedExposure(header) === null;
   const cards = isBare ? [...header, ...cardsInName(fileName)] : header;
   const { exposureSec, liveCount } = readExposure(cards);
@@ -203,18 +181,17 @@ export const describeFrame = (
     bzero: readScaling(cards, 'BZERO') ?? 0,
     bscale: readScaling(cards, 'BSCALE') ?? 1,
     exposureSec,
-    // Where there is a GAINDB, as on a Unistellar, GAIN is electrons a count.
-    gain: findValue(cards, ['GAINDB', 'GAIN', 'ISO', 'ISOSPEED'], readSetting),
-    offset: findValue(cards, ['OFFSET', 'BLKLEVEL'], readSetting),
-    binning: findValue(cards, ['XBINNING', 'BINX', 'BINNING'], readBinning),
+    gain: findValue(cards, KEYWORDS.gain, readSetting),
+    offset: findValue(cards, KEYWORDS.offset, readSetting),
+    binning: findValue(cards, KEYWORDS.binning, readBinning),
     readoutMode: findText(cards, 'READOUTM'),
-    ccdTempC: findValue(cards, TEMPERATURE_KEYS, readTemperature),
-    filter: findText(cards, 'FILTER', 'FILT-1'),
+    ccdTempC: findValue(cards, KEYWORDS.temperature, readTemperature),
+    filter: findText(cards, ...KEYWORDS.filter),
     camera: findText(cards, 'INSTRUME'),
     dateObs: findText(cards, 'DATE-OBS'),
     ...colourOf(shape.channels, readPattern(cards, shape.height)),
     xTrans: shape.channels === 1 && isXTrans(cards),
-    imageType: findValue(cards, TYPE_KEYS, readType),
+    imageType: findValue(cards, KEYWORDS.type, readType),
     rowOrder: readRowOrder(cards),
     combinedCount: readCombinedCount(cards) ?? liveCount,
     biasRemoved: readBiasRemoved(cards),

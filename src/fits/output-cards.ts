@@ -1,12 +1,12 @@
 import type { HeaderCard } from './cards';
 import { makeCard } from './cards';
+import { KEYWORDS } from './keywords';
 import type { Bitpix, FrameShape } from './shape';
 
 // True only of the file that they came from.
 const STORAGE_KEY =
   /^(SIMPLE|BITPIX|NAXIS\d*|EXTEND|PCOUNT|GCOUNT|GROUPS|BZERO|BSCALE|BLANK|CHECKSUM|DATASUM|DATAMIN|DATAMAX)$/;
-const BAYER_KEY =
-  /^(BAYERPAT|COLORTYP|CFAIMAGE|XBAYROFF|YBAYROFF|BAYOFFX|BAYOFFY)$/;
+const BAYER_OFFSETS = ['XBAYROFF', 'YBAYROFF', 'BAYOFFX', 'BAYOFFY'];
 
 /** The cards that open every primary header. */
 export const structureCards = (
@@ -33,8 +33,13 @@ export const combineCards = (
   ...(method === 'sigma' ? [makeCard('KAPPA', kappa, 'clip limit')] : []),
 ];
 
+export const withoutCards = (
+  cards: readonly HeaderCard[],
+  keys: readonly string[],
+): HeaderCard[] => cards.filter(({ key }) => !keys.includes(key));
+
 export const withoutBayerCards = (cards: readonly HeaderCard[]): HeaderCard[] =>
-  cards.filter(({ key }) => !BAYER_KEY.test(key));
+  withoutCards(cards, [...KEYWORDS.pattern, ...BAYER_OFFSETS]);
 
 /** A reference frame's cards that stay true, each key once, then `added`, which replace their namesakes. */
 export const inheritCards = (

@@ -50,7 +50,7 @@ export const median = (values: ArrayLike<number>): number =>
   medianInPlace(Float64Array.from(values).filter((value) => value === value));
 
 /** The mean of the values that are not NaN; NaN of none. */
-export const meanOf = (values: readonly number[]): number => {
+export const meanOf = (values: ArrayLike<number>): number => {
   let sum = 0;
   let known = 0;
   for (let i = 0; i < values.length; i++) {

@@ -1,7 +1,7 @@
 import { withFrame } from '@/fits/frame';
 import { median } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { excessAt } from '@/imaging/measure/hot-pixels';
+import { forEachOutlier } from '@/imaging/measure/hot-pixels';
 import { forEachStrip } from '@/imaging/measure/strips';
 
 import type { DarkPlan, MeasuredFit } from './dark-fit';
@@ -37,19 +37,11 @@ const findHotPixels = (
     let hot: HotPixels = { indices: [], excesses: [] };
     await forEachStrip(open, job, (values, { plane, first }) => {
       const start = (plane * height + first) * width;
-      const { indices, excesses } = hot;
-      const rise = least;
-      const bright = dark.level + rise / 2;
-      for (let i = 0, end = values.length; i < end; i++) {
-        const value = values[i]!;
-        if (value <= bright) continue;
-        const lower = value - rise / 2;
-        if (lower <= values[i - 2]! && lower <= values[i + 2]!) continue;
-        const excess = excessAt(values, i);
-        if (!(excess > rise)) continue;
-        indices.push(start + i);
-        excesses.push(excess);
-      }
+      forEachOutlier(values, least, dark.level + least / 2, (i, excess) => {
+        if (excess < 0) return;
+        hot.indices.push(start + i);
+        hot.excesses.push(excess);
+      });
       while (hot.indices.length > most) {
         least = median(hot.excesses);
         hot = over(hot, least);

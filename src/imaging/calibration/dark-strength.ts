@@ -3,15 +3,19 @@ import { readRows, readStoredRows, withFrame } from '@/fits/frame';
 import { bytesPerSample, decodeByView } from '@/fits/samples';
 import { median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
-import { EXCESS_REACH, excessAt } from '@/imaging/measure/hot-pixels';
+import {
+  EXCESS_REACH,
+  excessAt,
+  forEachOutlier,
+} from '@/imaging/measure/hot-pixels';
 
 import type { MeasuredFrame } from './units';
 import { scaleBetween } from './units';
 
-const BAND_SAMPLES = 1 << 18;
+const STRIP_SAMPLES = 1 << 18;
 // A sensor with few hot pixels is searched further, for fewer of them.
-const ENOUGH = { pixels: 100, bands: 8 };
-const AT_LEAST = { pixels: 24, bands: 32 };
+const ENOUGH = { pixels: 100, strips: 8 };
+const AT_LEAST = { pixels: 24, strips: 32 };
 const FEWEST_PIXELS = 8;
 // In the light's noise: each ratio of a strong pixel is good to a few per cent.
 const STRONG_SIGMAS = 15;
@@ -40,30 +44,13 @@ export interface DarkStrength {
   error: number;
 }
 
-/** The bands of a frame from the middle on, each far from those before it. */
-const spreadOrder = (bands: number): number[] => {
+/** The strips of a frame from the middle on, each far from those before it. */
+const spreadOrder = (strips: number): number[] => {
   const order = new Set<number>();
-  for (let n = 0; order.size < Math.min(bands, AT_LEAST.bands); n++)
-    order.add(Math.floor(bands * ((0.5 + n * GOLDEN) % 1)));
+  for (let n = 0; order.size < Math.min(strips, AT_LEAST.strips); n++)
+    order.add(Math.floor(strips * ((0.5 + n * GOLDEN) % 1)));
   return [...order];
 };
-
-/** Where pixels stand `least` over those beside, above and below them. A bad column is none. */
-function findSpikes(
-  values: Float32Array,
-  width: number,
-  level: number,
-  least: number,
-): number[] {
-  const spikes: number[] = [];
-  const bright = level + least;
-  for (let i = 0, end = values.length; i < end; i++) {
-    const value = values[i]!;
-    if (!(value > bright && value - values[i + 2]! > least)) continue;
-    if (excessAt(values, i, width) > least) spikes.push(i);
-  }
-  return spikes;
-}
 
 /** `dark` reads the same way up as `light`. */
 export const sampleHotPixels = (
@@ -78,41 +65,39 @@ export const sampleHotPixels = (
       DARK_SIGMAS * dark.noise,
       (FAINT_SIGMAS * light.noise) / scale,
     );
-    const isStrong = ({ excess }: HotPixel): boolean =>
-      excess > STRONG_SIGMAS * light.noise;
-    const rows = Math.ceil(BAND_SAMPLES / width);
+    const rows = Math.ceil(STRIP_SAMPLES / width);
     const found: HotPixel[] = [];
     let strong = 0;
     let searched = 0;
-    for (const band of spreadOrder(Math.ceil(height / rows))) {
+    for (const strip of spreadOrder(Math.ceil(height / rows))) {
       await job.checkpoint();
-      const first = band * rows;
+      const first = strip * rows;
       const count = Math.min(rows, height - first);
       const values = await readRows(open, { plane: 0, first, count });
-      for (const i of findSpikes(values, width, dark.level, least)) {
+      forEachOutlier(values, least, dark.level + least, (i, excess) => {
         const x = i % width;
-        if (x < EXCESS_REACH || x >= width - EXCESS_REACH) continue;
-        const excess = scale * excessAt(values, i);
-        if (!(excess > scale * least)) continue;
-        const pixel = { x, y: first + (i - x) / width, excess };
-        found.push(pixel);
-        if (isStrong(pixel) && ++strong === ENOUGH.pixels) break;
-      }
+        if (x < EXCESS_REACH || x >= width - EXCESS_REACH) return;
+        // A bad column stands out in its row alone.
+        if (excess < 0 || !(excessAt(values, i, width) > least)) return;
+        if (strong === ENOUGH.pixels) return;
+        found.push({ x, y: first + (i - x) / width, excess: scale * excess });
+        if (scale * excess > STRONG_SIGMAS * light.noise) strong++;
+      });
       searched++;
       if (strong === ENOUGH.pixels) break;
-      if (searched >= ENOUGH.bands && found.length >= AT_LEAST.pixels) break;
+      if (searched >= ENOUGH.strips && found.length >= AT_LEAST.pixels) break;
     }
 
     found.sort((a, b) => b.excess - a.excess);
     const chosen = found
       .filter(({ excess }) => excess < CLIPPED_SHARE * found[0]!.excess)
       .slice(0, Math.max(strong, AT_LEAST.pixels));
-    const bands = new Map<number, HotPixel[]>();
+    const strips = new Map<number, HotPixel[]>();
     for (const pixel of chosen.sort((a, b) => a.y - b.y)) {
-      const band = Math.floor(pixel.y / rows);
-      bands.set(band, [...(bands.get(band) ?? []), pixel]);
+      const strip = Math.floor(pixel.y / rows);
+      strips.set(strip, [...(strips.get(strip) ?? []), pixel]);
     }
-    return [...bands.values()].map((pixels) => {
+    return [...strips.values()].map((pixels) => {
       const first = pixels[0]!.y;
       const count = pixels[pixels.length - 1]!.y - first + 1;
       return { rows: { plane: 0, first, count }, pixels };

@@ -2,10 +2,11 @@ import { findNumber } from '@/fits/cards';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inspectFrame } from '@/fits/frame';
+import { withoutCards } from '@/fits/output-cards';
 import type { Job } from '@/imaging/job';
 
 import type { MasterFiles } from './masters';
-import { measureFrame } from './units';
+import { measureFrame, WORD_SCALE } from './units';
 
 /** MaxIm adds 100 counts to what it has calibrated, and says so with PEDESTAL = −100. */
 export const withoutPedestal = async (
@@ -19,10 +20,10 @@ export const withoutPedestal = async (
   // The card outlives a conversion to 0–1.
   const { fullScale } = await measureFrame(frame, job);
   const bzero =
-    encoding.bzero + (fullScale === 1 ? pedestal / 65535 : pedestal);
+    encoding.bzero + (fullScale === 1 ? pedestal / WORD_SCALE : pedestal);
   return {
     ...frame,
-    cards: cards.filter(({ key }) => key !== 'PEDESTAL'),
+    cards: withoutCards(cards, ['PEDESTAL']),
     encoding: { ...encoding, bzero },
     info: { ...info, bzero },
   };

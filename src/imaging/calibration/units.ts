@@ -2,8 +2,8 @@ import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
-import type { FrameStatistics } from '@/imaging/measure/frame-statistics';
-import { sampleStatistics } from '@/imaging/measure/frame-statistics';
+import { measureBackground } from '@/imaging/measure/background';
+import { medianNoise } from '@/imaging/measure/noise';
 import { forEachStrip } from '@/imaging/measure/strips';
 
 export const WORD_SCALE = 65535;
@@ -18,7 +18,7 @@ const IMPLAUSIBLE = { share: 0.05, times: 2 };
 /** The value that stands for white: 1, or the top of 8, 16 or 32 bits. */
 export const formatScaleOf = (
   { bitpix }: FrameInfo,
-  { level, highest }: Pick<FrameStatistics, 'level' | 'highest'>,
+  { level, highest }: { level: number; highest: number },
 ): number => {
   if (bitpix === 8) return 255;
   if (bitpix === 32 && level > SPREAD_LEVEL) return LONG_SCALE;
@@ -27,24 +27,32 @@ export const formatScaleOf = (
     : WORD_SCALE;
 };
 
-export interface MeasuredFrame extends FrameStatistics {
+/** A frame's figures from a few thousand of its pixels; NaN if all are missing. */
+export interface MeasuredFrame {
   frame: Frame;
+  level: number;
+  noise: number;
+  /** The share of pixels below zero. */
+  negative: number;
   fullScale: number;
 }
 
-export const measureFrame = async (
-  frame: Frame,
-  job: Job,
-): Promise<MeasuredFrame> => {
-  const statistics = await withFrame(frame, (open) =>
-    sampleStatistics(open, job),
-  );
-  return {
-    ...statistics,
-    frame,
-    fullScale: formatScaleOf(frame.info, statistics),
-  };
-};
+export const measureFrame = (frame: Frame, job: Job): Promise<MeasuredFrame> =>
+  withFrame(frame, async (open) => {
+    const {
+      sky: level,
+      noise,
+      values,
+    } = await measureBackground(open, job, medianNoise);
+    const highest = Math.max(...values);
+    return {
+      frame,
+      level,
+      noise,
+      negative: values.filter((value) => value < 0).length / values.length,
+      fullScale: formatScaleOf(frame.info, { level, highest }),
+    };
+  });
 
 /** What brings one frame's values to another's units. Counts stay as they are, unless spread over 32 bits. */
 export const scaleBetween = (from: MeasuredFrame, to: MeasuredFrame): number =>

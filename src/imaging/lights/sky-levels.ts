@@ -1,6 +1,6 @@
 import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
-import { readRows, withFrame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Transform } from '@/imaging/basics/placement';
 import { medianInPlace } from '@/imaging/basics/statistics';
@@ -9,7 +9,8 @@ import { DARK_AS_IT_IS } from '@/imaging/calibration/calibration';
 import type { RowCorrection } from '@/imaging/calibration/correction';
 import { readCorrection } from '@/imaging/calibration/correction';
 import type { Job } from '@/imaging/job';
-import { noiseOfDifferences } from '@/imaging/measure/noise';
+import { medianNoise } from '@/imaging/measure/noise';
+import { samplePlane } from '@/imaging/measure/sample';
 
 import type { SkyLevels } from './request';
 
@@ -51,11 +52,14 @@ export const createSkyMeter = async (
 ): Promise<(frame: Frame, darkFit?: DarkFit) => Promise<SkyMap>> => {
   const rows = spreadOver(height, ROW_PAIRS);
   const columns = spreadOver(width, CELLS_PER_ROW);
+  const starts = Array.from(
+    { length: rows.count },
+    (_, n) => rows.first + n * rows.step,
+  );
   const corrections: RowCorrection[] = [];
   for (let plane = 0; plane < channels; plane++) {
-    for (let n = 0; n < rows.count; n++) {
+    for (const first of starts) {
       await job.checkpoint();
-      const first = rows.first + n * rows.step;
       const count = Math.min(2, height - first);
       corrections.push(
         await readCorrection(calibration, { plane, first, count }),
@@ -76,11 +80,12 @@ export const createSkyMeter = async (
           differences: [] as number[],
         }),
       );
-      const read = await Promise.all(
-        corrections.map((each) => readRows(open, each.rows)),
-      );
+      const planes: Float32Array[] = [];
+      for (let plane = 0; plane < channels; plane++)
+        planes.push(await samplePlane(open, plane, { starts, length: 2 }));
       corrections.forEach(({ rows: pair, offset, current, gain }, n) => {
-        const stored = read[n]!;
+        const nth = n % rows.count;
+        const stored = planes[pair.plane]!.subarray(2 * nth * width);
         const calibrated = (i: number): number =>
           (stored[i]! -
             (offset ? offset[i]! : 0) -
@@ -94,7 +99,7 @@ export const createSkyMeter = async (
             ]!;
           const end = (row + 1) * width;
           let i = row * width + columns.first + column;
-          let at = (n % rows.count) * columns.count;
+          let at = nth * columns.count;
           const last = at + columns.count;
           for (; at < last && i < end; at++, i += columns.step) {
             const value = calibrated(i);
@@ -113,9 +118,7 @@ export const createSkyMeter = async (
         columns,
         grids: colours.map(({ grid }) => grid),
         levels: colours.map(({ values }) => medianInPlace(values)),
-        noise: colours.map(({ differences }) =>
-          noiseOfDifferences(differences),
-        ),
+        noise: colours.map(({ differences }) => medianNoise(differences)),
       };
     });
 };

@@ -1,15 +1,19 @@
 import { cellAt } from '@/fits/bayer';
 import type { Frame, OpenFrame } from '@/fits/frame';
-import { readRows, withFrame } from '@/fits/frame';
+import { withFrame } from '@/fits/frame';
 import { meanOf, median } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
 
-const PATCH_SHARE = 0.1;
+import { FLATNESS } from './limits';
+import { samplePlane } from './sample';
+
 const MOST_ROWS = 24;
 const MOST_COLUMNS = 128;
-const AROUND_CENTRE = [0.27, 0.5, 0.73];
+const AROUND_CENTRE = [-1, 0, 1].map(
+  (side) => 0.5 + side * FLATNESS.aroundCentre,
+);
 
-/** The level of patches in one band of rows; 0 is the first column or row, 1 the last. */
+/** The level of patches side by side. `down` and `across` run from 0 at one edge to 1 at the other. */
 const patchLevels = async (
   frame: OpenFrame,
   down: number,
@@ -17,24 +21,30 @@ const patchLevels = async (
   job: Job,
 ): Promise<number[]> => {
   const { width, height, channels } = frame.info;
-  const wide = Math.min(width, Math.max(2, Math.round(PATCH_SHARE * width)));
-  const tall = Math.min(height, Math.max(2, Math.round(PATCH_SHARE * height)));
+  const wide = Math.min(width, Math.max(2, Math.round(FLATNESS.patch * width)));
+  const tall = Math.min(
+    height,
+    Math.max(2, Math.round(FLATNESS.patch * height)),
+  );
   const top = Math.round(down * (height - tall));
-  // Each cell of a mosaic and each plane has its own median, so odd strides.
+  // Odd steps, so that every cell of a mosaic is met. Each has its own median.
+  const starts: number[] = [];
+  for (let y = top; y < top + tall; y += Math.floor(tall / MOST_ROWS) | 1)
+    starts.push(y);
+  const stride = Math.floor(wide / MOST_COLUMNS) | 1;
   const patches = across.map(() =>
     Array.from({ length: 4 * channels }, (): number[] => []),
   );
   for (let plane = 0; plane < channels; plane++) {
-    for (let y = top; y < top + tall; y += Math.floor(tall / MOST_ROWS) | 1) {
-      await job.checkpoint();
-      const row = await readRows(frame, { plane, first: y, count: 1 });
-      patches.forEach((cells, patch) => {
-        const left = Math.round(across[patch]! * (width - wide));
-        const stride = Math.floor(wide / MOST_COLUMNS) | 1;
+    await job.checkpoint();
+    const rows = await samplePlane(frame, plane, { starts, length: 1 });
+    patches.forEach((cells, patch) => {
+      const left = Math.round(across[patch]! * (width - wide));
+      starts.forEach((y, n) => {
         for (let x = left; x < left + wide; x += stride)
-          cells[cellAt(x, y, plane)]!.push(row[x]!);
+          cells[cellAt(x, y, plane)]!.push(rows[n * width + x]!);
       });
-    }
+    });
   }
   return patches.map((cells) => meanOf(cells.map(median)));
 };

@@ -1,32 +1,66 @@
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
-import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import {
+  median,
+  medianInPlace,
+  SIGMA_PER_MAD,
+} from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
 
-import { sampleStatistics } from './frame-statistics';
+import { measureBackground } from './background';
+import { HOT_PIXEL } from './limits';
+import { medianNoise } from './noise';
 import { forEachStrip } from './strips';
 
-const HOT_SIGMAS = 8;
-// Bright nebula is noisier than the sky.
-const LOCAL_SIGMAS = 7;
-// A star spills more than this share of its peak into the pixels beside it.
-const MOST_SPILL = 0.1;
-const SPILL_SIGMAS = 1.8;
+// The rows that judging a pixel reads, to either side.
 const MARGIN = 5;
 
 /** How many steps to either side `excessAt` looks. */
 export const EXCESS_REACH = 4;
 
-/** How far a pixel stands above those of its colour, 2 and 4 steps to either side. */
+/** How far a pixel stands above the median of those of its colour, 2 and 4 steps to either side. */
 export const excessAt = (values: Float32Array, i: number, step = 1): number => {
-  const beside: number[] = [];
-  const reach = EXCESS_REACH * step;
-  for (let at = i - reach; at <= i + reach; at += 2 * step) {
-    const value = values[at] ?? NaN;
-    if (at !== i && value === value) beside.push(value);
-  }
-  return values[i]! - medianInPlace(beside);
+  const a = values[i - 4 * step]!;
+  const b = values[i - 2 * step]!;
+  const c = values[i + 2 * step]!;
+  const d = values[i + 4 * step]!;
+  const sum = a + b + c + d;
+  const level =
+    sum === sum
+      ? (sum - Math.min(a, b, c, d) - Math.max(a, b, c, d)) / 2
+      : median([a, b, c, d]);
+  return values[i]! - level;
 };
+
+/**
+ * Visits, in order, each pixel over `floor` whose excess is beyond `least` either
+ * way. The visitor tells hot pixels from stars and bad columns, if it needs to.
+ */
+export function forEachOutlier(
+  values: Float32Array,
+  least: number,
+  floor: number,
+  visit: (i: number, excess: number) => void,
+): void {
+  const rise = least / 2;
+  const fall = -rise;
+  // The last two pixels. Most are passed over for being like the one two back.
+  let twoBack = NaN;
+  let oneBack = NaN;
+  for (let i = 0, end = values.length; i < end; i++) {
+    const before = twoBack;
+    twoBack = oneBack;
+    oneBack = values[i]!;
+    if (!(oneBack > floor)) continue;
+    const step = oneBack - before;
+    if (step <= rise && step >= fall) continue;
+    const excess = excessAt(values, i);
+    if (!(excess > least || excess < -least)) continue;
+    visit(i, excess);
+    // Or it would hide a second one beside it.
+    oneBack -= excess;
+  }
+}
 
 /** The noise among the 24 nearest pixels of the same colour. */
 const noiseAround = (
@@ -46,23 +80,28 @@ const noiseAround = (
   return SIGMA_PER_MAD * medianInPlace(distances);
 };
 
-/** `sign` is 1 for a hot pixel and −1 for a pit. */
-const standsOut = (
+/** Whether an outlier is one pixel alone, and no part of a star, a bad column or a noisy nebula. */
+const standsAlone = (
   values: Float32Array,
   i: number,
+  excess: number,
   width: number,
   noise: number,
-  sign: number,
 ): boolean => {
-  const excess = excessAt(values, i);
+  const sign = Math.sign(excess);
   const height = sign * excess;
-  if (!(height > HOT_SIGMAS * noise)) return false;
+  const value = values[i]!;
+  const isLike = (step: number): boolean =>
+    sign * (value - values[i + step]!) <= (HOT_PIXEL.sigmas * noise) / 2;
+  if (isLike(-2) || isLike(2) || isLike(-2 * width) || isLike(2 * width))
+    return false;
   if (
     height <
-    LOCAL_SIGMAS * noiseAround(values, i, width, values[i]! - excess)
+    HOT_PIXEL.localSigmas * noiseAround(values, i, width, value - excess)
   )
     return false;
-  const most = 2 * (MOST_SPILL * height + SPILL_SIGMAS * noise);
+  const most =
+    2 * (HOT_PIXEL.mostSpill * height + HOT_PIXEL.spillSigmas * noise);
   const spills = (step: number, along: number): boolean =>
     sign *
       (excessAt(values, i - step, along) + excessAt(values, i + step, along)) >
@@ -77,35 +116,27 @@ export interface BadPixels {
   pits: number;
 }
 
-/** Single pixels 8σ above or below their surroundings. Stars, being wider, do not count. */
+/** Single pixels far above or below their surroundings. Stars, being wider, do not count. */
 export const countBadPixels = (frame: Frame, job: Job): Promise<BadPixels> =>
   withFrame(frame, async (open) => {
-    const { noise } = await sampleStatistics(open, job);
+    const { noise } = await measureBackground(open, job, medianNoise);
+    const { width } = frame.info;
     const counts = { hotPixels: 0, pits: 0 };
     await forEachStrip(
       open,
       job,
-      (values, { first, count }, top) => {
-        const { width } = frame.info;
-        const rise = (HOT_SIGMAS * noise) / 2;
-        const fall = -rise;
-        const end = (first - top + count) * width;
-        for (let i = (first - top) * width; i < end; i++) {
-          const value = values[i]!;
-          // The first two pixels have nothing before them.
-          const step = value - (values[i - 2] ?? values[i + 2]!);
-          if (step <= rise && step >= fall) continue;
-          const sign = step < 0 ? -1 : 1;
-          if (
-            sign * (value - values[i + 2]!) <= rise ||
-            sign * (value - values[i - 2 * width]!) <= rise ||
-            sign * (value - values[i + 2 * width]!) <= rise ||
-            !standsOut(values, i, width, noise, sign)
-          )
-            continue;
-          counts[sign > 0 ? 'hotPixels' : 'pits']++;
-        }
-      },
+      (values, { first, count }, top) =>
+        forEachOutlier(
+          values,
+          HOT_PIXEL.sigmas * noise,
+          -Infinity,
+          (i, excess) => {
+            const y = top + Math.floor(i / width);
+            if (y < first || y >= first + count) return;
+            if (standsAlone(values, i, excess, width, noise))
+              counts[excess > 0 ? 'hotPixels' : 'pits']++;
+          },
+        ),
       MARGIN,
     );
     return counts;

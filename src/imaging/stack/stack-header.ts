@@ -1,21 +1,31 @@
 import type { HeaderCard } from '@/fits/cards';
 import { findNumber, makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
-import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
+import { ASTAP_COUNTS, KEYWORDS } from '@/fits/keywords';
+import {
+  inheritCards,
+  withoutBayerCards,
+  withoutCards,
+} from '@/fits/output-cards';
 
 import { isStack } from './misfit';
 
 // True of one light, or of the stack that it came from: totals, counts, ends and masters.
+const OUTDATED = [
+  ...KEYWORDS.totalExposure,
+  ...KEYWORDS.frameCount,
+  ASTAP_COUNTS.light,
+];
 const OUTDATED_KEY =
-  /^(LIVETIME|TOTALEXP|STACKCNT|NIMAGES|SNAPSHOT|NUMFRAME|LIGH_CNT|SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG)|CALIB(IAS|DRK|FLT|SCL|HOT))$/;
+  /^(SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG)|CALIB(IAS|DRK|FLT|SCL|HOT))$/;
 
 /** The cards of a light that are read after its header has been summed up. */
-export const NEEDED_KEYS = ['LIVETIME', 'TOTALEXP'];
+export const NEEDED_KEYS: readonly string[] = KEYWORDS.totalExposure;
 
 const secondsIn = ({ info, cards }: Frame): number => {
   const seconds = info.exposureSec ?? NaN;
   return isStack(info)
-    ? (findNumber(cards, 'LIVETIME', 'TOTALEXP') ??
+    ? (findNumber(cards, ...KEYWORDS.totalExposure) ??
         seconds * info.combinedCount!)
     : seconds;
 };
@@ -33,7 +43,7 @@ export const stackCards = (
   added: readonly HeaderCard[],
 ): HeaderCard[] =>
   inheritCards(
-    withoutBayerCards(reference.cards).filter(
+    withoutCards(withoutBayerCards(reference.cards), OUTDATED).filter(
       ({ key }) => !OUTDATED_KEY.test(key),
     ),
     exposureSec === null

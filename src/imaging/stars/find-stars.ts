@@ -3,8 +3,8 @@ import { readStoredRows, withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
+import { greenParity, measureBackground } from '@/imaging/measure/background';
 
-import { greenParity, measureBackground } from './background';
 import { STAR_REACH } from './measure-star';
 import type { BandStars, FoundStar } from './search-band';
 import { heightToRival, SEARCH_BAND } from './search-band';

@@ -6,9 +6,9 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { median, selectRank } from '@/imaging/basics/statistics';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
+import { measureBackground } from '@/imaging/measure/background';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
-import { measureBackground } from './background';
 import type { LightFigures } from './figures';
 import { FEWEST_STARS } from './figures';
 import type { Search } from './find-stars';

@@ -2,7 +2,8 @@ import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
-import { combineCards, inheritCards } from '@/fits/output-cards';
+import { KEYWORDS } from '@/fits/keywords';
+import { combineCards, inheritCards, withoutCards } from '@/fits/output-cards';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 import { calibrationCards } from '@/imaging/calibration/cards';
@@ -18,10 +19,14 @@ const IMAGE_TYPES = {
   flat: 'Master Flat',
 } as const;
 
-// They would contradict IMAGETYP and NCOMBINE.
-const SUPERSEDED = /^(FRAME|FRAMETYP|STACKCNT|NIMAGES|SNAPSHOT|LIVETIME)$/;
+// True of one frame only. The master states its own type and count.
+const SUPERSEDED = [
+  ...KEYWORDS.type,
+  ...KEYWORDS.frameCount,
+  ...KEYWORDS.totalExposure,
+];
 // In counts, which a flat no longer is.
-const IN_COUNTS = /^(BUNIT|PEDESTAL|SATURATE|CBLACK|CWHITE)$/;
+const IN_COUNTS = ['BUNIT', 'PEDESTAL', 'SATURATE', 'CBLACK', 'CWHITE'];
 
 interface MasterFacts {
   type: MasterType;
@@ -53,10 +58,10 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
   const reference = referenceOf(type, frames);
   const tempC = temperatureOf(frames);
   return inheritCards(
-    reference.cards.filter(
-      ({ key }) =>
-        !SUPERSEDED.test(key) && !(type === 'flat' && IN_COUNTS.test(key)),
-    ),
+    withoutCards(reference.cards, [
+      ...SUPERSEDED,
+      ...(type === 'flat' ? IN_COUNTS : []),
+    ]),
     [
       makeCard('IMAGETYP', IMAGE_TYPES[type]),
       ...combineCards(frames.length, method, kappa),

@@ -1,4 +1,5 @@
 import { findText } from '@/fits/cards';
+import { KEYWORDS } from '@/fits/keywords';
 import { median } from '@/imaging/basics/statistics';
 import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 
@@ -35,8 +36,7 @@ export const setFullScale = (set: Profile[]): number => {
   const narrow = narrowSensorFor(set, fullScale);
   if (!narrow) return fullScale;
   const electrons = median(set.map(({ level, noise }) => level / noise ** 2));
-  return electrons >= narrow.leastElectrons ||
-    findText(cards, 'ISO', 'ISOSPEED')
+  return electrons >= narrow.leastElectrons || findText(cards, ...KEYWORDS.iso)
     ? narrow.counts
     : fullScale;
 };

@@ -9,7 +9,7 @@ import { meanOf } from '@/imaging/basics/statistics';
 import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
-import { neighbourNoise } from '@/imaging/measure/noise';
+import { clippedNoise, neighbourGaps } from '@/imaging/measure/noise';
 
 import { GRID, sampleFrame } from './frame-sample';
 import { measureSaturation } from './full-scale';
@@ -60,7 +60,7 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
   const sample = await sampleFrame(frame);
   const { width, height } = sample;
   const planes = sample.planes.map((values) => {
-    const noise = neighbourNoise(values, width);
+    const noise = clippedNoise(neighbourGaps(values, width));
     const measured = measureTiles(sample, values, noise);
     return { ...measured, values, noise, level: meanOf(measured.means) };
   });

@@ -5,13 +5,14 @@ import { MemoryFile } from '@testing/memory-file';
 import { inspectFrame, withFrame } from '@/fits/frame';
 import { createJob } from '@/imaging/job';
 import { calibrateLight } from '@/imaging/lights/calibrate-light';
+import { measureBackground } from '@/imaging/measure/background';
 import {
   measureFlatness,
   measureSkyFlatness,
 } from '@/imaging/measure/flatness';
-import { sampleStatistics } from '@/imaging/measure/frame-statistics';
 import { countBadPixels } from '@/imaging/measure/hot-pixels';
 import { expose } from '@/imaging/simulation/sensor';
+import { measureLight } from '@/imaging/stars/measure-light';
 
 const job = createJob();
 const countHotPixels = async (frame) =>
@@ -108,10 +109,10 @@ test('a dark’s hot pixels, level and noise are its sensor’s', async () => {
   expect(await countHotPixels(dark)).toBe(
     sensor.darkCurrent.filter((rate) => rate > 1).length,
   );
-  const { level, noise } = await withFrame(dark, (open) =>
-    sampleStatistics(open, job),
+  const { sky, noise } = await withFrame(dark, (open) =>
+    measureBackground(open, job),
   );
-  expect(level).toBe(512);
+  expect(sky).toBe(512);
   expect(noise / Math.sqrt(64 + 12)).toBeCloseTo(1, 1);
 });
 
@@ -131,5 +132,17 @@ test.each([
       },
     );
     expect(await figures(frame)).toEqual([0, flatness]);
+  },
+);
+
+// As release 0.2.0 stored them. The sampled rows and the noise both go into one.
+test.each([
+  [null, '1rnj6ik103rxok'],
+  ['RGGB', '6lrtzu7xi04f'],
+])(
+  'a light with mosaic %s keeps its stored fingerprint',
+  async (pattern, stored) => {
+    const frame = await inspectFrame(createNight({ pattern }).shoot());
+    expect((await measureLight(frame, job)).fingerprint).toBe(stored);
   },
 );
