@@ -143,6 +143,6 @@ test.each([
   'a light with mosaic %s keeps its stored fingerprint',
   async (pattern, stored) => {
     const frame = await inspectFrame(createNight({ pattern }).shoot());
-    expect((await measureLight(frame, job)).fingerprint).toBe(stored);
+    expect((await measureLight(frame, job)).figures.fingerprint).toBe(stored);
   },
 );
