@@ -1,4 +1,16 @@
+const { readdirSync, readFileSync } = require('node:fs');
+
+/** Suites that ask for the platform, or use the pretend phone's own files. */
+const platformSuites = readdirSync(`${__dirname}/src`, { recursive: true })
+  .filter((path) => /\.test\.tsx?$/.test(path))
+  .map((path) => `${__dirname}/src/${path}`)
+  .filter((path) =>
+    /Platform\.OS|@testing\/phone\//.test(readFileSync(path, 'utf8')),
+  );
+
 const shared = {
+  // Jest's sandbox makes each read of a global slow, which pixel loops feel.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@testing/(.*)$': '<rootDir>/testing/$1',
@@ -10,13 +22,17 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };
 
-const phone = (platform) => ({
+const phone = (platform, testMatch) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/__tests__/**/*.test.tsx', '**/__tests__/**/*.phone.test.ts'],
+  testMatch,
   testEnvironment: '<rootDir>/testing/phone-environment.js',
   setupFiles: ['<rootDir>/testing/phone-setup.js'],
+  transform: {
+    'node_modules/(react-native-(reanimated|gesture-handler|svg|screens)|expo-router|@shopify|@testing-library)/.*\\.[jt]sx?$':
+      ['<rootDir>/testing/library-transform.js', { platform }],
+  },
   transformIgnorePatterns: [
     'node_modules/(?!(.*react-native|@?expo|@gorhom|@shopify|nativewind|nanoid|standard-navigation))',
   ],
@@ -34,10 +50,9 @@ module.exports = {
       testMatch: ['**/__tests__/**/*.test.ts', '!**/*.phone.test.ts'],
       transform: { '\\.[jt]s$': '<rootDir>/testing/node-transform.js' },
       transformIgnorePatterns: ['node_modules/(?!nanoid)'],
-      // Jest's sandbox makes each read of a global slow, which pixel loops feel.
-      sandboxInjectedGlobals: ['Math'],
     },
-    phone('ios'),
-    phone('android'),
+    // Android takes the rest, since its screens also handle a Back button.
+    phone('android', ['**/*.test.tsx', '**/*.phone.test.ts']),
+    phone('ios', platformSuites),
   ],
 };

@@ -1,6 +1,9 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/react-native-skia/jestSetup');
 
+// React takes a stack trace for each element, and Jest makes those 100 calls deep.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );

@@ -1,31 +1,14 @@
 import { readdirSync } from 'node:fs';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { files } from '@testing/memory-files';
 import { act, configure, fireEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
-import { usePlan } from '@/stores/build-all.store';
-import { useJobs } from '@/stores/jobs.store';
-import { useLibrary } from '@/stores/library.store';
-import { useBuilder } from '@/stores/master-builder.store';
-import { clearNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
 
 // Screens wait for real jobs, which a busy machine slows.
 configure({ asyncUtilTimeout: 60000 });
 
-/** Call it in `beforeEach`. The test file mocks the file service with `@testing/memory-files`. */
-export const freshInstall = async () => {
-  await flushRecords();
-  await AsyncStorage.clear();
-  files.reset();
-  clearNotice();
-  useBuilder.setState(useBuilder.getInitialState());
-  useJobs.setState(useJobs.getInitialState());
-  usePlan.setState(usePlan.getInitialState());
-  useLibrary.setState(useLibrary.getInitialState());
-};
+export { freshInstall } from './fresh-install';
 
 /** Launches the whole app, real routes included, on what is stored. */
 export const renderApp = async (initialUrl = '/') => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { freshInstall } from '@testing/fresh-install';
 import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
-import { freshInstall } from '@testing/render-app';
 
 import { refreshSummaries } from '@/actions/files/checks';
 import { registerFile } from '@/actions/files/files';

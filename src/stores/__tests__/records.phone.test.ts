@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { memoryFits } from '@testing/frames';
+import { freshInstall } from '@testing/fresh-install';
 import { capStore, uncapStore } from '@testing/full-store';
 import { files } from '@testing/memory-files';
-import { freshInstall } from '@testing/render-app';
 
 import { registerFile } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { freshInstall } from '@testing/fresh-install';
 import { capStore, storedBytes, uncapStore } from '@testing/full-store';
 import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
-import { freshInstall } from '@testing/render-app';
 
 import { registerFile, registerFiles } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';

@@ -1,9 +1,9 @@
 import { readWhole } from '@testing/frames';
+import { freshInstall } from '@testing/fresh-install';
 import { snapshot } from '@testing/killed-app';
 import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { FLAT_SECONDS, monoNight, speckOf } from '@testing/mono-night';
-import { freshInstall } from '@testing/render-app';
 
 import { frameFileOf, registerFiles } from '@/actions/files/files';
 import { setRejected } from '@/actions/files/rejecting';

@@ -1,5 +1,5 @@
+import { freshInstall } from '@testing/fresh-install';
 import { files } from '@testing/memory-files';
-import { freshInstall } from '@testing/render-app';
 import { renderHook, waitFor } from '@testing-library/react-native';
 
 import { checkAccess, registerFiles } from '@/actions/files/files';

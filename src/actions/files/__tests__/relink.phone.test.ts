@@ -1,6 +1,6 @@
 import { memoryFits } from '@testing/frames';
+import { freshInstall } from '@testing/fresh-install';
 import { files } from '@testing/memory-files';
-import { freshInstall } from '@testing/render-app';
 
 import { launch } from '@/actions/launch';
 import { fileRecords } from '@/stores/files.store';

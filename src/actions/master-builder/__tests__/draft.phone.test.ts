@@ -1,9 +1,9 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { readWhole } from '@testing/frames';
+import { freshInstall } from '@testing/fresh-install';
 import { snapshot } from '@testing/killed-app';
 import { MemoryFile } from '@testing/memory-file';
 import { files } from '@testing/memory-files';
-import { freshInstall } from '@testing/render-app';
 
 import { launch } from '@/actions/launch';
 import { masterRecords } from '@/stores/masters.store';

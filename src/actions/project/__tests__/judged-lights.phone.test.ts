@@ -1,7 +1,7 @@
+import { freshInstall } from '@testing/fresh-install';
 import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { putStarryProject } from '@testing/projects';
-import { freshInstall } from '@testing/render-app';
 
 import { measureAll } from '@/actions/figures/measuring';
 import { setRejected } from '@/actions/files/rejecting';

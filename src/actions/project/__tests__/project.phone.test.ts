@@ -1,7 +1,7 @@
+import { freshInstall } from '@testing/fresh-install';
 import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { answerNext, putFrame, putMaster, putProject } from '@testing/projects';
-import { freshInstall } from '@testing/render-app';
 
 import { launch } from '@/actions/launch';
 import { removeMaster } from '@/actions/masters/masters';

@@ -1,9 +1,9 @@
 import { readWhole } from '@testing/frames';
+import { freshInstall } from '@testing/fresh-install';
 import { snapshot } from '@testing/killed-app';
 import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { answerNext, putMaster, putProject } from '@testing/projects';
-import { freshInstall } from '@testing/render-app';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { measureAll } from '@/actions/figures/measuring';
