@@ -5,6 +5,16 @@ const nativeWind = () => ({
   ),
 });
 
+// Worklets 0.10 lets a worklet use only imports that Babel calls constant, and @babel/traverse 7.29.20 calls none so.
+const constantImports = () => ({
+  visitor: {
+    Function({ scope }) {
+      for (const binding of Object.values(scope.getProgramParent().bindings))
+        if (binding.kind === 'module') binding.constant = true;
+    },
+  },
+});
+
 /** Each runtime loads the app's bytecode. Otherwise workers evaluate text, which Hermes does not optimise. */
 const BUNDLE_MODE = {
   bundleMode: true,
@@ -23,8 +33,8 @@ module.exports = (api) => {
       ],
       nativeWind,
     ],
-    plugins: [
-      ['react-native-worklets/plugin', hasWorkletRuntimes ? BUNDLE_MODE : {}],
-    ],
+    plugins: hasWorkletRuntimes
+      ? [constantImports, ['react-native-worklets/plugin', BUNDLE_MODE]]
+      : ['react-native-worklets/plugin'],
   };
 };

@@ -8,7 +8,7 @@ import { AVERAGE_STRIP } from './preview/average-strip';
 import { SEARCH_BAND } from './stars/search-band';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
-const TASKS = [
+export const TASKS = [
   COMBINE_STRIP,
   STACK_TILE,
   SUM_COLUMNS,

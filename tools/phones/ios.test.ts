@@ -1,0 +1,3 @@
+import { testBundle } from './bundle-tests';
+
+testBundle('ios');
