@@ -1,8 +1,8 @@
 import { Fault } from '@/fits/fault';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 
 import type { FileAccess, FileLocation, SavedFile } from './file-access';
 import { claims } from './files/claims';
-import { createTurns } from './files/in-turn';
 import {
   FITS_EXTENSIONS,
   FITS_MIME_TYPE,
@@ -44,7 +44,7 @@ const DOWNLOAD_GRACE_MS = 60_000;
 const TAB_LOCK = 'fieldstack-tab';
 
 // A release must not fall between the making of a reference and its claim.
-const inTurn = createTurns();
+const inTurn = createSerialQueue();
 
 const hasHandles = (): boolean => 'showOpenFilePicker' in window;
 

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { inBatches } from '@/helpers/batches';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import { rowStorage } from '@/services/rows.service';
 
 /** Bounds the text in flight to a few megabytes. */
@@ -62,21 +63,19 @@ const saveMakingRoom = async (): Promise<boolean> => {
   return saveInOrder([...unsaved.keys()].map((row) => [row]));
 };
 
-let saving = Promise.resolve();
-let isWaiting = false;
+const inTurn = createSerialQueue();
+/** A save that has yet to start, and so will take in any change made now. */
+let nextSave: Promise<void> | null = null;
 
 /** Writes every change made so far, those that failed before included. */
-export const flushRecords = (): Promise<void> => {
-  if (isWaiting) return saving;
-  isWaiting = true;
-  return (saving = saving.then(async () => {
-    isWaiting = false;
+export const flushRecords = (): Promise<void> =>
+  (nextSave ??= inTurn(async () => {
+    nextSave = null;
     const isSaved =
       (await saveInOrder(inBatches([...unsaved.keys()], ROWS_AT_ONCE))) ||
       (await saveMakingRoom());
     useStorageHealth.setState({ saveFailed: !isSaved });
   }));
-};
 
 export const saveRow = (row: Row): void => {
   unsaved.set(row, ++changeCount);

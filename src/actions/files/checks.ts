@@ -1,6 +1,6 @@
 import { inBatches } from '@/helpers/batches';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import { createJob } from '@/imaging/job';
-import { createTurns } from '@/services/files/in-turn';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 
@@ -19,7 +19,7 @@ export const accessOf = (record: FileRecord | undefined): Access => {
   return isUnsaved(record) ? 'cleared' : 'stale';
 };
 
-const inTurn = createTurns();
+const inTurn = createSerialQueue();
 
 /** Checks a file soon. The function returned withdraws that, as when its row scrolls away. */
 export const requestCheck = (id: string): (() => void) => {

@@ -1,4 +1,5 @@
 import { withFrame } from '@/fits/frame';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import { createJob } from '@/imaging/job';
 import { readThumbnail } from '@/imaging/preview/thumbnail';
 import { toImageUri } from '@/services/image.service';
@@ -12,7 +13,7 @@ const MOST_KEPT = 240;
 
 const kept = new Map<string, string>();
 // One at a time: each takes the JavaScript thread, which the list needs too.
-let queue = Promise.resolve();
+const inTurn = createSerialQueue();
 const job = createJob();
 
 /** Changes when the record's picture may have. */
@@ -50,7 +51,7 @@ export const requestThumbnail = (
   onReady: (uri: string | null) => void,
 ): (() => void) => {
   let wanted = true;
-  queue = queue.then(async () => {
+  void inTurn(async () => {
     const record = fileRecords.find(fileId);
     if (!wanted || !record) return;
     const uri = await make(record).catch(() => null);

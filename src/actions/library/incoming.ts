@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { attempt } from '@/actions/jobs';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import { files } from '@/services/files.service';
-import { createTurns } from '@/services/files/in-turn';
 import type { IncomingLink } from '@/services/incoming.service';
 import { listenForLinks } from '@/services/incoming.service';
 import { LIBRARY, useLibrary } from '@/stores/library.store';
@@ -30,7 +30,7 @@ const openLink = async ({ url, isLaunch }: IncomingLink): Promise<void> => {
 
 /** Opens what other apps hand over, until the returned function is called. */
 export const openIncomingFiles = (): (() => void) => {
-  const inTurn = createTurns();
+  const inTurn = createSerialQueue();
   return listenForLinks((link) => {
     setTimeout(() => void inTurn(() => openLink(link)), GATHER_MS);
   });

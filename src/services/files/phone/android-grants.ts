@@ -1,9 +1,9 @@
 import { releaseLongTermAccess } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import type { FileLocation } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
-import { createTurns } from '@/services/files/in-turn';
 
 import type { AndroidModule } from './device-module';
 import { deviceModule } from './device-module';
@@ -23,7 +23,7 @@ const grantFor = ({ uri, bookmark }: FileLocation): string => bookmark ?? uri;
 export const grantedUri = ({ uri, bookmark }: FileLocation): string =>
   bookmark === null ? uri : bookmark + uri.slice(uri.lastIndexOf('/document/'));
 
-const inTurn = createTurns();
+const inTurn = createSerialQueue();
 
 /** The grants held afterwards. A pick that does not fit gets none: it would need relinking anyway. */
 const takeGrants = async (wanted: Set<string>): Promise<Set<string>> => {

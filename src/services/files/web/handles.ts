@@ -9,15 +9,15 @@ import {
 import { nanoid } from 'nanoid/non-secure';
 
 import { Fault } from '@/fits/fault';
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import type { FileLocation } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
-import { createTurns } from '@/services/files/in-turn';
 import { isFitsName, isHidden } from '@/services/files/names';
 
 const store = createStore('fieldstack-references', 'handles');
 
 // One prompt may cover a whole folder, so the files after it must wait for it.
-const promptInTurn = createTurns();
+const promptInTurn = createSerialQueue();
 
 const refuseWithoutTap = (): never => {
   throw new Fault('denied', { key: 'files.needsTap' });

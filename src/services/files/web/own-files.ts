@@ -1,6 +1,6 @@
+import { createSerialQueue } from '@/imaging/basics/serial-queue';
 import type { Output, OwnFolder } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
-import { createTurns } from '@/services/files/in-turn';
 import { claimNewOutput, neededOwnIds } from '@/services/files/own-address';
 
 import { blobSource } from './blob-source';
@@ -34,9 +34,9 @@ export const createOwnOutput = async (
   const { id, location } = claimNewOutput(name, folder);
   const directory = await outputs();
   const handle = await directory.getFileHandle(id, { create: true });
-  const turns = createTurns();
+  const queue = createSerialQueue();
   const inTurn = <T>(task: () => Promise<T>): Promise<T> =>
-    turns(task).catch(rethrowAsFault);
+    queue(task).catch(rethrowAsFault);
   let stream: FileSystemWritableFileStream | null = null;
 
   // Written bytes reach the file only when the stream closes.
@@ -60,8 +60,8 @@ export const createOwnOutput = async (
       // What cannot be removed now goes with the next release.
       claims.drop(location);
       await Promise.allSettled([
-        turns(async () => stream?.abort()),
-        turns(() => directory.removeEntry(id)),
+        queue(async () => stream?.abort()),
+        queue(() => directory.removeEntry(id)),
       ]);
     },
   };
