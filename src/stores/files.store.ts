@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { BAYER_PATTERNS } from '@/fits/bayer';
 import type { FrameInfo } from '@/fits/frame-info';
-import { FRAME_TYPES } from '@/fits/frame-info';
+import { FRAME_TYPES, withPatternByHand } from '@/fits/frame-info';
 import { BITPIX_VALUES } from '@/fits/shape';
 
 import { createRecordStore, MANY_PER_ROW } from './record-store';
@@ -70,3 +70,9 @@ export const useFileRecord = (
   id: string | null | undefined,
 ): FileRecord | undefined =>
   fileRecords.use(({ byId }) => (id ? byId[id] : undefined));
+
+export const recordsAt = fileRecords.index(({ uri }) => uri);
+
+/** The header's summary, with a pattern set by hand applied. */
+export const infoOf = ({ info, patternByHand }: FileRecord): FrameInfo =>
+  withPatternByHand(info, patternByHand);

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import type { FrameInfo } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 
+import type { FileRecord } from './files.store';
+import { fileRecords, infoOf } from './files.store';
 import { createRecordStore } from './record-store';
 
 // Size, exposure and the like are in the file record's summary.
@@ -23,3 +26,17 @@ const masterRecord = z.object({
 export type MasterRecord = z.infer<typeof masterRecord>;
 
 export const masterRecords = createRecordStore('master', masterRecord);
+
+export type ListedMaster = MasterRecord & { file: FileRecord; info: FrameInfo };
+
+/** Newest first. */
+export const listMasters = (
+  filesById = fileRecords.use.getState().byId,
+  mastersById = masterRecords.use.getState().byId,
+): ListedMaster[] =>
+  Object.values(mastersById)
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .flatMap((master) => {
+      const file = filesById[master.fileRefId];
+      return file ? [{ ...master, file, info: infoOf(file) }] : [];
+    });

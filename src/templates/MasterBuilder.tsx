@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { leaveSet } from '@/actions/build-all/open-set';
-import { clearDraft } from '@/actions/master-builder/draft';
-import { addFrames } from '@/actions/master-builder/frames';
+import { addFrames, clearDraft } from '@/actions/master-builder/frames';
 import { titleOf } from '@/components/build-all/set-words';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';

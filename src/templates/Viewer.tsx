@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { infoOf } from '@/actions/files/files';
 import { changeSettings } from '@/actions/settings';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { useAttempt } from '@/components/jobs/use-attempt';
@@ -23,7 +22,7 @@ import { TopBar } from '@/components/viewer/TopBar';
 import { useArrowKeys } from '@/components/viewer/use-arrow-keys';
 import { useViewedList } from '@/components/viewer/use-viewed-list';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, infoOf } from '@/stores/files.store';
 import type { FrameList } from '@/stores/frame-list.store';
 import { useFrameList } from '@/stores/frame-list.store';
 import { useSetting } from '@/stores/settings.store';

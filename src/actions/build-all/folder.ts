@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import {
   explainRefusal,
   frameFileOf,
-  infoOf,
   registerFiles,
 } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
@@ -16,7 +15,7 @@ import { partOfJob } from '@/imaging/job';
 import { planMasters } from '@/imaging/masters/plan';
 import type { NightRecord, PlanFile } from '@/stores/build-all.store';
 import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, infoOf } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 import { askChoice } from '@/stores/question.store';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { clearDraft } from '@/actions/master-builder/draft';
+import { clearDraft } from '@/actions/master-builder/frames';
 import { changeDraft } from '@/actions/master-builder/review';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';

@@ -1,6 +1,4 @@
 import { frameFileOf } from '@/actions/files/files';
-import type { ListedMaster } from '@/actions/project/setup';
-import { listMasters } from '@/actions/project/setup';
 import type { Phrase } from '@/i18n/phrase';
 import type { Ticks } from '@/imaging/masters/building/build-from-files';
 import { isKept } from '@/imaging/masters/checking/verdict';
@@ -11,6 +9,8 @@ import type { PlanFile, PlanMaster, SetRecord } from '@/stores/build-all.store';
 import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
+import type { ListedMaster } from '@/stores/masters.store';
+import { listMasters } from '@/stores/masters.store';
 
 /** A set of the plan, joined with the user's choices and the masters as they now are. */
 export interface NightSet {

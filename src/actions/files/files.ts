@@ -1,7 +1,5 @@
 import { Fault, toFault } from '@/fits/fault';
 import type { ByteSource, FrameFile } from '@/fits/file';
-import type { FrameInfo } from '@/fits/frame-info';
-import { withPatternByHand } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
 import type { FileLocation } from '@/services/file-access';
@@ -26,10 +24,6 @@ export interface Intake {
   records: FileRecord[];
   refused: RefusedFile[];
 }
-
-/** The header's summary, with a pattern set by hand applied. */
-export const infoOf = ({ info, patternByHand }: FileRecord): FrameInfo =>
-  withPatternByHand(info, patternByHand);
 
 export const explainRefusal = ({ name, cause }: RefusedFile): Phrase => ({
   key: 'faults.inFile',

@@ -2,13 +2,12 @@ import { Fault } from '@/fits/fault';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, recordsAt } from '@/stores/files.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 import type { RecordChange } from '@/stores/record-store';
 import { viewRecords } from '@/stores/viewer.store';
 
 import { heldFileIds } from './holders';
-import { recordsAt } from './identity';
 
 /** Every record is in memory, and Android's database is sized for this many. */
 export const MOST_FILES = 100_000;

@@ -1,7 +1,7 @@
 import { isFault } from '@/fits/fault';
 import { createJob, reportFrames } from '@/imaging/job';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, recordsAt } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import { newId } from '@/stores/record-store';
 
@@ -13,8 +13,6 @@ import { identifyAt, isSameFrame } from './identify';
 // The one place that ties records to files. A record is of a frame, and a
 // place holds one frame: so a record follows its frame when that moves, and is
 // marked as replaced when its place holds another.
-
-export const recordsAt = fileRecords.index(({ uri }) => uri);
 
 const recordsKnownAs = fileRecords.index(
   ({ fingerprint, displayName }) => fingerprint ?? `/${displayName}`,

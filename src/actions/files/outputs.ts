@@ -4,14 +4,14 @@ import type { Job } from '@/imaging/job';
 import type { OwnFolder, SavedFile } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, recordsAt } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 
 import { checkAccess } from './files';
 import { mastersOfFile, retireMaster } from './holders';
 import { releaseUnusedFiles } from './housekeeping';
 import { identifyAt } from './identify';
-import { isLost, recordsAt, settle } from './identity';
+import { isLost, settle } from './identity';
 
 /** Runs `write` into a new file of the app's own. A failure or a cancel leaves no file. */
 export const writeOutput = async <T>(

@@ -6,7 +6,7 @@ import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
-import { fileRecords } from '@/stores/files.store';
+import { fileRecords, recordsAt } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 import { askToConfirm } from '@/stores/question.store';
 
@@ -17,7 +17,6 @@ import {
   changeFrame,
   isLost,
   matchLost,
-  recordsAt,
   settle,
   unprintedNamesakesOf,
 } from './identity';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { forgetFiles } from '@/actions/files/housekeeping';
 import { saveOutput } from '@/actions/files/outputs';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
@@ -12,8 +11,6 @@ import type { ProjectSlot } from '@/stores/master-builder.store';
 import {
   BUILDER,
   canBuild,
-  EMPTY_DRAFT,
-  filesOf,
   tickedProfiles,
   useBuilder,
 } from '@/stores/master-builder.store';
@@ -21,20 +18,10 @@ import type { MasterRecord } from '@/stores/masters.store';
 import { showNotice } from '@/stores/notice.store';
 import { currentSettings } from '@/stores/settings.store';
 
-import { recheckFrames } from './frames';
+import { clearDraft, recheckFrames } from './frames';
 import { changeDraft, lostFilesOf } from './review';
 
 const { getState, setState } = useBuilder;
-
-export const clearDraft = async (
-  slot = getState().slot,
-  type = slot?.type ?? null,
-): Promise<void> => {
-  const ids = filesOf(getState().frames).map(({ id }) => id);
-  clearFailure(BUILDER);
-  await changeDraft({ ...EMPTY_DRAFT, slot, type, typeByUser: type !== null });
-  await forgetFiles(ids);
-};
 
 /**
  * Opens the builder, for a project's slot or for a type if one is given. A draft

@@ -1,7 +1,8 @@
 import { frameFileOf } from '@/actions/files/files';
+import { forgetFiles } from '@/actions/files/housekeeping';
 import type { FrameSource } from '@/actions/files/sources';
 import { chooseFrames } from '@/actions/files/sources';
-import { attempt, runJob } from '@/actions/jobs';
+import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { relinkLost } from '@/actions/masters/masters';
 import {
   checkFrameCount,
@@ -15,7 +16,12 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 import type { BuilderFrame } from '@/stores/master-builder.store';
-import { BUILDER, filesOf, useBuilder } from '@/stores/master-builder.store';
+import {
+  BUILDER,
+  EMPTY_DRAFT,
+  filesOf,
+  useBuilder,
+} from '@/stores/master-builder.store';
 
 import { changeDraft } from './review';
 
@@ -98,3 +104,13 @@ export const relinkDraft = (fileId?: string): Promise<void> =>
     await relinkLost(fileId);
     await recheckFrames();
   });
+
+export const clearDraft = async (
+  slot = getState().slot,
+  type = slot?.type ?? null,
+): Promise<void> => {
+  const ids = filesOf(getState().frames).map(({ id }) => id);
+  clearFailure(BUILDER);
+  await changeDraft({ ...EMPTY_DRAFT, slot, type, typeByUser: type !== null });
+  await forgetFiles(ids);
+};

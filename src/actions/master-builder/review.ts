@@ -1,7 +1,5 @@
 import { frameFileOf } from '@/actions/files/files';
 import { isUnsaved } from '@/actions/files/outputs';
-import type { ListedMaster } from '@/actions/project/setup';
-import { listMasters } from '@/actions/project/setup';
 import { explainFault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
@@ -20,7 +18,8 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { BuilderFrame, Draft } from '@/stores/master-builder.store';
 import { useBuilder } from '@/stores/master-builder.store';
-import { masterRecords } from '@/stores/masters.store';
+import type { ListedMaster } from '@/stores/masters.store';
+import { listMasters, masterRecords } from '@/stores/masters.store';
 
 /** The headers of the flats that belong together, which a bias has to fit. */
 export const flatInfos = (frames: BuilderFrame[]): FrameInfo[] =>

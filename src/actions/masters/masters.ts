@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 
 import { checkAccess, frameFileOf } from '@/actions/files/files';
-import { forgetFiles } from '@/actions/files/housekeeping';
-import { isUnsaved, writeOutput } from '@/actions/files/outputs';
+import { writeOutput } from '@/actions/files/outputs';
 import { relinkFile, relinkFolder } from '@/actions/files/relink';
-import { emptySlotsOf, projectsUsingMaster } from '@/actions/project/slots';
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
-import type { Phrase } from '@/i18n/phrase';
 import type { Job, JobOptions } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
 import type { MasterRecipe } from '@/imaging/masters/building/build-master';
@@ -22,7 +19,7 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
-import { askName, askToConfirm } from '@/stores/question.store';
+import { askName } from '@/stores/question.store';
 import { newId } from '@/stores/record-store';
 
 const withoutExtension = (name: string): string =>
@@ -117,32 +114,4 @@ export const renameMaster = async ({
 }: MasterRecord): Promise<void> => {
   const typed = await askName(name);
   if (typed) masterRecords.patch(id, { name: typed });
-};
-
-/** Removes the record once the user agrees. A file of the user's is never touched. */
-export const removeMaster = async ({
-  id,
-  name,
-  fileRefId,
-}: MasterRecord): Promise<boolean> => {
-  const file = fileRecords.find(fileRefId);
-  const unsaved = file !== undefined && isUnsaved(file);
-  const projects = projectsUsingMaster(id)
-    .map((project) => `“${project.name}”`)
-    .join(', ');
-  const fate: Phrase = {
-    key: unsaved ? 'masters.removal.onlyCopy' : 'masters.removal.fileStays',
-  };
-  const agreed = await askToConfirm(
-    { key: 'masters.removal.title', values: { name } },
-    projects
-      ? { key: 'masters.removal.inUse', values: { fate, projects } }
-      : fate,
-    { key: 'common.remove' },
-  );
-  if (!agreed) return false;
-  emptySlotsOf(id);
-  masterRecords.remove(id);
-  void forgetFiles([fileRefId]);
-  return true;
 };

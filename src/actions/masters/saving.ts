@@ -1,11 +1,11 @@
 import { isUnsaved, recordSaved } from '@/actions/files/outputs';
 import { runJob } from '@/actions/jobs';
-import type { ListedMaster } from '@/actions/project/setup';
 import { explainFault, Fault, toFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
 import type { SaveFolder } from '@/services/file-access';
 import { files } from '@/services/files.service';
+import type { ListedMaster } from '@/stores/masters.store';
 import { showNotice } from '@/stores/notice.store';
 
 /** The owner of the job that saves masters to a folder. */

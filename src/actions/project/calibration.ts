@@ -22,9 +22,9 @@ import { countBadPixels } from '@/imaging/measure/hot-pixels';
 import { conformLight } from '@/imaging/stack/conform';
 import { planStack } from '@/imaging/stack/plan-stack';
 import type { FileRecord } from '@/stores/files.store';
+import type { ListedMaster } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
 
-import type { ListedMaster } from './setup';
 import { masterFilesOf } from './setup';
 
 export interface CalibrationInput {

@@ -1,9 +1,9 @@
-import { infoOf } from '@/actions/files/files';
 import type { Phrase } from '@/i18n/phrase';
 import type { CombineMethod } from '@/imaging/combine/method';
 import { estimateStackMemory } from '@/imaging/stack/memory';
 import { freeMemory } from '@/services/memory.service';
 import { devicePool } from '@/services/pool.service';
+import { infoOf } from '@/stores/files.store';
 import type { ProjectRecord } from '@/stores/project.store';
 import { askChoice } from '@/stores/question.store';
 import { currentSettings } from '@/stores/settings.store';

@@ -1,5 +1,5 @@
 import { judgedLightsOf } from '@/actions/figures/measuring';
-import { frameFileOf, infoOf } from '@/actions/files/files';
+import { frameFileOf } from '@/actions/files/files';
 import { explainFault } from '@/fits/fault';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
@@ -13,12 +13,10 @@ import { withMosaics } from '@/imaging/stack/mosaics';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { flawIn } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords } from '@/stores/files.store';
-import type { MasterRecord } from '@/stores/masters.store';
-import { masterRecords } from '@/stores/masters.store';
+import { fileRecords, infoOf } from '@/stores/files.store';
+import type { ListedMaster } from '@/stores/masters.store';
+import { listMasters, masterRecords } from '@/stores/masters.store';
 import type { ProjectRecord } from '@/stores/project.store';
-
-export type ListedMaster = MasterRecord & { file: FileRecord; info: FrameInfo };
 
 export interface Slot {
   type: MasterType;
@@ -139,18 +137,6 @@ const nameStale = ([first, ...others]: FileRecord[]): Phrase | null => {
       }
     : { key: 'projects.start.stale', values: { name } };
 };
-
-/** Newest first. */
-export const listMasters = (
-  filesById = fileRecords.use.getState().byId,
-  mastersById = masterRecords.use.getState().byId,
-): ListedMaster[] =>
-  Object.values(mastersById)
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .flatMap((master) => {
-      const file = filesById[master.fileRefId];
-      return file ? [{ ...master, file, info: infoOf(file) }] : [];
-    });
 
 /** All that the project lists, ticked or not. */
 export const lightFilesOf = (

@@ -67,18 +67,18 @@ export const stateFlatHoldsBias = (
 };
 
 /**
- * Before a master is removed. No other that is already there slips into its
- * slots unseen, but one that is built to replace it does.
+ * Call it before a master is removed. A slot that another listed master would
+ * fill unnoticed is set to None. Otherwise it takes the next match that is built.
  */
 export const emptySlotsOf = (masterId: string): void => {
   for (const project of projectRecords.all()) {
     const slot = slotHolding(project, masterId);
     if (!slot) continue;
-    const hasUnderstudy = slot.ranked.some(
+    const hasOtherMatch = slot.ranked.some(
       ({ fit, master }) => fit === 'full' && master.id !== masterId,
     );
     projectRecords.patch(project.id, {
-      ...withChoice(project, slot.type, hasUnderstudy ? null : undefined),
+      ...withChoice(project, slot.type, hasOtherMatch ? null : undefined),
       removedMasters: {
         ...project.removedMasters,
         [slot.type]: slot.filled!.master.name,

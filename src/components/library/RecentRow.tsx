@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useFigures } from '@/actions/figures/measuring';
 import { accessOf } from '@/actions/files/checks';
-import { infoOf } from '@/actions/files/files';
 import { removeFromRecents } from '@/actions/library/library';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Tappable } from '@/components/controls/Tappable';
@@ -25,7 +24,7 @@ import {
 } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
-import { useFileRecord } from '@/stores/files.store';
+import { infoOf, useFileRecord } from '@/stores/files.store';
 
 import type { Fact } from './Columns';
 import { Columns } from './Columns';

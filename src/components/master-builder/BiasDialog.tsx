@@ -6,13 +6,13 @@ import { ScrollView, View } from 'react-native';
 import { leaveBiasToPlan } from '@/actions/build-all/open-set';
 import { chooseBias, chooseBiasFile } from '@/actions/master-builder/draft';
 import { flatInfos } from '@/actions/master-builder/review';
-import { listMasters } from '@/actions/project/setup';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Dialog } from '@/components/layout/Dialog';
 import { Words } from '@/components/layout/Words';
 import { RankedMasterRow } from '@/components/masters/RankedMasterRow';
 import { rankForFlats } from '@/imaging/matching/rank';
 import { useBuilder } from '@/stores/master-builder.store';
+import { listMasters } from '@/stores/masters.store';
 
 export const BiasDialog = ({ onClose }: { onClose: () => void }): ReactNode => {
   const { t } = useTranslation();

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shareFile } from '@/actions/files/outputs';
-import { removeMaster, renameMaster } from '@/actions/masters/masters';
+import { renameMaster } from '@/actions/masters/masters';
+import { removeMaster } from '@/actions/masters/remove';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import type { MasterRecord } from '@/stores/masters.store';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { accessOf } from '@/actions/files/checks';
-import type { ListedMaster } from '@/actions/project/setup';
 import { AccessChip } from '@/components/files/AccessChip';
 import { useFileCheck } from '@/components/files/use-file-check';
 import { DotChip } from '@/components/layout/DotChip';
@@ -12,6 +11,7 @@ import { RowCard } from '@/components/layout/RowCard';
 import { formatSize, joinFacts } from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { Ranked } from '@/imaging/matching/rank';
+import type { ListedMaster } from '@/stores/masters.store';
 
 import { describeSettings, FIT_TONES } from './master-facts';
 

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { dropNight, showNight } from '@/actions/build-all/folder';
 import { awaitsSaving, saveMasters, SAVING } from '@/actions/masters/saving';
-import { listMasters } from '@/actions/project/setup';
 import { ActionButton } from '@/components/controls/ActionButton';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { NIGHT, useNightRecord } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { useBusy } from '@/stores/jobs.store';
-import { masterRecords } from '@/stores/masters.store';
+import { listMasters, masterRecords } from '@/stores/masters.store';
 
 /** Over the list of masters: a night that is part built, and masters that wait to be saved. */
 export const Unfinished = ({

@@ -14,7 +14,8 @@ import { impactAsync } from 'expo-haptics';
 
 import { registerFile } from '@/actions/files/files';
 import { launch } from '@/actions/launch';
-import { addMaster, removeMaster } from '@/actions/masters/masters';
+import { addMaster } from '@/actions/masters/masters';
+import { removeMaster } from '@/actions/masters/remove';
 import { addLights } from '@/actions/project/lights';
 import { addProject } from '@/actions/project/project';
 import { chooseForSlot } from '@/actions/project/slots';

@@ -10,14 +10,13 @@ import { setRejected } from '@/actions/files/rejecting';
 import { cancelJob } from '@/actions/jobs';
 import { launch } from '@/actions/launch';
 import { awaitsSaving, saveMasters } from '@/actions/masters/saving';
-import { listMasters } from '@/actions/project/setup';
 import { findText } from '@/fits/cards';
 import { Fault } from '@/fits/fault';
 import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf, useJobs } from '@/stores/jobs.store';
 import { isTicked, useBuilder } from '@/stores/master-builder.store';
-import { masterRecords } from '@/stores/masters.store';
+import { listMasters, masterRecords } from '@/stores/masters.store';
 
 import { buildNight } from '../building';
 import {

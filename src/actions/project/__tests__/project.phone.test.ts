@@ -4,7 +4,7 @@ import { files } from '@testing/memory-files';
 import { answerNext, putFrame, putMaster, putProject } from '@testing/projects';
 
 import { launch } from '@/actions/launch';
-import { removeMaster } from '@/actions/masters/masters';
+import { removeMaster } from '@/actions/masters/remove';
 import { createJob } from '@/imaging/job';
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
