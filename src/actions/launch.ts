@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 import { giveTurnsBy } from '@/imaging/job';
 import { giveTurn } from '@/services/turns.service';
-import { nightRecords } from '@/stores/build-all.store';
+import { buildAllRecords } from '@/stores/build-all.store';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { useJobs } from '@/stores/jobs.store';
@@ -23,7 +23,7 @@ const STORES = [
   figuresRecords,
   masterRecords,
   projectRecords,
-  nightRecords,
+  buildAllRecords,
 ];
 
 /** Modules load only when first used, so none can do this on import. A listener added twice counts once. */

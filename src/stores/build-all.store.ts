@@ -13,13 +13,13 @@ import type {
 import type { FileRecord } from './files.store';
 import { createRecordStore } from './record-store';
 
-/** The id of the one night that Build all has in hand, and the owner of its jobs. */
-export const NIGHT = 'night';
+/** The kind and id of Build all's one record, as they are stored, and the owner of its jobs. */
+export const BUILD_ALL = 'night';
 
-// Whatever is left out is as the plan has it.
-const nightFrame = z.object({
+// Optional fields are the user's choices. Without one, the plan decides.
+const folderFrame = z.object({
   fileRefId: z.string(),
-  /** The user's word, for a frame whose type nothing else tells. */
+  /** Set by the user, for a frame whose type nothing else tells. */
   type: z.enum(MASTER_TYPES).optional(),
   ticked: z.boolean().optional(),
 });
@@ -28,33 +28,33 @@ const setRecord = z.object({
   ticked: z.boolean().optional(),
   method: z.enum(COMBINE_METHODS).optional(),
   kappa: z.number().optional(),
-  /** Null to take nothing off a flat. */
+  /** Null to subtract nothing from a flat. */
   biasId: z.string().nullable().optional(),
-  /** The master made of it, and the name of the one that came off it. */
+  /** The master made of it, and the name of the master that was subtracted. */
   built: z
     .object({ masterId: z.string(), subtracted: z.string().nullable() })
     .optional(),
 });
 
-const nightRecord = z.object({
-  id: z.literal(NIGHT),
-  /** The folder's. */
+const buildAllRecord = z.object({
+  id: z.literal(BUILD_ALL),
+  /** The name of the folder that was picked. */
   name: z.string(),
-  frames: z.array(nightFrame),
+  frames: z.array(folderFrame),
   /** By the id of each set's first file. */
   sets: z.record(z.string(), setRecord),
-  /** Sets still to build, which the Masters list tells of without reading a frame. */
+  /** How many sets are still to build, so that the Masters list can say so without reading a frame. */
   toBuild: z.int(),
 });
 
 export type SetRecord = z.infer<typeof setRecord>;
-export type NightRecord = z.infer<typeof nightRecord>;
+export type BuildAllRecord = z.infer<typeof buildAllRecord>;
 
-/** Stored, so that the night can be taken up again after the app has been closed. */
-export const nightRecords = createRecordStore('night', nightRecord);
+/** Stored, so that Build all can carry on after the app has been closed. */
+export const buildAllRecords = createRecordStore(BUILD_ALL, buildAllRecord);
 
-export const useNightRecord = (): NightRecord | undefined =>
-  nightRecords.use(({ byId }) => byId[NIGHT]);
+export const useBuildAllRecord = (): BuildAllRecord | undefined =>
+  buildAllRecords.use(({ byId }) => byId[BUILD_ALL]);
 
 export type PlanFile = PlacedFile & { record: FileRecord };
 export type PlanMaster = KnownMaster & { id: string };

@@ -15,7 +15,7 @@ export const LIBRARY = 'library';
 
 export interface LibraryProblem {
   phrase: Phrase;
-  /** The stale record that a relink would mend. */
+  /** The stale record that a relink would bring back. */
   relinkId?: string;
 }
 
@@ -68,7 +68,7 @@ const placeOf = ({ folder, displayName }: FileRecord): string[] => [
 ];
 
 const KEYS: Record<LibraryOrder, (file: FileRecord) => (string | number)[]> = {
-  // Of a night that was opened at once, the lights are what there is to judge.
+  // Among files opened together, lights come first: they are what there is to judge.
   opened: (file) => [
     -Date.parse(listedTime(file)!),
     Number((file.info.imageType ?? 'light') !== 'light'),

@@ -24,7 +24,7 @@ export interface BuilderFrame {
   candidate: CheckedFile;
   /** Null until the type is known. */
   verdict: Verdict | null;
-  /** The user's word, which outranks the verdict. */
+  /** Overrides the verdict. */
   tickedByUser?: boolean;
 }
 

@@ -16,9 +16,9 @@ const masterRecord = z.object({
   sourceCount: z.number().nullable(),
   /** One source frame's noise, known only of a master built here. */
   frameNoise: z.number().optional(),
-  /** The user's word that this flat has had no bias taken off. */
+  /** The user says that no bias was subtracted from this flat. */
   holdsBias: z.boolean().default(false),
-  /** Beside a bias, this dark was found to hold none, whatever its header says. */
+  /** Comparing this dark with a bias showed it to be bias-subtracted, whatever its header says. */
   foundBiasFree: z.boolean().default(false),
   createdAt: z.iso.datetime(),
 });

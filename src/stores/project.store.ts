@@ -21,8 +21,8 @@ const projectLight = z.object({
   fileRefId: z.string(),
   included: z.boolean(),
   /**
-   * The user's word on this one light: `kept` outranks a bad verdict, and
-   * `dropped` a change of filter. Format 1 had no verdicts, so its ticks stand.
+   * The user's choice for this light: `kept` overrides a bad verdict, and
+   * `dropped` outlasts a change of filter. Format 1 had no verdicts, so its ticks stand.
    */
   choice: z.enum(['kept', 'dropped']).nullable().default('kept'),
 });
@@ -37,7 +37,7 @@ const projectRecord = z.object({
   chosenMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string().nullable()),
   /** The name of the master that each slot lost, until the slot is chosen for. */
   removedMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string()).default({}),
-  /** A dark that does not fit is scaled or mended. */
+  /** A dark that does not fit a light is scaled, or backed by cosmetic correction. */
   fitDark: z.boolean().default(true),
   alignment: z.enum(ALIGNMENTS),
   combine: z.enum(COMBINE_METHODS),

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  checkNight,
-  chooseNight,
-  relinkNight,
+  checkFolder,
+  chooseFolder,
+  relinkPlan,
 } from '@/actions/build-all/folder';
 import { lostFrames } from '@/actions/build-all/sets';
 import { PlanActions } from '@/components/build-all/PlanActions';
 import { PlanGrid } from '@/components/build-all/PlanGrid';
 import { PlanSummary } from '@/components/build-all/PlanSummary';
-import { useNightSets } from '@/components/build-all/use-sets';
+import { useSets } from '@/components/build-all/use-sets';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';
@@ -23,30 +23,34 @@ import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
 import { LostFiles } from '@/components/masters/LostFiles';
 import { joinFacts } from '@/helpers/format';
-import { NIGHT, useNightRecord, usePlan } from '@/stores/build-all.store';
+import {
+  BUILD_ALL,
+  useBuildAllRecord,
+  usePlan,
+} from '@/stores/build-all.store';
 import { useBusy } from '@/stores/jobs.store';
 
 export const BuildAll = (): ReactNode => {
   const { t } = useTranslation();
-  const night = useNightRecord();
-  const sets = useNightSets();
+  const buildAll = useBuildAllRecord();
+  const sets = useSets();
   const { plan, refusals } = usePlan();
-  const busy = useBusy(NIGHT);
-  const { failure, attempt, clearFailure } = useAttempt(NIGHT);
-  useWatch(NIGHT);
+  const busy = useBusy(BUILD_ALL);
+  const { failure, attempt, clearFailure } = useAttempt(BUILD_ALL);
+  useWatch(BUILD_ALL);
   const hasCards = sets.length > 0 || !!plan?.untyped.length;
   const choose = {
     icon: 'folder-open-outline',
     label: t('masters.night.choose'),
     disabled: busy,
-    onPress: () => attempt(chooseNight),
+    onPress: () => attempt(chooseFolder),
   } as const;
 
   return (
     <Page
       title={joinFacts([
         t('masters.night.title'),
-        (plan || !busy) && (night?.name ?? null),
+        (plan || !busy) && (buildAll?.name ?? null),
       ])}
       onBack={goBack}
       tools={
@@ -60,7 +64,7 @@ export const BuildAll = (): ReactNode => {
       actions={(hasCards || busy) && <PlanActions sets={sets} />}
     >
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
-      {!busy && <LostFiles lost={lostFrames()} onRelink={relinkNight} />}
+      {!busy && <LostFiles lost={lostFrames()} onRelink={relinkPlan} />}
       {plan && refusals[0] && (
         <InlineMessage
           tone="warn"
@@ -74,7 +78,7 @@ export const BuildAll = (): ReactNode => {
       {hasCards && <PlanGrid sets={sets} />}
       {!plan && busy && (
         <View className="w-full max-w-xl flex-1 justify-center self-center pb-10">
-          <JobProgress owner={NIGHT} />
+          <JobProgress owner={BUILD_ALL} />
         </View>
       )}
       {!hasCards && !busy && (
@@ -84,11 +88,11 @@ export const BuildAll = (): ReactNode => {
           note={t('masters.night.advice')}
         >
           <View className="flex-row gap-2">
-            {!plan && night && (
+            {!plan && buildAll && (
               <ActionButton
                 fill="go"
                 label={t('masters.night.continue')}
-                onPress={checkNight}
+                onPress={checkFolder}
               />
             )}
             <ActionButton {...choose} />

@@ -5,9 +5,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  chooseNight,
-  dropFinishedNight,
-  showNight,
+  chooseFolder,
+  dropFinishedPlan,
+  showBuildAll,
 } from '@/actions/build-all/folder';
 import { showBuilder } from '@/actions/master-builder/draft';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
@@ -24,7 +24,7 @@ import { MasterRow } from '@/components/masters/MasterRow';
 import { Unfinished } from '@/components/masters/Unfinished';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { NIGHT } from '@/stores/build-all.store';
+import { BUILD_ALL } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 import { BUILDER } from '@/stores/master-builder.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -44,14 +44,14 @@ const NewMaster = ({ type }: { type?: MasterType }): ReactNode => {
 
 const BuildAllAction = ({ attempt }: Pick<Attempt, 'attempt'>): ReactNode => {
   const { t } = useTranslation();
-  const status = useJobStatus(NIGHT);
+  const status = useJobStatus(BUILD_ALL);
   return (
     <RoundAction
       icon="folder-star-multiple"
       fill="raised"
       label={t('masters.night.title')}
       progress={status?.fraction}
-      onPress={() => (status ? showNight() : attempt(chooseNight))}
+      onPress={() => (status ? showBuildAll() : attempt(chooseFolder))}
     />
   );
 };
@@ -73,7 +73,7 @@ export const Masters = (): ReactNode => {
   useFocusEffect(
     useCallback(() => {
       void checkMasters();
-      void dropFinishedNight();
+      void dropFinishedPlan();
     }, []),
   );
 

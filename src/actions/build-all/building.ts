@@ -3,26 +3,26 @@ import { writeMaster } from '@/actions/masters/masters';
 import { explainFault, isFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
-import { NIGHT, usePlan } from '@/stores/build-all.store';
+import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
 import { currentSettings } from '@/stores/settings.store';
 
-import { checkNight } from './folder';
-import type { NightSet } from './sets';
+import { checkFolder } from './folder';
+import type { ListedSet } from './sets';
 import {
   builtMasters,
   changeSet,
   chosenBias,
+  listSets,
   lostFrames,
-  nightSets,
 } from './sets';
 
-/** Flats are read twice, and are levelled on the way. */
+/** Flats are read twice, and are normalised on the way. */
 const FLAT_COST = 1.25;
 
-const costOf = ({ kept, planned: { type, info } }: NightSet): number =>
+const costOf = ({ kept, planned: { type, info } }: ListedSet): number =>
   kept *
   info.width *
   info.height *
@@ -30,8 +30,8 @@ const costOf = ({ kept, planned: { type, info } }: NightSet): number =>
   (type === 'flat' ? FLAT_COST : 1);
 
 const buildSet = async (
-  { key, planned, stored, ticks }: NightSet,
-  failed: NightSet[],
+  { key, planned, stored, ticks }: ListedSet,
+  failed: ListedSet[],
   job: Job,
 ): Promise<void> => {
   const { id, subtracted } = await writeMaster(
@@ -55,10 +55,10 @@ const buildSet = async (
   await flushRecords();
 };
 
-const buildInOrder = async (sets: NightSet[], job: Job): Promise<void> => {
+const buildInOrder = async (sets: ListedSet[], job: Job): Promise<void> => {
   const keys = sets.map(({ key }) => key);
   const whole = sets.reduce((sum, set) => sum + costOf(set), 0);
-  const failed: NightSet[] = [];
+  const failed: ListedSet[] = [];
   let to = 0;
   for (const [done, set] of sets.entries()) {
     const { key } = set;
@@ -66,7 +66,7 @@ const buildInOrder = async (sets: NightSet[], job: Job): Promise<void> => {
     const share = costOf(set) / whole;
     to += share;
     usePlan.setState({ run: { keys, current: { key, from, to } } });
-    // One stage throughout, so that the time left goes by the pace of the whole night.
+    // One stage throughout, so that the time left goes by the pace of all the sets.
     const advance = (fraction: number): void =>
       job.report({
         stage: 'combining',
@@ -88,7 +88,7 @@ const buildInOrder = async (sets: NightSet[], job: Job): Promise<void> => {
       }));
     }
   }
-  if (!isWatched(NIGHT))
+  if (!isWatched(BUILD_ALL))
     showNotice({
       key: 'masters.night.finished',
       values: { built: sets.length - failed.length, total: sets.length },
@@ -96,22 +96,22 @@ const buildInOrder = async (sets: NightSet[], job: Job): Promise<void> => {
 };
 
 /** Builds the ticked sets or, given a key, that set and what it needs. One failure stops no other. */
-export const buildNight = (onlyKey?: string): Promise<void> =>
-  attempt(NIGHT, async () => {
-    const ticked = nightSets().filter((set) => set.ticked);
+export const buildSets = (onlyKey?: string): Promise<void> =>
+  attempt(BUILD_ALL, async () => {
+    const ticked = listSets().filter((set) => set.ticked);
     const only = ticked.find(({ key }) => key === onlyKey);
     const sets = onlyKey
       ? ticked.filter((set) => set === only || set === only?.subtraction)
       : ticked;
-    if (sets.length === 0 || jobOf(NIGHT)) return;
+    if (sets.length === 0 || jobOf(BUILD_ALL)) return;
     const lost = lostFrames().length;
     usePlan.setState({
       failures: {},
       run: { keys: sets.map(({ key }) => key), current: null },
     });
-    await runJob(NIGHT, (job) => buildInOrder(sets, job)).finally(() =>
+    await runJob(BUILD_ALL, (job) => buildInOrder(sets, job)).finally(() =>
       usePlan.setState({ run: null }),
     );
-    // Frames that have gone then show as such, and the rest can be built.
-    if (lostFrames().length > lost) await checkNight();
+    // Checking again marks the frames that went missing, so that the rest can be built.
+    if (lostFrames().length > lost) await checkFolder();
   });

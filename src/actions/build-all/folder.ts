@@ -13,30 +13,33 @@ import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { planMasters } from '@/imaging/masters/plan';
-import type { NightRecord, PlanFile } from '@/stores/build-all.store';
-import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
+import type { BuildAllRecord, PlanFile } from '@/stores/build-all.store';
+import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
 import { fileRecords, infoOf } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 import { askChoice } from '@/stores/question.store';
 
 import { asPlanMaster, countToBuild, lostFrames, mastersInReach } from './sets';
 
-type NightFrame = NightRecord['frames'][number];
+type FolderFrame = BuildAllRecord['frames'][number];
 
 const HEADERS_SHARE_OF_TIME = 0.3;
 
-const nightFrames = (): NightFrame[] => nightRecords.find(NIGHT)?.frames ?? [];
+const folderFrames = (): FolderFrame[] =>
+  buildAllRecords.find(BUILD_ALL)?.frames ?? [];
 
-export const changeFrames = (changes: Map<string, Partial<NightFrame>>): void =>
-  nightRecords.patch(NIGHT, {
-    frames: nightFrames().map((frame) => ({
+export const changeFrames = (
+  changes: Map<string, Partial<FolderFrame>>,
+): void =>
+  buildAllRecords.patch(BUILD_ALL, {
+    frames: folderFrames().map((frame) => ({
       ...frame,
       ...changes.get(frame.fileRefId),
     })),
   });
 
 const makePlan = async (job: Job): Promise<void> => {
-  const files = nightFrames().flatMap(({ fileRefId, type }): PlanFile[] => {
+  const files = folderFrames().flatMap(({ fileRefId, type }): PlanFile[] => {
     const record = fileRecords.find(fileRefId);
     if (!record) return [];
     const info = { ...infoOf(record), ...(type && { imageType: type }) };
@@ -52,25 +55,27 @@ const makePlan = async (job: Job): Promise<void> => {
   countToBuild();
 };
 
-/** Reads the night's frames again. The user's choices stay. */
-export const checkNight = (): Promise<void> =>
-  attempt(NIGHT, async () => {
-    if (jobOf(NIGHT)) return;
+/** Reads the folder's frames again. The user's choices stay. */
+export const checkFolder = (): Promise<void> =>
+  attempt(BUILD_ALL, async () => {
+    if (jobOf(BUILD_ALL)) return;
     usePlan.setState({ plan: null });
-    await runJob(NIGHT, makePlan, { alongside: true });
+    await runJob(BUILD_ALL, makePlan, { alongside: true });
   });
 
-const replaceNight = async (night: NightRecord | null): Promise<void> => {
-  const held = nightFrames().map(({ fileRefId }) => fileRefId);
-  if (night) nightRecords.put(night);
-  else nightRecords.remove(NIGHT);
+const replaceRecord = async (
+  buildAll: BuildAllRecord | null,
+): Promise<void> => {
+  const held = folderFrames().map(({ fileRefId }) => fileRefId);
+  if (buildAll) buildAllRecords.put(buildAll);
+  else buildAllRecords.remove(BUILD_ALL);
   await forgetFiles(held);
 };
 
-/** Asks for a night's folder, and plans it in place of any other. Throws if it holds no FITS file. */
-export const chooseNight = async (): Promise<void> => {
+/** Asks for a folder, and plans it in place of any other. Throws if it holds no FITS file. */
+export const chooseFolder = async (): Promise<void> => {
   const found = await pickFolderOfFrames();
-  if (!found || jobOf(NIGHT)) return;
+  if (!found || jobOf(BUILD_ALL)) return;
   const name = found[0]!.folder.split('/')[0]!;
   const read = async (job: Job): Promise<void> => {
     const { records, refused } = await registerFiles(
@@ -79,30 +84,30 @@ export const chooseNight = async (): Promise<void> => {
     );
     usePlan.setState({ refusals: refused.map(explainRefusal) });
     const frames = records.map(({ id }) => ({ fileRefId: id }));
-    await replaceNight({ id: NIGHT, name, frames, sets: {}, toBuild: 0 });
+    await replaceRecord({ id: BUILD_ALL, name, frames, sets: {}, toBuild: 0 });
     await makePlan(partOfJob(job, HEADERS_SHARE_OF_TIME, 1));
   };
   usePlan.setState(usePlan.getInitialState());
-  void attempt(NIGHT, () => runJob(NIGHT, read, { alongside: true }));
+  void attempt(BUILD_ALL, () => runJob(BUILD_ALL, read, { alongside: true }));
   router.navigate('/build-all');
 };
 
-/** Takes up the night in hand. */
-export const showNight = (): void => {
-  if (!usePlan.getState().plan) void checkNight();
+/** Opens the stored plan, and checks its frames if this launch has not. */
+export const showBuildAll = (): void => {
+  if (!usePlan.getState().plan) void checkFolder();
   router.navigate('/build-all');
 };
 
 /** Forgets the plan. Its masters stay. */
-export const dropNight = async (): Promise<void> => {
-  if (jobOf(NIGHT)) return;
+export const dropPlan = async (): Promise<void> => {
+  if (jobOf(BUILD_ALL)) return;
   usePlan.setState(usePlan.getInitialState());
-  clearFailure(NIGHT);
-  await replaceNight(null);
+  clearFailure(BUILD_ALL);
+  await replaceRecord(null);
 };
 
-export const dropFinishedNight = async (): Promise<void> => {
-  if (nightRecords.find(NIGHT)?.toBuild === 0) await dropNight();
+export const dropFinishedPlan = async (): Promise<void> => {
+  if (buildAllRecords.find(BUILD_ALL)?.toBuild === 0) await dropPlan();
 };
 
 export const askTypeOf = async (files: PlanFile[]): Promise<void> => {
@@ -119,14 +124,14 @@ export const askTypeOf = async (files: PlanFile[]): Promise<void> => {
   });
   if (!type) return;
   changeFrames(new Map(files.map(({ record }) => [record.id, { type }])));
-  await checkNight();
+  await checkFolder();
 };
 
-export const relinkNight = (fileId?: string): Promise<void> =>
-  attempt(NIGHT, async () => {
+export const relinkPlan = (fileId?: string): Promise<void> =>
+  attempt(BUILD_ALL, async () => {
     const lost = lostFrames().length;
     await relinkLost(fileId);
     if (lostFrames().length === lost) return;
     usePlan.setState({ failures: {} });
-    await checkNight();
+    await checkFolder();
   });

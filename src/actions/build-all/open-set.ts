@@ -12,10 +12,10 @@ import {
 import { showNotice } from '@/stores/notice.store';
 import { askToConfirm } from '@/stores/question.store';
 
-import { buildNight } from './building';
-import { changeFrames, checkNight } from './folder';
-import type { NightSet } from './sets';
-import { changeSet, chosenBias, nightSets } from './sets';
+import { buildSets } from './building';
+import { changeFrames, checkFolder } from './folder';
+import type { ListedSet } from './sets';
+import { changeSet, chosenBias, listSets } from './sets';
 
 // A set of the plan in the builder: what the user changes there goes back to the plan.
 
@@ -41,7 +41,7 @@ export const openInBuilder = async ({
   planned,
   stored,
   ticks,
-}: NightSet): Promise<void> => {
+}: ListedSet): Promise<void> => {
   if (!(await mayTakeBuilder())) return;
   await clearDraft(null);
   const bias = chosenBias(stored);
@@ -79,10 +79,10 @@ const keepChanges = async (key: string): Promise<void> => {
     kappa: kappa ?? undefined,
     biasId: biasByUser ? biasId : undefined,
   });
-  const checked = nightSets().find((set) => set.key === key)?.planned.checked;
+  const checked = listSets().find((set) => set.key === key)?.planned.checked;
   // After a relink the plan's samples are out of date.
   if (checked && frames.some(({ candidate }, n) => candidate !== checked[n]))
-    await checkNight();
+    await checkFolder();
 };
 
 export const leaveBiasToPlan = (key: string): Promise<void> => {
@@ -100,5 +100,5 @@ export const buildOpenSet = async (key: string): Promise<void> => {
   router.back();
   await keepChanges(key);
   changeSet(key, { ticked: true });
-  await buildNight(key);
+  await buildSets(key);
 };

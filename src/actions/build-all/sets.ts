@@ -6,14 +6,14 @@ import type { KnownMaster, PlannedSet } from '@/imaging/masters/plan';
 import { subtractionFor } from '@/imaging/masters/plan';
 import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
 import type { PlanFile, PlanMaster, SetRecord } from '@/stores/build-all.store';
-import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
+import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import type { ListedMaster } from '@/stores/masters.store';
 import { listMasters } from '@/stores/masters.store';
 
 /** A set of the plan, joined with the user's choices and the masters as they now are. */
-export interface NightSet {
+export interface ListedSet {
   key: string;
   planned: PlannedSet<PlanFile, PlanMaster>;
   stored: SetRecord;
@@ -21,14 +21,14 @@ export interface NightSet {
   kept: number;
   /** Why it cannot be built. */
   obstacle: Phrase | null;
-  /** The one that it has already. */
+  /** The master that it has already. */
   master: ListedMaster | null;
   /** That master was built from this plan. */
   isBuilt: boolean;
   /** It is to be built. */
   ticked: boolean;
-  /** What comes off a flat: another set, or a master by its name. */
-  subtraction: NightSet | string | null;
+  /** What is subtracted from a flat: another set, or a master by its name. */
+  subtraction: ListedSet | string | null;
 }
 
 export const asPlanMaster = ({
@@ -48,7 +48,7 @@ export const asPlanMaster = ({
 export const mastersInReach = (): ListedMaster[] =>
   listMasters().filter(({ file }) => file.accessState === 'ok');
 
-/** What could come off a flat at this moment, newest first. */
+/** The masters that could be subtracted from a flat now, newest first. */
 export const builtMasters = (): KnownMaster[] => [
   ...mastersInReach().map(asPlanMaster),
   ...(usePlan.getState().plan?.saved ?? []),
@@ -65,11 +65,11 @@ export const chosenBias = ({
         .map(asPlanMaster)[0];
 
 const findSubtraction = (
-  { planned, stored, master, ticked }: NightSet,
-  sets: NightSet[],
+  { planned, stored, master, ticked }: ListedSet,
+  sets: ListedSet[],
   masters: KnownMaster[],
-): NightSet['subtraction'] => {
-  const setOr = (name: string | null | undefined): NightSet['subtraction'] =>
+): ListedSet['subtraction'] => {
+  const setOr = (name: string | null | undefined): ListedSet['subtraction'] =>
     sets.find((set) => !set.ticked && set.master && set.master.name === name) ??
     name ??
     null;
@@ -85,20 +85,20 @@ const findSubtraction = (
 };
 
 /** In the order that they are built in. */
-export const nightSets = (): NightSet[] => {
-  const night = nightRecords.find(NIGHT);
+export const listSets = (): ListedSet[] => {
+  const buildAll = buildAllRecords.find(BUILD_ALL);
   const { plan } = usePlan.getState();
-  if (!night || !plan) return [];
+  if (!buildAll || !plan) return [];
   const frameTicks = new Map(
-    night.frames.map(({ fileRefId, ticked }) => [fileRefId, ticked]),
+    buildAll.frames.map(({ fileRefId, ticked }) => [fileRefId, ticked]),
   );
   const masters = new Map(
     mastersInReach().map((master) => [master.id, master]),
   );
 
-  const sets = plan.sets.map((planned): NightSet => {
+  const sets = plan.sets.map((planned): ListedSet => {
     const key = planned.files[0]!.record.id;
-    const stored = night.sets[key] ?? {};
+    const stored = buildAll.sets[key] ?? {};
     const ticks = planned.files.map(
       ({ record }) =>
         frameTicks.get(record.id) ??
@@ -146,23 +146,23 @@ export const lostFrames = (
     .flatMap(({ record }) => fileRecords.find(record.id) ?? [])
     .filter(({ accessState }) => accessState === 'stale');
 
-// A night is not over because its card is out of the reader.
+// A set whose frames are out of reach, as on a pulled card, still counts.
 const isStillToBuild = ({
   ticked,
   stored,
   master,
   planned,
-}: NightSet): boolean =>
+}: ListedSet): boolean =>
   ticked || ((stored.ticked ?? !master) && lostFrames([planned]).length > 0);
 
 export const countToBuild = (): void =>
-  nightRecords.patch(NIGHT, {
-    toBuild: nightSets().filter(isStillToBuild).length,
+  buildAllRecords.patch(BUILD_ALL, {
+    toBuild: listSets().filter(isStillToBuild).length,
   });
 
 export const changeSet = (key: string, change: SetRecord): void => {
-  const sets = nightRecords.find(NIGHT)?.sets ?? {};
-  nightRecords.patch(NIGHT, {
+  const sets = buildAllRecords.find(BUILD_ALL)?.sets ?? {};
+  buildAllRecords.patch(BUILD_ALL, {
     sets: { ...sets, [key]: { ...sets[key], ...change } },
   });
   countToBuild();

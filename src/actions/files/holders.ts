@@ -1,4 +1,4 @@
-import { nightRecords } from '@/stores/build-all.store';
+import { buildAllRecords } from '@/stores/build-all.store';
 import { useBuilder } from '@/stores/master-builder.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -17,7 +17,7 @@ export const heldFileIds = (): Set<string> =>
   new Set([
     ...inUseOrStored(masterRecords).map(({ fileRefId }) => fileRefId),
     ...inUseOrStored(projectRecords).flatMap(fileIdsOfProject),
-    ...nightRecords
+    ...buildAllRecords
       .all()
       .flatMap(({ frames }) => frames.map(({ fileRefId }) => fileRefId)),
     ...useBuilder.getState().frames.flatMap(({ file }) => file?.id ?? []),
@@ -25,12 +25,12 @@ export const heldFileIds = (): Set<string> =>
 
 export const mastersOfFile = masterRecords.index(({ fileRefId }) => fileRefId);
 
-/** Makes every holder of a key of `heirs` hold its value. */
-export const repointHolders = (heirs: Map<string, string>): void => {
-  if (heirs.size === 0) return;
+/** Replaces file ids wherever they are referred to. `newIds` maps each old id to its new one. */
+export const repointHolders = (newIds: Map<string, string>): void => {
+  if (newIds.size === 0) return;
   const repoint = <T extends { fileRefId: string }>(holder: T): T => ({
     ...holder,
-    fileRefId: heirs.get(holder.fileRefId) ?? holder.fileRefId,
+    fileRefId: newIds.get(holder.fileRefId) ?? holder.fileRefId,
   });
   const repointList = <T extends { fileRefId: string }>(list: T[]): T[] => {
     const listed = new Set<string>();
@@ -52,30 +52,30 @@ export const repointHolders = (heirs: Map<string, string>): void => {
       skipped: repointList(result.skipped),
     },
   });
-  masterRecords.put([...heirs.keys()].flatMap(mastersOfFile).map(repoint));
-  for (const { id, frames } of nightRecords.all())
-    nightRecords.patch(id, { frames: repointList(frames) });
+  masterRecords.put([...newIds.keys()].flatMap(mastersOfFile).map(repoint));
+  for (const { id, frames } of buildAllRecords.all())
+    buildAllRecords.patch(id, { frames: repointList(frames) });
   projectRecords.put(
     projectRecords
       .all()
       .filter((project) =>
-        fileIdsOfProject(project).some((id) => heirs.has(id)),
+        fileIdsOfProject(project).some((id) => newIds.has(id)),
       )
       .map(repointProject),
   );
 };
 
-/** For a master whose file has been saved over. Slots that had chosen it take `heir`, if that fits them. */
+/** For a master whose file has been saved over. Slots that had chosen it take `replacement`, if that fits them. */
 export const retireMaster = (
   { id, type, name }: MasterRecord,
-  heir: MasterRecord,
+  replacement: MasterRecord,
 ): void => {
   for (const project of projectRecords.all()) {
     const { chosenMasters, removedMasters } = project;
     if (chosenMasters[type] !== id) continue;
-    const fits = heir.type === type;
+    const fits = replacement.type === type;
     projectRecords.patch(project.id, {
-      chosenMasters: { ...chosenMasters, [type]: fits ? heir.id : null },
+      chosenMasters: { ...chosenMasters, [type]: fits ? replacement.id : null },
       removedMasters: fits
         ? removedMasters
         : { ...removedMasters, [type]: name },

@@ -2,6 +2,7 @@ import { Fault } from '@/fits/fault';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
+import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 import type { RecordChange } from '@/stores/record-store';

@@ -19,7 +19,7 @@ const recordsKnownAs = fileRecords.index(
 );
 
 /** Format-1 records, which have only a name and a header to be known by. */
-export const unprintedNamesakesOf = (seen: SeenFile): FileRecord[] =>
+export const format1RecordsOf = (seen: SeenFile): FileRecord[] =>
   recordsKnownAs(`/${seen.displayName}`).filter((record) =>
     isSameFrame(record, seen),
   );
@@ -54,7 +54,7 @@ const isNews = (record: FileRecord): boolean => {
  */
 export const settle = (matches: Match[]): FileRecord[] => {
   const matched = new Set(matches.map(({ record }) => record?.id));
-  const heirs = new Map<string, string>();
+  const newIds = new Map<string, string>();
   const displaced: FileRecord[] = [];
 
   const settled = matches.map(({ seen, record }) => {
@@ -78,7 +78,7 @@ export const settle = (matches: Match[]): FileRecord[] => {
       if (isSameFrame(other, seen)) {
         next = { ...next, ...mergeSettings(other, next) };
         next.folder ??= other.folder;
-        heirs.set(other.id, next.id);
+        newIds.set(other.id, next.id);
       } else {
         displaced.push({ ...other, ...UNLISTED_AND_REPLACED });
       }
@@ -88,8 +88,8 @@ export const settle = (matches: Match[]): FileRecord[] => {
   });
 
   fileRecords.put([...settled, ...displaced].filter(isNews));
-  repointHolders(heirs);
-  fileRecords.remove([...heirs.keys()]);
+  repointHolders(newIds);
+  fileRecords.remove([...newIds.keys()]);
   return settled.map(({ id }) => fileRecords.find(id)!);
 };
 
@@ -143,7 +143,7 @@ export const matchLost = async (
       ...lostOf.get(fingerprint)!,
       ...(await lostAmong(
         // With no time stamp, a name and a header fit another night's frame just as well.
-        unprintedNamesakesOf(seen).filter(({ info }) => info.dateObs !== null),
+        format1RecordsOf(seen).filter(({ info }) => info.dateObs !== null),
       )),
     ].filter(({ id }) => !taken.has(id));
     const record =
@@ -165,12 +165,12 @@ export const admit = async (
   const unique = [
     ...new Map(seenFiles.map((seen) => [seen.uri, seen])).values(),
   ];
-  const strangers = unique.filter((seen) => !recordHere(seen));
+  const unknown = unique.filter((seen) => !recordHere(seen));
   // On iOS the frame that used to be in such a place may be followed elsewhere.
-  for (const record of strangers.flatMap(({ uri }) => recordsAt(uri)))
+  for (const record of unknown.flatMap(({ uri }) => recordsAt(uri)))
     await isLost(record);
   const moved = new Map(
-    (await matchLost(strangers, job)).map(({ seen, record }) => [seen, record]),
+    (await matchLost(unknown, job)).map(({ seen, record }) => [seen, record]),
   );
   return settle(
     unique.map((seen) => ({

@@ -59,11 +59,12 @@ const noteOverwrite = async (
   );
   const exported = exportedTo(uri).filter(isOther);
 
-  const [heir] = mastersOfFile(record.id);
+  const [replacement] = mastersOfFile(record.id);
   const masters = [...inPlace, ...exported].flatMap(({ id }) =>
     mastersOfFile(id),
   );
-  if (heir) masters.forEach((master) => retireMaster(master, heir));
+  if (replacement)
+    masters.forEach((master) => retireMaster(master, replacement));
   for (const { id } of exported)
     fileRecords.patch(id, { exportedTo: null, exportReplaced: true });
   for (const { id } of inPlace) await checkAccess(id);

@@ -1,4 +1,4 @@
-import { NIGHT, nightRecords } from '@/stores/build-all.store';
+import { BUILD_ALL, buildAllRecords } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { useBuilder } from '@/stores/master-builder.store';
 import { projectRecords } from '@/stores/project.store';
@@ -14,10 +14,10 @@ const dropStoredTicks = (id: string): void => {
         ),
       });
   }
-  const frames = nightRecords.find(NIGHT)?.frames ?? [];
+  const frames = buildAllRecords.find(BUILD_ALL)?.frames ?? [];
   const ticked = frames.find((frame) => frame.fileRefId === id && frame.ticked);
   if (ticked)
-    nightRecords.patch(NIGHT, {
+    buildAllRecords.patch(BUILD_ALL, {
       frames: frames.map((frame) =>
         frame === ticked ? { ...frame, ticked: undefined } : frame,
       ),
@@ -37,7 +37,7 @@ const tellDraft = (id: string, rejected: boolean): void =>
     ),
   }));
 
-/** The user's word that a frame is spoiled, which reaches every list that holds it. Its file is not touched. */
+/** Marks a frame as rejected, in every list that holds it. Its file is not touched. */
 export const setRejected = (id: string, rejected: boolean): void => {
   fileRecords.patch(id, { rejected });
   if (rejected) dropStoredTicks(id);

@@ -15,10 +15,10 @@ import { identifyAll, identifyAt, isSameFrame } from './identify';
 import type { Match } from './identity';
 import {
   changeFrame,
+  format1RecordsOf,
   isLost,
   matchLost,
   settle,
-  unprintedNamesakesOf,
 } from './identity';
 
 /** The owner of the job that relinks a folder. */
@@ -73,7 +73,7 @@ const mayBeKnown = (found: FileLocation[]): FileLocation[] => {
 const matchUndated = async (seenFiles: SeenFile[]): Promise<Match[]> => {
   const fitting = new Map<string, SeenFile[]>();
   for (const seen of seenFiles) {
-    const [record, rival] = unprintedNamesakesOf(seen).filter(
+    const [record, rival] = format1RecordsOf(seen).filter(
       ({ uri }) => uri !== seen.uri,
     );
     if (record && !rival)

@@ -89,7 +89,7 @@ export const buildDraft = async (): Promise<void> => {
     else showNotice({ key: 'masters.builder.built' });
   });
   if (!useJobs.getState().failures[BUILDER]) return;
-  // A frame that has gone then shows as such, with its own message, and the rest can be built.
+  // Checking again marks the frames that went missing, so that the rest can be built.
   await recheckFrames().catch(() => {});
   if (lostFilesOf(getState()).length > 0) clearFailure(BUILDER);
 };

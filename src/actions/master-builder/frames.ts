@@ -41,7 +41,7 @@ const takeOneSet = async (
   const taken = await new Promise<FileRecord[] | null>((answer) =>
     setState({ offer: { sets, answer } }),
   );
-  // The set that is taken says more than a type chosen before it was seen.
+  // The chosen set's own type overrides one that the user picked before seeing it.
   const stated = taken?.[0]?.info.imageType;
   const retyped =
     stated && stated !== 'light' && sets.some((set) => set === taken);

@@ -33,7 +33,7 @@ const biasForDraft = (): ListedMaster | null => {
   const masters = listMasters();
   const chosen = masters.find(({ id }) => id === biasId);
   if (biasByUser && (chosen || biasId === null)) return chosen ?? null;
-  // The plan says what comes off its sets, which may not be built yet.
+  // For a set of Build all, the plan chooses: its bias may not be built yet.
   if (setKey) return null;
   const flats = flatInfos(frames);
   const inReach = masters.filter(({ file }) => file.accessState === 'ok');

@@ -69,7 +69,7 @@ export const planFor = async (
     job,
     lights,
   );
-  // Kept, so that this dark does not pass for a whole one once the bias is lost.
+  // Only a bias can show that a dark is bias-subtracted, so store that in case the bias goes missing.
   const dark = masters.find(({ type }) => type === 'dark');
   const foundBiasFree = plan.subtracted.length > 1;
   if (dark && plan.bias && dark.foundBiasFree !== foundBiasFree)
@@ -77,7 +77,7 @@ export const planFor = async (
   return { plan, fits: new Map([[fitKeyOf(light), plan.referenceFit]]) };
 };
 
-/** Measures the dark's strength in the lights that the plan has not met. */
+/** Measures the dark's strength in the lights that the plan has no fit for. */
 export const fitLights = async (
   { plan, fits }: ProjectPlan,
   lights: FileRecord[],
@@ -96,7 +96,7 @@ export const fitLights = async (
   }
 };
 
-/** Speaks of those of `lights` that have been measured. */
+/** Covers only those of `lights` that have been measured. */
 export const summariseFor = (
   { plan, fits }: ProjectPlan,
   lights: FileRecord[],

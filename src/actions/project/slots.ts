@@ -57,7 +57,7 @@ const slotHolding = (
 export const projectsUsingMaster = (masterId: string): ProjectRecord[] =>
   projectRecords.all().filter((project) => slotHolding(project, masterId));
 
-/** It is true of the flat, and so in every project that uses it. */
+/** Stored with the flat, so it changes every project that uses it. */
 export const stateFlatHoldsBias = (
   masterId: string,
   holdsBias: boolean,

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildNight } from '@/actions/build-all/building';
-import type { NightSet } from '@/actions/build-all/sets';
+import { buildSets } from '@/actions/build-all/building';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { attempt } from '@/actions/jobs';
 import { awaitsSaving, saveMasters, SAVING } from '@/actions/masters/saving';
 import { goBack } from '@/components/controls/BackButton';
 import { RoundAction } from '@/components/controls/RoundAction';
 import { CancelAction } from '@/components/jobs/CancelAction';
-import { NIGHT } from '@/stores/build-all.store';
+import { BUILD_ALL } from '@/stores/build-all.store';
 import { isWatched, useBusy, useJobStatus } from '@/stores/jobs.store';
 
-export const PlanActions = ({ sets }: { sets: NightSet[] }): ReactNode => {
+export const PlanActions = ({ sets }: { sets: ListedSet[] }): ReactNode => {
   const { t } = useTranslation();
-  const busy = useBusy(NIGHT);
+  const busy = useBusy(BUILD_ALL);
   const saving = useJobStatus(SAVING);
-  if (busy) return <CancelAction owner={NIGHT} />;
+  if (busy) return <CancelAction owner={BUILD_ALL} />;
 
   const canBuild = sets.some(({ ticked }) => ticked);
   const unsaved = sets
@@ -23,7 +23,8 @@ export const PlanActions = ({ sets }: { sets: NightSet[] }): ReactNode => {
     .filter(awaitsSaving);
   const canSave = unsaved.length > 0 || saving !== undefined;
   const save = async (): Promise<void> => {
-    if ((await saveMasters(unsaved)) && !canBuild && isWatched(NIGHT)) goBack();
+    if ((await saveMasters(unsaved)) && !canBuild && isWatched(BUILD_ALL))
+      goBack();
   };
   return (
     <>
@@ -34,7 +35,7 @@ export const PlanActions = ({ sets }: { sets: NightSet[] }): ReactNode => {
           label={t('masters.saving.all')}
           progress={saving?.fraction}
           disabled={saving !== undefined}
-          onPress={() => attempt(NIGHT, save)}
+          onPress={() => attempt(BUILD_ALL, save)}
         />
       )}
       {(canBuild || !canSave) && (
@@ -42,7 +43,7 @@ export const PlanActions = ({ sets }: { sets: NightSet[] }): ReactNode => {
           icon="layers-triple"
           label={t('masters.builder.build')}
           disabled={!canBuild || saving !== undefined}
-          onPress={() => buildNight()}
+          onPress={() => buildSets()}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import type { NightSet } from '@/actions/build-all/sets';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { Words } from '@/components/layout/Words';
 import { joinFacts } from '@/helpers/format';
 import { usePlan } from '@/stores/build-all.store';
@@ -16,7 +16,7 @@ const TWO_COLUMNS_FROM = 780;
 const HEADROOM = 124;
 
 /** The sets in the order that they are built in. It follows the one being built, then the first that failed. */
-export const PlanGrid = ({ sets }: { sets: NightSet[] }): ReactNode => {
+export const PlanGrid = ({ sets }: { sets: ListedSet[] }): ReactNode => {
   const { t } = useTranslation();
   const { plan, run, failures } = usePlan();
   const { width, fontScale } = useWindowDimensions();

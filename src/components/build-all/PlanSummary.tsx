@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NightSet } from '@/actions/build-all/sets';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { Words } from '@/components/layout/Words';
 import { formatDuration, joinFacts } from '@/helpers/format';
-import { NIGHT, usePlan } from '@/stores/build-all.store';
+import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 
 import { verdictOnSet, warningsOn } from './set-words';
 
-/** One line on the whole night: what Build would do, how far it is, or what came of it. */
-export const PlanSummary = ({ sets }: { sets: NightSet[] }): ReactNode => {
+/** One line on the whole plan: what Build would do, how far it is, or what came of it. */
+export const PlanSummary = ({ sets }: { sets: ListedSet[] }): ReactNode => {
   const { t } = useTranslation();
   const { plan, run, failures } = usePlan();
-  const status = useJobStatus(NIGHT);
+  const status = useJobStatus(BUILD_ALL);
   const tally = (
     name: 'built' | 'failed' | 'toBuild' | 'toCheck' | 'blocked',
-    test: (set: NightSet) => boolean,
+    test: (set: ListedSet) => boolean,
     more = 0,
   ): string | false => {
     const n = sets.filter(test).length + more;

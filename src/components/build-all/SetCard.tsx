@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openInBuilder } from '@/actions/build-all/open-set';
-import type { NightSet } from '@/actions/build-all/sets';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { changeSet } from '@/actions/build-all/sets';
 import { showMaster } from '@/actions/masters/masters';
 import { TickBox } from '@/components/controls/TickBox';
@@ -14,13 +14,13 @@ import { RowCard } from '@/components/layout/RowCard';
 import { Words } from '@/components/layout/Words';
 import { usePhrase } from '@/i18n/use-phrase';
 import { isKept } from '@/imaging/masters/checking/verdict';
-import { NIGHT, usePlan } from '@/stores/build-all.store';
+import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 
 import { detailOf, stateOf, titleOf, warningsOn } from './set-words';
 
 const SetProgress = ({ from, to }: { from: number; to: number }): ReactNode => {
-  const fraction = useJobStatus(NIGHT)?.fraction ?? 0;
+  const fraction = useJobStatus(BUILD_ALL)?.fraction ?? 0;
   const done = Math.min(1, Math.max(0, (fraction - from) / (to - from)));
   return (
     <View className="absolute inset-x-0 -bottom-1 h-0.5 rounded-full bg-raised">
@@ -29,7 +29,7 @@ const SetProgress = ({ from, to }: { from: number; to: number }): ReactNode => {
   );
 };
 
-export const SetCard = ({ set }: { set: NightSet }): ReactNode => {
+export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const { key, planned, ticks, ticked, obstacle } = set;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { NightSet } from '@/actions/build-all/sets';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { verdictChip } from '@/components/masters/master-facts';
 import { joinFacts } from '@/helpers/format';
 import type { Tone } from '@/helpers/theme';
@@ -16,7 +16,7 @@ interface Chip {
   tone: Tone;
 }
 
-export const titleOf = (t: TFunction, { planned }: NightSet): string =>
+export const titleOf = (t: TFunction, { planned }: ListedSet): string =>
   joinFacts([
     planned.isDarkFlat
       ? t('masters.night.darkFlat')
@@ -26,14 +26,14 @@ export const titleOf = (t: TFunction, { planned }: NightSet): string =>
 
 export const subtractionOf = (
   t: TFunction,
-  { subtraction }: NightSet,
+  { subtraction }: ListedSet,
 ): string | null =>
   subtraction === null || typeof subtraction === 'string'
     ? subtraction
     : titleOf(t, subtraction);
 
 /** The commonest fault among the frames that are left out or, failing that, among those that are kept. */
-export const verdictOnSet = ({ planned, ticks, obstacle }: NightSet): Chip => {
+export const verdictOnSet = ({ planned, ticks, obstacle }: ListedSet): Chip => {
   const faulted = (kept: boolean): typeof planned.verdicts =>
     planned.verdicts.filter(
       (verdict, n) =>
@@ -55,7 +55,7 @@ export const verdictOnSet = ({ planned, ticks, obstacle }: NightSet): Chip => {
 };
 
 export const stateOf = (
-  set: NightSet,
+  set: ListedSet,
   run: PlanRun | null,
   failure?: Phrase,
 ): Chip => {
@@ -74,8 +74,8 @@ export const stateOf = (
   return set.obstacle ? verdictOnSet(set) : state('leftOut', 'dim');
 };
 
-/** The frames that go in, what comes off them and, if it is not the usual one, the method. */
-export const detailOf = (t: TFunction, set: NightSet): string => {
+/** The frames that go in, what is subtracted from them and, if it is not the usual one, the method. */
+export const detailOf = (t: TFunction, set: ListedSet): string => {
   const { planned, stored, master, isBuilt, ticked } = set;
   if (master && !isBuilt && !ticked) return master.name;
   const count = (isBuilt && master?.sourceCount) || set.kept;
@@ -96,7 +96,7 @@ export const warningsOn = ({
   subtraction,
   ticked,
   isBuilt,
-}: NightSet): Phrase[] => {
+}: ListedSet): Phrase[] => {
   if (!ticked && !isBuilt) return [];
   const keepsBias =
     planned.type === 'flat' && !subtraction && !planned.info.biasRemoved;

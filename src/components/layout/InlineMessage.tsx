@@ -20,7 +20,7 @@ const ICONS = {
 interface InlineMessageProps {
   phrase: Phrase;
   tone?: keyof typeof ICONS;
-  /** Buttons that mend it. */
+  /** Buttons that fix it. */
   children?: ReactNode;
   onDismiss?: () => void;
 }

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import type { NightSet } from '@/actions/build-all/sets';
+import type { ListedSet } from '@/actions/build-all/sets';
 import { subtractionOf } from '@/components/build-all/set-words';
-import { useNightSets } from '@/components/build-all/use-sets';
+import { useSets } from '@/components/build-all/use-sets';
 import { useBuilder } from '@/stores/master-builder.store';
 
 /** The set of Build all's plan that the builder has open, if it has one. */
-export const useOpenSet = (): NightSet | undefined => {
+export const useOpenSet = (): ListedSet | undefined => {
   const setKey = useBuilder((state) => state.setKey);
-  return useNightSets().find(({ key }) => key === setKey);
+  return useSets().find(({ key }) => key === setKey);
 };
 
-/** What the plan takes off the open flats, unless the user has chosen. */
+/** What the plan subtracts from the open flats, unless the user has chosen. */
 export const usePlannedBias = (): string | null => {
   const { t } = useTranslation();
   const set = useOpenSet();

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dropNight, showNight } from '@/actions/build-all/folder';
+import { dropPlan, showBuildAll } from '@/actions/build-all/folder';
 import { awaitsSaving, saveMasters, SAVING } from '@/actions/masters/saving';
 import { ActionButton } from '@/components/controls/ActionButton';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
-import { NIGHT, useNightRecord } from '@/stores/build-all.store';
+import { BUILD_ALL, useBuildAllRecord } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { useBusy } from '@/stores/jobs.store';
 import { listMasters, masterRecords } from '@/stores/masters.store';
 
-/** Over the list of masters: a night that is part built, and masters that wait to be saved. */
+/** Over the list of masters: an unfinished Build all, and masters that wait to be saved. */
 export const Unfinished = ({
   attempt,
 }: Pick<Attempt, 'attempt'>): ReactNode => {
   const { t } = useTranslation();
-  const night = useNightRecord();
-  const building = useBusy(NIGHT);
+  const buildAll = useBuildAllRecord();
+  const building = useBusy(BUILD_ALL);
   const saving = useBusy(SAVING);
   const unsaved = listMasters(
     fileRecords.use(({ byId }) => byId),
@@ -26,19 +26,19 @@ export const Unfinished = ({
   if (building) return null;
   return (
     <>
-      {!!night?.toBuild && (
+      {!!buildAll?.toBuild && (
         <InlineMessage
           tone="dim"
           phrase={{
             key: 'masters.night.unfinished',
-            values: { name: night.name, count: night.toBuild },
+            values: { name: buildAll.name, count: buildAll.toBuild },
           }}
-          onDismiss={dropNight}
+          onDismiss={dropPlan}
         >
           <ActionButton
             fill="go"
             label={t('masters.night.continue')}
-            onPress={showNight}
+            onPress={showBuildAll}
           />
         </InlineMessage>
       )}
@@ -52,7 +52,7 @@ export const Unfinished = ({
         >
           <ActionButton
             icon="content-save-all"
-            fill={night?.toBuild ? 'raised' : 'go'}
+            fill={buildAll?.toBuild ? 'raised' : 'go'}
             label={t('masters.saving.all')}
             disabled={saving}
             onPress={() => attempt(() => saveMasters(unsaved))}

@@ -11,7 +11,7 @@ interface Measured {
   fault?: Fault;
 }
 
-/** Read from the file, so that they are true of it even after a relink. A new `version` reads again. */
+/** Read from the file, so that they hold after a relink. A new `version` reads again. */
 export const useFigures = (
   fileId: string,
   type: MasterType,

@@ -18,7 +18,7 @@ interface ObstacleProps {
   attempt: Attempt['attempt'];
 }
 
-/** Why Start is disabled, with the buttons that mend it. */
+/** Why Start is disabled, with the buttons that fix it. */
 export const Obstacle = ({
   projectId,
   setup,

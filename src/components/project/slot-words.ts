@@ -1,7 +1,7 @@
 import type { ProjectSetup, Slot } from '@/actions/project/setup';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 
-// A master that differs in one of these is no stand-in.
+// A master that differs in one of these cannot replace a full match.
 const DECISIVE = ['camera', 'binning', 'filter'];
 
 /** How many masters could stand in for a full match. */

@@ -44,7 +44,7 @@ export const useCalibration = <T>(
   );
 };
 
-/** What Start will compute. It is known once the reference is, and comes to speak of every light. */
+/** What Start will compute. It is known once the reference light is, and covers the others as they are measured. */
 export const useCalibrationSummary = (
   setup: ProjectSetup,
 ): JobResult<CalibrationSummary> => {

@@ -9,7 +9,7 @@ import { launch } from '@/actions/launch';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 
-import { nightRecords } from '../build-all.store';
+import { buildAllRecords } from '../build-all.store';
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
 import { masterRecords } from '../masters.store';
@@ -33,7 +33,7 @@ const STORES = {
   project: projectRecords,
   settings: settingsRecords,
   figures: figuresRecords,
-  night: nightRecords,
+  night: buildAllRecords,
 };
 
 const launchWith = async (rows) => {
@@ -187,7 +187,7 @@ test.each([
     { exposureSec: 10, combinedCount: 60 },
   ],
 ])(
-  'a launch mends %s, and the settings stay',
+  'a launch repairs %s, and the settings stay',
   async (_what, cards, was, is) => {
     const refreshed = new Promise((resolve) => {
       const stop = fileRecords.watch(([{ after }]) => resolve(after) ?? stop());

@@ -185,7 +185,7 @@ test('skipped lights are told by their kind of reason', async () => {
   expect(screen.queryByText(/narrow2/)).toBeNull();
 });
 
-test('a failure gives its reason, and the mended project stacks and shares', async () => {
+test('a failure gives its reason, and the corrected project stacks and shares', async () => {
   const id = await putProject();
   await renderApp(`/project/${id}`);
   files.diskBytes = 100;

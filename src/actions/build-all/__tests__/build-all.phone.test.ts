@@ -12,22 +12,22 @@ import { launch } from '@/actions/launch';
 import { awaitsSaving, saveMasters } from '@/actions/masters/saving';
 import { findText } from '@/fits/cards';
 import { Fault } from '@/fits/fault';
-import { NIGHT, nightRecords, usePlan } from '@/stores/build-all.store';
+import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf, useJobs } from '@/stores/jobs.store';
 import { isTicked, useBuilder } from '@/stores/master-builder.store';
 import { listMasters, masterRecords } from '@/stores/masters.store';
 
-import { buildNight } from '../building';
+import { buildSets } from '../building';
 import {
   changeFrames,
-  checkNight,
-  chooseNight,
-  dropFinishedNight,
-  relinkNight,
+  checkFolder,
+  chooseFolder,
+  dropFinishedPlan,
+  relinkPlan,
 } from '../folder';
 import { leaveSet, openInBuilder } from '../open-set';
-import { changeSet, nightSets } from '../sets';
+import { changeSet, listSets } from '../sets';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
@@ -36,19 +36,19 @@ const NIGHT_FILES = monoNight();
 
 const plan = async () => {
   files.queueFolderPick('M 33');
-  await chooseNight();
-  while (jobOf(NIGHT)) await new Promise((next) => setTimeout(next, 5));
+  await chooseFolder();
+  while (jobOf(BUILD_ALL)) await new Promise((next) => setTimeout(next, 5));
 };
 const setNamed = (part) =>
-  nightSets().find(({ planned }) => planned.name.includes(part));
+  listSets().find(({ planned }) => planned.name.includes(part));
 const toBuild = () =>
-  nightSets()
+  listSets()
     .filter(({ ticked }) => ticked)
     .map(({ planned }) => planned.name);
 const built = () => masterRecords.all().map(({ name }) => name);
 const failures = () =>
   Object.fromEntries(
-    nightSets().flatMap(({ key, planned }) => {
+    listSets().flatMap(({ key, planned }) => {
       const failure = usePlan.getState().failures[key];
       return failure
         ? [[planned.name.split('_').slice(1, 3).join(' '), say(failure)]]
@@ -67,7 +67,7 @@ const buildStruck = async (at, strike) => {
       if (++begun === at) await strike();
       return createOutput(...values);
     });
-  await buildNight();
+  await buildSets();
   spy.mockRestore();
 };
 
@@ -79,7 +79,7 @@ beforeEach(async () => {
 
 test('a night is built in order, each flat with its own dust and its own dark-flat off', async () => {
   await plan();
-  await Promise.all([buildNight(), buildNight()]);
+  await Promise.all([buildSets(), buildSets()]);
 
   expect(built().map((name) => name.split('_').slice(1, 3).join(' '))).toEqual([
     'bias gain100',
@@ -103,11 +103,11 @@ test('one dialog saves them all, replacing no file, and the frames are let go', 
   const theirs = new Uint8Array([1, 2, 3]);
   files.put('masters/master_bias_gain100_-10C.fits', theirs);
   await plan();
-  await buildNight();
+  await buildSets();
   expect(await saveMasters(listMasters())).toBe(false);
   files.queueFolderPick('masters');
   await saveMasters(listMasters());
-  await dropFinishedNight();
+  await dropFinishedPlan();
 
   expect(files.file('masters/master_bias_gain100_-10C.fits').bytes).toEqual(
     theirs,
@@ -126,7 +126,7 @@ test('one dialog saves them all, replacing no file, and the frames are let go', 
 
 test('a master that cannot be saved stops no other, and is named', async () => {
   await plan();
-  await buildNight();
+  await buildSets();
   const masters = listMasters();
   files.remove(setNamed('dark_60s').master.file);
   files.queueFolderPick('masters');
@@ -144,7 +144,7 @@ test('a set that fails stops no other, and builds at the next try', async () => 
     'dark 60s': expect.stringMatching('Not enough storage'),
   });
   expect(built()).toHaveLength(13);
-  await buildNight();
+  await buildSets();
   expect([built().length, failures(), files.ownFiles().length]).toEqual([
     14,
     {},
@@ -174,28 +174,31 @@ test('frames that move in mid-run are relinked by their folder', async () => {
   });
   expect(built()).toHaveLength(7);
   files.queueFolderPick('card');
-  await relinkNight();
+  await relinkPlan();
   expect([toBuild().length, failures()]).toEqual([7, {}]);
-  await buildNight();
+  await buildSets();
   expect(built()).toHaveLength(14);
 });
 
 test('a night whose card is out of the reader is not forgotten', async () => {
   await plan();
   for (const path of NIGHT_FILES.keys()) files.remove(path);
-  await checkNight();
-  await dropFinishedNight();
-  expect([toBuild(), nightRecords.find(NIGHT).toBuild]).toEqual([[], 14]);
+  await checkFolder();
+  await dropFinishedPlan();
+  expect([toBuild(), buildAllRecords.find(BUILD_ALL).toBuild]).toEqual([
+    [],
+    14,
+  ]);
 });
 
 test('a cancel keeps the finished masters, and Build takes up the rest', async () => {
   await plan();
-  await buildStruck(4, () => cancelJob(NIGHT));
+  await buildStruck(4, () => cancelJob(BUILD_ALL));
   expect([built().length, files.ownFiles().length, toBuild().length]).toEqual([
     3, 3, 11,
   ]);
   expect([failures(), useJobs.getState().failures]).toEqual([{}, {}]);
-  await buildNight();
+  await buildSets();
   expect(built()).toHaveLength(14);
 });
 
@@ -209,17 +212,17 @@ test.each([1, 5, 13])(
     let relaunch;
     await buildStruck(at, async () => {
       relaunch = await snapshot();
-      cancelJob(NIGHT);
+      cancelJob(BUILD_ALL);
     });
     await relaunch();
 
     expect(listMasters().filter(awaitsSaving)).toHaveLength(at - 1);
-    expect(nightRecords.find(NIGHT)).toMatchObject({
+    expect(buildAllRecords.find(BUILD_ALL)).toMatchObject({
       name: 'M 33',
       toBuild: 14 - at,
     });
-    await checkNight();
-    await buildNight();
+    await checkFolder();
+    await buildSets();
     expect(built().sort()).toEqual(wanted.sort());
     expect(findText((await read('flat_SII')).cards, 'STACKMTH')).toMatch(
       /mean/i,
@@ -231,7 +234,7 @@ test('a frame rejected in the Library is left out', async () => {
   const { records } = await registerFiles(files.userFiles().slice(0, 1));
   setRejected(records[0].id, true);
   await plan();
-  await buildNight(setNamed('flat_L').key);
+  await buildSets(setNamed('flat_L').key);
   expect(masterRecords.all()).toMatchObject([
     { type: 'bias', sourceCount: 3 },
     { type: 'flat', sourceCount: 4 },
@@ -255,6 +258,6 @@ test('the Library’s word reaches a plan and a draft that are already made', as
   expect(bias().kept).toBe(2);
 
   setRejected(first, false);
-  await buildNight(bias().key);
+  await buildSets(bias().key);
   expect(masterRecords.all()).toMatchObject([{ sourceCount: 3 }]);
 });
