@@ -31,3 +31,13 @@ export const readWhole = (file) =>
     );
     return { info: frame.info, cards: frame.cards, planes };
   });
+
+/** A float frame with the value `at(x, y)` in each pixel. */
+export const drawnFrame = (width, height, at, options = {}) =>
+  memoryFrame(
+    { width, height },
+    Array.from({ length: width * height }, (_, i) =>
+      at(i % width, Math.floor(i / width)),
+    ),
+    { bitpix: -32, ...options },
+  );

@@ -18,7 +18,7 @@ export interface ByteSource {
 /** A file that stays where it is and is opened only while it is read. */
 export interface FrameFile {
   readonly name: string;
-  /** The user's word on the colour mosaic, which outranks the header's. */
+  /** The Bayer pattern that the user set, which outranks the header's. */
   readonly patternByHand?: BayerPattern | 'mono' | null;
   open(): Promise<ByteSource>;
 }

@@ -4,6 +4,7 @@ import type { HeaderCard } from './cards';
 import { findNumber, findText, findValue, parseNumber } from './cards';
 import type { FrameFile } from './file';
 import { ASTAP_COUNTS, KEYWORDS } from './keywords';
+import { LARGEST_SCALING } from './limits';
 import { cardsInName } from './named-cards';
 import type { Bitpix, FrameShape } from './shape';
 import { badCard } from './shape';
@@ -48,9 +49,6 @@ const TYPE_WORDS: [FrameType, RegExp][] = [
   ['flat', /flat/i],
   ['light', /light|object|science/i],
 ];
-
-// Past this, a scaled 32-bit integer would not fit a float.
-const LARGEST_SCALING = 1e28;
 
 const readScaling = (cards: HeaderCard[], key: string): number | null => {
   const value = findNumber(cards, key);

@@ -8,6 +8,9 @@ export const LIMITS = {
   framesPerJob: 1000,
 } as const;
 
+/** Of BZERO and BSCALE. Past this, a scaled 32-bit integer would not fit a 32-bit float. */
+export const LARGEST_SCALING = 1e28;
+
 export const findFrameLimitFault = (frames: number): Fault | null =>
   frames > LIMITS.framesPerJob
     ? new Fault('too-large', {

@@ -25,7 +25,7 @@ function decodeFloats(view: DataView, out: Float32Array | Float64Array): void {
   }
 }
 
-/** `decodeSamples` without its tables, which a worker does not share. */
+/** `decodeSamples` without its table, which does not pay for a few samples. */
 export function decodeByView(
   bytes: Uint8Array,
   { bitpix, bzero, bscale, blank }: SampleEncoding,

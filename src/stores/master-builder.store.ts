@@ -9,7 +9,7 @@ import { isProfile } from '@/imaging/masters/checking/profile';
 import type { Review } from '@/imaging/masters/checking/review';
 import type { Verdict } from '@/imaging/masters/checking/verdict';
 import { isKeptByDefault } from '@/imaging/masters/checking/verdict';
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 
 import type { FileRecord } from './files.store';
 

@@ -8,10 +8,8 @@ import {
   checkFrameCount,
   profileFiles,
 } from '@/imaging/masters/checking/profile';
-import {
-  FEWEST_FRAMES,
-  groupIntoSets,
-} from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
+import { groupIntoSets } from '@/imaging/masters/sorting/frame-sets';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';

@@ -1,6 +1,6 @@
 import { findText } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
-import { sameExposure } from '@/imaging/matching/tolerances';
+import { sameExposure } from '@/imaging/matching/settings';
 import { measureForStretch } from '@/imaging/preview/auto-stretch';
 import type { Distribution } from '@/imaging/preview/distribution';
 import type { Range } from '@/imaging/preview/picture';

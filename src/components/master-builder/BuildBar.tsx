@@ -7,7 +7,7 @@ import { buildDraft } from '@/actions/master-builder/draft';
 import { RoundAction } from '@/components/controls/RoundAction';
 import { CancelAction } from '@/components/jobs/CancelAction';
 import { Words } from '@/components/layout/Words';
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 import { useBusy } from '@/stores/jobs.store';
 import {
   BUILDER,

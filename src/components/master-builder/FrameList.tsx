@@ -11,7 +11,7 @@ import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
 import { JobProgress } from '@/components/jobs/JobProgress';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 import { useBusy } from '@/stores/jobs.store';
 import type { BuilderFrame } from '@/stores/master-builder.store';
 import { BUILDER, filesOf, useBuilder } from '@/stores/master-builder.store';

@@ -7,6 +7,7 @@ import type { Job } from '@/imaging/job';
 import { matchMaster } from '@/imaging/matching/match';
 
 import type { SubtractedMaster } from './calibration';
+import { BIAS_FREE, TOO_BRIGHT_SIGMAS } from './limits';
 import { blankFault } from './masters';
 import { withoutPedestal } from './pedestal';
 import type { MeasuredFrame } from './units';
@@ -20,13 +21,6 @@ import {
 export interface BiasOrDark extends MeasuredFrame, SubtractedMaster {
   type: 'bias' | 'dark';
 }
-
-// A camera's offset keeps raw pixels above zero.
-// Nearly all of them are negative only in signed data.
-const BIAS_FREE_NEGATIVES = { min: 0.05, max: 0.99 };
-// Some CMOS darks lie a few counts under their bias.
-const UNDER_BIAS = { share: 0.1, counts: 5 };
-const BRIGHTER_SIGMAS = 3;
 
 /** Measures a master, and turns and scales it to come off `light`. */
 export const measureBeside = async (
@@ -64,13 +58,13 @@ export const findDepthFault = (
 /** In the light's units. */
 export const levelOf = ({ level, scale }: BiasOrDark): number => scale * level;
 
-/** A frame holds all that comes off it, and light besides. */
+/** Whether `level` is too high to come off the light, which holds all that does and the sky besides. */
 export const isAbove = (level: number, light: MeasuredFrame): boolean =>
-  level > light.level + BRIGHTER_SIGMAS * (light.noise || 0);
+  level > light.level + TOO_BRIGHT_SIGMAS * (light.noise || 0);
 
 export const looksBiasFree = ({ frame, negative }: MeasuredFrame): boolean =>
   frame.info.biasRemoved ||
-  (negative > BIAS_FREE_NEGATIVES.min && negative < BIAS_FREE_NEGATIVES.max);
+  (negative > BIAS_FREE.leastNegative && negative < BIAS_FREE.mostNegative);
 
 /** False where the headers show another camera, or a setting that moves the black level. */
 export const isBiasOf = (bias: BiasOrDark, frame: MeasuredFrame): boolean =>
@@ -79,7 +73,7 @@ export const isBiasOf = (bias: BiasOrDark, frame: MeasuredFrame): boolean =>
     frames: [frame.frame.info],
   }).fit !== 'differs';
 
-/** `strength` is the dark's in `light`. */
+/** Whether the dark has had its bias removed. `strength` is the dark's in `light`. */
 export const lacksBias = (
   dark: BiasOrDark,
   bias: BiasOrDark,
@@ -94,9 +88,9 @@ export const lacksBias = (
   if (!(biasLevel > 0) || (own !== null && other !== null && own !== other))
     return false;
   return (
-    under > biasLevel / 2 ||
-    (under > UNDER_BIAS.share * biasLevel &&
-      under > UNDER_BIAS.counts * count &&
+    under > BIAS_FREE.surelyUnder * biasLevel ||
+    (under > BIAS_FREE.under * biasLevel &&
+      under > BIAS_FREE.underCounts * count &&
       isBiasOf(bias, dark) &&
       // If the light cannot hold both, it is the bias that is of another offset.
       !isAbove(biasLevel + strength * darkLevel, light))

@@ -1,8 +1,5 @@
 import type { Frame } from '@/fits/frame';
 
-/** Flat pixels below this share of the mean count as 1. */
-export const FLAT_FLOOR = 0.01;
-
 export interface SubtractedMaster<Pixels = Frame> {
   frame: Pixels;
   /** Brings the master to the units of what it comes off. */

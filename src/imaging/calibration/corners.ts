@@ -9,17 +9,9 @@ import { levelOf } from './bias-and-dark';
 import type { SubtractedMaster } from './calibration';
 import type { MeasuredFit } from './dark-fit';
 import { isScaled } from './dark-fit';
+import { BIAS_FREE, CORNERS } from './limits';
 import type { CalibrationPlan } from './plan';
 import { WORD_SCALE } from './units';
-
-const LEAST_ERROR = 0.05;
-// Of the corners' error.
-const MOST_SCATTER = 0.15;
-// A galaxy fades fastest near the centre; a pedestal does not.
-const LEAST_OUTER_SLOPE = 0.6;
-const ROUNDING_COUNTS = 0.5;
-const SAME_PEDESTAL = 0.1;
-const UNDIVIDED = 0.9;
 
 /** A calibrated sky that still has the flat's shape. */
 export interface CornerError {
@@ -50,7 +42,7 @@ const slopeOf = (points: Point[]): number =>
     ),
   );
 
-/** A pedestal p that comes off wrongly leaves sky + p / flat. */
+/** A pedestal p that is wrongly left in a light, or taken off it, comes out as sky + p / flat. */
 export const measureCornerError = async (
   { calibration, darkPlan }: CalibrationPlan,
   light: Frame,
@@ -112,10 +104,10 @@ export const measureCornerError = async (
   const outerSlope = slopeOf(points.slice(points.length >> 1));
   const follows =
     centre > 0 &&
-    Math.abs(error) > LEAST_ERROR * centre &&
-    Math.abs(error) > (bitpix > 0 ? ROUNDING_COUNTS * bscale : 0) &&
-    scatter < MOST_SCATTER * Math.abs(error) &&
-    outerSlope / pedestal > LEAST_OUTER_SLOPE;
+    Math.abs(error) > CORNERS.leastError * centre &&
+    Math.abs(error) > (bitpix > 0 ? CORNERS.leastCounts * bscale : 0) &&
+    scatter < CORNERS.mostScatter * Math.abs(error) &&
+    outerSlope / pedestal > CORNERS.leastOuterSlope;
   return follows
     ? {
         share: error / centre,
@@ -134,7 +126,7 @@ export const isBiasLeft = (
   bias !== null &&
   subtracted.length > 0 &&
   !subtracted.includes(bias) &&
-  Math.abs(pedestal / levelOf(bias) - 1) < SAME_PEDESTAL;
+  Math.abs(pedestal / levelOf(bias) - 1) < BIAS_FREE.samePedestal;
 
 const findCause = (
   { calibration, bias, subtracted }: CalibrationPlan,
@@ -156,12 +148,14 @@ const findCause = (
   const inBias = black.level * (black.fullScale === 1 ? WORD_SCALE : 1);
   // A flat near 1 has been divided by its mean, and tells no level.
   const inFlat =
-    flatPedestal * flatLevel * (flatLevel < UNDIVIDED ? WORD_SCALE : 1);
+    flatPedestal *
+    flatLevel *
+    (flatLevel < CORNERS.undividedFlat ? WORD_SCALE : 1);
   if (
     subtract.length === 0 &&
     !frame.info.biasRemoved &&
-    inFlat > inBias / 2 &&
-    inFlat < 2 * inBias
+    inFlat > inBias / CORNERS.biasTimes &&
+    inFlat < CORNERS.biasTimes * inBias
   )
     return { key: 'calibration.cause.flatHoldsBias', values };
   return -pedestal < levelOf(black)

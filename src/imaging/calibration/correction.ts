@@ -4,7 +4,8 @@ import { readRows, withFrame } from '@/fits/frame';
 import type { Tile } from '@/imaging/basics/tile';
 
 import type { AppliedFlat, Calibration, SubtractedMaster } from './calibration';
-import { FLAT_FLOOR, mapMasters, masterFramesOf } from './calibration';
+import { mapMasters, masterFramesOf } from './calibration';
+import { FLAT_FLOOR } from './limits';
 
 /** What a calibration does to one area of any frame: (stored − offset − excess × current) × gain. */
 export interface Correction {

@@ -6,13 +6,8 @@ import { forEachStrip } from '@/imaging/measure/strips';
 
 import type { DarkPlan, MeasuredFit } from './dark-fit';
 import { isCosmeticOnly } from './dark-fit';
+import { COSMETIC } from './limits';
 import { scaleBetween } from './units';
-
-const DARK_SIGMAS = 5;
-// What a hot pixel may leave behind, in the light's noise.
-const LEFT_SIGMAS = 2;
-const MOST_SHARE = 0.02;
-const NEAR_CLIPPING = 0.9;
 
 interface HotPixels {
   indices: number[];
@@ -32,7 +27,7 @@ const findHotPixels = (
 ): Promise<HotPixels> =>
   withFrame(dark.frame, async (open) => {
     const { width, height, channels } = open.info;
-    const most = MOST_SHARE * width * height * channels;
+    const most = COSMETIC.mostShare * width * height * channels;
     let least = threshold;
     let hot: HotPixels = { indices: [], excesses: [] };
     await forEachStrip(open, job, (values, { plane, first }) => {
@@ -65,16 +60,17 @@ export const listPixelsToCorrect = async (
     0,
     ...fits.filter(isCosmeticOnly).map(({ misfit }) => Math.abs(misfit! - 1)),
   );
-  const clipping = NEAR_CLIPPING / Math.max(1, ...fits.map((fit) => fit.scale));
+  const clipping =
+    COSMETIC.nearClipping / Math.max(1, ...fits.map((fit) => fit.scale));
   const sampled = sample.flatMap(({ pixels }) => pixels);
   const hottestSampled = Math.max(...sampled.map(({ excess }) => excess));
   const least =
     left > 0
-      ? (LEFT_SIGMAS * reference.noise) / left
+      ? (COSMETIC.leftSigmas * reference.noise) / left
       : clipping * hottestSampled;
   const hot = await findHotPixels(
     plan,
-    Math.max(DARK_SIGMAS * dark.noise, least / units),
+    Math.max(COSMETIC.darkSigmas * dark.noise, least / units),
     job,
   );
   const hottest = hot.excesses.reduce((a, b) => Math.max(a, b), 0);

@@ -5,11 +5,8 @@ import type { DarkFit, SubtractedMaster } from './calibration';
 import { DARK_AS_IT_IS } from './calibration';
 import type { HotPixelSample } from './dark-strength';
 import { measureDarkStrength } from './dark-strength';
+import { DARK_FIT } from './limits';
 import type { MeasuredFrame } from './units';
-
-const MATCHED_STRENGTH = { min: 0.85, max: 1.15 };
-const NEAR_ZERO = 0.02;
-const SURE_SIGMAS = 4;
 
 /** What it takes to fit a dark to each light. */
 export interface DarkPlan {
@@ -40,17 +37,15 @@ export const fitDark = async (
     darkPlan && (await measureDarkStrength(darkPlan.sample, light, job));
   if (!measured) return FITS;
   const { strength, error } = measured;
-  const doubt = SURE_SIGMAS * error;
-  if (
-    (strength >= MATCHED_STRENGTH.min && strength <= MATCHED_STRENGTH.max) ||
-    Math.abs(strength - 1) < doubt
-  )
+  const doubt = DARK_FIT.sureSigmas * error;
+  if (Math.abs(strength - 1) <= Math.max(DARK_FIT.tolerance, doubt))
     return FITS;
   const misfit = Math.max(0, strength);
   if (!darkPlan.fitting) return { ...FITS, misfit };
   // Another camera's hot pixels say nothing of this one's current.
   const scales =
-    darkPlan.current.length > 0 && strength > Math.max(NEAR_ZERO, doubt);
+    darkPlan.current.length > 0 &&
+    strength > Math.max(DARK_FIT.otherCamera, doubt);
   return { scale: scales ? strength : 1, cosmetic: true, misfit };
 };
 

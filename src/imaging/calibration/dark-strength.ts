@@ -9,23 +9,17 @@ import {
   forEachOutlier,
 } from '@/imaging/measure/hot-pixels';
 
+import { STRENGTH } from './limits';
 import type { MeasuredFrame } from './units';
 import { scaleBetween } from './units';
 
 const STRIP_SAMPLES = 1 << 18;
-// A sensor with few hot pixels is searched further, for fewer of them.
+// How much of a dark is searched. One with few hot pixels is searched further, for fewer of them.
 const ENOUGH = { pixels: 100, strips: 8 };
 const AT_LEAST = { pixels: 24, strips: 32 };
-const FEWEST_PIXELS = 8;
-// In the light's noise: each ratio of a strong pixel is good to a few per cent.
+// Only pixels so high in the light's noise count towards ENOUGH: each one's ratio is good to a few per cent.
 const STRONG_SIGMAS = 15;
-const FAINT_SIGMAS = 3;
-const DARK_SIGMAS = 12;
-const OUTLIER_SIGMAS = 3;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
-
-/** A pixel within this share of the brightest may be clipped, and has then lost part of its excess. */
-export const CLIPPED_SHARE = 0.98;
 
 interface HotPixel {
   x: number;
@@ -62,8 +56,8 @@ export const sampleHotPixels = (
     const { width, height } = open.info;
     const scale = scaleBetween(dark, light);
     const least = Math.max(
-      DARK_SIGMAS * dark.noise,
-      (FAINT_SIGMAS * light.noise) / scale,
+      STRENGTH.darkSigmas * dark.noise,
+      (STRENGTH.lightSigmas * light.noise) / scale,
     );
     const rows = Math.ceil(STRIP_SAMPLES / width);
     const found: HotPixel[] = [];
@@ -90,7 +84,7 @@ export const sampleHotPixels = (
 
     found.sort((a, b) => b.excess - a.excess);
     const chosen = found
-      .filter(({ excess }) => excess < CLIPPED_SHARE * found[0]!.excess)
+      .filter(({ excess }) => excess < STRENGTH.clipped * found[0]!.excess)
       .slice(0, Math.max(strong, AT_LEAST.pixels));
     const strips = new Map<number, HotPixel[]>();
     for (const pixel of chosen.sort((a, b) => a.y - b.y)) {
@@ -150,14 +144,14 @@ export const measureDarkStrength = async (
   light: Frame,
   job: Job,
 ): Promise<DarkStrength | null> => {
-  if (total(sample.map(({ pixels }) => pixels.length)) < FEWEST_PIXELS)
+  if (total(sample.map(({ pixels }) => pixels.length)) < STRENGTH.fewestPixels)
     return null;
   const all = await readHotPixels(sample, light, job);
   const top = Math.max(...all.map(({ value }) => value));
   const sky = median(all.map(({ value, inLight }) => value - inLight));
-  const unclipped = sky + CLIPPED_SHARE * (top - sky);
+  const unclipped = sky + STRENGTH.clipped * (top - sky);
   const readings = all.filter(({ value }) => top === sky || value < unclipped);
-  if (readings.length < FEWEST_PIXELS) return null;
+  if (readings.length < STRENGTH.fewestPixels) return null;
 
   const ratios = readings.map(({ inLight, inDark }) => inLight / inDark);
   const middle = median(ratios);
@@ -165,7 +159,7 @@ export const measureDarkStrength = async (
   const spread = SIGMA_PER_MAD * median(distances);
   // Stars and cosmic rays go; of the rest, the hottest say most.
   const kept = readings.filter(
-    (_, i) => distances[i]! <= OUTLIER_SIGMAS * spread,
+    (_, i) => distances[i]! <= STRENGTH.outlierSigmas * spread,
   );
   return {
     strength:

@@ -9,7 +9,7 @@ import { masterName, sizeText } from '@/imaging/basics/wording';
 
 export type Masters<T> = Partial<Record<MasterType, T | null>>;
 
-/** The user's word on how the masters are used. */
+/** The user's choices of how the masters are used. */
 export interface MasterUse {
   /** False takes off a dark as it is, even where it does not fit. */
   fitDark?: boolean;

@@ -6,14 +6,10 @@ import { measureBackground } from '@/imaging/measure/background';
 import { medianNoise } from '@/imaging/measure/noise';
 import { forEachStrip } from '@/imaging/measure/strips';
 
+import { UNITS } from './limits';
+
 export const WORD_SCALE = 65535;
 const LONG_SCALE = 2 ** 32 - 1;
-// No card says that a float file runs 0–1; only its values do.
-const UNIT_CEILING = 2;
-// Far above a sum of 16-bit frames at sky level, and 64 counts once spread over 32 bits.
-const SPREAD_LEVEL = 2 ** 22;
-// No dark is both this high on the scale and so many times brighter than its lights.
-const IMPLAUSIBLE = { share: 0.05, times: 2 };
 
 /** The value that stands for white: 1, or the top of 8, 16 or 32 bits. */
 export const formatScaleOf = (
@@ -21,8 +17,10 @@ export const formatScaleOf = (
   { level, highest }: { level: number; highest: number },
 ): number => {
   if (bitpix === 8) return 255;
-  if (bitpix === 32 && level > SPREAD_LEVEL) return LONG_SCALE;
-  return bitpix < 0 && highest <= UNIT_CEILING && level >= -UNIT_CEILING
+  if (bitpix === 32 && level > UNITS.spreadLevel) return LONG_SCALE;
+  return bitpix < 0 &&
+    highest <= UNITS.unitCeiling &&
+    level >= -UNITS.unitCeiling
     ? 1
     : WORD_SCALE;
 };
@@ -62,7 +60,7 @@ export const scaleBetween = (from: MeasuredFrame, to: MeasuredFrame): number =>
     ? to.fullScale / from.fullScale
     : 1;
 
-/** A quiet dark in counts passes 2 only at its hot pixels, so every pixel is seen. */
+/** Reads all of a master that seems to run 0–1: a quiet dark in counts passes 2 only at its hot pixels. */
 export const measureMasterFrame = async (
   frame: Frame,
   job: Job,
@@ -71,7 +69,7 @@ export const measureMasterFrame = async (
   if (measured.fullScale !== 1) return measured;
   await withFrame(frame, (open) =>
     forEachStrip(open, job, (values) => {
-      const ceiling = UNIT_CEILING;
+      const ceiling = UNITS.unitCeiling;
       for (let i = values.length - 1; i >= 0; i--)
         if (values[i]! > ceiling) measured.fullScale = WORD_SCALE;
     }),
@@ -79,7 +77,7 @@ export const measureMasterFrame = async (
   return measured;
 };
 
-/** An 8-bit camera's bias, or one with no offset, stays under 2 in counts too. */
+/** Takes a master for counts where 0–1 would outshine the light. An 8-bit camera's bias stays under 2 in counts. */
 export const inUnitsBeside = (
   master: MeasuredFrame,
   light: MeasuredFrame,
@@ -87,9 +85,9 @@ export const inUnitsBeside = (
   const top = master.level + (master.noise || 0);
   const outshines =
     master.fullScale === 1 &&
-    top > IMPLAUSIBLE.share &&
+    top > UNITS.countsShare &&
     light.fullScale > 1 &&
     top * light.fullScale >
-      IMPLAUSIBLE.times * (light.level + (light.noise || 0));
+      UNITS.countsTimes * (light.level + (light.noise || 0));
   return outshines ? { ...master, fullScale: WORD_SCALE } : master;
 };

@@ -1,8 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 
-import { sameFilter, showSeconds } from './settings';
-import { sameExposure } from './tolerances';
+import { sameExposure, sameFilter, showSeconds } from './settings';
 
 const MOST_NAMED = 4;
 

@@ -1,7 +1,7 @@
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 
-import { sameExposure } from './tolerances';
+import { EXPOSURE_TOLERANCE } from './limits';
 
 export type SettingValue = string | number;
 
@@ -20,6 +20,9 @@ export interface Setting<Name extends string = string> {
 
 export const showSeconds = (seconds: number): string =>
   `${Number(seconds.toPrecision(4))} s`;
+
+export const sameExposure = (seconds: number, reference: number): boolean =>
+  Math.abs(seconds - reference) <= (EXPOSURE_TOLERANCE + 1e-9) * reference;
 
 const fold = (words: string): string => words.trim().toLowerCase();
 

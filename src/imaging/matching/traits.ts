@@ -5,9 +5,9 @@ import { majorityOf } from '@/imaging/basics/majority';
 import { meanOf, median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 
+import { FLAT_AGE_DAYS, TEMPERATURE_TOLERANCE_C } from './limits';
 import type { Setting } from './settings';
 import { settingsOf } from './settings';
-import { WARMTH_TOLERANCE_C } from './tolerances';
 
 /** The frames that a master is for: lights or, for a flat's bias, flats. */
 export interface Target {
@@ -16,7 +16,7 @@ export interface Target {
   frames: readonly FrameInfo[];
 }
 
-/** Each outweighs all those below it together. */
+/** The order of harm, as weights: a difference outweighs all lesser ones together. */
 export const HARM = {
   camera: 128,
   binning: 64,
@@ -106,12 +106,12 @@ interface Condition {
   trait: 'temperature' | 'date';
   read(info: FrameInfo): number | null;
   tolerance: number;
-  /** `by` is the master's lead over the frames. */
+  /** `by` is the master's value less the frames'. */
   ofAll(by: number): Phrase;
   ofSome(by: number, frames: Phrase): Phrase;
 }
 
-/** A condition drifts through a night, and the master is held against every frame of it. */
+/** Temperature and time drift through a night, so the master is compared with every frame. */
 const condition =
   ({ trait, read, tolerance, ofAll, ofSome }: Condition): Trait =>
   (master, target) => {
@@ -142,7 +142,7 @@ const condition =
 const temperature = condition({
   trait: 'temperature',
   read: (info) => info.ccdTempC,
-  tolerance: WARMTH_TOLERANCE_C,
+  tolerance: TEMPERATURE_TOLERANCE_C,
   ofAll: (by) => ({
     key: by > 0 ? 'matching.warmer' : 'matching.cooler',
     values: { degrees: tenths(Math.abs(by)) },
@@ -162,7 +162,7 @@ const wholeDays = (ms: number): number => {
 const date = condition({
   trait: 'date',
   read: timeOf,
-  tolerance: DAY_MS,
+  tolerance: FLAT_AGE_DAYS * DAY_MS,
   ofAll: (by) => ({
     key: by > 0 ? 'matching.later' : 'matching.earlier',
     values: { count: wholeDays(by) },

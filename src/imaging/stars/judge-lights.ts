@@ -2,7 +2,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { medianInPlace } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
-import { sameExposure } from '@/imaging/matching/tolerances';
+import { sameExposure } from '@/imaging/matching/settings';
 
 import type { Field } from './fields';
 import { FEWEST_COMPARED, splitIntoFields } from './fields';

@@ -9,7 +9,7 @@ import { isProfile, profileFiles } from '@/imaging/masters/checking/profile';
 import { reviewSet } from '@/imaging/masters/checking/review';
 import type { Verdict } from '@/imaging/masters/checking/verdict';
 import { isKept } from '@/imaging/masters/checking/verdict';
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 
 import type { MasterRecipe } from './build-master';
 import { buildMaster } from './build-master';
@@ -20,7 +20,7 @@ interface MasterOrder extends Pick<MasterRecipe, 'type' | 'method' | 'kappa'> {
   files: FrameFile[];
   /** A master bias or dark-flat, for flats. */
   bias: FrameFile | null;
-  /** The user's word on each file, where they have given one. */
+  /** The user's tick for each file, where they have set one. */
   ticks?: Ticks;
 }
 

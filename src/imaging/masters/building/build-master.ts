@@ -9,10 +9,10 @@ import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import type { Profile } from '@/imaging/masters/checking/profile';
 import type { Subtraction } from '@/imaging/masters/checking/subtraction';
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 
-import { levelFlats } from './level-flats';
 import { masterCards } from './master-header';
+import { normaliseFlats } from './normalise-flats';
 
 export interface MasterRecipe {
   type: MasterType;
@@ -71,10 +71,10 @@ export const buildMaster = async (
   const isFlat = type === 'flat';
   const head = isFlat ? MEANS_SHARE_OF_TIME : 0;
   const [bias] = subtraction?.calibration.subtract ?? [];
-  const levelling = isFlat
-    ? await levelFlats(frames, bias, partOfJob(job, 0, head))
+  const normalisation = isFlat
+    ? await normaliseFlats(frames, bias, partOfJob(job, 0, head))
     : [];
-  const inputs = frames.map(({ frame }, n) => ({ frame, ...levelling[n] }));
+  const inputs = frames.map(({ frame }, n) => ({ frame, ...normalisation[n] }));
   const background = backgroundOf(recipe, inputs);
 
   await combineFrames(

@@ -36,7 +36,7 @@ interface MasterFacts {
   subtracted: Frame | null;
 }
 
-/** A frame ticked against its verdict does not speak for the set. */
+/** The frame whose header the master inherits: a typical one, not one ticked against its verdict. */
 const referenceOf = (type: MasterType, frames: Profile[]): Frame =>
   (alikeFrames(type, frames)[0] ?? frames[0]!).frame;
 

@@ -1,8 +1,14 @@
 import type { MasterType } from '@/fits/frame-info';
 import { meanOf, median } from '@/imaging/basics/statistics';
 import { rounded } from '@/imaging/basics/wording';
+import {
+  DARKS,
+  HOT_COUNT,
+  STANDARD_FRAMES,
+  TIMES_USUAL,
+} from '@/imaging/masters/limits';
 
-import { isStriped, swingsOf } from './bands';
+import { isStriped, swingsOf } from './banding';
 import {
   canCompare,
   medianGrid,
@@ -11,8 +17,6 @@ import {
   reliefOf,
   rmsOf,
   scatterOf,
-  STANDARD_FRAMES,
-  TIMES_USUAL,
   worstOf,
 } from './grids';
 import type { Profile } from './profile';
@@ -20,24 +24,6 @@ import { noiseAsSeen } from './profile';
 import { currentAgainst } from './spots';
 import type { Check } from './verdict';
 import { verdictOf } from './verdict';
-
-/** In σ. The set's own scatter may raise a limit, but no fault can raise it past the top. */
-const PATCH_LIMIT = { least: 0.5, most: 1.5 };
-const BAND_SIGMAS = 0.3;
-const NOISE_FLOOR = 0.1;
-const SHOT_NOISE_FLOOR = 0.04;
-// Far past an uncooled camera's drift.
-const LIT = { sigmas: 10, timesNoise: 2 };
-const DOUBLING_C = 6;
-// Glow and the bulk of the pixels warm a little faster than the hot ones.
-const HEAT_SLACK = 1.5;
-// A cooler holds to 0.2 °C, and glow has shot noise of its own.
-const GLOW_JITTER = 0.025;
-// About 3 °C from one frame to the next.
-const WARMING_STEP = 1.45;
-// Offsets drift; it is light in one part that marks a leak.
-const DRIFT_WEIGHT = 0.2;
-const HOT_PIXELS = { times: 3, more: 10 };
 
 const noiseOf = ({ frame, noise }: Profile): number =>
   noiseAsSeen(frame.info, noise);
@@ -49,7 +35,7 @@ const isComparable = (set: Profile[]): boolean =>
 
 /** A small frame's noise is itself known only roughly. */
 const noiseFloor = ({ frame: { info } }: Profile, floor: number): number =>
-  Math.max(floor, 5 / Math.sqrt(info.width * info.height));
+  Math.max(floor, DARKS.noiseErrors / Math.sqrt(info.width * info.height));
 
 /** Each frame's dark current as a multiple of the standard frames'. NaN where nothing tells. */
 const currentsOf = (set: Profile[], standard: Profile[]): number[] => {
@@ -60,7 +46,7 @@ const currentsOf = (set: Profile[], standard: Profile[]): number[] => {
   const tempOf = ({ frame }: Profile): number => frame.info.ccdTempC ?? NaN;
   const currentOf = (profile: Profile): number =>
     byHotPixels(profile.spots) ||
-    2 ** ((tempOf(profile) - tempOf(middle)) / DOUBLING_C);
+    2 ** ((tempOf(profile) - tempOf(middle)) / DARKS.doublingC);
   const usual = median(standard.map(currentOf));
   return set.map((profile) => currentOf(profile) / usual);
 };
@@ -70,7 +56,7 @@ const darkestFirst = (set: Profile[]): Profile[] => {
   return set
     .map((profile) => {
       const excess = minus(profile.tiles, usual);
-      const light = meanOf(excess) - (1 - DRIFT_WEIGHT) * median(excess);
+      const light = meanOf(excess) - (1 - DARKS.driftWeight) * median(excess);
       return { profile, light };
     })
     .sort((a, b) => a.light - b.light)
@@ -100,7 +86,7 @@ export const unexposedCheck: Check = (set) => {
   ]!;
   const currentOf = currentAgainst(middle.spots);
   return set.map((profile) =>
-    hotCount(middle) > HOT_PIXELS.times * hotCount(profile) + HOT_PIXELS.more &&
+    hotCount(middle) > HOT_COUNT.times * hotCount(profile) + HOT_COUNT.more &&
     Number.isNaN(currentOf(profile.spots)) &&
     profile.level < middle.level - noiseOf(profile)
       ? verdictOf(
@@ -120,12 +106,12 @@ export const litCheck: Check = (set) => {
     .slice(0, STANDARD_FRAMES);
   const level = median(darkest.map((profile) => profile.level));
   const sigma = median(darkest.map(noiseOf));
-  const slack = 1 + noiseFloor(set[0]!, SHOT_NOISE_FLOOR);
+  const slack = 1 + noiseFloor(set[0]!, DARKS.shotNoise);
   return currentsOf(set, darkest).map((current, n) => {
     const excess = set[n]!.level - level;
     const noise = noiseOf(set[n]!) / sigma;
     const isLit = Number.isNaN(current)
-      ? excess > LIT.sigmas * sigma && noise > LIT.timesNoise
+      ? excess > DARKS.litSigmas * sigma && noise > DARKS.litNoiseTimes
       : excess > sigma && noise > slack * Math.max(current, 1);
     return isLit ? verdictOf('level', { counts: rounded(excess) }) : null;
   });
@@ -146,19 +132,20 @@ const leakCheck: Check = (set) => {
   );
   const scatter = scatterOf(darkerHalf.map(({ tiles }) => reliefOf(tiles)));
   const tileGaps = set.map(({ tiles }) => reliefOf(minus(tiles, relief)));
-  const least = PATCH_LIMIT.least * sigma;
+  const least = DARKS.leastSigmas * sigma;
   const limit = Math.min(
     Math.max(TIMES_USUAL * scatter, least),
     outlierLimit(
       tileGaps.map((gaps) => worstOf(gaps)),
       least,
     ),
-    PATCH_LIMIT.most * sigma,
+    DARKS.mostSigmas * sigma,
   );
 
   /** What is left of a difference once warmth has scaled the standard's own glow. */
   const unexplained = (gaps: number[], glow: number[], n: number): number[] => {
-    const heat = GLOW_JITTER + (HEAT_SLACK * Math.abs(currents[n]! - 1) || 0);
+    const heat =
+      DARKS.glowJitter + (DARKS.heatSlack * Math.abs(currents[n]! - 1) || 0);
     const everywhere = median(glow.map(Math.abs));
     return gaps.map((gap, i) =>
       Math.max(0, Math.abs(gap) - heat * (Math.abs(glow[i]!) + everywhere)),
@@ -169,19 +156,19 @@ const leakCheck: Check = (set) => {
   // Some cameras band a little in every frame.
   const bandLimit = outlierLimit(
     [...ripples].sort((a, b) => a - b).slice(0, darkerHalf.length + 1),
-    BAND_SIGMAS * sigma + TIMES_USUAL * set[0]!.rowNoise,
+    DARKS.bandSigmas * sigma + TIMES_USUAL * set[0]!.rowNoise,
   );
 
   return tileGaps.map((gaps, n) => {
-    const isPatchy =
+    const isUneven =
       worstOf(unexplained(gaps, relief, n)) >
       limit * Math.max(1, noiseOf(set[n]!) / sigma / 2);
-    const isBanded = isPatchy
+    const isBanded = isUneven
       ? isStriped(gaps, rowGaps[n]!)
       : ripples[n]! > bandLimit && swingsOf(rowGaps[n]!) >= 2;
     if (isBanded)
       return verdictOf('bands', { counts: rounded(worstOf(rowGaps[n]!)) });
-    return isPatchy
+    return isUneven
       ? verdictOf('leak', { counts: rounded(worstOf(gaps)) })
       : null;
   });
@@ -193,9 +180,9 @@ const warmingOf = (set: Profile[]): number[] => {
   let [low, high] = [1, 1];
   const sorted = currents.filter(Boolean).sort((a, b) => a - b);
   for (const current of sorted)
-    if (current > high && current <= WARMING_STEP * high) high = current;
+    if (current > high && current <= DARKS.warmingStep * high) high = current;
   for (const current of sorted.reverse())
-    if (current < low && current >= low / WARMING_STEP) low = current;
+    if (current < low && current >= low / DARKS.warmingStep) low = current;
   return currents.map((current) =>
     current >= low && current <= high ? current - 1 : 0,
   );
@@ -210,19 +197,22 @@ const oddFrameCheck: Check = (set) => {
   const noises = set.map((profile) => Math.abs(noiseOf(profile) / sigma - 1));
   const levelLimit = outlierLimit(
     shifts.map(Math.abs),
-    PATCH_LIMIT.least * sigma,
+    DARKS.leastSigmas * sigma,
   );
-  const noiseLimit = outlierLimit(noises, noiseFloor(set[0]!, NOISE_FLOOR));
+  const noiseLimit = outlierLimit(
+    noises,
+    noiseFloor(set[0]!, DARKS.noiseChange),
+  );
   const warming = warmingOf(set);
   const levelPerCurrent =
     median(
       warming.map((change, n) =>
-        Math.abs(change) > SHOT_NOISE_FLOOR ? shifts[n]! / change : NaN,
+        Math.abs(change) > DARKS.shotNoise ? shifts[n]! / change : NaN,
       ),
     ) || 0;
 
   return shifts.map((shift, n) => {
-    const heat = HEAT_SLACK * Math.abs(warming[n]!);
+    const heat = DARKS.heatSlack * Math.abs(warming[n]!);
     if (Math.abs(shift) > levelLimit + heat * Math.abs(levelPerCurrent)) {
       return verdictOf(
         'level',
@@ -246,7 +236,7 @@ const hotPixelCheck: Check = (set) => {
     [...counts].sort((a, b) => a - b).slice(0, STANDARD_FRAMES),
   );
   return counts.map((count) =>
-    count > HOT_PIXELS.times * usual + HOT_PIXELS.more
+    count > HOT_COUNT.times * usual + HOT_COUNT.more
       ? verdictOf('hotPixels')
       : null,
   );

@@ -1,15 +1,7 @@
-import { FEWEST_FRAMES } from '@/imaging/masters/sorting/frame-sets';
+import { DUST, FEWEST_FRAMES } from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
 import type { Profile } from './profile';
-
-// As a share of the level. Dew of 10% leaves a little over half of this.
-const LEAST_CHANGE = 0.0025;
-const CHANGE_SIGMAS = 6;
-// The pedestal casts no shadow, so dust pales as the light fades.
-const FADING = 0.4;
-// Enough to stand for a group, whatever one of them shows.
-const COMPARED = 4;
 
 /**
  * Second differences across and down. They keep what differs from one tile to
@@ -36,24 +28,24 @@ const dustOf = ({ tiles, level }: Profile): number[] => {
  */
 export const groupByDust = (flats: Profile[]): Profile[][] => {
   const dust = flats.map(dustOf);
-  const chance = flats.map(({ tileNoise, level }) => (1.5 * tileNoise) / level);
+  const errors = flats.map(({ tileNoise, level }) => (1.5 * tileNoise) / level);
   const alike = (a: number, b: number): boolean => {
     const limit = Math.max(
-      LEAST_CHANGE,
-      CHANGE_SIGMAS * Math.hypot(chance[a]!, chance[b]!),
+      DUST.leastChange,
+      DUST.standardErrors * Math.hypot(errors[a]!, errors[b]!),
     );
     return !dust[a]!.some((one, i) => {
       const other = dust[b]![i]!;
       const depth = Math.max(Math.abs(one), Math.abs(other));
-      return Math.abs(one - other) > limit + FADING * depth;
+      return Math.abs(one - other) > limit + DUST.fading * depth;
     });
   };
   const groups: number[][] = [];
   // The quietest first, since a dim frame is like every other.
-  const order = flats.map((_, n) => n).sort((a, b) => chance[a]! - chance[b]!);
+  const order = flats.map((_, n) => n).sort((a, b) => errors[a]! - errors[b]!);
   for (const n of order) {
     const group = groups.find((members) =>
-      members.slice(0, COMPARED).some((member) => alike(member, n)),
+      members.slice(0, DUST.compared).some((member) => alike(member, n)),
     );
     if (group) group.push(n);
     else groups.push([n]);

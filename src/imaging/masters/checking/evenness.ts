@@ -1,8 +1,13 @@
 import { timeOf } from '@/fits/frame-info';
 import { meanOf, median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
+import {
+  EVENNESS,
+  STANDARD_FRAMES,
+  TIMES_USUAL,
+} from '@/imaging/masters/limits';
 
-import { isStriped } from './bands';
+import { isStriped } from './banding';
 import { setFullScale } from './flat-checks';
 import { GRID } from './frame-sample';
 import {
@@ -11,8 +16,6 @@ import {
   minus,
   outlierLimit,
   scatterOf,
-  STANDARD_FRAMES,
-  TIMES_USUAL,
   withoutPlane,
   worstOf,
 } from './grids';
@@ -20,26 +23,10 @@ import type { Profile } from './profile';
 import type { Check, Verdict } from './verdict';
 import { verdictOf } from './verdict';
 
-/** Shares of the level. The set's own scatter may raise a limit, but dew cannot raise it past the top. */
-const TILE_LIMIT = { least: 0.01, most: 0.03 };
-// Below this one twilight star can fill a tile; dew and gradients span many.
-const SMALL_FRAME_PIXELS = 100_000;
-/** Shares of the set's level: no use at all, and too dark to blame on dew. */
-const UNLIT = 0.05;
-const DARK = 0.2;
-// A 14-bit DSLR's 2048 is the highest pedestal in use.
-const HIGHEST_PEDESTAL = 0.15;
-// Fewer early frames than this, unlike a steady rest, are the odd ones themselves.
-const FALSE_START = 0.2;
-// The same where the change is sudden, as dew seldom is.
-const SUDDEN_FALSE_START = 0.3;
-/** The share of a set's whole change that counts as a step on the way. */
-const STEP = 0.15;
-
 /** The level of the lit frames, however many were shot with the cap on. */
 const litLevel = (levels: number[]): number => {
   const brightest = [...levels].sort((a, b) => b - a).slice(0, STANDARD_FRAMES);
-  const least = DARK * median(brightest);
+  const least = EVENNESS.dark * median(brightest);
   return median(levels.filter((level) => level >= least));
 };
 
@@ -51,7 +38,7 @@ const litLevel = (levels: number[]): number => {
 const estimatePedestal = (set: Profile[]): number => {
   const usual = litLevel(set.map(({ level }) => level));
   const lit = set
-    .filter(({ level }) => level > DARK * usual)
+    .filter(({ level }) => level > EVENNESS.dark * usual)
     .sort((a, b) => a.level - b.level);
   if (lit.length < 2) return 0;
   const relief = ({ tiles, level }: Profile): number[] =>
@@ -62,14 +49,14 @@ const estimatePedestal = (set: Profile[]): number => {
   const half = lit.length >> 1;
   const estimates = lit.slice(half).map((bright, index) => {
     const dim = lit[index]!;
-    if (bright.level < 1.1 * dim.level) return NaN;
+    if (bright.level < EVENNESS.fadedTimes * dim.level) return NaN;
     const depth = depthOf(dim);
     const slope = (bright.level - dim.level) / (depthOf(bright) - depth);
     return dim.level - depth * slope;
   });
   return Math.min(
     Math.max(median(estimates) || 0, 0),
-    HIGHEST_PEDESTAL * setFullScale(set),
+    EVENNESS.highestPedestal * setFullScale(set),
     lit[0]!.level / 2,
   );
 };
@@ -95,7 +82,7 @@ const inShotOrder = (flats: Flat[]): Flat[] => {
 const shapeOf = (flats: Flat[]): number[] =>
   medianGrid(flats.map(({ shape }) => shape));
 
-const chanceOf = ({ profile, level }: Flat): number =>
+const noiseAllowance = ({ profile, level }: Flat): number =>
   (TIMES_USUAL * profile.tileNoise) / level;
 
 /** Dew dims the middle and stray light comes in at the rim, so either makes this negative. */
@@ -118,13 +105,15 @@ const isBadStart = (
   const along = (grid: number[]): number =>
     meanOf(grid.map((gain, tile) => gain * change[tile]!));
   const progress = all.map((grid) => along(grid) / along(change));
-  const gradual = progress.some((share) => share > STEP && share < 1 - STEP);
+  const gradual = progress.some(
+    (share) => share > EVENNESS.step && share < 1 - EVENNESS.step,
+  );
   const lostLight = -Math.min(...change) > Math.max(...change);
   const earlyShare = (all.length - later.length) / all.length;
   if (middleGain(change) < 0)
-    return lostLight && !gradual && earlyShare < SUDDEN_FALSE_START;
+    return lostLight && !gradual && earlyShare < EVENNESS.suddenFalseStart;
   const steadyStart =
-    Math.abs(progress[STANDARD_FRAMES - 1]! - progress[0]!) < STEP;
+    Math.abs(progress[STANDARD_FRAMES - 1]! - progress[0]!) < EVENNESS.step;
   // Dew that creeps in from the rim. Otherwise stray light has ended, or dew has cleared.
   if (gradual && steadyStart && (lostLight || hasDimmed)) return false;
   return !lostLight || earlyShare <= 0.5;
@@ -137,20 +126,20 @@ const isBadStart = (
 const findCreep = (flats: Flat[], spared: number): Map<Flat, number[]> => {
   const changesFrom = (standard: number[]): number[][] => {
     // A tile in deep shadow holds too little light to be divided by.
-    const light = standard.map((tile) => Math.max(tile, DARK));
+    const light = standard.map((tile) => Math.max(tile, EVENNESS.dark));
     return flats.map(({ shape }) =>
       withoutPlane(shape.map((tile, i) => (tile - standard[i]!) / light[i]!)),
     );
   };
   const sinceStart = changesFrom(shapeOf(flats.slice(0, STANDARD_FRAMES)));
   const limit = Math.min(
-    Math.max(TIMES_USUAL * scatterOf(sinceStart, spared), TILE_LIMIT.least),
-    TILE_LIMIT.most,
+    Math.max(TIMES_USUAL * scatterOf(sinceStart, spared), EVENNESS.least),
+    EVENNESS.most,
   );
   const beyond = (changes: number[][]): Map<Flat, number[]> =>
     new Map(
       flats.flatMap((flat, n): [Flat, number[]][] =>
-        worstOf(changes[n]!, spared) > limit + chanceOf(flat)
+        worstOf(changes[n]!, spared) > limit + noiseAllowance(flat)
           ? [[flat, changes[n]!]]
           : [],
       ),
@@ -161,7 +150,7 @@ const findCreep = (flats: Flat[], spared: number): Map<Flat, number[]> => {
     .map((later) => beyond(changesFrom(shapeOf(later))))
     .sort((a, b) => a.size - b.size) as [Map<Flat, number[]>];
   if (odd.size >= crept.size) return crept;
-  const few = Math.max(FALSE_START * flats.length, STANDARD_FRAMES - 1);
+  const few = Math.max(EVENNESS.falseStart * flats.length, STANDARD_FRAMES - 1);
   if (Math.max(odd.size, flats.length - crept.size) <= few) return odd;
   const later = sinceStart.filter((_, n) => !odd.has(flats[n]!));
   const hasDimmed = flats.at(-1)!.level < flats[0]!.level;
@@ -174,10 +163,10 @@ const findTilts = (flats: Flat[], spared: number): Map<Flat, number[]> => {
   const usual = shapeOf(flats);
   const gaps = flats.map(({ shape }) => minus(shape, usual));
   const figures = gaps.map((grid) => worstOf(grid, spared));
-  const limit = outlierLimit(figures, TILE_LIMIT.least);
+  const limit = outlierLimit(figures, EVENNESS.least);
   return new Map(
     flats.flatMap((flat, n): [Flat, number[]][] =>
-      figures[n]! > limit + chanceOf(flat) ? [[flat, gaps[n]!]] : [],
+      figures[n]! > limit + noiseAllowance(flat) ? [[flat, gaps[n]!]] : [],
     ),
   );
 };
@@ -197,8 +186,9 @@ export const evennessCheck =
     });
     const usualLevel = litLevel(flats.map(({ level }) => level));
     const isLit = ({ level, profile }: Flat): boolean =>
-      level > Math.max(UNLIT * usualLevel, profile.noise);
-    const isDark = ({ level }: Flat): boolean => level <= DARK * usualLevel;
+      level > Math.max(EVENNESS.unlit * usualLevel, profile.noise);
+    const isDark = ({ level }: Flat): boolean =>
+      level <= EVENNESS.dark * usualLevel;
     const lit = inShotOrder(flats.filter(isLit));
     if (lit.length === 0) {
       return flats.map(({ level, profile }) =>
@@ -209,7 +199,8 @@ export const evennessCheck =
     }
 
     const { width, height } = set[0]!.frame.info;
-    const spared = width * height < SMALL_FRAME_PIXELS ? 3 : 0;
+    const spared =
+      width * height < EVENNESS.smallFrame ? EVENNESS.sparedTiles : 0;
     const crept = findCreep(lit, spared);
     const tilted = findTilts(
       lit.filter((flat) => !crept.has(flat)),

@@ -1,18 +1,20 @@
 import { findText } from '@/fits/cards';
 import { KEYWORDS } from '@/fits/keywords';
 import { median } from '@/imaging/basics/statistics';
+import {
+  FULL_WELL,
+  NARROW_CEILINGS,
+  SATURATION,
+  WELL_EXPOSED,
+} from '@/imaging/masters/limits';
 import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 
 import { groupByDust } from './dust';
-import { fullScaleOf, NARROW_CEILINGS } from './full-scale';
+import { fullScaleOf } from './full-scale';
 import { canCompare } from './grids';
 import type { Profile } from './profile';
 import type { Check } from './verdict';
 import { verdictOf } from './verdict';
-
-const MOST_SATURATED = 0.01;
-const LEVEL_STEP = 0.02;
-const WELL_EXPOSED = { from: 0.2, to: 0.8 } as const;
 
 const peakOf = (set: Profile[]): number =>
   Math.max(...set.map(({ peak }) => peak));
@@ -43,7 +45,7 @@ export const setFullScale = (set: Profile[]): number => {
 
 export const saturationCheck: Check = (set) =>
   set.map(({ saturatedShare }) =>
-    saturatedShare > MOST_SATURATED
+    saturatedShare > SATURATION.mostShare
       ? verdictOf('saturated', { percent: Math.round(100 * saturatedShare) })
       : null,
   );
@@ -52,7 +54,7 @@ export const saturationCheck: Check = (set) =>
 export const fullWellCheck: Check = (set) => {
   const brightest = Math.max(...set.map(({ level }) => level));
   const stepOf = ({ level }: Profile): number =>
-    Math.floor((1 - level / brightest) / LEVEL_STEP);
+    Math.floor((1 - level / brightest) / FULL_WELL.sameLevel);
   const figures = new Map<number, number>();
   for (const [step, flats] of groupBy(set, stepOf))
     figures.set(step, median(flats.map(({ fullWell }) => fullWell)));

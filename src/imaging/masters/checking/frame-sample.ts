@@ -10,7 +10,7 @@ const SAMPLES_PER_TILE = 1024;
 const RUN_PIXELS = 64;
 const RUNS_PER_TILE = 2;
 
-/** A small picture sewn from runs all over a frame. Every pixel keeps its place in the mosaic. */
+/** A small picture made of runs all over a frame. Every pixel keeps its place in the mosaic. */
 export interface FrameSample {
   width: number;
   height: number;

@@ -1,20 +1,8 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import { formatScaleOf, WORD_SCALE } from '@/imaging/calibration/units';
+import { NARROW_CEILINGS, SATURATION } from '@/imaging/masters/limits';
 
-/**
- * Cameras that leave the upper bits of a 16-bit sample empty. A flat of theirs
- * holds more electrons to the count than a dim 16-bit flat of the same level.
- */
-export const NARROW_CEILINGS = [
-  { bits: 12, counts: 4095, leastElectrons: 0.6 },
-  { bits: 14, counts: 16383, leastElectrons: 1.5 },
-] as const;
-
-// Takes in 65504, 65520 and 65532, where cameras that shift their bits stop.
-const AT_CEILING = 0.999;
 const SATURATION_SAMPLES = 16384;
-// In counts. Quieter pixels share one value without being clipped.
-const PILE_UP_NOISE = 10;
 
 /**
  * The camera's own ceiling, judged from the brightest pixel seen. A narrow one
@@ -24,7 +12,7 @@ export const fullScaleOf = (info: FrameInfo, peak: number): number => {
   const format = formatScaleOf(info, { level: peak, highest: peak });
   if (format !== WORD_SCALE) return format;
   const narrow = NARROW_CEILINGS.find(
-    ({ counts }) => peak <= counts && peak >= AT_CEILING * counts,
+    ({ counts }) => peak <= counts && peak >= SATURATION.atCeiling * counts,
   );
   return (
     narrow?.counts ??
@@ -39,12 +27,14 @@ export function measureSaturation(
   { peak, noise }: { peak: number; noise: number },
 ): number {
   const fullScale = fullScaleOf(info, peak);
-  const atCeiling = peak >= AT_CEILING * fullScale && peak <= fullScale;
-  // Many DSLRs clip a little under 12 or 14 bits: their pixels pile up on one value.
-  const mayPileUp = noise > PILE_UP_NOISE && peak > 0.8 * 4095;
-  if (!atCeiling && !mayPileUp) return 0;
+  const atCeiling =
+    peak >= SATURATION.atCeiling * fullScale && peak <= fullScale;
+  // Many DSLRs clip a little under 12 or 14 bits: their brightest pixels share one value.
+  const mayClipLower =
+    noise > SATURATION.clipNoise && peak > SATURATION.lowestClip;
+  if (!atCeiling && !mayClipLower) return 0;
 
-  const from = atCeiling ? AT_CEILING * fullScale : peak;
+  const from = atCeiling ? SATURATION.atCeiling * fullScale : peak;
   let saturated = 0;
   let seen = 0;
   for (const plane of planes) {
@@ -55,6 +45,6 @@ export function measureSaturation(
     }
     seen += Math.ceil(plane.length / stride);
   }
-  // The brightest pixel alone is no pile, however small the frame.
+  // The brightest pixel alone is no sign of clipping, however small the frame.
   return saturated > 1 ? saturated / seen : 0;
 }

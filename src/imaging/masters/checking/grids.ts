@@ -1,12 +1,8 @@
 import { meanOf, median, medianInPlace } from '@/imaging/basics/statistics';
+import { TIMES_USUAL } from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
 import type { Profile } from './profile';
-
-// So that a set which drifts as a whole is kept.
-export const TIMES_USUAL = 5;
-/** How many frames make a standard: one of them may be spoiled. */
-export const STANDARD_FRAMES = 3;
 
 /** The figure that a frame has to pass to stand out from its set. */
 export const outlierLimit = (figures: number[], floor: number): number =>

@@ -5,18 +5,14 @@ import { majorityOf } from '@/imaging/basics/majority';
 import { median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 import { formatScaleOf } from '@/imaging/calibration/units';
-import {
-  FEWEST_FRAMES,
-  isCombined,
-} from '@/imaging/masters/sorting/frame-sets';
+import { FEWEST_FRAMES, LONGEST_BIAS_SEC } from '@/imaging/masters/limits';
+import { isCombined } from '@/imaging/masters/sorting/frame-sets';
+import { TEMPERATURE_TOLERANCE_C } from '@/imaging/matching/limits';
 import { settingsOf } from '@/imaging/matching/settings';
-import { WARMTH_TOLERANCE_C } from '@/imaging/matching/tolerances';
 
 import type { Profile } from './profile';
 import type { Check, Verdict } from './verdict';
 import { verdictOf } from './verdict';
-
-export const LONGEST_BIAS_SEC = 1;
 
 export const typeName = (type: FrameType): Phrase => ({
   key: `checks.types.${type}`,
@@ -109,11 +105,11 @@ export const settingChecks = (type: MasterType): Check[] =>
     );
   });
 
-export const warmthNote: Check = (set) => {
+export const temperatureNote: Check = (set) => {
   const temperatures = set.map(({ frame }) => frame.info.ccdTempC ?? NaN);
   const usual = median(temperatures);
   return temperatures.map((found) =>
-    Math.abs(found - usual) > WARMTH_TOLERANCE_C
+    Math.abs(found - usual) > TEMPERATURE_TOLERANCE_C
       ? verdictOf('warmth', { found: tenths(found), usual: tenths(usual) })
       : null,
   );

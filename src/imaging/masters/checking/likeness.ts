@@ -3,26 +3,26 @@ import type { Frame } from '@/fits/frame';
 import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
+import {
+  LIKE_A_FLAT,
+  LONGEST_BIAS_SEC,
+  SHORTEST_DARK_SEC,
+} from '@/imaging/masters/limits';
 import { measureFlatness } from '@/imaging/measure/flatness';
 
 import { fullScaleOf } from './full-scale';
-import { expectedType, LONGEST_BIAS_SEC, typeName } from './header-checks';
+import { expectedType, typeName } from './header-checks';
 import type { Profile } from './profile';
 import { profileFrame } from './profile';
 import { showsStars } from './stray-stars';
 
-// Above any camera's pedestal, as a share of full scale.
-const LIT_SHARE = 0.15;
-const UNLIT_SHARE = 0.05;
-const VIGNETTED = 0.95;
-const SHORTEST_DARK_SEC = 0.002;
-
 /** Far above its own noise, and either high on the scale or divided by its mean. */
 const isBright = ({ frame, level, noise, peak }: Profile): boolean => {
-  const normalised = frame.info.bitpix < 0 && Math.abs(level - 1) < 0.3;
+  const normalised =
+    frame.info.bitpix < 0 && Math.abs(level - 1) < LIKE_A_FLAT.nearOne;
   return (
-    level > 8 * noise &&
-    (normalised || level > LIT_SHARE * fullScaleOf(frame.info, peak))
+    level > LIKE_A_FLAT.sigmas * noise &&
+    (normalised || level > LIKE_A_FLAT.level * fullScaleOf(frame.info, peak))
   );
 };
 
@@ -75,12 +75,15 @@ export const judgeLikeness = async (
     if (isBright(profile)) return ['flat'];
     const { level, noise, peak } = profile;
     const flatness = (await measureFlatness(frame, job)) ?? 1;
-    if (flatness < VIGNETTED && (1 - flatness) * level > 3 * noise) {
+    if (
+      flatness < LIKE_A_FLAT.corners &&
+      (1 - flatness) * level > LIKE_A_FLAT.cornerSigmas * noise
+    ) {
       return ['flat'];
     }
     const type = unlitType(profile);
     const unlit: FrameType[] = type ? [type] : ['dark', 'bias'];
-    return level > UNLIT_SHARE * fullScaleOf(frame.info, peak)
+    return level > LIKE_A_FLAT.possibleLevel * fullScaleOf(frame.info, peak)
       ? [...unlit, 'flat']
       : unlit;
   };

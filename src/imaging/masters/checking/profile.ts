@@ -68,7 +68,7 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
   if (Number.isNaN(level)) throw blankFault(frame);
   const noise = meanOf(planes.map((plane) => plane.noise));
   const peak = Math.max(
-    ...planes.flatMap(({ patches }) => patches.map((patch) => patch.peak)),
+    ...planes.flatMap(({ cells }) => cells.map((cell) => cell.peak)),
   );
   const averaged = (name: 'means' | 'rows'): number[] =>
     planes.length === 1
@@ -89,12 +89,12 @@ export const profileFrame = async (frame: Frame): Promise<Profile> => {
     spots: findSpots(
       first.values,
       width,
-      first.patches,
+      first.cells,
       noiseAsSeen(frame.info, first.noise),
     ),
     fullWell: Math.max(
       ...planes.map((plane) =>
-        measureFullWell(plane.values, width, plane.patches, plane.noise),
+        measureFullWell(plane.values, width, plane.cells, plane.noise),
       ),
     ),
     planes: planes.map(({ level, noise }) => ({ level, noise })),

@@ -1,12 +1,12 @@
 import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
-import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
 import { sizeText } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 
-import { flickerCheck } from './bands';
+import { flickerCheck } from './banding';
+import { masterTypeOf } from './check-sets';
 import { twiceCheck } from './copies';
 import {
   blankCheck,
@@ -27,9 +27,9 @@ import {
   longBiasCheck,
   RAW_CHECKS,
   settingChecks,
+  temperatureNote,
   typeCheck,
   typeName,
-  warmthNote,
 } from './header-checks';
 import { provenOtherType, warnOfSetType } from './likeness';
 import type { CheckedFile, Profile } from './profile';
@@ -69,7 +69,7 @@ const sift = (
 
 const sizeOf = ({ frame }: Profile): string => sizeText(frame.info);
 
-/** The frames whose headers agree with the set's. `found` hears why the others do not. */
+/** The frames whose headers agree with the set's. `found` gets the others' verdicts. */
 export const alikeFrames = (
   type: MasterType,
   set: Profile[],
@@ -103,10 +103,7 @@ export const statedType = (checked: CheckedFile[]): MasterType | null =>
   majorityOf(
     checked
       .filter(isProfile)
-      .map(
-        ({ frame }) =>
-          MASTER_TYPES.find((type) => type === frame.info.imageType) ?? null,
-      ),
+      .map(({ frame }) => masterTypeOf(frame.info) ?? null),
   );
 
 /** Judges frames for a master. Throws when `bias`, which only flats take, does not fit them. */
@@ -148,7 +145,7 @@ export const reviewSet = async (
     const tooDark = [blankCheck, ...(type === 'dark' ? [unexposedCheck] : [])];
     const unlit = sift(alike, [...tooDark, litCheck], found);
     const starCheck = await prepareStarCheck(unlit, job);
-    const notes = type === 'dark' ? [warmthNote] : [];
+    const notes = type === 'dark' ? [temperatureNote] : [];
     sift(unlit, [starCheck, ...darkChecks(type), ...notes], found);
   }
   if (otherType) {

@@ -1,18 +1,13 @@
 import { median } from '@/imaging/basics/statistics';
+import { HOT_SPOT } from '@/imaging/masters/limits';
 
-import type { MeasuredPatch } from './tiles';
+import type { MeasuredCell } from './tiles';
 
-const SPOT_SIGMAS = 8;
-const SKIRT_SIGMAS = 3;
-// A clump of hot pixels is narrower.
-const STAR_WIDTH = 4;
 const SKY_REACH = 8;
-const UNCLIPPED = 0.95;
-const FEWEST_SHARED = 3;
 
-/** The bright spots of a sample: each patch's brightest pixel, where it stands well out. */
+/** The bright spots of a sample: each cell's brightest pixel, where it stands well out. */
 export interface Spots {
-  /** Hot pixels: their height above the patch, by their place in the sample. */
+  /** Hot pixels: their height above the cell, by their place in the sample. */
   hot: { places: Int32Array; heights: Float32Array };
   /** How many are as wide as a star, in both rows of their pair. */
   wide: number;
@@ -29,35 +24,36 @@ const isWide = (
   const beside = at + (Math.floor(at / width) & 1 ? -width : width);
   const floorAt = (i: number): number =>
     Math.max(plane[i - SKY_REACH]!, plane[i + SKY_REACH]!) +
-    SKIRT_SIGMAS * noise;
+    HOT_SPOT.skirtSigmas * noise;
   const [floor, floorBeside] = [floorAt(at), floorAt(beside)];
+  const { starWidth } = HOT_SPOT;
   let run = 0;
-  for (let dx = 1 - STAR_WIDTH; dx < STAR_WIDTH && run < STAR_WIDTH; dx++) {
+  for (let dx = 1 - starWidth; dx < starWidth && run < starWidth; dx++) {
     run =
       plane[at + dx]! > floor && plane[beside + dx]! > floorBeside
         ? run + 1
         : 0;
   }
-  return run === STAR_WIDTH;
+  return run === starWidth;
 };
 
 export const findSpots = (
   plane: Float32Array,
   width: number,
-  patches: MeasuredPatch[],
+  cells: MeasuredCell[],
   noise: number,
 ): Spots => {
-  const spots: MeasuredPatch[] = [];
+  const spots: MeasuredCell[] = [];
   let wide = 0;
-  for (const patch of patches) {
-    if (!(patch.peak - patch.mean > SPOT_SIGMAS * noise)) continue;
-    if (isWide(plane, width, patch.peakAt, noise)) wide++;
-    else spots.push(patch);
+  for (const cell of cells) {
+    if (!(cell.peak - cell.mean > HOT_SPOT.sigmas * noise)) continue;
+    if (isWide(plane, width, cell.peakAt, noise)) wide++;
+    else spots.push(cell);
   }
   // The brightest may be clipped, and then tell nothing of the current.
   const top = Math.max(...spots.map(({ peak }) => peak));
   const hot = spots.filter(
-    ({ peak, mean }) => peak - mean < UNCLIPPED * (top - mean),
+    ({ peak, mean }) => peak - mean < HOT_SPOT.clipped * (top - mean),
   );
   return {
     wide,
@@ -80,6 +76,6 @@ export const currentAgainst = (standard: Spots): ((spots: Spots) => number) => {
       const height = heights.get(place);
       if (height) ratios.push(hot.heights[n]! / height);
     });
-    return ratios.length < FEWEST_SHARED ? NaN : median(ratios);
+    return ratios.length < HOT_SPOT.fewestShared ? NaN : median(ratios);
   };
 };

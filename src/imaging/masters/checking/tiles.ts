@@ -1,4 +1,5 @@
 import { meanOf, selectRank } from '@/imaging/basics/statistics';
+import { TILE_CLIP } from '@/imaging/masters/limits';
 
 import type { FrameSample } from './frame-sample';
 import { GRID } from './frame-sample';
@@ -7,14 +8,14 @@ const PROBES = 16;
 export const CELLS = 4;
 
 /** One cell of the mosaic within one tile: every second pixel of every second row. */
-export interface Patch {
+export interface TileCell {
   /** Its first pixel in the sample. */
   start: number;
   columns: number;
   rows: number;
 }
 
-export interface MeasuredPatch extends Patch {
+export interface MeasuredCell extends TileCell {
   /** NaN where it has no pixels. */
   mean: number;
   peak: number;
@@ -23,7 +24,7 @@ export interface MeasuredPatch extends Patch {
 
 interface Tiles {
   /** Tile by tile, the four cells of each. */
-  patches: MeasuredPatch[];
+  cells: MeasuredCell[];
   /** Row by row; NaN where a tile has no pixels. */
   means: number[];
   /** The mean of each pair of the sample's rows. */
@@ -35,8 +36,8 @@ interface Tiles {
 const edge = (index: number, parts: number, extent: number): number =>
   index === parts ? extent : ((index * extent) / parts) & ~1;
 
-const patchesOf = ({ width, height }: FrameSample): Patch[] => {
-  const patches: Patch[] = [];
+const cellsOf = ({ width, height }: FrameSample): TileCell[] => {
+  const cells: TileCell[] = [];
   for (let row = 0; row < GRID.rows; row++) {
     const top = edge(row, GRID.rows, height);
     const bottom = edge(row + 1, GRID.rows, height);
@@ -46,7 +47,7 @@ const patchesOf = ({ width, height }: FrameSample): Patch[] => {
       for (let cell = 0; cell < CELLS; cell++) {
         const x = left + (cell & 1);
         const y = top + (cell >> 1);
-        patches.push({
+        cells.push({
           start: y * width + x,
           columns: (right - x + 1) >> 1,
           rows: (bottom - y + 1) >> 1,
@@ -54,7 +55,7 @@ const patchesOf = ({ width, height }: FrameSample): Patch[] => {
       }
     }
   }
-  return patches;
+  return cells;
 };
 
 /**
@@ -71,9 +72,9 @@ export function measureTiles(
   const pairSums = new Float64Array((height + 1) >> 1);
   let checksum = 0;
 
-  // A few probes set a fence about 4σ up, so that the rest take one pass and no sort.
-  // One below would cut into a dust shadow, differently in each frame.
-  const measure = ({ start, columns, rows }: Patch): MeasuredPatch => {
+  // A few probes set the level to clip at, so that the rest take one pass and no sort.
+  // A lower clip would cut into a dust shadow, differently in each frame.
+  const measure = ({ start, columns, rows }: TileCell): MeasuredCell => {
     const values = plane;
     const rowStep = 2 * width;
     let known = 0;
@@ -88,7 +89,12 @@ export function measureTiles(
     if (known === 0) return { start, columns, rows, mean: NaN, peak, peakAt };
     const lower = selectRank(probes, known >> 2, known);
     const upper = selectRank(probes, known - 1 - (known >> 2), known);
-    const fence = upper + Math.max(2.5 * (upper - lower), 3.3 * noise);
+    const clip =
+      upper +
+      Math.max(
+        TILE_CLIP.quartileRanges * (upper - lower),
+        TILE_CLIP.sigmas * noise,
+      );
     const firstPair = (start / rowStep) | 0;
     let total = 0;
     let kept = columns * rows;
@@ -102,7 +108,7 @@ export function measureTiles(
           peak = value;
           peakAt = i;
         }
-        if (value <= fence) sum += value;
+        if (value <= clip) sum += value;
         else {
           out++;
           checksum += value * i || 0;
@@ -115,16 +121,16 @@ export function measureTiles(
     return { start, columns, rows, mean: total / kept, peak, peakAt };
   };
 
-  const patches = patchesOf(sample).map(measure);
+  const cells = cellsOf(sample).map(measure);
   const means: number[] = [];
-  for (let first = 0; first < patches.length; first += CELLS) {
-    const cells = patches.slice(first, first + CELLS);
-    means.push(meanOf(cells.map(({ mean }) => mean)));
+  for (let first = 0; first < cells.length; first += CELLS) {
+    const four = cells.slice(first, first + CELLS);
+    means.push(meanOf(four.map(({ mean }) => mean)));
   }
   // An odd last row is no pair.
   const rows = Array.from(
     pairSums.subarray(0, height >> 1),
     (sum) => sum / (2 * width),
   );
-  return { patches, means, rows, checksum };
+  return { cells, means, rows, checksum };
 }

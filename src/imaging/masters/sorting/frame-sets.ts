@@ -1,18 +1,9 @@
 import type { FrameInfo, FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES, timeOf } from '@/fits/frame-info';
 import { sizeText } from '@/imaging/basics/wording';
+import { FEWEST_FRAMES, SET_GAP } from '@/imaging/masters/limits';
+import { EXPOSURE_TOLERANCE } from '@/imaging/matching/limits';
 import { settingsOf } from '@/imaging/matching/settings';
-import { EXPOSURE_TOLERANCE } from '@/imaging/matching/tolerances';
-
-/** A master needs this many frames. */
-export const FEWEST_FRAMES = 3;
-
-const SESSION_GAP_MS = 12 * 3_600_000;
-// An uncooled camera drifts in smaller steps; a dark library is shot in larger ones.
-const SET_POINT_GAP_C = 4;
-// Cameras report one setting a little differently from frame to frame.
-const EXPOSURE_JITTER = 0.01;
-const STEADY_SHARE = 2 / 3;
 
 export interface PlacedFrame {
   info: FrameInfo;
@@ -67,18 +58,18 @@ const SPLITS: Split[] = [
   {
     applies: ofType('dark'),
     read: ({ ccdTempC }) => ccdTempC ?? NaN,
-    gap: SET_POINT_GAP_C,
+    gap: SET_GAP.darkC,
   },
   {
     applies: ofType('flat'),
     read: (info) => timeOf(info) ?? NaN,
-    gap: SESSION_GAP_MS,
+    gap: SET_GAP.flatHours * 3_600_000,
   },
   // A panel gives each filter, and its dark-flats, one exposure. Twilight gives each frame its own.
   {
     applies: (info) => info.imageType === 'dark' || lacksFilter(info),
     read: logExposure,
-    gap: EXPOSURE_JITTER,
+    gap: SET_GAP.seriesExposure,
     intoSeries: true,
   },
 ];
@@ -117,7 +108,8 @@ const split = <T extends PlacedFrame>(
     .map(([, frames]) => frames);
   if (!intoSeries) return parts;
   const series = parts.filter(({ length }) => length >= FEWEST_FRAMES);
-  return series.length > 1 && series.flat().length >= STEADY_SHARE * set.length
+  return series.length > 1 &&
+    series.flat().length >= SET_GAP.inSeries * set.length
     ? parts
     : [set];
 };

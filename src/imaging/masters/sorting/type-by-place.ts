@@ -1,4 +1,5 @@
 import type { FrameType } from '@/fits/frame-info';
+import { NEAREST_NAMES } from '@/imaging/masters/limits';
 
 // In this order, so that a dark-flat is a dark and a light of a dark nebula is a light.
 const WORDS: [FrameType, RegExp][] = [
@@ -7,9 +8,6 @@ const WORDS: [FrameType, RegExp][] = [
   ['bias', /^(bias|biases)$/],
   ['flat', /^flats?$/],
 ];
-
-// Further out, folders are named for targets and sites.
-const NEAREST_NAMES = 3;
 
 /** The type that a file's name or its nearest folders give, for a header that states none. */
 export const typeByPlace = (

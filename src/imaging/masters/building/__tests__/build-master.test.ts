@@ -1,6 +1,6 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { expectCleanFailures } from '@testing/faults';
-import { memoryFits, readWhole } from '@testing/frames';
+import { memoryFits, memoryFrame, readWhole } from '@testing/frames';
 import { MemoryFile } from '@testing/memory-file';
 
 import { findText } from '@/fits/cards';
@@ -12,6 +12,8 @@ import { measureMaster } from '@/imaging/masters/building/figures';
 import { defaultMasterName } from '@/imaging/masters/building/master-header';
 import { profileFiles } from '@/imaging/masters/checking/profile';
 import { planSubtraction } from '@/imaging/masters/checking/subtraction';
+
+import { masterCards } from '../master-header';
 
 const build = async (type, files, { job = createJob(), ...order } = {}) => {
   const file = new MemoryFile('master.fits');
@@ -282,4 +284,15 @@ describe('figures', () => {
     expect(cornerFalloff).toBeCloseTo(0.3 * 0.9 ** 2, 1);
     expect(deadPixels).toBe(128);
   });
+});
+
+test('a master keeps no other name for its type or its count', async () => {
+  const cards = { CALFRAME: 'bias', NUMFRAME: 1, TOTALEXP: 1, OBSERVER: 'A' };
+  const frame = await memoryFrame({ width: 1, height: 1 }, [0], { cards });
+  const keys = masterCards({
+    type: 'bias',
+    frames: [{ frame }],
+    method: 'mean',
+  }).map(({ key }) => key);
+  expect(keys).toEqual(['OBSERVER', 'IMAGETYP', 'NCOMBINE', 'STACKMTH']);
 });

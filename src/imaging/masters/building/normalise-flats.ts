@@ -7,13 +7,10 @@ import type { CombineInput } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
 import type { Profile } from '@/imaging/masters/checking/profile';
+import { TINT_CHANGE } from '@/imaging/masters/limits';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
-// A smaller change of tint is lost in a flat's noise.
-const LEAST_DRIFT = 0.003;
-const DRIFT_SIGMAS = 5;
-
-type Levelling = Pick<CombineInput, 'scale' | 'cellScales'>;
+type Normalisation = Pick<CombineInput, 'scale' | 'cellScales'>;
 
 /** What brings each flat to the set's usual tint; null if they all have it. */
 const evenTints = (tints: number[][], first: Profile): number[][] | null => {
@@ -24,20 +21,20 @@ const evenTints = (tints: number[][], first: Profile): number[][] | null => {
     tint.map((share, cell) => usual[cell]! / share),
   );
   const { width, height } = first.frame.info;
-  const chance = first.noise / first.level / Math.sqrt((width * height) / 4);
-  const least = Math.max(LEAST_DRIFT, DRIFT_SIGMAS * chance);
+  const error = first.noise / first.level / Math.sqrt((width * height) / 4);
+  const least = Math.max(TINT_CHANGE.share, TINT_CHANGE.standardErrors * error);
   return tints.flat().every((share) => share > 0) &&
     scales.flat().some((scale) => Math.abs(scale - 1) > least)
     ? scales
     : null;
 };
 
-/** Brings each flat to a mean of 1 and to one tint, so that twilight flats can outvote a star. */
-export const levelFlats = async (
+/** Brings each flat to a mean of 1 and to one tint, so that a star in one twilight flat is an outlier among them. */
+export const normaliseFlats = async (
   flats: Profile[],
   bias: SubtractedMaster | undefined,
   job: Job,
-): Promise<Levelling[]> => {
+): Promise<Normalisation[]> => {
   const { info } = flats[0]!.frame;
   const mosaic = info.bayerPattern !== null;
   /** The whole frame's mean, then each colour's. */

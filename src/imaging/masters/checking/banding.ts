@@ -1,29 +1,16 @@
 import { meanOf, median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
+import {
+  BANDED_SHARE,
+  FLICKER,
+  STANDARD_FRAMES,
+} from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
-import {
-  canCompare,
-  curveRemover,
-  medianGrid,
-  minus,
-  rmsOf,
-  STANDARD_FRAMES,
-} from './grids';
+import { canCompare, curveRemover, medianGrid, minus, rmsOf } from './grids';
 import type { Profile } from './profile';
 import type { Check } from './verdict';
 import { verdictOf } from './verdict';
-
-// Vignetting, gradients and dew are all smoother than this.
-const CURVE_DEGREE = 4;
-const FEWEST_PAIRS = 16;
-// Root mean square, as a share of the level: a swing of 1% either way.
-const FLICKER = 0.007;
-const FLICKER_SIGMAS = 4;
-// What the curve leaves of a prism's shadow or a hard vignette swings fewer times.
-const PERIODIC_SWINGS = 9;
-const MOVING_SHARE = 0.25;
-const BANDED_SHARE = 0.7;
 
 /** How often a line of values crosses from its lowest third to its highest, or back. */
 export const swingsOf = (values: number[]): number => {
@@ -68,14 +55,14 @@ const depthOf = (ripple: number[]): number =>
 /** A rolling shutter turns a flickering light into bands, in every frame and each time elsewhere. */
 export const flickerCheck: Check = (set) => {
   const pairs = set[0]!.rows.length;
-  if (!canCompare(set) || pairs < FEWEST_PAIRS) return [];
-  const withoutCurve = curveRemover(pairs, CURVE_DEGREE);
+  if (!canCompare(set) || pairs < FLICKER.fewestRowPairs) return [];
+  const withoutCurve = curveRemover(pairs, FLICKER.curveDegree);
   const ripples = set.map(({ rows, level }) =>
     withoutCurve(rows.map((row) => row / level)),
   );
   const depths = ripples.map(rmsOf);
   const limitOf = ({ rowNoise, level }: Profile): number =>
-    Math.max(FLICKER, (FLICKER_SIGMAS * rowNoise) / level);
+    Math.max(FLICKER.depth, (FLICKER.standardErrors * rowNoise) / level);
 
   // What the smoothest frames show in the same place is the sensor's or the optics'.
   const smoothest = set
@@ -85,13 +72,14 @@ export const flickerCheck: Check = (set) => {
   const standard = medianGrid(smoothest.map((n) => ripples[n]!));
   const moved = ripples.map((ripple) => rmsOf(minus(ripple, standard)));
   const isPeriodic = (ripple: number[]): boolean =>
-    depthOf(ripple) > FLICKER && swingsOf(ripple) >= PERIODIC_SWINGS;
+    depthOf(ripple) > FLICKER.depth &&
+    swingsOf(ripple) >= FLICKER.periodicSwings;
   // A few frames of any flickering set are in step by chance, and make a banded standard.
   const movers = set.filter((profile, n) => moved[n]! > limitOf(profile));
   const best = ripples[smoothest[0]!]!;
   const allMove = isPeriodic(best)
-    ? movers.length >= MOVING_SHARE * set.length
-    : depthOf(best) > FLICKER && median(moved) > rmsOf(standard) / 2;
+    ? movers.length >= FLICKER.movingShare * set.length
+    : depthOf(best) > FLICKER.depth && median(moved) > rmsOf(standard) / 2;
 
   return set.map((profile, n) => {
     const limit = limitOf(profile);
