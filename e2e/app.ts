@@ -41,10 +41,13 @@ const serveWebBuild = async () => {
   return server;
 };
 
+// The shell is Chromium without its windows, which take seconds to make for each test.
 export const findChromium = () =>
   process.env.CHROMIUM ??
-  process.env.PATH.split(delimiter)
-    .map((folder) => join(folder, 'chromium'))
+  ['chromium-headless-shell', 'chromium']
+    .flatMap((name) =>
+      process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
+    )
     .find(existsSync);
 
 let started;

@@ -24,7 +24,7 @@ const watch = async ([program, bytecode]) => {
   return { peak, allowed: Number(stdout) };
 };
 
-let folder;
+let folder, compiled;
 beforeAll(() => {
   folder = mkdtempSync(join(tmpdir(), 'fieldstack-long-run-'));
 });
@@ -33,10 +33,10 @@ afterAll(() => rmSync(folder, { recursive: true }));
 (canWatch ? test : test.skip).each(['flat', 'stack'])(
   'on Hermes, a %s four times as long takes little more memory',
   async (kind) => {
-    const command = await compileForHermes(
+    const command = await (compiled ??= compileForHermes(
       'testing/long-run-program.ts',
       folder,
-    );
+    ));
     const short = await watch(command(kind, '1'));
     const long = await watch(command(kind, '4'));
     expect(long.peak).toBeLessThan(1.4 * short.peak);
