@@ -134,7 +134,7 @@ const sumOf = async (masters = []) => {
     parts.reduce((sum, part, n) => sum + (masters[n].scale * part[i] || 0), 0);
 };
 
-/** A light calibrated and mended whole, on a sky of 0, with the sky that it had. */
+/** A light calibrated and corrected whole, on a sky of 0, with the sky that it had. */
 const wholeLight = async ({ frame, darkFit }, calibration) => {
   const { width, height, bayerPattern } = frame.info;
   const { flat } = calibration;
@@ -167,7 +167,7 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
   );
   const hot = new Set(darkFit.cosmetic ? calibration.hotPixels : []);
   const steps = bayerPattern ? [-2, 0, 2] : [-1, 0, 1];
-  const mended = calibrated.map((value, i) => {
+  const corrected = calibrated.map((value, i) => {
     if (!hot.has(i)) return value;
     const [x, y] = place(i);
     const around = steps.flatMap((dy) =>
@@ -186,7 +186,7 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
   return {
     skies,
     channelOf,
-    values: mended.map((value, i) => value - skies[channelOf(i)]),
+    values: corrected.map((value, i) => value - skies[channelOf(i)]),
   };
 };
 

@@ -5,14 +5,14 @@ import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
 import type { Task } from './pool/pool';
 import { AVERAGE_STRIP } from './preview/average-strip';
-import { SEARCH_BAND } from './stars/search-band';
+import { SEARCH_STRIP } from './stars/search-strip';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
 export const TASKS = [
   COMBINE_STRIP,
   STACK_TILE,
   SUM_COLUMNS,
-  SEARCH_BAND,
+  SEARCH_STRIP,
   AVERAGE_STRIP,
 ] as Task<never, unknown>[];
 

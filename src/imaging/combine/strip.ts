@@ -1,8 +1,8 @@
 import { cellAt } from '@/fits/bayer';
 import type { SampleEncoding } from '@/fits/samples';
 
-import type { Block } from './block';
-import { decoderOf, plainKernel, plainPixelOf } from './block';
+import type { KernelInput } from './kernel';
+import { decoderOf, plainKernel, plainPixelOf } from './kernel';
 import { compileKernel } from './kernels/compile';
 import type { CombineMethod } from './method';
 import { DEFINITIONS } from './methods';
@@ -63,7 +63,7 @@ function decodeInto(out: Float32Array, strip: Strip, frame: StripFrame): void {
 function* combineStrip(strip: Strip): Generator<void, CombinedRows> {
   const { width, rows, frames } = strip;
   const bytes = new Uint8Array(4 * width * rows);
-  const block: Block = {
+  const input: KernelInput = {
     buffer: strip.stored.buffer,
     encoding: frames[0]!.encoding,
     table: strip.table,
@@ -83,14 +83,14 @@ function* combineStrip(strip: Strip): Generator<void, CombinedRows> {
         strip,
         frames[k]!,
       );
-      block.starts[k] = k * size;
+      input.starts[k] = k * size;
       yield;
     }
-    Object.assign(block, { buffer, encoding: null, offset: null });
+    Object.assign(input, { buffer, encoding: null, offset: null });
   }
 
   const kernel = strip.kernel ? compileKernel(strip.kernel) : plainKernel;
-  const plainPixel = plainPixelOf(block, DEFINITIONS[strip.method]);
+  const plainPixel = plainPixelOf(input, DEFINITIONS[strip.method]);
   // Even, for kernels that make two pixels a turn.
   const step = (SAMPLES_PER_STEP / (frames.length + 2)) & ~1;
   const rowSums = new Float64Array(rows);
@@ -98,7 +98,7 @@ function* combineStrip(strip: Strip): Generator<void, CombinedRows> {
     const end = (row + 1) * width;
     for (let from = row * width; from < end; from += step) {
       rowSums[row]! += kernel(
-        block,
+        input,
         from,
         Math.min(end, from + step),
         plainPixel,
@@ -106,7 +106,7 @@ function* combineStrip(strip: Strip): Generator<void, CombinedRows> {
       yield;
     }
   }
-  return { bytes, rowSums, maximum: block.maximum[0]! };
+  return { bytes, rowSums, maximum: input.maximum[0]! };
 }
 
 export const COMBINE_STRIP = { name: 'combineStrip', steps: combineStrip };

@@ -14,7 +14,7 @@ import type { LightsRequest, SkyLevels } from './request';
 import type { SkyMap } from './sky-levels';
 import { createSkyMeter, skyAgainst } from './sky-levels';
 import { STACK_TILE } from './stack-tile';
-import { createBandWriter } from './write-bands';
+import { createStripWriter } from './strip-writer';
 
 const SKY_SHARE_OF_TIME = 0.03;
 
@@ -46,11 +46,11 @@ const stackTiles = async (
     cards,
   );
   const planTile = createTilePlanner(request, skies);
-  const bands = layOut(request, planTile);
+  const strips = layOut(request, planTile);
   const blocks = Array.from({ length: channels }, (_, plane) =>
-    bands.flatMap((band) => {
-      const write = createBandWriter(writer, band, plane, width);
-      return band.blocks.map((tiles) => ({ plane, tiles, write }));
+    strips.flatMap((strip) => {
+      const write = createStripWriter(writer, strip, plane, width);
+      return strip.blocks.map((tiles) => ({ plane, tiles, write }));
     }),
   ).flat();
   const tasks = blocks.flatMap(({ tiles, write }, block) =>

@@ -1,5 +1,5 @@
 /**
- * A stack is made in bands of whole rows. A band is read in blocks, as large as
+ * A stack is made in strips of whole rows. A strip is read in blocks, as large as
  * memory allows, since a turned light gives only a part of each row that is read.
  * A block is cut into tiles, each one worker's task.
  */
@@ -18,20 +18,22 @@ const READING_COST = 0.03;
 const NEARLY = 1.03;
 const ENDLESS: Tile = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 
-export interface Band {
+export interface TiledStrip {
   y: number;
   height: number;
   /** The tiles of each block. */
   blocks: Tile[][];
 }
 
-/** The most that one block and one band hold. A mean is the method for a device that is short of memory, and reads more. */
+/** The most that one block and one strip hold. A mean is the method for a device that is short of memory, and reads more. */
 export const budgetFor = (
   method: CombineMethod,
-): { block: number; band: number } =>
-  method === 'mean' ? { block: 12e6, band: 6e6 } : { block: 40e6, band: 20e6 };
+): { block: number; strip: number } =>
+  method === 'mean'
+    ? { block: 12e6, strip: 6e6 }
+    : { block: 40e6, strip: 20e6 };
 
-/** Few samples keep a worker's memory low; few pixels spend it on margins. */
+/** A smaller tile takes less of a worker's memory, but more of it is margin. */
 export const tilePixels = (lights: number): number =>
   Math.min(
     TILE_SIDE.most ** 2,
@@ -57,13 +59,13 @@ const cut = (
 export const layOut = (
   request: LightsRequest,
   planTile: TilePlanner,
-): Band[] => {
+): TiledStrip[] => {
   const { lights, tileSide } = request;
   const { width, height } = lights[0]!.frame.info;
   const budget = budgetFor(request.method);
   const pixels = tileSide ? tileSide ** 2 : tilePixels(lights.length);
   const rowBytes = 4 * width * (debayers(request) ? 3 : 1);
-  const tallest = Math.min(height, budget.band / rowBytes);
+  const tallest = Math.min(height, budget.strip / rowBytes);
   const turns = lights.map(
     ({ placement }) => (placement.angle * Math.PI) / 180,
   );
@@ -74,8 +76,8 @@ export const layOut = (
     options.length === 0 || rows / Math.SQRT2 < tallest;
     rows *= Math.SQRT2
   ) {
-    const bandRows = Math.floor(Math.min(rows, tallest));
-    const tileRows = cut(0, bandRows, 1.2 * Math.sqrt(pixels))[0]![1];
+    const stripRows = Math.floor(Math.min(rows, tallest));
+    const tileRows = cut(0, stripRows, 1.2 * Math.sqrt(pixels))[0]![1];
     const columns = Math.min(width, Math.ceil(pixels / tileRows));
     // A corner moves furthest, and so needs the most of the masters.
     const corner = { x: 0, y: 0, width: columns, height: tileRows };
@@ -83,29 +85,29 @@ export const layOut = (
       planTile(corner, 0, ENDLESS).bytes / (columns * tileRows);
     const blockColumns = Math.min(
       width,
-      budget.block / (pixelBytes * bandRows),
+      budget.block / (pixelBytes * stripRows),
     );
     const rowsRead = turns.map((turn) =>
       Math.min(
         height,
-        bandRows * Math.abs(Math.cos(turn)) +
+        stripRows * Math.abs(Math.cos(turn)) +
           blockColumns * Math.abs(Math.sin(turn)),
       ),
     );
     const readsASample =
       (width * rowsRead.reduce((a, b) => a + b)) /
-      (lights.length * bandRows * blockColumns);
+      (lights.length * stripRows * blockColumns);
     const cost = pixelBytes * (1 + READING_COST * readsASample);
-    options.push({ bandRows, tileRows, columns, blockColumns, cost });
+    options.push({ stripRows, tileRows, columns, blockColumns, cost });
   }
   const least = Math.min(...options.map(({ cost }) => cost));
   const best = options.find(({ cost }) => cost <= NEARLY * least)!;
 
-  return cut(0, height, best.bandRows).map(([top, bandRows]) => ({
+  return cut(0, height, best.stripRows).map(([top, stripRows]) => ({
     y: top,
-    height: bandRows,
+    height: stripRows,
     blocks: cut(0, width, best.blockColumns).map(([left, blockColumns]) =>
-      cut(top, bandRows, best.tileRows).flatMap(([y, rows]) =>
+      cut(top, stripRows, best.tileRows).flatMap(([y, rows]) =>
         cut(left, blockColumns, best.columns).map(([x, columns]) => ({
           x,
           y,

@@ -3,8 +3,8 @@ import type { Tile } from '@/imaging/basics/tile';
 import type { Job } from '@/imaging/job';
 
 import type { TilePlanner } from './plan-tile';
-import type { Cutout } from './steps/read';
-import { createPatchReader } from './steps/read';
+import type { Target } from './steps/read';
+import { createCutoutReader } from './steps/read';
 import type { TileWork } from './tile-work';
 
 export interface Block {
@@ -25,26 +25,26 @@ export const createTileLoader = (
   planTile: TilePlanner,
   job: Job,
 ): TileLoader => {
-  const readPatches = createPatchReader(job);
+  const readCutouts = createCutoutReader(job);
   const loaded: Promise<(TileWork | null)[]>[] = [];
   let latest: Promise<unknown> = Promise.resolve();
 
   const read = async ({ plane, tiles }: Block): Promise<TileWork[]> => {
-    const cutouts = new Map<Frame, Cutout[]>();
+    const targets = new Map<Frame, Target[]>();
     const works: TileWork[] = [];
     for (const tile of tiles) {
       await job.checkpoint();
-      const { patches, bytes, workOn } = planTile(tile, plane);
+      const { cutouts, bytes, workOn } = planTile(tile, plane);
       const stored = new Uint8Array(bytes);
-      for (const { frame, patch, start } of patches) {
-        if (!cutouts.has(frame)) cutouts.set(frame, []);
-        cutouts
+      for (const { frame, cutout, start } of cutouts) {
+        if (!targets.has(frame)) targets.set(frame, []);
+        targets
           .get(frame)!
-          .push({ patch, into: new Uint8Array(stored.buffer, start) });
+          .push({ cutout, into: new Uint8Array(stored.buffer, start) });
       }
       works.push(workOn(stored));
     }
-    await readPatches(cutouts, plane);
+    await readCutouts(targets, plane);
     return works;
   };
 

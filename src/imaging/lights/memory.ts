@@ -39,15 +39,15 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
   const working =
     4 * lights * TURNED * pixels + 2 * correction + 10 * planes * pixels;
 
-  const { block, band } = budgetFor(method);
+  const { block, strip } = budgetFor(method);
   const blocks = Math.min(2 * block, (sent * planePixels) / pixels);
-  const bands = Math.min(2 * band, 4 * planes * planePixels);
+  const strips = Math.min(2 * strip, 4 * planes * planePixels);
   const onWorkers =
     threads > 1
       ? lanesFor(threads) * crossingBytes(sent, returned) +
         (ON_HERMES ? 0 : readAheadBytes(lights + masters))
       : 0;
   return (
-    READING_BYTES + blocks + bands + threads * (working + returned) + onWorkers
+    READING_BYTES + blocks + strips + threads * (working + returned) + onWorkers
   );
 };

@@ -6,24 +6,30 @@ import { median } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
 import { mapMasters } from '@/imaging/calibration/calibration';
 
-import type { Patch } from './patch';
-import { boxAround, grown, overlapOf, patchUnder, wholePatch } from './patch';
+import type { Cutout } from './cutout';
+import {
+  boxAround,
+  cutoutUnder,
+  grown,
+  overlapOf,
+  wholeCutout,
+} from './cutout';
 import type { LightsRequest, SkyLevels } from './request';
+import { COSMETIC_MARGIN } from './steps/cosmetic';
 import { DEBAYER_MARGIN } from './steps/finish';
-import { starShareOf } from './steps/guard';
-import { MEND_MARGIN } from './steps/mend';
-import { THIN_PILE_MARGIN } from './steps/thin-piles';
-import type { StoredPatch, TileLight, TileWork } from './tile-work';
+import { starShareOf } from './steps/mad-clip';
+import { SPARSE_STACK_MARGIN } from './steps/sparse-stacks';
+import type { StoredCutout, TileLight, TileWork } from './tile-work';
 
 export interface TilePlan {
   /** What is to be read. */
-  patches: (StoredPatch & { frame: Frame })[];
+  cutouts: (StoredCutout & { frame: Frame })[];
   bytes: number;
   /** The work, once `stored` holds those bytes. */
   workOn(stored: Uint8Array): TileWork;
 }
 
-/** `sensor` is the part of each light that exists: all of it, unless a plan only sizes things up. */
+/** Cutouts end at `sensor`: the frame's edges, unless the caller only wants their size. */
 export type TilePlanner = (
   area: Tile,
   plane: number,
@@ -44,7 +50,7 @@ const groupByPlace = (
 ): { area: Tile; lights: TileLight[] }[] => {
   const groups: { area: Tile; lights: TileLight[] }[] = [];
   for (const light of lights) {
-    const own = overlapOf(light.patch, sensor);
+    const own = overlapOf(light.cutout, sensor);
     let n = groups.length - 1;
     while (
       n >= 0 &&
@@ -121,45 +127,45 @@ export const createTilePlanner = (
           : null,
       offsets: target.map((level, n) => level - skies[k]!.levels[n]! || 0),
       margin:
-        (isMosaic && method !== 'mean' ? THIN_PILE_MARGIN : 0) +
-        (darkFit.cosmetic ? MEND_MARGIN : 0),
+        (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
+        (darkFit.cosmetic ? COSMETIC_MARGIN : 0),
     };
   });
 
   return (area, plane, sensor = frameArea) => {
     const combined = grown(area, isMosaic ? DEBAYER_MARGIN : 0);
-    const patches: TilePlan['patches'] = [];
+    const cutouts: TilePlan['cutouts'] = [];
     let bytes = 0;
-    const store = (frame: Frame, patch: Patch): StoredPatch => {
-      const stored = { patch, start: bytes, encoding: { ...frame.encoding } };
-      patches.push({ ...stored, frame });
-      // Every patch starts on a boundary that suits any sample.
+    const store = (frame: Frame, cutout: Cutout): StoredCutout => {
+      const stored = { cutout, start: bytes, encoding: { ...frame.encoding } };
+      cutouts.push({ ...stored, frame });
+      // Every cutout starts on a boundary that suits any sample.
       bytes +=
-        8 * Math.ceil((patch.pixels * bytesPerSample(frame.info.bitpix)) / 8);
+        8 * Math.ceil((cutout.pixels * bytesPerSample(frame.info.bitpix)) / 8);
       return stored;
     };
 
     const covering = known.flatMap((light): TileLight[] => {
       const { frame, offsets, margin, ...rest } = light;
-      const patch = patchUnder(combined, light.transform, margin, sensor);
-      if (patch.pixels === 0) return [];
+      const cutout = cutoutUnder(combined, light.transform, margin, sensor);
+      if (cutout.pixels === 0) return [];
       const levels = CELLS.map(
         (cell) => offsets[light.colours?.[cell] ?? plane]!,
       );
       return [
         {
-          ...store(frame, patch),
+          ...store(frame, cutout),
           ...rest,
           levels,
         },
       ];
     });
     const groups = groupByPlace(covering, sensor).map((group) => {
-      let patch: Patch | undefined;
+      let cutout: Cutout | undefined;
       return {
         ...group,
         masters: mapMasters(calibration, (frame) =>
-          store(frame, (patch ??= wholePatch(group.area))),
+          store(frame, (cutout ??= wholeCutout(group.area))),
         ),
         hotPixels:
           calibration.hotPixels &&
@@ -169,7 +175,7 @@ export const createTilePlanner = (
       };
     });
     return {
-      patches,
+      cutouts,
       bytes,
       workOn: (stored) => ({
         area,

@@ -1,22 +1,22 @@
 import { calibrate, correctionFor } from './steps/calibrate';
 import { combine } from './steps/combine';
+import { correctHotPixels } from './steps/cosmetic';
 import type { FinishedPlane } from './steps/finish';
 import { finish } from './steps/finish';
-import { mend } from './steps/mend';
 import { createPlacer } from './steps/place';
-import { guardThinPiles } from './steps/thin-piles';
+import { clipSparseStacks } from './steps/sparse-stacks';
 import type { CalibratedLight, TileWork } from './tile-work';
 
 /** Work between two pauses: a few milliseconds on an interpreter. */
 const SAMPLES_PER_STEP = 20_000;
 
-/** A runtime's last tile leaves its memory to the next, since fresh memory costs more than filling it. */
+/** Each tile reuses the last one's memory, since allocating it costs more than filling it. */
 let spareRoom: Float32Array | undefined;
 
 function takeRoom({ groups }: TileWork): Float32Array {
   let length = 0;
   for (const { lights } of groups)
-    for (const { patch } of lights) length += patch.width * patch.height;
+    for (const { cutout } of lights) length += cutout.width * cutout.height;
   const room = spareRoom;
   spareRoom = undefined;
   return room && room.length >= length
@@ -24,7 +24,7 @@ function takeRoom({ groups }: TileWork): Float32Array {
     : new Float32Array(Math.ceil(1.1 * length));
 }
 
-function* calibrateAndMend(
+function* calibrateLights(
   work: TileWork,
   room: Float32Array,
 ): Generator<void, CalibratedLight[]> {
@@ -34,12 +34,12 @@ function* calibrateAndMend(
     const correction = correctionFor(work, group);
     for (const light of group.lights) {
       yield;
-      const length = light.patch.width * light.patch.height;
+      const length = light.cutout.width * light.cutout.height;
       const values = new Float32Array(room.buffer, 4 * taken, length);
       taken += length;
       const calibrated = calibrate(work, light, correction, group.area, values);
       if (light.darkFit.cosmetic && group.hotPixels)
-        mend(calibrated, group.hotPixels);
+        correctHotPixels(calibrated, group.hotPixels);
       lights.push(calibrated);
     }
   }
@@ -52,15 +52,15 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
   const { x, y, width, height } = work.combined;
   const isMosaic = rules.length > 1;
   const room = takeRoom(work);
-  const lights = yield* calibrateAndMend(work, room);
+  const lights = yield* calibrateLights(work, room);
 
   const row = rules.length * width;
-  const piles = {
+  const stacks = {
     samples: new Float32Array(row * lights.length),
     ends: new Int32Array(row),
     spare: new Float64Array(lights.length),
   };
-  const place = createPlacer(lights, piles);
+  const place = createPlacer(lights, stacks);
   const combined = {
     sums: new Float64Array(row * height),
     counts: new Uint16Array(row * height),
@@ -69,9 +69,9 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
     place(x, y + n);
     rules.forEach((rule, colour) => {
       if (isMosaic && rule.method !== 'mean')
-        guardThinPiles(lights, x, y + n, piles, colour, rule);
+        clipSparseStacks(lights, x, y + n, stacks, colour, rule);
       const first = colour * width;
-      combine(piles, first, first + width, rule, combined, n * row);
+      combine(stacks, first, first + width, rule, combined, n * row);
     });
   };
   const rowsPerStep = Math.ceil(SAMPLES_PER_STEP / (row * (lights.length + 1)));

@@ -4,16 +4,16 @@ import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration, DarkFit } from '@/imaging/calibration/calibration';
 import type { CombineMethod } from '@/imaging/combine/method';
 
-import type { Patch } from './patch';
+import type { Cutout } from './cutout';
 
-/** A patch of one file. Its spans lie end to end in `TileWork.stored`, from byte `start`. */
-export interface StoredPatch {
-  patch: Patch;
+/** A cutout of one file. Its spans lie end to end in `TileWork.stored`, from byte `start`. */
+export interface StoredCutout {
+  cutout: Cutout;
   start: number;
   encoding: SampleEncoding;
 }
 
-export interface TileLight extends StoredPatch {
+export interface TileLight extends StoredCutout {
   /** `TileWork.table` decodes it. */
   usesTable: boolean;
   transform: Transform;
@@ -22,15 +22,15 @@ export interface TileLight extends StoredPatch {
   period: 1 | 2;
   /** The channel that each cell records, by `cellAt`; null unless it is debayered. */
   colours: number[] | null;
-  /** What brings each cell's sky to the reference's. */
+  /** Additive normalisation: what brings each cell's sky to the reference's. */
   levels: number[];
 }
 
-/** Lights whose patches lie close enough to share one patch of the masters. */
+/** Lights whose cutouts lie close enough to share one cutout of the masters. */
 export interface LightGroup {
   area: Tile;
-  masters: Calibration<StoredPatch>;
-  /** The x and y of each hot pixel in the area, where a light is to be mended. */
+  masters: Calibration<StoredCutout>;
+  /** The x and y of each hot pixel in the area, where a light needs cosmetic correction. */
   hotPixels: Int32Array | null;
   lights: TileLight[];
 }
@@ -38,7 +38,7 @@ export interface LightGroup {
 export interface ChannelRule {
   method: CombineMethod;
   kappa: number;
-  /** Of its height above the sky, how far a star's core differs from light to light. */
+  /** How far a star's core may differ from light to light, as a share of its height above the sky. */
   starShare: number;
   /** The reference's sky, and the lights' usual noise. */
   sky: { level: number; noise: number };
@@ -58,10 +58,10 @@ export interface TileWork {
   rules: ChannelRule[];
 }
 
-/** A light's patch as floats that fill its box. Missing pixels, and those off the sensor, are NaN. */
+/** A light's cutout as floats that fill its box. Missing pixels, and those off the sensor, are NaN. */
 export interface CalibratedLight extends Pick<
   TileLight,
-  'patch' | 'transform' | 'period' | 'colours'
+  'cutout' | 'transform' | 'period' | 'colours'
 > {
   values: Float32Array;
   /** Some of its pixels on the sensor may be missing. */
@@ -69,18 +69,18 @@ export interface CalibratedLight extends Pick<
 }
 
 /**
- * The samples that land on one row of the stack: a pile for each pixel of each
- * channel. Pile n holds every `ends.length`th sample from n up to `ends[n]`.
+ * The samples that land on one output row: a pixel stack for each pixel of each
+ * channel. That of pixel n holds every `ends.length`th sample from n up to `ends[n]`.
  */
-export interface Piles {
+export interface PixelStacks {
   samples: Float32Array;
   ends: Int32Array;
-  /** Room for one pile's samples. */
+  /** Room for one pixel's samples. */
   spare: Float64Array;
 }
 
-/** Each pile's value times its weight, and that weight: row by row, and channel by channel within a row. */
-export interface CombinedPiles {
+/** Each pixel's value times its weight, and that weight: row by row, and channel by channel within a row. */
+export interface CombinedPixels {
   sums: Float64Array;
   counts: Uint16Array;
 }

@@ -41,26 +41,27 @@ const MOST_REFERENCES_TRIED = 3;
 /** How far Translation may leave a corner star from its place, in pixels. */
 const MOST_SMEAR = 2;
 
-const explainMiss = (found: number, guides: number): Phrase => {
+const explainMiss = (found: number, referenceStars: number): Phrase => {
   if (found < FEWEST_STARS)
     return { key: 'stacking.fewStars', values: { found, least: FEWEST_STARS } };
   // Under cloud, cosmic rays alone can pass for a few stars.
-  if (found > FAR_MORE * guides) return { key: 'stacking.poorReference' };
-  if (guides > FAR_MORE * found) return { key: 'stacking.poorFrame' };
+  if (found > FAR_MORE * referenceStars)
+    return { key: 'stacking.poorReference' };
+  if (referenceStars > FAR_MORE * found) return { key: 'stacking.poorFrame' };
   // Of so few stars, two good frames may well show different ones.
-  return Math.min(found, guides) < FAR_MORE * FEWEST_STARS
+  return Math.min(found, referenceStars) < FAR_MORE * FEWEST_STARS
     ? { key: 'stacking.sparseMatch', values: { found } }
     : { key: 'stacking.noMatch' };
 };
 
 const matchLight = (
   reference: Frame,
-  guides: AlignmentStar[],
+  referenceStars: AlignmentStar[],
   { info }: Frame,
   stars: AlignmentStar[],
 ): StarMatch | null =>
   matchStars(
-    guides,
+    referenceStars,
     storedOppositeWays(info, reference.info)
       ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
       : stars,
@@ -74,7 +75,7 @@ const matchAll = async (
   lights: Light[],
   job: Job,
 ): Promise<Matches> => {
-  const guides = unpackStars(reference.stars);
+  const referenceStars = unpackStars(reference.stars);
   const matches: Matches = new Map([
     [reference, { placement: UNMOVED, turn: 0 }],
   ]);
@@ -82,7 +83,12 @@ const matchAll = async (
     await job.checkpoint();
     if (light === reference) continue;
     const stars = unpackStars(light.stars);
-    const match = matchLight(reference.frame, guides, light.frame, stars);
+    const match = matchLight(
+      reference.frame,
+      referenceStars,
+      light.frame,
+      stars,
+    );
     if (match) matches.set(light, match);
   }
   return matches;
@@ -130,23 +136,23 @@ const placeByStars = async (
   const matches = await matchLargestField(lights, job);
   const { frame: reference } = matches.keys().next().value!;
 
-  let guides: AlignmentStar[] | undefined;
+  let referenceStars: AlignmentStar[] | undefined;
   const searchAgain = async (frame: Frame): Promise<StarMatch | Phrase> => {
-    guides ??= await findStars(reference, 'thorough', job);
-    if (guides.length < FEWEST_STARS) {
+    referenceStars ??= await findStars(reference, 'thorough', job);
+    if (referenceStars.length < FEWEST_STARS) {
       throw new Fault('too-few-frames', {
         key: 'stacking.starlessReference',
         values: {
           name: reference.file.name,
-          found: guides.length,
+          found: referenceStars.length,
           least: FEWEST_STARS,
         },
       });
     }
     const stars = await findStars(frame, 'thorough', job);
     return (
-      matchLight(reference, guides, frame, stars) ??
-      explainMiss(stars.length, guides.length)
+      matchLight(reference, referenceStars, frame, stars) ??
+      explainMiss(stars.length, referenceStars.length)
     );
   };
 

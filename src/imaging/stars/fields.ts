@@ -1,16 +1,16 @@
 import { FEWEST_STARS } from './figures';
 import type { ListedLight } from './nights';
-import type { Sighting } from './sighting';
-import { sightingOf } from './sighting';
+import type { PatternMatch } from './pattern-match';
+import { matchPattern } from './pattern-match';
 
-export interface SightedLight extends ListedLight {
-  sighting: Sighting;
+export interface MatchedLight extends ListedLight {
+  match: PatternMatch;
 }
 
-/** One patch of sky. Its stars tell it from the next, since many programs name no target. */
+/** One area of sky. Its stars tell it from the next, since many programs name no target. */
 export interface Field {
   /** The lights that show its stars. */
-  members: SightedLight[];
+  members: MatchedLight[];
   /** Lights taken about then that show no field, as under thick cloud. */
   strays: ListedLight[];
 }
@@ -26,7 +26,7 @@ const SURE_STARS = 16;
 const isReal = ({ members }: Field): boolean =>
   members.length >= FEWEST_COMPARED &&
   (members[0]!.figures.count >= SURE_STARS ||
-    members.some(({ sighting }) => sighting.moved));
+    members.some(({ match }) => match.moved));
 
 /** The fields of a night whose lights are in order of capture. */
 export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
@@ -34,9 +34,9 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
   const join = (at: number, field: Field): boolean => {
     const { index, info, figures } = night[at]!;
     const anchor = field.members[0]?.figures ?? figures;
-    const sighting = sightingOf(anchor, figures, info);
-    if (!sighting) return false;
-    field.members.push({ index, info, figures, sighting });
+    const match = matchPattern(anchor, figures, info);
+    if (!match) return false;
+    field.members.push({ index, info, figures, match });
     homes[at] = field;
     return true;
   };

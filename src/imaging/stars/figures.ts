@@ -9,7 +9,7 @@ export interface LightFigures {
   /** In the file's own units; null if all of its pixels are missing. */
   sky: number | null;
   noise: number | null;
-  /** Equal for copies. Null for a frame with no noise to tell it from another. */
+  /** A hash of its pixels, equal for copies; not a file record's fingerprint. Null for a frame with no noise to tell it from another. */
   fingerprint: string | null;
   /** Its brightest stars, packed by `star-pattern.ts`. */
   pattern: string;

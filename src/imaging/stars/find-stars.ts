@@ -6,8 +6,8 @@ import type { Job } from '@/imaging/job';
 import { greenParity, measureBackground } from '@/imaging/measure/background';
 
 import { STAR_REACH } from './measure-star';
-import type { BandStars, FoundStar } from './search-band';
-import { heightToRival, SEARCH_BAND } from './search-band';
+import type { FoundStar, StripStars } from './search-strip';
+import { heightToRival, SEARCH_STRIP } from './search-strip';
 import { spreadOverZones, zoneAt, ZONES } from './zones';
 
 /** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
@@ -16,16 +16,16 @@ export type Search = 'glance' | 'quick' | 'thorough';
 const LEAST_SEPARATION = 10;
 const ROUNDING_NOISE = Math.sqrt(1 / 12);
 const MARGIN = STAR_REACH + 4;
-const BAND_SAMPLES = 1 << 21;
+const STRIP_SAMPLES = 1 << 21;
 
-// Even, like the margin, so that every band starts on the same mosaic row.
-const bandRows = (width: number): number =>
-  2 * Math.ceil(BAND_SAMPLES / width / 2);
+// Even, like the margin, so that every strip starts on the same mosaic row.
+const stripRows = (width: number): number =>
+  2 * Math.ceil(STRIP_SAMPLES / width / 2);
 
-/** The most that one search holds at once: a band, its copy for a worker, and its marks. */
+/** The most that one search holds at once: a strip, its copy for a worker, and its marks. */
 export const starSearchBytes = ({ width, height, bitpix }: FrameInfo): number =>
   width *
-  Math.min(height, bandRows(width) + 2 * MARGIN) *
+  Math.min(height, stripRows(width) + 2 * MARGIN) *
   (2 * bytesPerSample(bitpix) + 1);
 
 const brightestApart = (stars: FoundStar[]): FoundStar[] => {
@@ -50,7 +50,7 @@ export const searchStars = async (
   search: Search,
   noise: number,
   job: Job,
-): Promise<BandStars> => {
+): Promise<StripStars> => {
   const { width, height, channels, colourFormat } = frame.info;
   const { bitpix, bscale } = frame.encoding;
   const size = { width, height };
@@ -62,13 +62,13 @@ export const searchStars = async (
   let count = 0;
   // A quiet 8-bit sky keeps to one level, and a pixel on the next is no star.
   const leastNoise = bitpix > 0 ? Math.abs(bscale) * ROUNDING_NOISE : 0;
-  const ownRows = bandRows(width);
+  const ownRows = stripRows(width);
   for (let first = 0; first < height; first += ownRows) {
     const top = Math.max(0, first - MARGIN);
     const bottom = Math.min(height, first + ownRows + MARGIN);
     const rows = { plane: channels >> 1, first: top, count: bottom - top };
-    const band = await job.pool.run(
-      SEARCH_BAND,
+    const strip = await job.pool.run(
+      SEARCH_STRIP,
       async () => ({
         bytes: await readStoredRows(frame, rows),
         encoding: { ...frame.encoding },
@@ -85,8 +85,8 @@ export const searchStars = async (
       }),
       job.checkpoint,
     );
-    count += band.count;
-    for (const star of band.stars) {
+    count += strip.count;
+    for (const star of strip.stars) {
       stars.push(star);
       rivals[zoneAt(star.x, star.y, size)]!.push(heightToRival(star));
     }

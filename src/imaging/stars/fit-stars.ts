@@ -4,33 +4,33 @@ import { FEWEST_STARS } from './figures';
 import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 
-/** A shift, turn and scale that lays guide stars on a light's. */
+/** A shift, turn and scale that lays a reference's stars on a light's. */
 interface StarFit {
   transform: Transform;
-  /** For each guide, the place in the light's list of the star that it lands on, or −1. */
+  /** For each reference star, the place in the light's list of the star that it lands on, or −1. */
   partners: number[];
   matches: number;
 }
 
 interface FitRules {
-  /** How near a guide has to land. */
+  /** How near a reference star has to land. */
   radius: number;
   /** How far the scale may be from 1. */
   scaling: number;
-  /** Pairs among so many first guides are sought among so many first stars. */
-  guides: number;
+  /** Pairs among so many first reference stars are sought among so many first stars. */
+  references: number;
   stars: number;
   /** The share of the stars in the overlap that have to match. */
   share: number;
 }
 
-// A guess needs so many of the first guides, its own two among them, before it is refined.
-const PROBE = { guides: 16, hits: 4 };
+// A guess needs hits among the first reference stars, its own two included, before it is refined.
+const PROBE = { references: 16, hits: 4 };
 const MOST_REFINEMENTS = 4;
 
-/** The least-squares transform of guides onto their partners. */
+/** The least-squares transform of reference stars onto their partners. */
 const solve = (
-  guides: readonly Point[],
+  references: readonly Point[],
   stars: readonly Point[],
   partners: readonly number[],
 ): Transform => {
@@ -44,16 +44,16 @@ const solve = (
   let around = 0;
   for (let n = 0; n < partners.length; n++) {
     if (partners[n]! < 0) continue;
-    const { x: guideX, y: guideY } = guides[n]!;
+    const { x: fromX, y: fromY } = references[n]!;
     const { x: starX, y: starY } = stars[partners[n]!]!;
     count++;
-    x += guideX;
-    y += guideY;
+    x += fromX;
+    y += fromY;
     u += starX;
     v += starY;
-    squares += guideX * guideX + guideY * guideY;
-    along += guideX * starX + guideY * starY;
-    around += guideX * starY - guideY * starX;
+    squares += fromX * fromX + fromY * fromY;
+    along += fromX * starX + fromY * starY;
+    around += fromX * starY - fromY * starX;
   }
   const spread = squares - (x * x + y * y) / count;
   const cos = (along - (x * u + y * v) / count) / spread;
@@ -98,18 +98,18 @@ const countLanding = (
 };
 
 /**
- * Two guides and two stars equally far apart give a guess, and least squares on all that
- * then match give the fit. Both lists have their best stars first. Null if nothing joins them.
+ * Two reference stars and two of the light's, equally far apart, give a guess. Least squares
+ * on all that then match give the fit. Both lists have their best stars first. Null if nothing joins them.
  */
 export const fitStars = (
-  guides: readonly Point[],
+  references: readonly Point[],
   stars: readonly Point[],
   size: Size,
   rules: FitRules,
 ): StarFit | null => {
-  if (Math.min(guides.length, stars.length) < FEWEST_STARS) return null;
+  if (Math.min(references.length, stars.length) < FEWEST_STARS) return null;
   const find = createFinder(stars, rules.radius, size);
-  const probed = Math.min(PROBE.guides, guides.length);
+  const probed = Math.min(PROBE.references, references.length);
 
   // Each round reaches further, since stars near the first pair correct it for those beyond.
   const refine = (guess: Transform): StarFit | null => {
@@ -118,17 +118,21 @@ export const fitStars = (
       const { cos, sin, x0, y0 } = fit.transform;
       const partners: number[] = [];
       let matches = 0;
-      for (let n = 0; n < guides.length; n++) {
-        const { x, y } = guides[n]!;
+      for (let n = 0; n < references.length; n++) {
+        const { x, y } = references[n]!;
         const partner = find(cos * x - sin * y + x0, sin * x + cos * y + y0);
         partners.push(partner);
         if (partner >= 0) matches++;
       }
       if (matches <= fit.matches) break;
-      fit = { transform: solve(guides, stars, partners), partners, matches };
+      fit = {
+        transform: solve(references, stars, partners),
+        partners,
+        matches,
+      };
     }
     const shared = Math.min(
-      countLanding(guides, fit.transform, size),
+      countLanding(references, fit.transform, size),
       countLanding(stars, inverseOf(fit.transform), size),
     );
     return fit.matches >= Math.max(FEWEST_STARS, rules.share * shared)
@@ -146,17 +150,17 @@ export const fitStars = (
     const y0 = p.y - sin * a.x - cos * a.y;
     let hits = 0;
     for (let n = 0; n < probed && hits < PROBE.hits; n++) {
-      const { x, y } = guides[n]!;
+      const { x, y } = references[n]!;
       if (find(cos * x - sin * y + x0, sin * x + cos * y + y0) >= 0) hits++;
     }
     return hits === PROBE.hits ? refine({ cos, sin, x0, y0 }) : null;
   };
 
   const sought = Math.min(rules.stars, stars.length);
-  for (let j = 1; j < guides.length && j < rules.guides; j++) {
+  for (let j = 1; j < references.length && j < rules.references; j++) {
     for (let i = 0; i < j; i++) {
-      const a = guides[i]!;
-      const b = guides[j]!;
+      const a = references[i]!;
+      const b = references[j]!;
       const length = Math.hypot(b.x - a.x, b.y - a.y);
       const slack = rules.scaling * length + rules.radius / 2;
       const least = (length - slack) * (length - slack);

@@ -142,12 +142,12 @@ const judgeField = (
   const elongation = usualOf(members, 'elongation');
   // A longer exposure has more noise and more stars.
   for (const alike of partition([...members, ...strays], sameDepth)) {
-    const sighted = alike.filter(({ index }) => transparency.has(index));
+    const matched = alike.filter(({ index }) => transparency.has(index));
     const usual = {
       hfr,
       elongation,
-      count: usualOf(sighted, 'count'),
-      noise: usualOf(sighted, 'noise'),
+      count: usualOf(matched, 'count'),
+      noise: usualOf(matched, 'noise'),
     };
     alike.forEach(({ index, figures }) => {
       verdicts[index] = judge(figures, usual, transparency.get(index) ?? null);

@@ -24,7 +24,13 @@ interface Match extends StarMatch {
 /** The reference's stars that have left their place on the sensor, and the light's that are new there. */
 type Leavers = [AlignmentStar[], AlignmentStar[]];
 
-const RULES = { radius: 2, scaling: 0.015, guides: 24, stars: 32, share: 0.5 };
+const RULES = {
+  radius: 2,
+  scaling: 0.015,
+  references: 24,
+  stars: 32,
+  share: 0.5,
+};
 const GUIDE_STARS = 64;
 // The few stars of a thinner overlap can agree by chance.
 const LEAST_OVERLAP = 0.2;
@@ -39,7 +45,7 @@ const LEAST_MOVE = 1;
 const MOST_STAYED = 1 / 8;
 const BRIGHTEST = 2 * FEWEST_STARS;
 const FEWEST_WITNESSES = 3;
-// The sharpest stars have skirts of 3%, and well-sampled ones of 15%.
+// The sharpest stars have wings of 3%, and well-sampled ones of 15%.
 const SKIRT = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
 
 const moveOf = ({ placement: { dx, dy }, turn }: StarMatch): number =>
@@ -50,22 +56,22 @@ const findMatch = (
   stars: Point[],
   size: Size,
 ): Match | null => {
-  const guides = reference.slice(0, GUIDE_STARS);
-  const fit = fitStars(guides, stars, size, RULES);
+  const known = reference.slice(0, GUIDE_STARS);
+  const fit = fitStars(known, stars, size, RULES);
   if (!fit) return null;
   const { transform, partners, matches } = fit;
-  const pairs = guides.flatMap((guide, n) =>
-    partners[n]! < 0 ? [] : [{ guide, star: stars[partners[n]!]! }],
+  const pairs = known.flatMap((from, n) =>
+    partners[n]! < 0 ? [] : [{ from, star: stars[partners[n]!]! }],
   );
   const sum = (term: (pair: (typeof pairs)[number]) => number): number =>
     pairs.reduce((total, pair) => total + term(pair), 0);
-  const middleX = sum(({ guide }) => guide.x) / matches;
-  const middleY = sum(({ guide }) => guide.y) / matches;
+  const middleX = sum(({ from }) => from.x) / matches;
+  const middleY = sum(({ from }) => from.y) / matches;
   const spread = sum(
-    ({ guide }) => (guide.x - middleX) ** 2 + (guide.y - middleY) ** 2,
+    ({ from }) => (from.x - middleX) ** 2 + (from.y - middleY) ** 2,
   );
-  const squares = sum(({ guide, star }) => {
-    const { x, y } = carry(transform, guide);
+  const squares = sum(({ from, star }) => {
+    const { x, y } = carry(transform, from);
     return (star.x - x) ** 2 + (star.y - y) ** 2;
   });
   const scatter = Math.sqrt(squares / (matches - 2));
@@ -84,8 +90,8 @@ const findMatch = (
 
   if (turn < Math.max(LEAST_TURN, SURE_SIGMAS * cornerError)) {
     const placement = {
-      dx: median(pairs.map(({ guide, star }) => star.x - guide.x)),
-      dy: median(pairs.map(({ guide, star }) => star.y - guide.y)),
+      dx: median(pairs.map(({ from, star }) => star.x - from.x)),
+      dy: median(pairs.map(({ from, star }) => star.y - from.y)),
       angle: 0,
       scale: 1,
     };
@@ -133,12 +139,12 @@ const movedTogether = (
 };
 
 const areHardEdged = (stars: AlignmentStar[]): boolean => {
-  const skirtOf = (some: AlignmentStar[]): number =>
-    median(some.map(({ skirt }) => skirt));
+  const wingOf = (some: AlignmentStar[]): number =>
+    median(some.map(({ wing }) => wing));
   return (
-    skirtOf(stars) < SKIRT.none &&
-    skirtOf(brightestOf(stars)) < SKIRT.sharpStar &&
-    stars.filter(({ skirt }) => skirt > SKIRT.plainStar).length < FEWEST_STARS
+    wingOf(stars) < SKIRT.none &&
+    wingOf(brightestOf(stars)) < SKIRT.sharpStar &&
+    stars.filter(({ wing }) => wing > SKIRT.plainStar).length < FEWEST_STARS
   );
 };
 
@@ -182,7 +188,7 @@ export const matchStars = (
     thatLeft(reference, stars, radius, size),
     thatLeft(stars, reference, radius, size),
   ];
-  // Clumps of hot pixels pass for stars but never move, so what moved is heard first.
+  // Clumps of hot pixels pass for stars but never move, so stars that have moved are matched first.
   const far = leaversBy(RULES.radius);
   const moved = findMatch(...far, size);
   if (far[0].length === reference.length) return moved;

@@ -16,7 +16,7 @@ import { searchStars } from './find-stars';
 import { CLUMP_AREA } from './measure-star';
 import type { PackedStars } from './packed-stars';
 import { packStars } from './packed-stars';
-import type { FoundStar } from './search-band';
+import type { FoundStar } from './search-strip';
 import { packPattern } from './star-pattern';
 import type { StarProfile } from './star-profile';
 
@@ -27,7 +27,7 @@ const CLEAR_SIGMAS = 30;
 // A galaxy's knots are far wider than the narrowest quarter, unless those are sharp enough to be cosmic rays.
 const KNOTS = { times: 1.6, beside: 1.1 };
 const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
-const FINGERPRINT_SAMPLES = 4096;
+const HASHED_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
 
 /** By size alone, so that the lights of a night have counts that can be compared. */
@@ -65,12 +65,12 @@ const areDefects = (profiles: StarProfile[]): boolean => {
 };
 
 /** Two FNV-1a hashes, of sampled pixels and of all that the search found. */
-const fingerprintOf = (rows: Float32Array, stars: FoundStar[]): string => {
+const hashPixels = (rows: Float32Array, stars: FoundStar[]): string => {
   const found = Float32Array.from(stars.flatMap(({ x, flux }) => [x, flux]));
   let [one, other] = [0x811c9dc5, 0x01000193];
   for (const values of [rows, found]) {
     const words = new Int32Array(values.buffer);
-    const stride = Math.ceil(words.length / FINGERPRINT_SAMPLES);
+    const stride = Math.ceil(words.length / HASHED_SAMPLES);
     for (let i = 0; i < words.length; i += stride) {
       // A count's low bits are all zero as a float, so the high ones are folded in.
       const word = words[i]! ^ (words[i]! >>> 15);
@@ -110,7 +110,7 @@ export const measureLight = (
       elongation: shortened(median(profiles.map((p) => p.elongation)), 3),
       sky: shortened(sky, 6),
       noise: shortened(noise, 3),
-      fingerprint: noise > 0 ? fingerprintOf(rows, stars) : null,
+      fingerprint: noise > 0 ? hashPixels(rows, stars) : null,
       pattern: packPattern(stars, info),
       target: findText(cards, 'OBJECT')?.slice(0, LONGEST_TARGET) ?? null,
     };

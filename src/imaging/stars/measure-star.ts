@@ -2,7 +2,7 @@ import { cellAt } from '@/fits/bayer';
 import type { FrameInfo } from '@/fits/frame-info';
 import { medianInPlace } from '@/imaging/basics/statistics';
 
-import type { Band } from './band';
+import type { StoredStrip } from './stored-strip';
 
 export interface Star {
   x: number;
@@ -14,8 +14,8 @@ export interface Star {
   area: number;
   /** Grows with its flux, but slowly with its size: a knot of nebula is large and dim. */
   brightness: number;
-  /** The light just outside its outline, as a share of `level`. Hot pixels spill none. */
-  skirt: number;
+  /** Its wing: the light just outside its outline, as a share of `level`. Hot pixels spill none. */
+  wing: number;
   /** Its outline's second moments. */
   xx: number;
   yy: number;
@@ -36,9 +36,9 @@ const OUTLINE = { sigmas: 3, share: 0.3 };
 const LEAST_SPILL = 0.05;
 // Debayering spreads a hot green pixel to four.
 const FEWEST_LIT = { mono: 3, bayer: 3, rgb: 5 };
-// Each pixel counts up to this share, so that one weak member does not give a clump a skirt.
+// Each pixel counts up to this share, so that one weak member does not give a clump a wing.
 const MOST_SPILL = 0.1;
-// From `sigmas` up, even the sharpest star has such a skirt, and lights this share of it.
+// From `sigmas` up, even the sharpest star has such a wing, and lights this share of it.
 const LEAST_SKIRT = { sigmas: 30, share: 0.02 };
 const LEAST_LIT = { sigmas: 80, share: 0.4 };
 const LIT_SIGMAS = 2;
@@ -64,9 +64,9 @@ export function elongationOf(xx: number, yy: number, xy: number): number {
   return Math.sqrt((mean + stretch) / (mean - stretch));
 }
 
-/** Measures the star at a bright pixel of the band; null if it is none, or was met before. */
+/** Measures the star at a bright pixel of the strip; null if it is none, or was met before. */
 export function createStarMeter(
-  { width, height, at }: Band,
+  { width, height, at }: StoredStrip,
   colourFormat: FrameInfo['colourFormat'],
   skyNoise: number,
 ): (x: number, y: number) => Star | null {
@@ -84,7 +84,11 @@ export function createStarMeter(
     return step < 0 ? -step : step;
   };
 
-  const medianAround = (x: number, y: number, read: Band['at']): number => {
+  const medianAround = (
+    x: number,
+    y: number,
+    read: StoredStrip['at'],
+  ): number => {
     let count = 0;
     for (let v = y - radius, n = 0; n < 3; v += radius, n++) {
       for (let u = x - radius, m = 0; m < 3; u += radius, m++) {
@@ -184,9 +188,9 @@ export function createStarMeter(
     for (let n = 0; n < queue.length; n++)
       marks[queue[n]!] = outshone ? marks[queue[n]!]! & SEEN : SEEN;
     if (outshone || !whole) return null;
-    const skirt = spill / beside / level;
+    const wing = spill / beside / level;
     const isClump =
-      (level > LEAST_SKIRT.sigmas * noise && skirt < LEAST_SKIRT.share) ||
+      (level > LEAST_SKIRT.sigmas * noise && wing < LEAST_SKIRT.share) ||
       (level > LEAST_LIT.sigmas * noise && lit < LEAST_LIT.share * beside);
     if (isClump) return null;
 
@@ -203,7 +207,7 @@ export function createStarMeter(
       flux,
       area: queue.length,
       brightness: flux / queue.length ** 0.8,
-      skirt,
+      wing,
       xx,
       yy,
       xy,

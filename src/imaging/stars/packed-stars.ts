@@ -1,7 +1,7 @@
 import type { Star } from './measure-star';
 
 /** What matching needs of a star. */
-export type AlignmentStar = Pick<Star, 'x' | 'y' | 'flux' | 'area' | 'skirt'>;
+export type AlignmentStar = Pick<Star, 'x' | 'y' | 'flux' | 'area' | 'wing'>;
 
 /** A light's stars as they wait to be aligned: a tenth of the memory that objects take. */
 export type PackedStars = Float32Array;
@@ -10,8 +10,8 @@ const FIELDS = 5;
 
 export const packStars = (stars: readonly AlignmentStar[]): PackedStars => {
   const packed = new Float32Array(FIELDS * stars.length);
-  stars.forEach(({ x, y, flux, area, skirt }, n) =>
-    packed.set([x, y, flux, area, skirt], FIELDS * n),
+  stars.forEach(({ x, y, flux, area, wing }, n) =>
+    packed.set([x, y, flux, area, wing], FIELDS * n),
   );
   return packed;
 };
@@ -24,7 +24,7 @@ export const unpackStars = (packed: PackedStars): AlignmentStar[] => {
       y: packed[at + 1]!,
       flux: packed[at + 2]!,
       area: packed[at + 3]!,
-      skirt: packed[at + 4]!,
+      wing: packed[at + 4]!,
     });
   }
   return stars;

@@ -1,6 +1,6 @@
-import type { Band } from './band';
+import type { StoredStrip } from './stored-strip';
 
-/** A pixel of a band that may belong to a star. */
+/** A pixel of a strip that may belong to a star. */
 export interface Peak {
   x: number;
   y: number;
@@ -14,8 +14,8 @@ const STRETCH = 32;
 const SPIKE = { drop: 0.7, spill: 0.08 };
 
 /** A quick test that spares most hot pixels a full measurement. Each difference is of one mosaic colour. */
-export function isSpike(band: Band, peak: Peak): boolean {
-  const { width, height, at } = band;
+export function isSpike(strip: StoredStrip, peak: Peak): boolean {
+  const { width, height, at } = strip;
   const { x, y } = peak;
   if (x < 3 || y < 3 || x >= width - 3 || y >= height - 3) return false;
   const index = y * width + x;
@@ -30,8 +30,8 @@ export function isSpike(band: Band, peak: Peak): boolean {
 }
 
 /** The brightest pixel of the same colour among those that a glance has passed over. */
-export function brightestBeside(band: Band, peak: Peak): number {
-  const { width, height, at } = band;
+export function brightestBeside(strip: StoredStrip, peak: Peak): number {
+  const { width, height, at } = strip;
   const { x: column, y: row } = peak;
   let best = row * width + column;
   let highest = at(best);
@@ -49,14 +49,14 @@ export function brightestBeside(band: Band, peak: Peak): number {
 
 /** Adds each peak among every `step`th pixel of a row that stands `rise` above the sky beside it. */
 export function scanRow(
-  band: Band,
+  strip: StoredStrip,
   firstX: number,
   y: number,
   step: number,
   rise: number,
   peaks: Peak[],
 ): void {
-  const { width, at, nextAbove } = band;
+  const { width, at, nextAbove } = strip;
   const down = step * width;
   const stretch = step * STRETCH;
   let start = y * width + step + firstX;

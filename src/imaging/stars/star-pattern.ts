@@ -1,4 +1,4 @@
-import type { FoundStar } from './search-band';
+import type { FoundStar } from './search-strip';
 import type { Point, Size } from './zones';
 
 export interface PatternStar extends Point {

@@ -1,9 +1,9 @@
 import { cellAt } from '@/fits/bayer';
 import { medianInPlace } from '@/imaging/basics/statistics';
 
-import type { Band } from './band';
 import type { Star } from './measure-star';
 import { elongationOf, PIXEL_VARIANCE } from './measure-star';
+import type { StoredStrip } from './stored-strip';
 
 /** A star measured down to the sky, not only within its outline. */
 export interface StarProfile extends Pick<
@@ -25,13 +25,13 @@ const BINS_A_PIXEL = 4;
 
 /** The sky of each mosaic cell, from the rim of a box. */
 function skiesOnRim(
-  band: Band,
+  strip: StoredStrip,
   left: number,
   right: number,
   top: number,
   bottom: number,
 ): number[] {
-  const { width, at } = band;
+  const { width, at } = strip;
   const cells: number[][] = [[], [], [], []];
   for (let y = top; y <= bottom; y++) {
     const step = y === top || y === bottom ? 1 : right - left;
@@ -58,12 +58,12 @@ function halfFluxRadius(rings: number[], flux: number, span: number): number {
 
 /** `green` is the parity of x + y at a mosaic's green pixels, which alone are used; −1 uses all. */
 export function profileStar(
-  band: Band,
+  strip: StoredStrip,
   star: Star,
   green: number,
   noise: number,
 ): StarProfile | null {
-  const { width, height, at } = band;
+  const { width, height, at } = strip;
   const { x: centreX, y: centreY, level } = star;
   // A sharp star's outline is too few pixels to show how far it reaches.
   const xx = star.xx + PIXEL_VARIANCE;
@@ -81,7 +81,7 @@ export function profileStar(
   const right = Math.min(width - 1, Math.floor(centreX) + 1 + across);
   const top = Math.max(0, Math.floor(centreY) - down);
   const bottom = Math.min(height - 1, Math.floor(centreY) + 1 + down);
-  const skies = skiesOnRim(band, left, right, top, bottom);
+  const skies = skiesOnRim(strip, left, right, top, bottom);
 
   const rings: number[] = new Array(BINS_A_PIXEL * (across + down + 2)).fill(0);
   const shaped = Math.max(

@@ -1,6 +1,6 @@
 import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
 
-import type { SightedLight } from './fields';
+import type { MatchedLight } from './fields';
 import { FEWEST_COMPARED } from './fields';
 import { FEWEST_STARS } from './figures';
 
@@ -12,14 +12,14 @@ const FEWEST_HIDDEN = 3;
 /** A star with less than this share of its usual flux is behind cloud. */
 export const CLOUDED_SHARE = 0.65;
 
-const secondsOf = ({ info }: SightedLight): number => info.exposureSec || 1;
+const secondsOf = ({ info }: MatchedLight): number => info.exposureSec || 1;
 
 /** Of each star's usual flux: the share that a light shows, or the most that it can where the star is missing. */
 const sharesOf = (
-  light: SightedLight,
+  light: MatchedLight,
   usual: number[],
 ): { seen: number[]; hidden: number[] } => {
-  const { fluxes } = light.sighting;
+  const { fluxes } = light.match;
   const seconds = secondsOf(light);
   const seen: number[] = [];
   const hidden: number[] = [];
@@ -36,14 +36,14 @@ const sharesOf = (
  * as a share of their median through the night. Null where too few stars can be compared.
  */
 export const transparencies = (
-  lights: readonly SightedLight[],
+  lights: readonly MatchedLight[],
 ): (number | null)[] => {
   const stride = Math.ceil(lights.length / MOST_COMPARED);
   const values: number[] = [];
-  const usual = lights[0]!.sighting.fluxes.map((_, star) => {
+  const usual = lights[0]!.match.fluxes.map((_, star) => {
     let count = 0;
     for (let n = 0; n < lights.length; n += stride) {
-      const flux = lights[n]!.sighting.fluxes[star]!;
+      const flux = lights[n]!.match.fluxes[star]!;
       if (flux > 0) values[count++] = flux / secondsOf(lights[n]!);
     }
     return count < FEWEST_COMPARED ? NaN : medianInPlace(values, count);

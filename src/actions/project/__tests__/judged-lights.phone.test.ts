@@ -9,7 +9,7 @@ import { launch } from '@/actions/launch';
 import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { skipHeading } from '@/imaging/stack/skip-heading';
-import { SEARCH_BAND } from '@/imaging/stars/search-band';
+import { SEARCH_STRIP } from '@/imaging/stars/search-strip';
 import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
 
@@ -79,7 +79,7 @@ test.each([
   'lights measured by %s take %d searches after Start',
   async (_, searches, before) => {
     await before();
-    const search = jest.spyOn(SEARCH_BAND, 'steps');
+    const search = jest.spyOn(SEARCH_STRIP, 'steps');
     await startStack(id);
     expect(project().result.stacked).toBe(4);
     expect(search).toHaveBeenCalledTimes(searches);

@@ -1,5 +1,5 @@
 import { selectRank } from '@/imaging/basics/statistics';
-import type { Kernel } from '@/imaging/combine/block';
+import type { Kernel } from '@/imaging/combine/kernel';
 
 const KEPT_KERNELS = 16;
 const kernels = new Map<string, Kernel>();

@@ -29,16 +29,16 @@ const store = (pixel: string, n: number): string => `${pixel}
   out.setFloat32(${n > 0 ? `at + ${4 * n}` : 'at'}, result);`;
 
 /** Each turn makes the neighbouring `pixels`, each leaving its `result`, and `i` counts turns. */
-const overBlock = (
+const overPixels = (
   setUp: string,
   pixels: string[],
-): string => `return function (block, from, to, plainPixel) {
+): string => `return function (input, from, to, plainPixel) {
   ${setUp}
-  var out = block.out, maximum = block.maximum[0], total = 0, result;
+  var out = input.out, maximum = input.maximum[0], total = 0, result;
   for (var i = from / ${pixels.length} | 0, end = to / ${pixels.length} | 0, at = 4 * from | 0; i < end; i++, at += ${4 * pixels.length}) {
     ${pixels.map(store).join('\n')}
   }
-  block.maximum[0] = maximum;
+  input.maximum[0] = maximum;
   return total;
 };`;
 
@@ -62,13 +62,13 @@ export const kernelSource = (spec: KernelSpec): string | null => {
     paired &&
     encoding?.bitpix === 16 &&
     kernel.pair?.(job, encoding.bzero);
-  if (pair) return overBlock(pair.setUp, pair.pixels);
+  if (pair) return overPixels(pair.setUp, pair.pixels);
   const locals = `${setUp}
-    var t, ${each(count, (v) => v, ', ')}, sqrt = Math.sqrt, sky = block.rule.sky;
+    var t, ${each(count, (v) => v, ', ')}, sqrt = Math.sqrt, sky = input.rule.sky;
     var values = new Float64Array(${count + 1});
     var singles = new Float32Array(${count + 1}), singleBits = new Int32Array(singles.buffer);`;
   const pixel = `${atPixel}
     ${kernel.pixel(job)}
     if (!(${isPresent('result')})) result = +plainPixel(i);`;
-  return overBlock(locals, [pixel]);
+  return overPixels(locals, [pixel]);
 };

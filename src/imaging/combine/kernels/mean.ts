@@ -11,7 +11,7 @@ interface ByteSums {
 
 const BYTE_SUMS: Record<Dialect, ByteSums> = {
   jit: {
-    setUp: (k) => `var start${k} = block.starts[${k}] >> 1;`,
+    setUp: (k) => `var start${k} = input.starts[${k}] >> 1;`,
     sum: (count) => `
       var highs = 0, lows = 0, word;
       ${each(count, (_, k) => `word = pairs[i + start${k} | 0] ^ 0x00800080; highs = highs + (word & 0x00ff00ff) | 0; lows = lows + (word >> 8 & 0x00ff00ff) | 0;`)}`,
@@ -19,7 +19,7 @@ const BYTE_SUMS: Record<Dialect, ByteSums> = {
   // The low bytes are what is left of the whole words. Turning the top bit too takes 2³¹ off each.
   interpreter: {
     setUp: (k) =>
-      `var v${k}, pairs${k} = ${viewFrom('pairs', `block.starts[${k}] >> 1`)}, signs = 0x80800080 | 0;`,
+      `var v${k}, pairs${k} = ${viewFrom('pairs', `input.starts[${k}] >> 1`)}, signs = 0x80800080 | 0;`,
     sum: (count) => `
       var words = ${each(count, (v, k) => `(${v} = pairs${k}[i] ^ signs)`, ' + ')} + ${count * 2 ** 31};
       var highs = ${each(count, (v) => `(${v} & 0x00ff00ff)`, ' + ')};
@@ -37,7 +37,7 @@ const pair = ({ count, dialect }: Unrolled, bzero: number): PairSource => {
   const mean = (half: string): string =>
     `result = (256 * (highs ${half}) + (lows ${half}) + ${count * (bzero - 32768)}) / ${count};`;
   return {
-    setUp: `var pairs = new Int32Array(block.buffer, 0, block.buffer.byteLength >> 2); ${each(count, (_, k) => setUp(k))}`,
+    setUp: `var pairs = new Int32Array(input.buffer, 0, input.buffer.byteLength >> 2); ${each(count, (_, k) => setUp(k))}`,
     pixels: [sum(count) + mean('& 65535'), mean('>>> 16')],
   };
 };

@@ -51,9 +51,8 @@ const SIDE_BY_SIDE: Exchange = {
 };
 
 /**
- * Two pixels a number. It sorts their
- * lower 15 bits, so a pair whose samples differ in the top bit, as at a hot
- * pixel, is left to the definition.
+ * Sorts two pixels at once, one in each half of a number, by their lower 15 bits. A pair
+ * whose samples differ in the top bit, as at a hot pixel, is left to the definition.
  */
 const pairByNetwork = ({ count }: Unrolled, bzero: number): PairSource => {
   const [lower, upper] = middleRanks(count);
@@ -66,8 +65,8 @@ const pairByNetwork = ({ count }: Unrolled, bzero: number): PairSource => {
   const median = (half: string, pixel: number): string =>
     `result = mixed ? +plainPixel(2 * i + ${pixel}) : (t ${half}) / 2 - (signs ${half}) + ${bzero};`;
   return {
-    setUp: `var view = new DataView(block.buffer), t, exceeds, signs, mixed;
-      ${each(count, (v, k) => `var ${v}, start${k} = 2 * block.starts[${k}] | 0;`)}`,
+    setUp: `var view = new DataView(input.buffer), t, exceeds, signs, mixed;
+      ${each(count, (v, k) => `var ${v}, start${k} = 2 * input.starts[${k}] | 0;`)}`,
     pixels: [sort + median('>>> 16', 0), median('& 65535', 1)],
   };
 };

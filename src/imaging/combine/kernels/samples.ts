@@ -69,19 +69,19 @@ export const sampleSource = (spec: SampleSpec, count: number): SampleSource => {
   // `+` and `| 0` tell a JIT a number's type once, ahead of the loop.
   const element = (array: string, k: number): string =>
     dialect === 'jit'
-      ? `${array}[i + ${local(`start${k}`, `block.starts[${k}] | 0`)} | 0]`
-      : `${local(array + k, viewFrom(array, `block.starts[${k}]`))}[i]`;
+      ? `${array}[i + ${local(`start${k}`, `input.starts[${k}] | 0`)} | 0]`
+      : `${local(array + k, viewFrom(array, `input.starts[${k}]`))}[i]`;
 
   const stored = (k: number): string => {
     if (!encoding)
-      return element(local('floats', 'new Float32Array(block.buffer)'), k);
+      return element(local('floats', 'new Float32Array(input.buffer)'), k);
     if (usesTable(dialect, encoding))
-      return `${local('table', 'block.table')}[${element(local('words', 'new Uint16Array(block.buffer, 0, block.buffer.byteLength >> 1)'), k)}]`;
+      return `${local('table', 'input.table')}[${element(local('words', 'new Uint16Array(input.buffer, 0, input.buffer.byteLength >> 1)'), k)}]`;
     const { bitpix, bzero, bscale, blank } = encoding;
     const size = bytesPerSample(bitpix);
-    const start = local(`start${k}`, `${size} * block.starts[${k}] | 0`);
+    const start = local(`start${k}`, `${size} * input.starts[${k}] | 0`);
     atPixel.add(`var byte = ${size} * i;`);
-    let value = `${local('view', 'new DataView(block.buffer)')}.${GETTERS[bitpix]}(byte + ${start}${dialect === 'jit' ? ' | 0' : ''})`;
+    let value = `${local('view', 'new DataView(input.buffer)')}.${GETTERS[bitpix]}(byte + ${start}${dialect === 'jit' ? ' | 0' : ''})`;
     if (blank !== null && bitpix > 0)
       value = `((${local('raw', '0')} = ${value}) === ${blank} ? NaN : raw)`;
     if (bscale !== 1) value = `${value} * ${bscale}`;
@@ -89,11 +89,11 @@ export const sampleSource = (spec: SampleSpec, count: number): SampleSource => {
   };
 
   if (spec.offset)
-    atPixel.add(`var offsetHere = ${local('offset', 'block.offset')}[i];`);
+    atPixel.add(`var offsetHere = ${local('offset', 'input.offset')}[i];`);
   const sample = (k: number): string => {
     const value = spec.offset ? `${stored(k)} - offsetHere` : stored(k);
     return spec.scale
-      ? `(${value}) * ${local(`scale${k}`, `+block.scales[${k}]`)}`
+      ? `(${value}) * ${local(`scale${k}`, `+input.scales[${k}]`)}`
       : value;
   };
 

@@ -9,7 +9,7 @@ import { middleRanks, sortingNetwork } from './network';
 import type { MethodKernel, Unrolled } from './unrolled';
 import { each, readMoments } from './unrolled';
 
-/** From this many frames, noise alone puts a sample beyond κσ in too many pixels for a test first to pay. */
+/** From this many frames, noise alone puts a sample beyond κσ so often that looking for one first saves no time. */
 const MOSTLY_REJECTS = 32;
 
 const swap = ({ low, high }: Comparator): string =>

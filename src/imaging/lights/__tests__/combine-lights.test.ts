@@ -16,7 +16,7 @@ import { runTask } from '@/imaging/tasks';
 
 const SEEDS = Array.from({ length: 60 }, (_, seed) => seed);
 
-test('a mean is that of the calibrated, mended, levelled and placed lights', async () => {
+test('a mean is that of the calibrated, corrected, levelled and placed lights', async () => {
   for (const seed of SEEDS) {
     const request = await randomLights(seed, 'mean');
     const { planes } = await combineLightsInMemory(request);

@@ -49,7 +49,7 @@ const rowOf = (plane, y) => plane.slice(y * WIDTH + 10, (y + 1) * WIDTH - 10);
 const spread = (values) =>
   Math.sqrt(meanOf(values.map((value) => value ** 2)) - meanOf(values) ** 2);
 
-test('with the guard out of reach, a pile is clipped as the definition clips it', () => {
+test('where MAD clipping rejects nothing, a pixel stack is clipped as the definition clips it', () => {
   const { between, normal, uniform } = createRandom(3);
   for (let round = 0; round < 3000; round++) {
     const count = Math.ceil(between(1, 15) ** 2);
@@ -59,13 +59,13 @@ test('with the guard out of reach, a pile is clipped as the definition clips it'
       () => 30000 + 5 * normal() * (uniform() < 0.1 ? 8 : 1),
     );
     const out = { sums: new Float64Array(1), counts: new Uint16Array(1) };
-    const piles = {
+    const stacks = {
       samples,
       ends: Int32Array.of(count),
       spare: new Float64Array(count),
     };
     combine(
-      piles,
+      stacks,
       0,
       1,
       { method: 'sigma', kappa, starShare: 0.5, sky: { level: 0, noise: 1e9 } },

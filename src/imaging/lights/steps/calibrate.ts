@@ -7,17 +7,17 @@ import { correctionOf } from '@/imaging/calibration/correction';
 import type {
   CalibratedLight,
   LightGroup,
-  StoredPatch,
+  StoredCutout,
   TileLight,
   TileWork,
 } from '@/imaging/lights/tile-work';
 
-function decodePatch(
+function decodeCutout(
   { buffer }: Uint8Array,
-  { patch, start, encoding }: StoredPatch,
+  { cutout, start, encoding }: StoredCutout,
 ): Float32Array {
-  const values = new Float32Array(patch.pixels);
-  const length = patch.pixels * bytesPerSample(encoding.bitpix);
+  const values = new Float32Array(cutout.pixels);
+  const length = cutout.pixels * bytesPerSample(encoding.bitpix);
   decodeByView(new Uint8Array(buffer, start, length), encoding, values);
   return values;
 }
@@ -25,22 +25,22 @@ function decodePatch(
 /** Worked out once for all of a group's lights. */
 export function correctionFor(work: TileWork, group: LightGroup): Correction {
   const masters = mapMasters(group.masters, (master) =>
-    decodePatch(work.stored, master),
+    decodeCutout(work.stored, master),
   );
   return correctionOf(masters, group.area, work.plane);
 }
 
 /** One light's pixels on their way to `values`. With no table, `stored` is decoded already. */
-interface Passage extends Correction {
+interface Run extends Correction {
   stored: Uint16Array | Float32Array;
   table: Float64Array | null;
   values: Float32Array;
   step: number;
 }
 
-/** Takes every `step`th of `stored` from `i` up to `end`. Other arrays' indices lie `to…` further on. */
+/** Calibrates every `step`th of `stored` from `i` up to `end`. Pixel i is at i + `toMasters` in the masters, and at i + `toValues` in `values`. */
 type RunLoop = (
-  passage: Passage,
+  run: Run,
   i: number,
   end: number,
   toMasters: number,
@@ -48,8 +48,8 @@ type RunLoop = (
   level: number,
 ) => void;
 
-const anyRun: RunLoop = (passage, i, end, toMasters, toValues, level) => {
-  const { stored, table, offset, gain, values, step } = passage;
+const anyRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
+  const { stored, table, offset, gain, values, step } = run;
   for (; i < end; i += step) {
     let value = stored[i]!;
     if (table) value = table[value]!;
@@ -60,15 +60,8 @@ const anyRun: RunLoop = (passage, i, end, toMasters, toValues, level) => {
 };
 
 // A camera's 16 bits, with both masters or neither, have loops of their own: an interpreter pays for each test.
-const calibratedRun: RunLoop = (
-  passage,
-  i,
-  end,
-  toMasters,
-  toValues,
-  level,
-) => {
-  const { stored, table, offset, gain, values, step } = passage;
+const calibratedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
+  const { stored, table, offset, gain, values, step } = run;
   for (; i < end; i += step) {
     const at = i + toMasters;
     values[i + toValues] =
@@ -76,21 +69,14 @@ const calibratedRun: RunLoop = (
   }
 };
 
-const rawRun: RunLoop = (passage, i, end, _toMasters, toValues, level) => {
-  const { stored, table, values, step } = passage;
+const rawRun: RunLoop = (run, i, end, _toMasters, toValues, level) => {
+  const { stored, table, values, step } = run;
   for (; i < end; i += step) values[i + toValues] = table![stored[i]!]! + level;
 };
 
 /** Takes `excess` more of the dark's current off a run that is calibrated already. */
-const scaleDarkRun: RunLoop = (
-  passage,
-  i,
-  end,
-  toMasters,
-  toValues,
-  excess,
-) => {
-  const { current, gain, values, step } = passage;
+const scaleDarkRun: RunLoop = (run, i, end, toMasters, toValues, excess) => {
+  const { current, gain, values, step } = run;
   for (; i < end; i += step) {
     const at = i + toMasters;
     values[i + toValues]! -= excess * current![at]! * (gain ? gain[at]! : 1);
@@ -98,8 +84,8 @@ const scaleDarkRun: RunLoop = (
 };
 
 /**
- * Step 2, with no margin: turns a light's stored patch into calibrated floats
- * in `values`, on the reference's sky level. `correction` is that of `area`.
+ * Step 2, with no margin: turns a light's stored cutout into calibrated floats
+ * in `values`, normalised to the reference's sky. `correction` is that of `area`.
  */
 export function calibrate(
   work: TileWork,
@@ -108,35 +94,34 @@ export function calibrate(
   area: Tile,
   values: Float32Array,
 ): CalibratedLight {
-  const { patch, levels, period: step } = light;
-  const { spans, width, height } = patch;
+  const { cutout, levels, period: step } = light;
+  const { spans, width, height } = cutout;
   const table = light.usesTable ? work.table : null;
   const stored = table
-    ? new Uint16Array(work.stored.buffer, light.start, patch.pixels)
-    : decodePatch(work.stored, light);
-  const passage = { stored, table, offset, current, gain, values, step };
-  let run = anyRun;
-  if (table && offset && gain) run = calibratedRun;
-  if (table && !offset && !gain) run = rawRun;
+    ? new Uint16Array(work.stored.buffer, light.start, cutout.pixels)
+    : decodeCutout(work.stored, light);
+  const run = { stored, table, offset, current, gain, values, step };
+  let loop = anyRun;
+  if (table && offset && gain) loop = calibratedRun;
+  if (table && !offset && !gain) loop = rawRun;
   const excess = current ? light.darkFit.scale - 1 : 0;
-  if (patch.overhangs) values.fill(NaN);
+  if (cutout.overhangs) values.fill(NaN);
 
   for (let row = 0, read = 0; row < height; row++) {
-    const y = patch.y + row;
+    const y = cutout.y + row;
     const left = spans[2 * row]!;
     const end = read + spans[2 * row + 1]! - left;
-    const toValues = row * width + left - patch.x - read;
+    const toValues = row * width + left - cutout.x - read;
     const toMasters = (y - area.y) * area.width + left - area.x - read;
     // A mosaic's row has two sky levels.
     for (let i = read; i < read + step; i++) {
       const level = levels[cellAt(left + i - read, y)]!;
-      run(passage, i, end, toMasters, toValues, level);
-      if (excess !== 0)
-        scaleDarkRun(passage, i, end, toMasters, toValues, excess);
+      loop(run, i, end, toMasters, toValues, level);
+      if (excess !== 0) scaleDarkRun(run, i, end, toMasters, toValues, excess);
     }
     read = end;
   }
   const hasGaps = table ? light.encoding.blank !== null : stored.includes(NaN);
   const { transform, period, colours } = light;
-  return { patch, transform, period, colours, values, hasGaps };
+  return { cutout, transform, period, colours, values, hasGaps };
 }

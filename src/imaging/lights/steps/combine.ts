@@ -1,33 +1,33 @@
 import { DEFINITIONS } from '@/imaging/combine/methods';
 import type {
   ChannelRule,
-  CombinedPiles,
-  Piles,
+  CombinedPixels,
+  PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { clipPiles } from './clip';
+import { sigmaClip } from './sigma-clip';
 
-/** Step 5, with no margin: makes one value of each pile from `first` up to `last`, at `rowStart` in `out`. */
+/** Step 5, with no margin: makes one value of each pixel stack from `first` up to `last`, at `rowStart` in `out`. */
 export function combine(
-  piles: Piles,
+  stacks: PixelStacks,
   first: number,
   last: number,
   rule: ChannelRule,
-  out: CombinedPiles,
+  out: CombinedPixels,
   rowStart: number,
 ): void {
   if (rule.method === 'sigma')
-    return clipPiles(piles, first, last, rule, out, rowStart);
-  const { samples, ends, spare } = piles;
+    return sigmaClip(stacks, first, last, rule, out, rowStart);
+  const { samples, ends, spare } = stacks;
   const { sums, counts } = out;
   const stride = ends.length;
   const definition = DEFINITIONS[rule.method];
-  for (let pile = first; pile < last; pile++) {
+  for (let pixel = first; pixel < last; pixel++) {
     let count = 0;
-    for (let i = pile, end = ends[pile]!; i < end; i += stride)
+    for (let i = pixel, end = ends[pixel]!; i < end; i += stride)
       spare[count++] = samples[i]!;
     if (count === 0) continue;
-    sums[rowStart + pile] = count * definition(spare, count, rule);
-    counts[rowStart + pile] = count;
+    sums[rowStart + pixel] = count * definition(spare, count, rule);
+    counts[rowStart + pixel] = count;
   }
 }

@@ -1,5 +1,5 @@
 import { LARGEST_SAMPLE } from '@/fits/samples';
-import type { CombinedPiles } from '@/imaging/lights/tile-work';
+import type { CombinedPixels } from '@/imaging/lights/tile-work';
 
 export const DEBAYER_MARGIN = 1;
 
@@ -11,7 +11,7 @@ export interface FinishedPlane {
 
 /** Writes one row of a plane, and gives its maximum. A pixel that no light covers is 0. */
 type RowFinisher = (
-  piles: CombinedPiles,
+  combined: CombinedPixels,
   y: number,
   width: number,
   colour: number,
@@ -73,11 +73,11 @@ const colourRow: RowFinisher = ({ sums, counts }, y, width, colour, out) => {
 };
 
 /**
- * Step 6: one plane of a tile. For a mosaic's `colour` it debayers, and `piles`
+ * Step 6: one plane of a tile. For a mosaic's `colour` it debayers, and `combined`
  * reach `DEBAYER_MARGIN` past the `width` × `height` pixels that are made.
  */
 export function finish(
-  piles: CombinedPiles,
+  combined: CombinedPixels,
   width: number,
   height: number,
   colour: number | null,
@@ -87,6 +87,9 @@ export function finish(
   const finishRow = colour === null ? greyRow : colourRow;
   let maximum = -Infinity;
   for (let y = 0; y < height; y++)
-    maximum = Math.max(maximum, finishRow(piles, y, width, colour ?? 0, out));
+    maximum = Math.max(
+      maximum,
+      finishRow(combined, y, width, colour ?? 0, out),
+    );
   return { bytes, maximum };
 }

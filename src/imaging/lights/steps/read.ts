@@ -2,12 +2,12 @@ import type { Frame } from '@/fits/frame';
 import { readStoredRows, readStoredRowsInto, withFrame } from '@/fits/frame';
 import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
-import type { Patch } from '@/imaging/lights/patch';
+import type { Cutout } from '@/imaging/lights/cutout';
 import { inLanes } from '@/imaging/pool/lanes';
 
-/** A patch of a file, and where its spans go. */
-export interface Cutout {
-  patch: Patch;
+/** A cutout of a file, and where its spans go. */
+export interface Target {
+  cutout: Cutout;
   into: Uint8Array;
 }
 
@@ -17,17 +17,19 @@ const READ_BYTES = 1e6;
 
 export const READING_BYTES = 2 * READS_AT_ONCE * READ_BYTES;
 
-/** Runs of the rows that any cutout needs, none longer than `most`. */
+/** Runs of the rows that any target needs, none longer than `most`. */
 const rowsOf = (
-  cutouts: Cutout[],
+  targets: Target[],
   height: number,
   most: number,
 ): { first: number; count: number }[] => {
   const runs: { first: number; count: number }[] = [];
   let next = 0;
-  for (const { patch } of [...cutouts].sort((a, b) => a.patch.y - b.patch.y)) {
-    const end = Math.min(height, patch.y + patch.height);
-    next = Math.max(next, patch.y);
+  for (const { cutout } of [...targets].sort(
+    (a, b) => a.cutout.y - b.cutout.y,
+  )) {
+    const end = Math.min(height, cutout.y + cutout.height);
+    next = Math.max(next, cutout.y);
     while (next < end) {
       let run = runs.at(-1);
       if (!run || run.first + run.count < next || run.count === most)
@@ -40,14 +42,14 @@ const rowsOf = (
   return runs;
 };
 
-/** Copies the spans among `count` rows from `first`, and gives how much of the cutout is then filled. */
+/** Copies the spans among `count` rows from `first`, and gives how much of the target is then filled. */
 const copySpans = (
   { buffer }: Uint8Array,
   first: number,
   count: number,
   width: number,
   size: number,
-  { patch: { y: top, height, spans }, into }: Cutout,
+  { cutout: { y: top, height, spans }, into }: Target,
   filled: number,
 ): number => {
   const end = Math.min(first + count, top + height);
@@ -62,37 +64,37 @@ const copySpans = (
 };
 
 /**
- * Step 1, on the main runtime: fills each file's cutouts as stored. A file is
+ * Step 1, on the main runtime: fills each file's targets as stored. A file is
  * read in whole rows, each once, however many tiles take a part of them.
  */
-export const createPatchReader = (
+export const createCutoutReader = (
   job: Job,
-): ((cutouts: Map<Frame, Cutout[]>, plane: number) => Promise<void>) => {
+): ((targets: Map<Frame, Target[]>, plane: number) => Promise<void>) => {
   const spares: Uint8Array[] = [];
 
-  const readFile = (frame: Frame, cutouts: Cutout[], plane: number) =>
+  const readFile = (frame: Frame, targets: Target[], plane: number) =>
     withFrame(frame, async (open) => {
       const { width, height, bitpix } = frame.info;
       const size = bytesPerSample(bitpix);
       const most = Math.floor(READ_BYTES / (size * width));
-      const filled = cutouts.map(() => 0);
+      const filled = targets.map(() => 0);
       // Fresh memory costs more than reading into it.
       const room = open.source.readInto
         ? (spares.pop() ?? new Uint8Array(READ_BYTES))
         : null;
-      for (const { first, count } of rowsOf(cutouts, height, most)) {
+      for (const { first, count } of rowsOf(targets, height, most)) {
         await job.checkpoint();
         const rows = { plane, first, count };
         if (room) await readStoredRowsInto(open, rows, room);
         const bytes = room ?? (await readStoredRows(open, rows));
-        cutouts.forEach((cutout, n) => {
+        targets.forEach((target, n) => {
           filled[n] = copySpans(
             bytes,
             first,
             count,
             width,
             size,
-            cutout,
+            target,
             filled[n]!,
           );
         });
@@ -100,8 +102,8 @@ export const createPatchReader = (
       if (room) spares.push(room);
     });
 
-  return (cutouts, plane) => {
-    const files = [...cutouts];
+  return (targets, plane) => {
+    const files = [...targets];
     return inLanes(files.length, READS_AT_ONCE, (n) =>
       readFile(...files[n]!, plane),
     );

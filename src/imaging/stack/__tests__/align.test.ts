@@ -315,7 +315,7 @@ test('a frame through thin cloud aligns, and one through thick cloud says why no
   ]);
 });
 
-test('stars are centred to a tenth of a pixel, across the seam of two bands too', async () => {
+test('stars are centred to a tenth of a pixel, across the seam of two strips too', async () => {
   const night = createNight(
     { width: 4096, height: 640, dustMotes: 0, hotPixels: 0 },
     { stars: 0 },

@@ -133,7 +133,7 @@ test('a frame with no pixels has figures that can be stored', async () => {
   expect(JSON.parse(JSON.stringify(figures))).toEqual(figures);
 });
 
-test('a fingerprint follows the pixels, not the header', async () => {
+test('the pixel hash follows the pixels, not the header', async () => {
   const counts = drawLight(STARS, { seed: 2 });
   const { fingerprint } = await measure(counts);
   const edited = await measure(counts, { cards: { OBJECT: 'M 27' } });

@@ -2,27 +2,30 @@ import { medianInPlace } from '@/imaging/basics/statistics';
 import type { CalibratedLight } from '@/imaging/lights/tile-work';
 
 /** A mosaic's nearest pixels of the same colour lie two away. */
-export const MEND_MARGIN = 2;
+export const COSMETIC_MARGIN = 2;
 
 /**
- * Step 3, for a light that the dark does not fit: each of the dark's hot pixels
- * takes the median of the sound pixels of its colour around it.
+ * Step 3, cosmetic correction, for a light that the dark does not fit: each of the
+ * dark's hot pixels takes the median of the good pixels of its colour around it.
  */
-export function mend(light: CalibratedLight, hotPixels: Int32Array): void {
-  const { values, patch } = light;
-  const { width, height } = patch;
+export function correctHotPixels(
+  light: CalibratedLight,
+  hotPixels: Int32Array,
+): void {
+  const { values, cutout } = light;
+  const { width, height } = cutout;
   const reach = light.period;
   const hot: number[] = [];
   for (let n = 0; n < hotPixels.length; n += 2) {
-    const x = hotPixels[n]! - patch.x;
-    const y = hotPixels[n + 1]! - patch.y;
+    const x = hotPixels[n]! - cutout.x;
+    const y = hotPixels[n + 1]! - cutout.y;
     if (x >= 0 && y >= 0 && x < width && y < height) hot.push(y * width + x);
   }
   const before = hot.map((index) => values[index]!);
   hot.forEach((index) => (values[index] = NaN));
 
   const around: number[] = [];
-  const mended = hot.map((index, n) => {
+  const corrected = hot.map((index, n) => {
     let count = 0;
     for (let row = -reach; row <= reach; row += reach) {
       for (let column = -reach; column <= reach; column += reach) {
@@ -33,5 +36,5 @@ export function mend(light: CalibratedLight, hotPixels: Int32Array): void {
     }
     return count > 0 ? medianInPlace(around, count) : before[n]!;
   });
-  hot.forEach((index, n) => (values[index] = mended[n]!));
+  hot.forEach((index, n) => (values[index] = corrected[n]!));
 }

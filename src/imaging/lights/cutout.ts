@@ -2,7 +2,7 @@ import type { Transform } from '@/imaging/basics/placement';
 import type { Tile } from '@/imaging/basics/tile';
 
 /** The pixels of a sensor that one tile of the stack needs, and the box around them, which may overhang it. */
-export interface Patch extends Tile {
+export interface Cutout extends Tile {
   /** For each of the box's rows, its first column on the sensor and the one past its last. */
   spans: Int32Array;
   pixels: number;
@@ -46,19 +46,19 @@ export const boxAround = (a: Tile, b: Tile): Tile =>
     Math.max(a.y + a.height, b.y + b.height),
   );
 
-export const wholePatch = (box: Tile): Patch => {
+export const wholeCutout = (box: Tile): Cutout => {
   const spans = new Int32Array(2 * box.height).fill(box.x);
   for (let i = 1; i < spans.length; i += 2) spans[i] = box.x + box.width;
   return { ...box, spans, pixels: box.width * box.height, overhangs: false };
 };
 
 /** What `area` of the stack takes from a light, and `margin` pixels around that. */
-export const patchUnder = (
+export const cutoutUnder = (
   area: Tile,
   { cos, sin, x0, y0 }: Transform,
   margin: number,
   sensor: Tile,
-): Patch => {
+): Cutout => {
   // A pixel's number is then its place rounded down.
   const corners = [0, 1, 2, 3]
     .map((corner) => {

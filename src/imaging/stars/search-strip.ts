@@ -2,13 +2,13 @@ import type { FrameInfo } from '@/fits/frame-info';
 import type { SampleEncoding } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
-import { openBand } from './band';
 import type { Star } from './measure-star';
 import { createStarMeter } from './measure-star';
 import type { Peak } from './peaks';
 import { brightestBeside, isSpike, scanRow } from './peaks';
 import type { StarProfile } from './star-profile';
 import { profileStar } from './star-profile';
+import { openStrip } from './stored-strip';
 import type { Size } from './zones';
 import { STARS_A_ZONE, zoneAt, ZONES } from './zones';
 
@@ -17,7 +17,7 @@ export interface FoundStar extends Star {
   profile: StarProfile | null;
 }
 
-interface BandSearch {
+interface StripSearch {
   bytes: Uint8Array;
   encoding: SampleEncoding;
   size: Size;
@@ -36,7 +36,7 @@ interface BandSearch {
   rivals: number[][];
 }
 
-export interface BandStars {
+export interface StripStars {
   stars: FoundStar[];
   /** With an estimate of the faint ones that were passed over. */
   count: number;
@@ -79,24 +79,31 @@ function peaksNear(star: Star, peaks: Peak[], noise: number): Peak[] {
   return near.map((each) => each.peak);
 }
 
-function* searchBand(search: BandSearch): Generator<void, BandStars> {
+function* searchStrip(search: StripSearch): Generator<void, StripStars> {
   const { size, noise, top, step, cells, green } = search;
-  const band = openBand(search.bytes, search.encoding, size.width);
+  const strip = openStrip(search.bytes, search.encoding, size.width);
   const peaks: Peak[] = [];
   for (let y = search.first; y < search.end; y++) {
     if (y % ROWS_A_TURN === 0) yield;
     for (let n = 0; n < cells.length; n++)
       if (cells[n]! >> 1 === y % step)
-        scanRow(band, cells[n]! & 1, y - top, step, RISE_SIGMAS * noise, peaks);
+        scanRow(
+          strip,
+          cells[n]! & 1,
+          y - top,
+          step,
+          RISE_SIGMAS * noise,
+          peaks,
+        );
   }
 
-  const meter = createStarMeter(band, search.colourFormat, noise);
+  const meter = createStarMeter(strip, search.colourFormat, noise);
   const measured = new Map<Peak, Star | null>();
   const starAt = (peak: Peak): Star | null => {
     const known = measured.get(peak);
-    if (known !== undefined || isSpike(band, peak)) return known ?? null;
+    if (known !== undefined || isSpike(strip, peak)) return known ?? null;
     const index =
-      step > 2 ? brightestBeside(band, peak) : peak.y * size.width + peak.x;
+      step > 2 ? brightestBeside(strip, peak) : peak.y * size.width + peak.x;
     const star = meter(index % size.width, (index / size.width) | 0);
     measured.set(peak, star);
     return star;
@@ -110,7 +117,7 @@ function* searchBand(search: BandSearch): Generator<void, BandStars> {
       const other = starAt(near[n]!);
       if (other && !other.clipped) whole = other;
     }
-    const profile = profileStar(band, whole, green, noise);
+    const profile = profileStar(strip, whole, green, noise);
     if (profile) profile.y += top;
     return profile;
   };
@@ -155,8 +162,8 @@ function* searchBand(search: BandSearch): Generator<void, BandStars> {
   return { stars, count };
 }
 
-/** The brightest stars of each zone that a band of rows crosses. */
-export const SEARCH_BAND: Task<BandSearch, BandStars> = {
-  name: 'searchBand',
-  steps: searchBand,
+/** The brightest stars of each zone that a strip of rows crosses. */
+export const SEARCH_STRIP: Task<StripSearch, StripStars> = {
+  name: 'searchStrip',
+  steps: searchStrip,
 };

@@ -1,21 +1,21 @@
 /**
- * A mosaic gives each pixel one colour, so a pile may hold too few samples to
- * outvote a satellite. Such a pile is held against every light's pixels of its
- * colour nearby, as if the lights had been debayered.
+ * A mosaic gives each pixel one colour, so a pixel stack may hold too few samples
+ * to reject a satellite. It is then clipped by the median of every light's
+ * pixels of that colour nearby, as if the lights had been debayered.
  */
 import { cellAt } from '@/fits/bayer';
 import type {
   CalibratedLight,
   ChannelRule,
-  Piles,
+  PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { dropOutvoted, leastReach, MOST_VOTES } from './guard';
+import { leastReach, MOST_VOTES, rejectFarFromMedian } from './mad-clip';
 import { placeInBox } from './place';
 
-export const THIN_PILE_MARGIN = 1;
+export const SPARSE_STACK_MARGIN = 1;
 
-/** From so many, a pile outvotes two outliers by itself. */
+/** From so many, a pixel outvotes two outliers by itself. */
 const THICK = 5;
 const FEWEST_VOTES = 3;
 /** A sharp star's own pixel stands twice their height above its neighbours, so it is allowed four times the share. */
@@ -23,18 +23,18 @@ const SHARP_STAR_TIMES = 4;
 /** For so many pixels of a nebula, one vote vouches for the samples that agree with it. */
 const VOTE_LASTS = 16;
 
-/** One light's bilinear value of a colour at the stack's (x, y); NaN if it has none. */
+/** One light's bilinear value of a colour at the output's (x, y); NaN if it has none. */
 function colourAt(
   light: CalibratedLight,
   x: number,
   y: number,
   colour: number,
 ): number {
-  const { values, patch } = light;
+  const { values, cutout } = light;
   const colours = light.colours!;
   const { u, v } = placeInBox(light, x, y);
-  const cell = cellAt(patch.x + (u | 0), patch.y + (v | 0));
-  const down = patch.width;
+  const cell = cellAt(cutout.x + (u | 0), cutout.y + (v | 0));
+  const down = cutout.width;
   const at = (v | 0) * down + (u | 0);
   if (colours[cell] === colour) return values[at]!;
   const inRow = colours[cell ^ 1] === colour;
@@ -48,56 +48,56 @@ function colourAt(
   return (above + values[at + down - 1]! + values[at + down + 1]!) / 4;
 }
 
-/** Guards one colour's thin piles in the row that starts at (x, y). */
-export function guardThinPiles(
+/** Clips one colour's sparse pixel stacks in the row that starts at (x, y). */
+export function clipSparseStacks(
   lights: CalibratedLight[],
   x: number,
   y: number,
-  piles: Piles,
+  stacks: PixelStacks,
   colour: number,
   rule: ChannelRule,
 ): void {
   if (lights.length < FEWEST_VOTES) return;
-  const { samples, ends, spare } = piles;
+  const { samples, ends, spare } = stacks;
   const stride = ends.length;
   const width = stride / 3;
   const first = colour * width;
-  const thick = THICK * stride;
+  const enough = THICK * stride;
   const step = Math.max(1, lights.length / MOST_VOTES);
   const sky = rule.sky.level;
   const reach = leastReach(rule, sky, 0);
   const below = -reach;
-  let voted = sky;
-  let votedUntil = 0;
-  for (let pile = first, last = first + width; pile < last; pile++) {
-    const end = ends[pile]!;
-    if (end >= thick) continue;
-    let i = pile;
+  let median = sky;
+  let medianUntil = 0;
+  for (let pixel = first, last = first + width; pixel < last; pixel++) {
+    const end = ends[pixel]!;
+    if (end >= enough) continue;
+    let i = pixel;
     for (; i < end; i += stride) {
       const height = samples[i]! - sky;
       if (height <= reach && height >= below) continue;
-      const distance = samples[i]! - voted;
-      if (pile >= votedUntil || distance > reach || distance < below) break;
+      const distance = samples[i]! - median;
+      if (pixel >= medianUntil || distance > reach || distance < below) break;
     }
     if (i === end) continue;
 
     let count = 0;
     for (let k = step / 2; k < lights.length; k += step) {
-      const value = colourAt(lights[k | 0]!, x + pile - first, y, colour);
+      const value = colourAt(lights[k | 0]!, x + pixel - first, y, colour);
       if (value === value) spare[count++] = value;
     }
     if (count < FEWEST_VOTES) continue;
-    voted = dropOutvoted(
-      piles,
-      pile,
+    median = rejectFarFromMedian(
+      stacks,
+      pixel,
       count,
       rule,
       SHARP_STAR_TIMES * rule.starShare,
     );
-    votedUntil = pile + VOTE_LASTS;
-    if (ends[pile] !== pile) continue;
-    // The vote stands in, so that no pixel is left without this colour.
-    samples[pile] = voted;
-    ends[pile] = pile + stride;
+    medianUntil = pixel + VOTE_LASTS;
+    if (ends[pixel] !== pixel) continue;
+    // All were rejected. The median stands in, so that no pixel is left without this colour.
+    samples[pixel] = median;
+    ends[pixel] = pixel + stride;
   }
 }

@@ -1,21 +1,21 @@
 /**
- * Two or three equal outliers hide one another from a clip about the mean, and
- * among seven samples or fewer even one cannot lie 2.5σ from it. The guard goes
- * by the median instead.
+ * MAD clipping: rejection by distance from the median. Sigma-clip needs it first, since
+ * two or three equal outliers widen σ enough to hide one another, and among
+ * seven samples or fewer even one cannot lie 2.5σ from the mean.
  */
 import {
   median as medianOf,
   medianInPlace,
   SIGMA_PER_MAD,
 } from '@/imaging/basics/statistics';
-import type { ChannelRule, Piles } from '@/imaging/lights/tile-work';
+import type { ChannelRule, PixelStacks } from '@/imaging/lights/tile-work';
 
 /** More samples would move a median and its spread by too little to pay for sorting them. */
 export const MOST_VOTES = 25;
 
 const SEEING_SHARE = 0.5;
 
-/** A rule's `starShare`: a star's core changes with the seeing, and with each light's exposure. */
+/** A rule's `starShare`, which grows with the spread of the lights' exposures. */
 export const starShareOf = (exposures: (number | null)[]): number => {
   const known = exposures.map((seconds) => seconds || NaN);
   const usual = medianOf(known);
@@ -26,7 +26,7 @@ export const starShareOf = (exposures: (number | null)[]): number => {
   return SEEING_SHARE + (1 + SEEING_SHARE) * furthest;
 };
 
-/** The samples around `level` that are never outliers lie within this. */
+/** No sample this near to a median of `level` is rejected. */
 export function leastReach(
   { kappa, sky, starShare: usualShare }: ChannelRule,
   level: number,
@@ -38,26 +38,26 @@ export function leastReach(
   return 2 * kappa * sky.noise + share * height;
 }
 
-/** Drops the pile's samples that lie too far from the median of the first `count` of `piles.spare`, and gives that median. */
-export function dropOutvoted(
-  { samples, ends, spare }: Piles,
-  pile: number,
+/** Rejects a pixel's samples that lie too far from the median of the first `count` of `stacks.spare`, and gives that median. */
+export function rejectFarFromMedian(
+  { samples, ends, spare }: PixelStacks,
+  pixel: number,
   count: number,
   rule: ChannelRule,
   starShare: number,
 ): number {
   const stride = ends.length;
-  const end = ends[pile]!;
+  const end = ends[pixel]!;
   const median = medianInPlace(spare, count);
   let reach = leastReach(rule, median, starShare);
-  let kept = pile;
+  let kept = pixel;
   for (; kept < end; kept += stride) {
     const distance = samples[kept]! - median;
     if (distance > reach || distance < -reach) break;
   }
   if (kept === end) return median;
 
-  // Where the lights differ in earnest, as at moonrise, the guard widens.
+  // Where all the lights differ, as at moonrise, their MAD widens the reach.
   for (let k = 0; k < count; k++) {
     const distance = spare[k]! - median;
     spare[k] = distance < 0 ? -distance : distance;
@@ -70,18 +70,22 @@ export function dropOutvoted(
     samples[kept] = value;
     kept += stride;
   }
-  ends[pile] = kept;
+  ends[pixel] = kept;
   return median;
 }
 
-/** Holds a pile against itself. */
-export function guardPile(piles: Piles, pile: number, rule: ChannelRule): void {
-  const { samples, ends, spare } = piles;
+/** Clips a pixel stack by its own median. */
+export function madClip(
+  stacks: PixelStacks,
+  pixel: number,
+  rule: ChannelRule,
+): void {
+  const { samples, ends, spare } = stacks;
   const stride = ends.length;
-  const all = (ends[pile]! - pile) / stride;
+  const all = (ends[pixel]! - pixel) / stride;
   const count = all < MOST_VOTES ? all : MOST_VOTES;
   const step = all / count;
   for (let k = 0; k < count; k++)
-    spare[k] = samples[pile + (((k + 0.5) * step) | 0) * stride]!;
-  dropOutvoted(piles, pile, count, rule, rule.starShare);
+    spare[k] = samples[pixel + (((k + 0.5) * step) | 0) * stride]!;
+  rejectFarFromMedian(stacks, pixel, count, rule, rule.starShare);
 }

@@ -13,7 +13,7 @@ interface StoredSamples {
 }
 
 /** A strip's frames, as a kernel reads them: sample = (stored − offset) × scale. */
-export interface Block extends StoredSamples {
+export interface KernelInput extends StoredSamples {
   /** Each frame's first pixel, counted in samples. */
   starts: Int32Array;
   offset: Float32Array | null;
@@ -27,7 +27,7 @@ export interface Block extends StoredSamples {
 
 /** Makes the pixels from `from` up to `to`, and returns their sum. */
 export type Kernel = (
-  block: Block,
+  input: KernelInput,
   from: number,
   to: number,
   plainPixel: (i: number) => number,
@@ -64,13 +64,13 @@ export function decoderOf({
   };
 }
 
-/** Gives a block's pixel by the definition, from the samples that are not missing. With none it is 0. */
+/** Gives a pixel by the definition, from the samples that are not missing. With none it is 0. */
 export function plainPixelOf(
-  block: Block,
+  input: KernelInput,
   definition: Definition,
 ): (i: number) => number {
-  const { starts, offset, scales, rule } = block;
-  const decode = decoderOf(block);
+  const { starts, offset, scales, rule } = input;
+  const decode = decoderOf(input);
   const frames = starts.length;
   const values = new Float64Array(frames);
   const most = LARGEST_SAMPLE;
@@ -88,7 +88,7 @@ export function plainPixelOf(
 
 /** The `Kernel` that takes any job, and that generated ones have to agree with. */
 export function plainKernel(
-  { out, maximum }: Block,
+  { out, maximum }: KernelInput,
   from: number,
   to: number,
   plainPixel: (i: number) => number,

@@ -5,31 +5,34 @@ import { PATTERN_STARS, patternGrain, unpackPattern } from './star-pattern';
 import type { Size } from './zones';
 import { zoneAt } from './zones';
 
-/** How one light shows the pattern of another, its anchor. */
-export interface Sighting {
+/** Another light's pattern, found in this one. That light is the field's anchor. */
+export interface PatternMatch {
   /** For each of the anchor's stars: its flux here; 0 if unknown; or if it is missing, minus the most that it can be. */
   fluxes: number[];
   moved: boolean;
 }
 
 // Cloud or a turn changes which stars lead their zones, so a few are enough.
-const RULES = { scaling: 0.005, guides: 12, stars: 20, share: 1 / 6 };
+const RULES = { scaling: 0.005, references: 12, stars: 20, share: 1 / 6 };
 const LEAST_RADIUS = 2;
 
 // Kept, because a list is judged again with each light that is measured.
 const anchors = new WeakMap<
   LightFigures,
-  { guides: PatternStar[]; sightings: WeakMap<LightFigures, Sighting | null> }
+  {
+    references: PatternStar[];
+    matches: WeakMap<LightFigures, PatternMatch | null>;
+  }
 >();
 
-const sight = (
-  guides: PatternStar[],
+const findPattern = (
+  references: PatternStar[],
   stars: PatternStar[],
   size: Size,
-): Sighting | null => {
+): PatternMatch | null => {
   const grain = patternGrain(size);
   const radius = LEAST_RADIUS + 2 * grain;
-  const fit = fitStars(guides, stars, size, { ...RULES, radius });
+  const fit = fitStars(references, stars, size, { ...RULES, radius });
   if (!fit) return null;
 
   // A star that is missing from a zone's first few is fainter than the last of them.
@@ -47,8 +50,8 @@ const sight = (
     );
   const fluxes = fit.partners.map((partner, n) => {
     if (partner >= 0) return stars[partner]!.flux;
-    if (stayed(guides[n]!)) return 0;
-    const { x, y } = carry(fit.transform, guides[n]!);
+    if (stayed(references[n]!)) return 0;
+    const { x, y } = carry(fit.transform, references[n]!);
     const zone = zoneAt(x, y, size);
     return zone < 0 || n >= PATTERN_STARS ? 0 : -(ceilings[zone] ?? faintest);
   });
@@ -56,21 +59,25 @@ const sight = (
   return { fluxes, moved: Math.hypot(x0, y0) > radius / 2 };
 };
 
-/** Null if the two are not of one field. */
-export const sightingOf = (
+/** Finds the anchor's pattern in a light. Null if the two are not of one field. */
+export const matchPattern = (
   anchor: LightFigures,
   light: LightFigures,
   size: Size,
-): Sighting | null => {
+): PatternMatch | null => {
   let known = anchors.get(anchor);
   if (!known) {
-    const guides = unpackPattern(anchor.pattern, size);
-    anchors.set(anchor, (known = { guides, sightings: new WeakMap() }));
+    const references = unpackPattern(anchor.pattern, size);
+    anchors.set(anchor, (known = { references, matches: new WeakMap() }));
   }
-  let sighting = known.sightings.get(light);
-  if (sighting === undefined) {
-    sighting = sight(known.guides, unpackPattern(light.pattern, size), size);
-    known.sightings.set(light, sighting);
+  let match = known.matches.get(light);
+  if (match === undefined) {
+    match = findPattern(
+      known.references,
+      unpackPattern(light.pattern, size),
+      size,
+    );
+    known.matches.set(light, match);
   }
-  return sighting;
+  return match;
 };

@@ -1,31 +1,31 @@
 /**
- * Sigma-clip for lights: the guard, then `clippedMean`. It works from a pile's
- * sum and sum of squares, so that most piles are read twice and none is copied.
+ * Sigma-clip for lights: MAD clipping, then what `clippedMean` does. It works from a
+ * pixel stack's sum and sum of squares, so that most are read twice and none is copied.
  */
 import { TIE_MARGIN } from '@/imaging/combine/methods/sigma-clip';
 import type {
   ChannelRule,
-  CombinedPiles,
-  Piles,
+  CombinedPixels,
+  PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { guardPile, leastReach } from './guard';
+import { leastReach, madClip } from './mad-clip';
 
-/** The second pass's bounds seldom come nearer than this share of the first's. */
+/** Samples beyond this share of the first pass's reach are set aside, so that the second pass seldom reads the others. */
 const OUTER_SHARE = 0.75;
-/** From so many samples, noise alone puts one beyond κσ too often for a test first to pay. */
+/** From so many samples, noise alone puts one beyond κσ so often that looking for one first saves no time. */
 const MOSTLY_REJECTS = 48;
 
-/** Copies the pile's samples outside the bounds to `piles.spare`, and counts them. */
+/** Copies a pixel's samples outside the bounds to `stacks.spare`, and counts them. */
 function setAside(
-  { samples, ends, spare }: Piles,
-  pile: number,
+  { samples, ends, spare }: PixelStacks,
+  pixel: number,
   low: number,
   high: number,
 ): number {
   let count = 0;
   for (
-    let i = pile, end = ends[pile]!, stride = ends.length;
+    let i = pixel, end = ends[pixel]!, stride = ends.length;
     i < end;
     i += stride
   ) {
@@ -35,17 +35,17 @@ function setAside(
   return count;
 }
 
-/** Clips a pile whose sum and count `out` holds. False if `mayGuard` and the guard has thinned it instead. */
-function clipPile(
-  piles: Piles,
-  pile: number,
+/** Clips a pixel stack whose sum and count `out` holds. False if MAD clipping has rejected some of it, so that these are out of date. */
+function clipPixel(
+  stacks: PixelStacks,
+  pixel: number,
   allSquares: number,
   rule: ChannelRule,
-  out: CombinedPiles,
+  out: CombinedPixels,
   at: number,
-  mayGuard: boolean,
+  byMadFirst: boolean,
 ): boolean {
-  const { ends, spare } = piles;
+  const { ends, spare } = stacks;
   const allSum = out.sums[at]!;
   const all = out.counts[at]!;
   let sum = allSum;
@@ -54,7 +54,7 @@ function clipPile(
   let low = -Infinity;
   let high = Infinity;
   let outers = 0;
-  if (mayGuard) {
+  if (byMadFirst) {
     const mean = sum / all;
     // Two outliers pull the mean towards them, and so seem nearer than they are to the median.
     const near =
@@ -65,15 +65,15 @@ function clipPile(
     const reach = inner < near ? inner : near;
     low = mean - reach;
     high = mean + reach;
-    outers = setAside(piles, pile, low, high);
+    outers = setAside(stacks, pixel, low, high);
     let k = 0;
     while (k < outers && spare[k]! - mean <= near && mean - spare[k]! <= near)
       k++;
     if (k < outers) {
-      const end = ends[pile];
-      guardPile(piles, pile, rule);
-      if (ends[pile] !== end) return false;
-      // The guard has used the spare room.
+      const end = ends[pixel];
+      madClip(stacks, pixel, rule);
+      if (ends[pixel] !== end) return false;
+      // MAD clipping has used the spare room.
       low = -Infinity;
     }
   }
@@ -87,7 +87,7 @@ function clipPile(
     if (mean - reach > low || mean + reach < high) {
       low = mean - OUTER_SHARE * reach;
       high = mean + OUTER_SHARE * reach;
-      outers = setAside(piles, pile, low, high);
+      outers = setAside(stacks, pixel, low, high);
     }
     sum = allSum;
     squares = allSquares;
@@ -121,35 +121,35 @@ function isWithin(
   return true;
 }
 
-/** Gives the piles that the guard has thinned, which are yet to be clipped. */
-function clipOrGuard(
-  piles: Piles,
+/** Gives the pixels that MAD clipping has thinned, which are yet to be sigma-clipped. */
+function clipPixels(
+  stacks: PixelStacks,
   first: number,
   last: number,
   rule: ChannelRule,
-  out: CombinedPiles,
+  out: CombinedPixels,
   rowStart: number,
-  mayGuard: boolean,
+  byMadFirst: boolean,
 ): number[] {
-  const { samples, ends } = piles;
+  const { samples, ends } = stacks;
   const { sums, counts } = out;
   const stride = ends.length;
-  const guardSquared = leastReach(rule, rule.sky.level, 0) ** 2;
+  const madSquared = leastReach(rule, rule.sky.level, 0) ** 2;
   const clipSquared = rule.kappa ** 2;
   // No sample lies further than √(N−1) σ from the mean.
   const tooFewToClip = clipSquared + 1;
   const many = MOSTLY_REJECTS;
   const thinned: number[] = [];
-  for (let pile = first, at = rowStart + first; pile < last; pile++, at++) {
-    const end = ends[pile]!;
+  for (let pixel = first, at = rowStart + first; pixel < last; pixel++, at++) {
+    const end = ends[pixel]!;
     let sum = 0;
     let squares = 0;
-    for (let i = pile; i < end; i += stride) {
+    for (let i = pixel; i < end; i += stride) {
       const value = samples[i]!;
       sum += value;
       squares += value * value;
     }
-    const count = (end - pile) / stride;
+    const count = (end - pixel) / stride;
     sums[at] = sum;
     counts[at] = count;
     if (count < 3) continue;
@@ -158,30 +158,28 @@ function clipOrGuard(
     const scatter = squares - sum * mean;
     if (count <= tooFewToClip) {
       // Nor further than √(2 × scatter) from any other.
-      if (2 * scatter <= guardSquared) continue;
+      if (2 * scatter <= madSquared) continue;
     } else if (count < many) {
       const clip = (clipSquared * scatter) / count;
-      const guard = (guardSquared * (count - 3)) / (count + 3);
-      if (
-        isWithin(samples, pile, end, stride, mean, clip < guard ? clip : guard)
-      )
+      const mad = (madSquared * (count - 3)) / (count + 3);
+      if (isWithin(samples, pixel, end, stride, mean, clip < mad ? clip : mad))
         continue;
     }
-    if (!clipPile(piles, pile, squares, rule, out, at, mayGuard))
-      thinned.push(pile);
+    if (!clipPixel(stacks, pixel, squares, rule, out, at, byMadFirst))
+      thinned.push(pixel);
   }
   return thinned;
 }
 
-export function clipPiles(
-  piles: Piles,
+export function sigmaClip(
+  stacks: PixelStacks,
   first: number,
   last: number,
   rule: ChannelRule,
-  out: CombinedPiles,
+  out: CombinedPixels,
   rowStart: number,
 ): void {
-  clipOrGuard(piles, first, last, rule, out, rowStart, true).forEach((pile) =>
-    clipOrGuard(piles, pile, pile + 1, rule, out, rowStart, false),
+  clipPixels(stacks, first, last, rule, out, rowStart, true).forEach((pixel) =>
+    clipPixels(stacks, pixel, pixel + 1, rule, out, rowStart, false),
   );
 }

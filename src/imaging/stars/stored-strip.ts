@@ -1,7 +1,7 @@
 import type { SampleEncoding } from '@/fits/samples';
 
 /** Stored rows that are decoded only where they are looked at. */
-export interface Band {
+export interface StoredStrip {
   width: number;
   height: number;
   /** A pixel's value, less BZERO: stars are differences. */
@@ -11,7 +11,10 @@ export interface Band {
 }
 
 /** Most pixels are told from the level by their high byte alone. */
-function searchWords(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
+function searchWords(
+  bytes: Uint8Array,
+  bscale: number,
+): StoredStrip['nextAbove'] {
   const signed = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   return (start, end, step, level) => {
     const highs = signed;
@@ -31,7 +34,10 @@ function searchWords(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
 }
 
 /** Floats above zero are in the order of their bytes, so two of them rule out most pixels. */
-function searchFloats(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
+function searchFloats(
+  bytes: Uint8Array,
+  bscale: number,
+): StoredStrip['nextAbove'] {
   const signed = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const float = new Float32Array(1);
@@ -55,11 +61,11 @@ function searchFloats(bytes: Uint8Array, bscale: number): Band['nextAbove'] {
   };
 }
 
-export function openBand(
+export function openStrip(
   bytes: Uint8Array,
   { bitpix, bscale }: SampleEncoding,
   width: number,
-): Band {
+): StoredStrip {
   const { buffer, byteOffset, length } = bytes;
   const view = new DataView(buffer, byteOffset, length);
   const words = new Uint16Array(buffer, byteOffset, length >> 1);
@@ -74,7 +80,7 @@ export function openBand(
     '-32': (index: number) => bscale * view.getFloat32(4 * index),
     '-64': (index: number) => bscale * view.getFloat64(8 * index),
   }[bitpix];
-  let nextAbove: Band['nextAbove'] = (start, end, step, level) => {
+  let nextAbove: StoredStrip['nextAbove'] = (start, end, step, level) => {
     let i = start;
     while (i < end && !(at(i) > level)) i += step;
     return i;
