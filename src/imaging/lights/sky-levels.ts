@@ -12,11 +12,11 @@ import type { Job } from '@/imaging/job';
 import { medianNoise } from '@/imaging/measure/noise';
 import { samplePlane } from '@/imaging/measure/sample';
 
+import { FEWEST_SHARED_CELLS } from './limits';
 import type { SkyLevels } from './request';
 
 const ROW_PAIRS = 20;
 const CELLS_PER_ROW = 128;
-const FEWEST_SHARED_CELLS = 256;
 
 /** `count` mosaic cells, `step` pixels apart from `first` on. */
 interface Spread {

@@ -7,8 +7,8 @@ import { storedOppositeWays } from '@/imaging/basics/row-order';
 import { masterName, rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
-import { FEWEST_STARS } from '@/imaging/stars/figures';
 import { findStars } from '@/imaging/stars/find-stars';
+import { FEWEST_STARS } from '@/imaging/stars/limits';
 import type { StarMatch } from '@/imaging/stars/match-stars';
 import { matchStars } from '@/imaging/stars/match-stars';
 import type { AlignmentStar, PackedStars } from '@/imaging/stars/packed-stars';
@@ -16,7 +16,13 @@ import { unpackStars } from '@/imaging/stars/packed-stars';
 
 import type { Alignment } from './alignment';
 import type { SkippedLight } from './choose-lights';
-import { FEWEST_LIGHTS } from './choose-lights';
+import {
+  FAR_MORE_STARS,
+  FEWEST_LIGHTS,
+  MOST_FIELDS_TRIED,
+  MOST_SMEAR,
+  SPARSE_STARS,
+} from './limits';
 
 interface Light {
   index: number;
@@ -36,20 +42,15 @@ interface AlignedLights {
   skipped: SkippedLight[];
 }
 
-const FAR_MORE = 4;
-const MOST_REFERENCES_TRIED = 3;
-/** How far Translation may leave a corner star from its place, in pixels. */
-const MOST_SMEAR = 2;
-
 const explainMiss = (found: number, referenceStars: number): Phrase => {
   if (found < FEWEST_STARS)
     return { key: 'stacking.fewStars', values: { found, least: FEWEST_STARS } };
   // Under cloud, cosmic rays alone can pass for a few stars.
-  if (found > FAR_MORE * referenceStars)
+  if (found > FAR_MORE_STARS * referenceStars)
     return { key: 'stacking.poorReference' };
-  if (referenceStars > FAR_MORE * found) return { key: 'stacking.poorFrame' };
-  // Of so few stars, two good frames may well show different ones.
-  return Math.min(found, referenceStars) < FAR_MORE * FEWEST_STARS
+  if (referenceStars > FAR_MORE_STARS * found)
+    return { key: 'stacking.poorFrame' };
+  return Math.min(found, referenceStars) < SPARSE_STARS
     ? { key: 'stacking.sparseMatch', values: { found } }
     : { key: 'stacking.noMatch' };
 };
@@ -103,7 +104,7 @@ const matchLargestField = async (
   let rest = lights;
   for (
     let tried = 0;
-    tried < MOST_REFERENCES_TRIED && rest.length > largest.size;
+    tried < MOST_FIELDS_TRIED && rest.length > largest.size;
     tried++
   ) {
     const matches = await matchAll(rest[0]!, lights, job);

@@ -4,12 +4,11 @@ import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
 import { findOriginals } from '@/imaging/basics/copies';
 import type { LightFigures } from '@/imaging/stars/figures';
-import { FEWEST_STARS } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import { FEWEST_STARS } from '@/imaging/stars/limits';
 
+import { FEWEST_LIGHTS } from './limits';
 import { findMisfits } from './misfit';
-
-export const FEWEST_LIGHTS = 2;
 
 interface Candidate {
   name: string;

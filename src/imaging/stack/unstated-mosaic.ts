@@ -6,14 +6,13 @@ import type { Job } from '@/imaging/job';
 import type { SkyLevels } from '@/imaging/lights/request';
 import { createSkyMeter } from '@/imaging/lights/sky-levels';
 
-// Smaller frames have too few pixels for a cell's median to mean anything.
-const LEAST_SIDE = 64;
+import { LEAST_MOSAIC_SIDE } from './limits';
 
 /** Whether a light taken for mono has the chequered sky of a colour camera. */
 const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   const { info, file } = frame;
   if (info.colourFormat !== 'mono' || file.patternByHand) return false;
-  if (Math.min(info.width, info.height) < LEAST_SIDE) return false;
+  if (Math.min(info.width, info.height) < LEAST_MOSAIC_SIDE) return false;
   const measure = await createSkyMeter(info, NO_CALIBRATION, job);
   const measureAs = (bayerPattern: BayerPattern): Promise<SkyLevels> =>
     measure({ ...frame, info: { ...info, bayerPattern } });

@@ -1,4 +1,4 @@
-import { FEWEST_STARS } from './figures';
+import { ANCHOR, FEWEST_COMPARED, FEWEST_STARS, SURE_STARS } from './limits';
 import type { ListedLight } from './nights';
 import type { PatternMatch } from './pattern-match';
 import { matchPattern } from './pattern-match';
@@ -15,13 +15,8 @@ export interface Field {
   strays: ListedLight[];
 }
 
-/** Fewer lights have no night to be compared with. */
-export const FEWEST_COMPARED = 3;
+// Bounds the work: a light is tried against so many fields.
 const RECENT_FIELDS = 3;
-const NEIGHBOURS = 3;
-const COUNT_SCATTER = 1.15;
-// Fewer stars that never move may be clumps of hot pixels.
-const SURE_STARS = 16;
 
 const isReal = ({ members }: Field): boolean =>
   members.length >= FEWEST_COMPARED &&
@@ -46,8 +41,8 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
     return (
       count >= FEWEST_STARS &&
       night
-        .slice(at, at + NEIGHBOURS + 1)
-        .every(({ figures }) => figures.count <= COUNT_SCATTER * count)
+        .slice(at, at + ANCHOR.next + 1)
+        .every(({ figures }) => figures.count <= ANCHOR.times * count)
     );
   };
 
@@ -67,7 +62,7 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
       if (!join(at, field)) continue;
       fields.unshift(field);
       // Those passed over as its anchor count towards it too.
-      for (let back = Math.max(0, at - NEIGHBOURS); back < at; back++)
+      for (let back = Math.max(0, at - ANCHOR.next); back < at; back++)
         if (!homes[back]) join(back, field);
     }
   }

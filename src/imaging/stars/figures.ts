@@ -16,6 +16,3 @@ export interface LightFigures {
   /** The header's OBJECT. */
   target: string | null;
 }
-
-/** Fewer stars are neither measured nor matched. */
-export const FEWEST_STARS = 5;

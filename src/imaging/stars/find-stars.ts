@@ -5,7 +5,7 @@ import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
 import { greenParity, measureBackground } from '@/imaging/measure/background';
 
-import { STAR_REACH } from './measure-star';
+import { LEAST_SEPARATION, STAR_REACH } from './limits';
 import type { FoundStar, StripStars } from './search-strip';
 import { heightToRival, SEARCH_STRIP } from './search-strip';
 import { spreadOverZones, zoneAt, ZONES } from './zones';
@@ -13,7 +13,6 @@ import { spreadOverZones, zoneAt, ZONES } from './zones';
 /** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
 export type Search = 'glance' | 'quick' | 'thorough';
 
-const LEAST_SEPARATION = 10;
 const ROUNDING_NOISE = Math.sqrt(1 / 12);
 const MARGIN = STAR_REACH + 4;
 const STRIP_SAMPLES = 1 << 21;

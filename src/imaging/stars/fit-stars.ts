@@ -1,6 +1,6 @@
 import type { Transform } from '@/imaging/basics/placement';
 
-import { FEWEST_STARS } from './figures';
+import { FEWEST_STARS } from './limits';
 import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
 

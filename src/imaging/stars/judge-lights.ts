@@ -5,11 +5,18 @@ import { tenths } from '@/imaging/basics/wording';
 import { sameExposure } from '@/imaging/matching/settings';
 
 import type { Field } from './fields';
-import { FEWEST_COMPARED, splitIntoFields } from './fields';
+import { splitIntoFields } from './fields';
 import type { LightFigures } from './figures';
+import {
+  BRIGHT_TIMES,
+  CLOUD,
+  FEWEST_COMPARED,
+  SOFT_TIMES,
+  TRAILED,
+} from './limits';
 import type { ListedLight, MeasuredLight } from './nights';
 import { splitIntoNights } from './nights';
-import { CLOUDED_SHARE, transparencies } from './transparency';
+import { transparencies } from './transparency';
 
 export interface LightVerdict {
   kind: 'good' | 'soft' | 'trailed' | 'cloud' | 'brightSky';
@@ -27,10 +34,6 @@ type Figure = 'hfr' | 'elongation' | 'count' | 'noise';
 /** The night's medians. NaN, which passes every test, where too few lights tell one. */
 type Usual = Record<Figure, number>;
 
-const TRAILED = { elongation: 1.6, times: 1.4 };
-const SOFT_TIMES = 1.5;
-const BRIGHT_TIMES = 2;
-const CLOUDED_COUNT = 0.25;
 const MOST_COMPARED = 256;
 
 const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
@@ -111,12 +114,12 @@ const judge = (
     return verdict('brightSky', 'stacking.brightSky', {
       times: tenths(noise / usual.noise),
     });
-  if (count < CLOUDED_COUNT * usual.count)
+  if (count < CLOUD.count * usual.count)
     return verdict('cloud', 'stacking.starsLost', {
       stars: count,
       usual: Math.round(usual.count),
     });
-  if (transparency !== null && transparency < CLOUDED_SHARE)
+  if (transparency !== null && transparency < CLOUD.flux)
     return verdict('cloud', 'stacking.starsDimmed', {
       percent: Math.round(100 * transparency),
     });

@@ -1,9 +1,19 @@
 import type { Placement } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
 
-import { FEWEST_STARS } from './figures';
 import { carry, fitStars } from './fit-stars';
-import { CLUMP_AREA } from './measure-star';
+import {
+  ALIGNING,
+  CLUMP_AREA,
+  FEWEST_MOVED,
+  FEWEST_STARS,
+  LEAST_OVERLAP,
+  MOST_STAYED,
+  STILL,
+  SURE_SIGMAS,
+  TURN,
+  WING,
+} from './limits';
 import type { AlignmentStar } from './packed-stars';
 import { createFinder } from './star-finder';
 import type { Point, Size } from './zones';
@@ -24,29 +34,9 @@ interface Match extends StarMatch {
 /** The reference's stars that have left their place on the sensor, and the light's that are new there. */
 type Leavers = [AlignmentStar[], AlignmentStar[]];
 
-const RULES = {
-  radius: 2,
-  scaling: 0.015,
-  references: 24,
-  stars: 32,
-  share: 0.5,
-};
-const GUIDE_STARS = 64;
-// The few stars of a thinner overlap can agree by chance.
-const LEAST_OVERLAP = 0.2;
-const LEAST_TURN = 0.5;
-const SURE_SIGMAS = 3;
-// Stars that stand close together can leave the corners this uncertain.
-const MOST_CORNER_ERROR = 2;
-const STILL_RADIUS = 0.3;
-const MOST_NUDGE_SCATTER = 0.5;
-const LEAST_MOVE = 1;
-// Of a light that has moved, so many stars may seem not to have, by the error of their centres.
-const MOST_STAYED = 1 / 8;
+// Bounds on work: how many stars are fitted, and how many are compared each with each.
+const MOST_FITTED = 64;
 const BRIGHTEST = 2 * FEWEST_STARS;
-const FEWEST_WITNESSES = 3;
-// The sharpest stars have wings of 3%, and well-sampled ones of 15%.
-const SKIRT = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
 
 const moveOf = ({ placement: { dx, dy }, turn }: StarMatch): number =>
   Math.hypot(dx, dy) + turn;
@@ -56,8 +46,8 @@ const findMatch = (
   stars: Point[],
   size: Size,
 ): Match | null => {
-  const known = reference.slice(0, GUIDE_STARS);
-  const fit = fitStars(known, stars, size, RULES);
+  const known = reference.slice(0, MOST_FITTED);
+  const fit = fitStars(known, stars, size, ALIGNING);
   if (!fit) return null;
   const { transform, partners, matches } = fit;
   const pairs = known.flatMap((from, n) =>
@@ -88,7 +78,7 @@ const findMatch = (
     (1 - Math.abs(dy) / size.height);
   if (overlap < LEAST_OVERLAP) return null;
 
-  if (turn < Math.max(LEAST_TURN, SURE_SIGMAS * cornerError)) {
+  if (turn < Math.max(TURN.least, SURE_SIGMAS * cornerError)) {
     const placement = {
       dx: median(pairs.map(({ from, star }) => star.x - from.x)),
       dy: median(pairs.map(({ from, star }) => star.y - from.y)),
@@ -98,7 +88,7 @@ const findMatch = (
     return { placement, turn: 0, scatter, matches };
   }
   const angle = (180 * Math.atan2(sin, cos)) / Math.PI;
-  return cornerError > MOST_CORNER_ERROR
+  return cornerError > TURN.error
     ? null
     : {
         placement: { dx, dy, angle, scale: Math.hypot(cos, sin) },
@@ -134,7 +124,7 @@ const movedTogether = (
     a.x - b.x < 1 && b.x - a.x < 1 && a.y - b.y < 1 && b.y - a.y < 1;
   return moves.some(
     (move) =>
-      moves.filter((other) => agree(move, other)).length >= FEWEST_WITNESSES,
+      moves.filter((other) => agree(move, other)).length >= FEWEST_MOVED,
   );
 };
 
@@ -142,9 +132,9 @@ const areHardEdged = (stars: AlignmentStar[]): boolean => {
   const wingOf = (some: AlignmentStar[]): number =>
     median(some.map(({ wing }) => wing));
   return (
-    wingOf(stars) < SKIRT.none &&
-    wingOf(brightestOf(stars)) < SKIRT.sharpStar &&
-    stars.filter(({ wing }) => wing > SKIRT.plainStar).length < FEWEST_STARS
+    wingOf(stars) < WING.none &&
+    wingOf(brightestOf(stars)) < WING.sharpStar &&
+    stars.filter(({ wing }) => wing > WING.plainStar).length < FEWEST_STARS
   );
 };
 
@@ -173,7 +163,7 @@ const onlyClumpsStayed = (
     areHardEdged(reference.filter((star) => !gone.has(star))) ||
     // One light's cosmic ray may be wide; then the other light has to agree.
     Math.min(...wide) > 0 ||
-    Math.max(...wide) >= FEWEST_WITNESSES ||
+    Math.max(...wide) >= FEWEST_MOVED ||
     movedTogether(before, after)
   );
 };
@@ -189,25 +179,25 @@ export const matchStars = (
     thatLeft(stars, reference, radius, size),
   ];
   // Clumps of hot pixels pass for stars but never move, so stars that have moved are matched first.
-  const far = leaversBy(RULES.radius);
+  const far = leaversBy(ALIGNING.radius);
   const moved = findMatch(...far, size);
   if (far[0].length === reference.length) return moved;
-  if (moved && moveOf(moved) > RULES.radius + SURE_SIGMAS * moved.scatter)
+  if (moved && moveOf(moved) > ALIGNING.radius + SURE_SIGMAS * moved.scatter)
     return moved;
 
   // In a frame that has not moved, these are only the stars measured worst.
-  const near = leaversBy(STILL_RADIUS);
+  const near = leaversBy(STILL.radius);
   const nudged = findMatch(...near, size);
   if (
     nudged &&
-    nudged.scatter < MOST_NUDGE_SCATTER &&
+    nudged.scatter < STILL.scatter &&
     moveOf(nudged) > SURE_SIGMAS * nudged.scatter
   )
     return nudged;
 
   const match = findMatch(reference, stars, size);
   if (!match) return null;
-  if (moveOf(match) < LEAST_MOVE)
+  if (moveOf(match) < STILL.move)
     return onlyClumpsStayed(reference, stars, far) ? null : match;
   // A slight turn can pass near both a few clumps and a few stars that have shifted.
   const stayed = reference.length - near[0].length;

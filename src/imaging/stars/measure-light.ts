@@ -10,23 +10,22 @@ import { measureBackground } from '@/imaging/measure/background';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import type { LightFigures } from './figures';
-import { FEWEST_STARS } from './figures';
 import type { Search } from './find-stars';
 import { searchStars } from './find-stars';
-import { CLUMP_AREA } from './measure-star';
+import {
+  CLUMP_AREA,
+  DEFECTS,
+  FEWEST_STARS,
+  KNOTS,
+  MOST_QUICK_PIXELS,
+  PROFILES,
+} from './limits';
 import type { PackedStars } from './packed-stars';
 import { packStars } from './packed-stars';
 import type { FoundStar } from './search-strip';
 import { packPattern } from './star-pattern';
 import type { StarProfile } from './star-profile';
 
-const MOST_QUICK_PIXELS = 1 << 22;
-const MOST_PROFILES = 50;
-// Noise makes fainter stars look drawn out.
-const CLEAR_SIGMAS = 30;
-// A galaxy's knots are far wider than the narrowest quarter, unless those are sharp enough to be cosmic rays.
-const KNOTS = { times: 1.6, beside: 1.1 };
-const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
 const HASHED_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
 
@@ -41,9 +40,10 @@ const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
   const clear = usable
     .sort((a, b) => b.flux - a.flux)
     .filter(
-      ({ level }, rank) => rank < FEWEST_STARS || level > CLEAR_SIGMAS * noise,
+      ({ level }, rank) =>
+        rank < FEWEST_STARS || level > PROFILES.sigmas * noise,
     )
-    .slice(0, MOST_PROFILES);
+    .slice(0, PROFILES.most);
   const radii = clear.map(({ hfr }) => hfr);
   const narrow = selectRank(radii, radii.length >> 2);
   return narrow >= KNOTS.beside

@@ -2,6 +2,20 @@ import { cellAt } from '@/fits/bayer';
 import type { FrameInfo } from '@/fits/frame-info';
 import { medianInPlace } from '@/imaging/basics/statistics';
 
+import {
+  AREA_POWER,
+  LEAST_WING,
+  LIT_NEIGHBOURS,
+  LIT_WING,
+  MOST_ELONGATION,
+  NOISE_PER_DIFFERENCE,
+  OUTLINE,
+  OUTSHINING,
+  PEAK_SIGMAS,
+  PLATEAU,
+  SKY_RADIUS,
+  STAR_REACH,
+} from './limits';
 import type { StoredStrip } from './stored-strip';
 
 export interface Star {
@@ -12,7 +26,7 @@ export interface Star {
   flux: number;
   /** The pixels within its outline. */
   area: number;
-  /** Grows with its flux, but slowly with its size: a knot of nebula is large and dim. */
+  /** What stars are ranked by. */
   brightness: number;
   /** Its wing: the light just outside its outline, as a share of `level`. Hot pixels spill none. */
   wing: number;
@@ -24,29 +38,6 @@ export interface Star {
   clipped: boolean;
 }
 
-/** How far a star may reach from its brightest pixel. */
-export const STAR_REACH = 40;
-/** A clump of hot pixels is seldom larger. */
-export const CLUMP_AREA = 9;
-const SKY_RADIUS = 28;
-const NOISE_PER_DIFFERENCE = 0.75;
-const PEAK_SIGMAS = 8;
-const OUTLINE = { sigmas: 3, share: 0.3 };
-// The sharpest real star lights three pixels around it with this share of its peak.
-const LEAST_SPILL = 0.05;
-// Debayering spreads a hot green pixel to four.
-const FEWEST_LIT = { mono: 3, bayer: 3, rgb: 5 };
-// Each pixel counts up to this share, so that one weak member does not give a clump a wing.
-const MOST_SPILL = 0.1;
-// From `sigmas` up, even the sharpest star has such a wing, and lights this share of it.
-const LEAST_SKIRT = { sigmas: 30, share: 0.02 };
-const LEAST_LIT = { sigmas: 80, share: 0.4 };
-const LIT_SIGMAS = 2;
-const MOST_ELONGATION = 12;
-// A clipped star has this many pixels, and this share of its outline, so near its top.
-const PLATEAU = { pixels: 3, share: 0.12, depth: 0.01 };
-// So many pixels far above a star's level are a brighter star; fewer are hot.
-const OUTSHINING = { times: 2, pixels: 3 };
 // The last four join a mosaic's red pixels, which in a nebula stand far above the rest.
 const STEP_X = [-1, 0, 1, -1, 1, -1, 0, 1, -2, 2, 0, 0];
 const STEP_Y = [-1, -1, -1, 0, 0, 1, 1, 1, 0, 0, -2, 2];
@@ -100,7 +91,7 @@ export function createStarMeter(
     return medianInPlace(ring, count);
   };
 
-  /** Bright nebula is noisier than the sky. Eight differences tell only roughly, so this errs low. */
+  /** Bright nebula is noisier than the sky. */
   const noiseAround = (x: number, y: number): number =>
     Math.max(skyNoise, NOISE_PER_DIFFERENCE * medianAround(x, y, difference)) ||
     skyNoise;
@@ -112,11 +103,11 @@ export function createStarMeter(
     x > 1 && y > 1 && x < width - 2 && y < height - 2;
 
   const isWide = (x: number, y: number, peak: number): boolean => {
-    const least = Math.max(LEAST_SPILL * peak, OUTLINE.sigmas * noise);
+    const least = Math.max(LIT_NEIGHBOURS.share * peak, OUTLINE.sigmas * noise);
     let lit = 0;
     for (let step = 0; step < 8; step++)
       if (excess(x + STEP_X[step]!, y + STEP_Y[step]!) > least) lit++;
-    return lit >= FEWEST_LIT[colourFormat];
+    return lit >= LIT_NEIGHBOURS[colourFormat];
   };
 
   const isFlatTopped = (outline: number[], level: number): boolean => {
@@ -146,8 +137,10 @@ export function createStarMeter(
     let spill = 0;
     let beside = 0;
     let lit = 0;
-    const mostSpill = Math.max(MOST_SPILL * level, OUTLINE.sigmas * noise);
-    for (let n = 0; n < queue.length && brighter < OUTSHINING.pixels; n++) {
+    const litAbove = LIT_WING.above * noise;
+    const { times, pixels } = OUTSHINING;
+    const mostSpill = Math.max(LEAST_WING.most * level, OUTLINE.sigmas * noise);
+    for (let n = 0; n < queue.length && brighter < pixels; n++) {
       const here = queue[n]!;
       const y = (here / width) | 0;
       const x = here - y * width;
@@ -155,7 +148,7 @@ export function createStarMeter(
       let value = at(here) - skies[cell]!;
       const u = x - peakX;
       const v = y - peakY;
-      if (value > OUTSHINING.times * level) {
+      if (value > times * level) {
         value = level;
         brighter++;
       }
@@ -179,19 +172,19 @@ export function createStarMeter(
         } else if (step < 8 && light === light) {
           spill += light < mostSpill ? light : mostSpill;
           beside++;
-          if (light > LIT_SIGMAS * noise) lit++;
+          if (light > litAbove) lit++;
         }
       }
     }
-    const outshone = brighter === OUTSHINING.pixels;
+    const outshone = brighter === pixels;
     // The wing of a brighter star leaves that star to be found by its own peak.
     for (let n = 0; n < queue.length; n++)
       marks[queue[n]!] = outshone ? marks[queue[n]!]! & SEEN : SEEN;
     if (outshone || !whole) return null;
     const wing = spill / beside / level;
     const isClump =
-      (level > LEAST_SKIRT.sigmas * noise && wing < LEAST_SKIRT.share) ||
-      (level > LEAST_LIT.sigmas * noise && lit < LEAST_LIT.share * beside);
+      (level > LEAST_WING.sigmas * noise && wing < LEAST_WING.share) ||
+      (level > LIT_WING.sigmas * noise && lit < LIT_WING.share * beside);
     if (isClump) return null;
 
     const u = sumX / flux;
@@ -206,7 +199,7 @@ export function createStarMeter(
       level,
       flux,
       area: queue.length,
-      brightness: flux / queue.length ** 0.8,
+      brightness: flux / queue.length ** AREA_POWER,
       wing,
       xx,
       yy,

@@ -2,6 +2,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { timeOf } from '@/fits/frame-info';
 
 import type { LightFigures } from './figures';
+import { DAYTIME_MS } from './limits';
 
 export interface MeasuredLight {
   info: FrameInfo;
@@ -12,8 +13,6 @@ export interface MeasuredLight {
 export interface ListedLight extends MeasuredLight {
   index: number;
 }
-
-const DAYTIME_MS = 6 * 3600e3;
 
 const known = new WeakMap<
   LightFigures,

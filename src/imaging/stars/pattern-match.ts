@@ -1,5 +1,6 @@
 import type { LightFigures } from './figures';
 import { carry, fitStars } from './fit-stars';
+import { RECOGNISING } from './limits';
 import type { PatternStar } from './star-pattern';
 import { PATTERN_STARS, patternGrain, unpackPattern } from './star-pattern';
 import type { Size } from './zones';
@@ -11,10 +12,6 @@ export interface PatternMatch {
   fluxes: number[];
   moved: boolean;
 }
-
-// Cloud or a turn changes which stars lead their zones, so a few are enough.
-const RULES = { scaling: 0.005, references: 12, stars: 20, share: 1 / 6 };
-const LEAST_RADIUS = 2;
 
 // Kept, because a list is judged again with each light that is measured.
 const anchors = new WeakMap<
@@ -31,8 +28,8 @@ const findPattern = (
   size: Size,
 ): PatternMatch | null => {
   const grain = patternGrain(size);
-  const radius = LEAST_RADIUS + 2 * grain;
-  const fit = fitStars(references, stars, size, { ...RULES, radius });
+  const radius = RECOGNISING.radius + 2 * grain;
+  const fit = fitStars(references, stars, size, { ...RECOGNISING, radius });
   if (!fit) return null;
 
   // A star that is missing from a zone's first few is fainter than the last of them.

@@ -1,3 +1,4 @@
+import { SPIKE } from './limits';
 import type { StoredStrip } from './stored-strip';
 
 /** A pixel of a strip that may belong to a star. */
@@ -9,9 +10,6 @@ export interface Peak {
 }
 
 const STRETCH = 32;
-
-// A lone pixel drops by most of its height at once, and its four neighbours hold next to none of it.
-const SPIKE = { drop: 0.7, spill: 0.08 };
 
 /** A quick test that spares most hot pixels a full measurement. Each difference is of one mosaic colour. */
 export function isSpike(strip: StoredStrip, peak: Peak): boolean {

@@ -2,6 +2,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import type { SampleEncoding } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
+import { NEIGHBOUR, RISE_SIGMAS, SEEN_SHARE, ZONING } from './limits';
 import type { Star } from './measure-star';
 import { createStarMeter } from './measure-star';
 import type { Peak } from './peaks';
@@ -10,7 +11,7 @@ import type { StarProfile } from './star-profile';
 import { profileStar } from './star-profile';
 import { openStrip } from './stored-strip';
 import type { Size } from './zones';
-import { STARS_A_ZONE, zoneAt, ZONES } from './zones';
+import { zoneAt, ZONES } from './zones';
 
 export interface FoundStar extends Star {
   /** Of the first stars of a zone: its own, or if it is clipped, its nearest whole neighbour's. */
@@ -42,14 +43,9 @@ export interface StripStars {
   count: number;
 }
 
-const RISE_SIGMAS = 5;
-// Of a star's level, what the nearest pixel that is read still shows.
-const SEEN_SHARE = { peaked: 0.4, clipped: 0.9 };
 // Daylight or the Moon has peaks without end.
 const MOST_TRIES = 600;
 const FAINT_SAMPLES = 8;
-const PROFILED_A_ZONE = 3;
-const NEIGHBOUR = { sigmas: 25, tries: 6 };
 const ROWS_A_TURN = 32;
 
 /** How high a peak has to be if it may belong to a brighter star. */
@@ -135,7 +131,7 @@ function* searchStrip(search: StripSearch): Generator<void, StripStars> {
     const found: Star[] = [];
     let tried = 0;
     for (; tried < inZone.length && tried < MOST_TRIES; tried++) {
-      const least = rivals[STARS_A_ZONE - 1] ?? 0;
+      const least = rivals[ZONING.stars - 1] ?? 0;
       if (inZone[tried]!.height < least) break;
       if (tried % 16 === 0) yield;
       const star = starAt(inZone[tried]!);
@@ -143,7 +139,7 @@ function* searchStrip(search: StripSearch): Generator<void, StripStars> {
       found.push(star);
       if (heightToRival(star) <= least) continue;
       rivals.push(heightToRival(star));
-      rivals.sort(descending).length = Math.min(rivals.length, STARS_A_ZONE);
+      rivals.sort(descending).length = Math.min(rivals.length, ZONING.stars);
     }
 
     const stride = Math.max(1, (inZone.length - tried) / FAINT_SAMPLES);
@@ -152,8 +148,8 @@ function* searchStrip(search: StripSearch): Generator<void, StripStars> {
     count += found.length;
 
     found.sort((a, b) => b.brightness - a.brightness);
-    for (let n = 0; n < found.length && n < STARS_A_ZONE; n++) {
-      const profile = n < PROFILED_A_ZONE ? profileOf(found[n]!, inZone) : null;
+    for (let n = 0; n < found.length && n < ZONING.stars; n++) {
+      const profile = n < ZONING.profiled ? profileOf(found[n]!, inZone) : null;
       stars.push(
         Object.assign({ profile }, found[n]!, { y: found[n]!.y + top }),
       );

@@ -1,6 +1,7 @@
 import { cellAt } from '@/fits/bayer';
 import { medianInPlace } from '@/imaging/basics/statistics';
 
+import { APERTURE, MOST_WING, SHAPED_ABOVE } from './limits';
 import type { Star } from './measure-star';
 import { elongationOf, PIXEL_VARIANCE } from './measure-star';
 import type { StoredStrip } from './stored-strip';
@@ -15,12 +16,6 @@ export interface StarProfile extends Pick<
   elongation: number;
 }
 
-// In the outline's own standard widths, 5 of which hold 99.8% of a Gaussian.
-// A wide or hollow star ends sooner: at 2.2 widths and 6 pixels.
-const APERTURE = { widths: 5, wide: 2.2, pixels: 6 };
-// At w widths a star holds at most 24 / w⁴ of its level. More is a hot pixel or a neighbour.
-const MOST_WING = 24;
-const SHAPED_ABOVE = { share: 0.05, sigmas: 2 };
 const BINS_A_PIXEL = 4;
 
 /** The sky of each mosaic cell, from the rim of a box. */

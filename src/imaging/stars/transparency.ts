@@ -1,16 +1,10 @@
 import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
 
 import type { MatchedLight } from './fields';
-import { FEWEST_COMPARED } from './fields';
-import { FEWEST_STARS } from './figures';
+import { CLOUD, FEWEST_COMPARED, FEWEST_STARS, MISSING } from './limits';
 
 // Enough for a median, however long the night.
 const MOST_COMPARED = 64;
-const MOST_CHANCE_MISSES = 1 / 16;
-const FEWEST_HIDDEN = 3;
-
-/** A star with less than this share of its usual flux is behind cloud. */
-export const CLOUDED_SHARE = 0.65;
 
 const secondsOf = ({ info }: MatchedLight): number => info.exposureSec || 1;
 
@@ -26,7 +20,7 @@ const sharesOf = (
   for (let star = 0; star < fluxes.length; star++) {
     const share = fluxes[star]! / seconds / usual[star]!;
     if (share > 0) seen.push(share);
-    else if (share < 0 && share > -CLOUDED_SHARE) hidden.push(-share);
+    else if (share < 0 && share > -CLOUD.flux) hidden.push(-share);
   }
   return { seen, hidden };
 };
@@ -53,10 +47,10 @@ export const transparencies = (
   const missesAreRare =
     medianInPlace(
       shares.map(({ seen, hidden }) => hidden.length / (seen.length + 1)),
-    ) <= MOST_CHANCE_MISSES;
+    ) <= MISSING.chance;
   return shares.map(({ seen, hidden }) => {
     const all =
-      missesAreRare && hidden.length >= FEWEST_HIDDEN
+      missesAreRare && hidden.length >= MISSING.fewest
         ? seen.concat(hidden)
         : seen;
     return all.length < FEWEST_STARS ? null : selectRank(all, all.length >> 2);

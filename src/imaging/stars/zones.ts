@@ -1,5 +1,7 @@
 import type { FrameShape } from '@/fits/shape';
 
+import { ZONING } from './limits';
+
 export type Size = Pick<FrameShape, 'width' | 'height'>;
 
 export interface Point {
@@ -7,18 +9,15 @@ export interface Point {
   y: number;
 }
 
-/** A frame is cut 4×4, and each zone gives its own brightest stars, so that no cluster speaks for the corners. */
-const ZONES_ACROSS = 4;
-export const ZONES = ZONES_ACROSS * ZONES_ACROSS;
-export const STARS_A_ZONE = 8;
+export const ZONES = ZONING.across * ZONING.across;
 
 /** −1 outside the frame. */
 export function zoneAt(x: number, y: number, size: Size): number {
   const { width, height } = size;
   if (!(x >= 0 && y >= 0 && x < width && y < height)) return -1;
   return (
-    ZONES_ACROSS * (((ZONES_ACROSS * y) / height) | 0) +
-    (((ZONES_ACROSS * x) / width) | 0)
+    ZONING.across * (((ZONING.across * y) / height) | 0) +
+    (((ZONING.across * x) / width) | 0)
   );
 }
 
@@ -28,7 +27,7 @@ export const spreadOverZones = <T extends Point>(
   size: Size,
 ): T[] => {
   const taken = new Array<number>(ZONES).fill(0);
-  const ranks = Array.from({ length: STARS_A_ZONE }, (): T[] => []);
+  const ranks = Array.from({ length: ZONING.stars }, (): T[] => []);
   for (const star of stars)
     ranks[taken[zoneAt(star.x, star.y, size)]!++]?.push(star);
   return ranks.flat();

@@ -1,3 +1,4 @@
+import { MEDIAN_KAPPAS, SEEING_SHARE } from '@/imaging/combine/limits';
 import {
   clipCanReject,
   TIE_MARGIN,
@@ -58,11 +59,11 @@ const meanNearMedian = (pixel: Unrolled): string => {
     ${readMoments(pixel)}
     var centre, reach, low, high, kept, keptSum;
     result = sum / ${count};
-    reach = ${2 * kappa} * sky.noise;
+    reach = ${MEDIAN_KAPPAS * kappa} * sky.noise;
     if (2 * (${1 + 1e-12} * squares - sum * result) > reach * reach) {
       ${sortingNetwork(count).map(swap).join('\n')}
       centre = (${lower} + ${upper}) / 2;
-      if (centre > sky.level) reach += (centre - sky.level) / 2;
+      if (centre > sky.level) reach += ${SEEING_SHARE} * (centre - sky.level);
       low = centre - reach < ${lower} ? centre - reach : ${lower};
       high = centre + reach > ${upper} ? centre + reach : ${upper};
       keptSum = kept = 0;

@@ -1,4 +1,5 @@
 import { selectRank } from '@/imaging/basics/statistics';
+import { MEDIAN_KAPPAS, SEEING_SHARE } from '@/imaging/combine/limits';
 
 import type { PixelRule } from './definition';
 import { mean } from './mean';
@@ -83,8 +84,8 @@ function meanNearMedian(
   const lower = selectRank(values, (count - 1) >> 1, count);
   const upper = selectRank(values, count >> 1, count);
   const median = (lower + upper) / 2;
-  const reach =
-    2 * kappa * sky.noise + (median > sky.level ? (median - sky.level) / 2 : 0);
+  const height = median > sky.level ? median - sky.level : 0;
+  const reach = MEDIAN_KAPPAS * kappa * sky.noise + SEEING_SHARE * height;
   return meanWithin(
     values,
     count,

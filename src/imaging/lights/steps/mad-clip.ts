@@ -8,12 +8,9 @@ import {
   medianInPlace,
   SIGMA_PER_MAD,
 } from '@/imaging/basics/statistics';
+import { MEDIAN_KAPPAS, SEEING_SHARE } from '@/imaging/combine/limits';
+import { MOST_FOR_MEDIAN } from '@/imaging/lights/limits';
 import type { ChannelRule, PixelStacks } from '@/imaging/lights/tile-work';
-
-/** More samples would move a median and its spread by too little to pay for sorting them. */
-export const MOST_VOTES = 25;
-
-const SEEING_SHARE = 0.5;
 
 /** A rule's `starShare`, which grows with the spread of the lights' exposures. */
 export const starShareOf = (exposures: (number | null)[]): number => {
@@ -35,7 +32,7 @@ export function leastReach(
   const height = level - sky.level;
   // Below the sky, only another exposure makes lights differ.
   const share = height > 0 ? starShare : SEEING_SHARE - usualShare;
-  return 2 * kappa * sky.noise + share * height;
+  return MEDIAN_KAPPAS * kappa * sky.noise + share * height;
 }
 
 /** Rejects a pixel's samples that lie too far from the median of the first `count` of `stacks.spare`, and gives that median. */
@@ -62,7 +59,8 @@ export function rejectFarFromMedian(
     const distance = spare[k]! - median;
     spare[k] = distance < 0 ? -distance : distance;
   }
-  const spread = 2 * rule.kappa * SIGMA_PER_MAD * medianInPlace(spare, count);
+  const spread =
+    MEDIAN_KAPPAS * rule.kappa * SIGMA_PER_MAD * medianInPlace(spare, count);
   if (spread > reach) reach = spread;
   for (let i = kept; i < end; i += stride) {
     const value = samples[i]!;
@@ -83,7 +81,7 @@ export function madClip(
   const { samples, ends, spare } = stacks;
   const stride = ends.length;
   const all = (ends[pixel]! - pixel) / stride;
-  const count = all < MOST_VOTES ? all : MOST_VOTES;
+  const count = all < MOST_FOR_MEDIAN ? all : MOST_FOR_MEDIAN;
   const step = all / count;
   for (let k = 0; k < count; k++)
     spare[k] = samples[pixel + (((k + 0.5) * step) | 0) * stride]!;

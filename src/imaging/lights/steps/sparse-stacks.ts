@@ -4,24 +4,23 @@
  * pixels of that colour nearby, as if the lights had been debayered.
  */
 import { cellAt } from '@/fits/bayer';
+import {
+  ENOUGH_SAMPLES,
+  FEWEST_FOR_MEDIAN,
+  MEDIAN_LASTS,
+  MOST_FOR_MEDIAN,
+  SHARP_STAR_TIMES,
+} from '@/imaging/lights/limits';
 import type {
   CalibratedLight,
   ChannelRule,
   PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { leastReach, MOST_VOTES, rejectFarFromMedian } from './mad-clip';
+import { leastReach, rejectFarFromMedian } from './mad-clip';
 import { placeInBox } from './place';
 
 export const SPARSE_STACK_MARGIN = 1;
-
-/** From so many, a pixel outvotes two outliers by itself. */
-const THICK = 5;
-const FEWEST_VOTES = 3;
-/** A sharp star's own pixel stands twice their height above its neighbours, so it is allowed four times the share. */
-const SHARP_STAR_TIMES = 4;
-/** For so many pixels of a nebula, one vote vouches for the samples that agree with it. */
-const VOTE_LASTS = 16;
 
 /** One light's bilinear value of a colour at the output's (x, y); NaN if it has none. */
 function colourAt(
@@ -57,13 +56,13 @@ export function clipSparseStacks(
   colour: number,
   rule: ChannelRule,
 ): void {
-  if (lights.length < FEWEST_VOTES) return;
+  if (lights.length < FEWEST_FOR_MEDIAN) return;
   const { samples, ends, spare } = stacks;
   const stride = ends.length;
   const width = stride / 3;
   const first = colour * width;
-  const enough = THICK * stride;
-  const step = Math.max(1, lights.length / MOST_VOTES);
+  const enough = ENOUGH_SAMPLES * stride;
+  const step = Math.max(1, lights.length / MOST_FOR_MEDIAN);
   const sky = rule.sky.level;
   const reach = leastReach(rule, sky, 0);
   const below = -reach;
@@ -86,7 +85,7 @@ export function clipSparseStacks(
       const value = colourAt(lights[k | 0]!, x + pixel - first, y, colour);
       if (value === value) spare[count++] = value;
     }
-    if (count < FEWEST_VOTES) continue;
+    if (count < FEWEST_FOR_MEDIAN) continue;
     median = rejectFarFromMedian(
       stacks,
       pixel,
@@ -94,7 +93,7 @@ export function clipSparseStacks(
       rule,
       SHARP_STAR_TIMES * rule.starShare,
     );
-    medianUntil = pixel + VOTE_LASTS;
+    medianUntil = pixel + MEDIAN_LASTS;
     if (ends[pixel] !== pixel) continue;
     // All were rejected. The median stands in, so that no pixel is left without this colour.
     samples[pixel] = median;
