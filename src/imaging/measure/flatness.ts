@@ -40,10 +40,12 @@ const patchLevels = async (
     const rows = await samplePlane(frame, plane, { starts, length: 1 });
     patches.forEach((cells, patch) => {
       const left = Math.round(across[patch]! * (width - wide));
-      starts.forEach((y, n) => {
+      for (let n = 0; n < starts.length; n++) {
+        const row = rows.subarray(n * width);
+        const y = starts[n]!;
         for (let x = left; x < left + wide; x += stride)
-          cells[cellAt(x, y, plane)]!.push(rows[n * width + x]!);
-      });
+          cells[cellAt(x, y, plane)]!.push(row[x]!);
+      }
     });
   }
   return patches.map((cells) => meanOf(cells.map(median)));

@@ -48,12 +48,15 @@ export function forEachOutlier(
   let twoBack = NaN;
   let oneBack = NaN;
   for (let i = 0, end = values.length; i < end; i++) {
-    const before = twoBack;
+    let value = values[i]!;
+    if (value <= floor) {
+      while (value <= floor) value = values[++i]!;
+      twoBack = oneBack = NaN;
+    }
+    const step = value - twoBack;
     twoBack = oneBack;
-    oneBack = values[i]!;
-    if (!(oneBack > floor)) continue;
-    const step = oneBack - before;
-    if (step <= rise && step >= fall) continue;
+    oneBack = value;
+    if ((step <= rise && step >= fall) || value !== value) continue;
     const excess = excessAt(values, i);
     if (!(excess > least || excess < -least)) continue;
     visit(i, excess);

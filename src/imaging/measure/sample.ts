@@ -29,7 +29,7 @@ function gather(
 
 /**
  * A small picture made of some of a plane's rows, whole or cut down to the
- * columns `across`. The last run of rows may be cut short by the frame's end.
+ * columns `across`. Rows past the frame's end are not read, and mean nothing.
  */
 export const samplePlane = async (
   frame: OpenFrame,
@@ -40,18 +40,20 @@ export const samplePlane = async (
   const { width, height, bitpix } = frame.info;
   const size = bytesPerSample(bitpix);
   const columns = across ? across.starts.length * across.length : width;
-  const sample = new Float32Array(starts.length * length * columns);
+  const runSamples = length * columns;
+  const stored = new Uint8Array(starts.length * runSamples * size);
   // Costly reads overlap. Others go in turn, since each may hold a chunk of read-ahead.
   const lanes = frame.source.prefersLongReads ? starts.length : 1;
-  await inLanes(starts.length, lanes, async (n) => {
+  await inLanes(starts.length, lanes, (n) => {
     const first = starts[n]!;
     const count = Math.min(length, height - first);
-    const rows = await readStoredRows(frame, { plane, first, count });
-    decodeSamples(
-      across ? gather(rows, across, width * size, size) : rows,
-      frame.encoding,
-      sample.subarray(n * length * columns),
+    return readStoredRows(frame, { plane, first, count }).then((rows) =>
+      stored.set(
+        across ? gather(rows, across, width * size, size) : rows,
+        n * runSamples * size,
+      ),
     );
   });
-  return sample;
+  const sample = new Float32Array(starts.length * runSamples);
+  return decodeSamples(stored, frame.encoding, sample);
 };
