@@ -84,6 +84,25 @@ const hashPixels = (rows: Float32Array, stars: FoundStar[]): string => {
 const shortened = (value: number, digits: number): number | null =>
   Number.isFinite(value) ? Number(value.toPrecision(digits)) : null;
 
+/** `stars` are the brightest of the `found` sources. */
+export const starFigures = (
+  stars: FoundStar[],
+  found: number,
+  noise: number,
+): Pick<LightFigures, 'count' | 'hfr' | 'elongation'> => {
+  const best = bestProfiles(stars, noise);
+  const count =
+    found <= DEFECTS.most && areDefects(best)
+      ? stars.filter(({ area }) => area > CLUMP_AREA).length
+      : found;
+  const profiles = count < FEWEST_STARS ? [] : best;
+  return {
+    count,
+    hfr: shortened(median(profiles.map(({ hfr }) => hfr)), 3),
+    elongation: shortened(median(profiles.map((p) => p.elongation)), 3),
+  };
+};
+
 /** A light's figures, which judge it, and its stars, which align it. */
 export const measureLight = (
   light: FrameFile | Frame,
@@ -92,22 +111,14 @@ export const measureLight = (
   withFrame(light, async (open) => {
     const { info, cards } = open;
     const { sky, noise, rows } = await measureBackground(open, job);
-    const { stars, count: found } = await searchStars(
+    const { stars, count } = await searchStars(
       open,
       searchFor(info),
       noise,
       job,
     );
-    const best = bestProfiles(stars, noise);
-    const count =
-      found <= DEFECTS.most && areDefects(best)
-        ? stars.filter(({ area }) => area > CLUMP_AREA).length
-        : found;
-    const profiles = count < FEWEST_STARS ? [] : best;
     const figures = {
-      count,
-      hfr: shortened(median(profiles.map(({ hfr }) => hfr)), 3),
-      elongation: shortened(median(profiles.map((p) => p.elongation)), 3),
+      ...starFigures(stars, count, noise),
       sky: shortened(sky, 6),
       noise: shortened(noise, 3),
       fingerprint: noise > 0 ? hashPixels(rows, stars) : null,

@@ -141,6 +141,19 @@ test.each([3, 6, 20])(
   },
 );
 
+test.each([
+  ['as bright as a nebula earlier in its row', (x) => (x < 30 ? 900 : 0)],
+  ['across a nebula', () => 150],
+])('a mosaic’s trail %s is gone', async (_, nebula) => {
+  const light = (x, y, k) =>
+    (Math.abs(y - 50) < 8 ? nebula(x) : 0) +
+    (k === 1 && x > 80 && Math.abs(y - 50) < 2 ? 900 : 0);
+  for (const plane of await stack(dithered(4), { light, pattern: 'RGGB' }))
+    expect(Math.max(...rowOf(plane, 50).slice(80))).toBeLessThan(
+      nebula(90) + 3 * NOISE,
+    );
+});
+
 test('at moonrise the edges are as quiet as a mean’s', async () => {
   const [plane] = await stack(still(6), {
     light: (x, _, k) => (300 * k * x) / WIDTH,

@@ -1,5 +1,5 @@
 import { memoryFits, memoryFrame } from '@testing/frames';
-import { createNight, say, turnOver } from '@testing/lights';
+import { createNight, say, stackChosen, turnOver } from '@testing/lights';
 
 import { inspectFrame } from '@/fits/frame';
 import { debayerTile } from '@/imaging/basics/debayer';
@@ -313,6 +313,19 @@ test('a frame through thin cloud aligns, and one through thick cloud says why no
     [4, 4],
     expect.stringContaining('Too few stars to align (0 found, 5 needed)'),
   ]);
+});
+
+test.each([
+  [8, 80, 'poorReference'],
+  [80, 8, 'poorFrame'],
+  [12, 12, 'sparseMatch'],
+])('%d stars that do not match %d are a %s', async (first, second, key) => {
+  const [reference, other] = [first, second].map((stars, n) =>
+    nightOf(n + 1, {}, { stars, brightest: 50000 }).shoot(),
+  );
+  await expect(stackChosen([reference, other])).rejects.toMatchObject({
+    phrase: { values: { reason: { key: `stacking.${key}` } } },
+  });
 });
 
 test('stars are centred to a tenth of a pixel, across the seam of two strips too', async () => {

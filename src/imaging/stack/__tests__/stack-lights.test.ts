@@ -104,10 +104,11 @@ test.each([
   [null, 0],
   ['RGGB', 1],
   ['GBRG', 1],
+  ['GBRG', 0, 60],
 ])(
   'lights of mosaic %s that state none get %d warning',
-  async (pattern, count) => {
-    const { sensor, counts } = createNight({ pattern });
+  async (pattern, count, height = 240) => {
+    const { sensor, counts } = createNight({ pattern, height });
     const lights = [0, 3].map((dx) =>
       memoryFits({ ...sensor, pattern: null }, counts(dx)),
     );

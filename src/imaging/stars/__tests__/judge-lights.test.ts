@@ -44,6 +44,38 @@ test.each([
   expect(say(judgeLights(lights)[0].reason)).toMatch(figures);
 });
 
+test.each([
+  [{ hfr: 2.9 }, 'good'],
+  [{ hfr: 3.1 }, 'soft'],
+  [{ elongation: 1.55, hfr: 2.1 }, 'good'],
+  [{ elongation: 1.65, hfr: 2.1 }, 'trailed'],
+  [{ elongation: 2.05, hfr: 2.1 }, 'good', { elongation: 1.5 }],
+  [{ elongation: 2.15, hfr: 2.1 }, 'trailed', { elongation: 1.5 }],
+  [{ noise: 19 }, 'good'],
+  [{ noise: 21 }, 'brightSky'],
+  [{ count: 26 }, 'good'],
+  [{ count: 24 }, 'cloud'],
+  [{}, undefined, { count: 15 }],
+])('%j is %s, in a night of still lights', (own, kind, usual = {}) => {
+  const { info, figures } = night[0];
+  const plain = { hfr: 2, elongation: 1, noise: 10, count: 100, ...usual };
+  const lights = [{}, {}, {}, own].map((each) => ({
+    info,
+    figures: { ...figures, ...plain, ...each },
+  }));
+  expect(kindsOf(lights)[3]).toBe(kind);
+});
+
+test.each([
+  [0.7, 'good'],
+  [0.6, 'cloud'],
+])('stars at %d of their flux are %s, five hours on', async (share, kind) => {
+  const at = (hour) => ({ 'DATE-OBS': `2026-03-01T${hour}:00:00` });
+  const early = await several(3, () => ({ cards: at(18) }));
+  const late = await measured({ cards: at(23), clear: () => share });
+  expect(kindsOf([...early, late])[3]).toBe(kind);
+});
+
 test('an ordinary night keeps every light as it turns', async () => {
   const lights = await several(12, (n) => {
     const share = between(0.8, 1);
