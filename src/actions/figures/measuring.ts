@@ -47,7 +47,7 @@ class LightOfNight implements JudgedLight {
   }
 }
 
-/** The kept figures of these files, each judged among the others. It measures nothing. */
+/** The stored figures of these files, each judged among the others. It measures nothing. */
 export const judgedLightsOf = (files: readonly FileRecord[]): JudgedLights => {
   const measured: ListedLight[] = [];
   files.forEach((file, index) => {

@@ -42,7 +42,7 @@ export interface SetupLight {
   misfit: Phrase | null;
 }
 
-/** A project with its records joined: what a run would be given, and what stops one. */
+/** A project with its records joined: what a stack would be given, and what stops one. */
 export interface ProjectSetup {
   lights: SetupLight[];
   included: FileRecord[];
@@ -162,25 +162,21 @@ export const setupOf = (
   const included = listed
     .filter((light) => light.included)
     .map(({ file }) => file);
-  const mosaics = withMosaics(
+  const candidates = withMosaics(
     included.map((file) => ({
+      name: file.displayName,
       info: infoOf(file),
       patternByHand: file.patternByHand,
+      figures: judged.get(file.id)?.figures,
+      verdict: judged.get(file.id)?.verdict,
     })),
   );
-  const fitting = chooseLights(
-    included.map(({ id, displayName }, n) => ({
-      name: displayName,
-      info: mosaics[n]!.info,
-      figures: judged.get(id)?.figures,
-      verdict: judged.get(id)?.verdict,
-    })),
-  );
+  const fitting = chooseLights(candidates);
   // One light is too few to stack, but enough to find masters for.
   const usable = (included.length === 1 ? [0] : fitting.usable).map(
     (index) => ({
       ...included[index]!,
-      patternByHand: mosaics[index]!.patternByHand ?? null,
+      patternByHand: candidates[index]!.patternByHand ?? null,
     }),
   );
   const misfits = new Map(

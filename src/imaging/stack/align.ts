@@ -42,32 +42,28 @@ interface AlignedLights {
   skipped: SkippedLight[];
 }
 
-const explainMiss = (found: number, referenceStars: number): Phrase => {
+const explainMiss = (found: number, usual: number): Phrase => {
   if (found < FEWEST_STARS)
     return { key: 'stacking.fewStars', values: { found, least: FEWEST_STARS } };
   // Under cloud, cosmic rays alone can pass for a few stars.
-  if (found > FAR_MORE_STARS * referenceStars)
-    return { key: 'stacking.poorReference' };
-  if (referenceStars > FAR_MORE_STARS * found)
-    return { key: 'stacking.poorFrame' };
-  return Math.min(found, referenceStars) < SPARSE_STARS
+  if (found > FAR_MORE_STARS * usual) return { key: 'stacking.poorReference' };
+  if (usual > FAR_MORE_STARS * found) return { key: 'stacking.poorFrame' };
+  return Math.min(found, usual) < SPARSE_STARS
     ? { key: 'stacking.sparseMatch', values: { found } }
     : { key: 'stacking.noMatch' };
 };
 
-const matchLight = (
-  reference: Frame,
-  referenceStars: AlignmentStar[],
-  { info }: Frame,
-  stars: AlignmentStar[],
-): StarMatch | null =>
-  matchStars(
-    referenceStars,
-    storedOppositeWays(info, reference.info)
-      ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
-      : stars,
-    info,
-  );
+/** Gives what finds the reference's stars among a light's. */
+const matcherFor =
+  (reference: Frame, referenceStars: AlignmentStar[]) =>
+  ({ info }: Frame, stars: AlignmentStar[]): StarMatch | null =>
+    matchStars(
+      referenceStars,
+      storedOppositeWays(info, reference.info)
+        ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
+        : stars,
+      info,
+    );
 
 type Matches = Map<Light, StarMatch>;
 
@@ -76,20 +72,14 @@ const matchAll = async (
   lights: Light[],
   job: Job,
 ): Promise<Matches> => {
-  const referenceStars = unpackStars(reference.stars);
+  const matchLight = matcherFor(reference.frame, unpackStars(reference.stars));
   const matches: Matches = new Map([
     [reference, { placement: UNMOVED, turn: 0 }],
   ]);
   for (const light of lights) {
     await job.checkpoint();
     if (light === reference) continue;
-    const stars = unpackStars(light.stars);
-    const match = matchLight(
-      reference.frame,
-      referenceStars,
-      light.frame,
-      stars,
-    );
+    const match = matchLight(light.frame, unpackStars(light.stars));
     if (match) matches.set(light, match);
   }
   return matches;
@@ -152,7 +142,7 @@ const placeByStars = async (
     }
     const stars = await findStars(frame, 'thorough', job);
     return (
-      matchLight(reference, referenceStars, frame, stars) ??
+      matcherFor(reference, referenceStars)(frame, stars) ??
       explainMiss(stars.length, referenceStars.length)
     );
   };

@@ -22,7 +22,7 @@ const scaleToReference = (
   return inBytes ? BYTE_TO_WORD : 1 / BYTE_TO_WORD;
 };
 
-/** A light that reads as the reference does: the same way up, in its units, and with no border of zeros. */
+/** The light as it is to be read: in the reference's row order and units, with a border of zeros as missing pixels. */
 export const conformLight = async (
   light: Frame,
   reference: MeasuredFrame,

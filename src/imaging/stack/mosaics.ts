@@ -25,7 +25,9 @@ const lend = (from: LightHeader, to: FrameInfo): Pattern => {
  * Each light with the mosaic that it is stacked by. A pattern set by hand on the first
  * light of a size holds for all, and a light that states none takes another's.
  */
-export const withMosaics = (lights: readonly LightHeader[]): LightHeader[] => {
+export const withMosaics = <T extends LightHeader>(
+  lights: readonly T[],
+): T[] => {
   const firsts = new Map<string, LightHeader>();
   const stated = new Map<string, LightHeader>();
   for (const light of lights) {
@@ -47,9 +49,7 @@ export const withMosaics = (lights: readonly LightHeader[]): LightHeader[] => {
     const patternByHand = lender
       ? lend(lender, light.info)
       : light.patternByHand;
-    return {
-      info: withPatternByHand(light.info, patternByHand),
-      patternByHand,
-    };
+    const info = withPatternByHand(light.info, patternByHand);
+    return { ...light, info, patternByHand };
   });
 };

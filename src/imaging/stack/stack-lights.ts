@@ -60,7 +60,7 @@ export interface StackResult {
 
 /** Of a stack's time, what a search of every light for stars takes. */
 export const MEASURING_SHARE = 0.15;
-const SHARES = { reading: 0.02, aligning: 0.02, fitting: 0.03 };
+const SHARES = { read: 0.02, align: 0.02, fit: 0.03 };
 const NO_STARS: PackedStars = new Float32Array();
 
 const inspectLights = async (
@@ -85,7 +85,7 @@ const inspectLights = async (
   return frames;
 };
 
-/** Each light as the reference reads, with the fit of its dark. */
+/** Brings each light to the reference's units and row order, and fits the dark to it. */
 const fitLights = async (
   lights: AlignedLight[],
   plan: LightsPlan,
@@ -110,10 +110,7 @@ const stack = async (
   job: Job,
 ): Promise<StackResult> => {
   const { alignment, method, kappa } = request;
-  const frames = await inspectLights(
-    request,
-    partOfJob(job, 0, SHARES.reading),
-  );
+  const frames = await inspectLights(request, partOfJob(job, 0, SHARES.read));
   const masterFrames = await inspectMasters(request.masters);
   const masterFault = findMasterFault(frames[0]!.info, masterFrames);
   if (masterFault) throw masterFault;
@@ -132,16 +129,16 @@ const stack = async (
     ({ stars }) => stars === NO_STARS && alignment !== 'none',
   );
   const searchedAt =
-    SHARES.reading + (MEASURING_SHARE * unsearched.length) / chosen.length;
+    SHARES.read + (MEASURING_SHARE * unsearched.length) / chosen.length;
   await measureEach(
     unsearched,
-    partOfJob(job, SHARES.reading, searchedAt),
+    partOfJob(job, SHARES.read, searchedAt),
     async (light) => {
       light.stars = (await measureLight(light.frame, job)).stars;
     },
   );
-  const alignedAt = searchedAt + SHARES.aligning;
-  const fittedAt = alignedAt + SHARES.fitting;
+  const alignedAt = searchedAt + SHARES.align;
+  const fittedAt = alignedAt + SHARES.fit;
   const { aligned, skipped } = await alignLights(
     chosen,
     alignment,

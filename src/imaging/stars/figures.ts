@@ -1,6 +1,6 @@
 /** What is kept of a measured light. Plain JSON, and small: a season has 100,000. */
 export interface LightFigures {
-  /** Its stars. Past about 200, the faint ones are counted from a sample. */
+  /** How many stars it has. Past about 200, the faint ones are counted from a sample. */
   count: number;
   /** The half-flux radius in sensor pixels; null under `FEWEST_STARS`. */
   hfr: number | null;

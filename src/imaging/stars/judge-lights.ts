@@ -46,7 +46,7 @@ const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
   return values.length < FEWEST_COMPARED ? NaN : medianInPlace(values);
 };
 
-/** Whether a count means the same light in both. Only its sky shows that a float file runs 0–1. */
+/** Whether two lights are in the same units. A float file runs 0–1 if its sky is under 1. */
 const sameCounts = (a: MeasuredLight, b: MeasuredLight): boolean =>
   a.info.gain === b.info.gain &&
   a.info.bitpix === b.info.bitpix &&

@@ -37,7 +37,7 @@ const setupAndTime = ({
   return entry;
 };
 
-/** Lights of one camera, filter and named target that no day divides, each night in order of capture. */
+/** Groups lights by camera, filter and named target, and splits the groups at daytime gaps. Each is in order of capture. */
 export const splitIntoNights = (
   lights: readonly ListedLight[],
 ): ListedLight[][] => {

@@ -8,7 +8,7 @@ import { zoneAt } from './zones';
 
 /** Another light's pattern, found in this one. That light is the field's anchor. */
 export interface PatternMatch {
-  /** For each of the anchor's stars: its flux here; 0 if unknown; or if it is missing, minus the most that it can be. */
+  /** For each of the anchor's stars: its flux here; 0 if unknown; or if it is missing, its greatest possible flux, negated. */
   fluxes: number[];
   moved: boolean;
 }

@@ -48,7 +48,7 @@ const MOST_TRIES = 600;
 const FAINT_SAMPLES = 8;
 const ROWS_A_TURN = 32;
 
-/** How high a peak has to be if it may belong to a brighter star. */
+/** The least height of a peak that could belong to a star brighter than this one. */
 export function heightToRival(star: Star): number {
   return star.level * (star.clipped ? SEEN_SHARE.clipped : SEEN_SHARE.peaked);
 }

@@ -6,7 +6,7 @@ export interface PatternStar extends Point {
   flux: number;
 }
 
-/** Besides the neighbours of clipped ones. */
+/** The stars of a pattern, not counting those that stand in for clipped ones. */
 export const PATTERN_STARS = 32;
 // Each number is two printable characters of six bits, which JSON leaves as they are.
 const STEPS = 4096;

@@ -1,4 +1,4 @@
-// Each limit on a case that it alone decides. Frames have no noise, and are searched as if σ were 1.
+// Small cases for the limits that whole lights do not test. Frames have no noise, and are searched as if σ were 1.
 import { memoryFits } from '@testing/frames';
 
 import { withFrame } from '@/fits/frame';
