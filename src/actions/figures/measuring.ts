@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { infoOf } from '@/actions/files/files';
 import type { Job } from '@/imaging/job';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
@@ -52,7 +53,7 @@ export const judgedLightsOf = (files: readonly FileRecord[]): JudgedLights => {
   const measured: ListedLight[] = [];
   files.forEach((file, index) => {
     const figures = figuresOf(file);
-    if (figures) measured.push({ index, info: file.info, figures });
+    if (figures) measured.push({ index, info: infoOf(file), figures });
   });
   const judged = new Map<string, JudgedLight>();
   for (const lights of splitIntoNights(measured)) {

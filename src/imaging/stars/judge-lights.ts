@@ -49,6 +49,8 @@ const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
 /** Whether two lights are in the same units. A float file runs 0–1 if its sky is under 1. */
 const sameCounts = (a: MeasuredLight, b: MeasuredLight): boolean =>
   a.info.gain === b.info.gain &&
+  // A mosaic's fluxes come from its green pixels alone.
+  a.info.colourFormat === b.info.colourFormat &&
   a.info.bitpix === b.info.bitpix &&
   (a.info.exposureSec === null) === (b.info.exposureSec === null) &&
   (a.info.bitpix > 0 || a.figures.sky! <= 1 === b.figures.sky! <= 1);

@@ -10,6 +10,7 @@ import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { skipHeading } from '@/imaging/stack/skip-heading';
 import { SEARCH_STRIP } from '@/imaging/stars/search-strip';
+import { fileRecords } from '@/stores/files.store';
 import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
 
@@ -100,6 +101,15 @@ test('a rejection in the Library outranks an earlier tick', () => {
   expect(ticks()).toEqual([1, 1, 0, 1, 1]);
   setRejected(idAt(2), false);
   expect(ticks()).toEqual([1, 1, 1, 1, 1]);
+});
+
+test('a pattern set by hand on the first light does not make it Cloud', async () => {
+  fileRecords.patch(idAt(1), { patternByHand: 'RGGB' });
+  includeLight(id, idAt(0), false);
+  await measure();
+  expect(setupOf(project()).usable.map((file) => file.patternByHand)).toEqual(
+    Array(4).fill('RGGB'),
+  );
 });
 
 test('a copy is named before Start', async () => {
