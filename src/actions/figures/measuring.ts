@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { infoOf } from '@/actions/files/files';
 import type { Job } from '@/imaging/job';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
@@ -10,7 +9,7 @@ import type { ListedLight } from '@/imaging/stars/nights';
 import { splitIntoNights } from '@/imaging/stars/nights';
 import { figuresOf, figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
-import { fileRecords, useFileRecord } from '@/stores/files.store';
+import { fileRecords, infoOf, useFileRecord } from '@/stores/files.store';
 
 import {
   canMeasure,
