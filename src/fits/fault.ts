@@ -20,6 +20,8 @@ export type FaultCode =
 export class Fault extends Error {
   /** The file at fault, where a job has several. */
   fileName?: string;
+  /** Of a file that ends too soon: the least size at which it could be whole. */
+  wholeAtBytes?: number;
 
   constructor(
     readonly code: FaultCode,
@@ -34,6 +36,15 @@ export const isFault = (
   ...codes: FaultCode[]
 ): error is Fault =>
   error instanceof Fault && (codes.length === 0 || codes.includes(error.code));
+
+/** Marks `fault` as one that more bytes would mend. */
+export const untilSize = (wholeAtBytes: number, fault: Fault): Fault =>
+  Object.assign(fault, { wholeAtBytes });
+
+/** The file is empty, or ends within its header or its pixels: it was cut, or is still being written. */
+export const isUnfinished = (error: unknown): boolean =>
+  isFault(error) &&
+  (error.code === 'truncated' || error.wholeAtBytes !== undefined);
 
 /** Whatever was thrown, as a Fault; an unforeseen error keeps its own words. */
 export const toFault = (error: unknown): Fault =>

@@ -1,6 +1,6 @@
 import type { HeaderCard } from './cards';
 import { BLOCK_BYTES, CARD_BYTES, paddedToBlock, parseCards } from './cards';
-import { Fault } from './fault';
+import { Fault, untilSize } from './fault';
 import type { ByteSource } from './file';
 import { LIMITS } from './limits';
 
@@ -53,5 +53,8 @@ export const readHeaderUnit = async (
       }
     }
   }
-  throw new Fault('truncated', { key: 'faults.noEnd' });
+  throw untilSize(
+    source.size + 1,
+    new Fault('truncated', { key: 'faults.noEnd' }),
+  );
 };

@@ -1,7 +1,7 @@
 import type { HeaderCard } from './cards';
 import { findNumber } from './cards';
 import { explainEmptyPrimary } from './extensions';
-import { Fault } from './fault';
+import { Fault, untilSize } from './fault';
 import type { ByteSource } from './file';
 import type { FrameInfo } from './frame-info';
 import { describeFrame } from './frame-info';
@@ -17,6 +17,7 @@ export interface FitsHeader {
   dataOffset: number;
 }
 
+const OPENING = 'SIMPLE  =';
 const GZIP_MAGIC = '\x1f\x8b';
 
 /** The primary header, or a Fault that says why the file cannot be opened. */
@@ -25,10 +26,10 @@ export const readHeader = async (
   fileName: string,
 ): Promise<FitsHeader> => {
   if (source.size === 0)
-    throw new Fault('not-fits', { key: 'faults.emptyFile' });
-  const opening = await readText(source, 0, 9);
+    throw untilSize(1, new Fault('not-fits', { key: 'faults.emptyFile' }));
+  const opening = await readText(source, 0, OPENING.length);
   if (opening.startsWith(GZIP_MAGIC)) throw new Fault('compressed');
-  if (opening !== 'SIMPLE  =') throw new Fault('not-fits');
+  if (!OPENING.startsWith(opening)) throw new Fault('not-fits');
 
   const primary = await readHeaderUnit(source, 0);
   const { cards, dataOffset } = primary;
@@ -37,9 +38,11 @@ export const readHeader = async (
 
   const bitpix = readBitpix(cards);
   const info = describeFrame(cards, shapeOf(axes), bitpix, fileName);
-  const pixelBytes =
+  // Many programs leave out the last block's padding.
+  const wholeAt =
+    dataOffset +
     info.width * info.height * info.channels * bytesPerSample(bitpix);
-  if (dataOffset + pixelBytes > source.size) throw new Fault('truncated');
+  if (source.size < wholeAt) throw untilSize(wholeAt, new Fault('truncated'));
 
   const blank = bitpix > 0 ? findNumber(cards, 'BLANK') : null;
   return {

@@ -39,11 +39,12 @@ export const figuresRecords = createRecordStore(
   FIGURES_PER_ROW,
 );
 
-/** Undefined until this frame has been measured with the pattern that it has now. */
+/** Undefined until this frame has been measured with the pattern that it has now, and while its file is cut short. */
 export const figuresOf = (file: FileRecord): LightFigures | undefined => {
   const kept = figuresRecords.find(file.id);
   return kept?.fingerprint === file.fingerprint &&
-    kept.patternByHand === file.patternByHand
+    kept.patternByHand === file.patternByHand &&
+    file.accessState !== 'short'
     ? kept.figures
     : undefined;
 };

@@ -45,7 +45,8 @@ const fileRecord = z.object({
   sizeBytes: z.number(),
   /** Null for a file that is not listed in the Library. */
   lastOpenedAt: z.iso.datetime().nullable(),
-  accessState: z.enum(['ok', 'stale']),
+  /** A `stale` file needs a relink. A `short` one is in its place, but ends before its pixels do. */
+  accessState: z.enum(['ok', 'stale', 'short']),
   /** As the header has it. Cards would fill Android's storage, so they are read when shown. */
   info: frameInfo,
   patternByHand,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   checkFolder,
   chooseFolder,
+  refreshPlan,
   relinkPlan,
 } from '@/actions/build-all/folder';
 import { lostFrames } from '@/actions/build-all/sets';
@@ -15,6 +16,7 @@ import { useSets } from '@/components/build-all/use-sets';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';
+import { useOnReturn } from '@/components/files/use-on-return';
 import { JobProgress } from '@/components/jobs/JobProgress';
 import { useAttempt } from '@/components/jobs/use-attempt';
 import { useWatch } from '@/components/jobs/use-job';
@@ -38,6 +40,7 @@ export const BuildAll = (): ReactNode => {
   const busy = useBusy(BUILD_ALL);
   const { failure, attempt, clearFailure } = useAttempt(BUILD_ALL);
   useWatch(BUILD_ALL);
+  useOnReturn(refreshPlan);
   const hasCards = sets.length > 0 || !!plan?.untyped.length;
   const choose = {
     icon: 'folder-open-outline',

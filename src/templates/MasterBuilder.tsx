@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { leaveSet } from '@/actions/build-all/open-set';
-import { addFrames, clearDraft } from '@/actions/master-builder/frames';
+import {
+  addFrames,
+  clearDraft,
+  refreshDraft,
+} from '@/actions/master-builder/frames';
 import { titleOf } from '@/components/build-all/set-words';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
+import { useOnReturn } from '@/components/files/use-on-return';
 import { useWatch } from '@/components/jobs/use-job';
 import { Page } from '@/components/layout/Page';
 import { UnderDialog } from '@/components/layout/UnderDialog';
@@ -39,6 +44,7 @@ export const MasterBuilder = (): ReactNode => {
     [],
   );
   useWatch(BUILDER);
+  useOnReturn(refreshDraft);
 
   return (
     <View className="flex-1">

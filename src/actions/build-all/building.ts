@@ -1,23 +1,23 @@
+import {
+  CUT_SHORT,
+  isCutShort,
+  withoutShortFiles,
+} from '@/actions/files/short-files';
 import { attempt, runJob } from '@/actions/jobs';
 import { writeMaster } from '@/actions/masters/masters';
 import { explainFault, isFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
 import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
+import { fileRecords } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
 import { showNotice } from '@/stores/notice.store';
 import { flushRecords } from '@/stores/record-storage';
 import { currentSettings } from '@/stores/settings.store';
 
-import { checkFolder } from './folder';
+import { refreshPlan } from './folder';
 import type { ListedSet } from './sets';
-import {
-  builtMasters,
-  changeSet,
-  chosenBias,
-  listSets,
-  lostFrames,
-} from './sets';
+import { builtMasters, changeSet, chosenBias, listSets } from './sets';
 
 /** Flats are read twice, and are normalised on the way. */
 const FLAT_COST = 1.25;
@@ -34,18 +34,23 @@ const buildSet = async (
   failed: ListedSet[],
   job: Job,
 ): Promise<void> => {
-  const { id, subtracted } = await writeMaster(
-    planned.type,
-    planned.name,
-    job,
-    (sink) =>
-      buildPlannedSet(planned, builtMasters(), sink, job, {
+  const records = planned.files.map(({ record }) => record);
+  const asItIs = (): typeof planned => ({
+    ...planned,
+    checked: planned.checked.map((sample, n) =>
+      isCutShort(records[n]!) ? { cause: CUT_SHORT } : sample,
+    ),
+  });
+  const { id, subtracted } = await withoutShortFiles(records, () =>
+    writeMaster(planned.type, planned.name, job, (sink) =>
+      buildPlannedSet(asItIs(), builtMasters(), sink, job, {
         method: stored.method,
         kappa: stored.kappa ?? currentSettings().defaultKappa,
         ticks,
         bias: chosenBias(stored),
         failed: failed.map((set) => set.planned),
       }),
+    ),
   );
   changeSet(key, {
     ticked: undefined,
@@ -104,7 +109,6 @@ export const buildSets = (onlyKey?: string): Promise<void> =>
       ? ticked.filter((set) => set === only || set === only?.subtraction)
       : ticked;
     if (sets.length === 0 || jobOf(BUILD_ALL)) return;
-    const lost = lostFrames().length;
     usePlan.setState({
       failures: {},
       run: { keys: sets.map(({ key }) => key), current: null },
@@ -112,6 +116,11 @@ export const buildSets = (onlyKey?: string): Promise<void> =>
     await runJob(BUILD_ALL, (job) => buildInOrder(sets, job)).finally(() =>
       usePlan.setState({ run: null }),
     );
-    // Checking again marks the frames that went missing, so that the rest can be built.
-    if (lostFrames().length > lost) await checkFolder();
+    const hasLost = sets.some(({ planned }) =>
+      planned.files.some(
+        ({ record }) => fileRecords.find(record.id)?.accessState !== 'ok',
+      ),
+    );
+    // Checking again marks the frames that went missing or were cut, so that the rest can be built.
+    if (hasLost) await refreshPlan();
   });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { isAnyOutdated } from '@/actions/files/checks';
 import {
   explainRefusal,
   frameFileOf,
@@ -12,6 +13,7 @@ import { checkMasters, relinkLost } from '@/actions/masters/masters';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
+import { isProfile } from '@/imaging/masters/checking/profile';
 import { planMasters } from '@/imaging/masters/plan';
 import type { BuildAllRecord, PlanFile } from '@/stores/build-all.store';
 import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
@@ -62,6 +64,19 @@ export const checkFolder = (): Promise<void> =>
     usePlan.setState({ plan: null });
     await runJob(BUILD_ALL, makePlan, { alongside: true });
   });
+
+/** Plans again if a frame has been mended, cut or lost since the plan was made. */
+export const refreshPlan = async (signal?: AbortSignal): Promise<void> => {
+  const { plan } = usePlan.getState();
+  const sampled = (plan?.sets ?? []).flatMap(({ files, checked }) =>
+    files.map(({ record: { id } }, n) => ({
+      id,
+      wasRead: isProfile(checked[n]!),
+    })),
+  );
+  const isOutdated = await isAnyOutdated(sampled, signal);
+  if (isOutdated && usePlan.getState().plan === plan) await checkFolder();
+};
 
 const replaceRecord = async (
   buildAll: BuildAllRecord | null,

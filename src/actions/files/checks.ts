@@ -9,12 +9,12 @@ import { identifyAll, isSameFrame } from './identify';
 import { settle } from './identity';
 import { isUnsaved } from './outputs';
 
-export type Access = 'ok' | 'stale' | 'replaced' | 'cleared';
+export type Access = 'ok' | 'short' | 'stale' | 'replaced' | 'cleared';
 
 /** What a row says of its file. The system may clear an output that was never saved. */
 export const accessOf = (record: FileRecord | undefined): Access => {
   if (!record) return 'stale';
-  if (record.accessState === 'ok') return 'ok';
+  if (record.accessState !== 'stale') return record.accessState;
   if (record.replaced) return 'replaced';
   return isUnsaved(record) ? 'cleared' : 'stale';
 };
@@ -28,6 +28,21 @@ export const requestCheck = (id: string): (() => void) => {
   return () => {
     wanted = false;
   };
+};
+
+/** Checks files that a builder has sampled. True if one has been mended, cut or lost since. */
+export const isAnyOutdated = async (
+  sampled: { id: string; wasRead: boolean }[],
+  signal?: AbortSignal,
+): Promise<boolean> => {
+  const job = createJob();
+  for (const { id, wasRead } of sampled) {
+    const opens = !(await checkAccess(id));
+    await job.checkpoint();
+    if (signal?.aborted) break;
+    if (opens !== wasRead) return true;
+  }
+  return false;
 };
 
 /** One change to the records for each so many files, since each redraws the lists. */

@@ -1,4 +1,4 @@
-import { Fault, toFault } from '@/fits/fault';
+import { Fault, isUnfinished, toFault } from '@/fits/fault';
 import type { ByteSource, FrameFile } from '@/fits/file';
 import type { Phrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
@@ -14,6 +14,7 @@ import {
   admit,
   holdsNoFrame,
   markReplaced,
+  markShort,
   needsRelink,
   reconcile,
 } from './identity';
@@ -52,6 +53,7 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
       return;
     const seen = await identifyIn(source, before).catch((error: unknown) => {
       if (holdsNoFrame(error) && recordHere()) markReplaced(id);
+      if (isUnfinished(error) && recordHere()) markShort(id, source.size);
       throw error;
     });
     const current = recordHere();
@@ -77,7 +79,7 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
         if (
           isLoss(error) &&
           current?.uri === openedUri &&
-          current.accessState === 'ok'
+          current.accessState !== 'stale'
         )
           fileRecords.patch(id, { accessState: 'stale' });
         throw error;

@@ -119,8 +119,19 @@ export const isSameFrame = (record: FileRecord, seen: SeenFile): boolean =>
 
 export interface RefusedFile {
   name: string;
+  uri: string;
   cause: Phrase;
+  /** Of a file that may still be being written: no look is worth it while it is smaller than this. */
+  wholeAtBytes: number | null;
 }
+
+const refuse = (
+  { displayName: name, uri }: FileLocation,
+  error: unknown,
+): RefusedFile => {
+  const { phrase: cause, wholeAtBytes = null } = toFault(error);
+  return { name, uri, cause, wholeAtBytes };
+};
 
 /** Each read waits on the device, so a few files are read together. */
 const AT_ONCE = 8;
@@ -136,9 +147,9 @@ export const identifyAll = async (
   let done = 0;
   for (const batch of inBatches(locations, AT_ONCE)) {
     for (const outcome of await Promise.allSettled(batch.map(identifyAt))) {
-      const name = locations[done++]!.displayName;
+      const location = locations[done++]!;
       if (outcome.status === 'fulfilled') seenFiles.push(outcome.value);
-      else refused.push({ name, cause: toFault(outcome.reason).phrase });
+      else refused.push(refuse(location, outcome.reason));
     }
     reportFrames(job, 'reading', done, total);
     await job.checkpoint();

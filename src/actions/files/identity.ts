@@ -1,4 +1,4 @@
-import { isFault } from '@/fits/fault';
+import { isFault, isUnfinished } from '@/fits/fault';
 import { createJob, reportFrames } from '@/imaging/job';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
@@ -39,7 +39,7 @@ const UNLISTED_AND_REPLACED = {
 const later = (a: string | null, b: string | null): string | null =>
   (a ?? '') > (b ?? '') ? a : b;
 
-const hasSame = <T extends object>(a: T, b: T): boolean =>
+const hasSame = <T extends object>(a: T, b: Partial<T>): boolean =>
   (Object.keys(b) as (keyof T)[]).every((key) => a[key] === b[key]);
 
 const isNews = (record: FileRecord): boolean => {
@@ -93,9 +93,9 @@ export const settle = (matches: Match[]): FileRecord[] => {
   return settled.map(({ id }) => fileRecords.find(id)!);
 };
 
-/** Faults that show a file to be no frame at all. One that is cut short may still be arriving. */
+/** Faults that show a file to be no frame at all. One that is empty or cut short may still be arriving. */
 export const holdsNoFrame = (error: unknown): boolean =>
-  isFault(error, 'not-fits', 'compressed', 'no-image');
+  isFault(error, 'not-fits', 'compressed', 'no-image') && !isUnfinished(error);
 
 export const needsRelink = (error: unknown): boolean =>
   isFault(error, 'moved', 'denied');
@@ -209,6 +209,14 @@ export const changeFrame = async (
 export const markReplaced = (id: string): void => {
   if (fileRecords.find(id)?.replaced === false)
     fileRecords.patch(id, { accessState: 'stale', replaced: true });
+};
+
+/** The record keeps its frame, which the file may hold again. */
+export const markShort = (id: string, sizeBytes: number): void => {
+  const record = fileRecords.find(id);
+  const short = { accessState: 'short', sizeBytes } as const;
+  if (record?.replaced === false && !hasSame(record, short))
+    fileRecords.patch(id, short);
 };
 
 /**

@@ -1,16 +1,20 @@
 import { router } from 'expo-router';
 
 import { saveOutput } from '@/actions/files/outputs';
+import { isCutShort, withoutShortFiles } from '@/actions/files/short-files';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
 import { makeMaster } from '@/actions/masters/masters';
 import { chooseForSlot } from '@/actions/project/slots';
 import type { MasterType } from '@/fits/frame-info';
+import type { Job } from '@/imaging/job';
 import { isWatched, jobOf, useJobs } from '@/stores/jobs.store';
 import type { ProjectSlot } from '@/stores/master-builder.store';
 import {
   BUILDER,
   canBuild,
+  filesOf,
+  isTicked,
   tickedProfiles,
   useBuilder,
 } from '@/stores/master-builder.store';
@@ -77,12 +81,17 @@ export const buildDraft = async (): Promise<void> => {
   const recipe = {
     type,
     method,
-    frames: tickedProfiles(draft.frames),
     kappa: draft.kappa ?? currentSettings().defaultKappa,
     subtraction: review?.subtraction ?? null,
   };
+  const ticked = draft.frames.filter(isTicked);
+  const build = (job: Job): Promise<string> =>
+    withoutShortFiles(filesOf(ticked), () => {
+      const whole = ticked.filter(({ file }) => file && !isCutShort(file));
+      return makeMaster({ ...recipe, frames: tickedProfiles(whole) }, job);
+    });
   await attempt(BUILDER, async () => {
-    const builtId = await runJob(BUILDER, (job) => makeMaster(recipe, job));
+    const builtId = await runJob(BUILDER, build);
     setState({ builtId });
     if (slot?.type === type) chooseForSlot(slot.projectId, type, builtId);
     if (isWatched(BUILDER)) router.push(`/master/${builtId}?built=1`);

@@ -1,3 +1,4 @@
+import { isAnyOutdated } from '@/actions/files/checks';
 import { frameFileOf } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
 import type { FrameSource } from '@/actions/files/sources';
@@ -6,6 +7,7 @@ import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { relinkLost } from '@/actions/masters/masters';
 import {
   checkFrameCount,
+  isProfile,
   profileFiles,
 } from '@/imaging/masters/checking/profile';
 import { FEWEST_FRAMES } from '@/imaging/masters/limits';
@@ -96,6 +98,16 @@ export const recheckFrames = (): Promise<void> =>
   checkFiles(
     filesOf(getState().frames).map((file) => fileRecords.find(file.id) ?? file),
   );
+
+/** Checks the frames again if one has been mended, cut or lost since they were read. */
+export const refreshDraft = async (signal?: AbortSignal): Promise<void> => {
+  const { frames } = getState();
+  const sampled = frames.flatMap(({ file, candidate }) =>
+    file ? { id: file.id, wasRead: isProfile(candidate) } : [],
+  );
+  if ((await isAnyOutdated(sampled, signal)) && !jobOf(BUILDER))
+    await attempt(BUILDER, recheckFrames);
+};
 
 export const relinkDraft = (fileId?: string): Promise<void> =>
   attempt(BUILDER, async () => {

@@ -1,5 +1,6 @@
 import { judgedLightsOf } from '@/actions/figures/measuring';
 import { frameFileOf } from '@/actions/files/files';
+import { CUT_SHORT } from '@/actions/files/short-files';
 import { explainFault } from '@/fits/fault';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
@@ -52,7 +53,7 @@ export interface ProjectSetup {
   /** Those that fill the slots, less a lost bias that is not needed. */
   masters: ListedMaster[];
   fitDark: boolean;
-  /** The included lights and the chosen masters that need a relink. */
+  /** The included lights and the chosen masters that need a relink. A stack can do without a light that is cut short, but not without such a master. */
   stale: FileRecord[];
   blocker: Phrase | null;
 }
@@ -104,7 +105,7 @@ const fillSlots = (
 
 const masterIn = ({ type, filled, excuse }: Slot): ListedMaster[] =>
   !filled ||
-  (type === 'bias' && excuse && filled.master.file.accessState === 'stale')
+  (type === 'bias' && excuse && filled.master.file.accessState !== 'ok')
     ? []
     : [filled.master];
 
@@ -130,11 +131,11 @@ const nameStale = ([first, ...others]: FileRecord[]): Phrase | null => {
       key: 'projects.start.staleMany',
       values: { name, count: others.length },
     };
-  return first.replaced
-    ? {
-        key: 'faults.inFile',
-        values: { name, cause: { key: 'files.replaced' } },
-      }
+  const cause: Phrase | false = first.replaced
+    ? { key: 'files.replaced' }
+    : first.accessState === 'short' && CUT_SHORT;
+  return cause
+    ? { key: 'faults.inFile', values: { name, cause } }
     : { key: 'projects.start.stale', values: { name } };
 };
 
@@ -169,6 +170,7 @@ export const setupOf = (
       patternByHand: file.patternByHand,
       figures: judged.get(file.id)?.figures,
       verdict: judged.get(file.id)?.verdict,
+      flaw: file.accessState === 'short' ? CUT_SHORT : null,
     })),
   );
   const fitting = chooseLights(candidates);
@@ -186,9 +188,12 @@ export const setupOf = (
   const library = listMasters(filesById, mastersById);
   const slots = fillSlots(project, library, usable.map(infoOf));
   const masters = Object.values(slots).flatMap(masterIn);
-  const stale = [...included, ...masters.map(({ file }) => file)].filter(
-    ({ accessState }) => accessState === 'stale',
-  );
+  const stale = [
+    ...included.filter(({ accessState }) => accessState === 'stale'),
+    ...masters
+      .map(({ file }) => file)
+      .filter(({ accessState }) => accessState !== 'ok'),
+  ];
   const blocker =
     fitting.blocker ??
     findMasterFault(infoOf(usable[0]!), {

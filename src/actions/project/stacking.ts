@@ -2,6 +2,7 @@ import { measureAll, measureFile, starsOf } from '@/actions/figures/measuring';
 import { frameFileOf } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
 import { writeOutput } from '@/actions/files/outputs';
+import { isCutShort, withoutShortFiles } from '@/actions/files/short-files';
 import { runJob } from '@/actions/jobs';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { explainFault, Fault, isFault } from '@/fits/fault';
@@ -34,16 +35,17 @@ const skip = (
 
 const stack = async (
   project: ProjectRecord,
+  ticked: FileRecord[],
   job: Job,
 ): Promise<StackResult> => {
-  const tickedAtStart = new Set(setupOf(project).included.map(({ id }) => id));
+  const tickedAtStart = new Set(ticked.map(({ id }) => id));
   const listed = lightFilesOf(project);
   const unmeasured = listed.filter((file) => !figuresOf(file));
   const measuredAt = (MEASURING_SHARE * unmeasured.length) / listed.length;
   await measureAll(listed, partOfJob(job, 0, measuredAt));
   // No light is stacked unjudged: one that failed above is read again, and a second fault ends the run.
   for (const file of setupOf(project).included)
-    if (!figuresOf(file)) await measureFile(file, job);
+    if (!figuresOf(file) && !isCutShort(file)) await measureFile(file, job);
 
   const setup = setupOf(project);
   if (setup.blocker) throw new Fault('bad-input', setup.blocker);
@@ -119,7 +121,10 @@ const run = async (project: ProjectRecord): Promise<void> => {
     try {
       // Stored first, so that the next launch knows of a run that was killed.
       await flushRecords();
-      const result = await stack(project, job);
+      const { included } = setupOf(project);
+      const result = await withoutShortFiles(included, () =>
+        stack(project, included, job),
+      );
       mark({ status: 'done', result });
       // It may have been renamed while it ran.
       nameResult(id);

@@ -61,9 +61,7 @@ export const RankedMasterRow = ({
                 }
               />
             ))}
-          {file.accessState === 'stale' && (
-            <AccessChip state={accessOf(file)} />
-          )}
+          {file.accessState !== 'ok' && <AccessChip state={accessOf(file)} />}
         </View>
       }
       spoken={[

@@ -60,6 +60,8 @@ export const LightRow = ({
   useFigures(file.id);
   const { displayName: name, info } = file;
   const stale = file.accessState === 'stale';
+  // The remark on a ticked light says that it is cut short.
+  const access = stale || !light.misfit ? accessOf(file) : 'ok';
   const remark = remarkOn(light, project);
   return (
     <RowCard
@@ -72,7 +74,7 @@ export const LightRow = ({
       picture={<FrameThumbnail fileId={file.id} size={40} />}
       chip={verdict && <LightVerdictChip verdict={verdict} />}
       spoken={[
-        stale && t(`files.access.${accessOf(file)}`),
+        access !== 'ok' && t(`files.access.${access}`),
         verdict && t(`stacking.verdict.${verdict.kind}`),
         remark && say(remark),
       ]}
@@ -98,7 +100,7 @@ export const LightRow = ({
           : showLight(project, file.id)
       }
     >
-      {stale && <AccessChip state={accessOf(file)} />}
+      {access !== 'ok' && <AccessChip state={access} />}
       {remark && (
         <Words kind="caption" tone="warn">
           {say(remark)}

@@ -67,7 +67,7 @@ export const SlotRow = ({
       : removed && t('projects.slot.gone');
 
   const chip = (): ReactNode => {
-    if (filled?.master.file.accessState === 'stale')
+    if (filled && filled.master.file.accessState !== 'ok')
       return <AccessChip state={accessOf(filled.master.file)} />;
     if (!match) return lack && <DotChip label={lack} tone="warn" />;
     const label =

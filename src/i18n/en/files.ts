@@ -4,11 +4,15 @@ export const files = {
   dialogRefused: 'The file browser could not be opened – try again',
   access: {
     ok: 'ok',
+    short: 'cut short',
     stale: 'relink needed',
     replaced: 'file replaced',
     cleared: 'cleared',
   },
   replaced: 'Another frame has replaced this file – relink',
+  leftOut: '{{name}} is cut short, and was left out',
+  leftOutMany:
+    '{{count}} files are cut short, and were left out, such as {{name}}',
   needsTap:
     'The browser gives access to this file only after a tap – try again',
   tooMany:

@@ -6,11 +6,14 @@ export const files: typeof english = {
   dialogRefused: '无法打开文件浏览器 – 请重试',
   access: {
     ok: '正常',
+    short: '文件不完整',
     stale: '需要重新链接',
     replaced: '文件已被替换',
     cleared: '已被清除',
   },
   replaced: '此文件已被另一帧替换 – 请重新链接',
+  leftOut: '{{name}} 不完整，未使用',
+  leftOutMany: '有 {{count}} 个文件不完整，未使用，例如 {{name}}',
   needsTap: '浏览器只在点按后才允许访问此文件 – 请重试',
   tooMany:
     'FieldStack 最多保存 {{limit}} 个文件，加上这些将有 {{total}} 个 – 请从图库中移除一些，或删除一个项目',
