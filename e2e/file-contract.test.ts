@@ -35,7 +35,7 @@ const BRIDGE = `
       const value = await objects[id][method](...args.map((arg) => arg?.base64 === undefined ? arg : Uint8Array.fromBase64(arg.base64)));
       if (value instanceof Uint8Array) return { base64: new Uint8Array(value.buffer).toBase64() };
       const methods = Object.keys(value ?? {}).filter((key) => typeof value[key] === 'function');
-      return methods.length ? { id: objects.push(value) - 1, methods, size: value.size } : { value };
+      return methods.length ? { id: objects.push(value) - 1, methods, fields: JSON.parse(JSON.stringify(value)) } : { value };
     } catch (error) {
       return { fault: { code: error.code, phrase: error.phrase, message: error.message } };
     }
@@ -55,7 +55,7 @@ const remote = (page: Page, id: number, methods: string[]) => {
     if ('base64' in answer)
       return new Uint8Array(Buffer.from(answer.base64, 'base64'));
     return answer.methods
-      ? { ...remote(page, answer.id, answer.methods), size: answer.size }
+      ? { ...answer.fields, ...remote(page, answer.id, answer.methods) }
       : answer.value;
   };
   return Object.fromEntries(

@@ -48,6 +48,10 @@ export const pickNew = async (device: Device, path: string, bytes = FRAME) => {
   return (await device.files.pickFiles({ multiple: false }))[0]!;
 };
 
+/** Picks the folder that has been queued. */
+export const pickFolderFiles = async ({ files }: Device) =>
+  (await files.listFolder((await files.pickFolder())!)).locate();
+
 export const writeOutput = async (
   { files }: Device,
   folder: OwnFolder = 'temporary',
@@ -122,7 +126,7 @@ export const FILE_CONTRACT: Record<string, Case> = {
       (await device.files.pickFiles({ multiple: true }))[0]!.uri,
       dark.uri,
     );
-    assert.equal((await device.files.pickFolder())![0]!.uri, dark.uri);
+    assert.equal((await pickFolderFiles(device))[0]!.uri, dark.uri);
   },
 
   async 'a folder gives the FITS files at any depth, in order, and they last'(
@@ -135,7 +139,7 @@ export const FILE_CONTRACT: Record<string, Case> = {
     }
     await device.put('night #1 again/f4.fits', FRAME);
     device.queueFolderPick('night #1');
-    const found = (await device.files.pickFolder())!;
+    const found = await pickFolderFiles(device);
     await device.relaunch();
     await device.files.releaseAllBut(found);
 
@@ -148,6 +152,33 @@ export const FILE_CONTRACT: Record<string, Case> = {
       assert.equal(location.sizeBytes, 100);
       assertSameBytes(await contentsOf(device, location), patterned(100, seed));
     }
+  },
+
+  async 'a folder that is in use is listed after a relaunch, with what has come and gone'(
+    device,
+  ) {
+    const night = AWKWARD_NAMES[1]!.replace('.FIT', '');
+    const fresh = `50% 亮场/${AWKWARD_NAMES[2]}`;
+    await device.put(`${night}/gone.fits`, FRAME);
+    await device.put(`${night}/old.fits`, FRAME);
+    device.queueFolderPick(night);
+    const folder = (await device.files.pickFolder())!;
+    await device.relaunch();
+    await device.files.releaseAllBut([folder]);
+    await device.remove(`${night}/gone.fits`);
+    await device.put(`${night}/${fresh}`, patterned(100));
+    const listing = await device.files.listFolder(folder);
+    const [found, ...others] = await listing.locate([fresh]);
+
+    assert.equal(listing.folder.displayName, night);
+    assert.deepEqual(Array.from(listing.paths).sort(), [fresh, 'old.fits']);
+    assert.deepEqual(
+      [found!.path, found!.folder, found!.sizeBytes, others.length],
+      [fresh, `${night}/50% 亮场`, 100, 0],
+    );
+    assertSameBytes(await contentsOf(device, found!), patterned(100));
+    device.queueFolderPick(night);
+    assert.equal((await device.files.pickFolder())!.uri, folder.uri);
   },
 
   async 'revoked access is denied'(device) {
@@ -283,7 +314,7 @@ export const FILE_CONTRACT: Record<string, Case> = {
     assertSameBytes(await device.read(`${place}/dark_2.fits`), theirs);
     assert.equal(await device.ownFileCount(), 0);
     device.queueFolderPick(place);
-    const found = (await device.files.pickFolder())!;
+    const found = await pickFolderFiles(device);
     for (const location of saved) {
       assertSameBytes(await contentsOf(device, location), FRAME);
       assert.ok(found.some(({ uri }) => uri === location.uri));

@@ -5,15 +5,12 @@ import type {
   FileLocation,
   Output,
   OwnFolder,
+  Reference,
 } from '@/services/file-access';
 import { Claims } from '@/services/files/claims';
 import { freeFileName } from '@/services/files/free-name';
-import {
-  fitsFileName,
-  inNameOrder,
-  isFitsName,
-  isHidden,
-} from '@/services/files/names';
+import { listingOf } from '@/services/files/listing';
+import { fitsFileName, inNameOrder, isHidden } from '@/services/files/names';
 
 import { MemoryFile } from './memory-file';
 
@@ -39,6 +36,7 @@ class MemoryFiles implements FileAccess {
   shared: FileLocation[] = [];
   private disk = new Map<string, MemoryFile>();
   private picks: (Target[] | Fault)[] = [];
+  private lostFolders = new Set<string>();
   private folderPicks: string[] = [];
   private saves: ({ path?: string; lasting?: boolean } | Fault | null)[] = [];
   private handedOver = new Map<string, Target[]>();
@@ -80,6 +78,11 @@ class MemoryFiles implements FileAccess {
   /** Until the file is picked again. */
   deny(target: Target) {
     this.file(target).access = 'denied';
+  }
+
+  /** It cannot be listed until it is picked again. */
+  loseFolder(path: string) {
+    this.lostFolders.add(uriOf(`${path}/`));
   }
 
   slow(target: Target, readDelayMs: number) {
@@ -131,24 +134,27 @@ class MemoryFiles implements FileAccess {
   }
 
   async pickFolder() {
-    const folder = this.folderPicks.shift();
-    if (folder === undefined) return null;
-    const prefix = uriOf(folder && `${folder}/`);
-    return this.grant(
-      this.userFiles().filter(
-        ({ uri, displayName }) =>
-          uri.startsWith(prefix) &&
-          isFitsName(displayName) &&
-          !uri.slice(prefix.length).split('/').some(isHidden),
-      ),
-    ).map((location) => ({
-      ...location,
-      folder: location.uri
-        .slice(USER.length)
-        .split('/')
-        .slice(folder.split('/').length - 1, -1)
-        .join('/'),
-    }));
+    const path = this.folderPicks.shift();
+    if (path === undefined) return null;
+    const uri = uriOf(path && `${path}/`);
+    this.grant(this.userFiles().filter((file) => file.uri.startsWith(uri)));
+    this.lostFolders.delete(uri);
+    return { displayName: path.split('/').pop()!, uri, bookmark: null };
+  }
+
+  async listFolder(folder: Reference) {
+    if (this.lostFolders.has(folder.uri)) throw new Fault('moved');
+    const entries = this.userFiles()
+      .filter(({ uri }) => uri.startsWith(folder.uri))
+      .map((file) => ({ file, path: file.uri.slice(folder.uri.length) }))
+      .filter(({ path }) => !path.split('/').some(isHidden));
+    return listingOf(folder, entries, async (asked) =>
+      asked.map(({ file }) => file),
+    );
+  }
+
+  folderBehind() {
+    return null;
   }
 
   /** Gives the link that the app would be opened with. */
@@ -241,7 +247,7 @@ class MemoryFiles implements FileAccess {
     this.shared.push(location);
   }
 
-  async releaseAllBut(inUse: FileLocation[], dropped: FileLocation[] = []) {
+  async releaseAllBut(inUse: Reference[], dropped: Reference[] = []) {
     this.claims.record(inUse, dropped);
     const needed = new Set(this.claims.needed().map(uriOf));
     for (const location of this.ownFiles()) {

@@ -1,16 +1,36 @@
 import type { ByteSink, ByteSource } from '@/fits/file';
 
-/** Enough to find a file again after a relaunch. Never its contents. */
-export interface FileLocation {
+/** Enough to find a file or a folder again after a relaunch. Never its contents. */
+export interface Reference {
   displayName: string;
   uri: string;
   bookmark: string | null;
+}
+
+export interface FileLocation extends Reference {
   sizeBytes: number;
 }
 
 export interface FoundFile extends FileLocation {
   /** The path from the picked folder, that one included: "night/flats". */
   folder: string;
+  /** As the listing has it. */
+  path: string;
+}
+
+export interface PickedFolder extends Reference {
+  /** A browser without handles gives only the files that were there at the pick. */
+  isSnapshot?: boolean;
+}
+
+/** The FITS files in a folder and its subfolders. None of them is opened. */
+export interface FolderListing {
+  /** As it should be stored now: iOS follows a folder that is moved. */
+  folder: Reference;
+  /** From inside the folder, in no set order: "flats/1.fits". */
+  paths: string[];
+  /** References to those of these paths that are still there, or to all, in name order. */
+  locate(paths?: string[]): Promise<FoundFile[]>;
 }
 
 /** The app's own two folders: the system may clear `temporary`, never `kept`. */
@@ -47,8 +67,11 @@ interface PickOptions {
 /** The device's files. Failures are Faults; a dismissed dialog is not a failure. */
 export interface FileAccess {
   pickFiles(options: PickOptions): Promise<FileLocation[]>;
-  /** The FITS files in a folder and its subfolders, or null if dismissed. */
-  pickFolder(): Promise<FoundFile[] | null>;
+  /** Null if dismissed. */
+  pickFolder(): Promise<PickedFolder | null>;
+  listFolder(folder: Reference): Promise<FolderListing>;
+  /** The picked folder that gives access to a file, where the file's reference tells. */
+  folderBehind(location: FileLocation): Reference | null;
   /** The files that another app handed over with a link; none for any other link. */
   receive(link: string, isLaunch: boolean): Promise<FileLocation[]>;
   /** `onRenewed` hears of a reference that has to replace the stored one. */
@@ -74,5 +97,5 @@ export interface FileAccess {
    * file. What was picked or written since launch may still be on its way to a
    * record, so it is spared until it has been in `inUse` or is in `dropped`.
    */
-  releaseAllBut(inUse: FileLocation[], dropped?: FileLocation[]): Promise<void>;
+  releaseAllBut(inUse: Reference[], dropped?: Reference[]): Promise<void>;
 }

@@ -46,10 +46,11 @@ export const files: FileAccess = {
   pickFiles: (options) =>
     withFaults(async () => inNameOrder(await userFiles.pickFiles(options))),
 
-  async pickFolder() {
-    const found = await withFaults(userFiles.pickFolder);
-    return found && inNameOrder(found);
-  },
+  pickFolder: () => withFaults(userFiles.pickFolder),
+
+  listFolder: (folder) => withFaults(() => userFiles.listFolder(folder)),
+
+  folderBehind: (location) => userFiles.folderBehind(location),
 
   receive: (link, isLaunch) =>
     withFaults(async () =>

@@ -1,28 +1,35 @@
 import { Fault } from '@/fits/fault';
 import { createSerialQueue } from '@/imaging/basics/serial-queue';
 
-import type { FileAccess, FileLocation, SavedFile } from './file-access';
+import type {
+  FileAccess,
+  FileLocation,
+  Reference,
+  SavedFile,
+} from './file-access';
 import { claims } from './files/claims';
+import { listingOf } from './files/listing';
 import {
   FITS_EXTENSIONS,
   FITS_MIME_TYPE,
   fitsFileName,
   inNameOrder,
-  isFitsName,
-  isHidden,
 } from './files/names';
 import { claimAsKept, ownFolderOf, parseOwnUri } from './files/own-address';
 import { blobSource } from './files/web/blob-source';
 import { rethrowAsFault, unlessDismissed } from './files/web/faults';
 import {
+  chooseFolderWithInput,
   chooseWithInput,
   chosenFiles,
+  chosenFolders,
   rememberChosen,
 } from './files/web/file-input';
 import {
   fileOfHandle,
-  fitsHandlesIn,
   forgetUnusedHandles,
+  handlesIn,
+  referTo,
   rememberHandle,
 } from './files/web/handles';
 import {
@@ -63,15 +70,18 @@ const isOnlyTab = async (): Promise<boolean> => {
   return held.filter(({ name }) => name === TAB_LOCK).length === 1;
 };
 
-const claimAll = <T, L extends FileLocation>(
+const claimEach = <T, R extends Reference | null>(
   picked: T[],
-  remember: (one: T) => Promise<L>,
-): Promise<L[]> =>
-  inTurn(async () =>
-    inNameOrder(await Promise.all(picked.map(remember))).map((location) =>
-      claims.add(location),
-    ),
-  ).catch(rethrowAsFault);
+  remember: (one: T) => Promise<R>,
+): Promise<R[]> =>
+  inTurn(async () => {
+    const references = await Promise.all(picked.map(remember));
+    references.forEach((reference) => reference && claims.add(reference));
+    return references;
+  }).catch(rethrowAsFault);
+
+const unlessGone = (error: Error): null =>
+  error.name === 'NotFoundError' ? null : rethrowAsFault(error);
 
 const fileOf = ({ uri }: FileLocation): Promise<File> => {
   const own = parseOwnUri(uri);
@@ -100,7 +110,7 @@ const saveAs = async (
       ? new Fault('disk-full')
       : new Fault('io', { key: 'files.saveRefused' });
   }
-  const [location = null] = await claimAll([target], rememberHandle).catch(
+  const [location = null] = await claimEach([target], rememberHandle).catch(
     () => [],
   );
   return { displayName: target.name, location };
@@ -109,41 +119,37 @@ const saveAs = async (
 export const files: FileAccess = {
   async pickFiles({ multiple }) {
     if (!hasHandles()) {
-      return claimAll(
-        (await chooseWithInput({ multiple })) ?? [],
-        rememberChosen,
-      );
+      const chosen = await chooseWithInput({ multiple });
+      return inNameOrder(await claimEach(chosen ?? [], rememberChosen));
     }
     const handles = await unlessDismissed(
       showOpenFilePicker({ multiple, types: FITS_TYPES }),
     );
-    return claimAll(handles ?? [], rememberHandle);
+    return inNameOrder(await claimEach(handles ?? [], rememberHandle));
   },
 
   async pickFolder() {
-    if (!hasHandles()) {
-      const chosen = await chooseWithInput({ webkitdirectory: true });
-      const frames = chosen?.filter(
-        ({ name, webkitRelativePath }) =>
-          isFitsName(name) &&
-          !webkitRelativePath.split('/').slice(1).some(isHidden),
+    if (!hasHandles()) return chooseFolderWithInput();
+    const handle = await unlessDismissed(showDirectoryPicker());
+    return handle && (await claimEach([handle], referTo))[0]!;
+  },
+
+  async listFolder(folder) {
+    const chosen = chosenFolders.get(folder.uri);
+    if (chosen)
+      return listingOf(folder, chosen, (entries) =>
+        claimEach(entries, ({ file }) => rememberChosen(file)),
       );
-      if (!frames) return null;
-      return claimAll(frames, async (file) => ({
-        ...(await rememberChosen(file)),
-        folder: file.webkitRelativePath.replace(/\/[^/]*$/, ''),
-      }));
-    }
-    const folder = await unlessDismissed(showDirectoryPicker());
-    if (!folder) return null;
-    return claimAll(
-      await fitsHandlesIn(folder).catch(rethrowAsFault),
-      async ({ handle, folder }) => ({
-        ...(await rememberHandle(handle)),
-        folder,
-      }),
+    const handles = await handlesIn(folder.uri).catch(rethrowAsFault);
+    return listingOf(folder, handles, (entries) =>
+      claimEach(entries, ({ handle }) =>
+        rememberHandle(handle).catch(unlessGone),
+      ),
     );
   },
+
+  // Each file has a handle of its own.
+  folderBehind: () => null,
 
   // Browsers hand no files to a page.
   receive: async () => [],

@@ -142,9 +142,11 @@ export const androidModule = (system: System): AndroidModule => {
   return {
     async query(uri) {
       const path = pathBehind(system, uri);
-      return (
-        uri.endsWith('/children') ? system.childrenOf(`${path}/`) : [path]
-      ).map(rowOf);
+      if (!uri.endsWith('/children')) return [rowOf(path)];
+      if (!system.hasFolder(`${path}/`))
+        throw javaError('java.io.FileNotFoundException: Missing file');
+      system.listings++;
+      return system.childrenOf(`${path}/`).map(rowOf);
     },
     async openFile(uri) {
       const file = contentFile(system, uri);

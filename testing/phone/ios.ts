@@ -11,9 +11,10 @@ const makeBookmark = (system: System, path: string) =>
 /** A bookmark follows its file, and is stale once that has moved. */
 const resolveBookmark = (system: System, bookmark: string) => {
   const { path, file } = system.bookmarks[Number(atob(bookmark))]!;
+  const folder = system.movedFolders.get(path) ?? path;
   const now =
     [...system.disk].find(([, stored]) => stored === file)?.[0] ??
-    (system.pathsUnder(path).length > 0 && path);
+    (system.hasFolder(folder) && folder);
   if (!now) throw new Error('The file doesn’t exist.');
   return { path: now, isStale: now !== path };
 };
@@ -103,6 +104,22 @@ export const iosModule = (system: System): IosModule => ({
     };
   },
   stopAccess: async (token) => stopScope(system, token),
+  async listFolder(uri) {
+    const folder = pathOf(uri);
+    if (!system.scopes.some((scope) => folder.startsWith(scope)))
+      throw new Error('You don’t have permission to view it.');
+    system.listings++;
+    return Object.fromEntries(
+      system
+        .pathsUnder(folder)
+        .reverse()
+        .map((path) => [
+          path.slice(folder.length),
+          system.disk.get(path)!.bytes.length,
+        ])
+        .filter(([path]) => !/(^|\/)\./.test(path)),
+    );
+  },
   takeIncoming: async () => system.handedOver.splice(0),
   excludeFromBackup: async (uri) =>
     void system.excludedFromBackup.push(pathOf(uri)),

@@ -84,6 +84,10 @@ export class Phone implements Device {
     this.system.move(USER_ROOT + from, USER_ROOT + to);
   }
 
+  moveFolder(from: string, to: string) {
+    this.system.moveFolder(`${USER_ROOT}${from}/`, `${USER_ROOT}${to}/`);
+  }
+
   remove(path: string) {
     this.system.disk.delete(USER_ROOT + path);
   }

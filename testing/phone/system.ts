@@ -44,12 +44,16 @@ export class System {
   openHandles = 0;
   /** How often each file has been opened. */
   readonly opens = new Map<StoredFile, number>();
+  /** How often the local module has listed a folder. */
+  listings = 0;
   /** iOS: what reads have returned, which Hermes does not count towards a collection. */
   readonly uncounted = new WeakSet<ArrayBufferLike>();
 
   /** iOS: the paths being accessed, once for each start. */
   scopes: string[] = [];
   readonly bookmarks: { path: string; file?: StoredFile }[] = [];
+  /** Where each went, for bookmarks to follow. */
+  readonly movedFolders = new Map<string, string>();
   readonly excludedFromBackup: string[] = [];
   handedOver: { uri: string; bookmark?: string }[] = [];
 
@@ -66,6 +70,16 @@ export class System {
 
   pathsUnder(folder: string) {
     return [...this.disk.keys()].filter((path) => path.startsWith(folder));
+  }
+
+  hasFolder(folder: string) {
+    return this.directories.has(folder) || this.pathsUnder(folder).length > 0;
+  }
+
+  moveFolder(from: string, to: string) {
+    for (const path of this.pathsUnder(from))
+      this.move(path, to + path.slice(from.length));
+    this.movedFolders.set(from, to);
   }
 
   childrenOf(folder: string) {

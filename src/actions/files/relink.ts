@@ -115,8 +115,9 @@ const relinkAll = async (found: FileLocation[], job: Job): Promise<number> => {
 
 /** Relinks every lost frame that one folder holds, whether or not it was known to be lost. */
 export const relinkFolder = async (): Promise<void> => {
-  const found = await files.pickFolder();
-  if (!found) return;
+  const folder = await files.pickFolder();
+  if (!folder) return;
+  const found = await (await files.listFolder(folder)).locate();
   const count = await runJob(RELINK, (job) => relinkAll(found, job), {
     alongside: true,
   });

@@ -29,7 +29,8 @@ export const pickFrames = async (): Promise<FileLocation[]> => {
 
 /** The FITS files of a folder and its subfolders; null if the user backs out. */
 export const pickFolderOfFrames = async (): Promise<FoundFile[] | null> => {
-  const found = await files.pickFolder();
+  const folder = await files.pickFolder();
+  const found = folder && (await (await files.listFolder(folder)).locate());
   if (found?.length === 0)
     throw new Fault('bad-input', { key: 'files.emptyFolder' });
   return found;

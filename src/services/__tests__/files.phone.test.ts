@@ -1,6 +1,7 @@
 import {
   contentsOf,
   FILE_CONTRACT,
+  pickFolderFiles,
   pickNew,
   writeOutput,
 } from '@testing/file-contract';
@@ -63,7 +64,7 @@ test('a file that has left its picked folder is moved', async () => {
   phone.put('night/a.fits', patterned(10));
   phone.put('night/b.fits', patterned(10));
   phone.queueFolderPick('night');
-  const [first] = (await phone.files.pickFolder())!;
+  const [first] = await pickFolderFiles(phone);
   phone.move('night/a.fits', 'elsewhere/a.fits');
   await assertFault(phone.files.open(first!), 'moved');
   expect(phone.system.scopes).toEqual([]);

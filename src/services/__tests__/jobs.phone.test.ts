@@ -1,4 +1,5 @@
 // Whole jobs over the phone's own files and pool.
+import { pickFolderFiles } from '@testing/file-contract';
 import { memoryFits, readWhole } from '@testing/frames';
 import { MemoryFile } from '@testing/memory-file';
 import { Phone } from '@testing/phone/phone';
@@ -10,7 +11,7 @@ const pickNight = async (phone, count) => {
   for (let n = 0; n < count; n++)
     phone.put(`night/${n}.fits`, memoryFits(SHAPE, Array(24).fill(n)).bytes);
   phone.queueFolderPick('night');
-  return (await phone.files.pickFolder()).map((location) => ({
+  return (await pickFolderFiles(phone)).map((location) => ({
     name: location.displayName,
     open: () => phone.files.open(location),
   }));

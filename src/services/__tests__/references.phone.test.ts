@@ -1,4 +1,9 @@
-import { contentsOf, pickNew, writeOutput } from '@testing/file-contract';
+import {
+  contentsOf,
+  pickFolderFiles,
+  pickNew,
+  writeOutput,
+} from '@testing/file-contract';
 import { documentUri } from '@testing/phone/android';
 import { Phone } from '@testing/phone/phone';
 import {
@@ -48,6 +53,17 @@ test('other links bring no files', async () => {
   expect(
     await Promise.all(links.map((link) => phone.files.receive(link, false))),
   ).toEqual(links.map(() => []));
+});
+
+test('a file’s reference tells the folder that it was picked with, if any', async () => {
+  const phone = new Phone();
+  phone.put('夜 100%/lights/a#1.fits', FRAME);
+  phone.queueFolderPick('夜 100%');
+  const folder = (await phone.files.pickFolder())!;
+  const [found] = await (await phone.files.listFolder(folder)).locate();
+
+  expect(phone.files.folderBehind(found!)).toEqual(folder);
+  expect(phone.files.folderBehind(await pickNew(phone, 'b.fits'))).toBeNull();
 });
 
 const iosTests = () => {
@@ -148,9 +164,11 @@ const androidTests = () => {
     const phone = new Phone();
     putMany(phone, 'night', 600);
     phone.queueFolderPick('night');
-    const found = (await phone.files.pickFolder())!;
-    await phone.files.releaseAllBut(found);
+    const folder = (await phone.files.pickFolder())!;
+    const found = await (await phone.files.listFolder(folder)).locate();
+    await phone.files.releaseAllBut([folder, ...found]);
     await phone.files.releaseAllBut(found.slice(-1));
+    await phone.files.releaseAllBut([folder]);
     expect(phone.system.grants).toHaveLength(1);
     await phone.files.releaseAllBut([]);
     expect(phone.system.grants).toEqual([]);
@@ -160,7 +178,7 @@ const androidTests = () => {
     const phone = new Phone({ apiLevel: 29 });
     putMany(phone, 'night', 200);
     phone.queueFolderPick('night');
-    await phone.files.releaseAllBut((await phone.files.pickFolder())!);
+    await phone.files.releaseAllBut(await pickFolderFiles(phone));
     const again = await pickMany(phone, 'night', 200);
     await phone.files.releaseAllBut(again);
     phone.relaunch();
@@ -171,7 +189,7 @@ const androidTests = () => {
     const phone = new Phone();
     const recorded = await pickNew(phone, 'night/a.fits', FRAME);
     phone.queueFolderPick('night');
-    const [again] = (await phone.files.pickFolder())!;
+    const [again] = await pickFolderFiles(phone);
     await phone.files.releaseAllBut([recorded]);
     phone.relaunch();
     assertSameBytes(await contentsOf(phone, again!), FRAME);

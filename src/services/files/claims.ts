@@ -1,21 +1,21 @@
-import type { FileLocation } from '@/services/file-access';
+import type { Reference } from '@/services/file-access';
 
-/** Which files the app needs: those in its records, and those on their way there. */
+/** Which files and folders the app needs: those in its records, and those on their way there. */
 export class Claims {
-  private recorded: FileLocation[] = [];
-  private readonly unrecorded = new Map<string, FileLocation>();
+  private recorded: Reference[] = [];
+  private readonly unrecorded = new Map<string, Reference>();
 
-  add<T extends FileLocation>(location: T): T {
+  add<T extends Reference>(location: T): T {
     this.unrecorded.set(location.uri, location);
     return location;
   }
 
-  drop({ uri }: FileLocation): void {
+  drop({ uri }: Reference): void {
     this.unrecorded.delete(uri);
   }
 
   /** From now on the records alone decide about the files in either list. */
-  record(inUse: FileLocation[], dropped: FileLocation[] = []): void {
+  record(inUse: Reference[], dropped: Reference[] = []): void {
     this.recorded = inUse;
     dropped.forEach((location) => this.drop(location));
     for (const location of inUse) {
@@ -26,7 +26,7 @@ export class Claims {
   }
 
   /** Ask just before releasing: a pick may have finished in the meantime. */
-  needed(): FileLocation[] {
+  needed(): Reference[] {
     return [...this.recorded, ...this.unrecorded.values()];
   }
 }

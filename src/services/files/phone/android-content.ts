@@ -2,18 +2,15 @@ import { File } from 'expo-file-system';
 
 import { Fault, isFault, toFault } from '@/fits/fault';
 import type { ByteSource } from '@/fits/file';
-import type { FileLocation, FoundFile } from '@/services/file-access';
-import { isFitsName, isHidden } from '@/services/files/names';
+import type { FileLocation } from '@/services/file-access';
 
 import type { AndroidModule, ContentRow } from './device-module';
 import { deviceModule } from './device-module';
 import type { NativeFile } from './ranged-source';
 import { openReadOnly, rangedSource } from './ranged-source';
 
-const FOLDER_MIME_TYPE = 'vnd.android.document/directory';
-
 /** Expo passes a Java exception on as text, led by its class. */
-const contentFault = (error: unknown): Fault => {
+export const contentFault = (error: unknown): Fault => {
   if (isFault(error)) return error;
   const text = String(error);
   if (text.includes('SecurityException')) return new Fault('denied');
@@ -75,37 +72,4 @@ export const describeContent = async (uri: string): Promise<FileLocation> => {
     ?.query(uri)
     .catch((): ContentRow[] => []);
   return locateContent(uri, rows?.[0]);
-};
-
-/** `tree` is content://PROVIDER/tree/ID, as the folder dialog gives it. */
-export const fitsFilesIn = (
-  module: AndroidModule,
-  tree: string,
-): Promise<FoundFile[]> => {
-  const [, provider, rootId = ''] =
-    /^(content:\/\/[^/]+)\/tree\/([^/]+)/.exec(tree) ?? [];
-  const found: FoundFile[] = [];
-  const walk = async (folderId: string, folder: string): Promise<void> => {
-    for (const row of await module.query(
-      `${tree}/document/${folderId}/children`,
-    )) {
-      const id = encodeURIComponent(row.id ?? '');
-      const name = row.name ?? '';
-      if (row.mimeType === FOLDER_MIME_TYPE) {
-        if (!isHidden(name)) await walk(id, `${folder}/${name}`);
-      } else if (isFitsName(name)) {
-        found.push({
-          ...locateContent(`${provider}/document/${id}`, row),
-          bookmark: tree,
-          folder,
-        });
-      }
-    }
-  };
-  return describeContent(`${tree}/document/${rootId}`)
-    .then(({ displayName }) => walk(rootId, displayName))
-    .then(
-      () => found,
-      (error) => Promise.reject(contentFault(error)),
-    );
 };

@@ -1,20 +1,12 @@
-import {
-  pick,
-  pickDirectory,
-  saveDocuments,
-} from '@react-native-documents/picker';
+import { pick, saveDocuments } from '@react-native-documents/picker';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 
 import { Fault } from '@/fits/fault';
 import type { FileLocation } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
 
-import {
-  describeContent,
-  fitsFilesIn,
-  locateContent,
-  openContent,
-} from './android-content';
+import { describeContent, locateContent, openContent } from './android-content';
+import { androidFolders } from './android-folders';
 import { grantedUri, hold, releaseUnusedGrants } from './android-grants';
 import { pickAndroidSaveFolder } from './android-save-folder';
 import type { AndroidModule } from './device-module';
@@ -71,16 +63,7 @@ export const androidFiles: UserFiles = {
     return locations;
   },
 
-  async pickFolder() {
-    const module = deviceModule<AndroidModule>();
-    if (!module) throw new Fault('io', { key: 'files.foldersUnavailable' });
-    const folder = await unlessDismissed(
-      pickDirectory({ requestLongTermAccess: false }),
-    );
-    return (
-      folder && (await hold(await fitsFilesIn(module, folder.uri))).locations
-    );
-  },
+  ...androidFolders,
 
   open: (location) => openContent(grantedUri(location)),
 

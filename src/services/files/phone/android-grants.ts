@@ -2,7 +2,7 @@ import { releaseLongTermAccess } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
 import { createSerialQueue } from '@/imaging/basics/serial-queue';
-import type { FileLocation } from '@/services/file-access';
+import type { Reference } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
 
 import type { AndroidModule } from './device-module';
@@ -17,10 +17,10 @@ const RESERVED_GRANTS = 32;
 /** Past this, Android silently drops the oldest grant. */
 const grantLimit = (): number => (Number(Platform.Version) >= 30 ? 512 : 128);
 
-const grantFor = ({ uri, bookmark }: FileLocation): string => bookmark ?? uri;
+const grantFor = ({ uri, bookmark }: Reference): string => bookmark ?? uri;
 
 /** The address that the file's grant covers. */
-export const grantedUri = ({ uri, bookmark }: FileLocation): string =>
+export const grantedUri = ({ uri, bookmark }: Reference): string =>
   bookmark === null ? uri : bookmark + uri.slice(uri.lastIndexOf('/document/'));
 
 const inTurn = createSerialQueue();
@@ -42,12 +42,12 @@ const takeGrants = async (wanted: Set<string>): Promise<Set<string>> => {
 };
 
 /** Makes access last where it can. The rest stay readable until the app closes. */
-export const hold = <T extends FileLocation>(
+export const hold = <T extends Reference>(
   picked: T[],
 ): Promise<{ locations: T[]; isLasting: boolean }> =>
   inTurn(async () => {
     const held = await takeGrants(new Set(picked.map(grantFor)));
-    const lasts = (location: FileLocation): boolean =>
+    const lasts = (location: Reference): boolean =>
       held.has(grantFor(location));
     // A passing grant must not replace a lasting one to the same file.
     const known = new Map(

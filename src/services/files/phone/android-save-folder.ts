@@ -1,7 +1,6 @@
 import { pickDirectory } from '@react-native-documents/picker';
 import { Directory, File } from 'expo-file-system';
 
-import { Fault } from '@/fits/fault';
 import { claims } from '@/services/files/claims';
 import { freeFileName } from '@/services/files/free-name';
 
@@ -9,13 +8,12 @@ import { locateContent } from './android-content';
 import { grantedUri, hold } from './android-grants';
 import type { AndroidModule, ContentRow } from './device-module';
 import { deviceModule } from './device-module';
-import { unlessDismissed } from './dialogs';
+import { refuseFolders, unlessDismissed } from './dialogs';
 import { named, refuseSave, remove } from './own-files';
 import type { UserFiles } from './user-files';
 
 export const pickAndroidSaveFolder: UserFiles['pickSaveFolder'] = async () => {
-  const module = deviceModule<AndroidModule>();
-  if (!module) throw new Fault('io', { key: 'files.foldersUnavailable' });
+  const module = deviceModule<AndroidModule>() ?? refuseFolders();
   const picked = await unlessDismissed(
     pickDirectory({ requestLongTermAccess: false }),
   );

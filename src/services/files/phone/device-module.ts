@@ -8,6 +8,8 @@ export interface IosModule {
     child: string,
   ): Promise<{ token: string; uri: string; renewedBookmark?: string }>;
   stopAccess(token: string): Promise<void>;
+  /** The size of each file at any depth, by its path. Hidden entries are left out. */
+  listFolder(uri: string): Promise<Record<string, number>>;
   takeIncoming(): Promise<{ uri: string; bookmark?: string }[]>;
   excludeFromBackup(uri: string): Promise<void>;
   freeMemory(): Promise<number>;

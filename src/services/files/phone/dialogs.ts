@@ -27,6 +27,10 @@ export const unlessDismissed = <T>(
       : new Fault('io', { key: refusal });
   });
 
+export const refuseFolders = (): never => {
+  throw new Fault('io', { key: 'files.foldersUnavailable' });
+};
+
 export const refuseSharing = (): never => {
   throw new Fault('io', { key: 'files.cannotShare' });
 };

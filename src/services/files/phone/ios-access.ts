@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
 import { Fault } from '@/fits/fault';
-import type { FileLocation } from '@/services/file-access';
+import type { FileLocation, Reference } from '@/services/file-access';
 
 import type { IosModule } from './device-module';
 import { deviceModule } from './device-module';
@@ -10,10 +10,16 @@ import { deviceModule } from './device-module';
 const CHILD_MARK = '#';
 
 /** A bookmark follows its file even into Recently Deleted. */
-const IN_TRASH = /\/\.Trash(es)?\//;
+export const IN_TRASH = /\/\.Trash(es)?\//;
 
 export const childBookmark = (folderBookmark: string, path: string): string =>
   folderBookmark + CHILD_MARK + encodeURIComponent(path);
+
+/** The path is empty for what was picked itself. */
+export const splitBookmark = (joined: string): [string, string] => {
+  const [bookmark = '', child = ''] = joined.split(CHILD_MARK);
+  return [bookmark, decodeURIComponent(child)];
+};
 
 /** One spelling for a path, whether it came from a dialog, a listing or a bookmark. */
 export const plainUri = (uri: string): string =>
@@ -28,7 +34,7 @@ export const plainUri = (uri: string): string =>
   );
 
 export const nameIn = (uri: string): string =>
-  decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  decodeURIComponent(/([^/]*)\/?$/.exec(uri)![1]!);
 
 interface Access {
   file: File;
@@ -37,16 +43,17 @@ interface Access {
   stop(): Promise<void>;
 }
 
-const resolve = async (
-  location: FileLocation,
-): Promise<Omit<Access, 'file'>> => {
+/** The caller must `stop`: iOS allows a process only so many open scopes. */
+export const resolve = async <T extends Reference>(
+  location: T,
+): Promise<{ current: T; stop(): Promise<void> }> => {
   const module = deviceModule<IosModule>();
   if (!module || location.bookmark === null) {
     return { current: location, stop: async () => undefined };
   }
-  const [bookmark = '', child = ''] = location.bookmark.split(CHILD_MARK);
+  const [bookmark, child] = splitBookmark(location.bookmark);
   const { token, uri, renewedBookmark } = await module
-    .startAccess(bookmark, decodeURIComponent(child))
+    .startAccess(bookmark, child)
     .catch(() => Promise.reject(new Fault('moved')));
   return {
     current: {
@@ -61,7 +68,6 @@ const resolve = async (
   };
 };
 
-/** The caller must `stop`: iOS allows a process only so many open scopes. */
 export const startAccess = async (location: FileLocation): Promise<Access> => {
   const { current, stop } = await resolve(location);
   try {

@@ -1,19 +1,18 @@
 import {
   isKnownType,
   pick,
-  pickDirectory,
   saveDocuments,
 } from '@react-native-documents/picker';
-import { Directory, File } from 'expo-file-system';
 
 import { Fault } from '@/fits/fault';
-import type { FileLocation, FoundFile } from '@/services/file-access';
-import { FITS_EXTENSIONS, isFitsName, isHidden } from '@/services/files/names';
+import type { FileLocation } from '@/services/file-access';
+import { FITS_EXTENSIONS } from '@/services/files/names';
 
 import type { IosModule } from './device-module';
 import { deviceModule } from './device-module';
 import { shareFileUri, unlessDismissed } from './dialogs';
-import { childBookmark, nameIn, plainUri, startAccess } from './ios-access';
+import { nameIn, plainUri, startAccess } from './ios-access';
+import { iosFolders } from './ios-folders';
 import type { Picked } from './ios-picks';
 import { closePicks } from './ios-picks';
 import { pickIosSaveFolder } from './ios-save-folder';
@@ -42,30 +41,6 @@ const locate = (
   sizeBytes: size ?? 0,
 });
 
-const fitsFilesIn = async ({ uri, bookmark }: Picked): Promise<FoundFile[]> => {
-  const root = nameIn(uri.replace(/\/$/, ''));
-  const found: FoundFile[] = [];
-  const walk = async (directory: Directory, path: string[]): Promise<void> => {
-    // Listing blocks the thread, so let the screen draw between folders.
-    await new Promise((resolve) => setTimeout(resolve));
-    const folder = [root, ...path].join('/');
-    for (const entry of directory.list()) {
-      const inner = [...path, entry.name];
-      if (entry instanceof File) {
-        if (!isFitsName(entry.name)) continue;
-        const child = bookmark
-          ? childBookmark(bookmark, inner.join('/'))
-          : null;
-        found.push({ ...locate(entry.uri, child, entry.size), folder });
-      } else if (!isHidden(entry.name)) {
-        await walk(entry, inner);
-      }
-    }
-  };
-  await walk(new Directory(uri), []);
-  return found;
-};
-
 /** A file that cannot be reached keeps a size of 0, and opening it tells why. */
 const withSize = async (location: FileLocation): Promise<FileLocation> => {
   const access = await startAccess(location).catch(() => null);
@@ -91,19 +66,7 @@ export const iosFiles: UserFiles = {
     );
   },
 
-  async pickFolder() {
-    const folder: Picked | null = await unlessDismissed(
-      pickDirectory({ requestLongTermAccess: true }),
-    );
-    if (!folder) return null;
-    try {
-      return await fitsFilesIn(folder);
-    } catch {
-      throw new Fault('denied');
-    } finally {
-      await closePicks([folder]);
-    }
-  },
+  ...iosFolders,
 
   async open(location, onRenewed) {
     const { file, current, stop } = await startAccess(location);

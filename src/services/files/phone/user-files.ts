@@ -2,11 +2,16 @@ import type { File } from 'expo-file-system';
 
 import type { FileAccess, SavedFile } from '@/services/file-access';
 
-/** What iOS and Android each do in their own way: all that concerns the user's files. */
-export interface UserFiles extends Pick<
+export type UserFolders = Pick<
   FileAccess,
-  'pickFiles' | 'pickFolder' | 'receive' | 'open' | 'share'
-> {
+  'pickFolder' | 'listFolder' | 'folderBehind'
+>;
+
+/** What iOS and Android each do in their own way: all that concerns the user's files. */
+export interface UserFiles
+  extends
+    UserFolders,
+    Pick<FileAccess, 'pickFiles' | 'receive' | 'open' | 'share'> {
   /** Offers one of the app's own files in the save dialog. */
   save(file: File, name: string): Promise<SavedFile | null>;
   pickSaveFolder(): Promise<{

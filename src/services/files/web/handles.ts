@@ -10,9 +10,11 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { Fault } from '@/fits/fault';
 import { createSerialQueue } from '@/imaging/basics/serial-queue';
-import type { FileLocation } from '@/services/file-access';
+import { createJob } from '@/imaging/job';
+import type { FileLocation, Reference } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
-import { isFitsName, isHidden } from '@/services/files/names';
+import { LISTING_SLICE_MS } from '@/services/files/listing';
+import { isHidden } from '@/services/files/names';
 
 const store = createStore('fieldstack-references', 'handles');
 
@@ -23,7 +25,7 @@ const refuseWithoutTap = (): never => {
   throw new Fault('denied', { key: 'files.needsTap' });
 };
 
-const ensureReadable = async (handle: FileSystemFileHandle): Promise<void> => {
+const ensureReadable = async (handle: FileSystemHandle): Promise<void> => {
   const isGranted = async (): Promise<boolean> =>
     (await handle.queryPermission()) === 'granted';
   const ask = async (): Promise<boolean> =>
@@ -34,34 +36,47 @@ const ensureReadable = async (handle: FileSystemFileHandle): Promise<void> => {
   }
 };
 
-/** A file that was picked before keeps its address. */
-const uriOf = async (handle: FileSystemFileHandle): Promise<string> => {
+/** What was picked before keeps its address. */
+const uriOf = async (handle: FileSystemHandle): Promise<string> => {
   const prefix = `handle:${encodeURIComponent(handle.name)}/`;
   const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
   const namesakes = await store('readonly', (handles) =>
     promisifyRequest(handles.getAllKeys(range)),
   );
   for (const uri of namesakes) {
-    const known = await get<FileSystemFileHandle>(uri, store);
+    const known = await get<FileSystemHandle>(uri, store);
     if (known && (await handle.isSameEntry(known))) return String(uri);
   }
   return prefix + nanoid();
 };
 
+export const referTo = async (handle: FileSystemHandle): Promise<Reference> => {
+  const uri = await uriOf(handle);
+  await set(uri, handle, store);
+  return { displayName: handle.name, uri, bookmark: null };
+};
+
 export const rememberHandle = async (
   handle: FileSystemFileHandle,
 ): Promise<FileLocation> => {
-  const [uri, { size }] = await Promise.all([uriOf(handle), handle.getFile()]);
-  await set(uri, handle, store);
-  return { displayName: handle.name, uri, bookmark: null, sizeBytes: size };
+  const [reference, { size }] = await Promise.all([
+    referTo(handle),
+    handle.getFile(),
+  ]);
+  return { ...reference, sizeBytes: size };
 };
 
-export const fileOfHandle = async (uri: string): Promise<File> => {
-  const handle = await get<FileSystemFileHandle>(uri, store);
+const readableHandle = async <T extends FileSystemHandle>(
+  uri: string,
+): Promise<T> => {
+  const handle = await get<T>(uri, store);
   if (!handle) throw new Fault('moved');
   await ensureReadable(handle);
-  return handle.getFile();
+  return handle;
 };
+
+export const fileOfHandle = async (uri: string): Promise<File> =>
+  (await readableHandle<FileSystemFileHandle>(uri)).getFile();
 
 export const forgetUnusedHandles = async (): Promise<void> => {
   const uris = await keys<string>(store);
@@ -72,22 +87,24 @@ export const forgetUnusedHandles = async (): Promise<void> => {
   );
 };
 
-interface FoundHandle {
+interface Entry {
+  path: string;
   handle: FileSystemFileHandle;
-  folder: string;
 }
 
-export const fitsHandlesIn = async (
-  directory: FileSystemDirectoryHandle,
-  folder = directory.name,
-  found: FoundHandle[] = [],
-): Promise<FoundHandle[]> => {
-  for await (const entry of directory.values()) {
-    if (entry.kind === 'file') {
-      if (isFitsName(entry.name)) found.push({ handle: entry, folder });
-    } else if (!isHidden(entry.name)) {
-      await fitsHandlesIn(entry, `${folder}/${entry.name}`, found);
+export const handlesIn = async (folderUri: string): Promise<Entry[]> => {
+  const job = createJob({ timeSliceMs: LISTING_SLICE_MS });
+  const entries: Entry[] = [];
+  const walk = async (
+    directory: FileSystemDirectoryHandle,
+    prefix: string,
+  ): Promise<void> => {
+    for await (const [name, handle] of directory.entries()) {
+      if (handle.kind === 'file') entries.push({ path: prefix + name, handle });
+      else if (!isHidden(name)) await walk(handle, `${prefix}${name}/`);
+      await job.checkpoint();
     }
-  }
-  return found;
+  };
+  await walk(await readableHandle(folderUri), '');
+  return entries;
 };
