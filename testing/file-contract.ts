@@ -132,8 +132,8 @@ export const FILE_CONTRACT: Record<string, Case> = {
   async 'a folder gives the FITS files at any depth, in order, and they last'(
     device,
   ) {
-    const frames = ['f2.fit', 'f10.fits', `50% 暗场/${AWKWARD_NAMES[0]}`];
-    const others = ['._f2.fit', 'log.txt', '.thumbs/f3.fits'];
+    const frames = ['f2.fit', 'f10.fits.fz', `50% 暗场/${AWKWARD_NAMES[0]}`];
+    const others = ['._f2.fit', 'log.txt.gz', '.thumbs/f3.fits'];
     for (const [seed, path] of [...frames, ...others].entries()) {
       await device.put(`night #1/${path}`, patterned(100, seed));
     }
@@ -143,7 +143,11 @@ export const FILE_CONTRACT: Record<string, Case> = {
     await device.relaunch();
     await device.files.releaseAllBut(found);
 
-    assert.deepEqual(namesOf(found), ['f2.fit', 'f10.fits', AWKWARD_NAMES[0]]);
+    assert.deepEqual(namesOf(found), [
+      'f2.fit',
+      'f10.fits.fz',
+      AWKWARD_NAMES[0],
+    ]);
     assert.deepEqual(
       found.map(({ folder }) => folder),
       ['night #1', 'night #1', 'night #1/50% 暗场'],

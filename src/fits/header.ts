@@ -3,6 +3,7 @@ import { findNumber } from './cards';
 import { explainEmptyPrimary } from './extensions';
 import { Fault, untilSize } from './fault';
 import type { ByteSource } from './file';
+import { isCompressedName } from './file-names';
 import type { FrameInfo } from './frame-info';
 import { describeFrame } from './frame-info';
 import { readHeaderUnit, readText } from './header-unit';
@@ -28,13 +29,18 @@ export const readHeader = async (
   if (source.size === 0)
     throw untilSize(1, new Fault('not-fits', { key: 'faults.emptyFile' }));
   const opening = await readText(source, 0, OPENING.length);
-  if (opening.startsWith(GZIP_MAGIC)) throw new Fault('compressed');
-  if (!OPENING.startsWith(opening)) throw new Fault('not-fits');
+  // A name counts only where there is no image: a browser may unpack a download and keep its name.
+  const isPacked = opening.startsWith(GZIP_MAGIC) || isCompressedName(fileName);
+  if (!OPENING.startsWith(opening))
+    throw new Fault(isPacked ? 'compressed' : 'not-fits');
 
   const primary = await readHeaderUnit(source, 0);
   const { cards, dataOffset } = primary;
   const axes = readAxes(cards);
-  if (!holdsData(axes)) throw await explainEmptyPrimary(source, primary);
+  if (!holdsData(axes))
+    throw isPacked
+      ? new Fault('compressed')
+      : await explainEmptyPrimary(source, primary);
 
   const bitpix = readBitpix(cards);
   const info = describeFrame(cards, shapeOf(axes), bitpix, fileName);

@@ -9,6 +9,7 @@ import {
   relinkPlan,
 } from '@/actions/build-all/folder';
 import { lostFrames } from '@/actions/build-all/sets';
+import { countRefused } from '@/actions/files/refusals';
 import { PlanActions } from '@/components/build-all/PlanActions';
 import { PlanGrid } from '@/components/build-all/PlanGrid';
 import { PlanSummary } from '@/components/build-all/PlanSummary';
@@ -73,7 +74,7 @@ export const BuildAll = (): ReactNode => {
           tone="warn"
           phrase={{
             key: 'masters.night.refused',
-            values: { count: refusals.length, first: refusals[0] },
+            values: { count: countRefused(refusals), first: refusals[0] },
           }}
           onDismiss={() => usePlan.setState({ refusals: [] })}
         />

@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 
 import { isAnyOutdated } from '@/actions/files/checks';
-import {
-  explainRefusal,
-  frameFileOf,
-  registerFiles,
-} from '@/actions/files/files';
+import { frameFileOf, registerFiles } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
+import { explainRefusals } from '@/actions/files/refusals';
 import { pickFolderOfFrames } from '@/actions/files/sources';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { checkMasters, relinkLost } from '@/actions/masters/masters';
@@ -97,7 +94,7 @@ export const chooseFolder = async (): Promise<void> => {
       found,
       partOfJob(job, 0, HEADERS_SHARE_OF_TIME),
     );
-    usePlan.setState({ refusals: refused.map(explainRefusal) });
+    usePlan.setState({ refusals: explainRefusals(refused) });
     const frames = records.map(({ id }) => ({ fileRefId: id }));
     await replaceRecord({ id: BUILD_ALL, name, frames, sets: {}, toBuild: 0 });
     await makePlan(partOfJob(job, HEADERS_SHARE_OF_TIME, 1));

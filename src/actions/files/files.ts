@@ -1,6 +1,5 @@
 import { Fault, isUnfinished, toFault } from '@/fits/fault';
 import type { ByteSource, FrameFile } from '@/fits/file';
-import type { Phrase } from '@/i18n/phrase';
 import { createJob } from '@/imaging/job';
 import type { FileLocation } from '@/services/file-access';
 import { files } from '@/services/files.service';
@@ -25,11 +24,6 @@ export interface Intake {
   records: FileRecord[];
   refused: RefusedFile[];
 }
-
-export const explainRefusal = ({ name, cause }: RefusedFile): Phrase => ({
-  key: 'faults.inFile',
-  values: { name, cause },
-});
 
 /** A browser that only waits for a tap has not lost the file. */
 const isLoss = (error: unknown): boolean =>

@@ -1,10 +1,6 @@
-import {
-  checkAccess,
-  explainRefusal,
-  needsRelink,
-  registerFiles,
-} from '@/actions/files/files';
+import { checkAccess, needsRelink, registerFiles } from '@/actions/files/files';
 import { writeOutput } from '@/actions/files/outputs';
+import { explainRefusals } from '@/actions/files/refusals';
 import { relinkFile, relinkFolder } from '@/actions/files/relink';
 import { pickFolderOfFrames, pickFrames } from '@/actions/files/sources';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
@@ -74,7 +70,7 @@ export const openLocations = async (
     { alongside: true },
   );
   addToRecents(records);
-  setProblems(refused.map((file) => ({ phrase: explainRefusal(file) })));
+  setProblems(explainRefusals(refused).map((phrase) => ({ phrase })));
   if (records[0] && locations.length === 1) showAdded(records[0].id);
   else if (records.length > 0)
     showNotice({ key: 'library.added', values: { count: records.length } });

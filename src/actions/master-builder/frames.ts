@@ -1,6 +1,7 @@
 import { isAnyOutdated } from '@/actions/files/checks';
 import { frameFileOf } from '@/actions/files/files';
 import { forgetFiles } from '@/actions/files/housekeeping';
+import { summariseRefusals } from '@/actions/files/refusals';
 import type { FrameSource } from '@/actions/files/sources';
 import { chooseFrames } from '@/actions/files/sources';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
@@ -84,7 +85,7 @@ export const addFrames = (source: FrameSource): Promise<void> =>
     setState({ builtId: null });
     await checkFiles(
       files,
-      intake.refused.map(({ name, cause }) => ({
+      summariseRefusals(intake.refused).map(({ name, cause }) => ({
         key: name,
         name,
         file: null,

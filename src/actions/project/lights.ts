@@ -1,4 +1,4 @@
-import { explainRefusal } from '@/actions/files/files';
+import { explainRefusals } from '@/actions/files/refusals';
 import type { FrameSource } from '@/actions/files/sources';
 import { chooseFrames } from '@/actions/files/sources';
 import type { FrameInfo } from '@/fits/frame-info';
@@ -105,7 +105,7 @@ export const addLights = async (
   if (lights.length > 0)
     editProject(id, () => ({ lights: [...project.lights, ...lights] }));
   if (notice) showNotice(notice);
-  return intake.refused.map(explainRefusal);
+  return explainRefusals(intake.refused);
 };
 
 const editLights = (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { countRefused } from '@/actions/files/refusals';
 import { clearProblems, relinkRecent } from '@/actions/library/library';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { useAttempt } from '@/components/jobs/use-attempt';
@@ -35,7 +36,9 @@ export const LibraryProblems = ({ ids }: { ids: string[] }): ReactNode => {
         <InlineMessage
           phrase={{
             key: 'library.refused',
-            values: { count: problems.length },
+            values: {
+              count: countRefused(problems.map(({ phrase }) => phrase)),
+            },
           }}
           onDismiss={clearProblems}
         />

@@ -23,6 +23,8 @@ export const files: typeof english = {
   relinked_one: '已重新链接 {{count}} 个文件',
   relinked_other: '已重新链接 {{count}} 个文件',
   noneInFolder: '该文件夹中没有任何丢失的文件',
+  manyCompressed_one: '{{cause}}，另有 {{count}} 个文件也是如此',
+  manyCompressed_other: '{{cause}}，另有 {{count}} 个文件也是如此',
   emptyFolder: '该文件夹中没有 FITS 文件',
   otherFrame: {
     title: '这似乎是另一帧',

@@ -1,7 +1,8 @@
+import { FITS_EXTENSIONS, isCompressedName } from '@/fits/file-names';
 import { naturalKey, sortedBy } from '@/helpers/natural-order';
 import type { FileLocation } from '@/services/file-access';
 
-export const FITS_EXTENSIONS = ['fits', 'fit', 'fts'];
+export { FITS_EXTENSIONS };
 export const FITS_MIME_TYPE = 'application/fits';
 
 const FITS_ENDING = new RegExp(`\\.(${FITS_EXTENSIONS.join('|')})$`, 'i');
@@ -12,8 +13,9 @@ const LONGEST_STEM = 200;
 /** Hidden entries include the "._" twin that macOS writes beside each frame on a card. */
 export const isHidden = (name: string): boolean => name.startsWith('.');
 
+/** Compressed files are listed too, so that the user is told why they do not open. */
 export const isFitsName = (name: string): boolean =>
-  FITS_ENDING.test(name) && !isHidden(name);
+  (FITS_ENDING.test(name) || isCompressedName(name)) && !isHidden(name);
 
 /** The user's words as one FITS file name that any disk, FAT cards too, accepts. */
 export const fitsFileName = (name: string): string => {
