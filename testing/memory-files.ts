@@ -10,7 +10,12 @@ import type {
 import { Claims } from '@/services/files/claims';
 import { freeFileName } from '@/services/files/free-name';
 import { listingOf } from '@/services/files/listing';
-import { fitsFileName, inNameOrder, isHidden } from '@/services/files/names';
+import {
+  csvFileName,
+  fitsFileName,
+  inNameOrder,
+  isHidden,
+} from '@/services/files/names';
 
 import { MemoryFile } from './memory-file';
 
@@ -34,6 +39,7 @@ class MemoryFiles implements FileAccess {
   diskBytes = Infinity;
   canShare = true;
   shared: FileLocation[] = [];
+  sharedCsvs: { name: string; text: string }[] = [];
   private disk = new Map<string, MemoryFile>();
   private picks: (Target[] | Fault)[] = [];
   private lostFolders = new Set<string>();
@@ -245,6 +251,11 @@ class MemoryFiles implements FileAccess {
     await (await this.open(location)).close();
     if (!this.canShare) throw new Fault('io', { key: 'files.cannotShare' });
     this.shared.push(location);
+  }
+
+  async shareCsv(name: string, text: string) {
+    if (!this.canShare) throw new Fault('io', { key: 'files.cannotShareList' });
+    this.sharedCsvs.push({ name: csvFileName(name), text });
   }
 
   async releaseAllBut(inUse: Reference[], dropped: Reference[] = []) {

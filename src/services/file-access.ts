@@ -92,6 +92,8 @@ export interface FileAccess {
   /** Through one folder dialog; null if dismissed. */
   pickSaveFolder(): Promise<SaveFolder | null>;
   share(location: FileLocation): Promise<void>;
+  /** As `name`.csv, through the share sheet or as a browser's download. */
+  shareCsv(name: string, text: string): Promise<void>;
   /**
    * Gives up grants and own files that `inUse` does not need. Never a user's
    * file. What was picked or written since launch may still be on its way to a

@@ -17,6 +17,7 @@ import {
 } from './files/phone/own-files';
 import { userFiles } from './files/phone/platform';
 import { CHUNK_BYTES } from './files/phone/ranged-source';
+import { shareCsv } from './files/phone/share-csv';
 
 const withFaults = async <T>(step: () => T | Promise<T>): Promise<T> => {
   try {
@@ -112,6 +113,8 @@ export const files: FileAccess = {
         : userFiles.share(location),
     );
   },
+
+  shareCsv,
 
   async releaseAllBut(inUse, dropped) {
     claims.record(inUse, dropped);

@@ -10,6 +10,8 @@ import type {
 import { claims } from './files/claims';
 import { listingOf } from './files/listing';
 import {
+  CSV_MIME_TYPE,
+  csvFileName,
   FITS_EXTENSIONS,
   FITS_MIME_TYPE,
   fitsFileName,
@@ -203,6 +205,10 @@ export const files: FileAccess = {
       navigator.share({ files: [file] }),
       'files.cannotShare',
     );
+  },
+
+  async shareCsv(name, text) {
+    download(new Blob([text], { type: CSV_MIME_TYPE }), csvFileName(name));
   },
 
   releaseAllBut(inUse, dropped) {

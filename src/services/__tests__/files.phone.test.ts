@@ -141,3 +141,20 @@ test.each([
     expected,
   );
 });
+
+test('a CSV is shared as UTF-8 under a safe name, and only the last one is kept', async () => {
+  const { files, system } = new Phone();
+  await files.shareCsv('old', 'x');
+  await files.shareCsv('../猎户座 50% [L]', '\ufeff猎');
+  await files.releaseAllBut([]);
+
+  const path = `${system.container}Caches/lists/_猎户座 50% [L].csv`;
+  expect([system.shared[1], ...system.disk.keys()]).toEqual([path, path]);
+  expect(Buffer.from(system.disk.get(path).bytes).toString('hex')).toBe(
+    'efbbbfe78c8e',
+  );
+
+  system.isDiskFull = true;
+  await assertFault(files.shareCsv('new', 'x'), 'disk-full');
+  expect([system.shared.length, system.openHandles]).toEqual([2, 0]);
+});

@@ -4,6 +4,7 @@ import type { FileLocation } from '@/services/file-access';
 
 export { FITS_EXTENSIONS };
 export const FITS_MIME_TYPE = 'application/fits';
+export const CSV_MIME_TYPE = 'text/csv';
 
 const FITS_ENDING = new RegExp(`\\.(${FITS_EXTENSIONS.join('|')})$`, 'i');
 
@@ -17,20 +18,23 @@ export const isHidden = (name: string): boolean => name.startsWith('.');
 export const isFitsName = (name: string): boolean =>
   (FITS_ENDING.test(name) || isCompressedName(name)) && !isHidden(name);
 
-/** The user's words as one FITS file name that any disk, FAT cards too, accepts. */
-export const fitsFileName = (name: string): string => {
-  const ending = FITS_ENDING.exec(name)?.[0] ?? '.fits';
+/** The user's words as the stem of one file name that any disk, FAT cards too, accepts. */
+const safeStem = (words: string): string => {
   const characters = [
-    ...name
-      .replace(FITS_ENDING, '')
-      .replace(/[\p{Cc}\p{Cs}"*/:<>?\\|]/gu, '_')
-      .replace(/^[.\s]+/, ''),
+    ...words.replace(/[\p{Cc}\p{Cs}"*/:<>?\\|]/gu, '_').replace(/^[.\s]+/, ''),
   ].slice(0, LONGEST_STEM);
   while (new TextEncoder().encode(characters.join('')).length > LONGEST_STEM) {
     characters.pop();
   }
-  return `${characters.join('').trim() || 'frame'}${ending}`;
+  return characters.join('').trim();
 };
+
+export const fitsFileName = (name: string): string =>
+  (safeStem(name.replace(FITS_ENDING, '')) || 'frame') +
+  (FITS_ENDING.exec(name)?.[0] ?? '.fits');
+
+export const csvFileName = (name: string): string =>
+  `${safeStem(name) || 'frames'}.csv`;
 
 /** Frame 2 before frame 10: dialogs and folders list files in no set order. */
 export const inNameOrder = <T extends FileLocation>(locations: T[]): T[] =>

@@ -92,18 +92,22 @@ export const removeUnusedOwnFiles = (): void => {
     .forEach(remove);
 };
 
+export const createFileIn = (directory: Directory, name: string): File => {
+  // Joining would leave "[" and "^" unescaped, which Android then refuses.
+  const file = new File(
+    directory.uri.replace(/\/?$/, '/') + encodeURIComponent(name),
+  );
+  file.create();
+  return file;
+};
+
 export const createOwnOutput = async (
   name: string,
   folder: OwnFolder,
 ): Promise<Output> => {
   const { id, location } = claimNewOutput(name, folder);
   const directory = await makeDirectory(folder, id);
-  // Joining would leave "[" and "^" unescaped, which Android then refuses.
-  const file = new File(
-    directory.uri.replace(/\/?$/, '/') +
-      encodeURIComponent(location.displayName),
-  );
-  file.create();
+  const file = createFileIn(directory, location.displayName);
   const handle = file.open(FileMode.ReadWrite);
   let isOpen = true;
 
