@@ -5,6 +5,7 @@ import { buildAllRecords } from '@/stores/build-all.store';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
 import { useJobs } from '@/stores/jobs.store';
+import { judgingRecords } from '@/stores/judging.store';
 import { reviseLibrary } from '@/stores/library.store';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/project.store';
@@ -21,6 +22,7 @@ const STORES = [
   fileRecords,
   viewRecords,
   figuresRecords,
+  judgingRecords,
   masterRecords,
   projectRecords,
   buildAllRecords,

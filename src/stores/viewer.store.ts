@@ -9,7 +9,7 @@ import {
 import { fileRecords } from './files.store';
 import { createRecordStore, MANY_PER_ROW } from './record-store';
 
-const viewRecord = z.object({
+export const viewRecord = z.object({
   /** The file record's. */
   id: z.string(),
   black: z.number(),

@@ -1,15 +1,14 @@
+import { sortedBy } from '@/helpers/natural-order';
+import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
+import type { JudgingRecord } from '@/stores/judging.store';
+import { judgingRecords } from '@/stores/judging.store';
 import { viewRecords } from '@/stores/viewer.store';
 
 // What the user has decided about a frame, and its figures. They follow the frame, not the path.
 
 type FrameSettings = Pick<FileRecord, 'patternByHand' | 'rejected'>;
-
-export const NO_SETTINGS: FrameSettings = {
-  patternByHand: null,
-  rejected: false,
-};
 
 /** Of two records of one frame: what was set by hand wins, and then what was opened last. */
 export const mergeSettings = (
@@ -33,13 +32,58 @@ export const mergeSettings = (
   };
 };
 
-/** Moves a record's view to the record `toId`. False if the frame has no settings to keep. */
-export const setSettingsAside = (
-  { id, patternByHand, rejected }: FileRecord,
-  toId: string,
-): boolean => {
-  const view = viewRecords.find(id);
-  if (view) viewRecords.put({ ...view, id: toId });
-  viewRecords.remove(id);
-  return view !== undefined || patternByHand !== null || rejected;
+/** Several seasons of rejections, in under 15 MB. */
+const MOST_KEPT = 20_000;
+
+const dropOldest = (): void => {
+  const excess = judgingRecords.count() - MOST_KEPT;
+  if (excess <= 0) return;
+  const oldestFirst = sortedBy(judgingRecords.all(), ({ keptAt }) => [keptAt]);
+  judgingRecords.remove(oldestFirst.slice(0, excess).map(({ id }) => id));
+};
+
+/** For records that are about to go, or to stand for other frames. Gives the fingerprints whose judging it has kept. */
+export const setJudgingAside = (records: FileRecord[]): string[] => {
+  const keptAt = new Date().toISOString();
+  const kept: JudgingRecord[] = [];
+  const undone: string[] = [];
+  for (const record of records) {
+    const { id, fingerprint, rejected, patternByHand } = record;
+    // The app's own file goes with its record.
+    if (fingerprint === null || files.ownFolderOf(record)) continue;
+    const view = viewRecords.find(id) ?? null;
+    if (rejected || patternByHand || view)
+      kept.push({
+        id: fingerprint,
+        rejected,
+        patternByHand,
+        view,
+        fileIds: [id],
+        keptAt,
+      });
+    // A copy that was never judged says nothing about the frame.
+    else if (judgingRecords.find(fingerprint)?.fileIds.includes(id))
+      undone.push(fingerprint);
+  }
+  judgingRecords.remove(undone);
+  judgingRecords.put(kept);
+  dropOldest();
+  viewRecords.remove(records.map(({ id }) => id));
+  return kept.map(({ id }) => id);
+};
+
+/** The settings that a record starts with, when it comes to stand for this frame. */
+export const recallJudging = (
+  id: string,
+  fingerprint: string,
+): FrameSettings => {
+  const judging = judgingRecords.find(fingerprint);
+  if (!judging) return { patternByHand: null, rejected: false };
+  const { patternByHand, rejected, view, fileIds } = judging;
+  if (view) viewRecords.put({ ...view, id });
+  // It stays, since this may be a copy, with the original still to come.
+  judgingRecords.patch(fingerprint, {
+    fileIds: [...new Set([...fileIds, id])],
+  });
+  return { patternByHand, rejected };
 };

@@ -4,10 +4,11 @@ import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
+import { judgingRecords } from '@/stores/judging.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 import type { RecordChange } from '@/stores/record-store';
-import { viewRecords } from '@/stores/viewer.store';
 
+import { setJudgingAside } from './frame-settings';
 import { heldFileIds } from './holders';
 
 /** Every record is in memory, and Android's database is sized for this many. */
@@ -34,16 +35,19 @@ const unusedAmong = (ids: string[]): string[] => {
 
 const everyFileId = (): string[] => fileRecords.all().map(({ id }) => id);
 
-/** Drops those of these file records that neither the Library nor anything else uses. */
+/** Drops those of these file records that neither the Library nor anything else uses. Their frames' judging stays. */
 export const forgetFiles = async (ids = everyFileId()): Promise<void> => {
   // Until its removal is stored, a master or a project still holds its files.
   await flushRecords();
   if (useStorageHealth.getState().unreadable > 0) return;
   const unused = unusedAmong(ids);
   const dropped = unused.flatMap((id) => fileRecords.find(id) ?? []);
+  const judged = setJudgingAside(dropped);
   fileRecords.remove(unused);
-  viewRecords.remove(unused);
   figuresRecords.remove(unused);
+  await flushRecords();
+  // Deleting has to free a full store, so there the judging gives way.
+  if (useStorageHealth.getState().saveFailed) judgingRecords.remove(judged);
   await releaseUnusedFiles(dropped);
 };
 

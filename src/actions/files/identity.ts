@@ -5,7 +5,11 @@ import { fileRecords, recordsAt } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
 import { newId } from '@/stores/record-store';
 
-import { mergeSettings, NO_SETTINGS, setSettingsAside } from './frame-settings';
+import {
+  mergeSettings,
+  recallJudging,
+  setJudgingAside,
+} from './frame-settings';
 import { heldFileIds, mastersOfFile, repointHolders } from './holders';
 import type { SeenFile } from './identify';
 import { identifyAt, isSameFrame } from './identify';
@@ -47,6 +51,14 @@ const isNews = (record: FileRecord): boolean => {
   return !known || !hasSame(known, record);
 };
 
+const startRecord = (id: string, { fingerprint }: SeenFile) => ({
+  id,
+  lastOpenedAt: null,
+  exportedTo: null,
+  exportReplaced: false,
+  ...recallJudging(id, fingerprint),
+});
+
 /**
  * Points each record at the place where its frame was seen, and makes records
  * for new frames. Another record of that place is merged into it or, if of
@@ -60,13 +72,7 @@ export const settle = (matches: Match[]): FileRecord[] => {
   const settled = matches.map(({ seen, record }) => {
     const known = record && fileRecords.find(record.id);
     let next: FileRecord = {
-      ...(known ?? {
-        id: newId(),
-        lastOpenedAt: null,
-        exportedTo: null,
-        exportReplaced: false,
-        ...NO_SETTINGS,
-      }),
+      ...(known ?? startRecord(newId(), seen)),
       ...seen,
       info: known && hasSame(known.info, seen.info) ? known.info : seen.info,
       folder: seen.folder ?? (known?.uri === seen.uri ? known.folder : null),
@@ -190,9 +196,9 @@ export const changeFrame = async (
   if (!record) return;
   if (!isSameFrame(record, seen)) {
     // The old frame may only have been renamed, and finds its settings if it turns up.
-    const former = { ...record, ...UNLISTED_AND_REPLACED, id: newId() };
-    if (setSettingsAside(record, former.id)) fileRecords.put(former);
-    fileRecords.patch(id, { ...NO_SETTINGS, fingerprint: seen.fingerprint });
+    setJudgingAside([record]);
+    const { fingerprint } = seen;
+    fileRecords.patch(id, { ...recallJudging(id, fingerprint), fingerprint });
     masterRecords.put(
       mastersOfFile(id).map(({ frameNoise, ...master }) => ({
         ...master,

@@ -17,8 +17,8 @@ import { jobOf, useJobs } from '@/stores/jobs.store';
 import { useLibrary } from '@/stores/library.store';
 import { useBuilder } from '@/stores/master-builder.store';
 
-import { registerFiles } from '../files';
 import { countRefused, explainRefusals } from '../refusals';
+import { chooseFrames } from '../sources';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
@@ -93,7 +93,7 @@ test('the frames beside them open, as does one that only its name calls compress
   putFrame('night/plain.fits', { level: 7 });
   files.put('night/0.fits', Buffer.from('some text'));
   files.queueFolderPick('night');
-  const { records, refused } = await registerFiles(await files.pickFolder());
+  const { records, refused } = await chooseFrames('folder', null);
   expect(records).toHaveLength(2);
   const explanations = explainRefusals(refused);
   expect(explanations.map(say)[1]).toBe('0.fits: Not a FITS file');
