@@ -130,9 +130,9 @@ test('a mirrored frame is skipped with its reason, and leaves no trace', async (
     name: 'mirrored.fits',
   });
   const stack = await stackInMemory([good[0], mirrored, good[1], good[2]]);
-  expect(stack.skipped.map(({ index, reason }) => [index, say(reason)])).toEqual([
-    [1, expect.stringContaining('mirrored')],
-  ]);
+  expect(
+    stack.skipped.map(({ index, reason }) => [index, say(reason)]),
+  ).toEqual([[1, expect.stringContaining('mirrored')]]);
   expect(stack.info.combinedCount).toBe(3);
   expect(stack.planes).toEqual((await stackInMemory(good)).planes);
 });
