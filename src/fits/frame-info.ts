@@ -218,3 +218,7 @@ export const timeOf = ({ dateObs }: FrameInfo): number | null => {
     ? null
     : parsed + Math.round(1000 * Number(seconds));
 };
+
+/** A frame whose header names no type is taken for a light. */
+export const isLight = ({ imageType }: FrameInfo): boolean =>
+  (imageType ?? 'light') === 'light';

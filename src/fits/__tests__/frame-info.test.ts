@@ -220,6 +220,8 @@ test('every kind of card is listed', async () => {
         "OBJECT  = 'again'",
         'HISTORY cooled to -10\xb0C = cold',
         "NOTES   = 'never closed",
+        Buffer.from("OBSERVER= '猎户星云' / 目标").toString('latin1'),
+        'EXPTIME = 30',
       ],
     }),
   );
@@ -229,7 +231,9 @@ test('every kind of card is listed', async () => {
     ['ESO DET GAIN', '2.5', 'e-/ADU'],
     ['OBJECT', "Barnard's Loop", 'first second'],
     ['OBJECT', 'again', ''],
-    ['HISTORY', 'cooled to -10°C = cold', ''],
+    ['HISTORY', 'cooled to -10\ufffdC = cold', ''],
     ['NOTES', 'never closed', ''],
+    ['OBSERVER', '猎户星云', '目标'],
+    ['EXPTIME', '30', ''],
   ]);
 });
