@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LightFigures } from '@/imaging/stars/figures';
 
 import type { FileRecord } from './files.store';
-import { patternByHand } from './files.store';
+import { patternByHand, rereadAsUtf8 } from './files.store';
 import { createRecordStore } from './record-store';
 
 const maybeNumber = z.number().nullable();
@@ -13,6 +13,11 @@ const lightFigures = z.object({
   count: z.number(),
   hfr: maybeNumber,
   elongation: maybeNumber,
+  zones: z
+    .array(z.array(maybeNumber).length(3))
+    .length(3)
+    .nullable()
+    .default(null),
   sky: maybeNumber,
   noise: maybeNumber,
   fingerprint: maybeText,
@@ -37,6 +42,9 @@ export const figuresRecords = createRecordStore(
   'figures',
   figuresRecord,
   FIGURES_PER_ROW,
+  ({ figures }) => ({
+    figures: { ...figures, target: rereadAsUtf8(figures.target) },
+  }),
 );
 
 /** Undefined until this frame has been measured with the pattern that it has now, and while its file is cut short. */

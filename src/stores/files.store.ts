@@ -65,7 +65,27 @@ const fileRecord = z.object({
 
 export type FileRecord = z.infer<typeof fileRecord>;
 
-export const fileRecords = createRecordStore('file', fileRecord, MANY_PER_ROW);
+/** Before format 3, headers were read as one character a byte. This gives what is read now. */
+export const rereadAsUtf8 = (text: string | null): string | null =>
+  text && /[\x80-\xff]/.test(text)
+    ? new TextDecoder().decode(
+        Uint8Array.from(text, (byte) => byte.charCodeAt(0)),
+      )
+    : text;
+
+export const fileRecords = createRecordStore(
+  'file',
+  fileRecord,
+  MANY_PER_ROW,
+  ({ info }) => ({
+    info: {
+      ...info,
+      filter: rereadAsUtf8(info.filter),
+      camera: rereadAsUtf8(info.camera),
+      readoutMode: rereadAsUtf8(info.readoutMode),
+    },
+  }),
+);
 
 export const useFileRecord = (
   id: string | null | undefined,

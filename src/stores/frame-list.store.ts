@@ -26,11 +26,19 @@ export interface FrameList {
   /** Another for each opening, so that a Viewer which is already open starts again. */
   id: string;
   openedId: string;
+  /** May change while the Viewer is open, which stays on its frame. */
   fileIds: string[];
   /** Without them, rejecting marks the file's record, as in the Library. */
   ticks?: Ticks;
 }
 
-export const useFrameList = create<{ list: FrameList | null }>(() => ({
+interface FrameListState {
+  list: FrameList | null;
+  /** The frame that the Viewer is on or was left on, until its row has been brought into view. */
+  viewedId: string | null;
+}
+
+export const useFrameList = create<FrameListState>(() => ({
   list: null,
+  viewedId: null,
 }));

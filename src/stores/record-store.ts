@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { rowStorage } from '@/services/rows.service';
 
 import { noteUnreadable } from './record-storage';
+import type { Migration } from './record-table';
 import { RecordTable } from './record-table';
 
 interface Records<T> {
@@ -46,6 +47,7 @@ export const createRecordStore = <T extends { id: string }>(
   kind: string,
   schema: ZodType<T>,
   recordsPerRow = 1,
+  migrate?: Migration<T>,
 ): RecordStore<T> => {
   const newTable = (): RecordTable<T> =>
     new RecordTable<T>(`${kind}:`, recordsPerRow);
@@ -75,7 +77,7 @@ export const createRecordStore = <T extends { id: string }>(
     use,
     async load() {
       const loaded = newTable();
-      noteUnreadable(await loaded.load(schema).catch(() => 1));
+      noteUnreadable(await loaded.load(schema, migrate).catch(() => 1));
       table = loaded;
       use.setState(view());
     },

@@ -7,20 +7,29 @@ import { RecordIndex } from './record-index';
 import type { Row } from './record-storage';
 import { abandonRows, saveRow } from './record-storage';
 
-/** Raise it only with a migration in `readRecord`, and keep the old fixture. */
-const FORMAT_VERSION = 2;
+/** Raise it only with a migration, and keep the old fixtures. */
+const FORMAT_VERSION = 3;
+const VERSIONS: unknown[] = [1, 2, FORMAT_VERSION];
 const SET_ASIDE = 'unreadable:';
 
-const readRecord = <T>(schema: ZodType<T>, line: string): T | undefined => {
+/** For a record of an earlier format, once its schema's defaults have filled in the new fields: what else has to change. */
+export type Migration<T> = (record: T) => Partial<T>;
+
+const readRecord = <T>(
+  line: string,
+  schema: ZodType<T>,
+  migrate?: Migration<T>,
+): T | undefined => {
   try {
     const { version, record } = JSON.parse(line) as {
       version: unknown;
       record: unknown;
     };
-    // Format 2 only adds fields, and their schemas' defaults fill them in.
-    return version === 1 || version === FORMAT_VERSION
-      ? schema.parse(record)
-      : undefined;
+    if (!VERSIONS.includes(version)) return undefined;
+    const read = schema.parse(record);
+    return migrate && version !== FORMAT_VERSION
+      ? { ...read, ...migrate(read) }
+      : read;
   } catch {
     return undefined;
   }
@@ -55,13 +64,13 @@ export class RecordTable<T extends { id: string }> {
   }
 
   /** Resolves to the number of records that could not be read. */
-  async load(schema: ZodType<T>): Promise<number> {
+  async load(schema: ZodType<T>, migrate?: Migration<T>): Promise<number> {
     let unreadable = 0;
     abandonRows(this.prefix);
     await rowStorage.read(this.prefix, (key, text) => {
       const row = this.addRow(key, text.length);
       for (const line of text.split('\n')) {
-        const record = readRecord(schema, line);
+        const record = readRecord(line, schema, migrate);
         if (record === undefined) {
           row.damaged.push(line);
           unreadable++;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { LANGUAGES } from '@/i18n';
 import { KAPPA } from '@/imaging/combine/method';
 import { AUTO_TARGET } from '@/imaging/preview/auto-stretch';
+import { CURVES } from '@/imaging/preview/stretch';
 
 import { createRecordStore } from './record-store';
 
@@ -18,7 +19,10 @@ const settingsRecord = z.object({
   defaultKappa: z.number().positive(),
   memoryGuard: z.boolean(),
   /** The Viewer lays portrait frames on their side. */
-  turnPortrait: z.boolean().default(false),
+  turnPortrait: z.boolean().default(true),
+  /** The Viewer's, for files with no stretch of their own. */
+  curve: z.enum(CURVES).default('gamma'),
+  panelFolded: z.boolean().default(false),
   libraryOrder: z.enum(LIBRARY_ORDERS).default('opened'),
 });
 
@@ -31,11 +35,19 @@ const FIRST_LAUNCH: Settings = {
   autoTarget: AUTO_TARGET.initial,
   defaultKappa: KAPPA.initial,
   memoryGuard: true,
-  turnPortrait: false,
+  turnPortrait: true,
+  curve: 'gamma',
+  panelFolded: false,
   libraryOrder: 'opened',
 };
 
-export const settingsRecords = createRecordStore('settings', settingsRecord);
+export const settingsRecords = createRecordStore(
+  'settings',
+  settingsRecord,
+  1,
+  // Before format 3, false was stored for everyone who had never chosen.
+  () => ({ turnPortrait: true }),
+);
 
 export const currentSettings = (): Settings =>
   settingsRecords.find('app') ?? FIRST_LAUNCH;

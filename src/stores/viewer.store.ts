@@ -21,6 +21,8 @@ export const viewRecord = z.object({
   wbG: z.number(),
   wbB: z.number(),
   fromZero: z.boolean(),
+  /** The user chose this stretch for this file, so none is carried to it from another frame. */
+  isOwn: z.boolean().default(false),
   /** No slider has been moved, so the stretch follows the auto-stretch setting. */
   isAuto: z.boolean(),
   /** The colour pattern has changed since the gains were set, so they are found anew. */
@@ -38,13 +40,19 @@ export const viewRecord = z.object({
 
 export type ViewRecord = z.infer<typeof viewRecord>;
 
-export const viewRecords = createRecordStore('view', viewRecord, MANY_PER_ROW);
+export const viewRecords = createRecordStore(
+  'view',
+  viewRecord,
+  MANY_PER_ROW,
+  ({ isAuto, curve }) => ({ isOwn: !isAuto || curve !== 'gamma' }),
+);
 
 /** A file's record, or how a file with none is shown. */
 export const viewOf = (id: string): ViewRecord =>
   viewRecords.find(id) ?? {
     id,
     ...plainStretch(1),
+    isOwn: false,
     isAuto: true,
     isBalanceAuto: false,
     scale: { min: 0, max: 1 },

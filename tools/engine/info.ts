@@ -24,14 +24,15 @@ const describe = async (frame: OpenFrame): Promise<object> => {
     measureForStretch(channels, scaleOf(range)),
     AUTO_TARGET.initial,
   );
-  const { count, hfr, elongation } = (await measureLight(frame, job)).figures;
+  const { count, hfr, elongation, zones } = (await measureLight(frame, job))
+    .figures;
   return {
     ...frame.info,
     ...range,
     medians: channels.map(medianOf),
     clipping,
     auto,
-    stars: { count, hfr, elongation },
+    stars: { count, hfr, elongation, zones },
     headerCards: frame.cards.map(({ kind, ...card }) => card),
   };
 };

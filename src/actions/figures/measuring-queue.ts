@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { frameFileOf } from '@/actions/files/files';
 import { isFault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
+import { isLight } from '@/fits/frame-info';
 import { LIMITS } from '@/fits/limits';
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
@@ -20,9 +21,7 @@ const failed = new WeakSet<FileRecord>();
 export const useFailureCount = create(() => 0);
 
 export const canMeasure = (file: FileRecord): boolean =>
-  file.accessState === 'ok' &&
-  (file.info.imageType ?? 'light') === 'light' &&
-  !failed.has(file);
+  file.accessState === 'ok' && isLight(file.info) && !failed.has(file);
 
 /** Stars take five times the room of figures, so they are not stored: those of the last lights measured are held, up to 5 MB. */
 const heldStars = new Map<LightFigures | undefined, PackedStars>();
@@ -61,6 +60,8 @@ interface Request {
   ids: readonly string[];
   /** Where the search for an unmeasured light goes on. */
   next: number;
+  /** Figures from before format 3 have no zones, and then do not count. */
+  withZones: boolean;
 }
 
 /** Each oldest first. */
@@ -73,11 +74,12 @@ const mustGiveWay = (): boolean =>
   rightsOfWay > 0 || useJobs.getState().queue.length > 0;
 
 const waitingIn = (request: Request): FileRecord | undefined => {
-  const { ids } = request;
+  const { ids, withZones } = request;
   for (let n = 0; n < ids.length; n++) {
     const at = (request.next + n) % ids.length;
     const file = fileRecords.find(ids[at]!);
-    if (file && canMeasure(file) && !figuresOf(file)) {
+    const figures = file && figuresOf(file);
+    if (file && canMeasure(file) && !(withZones ? figures?.zones : figures)) {
       request.next = at;
       return file;
     }
@@ -126,15 +128,20 @@ export const resumeMeasuring = (): void => {
   void run();
 };
 
-const request = (among: Set<Request>, ids: readonly string[]): (() => void) => {
-  const made = { ids, next: 0 };
+const request = (
+  among: Set<Request>,
+  ids: readonly string[],
+  withZones = false,
+): (() => void) => {
+  const made = { ids, next: 0, withZones };
   among.add(made);
   resumeMeasuring();
   return () => void among.delete(made);
 };
 
 /** For a light that is on screen. The function returned withdraws the request. */
-export const measureSoon = (id: string): (() => void) => request(rows, [id]);
+export const measureSoon = (id: string, withZones = false): (() => void) =>
+  request(rows, [id], withZones);
 
 /** The list that was shown last goes first. */
 export const measureInBackground = (ids: readonly string[]): (() => void) =>

@@ -78,11 +78,15 @@ export const measureAll = async (
 /** Undefined while it is being measured, which comes before any list; null if it cannot be. */
 export const useFigures = (
   fileId: string | null | undefined,
+  { withZones = false } = {},
 ): LightFigures | null | undefined => {
   const file = useFileRecord(fileId);
   const figures = figuresRecords.use(() => file && figuresOf(file));
   const isMeasurable = useFailureCount(() => !!file && canMeasure(file));
-  useEffect(() => (fileId ? measureSoon(fileId) : undefined), [fileId]);
+  useEffect(
+    () => (fileId ? measureSoon(fileId, withZones) : undefined),
+    [fileId, withZones],
+  );
   return figures ?? (isMeasurable ? undefined : null);
 };
 

@@ -1,3 +1,5 @@
+import type { ZoneRadii } from './zone-radii';
+
 /** What is kept of a measured light. Plain JSON, and small: a season has 100,000. */
 export interface LightFigures {
   /** How many stars it has. Past about 200, the faint ones are counted from a sample. */
@@ -6,6 +8,8 @@ export interface LightFigures {
   hfr: number | null;
   /** The long axis over the short; null under `FEWEST_STARS`. */
   elongation: number | null;
+  /** In stored order. Null for a light that was measured before format 3. */
+  zones: ZoneRadii | null;
   /** In the file's own units; null if all of its pixels are missing. */
   sky: number | null;
   noise: number | null;

@@ -63,6 +63,10 @@ export const PROFILES = { most: 50, sigmas: 30 };
 export const KNOTS = { times: 1.6, beside: 1.1 };
 /** Up to `most` sources are cosmic rays if they are under `width` pixels across, their radii spread by this share, and they are this elongated. */
 export const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
+/** The fewest stars that give a radius to one of a frame's 3 × 3 zones: their median outvotes one galaxy. */
+export const FEWEST_IN_THIRD = 3;
+/** A side is soft at so many times the radius of the side opposite. Sound frames of four real telescopes reach 1.2. */
+export const SOFT_SIDE_RATIO = 1.4;
 
 // Matching
 

@@ -15,6 +15,7 @@ import { searchStars } from './find-stars';
 import {
   CLUMP_AREA,
   DEFECTS,
+  FEWEST_IN_THIRD,
   FEWEST_STARS,
   KNOTS,
   MOST_QUICK_PIXELS,
@@ -25,6 +26,8 @@ import { packStars } from './packed-stars';
 import type { FoundStar } from './search-strip';
 import { packPattern } from './star-pattern';
 import type { StarProfile } from './star-profile';
+import type { ZoneRadii } from './zone-radii';
+import { thirdAt } from './zone-radii';
 
 const HASHED_SAMPLES = 4096;
 const LONGEST_TARGET = 32;
@@ -33,15 +36,20 @@ const LONGEST_TARGET = 32;
 export const searchFor = ({ width, height }: FrameInfo): Search =>
   width * height > MOST_QUICK_PIXELS ? 'glance' : 'quick';
 
-const bestProfiles = (stars: FoundStar[], noise: number): StarProfile[] => {
-  const all = stars.flatMap(({ profile }) => profile ?? []);
+const profilesOf = (stars: FoundStar[]): StarProfile[] =>
+  stars.flatMap(({ profile }) => profile ?? []);
+
+const bestProfiles = (
+  all: StarProfile[],
+  noise: number,
+  fewest = FEWEST_STARS,
+): StarProfile[] => {
   const whole = all.filter(({ clipped }) => !clipped);
-  const usable = whole.length >= FEWEST_STARS ? whole : all;
-  const clear = usable
+  const usable = whole.length >= fewest ? whole : all;
+  const clear = [...usable]
     .sort((a, b) => b.flux - a.flux)
     .filter(
-      ({ level }, rank) =>
-        rank < FEWEST_STARS || level > PROFILES.sigmas * noise,
+      ({ level }, rank) => rank < fewest || level > PROFILES.sigmas * noise,
     )
     .slice(0, PROFILES.most);
   const radii = clear.map(({ hfr }) => hfr);
@@ -90,7 +98,7 @@ export const starFigures = (
   found: number,
   noise: number,
 ): Pick<LightFigures, 'count' | 'hfr' | 'elongation'> => {
-  const best = bestProfiles(stars, noise);
+  const best = bestProfiles(profilesOf(stars), noise);
   const count =
     found <= DEFECTS.most && areDefects(best)
       ? stars.filter(({ area }) => area > CLUMP_AREA).length
@@ -102,6 +110,21 @@ export const starFigures = (
     elongation: shortened(median(profiles.map((p) => p.elongation)), 3),
   };
 };
+
+/** Each zone chooses its own stars: among the whole frame's, those of a soft side would pass for knots. */
+const zoneRadiiOf = (
+  all: StarProfile[],
+  noise: number,
+  size: FrameInfo,
+): ZoneRadii =>
+  [0, 3, 6].map((row) =>
+    [0, 1, 2].map((column) => {
+      const inZone = all.filter((star) => thirdAt(star, size) === row + column);
+      if (inZone.length < FEWEST_IN_THIRD) return null;
+      const best = bestProfiles(inZone, noise, FEWEST_IN_THIRD);
+      return shortened(median(best.map(({ hfr }) => hfr)), 3);
+    }),
+  );
 
 /** A light's figures, which judge it, and its stars, which align it. */
 export const measureLight = (
@@ -117,8 +140,14 @@ export const measureLight = (
       noise,
       job,
     );
+    const whole = starFigures(stars, count, noise);
     const figures = {
-      ...starFigures(stars, count, noise),
+      ...whole,
+      zones: zoneRadiiOf(
+        whole.hfr === null ? [] : profilesOf(stars),
+        noise,
+        info,
+      ),
       sky: shortened(sky, 6),
       noise: shortened(noise, 3),
       fingerprint: noise > 0 ? hashPixels(rows, stars) : null,

@@ -2,7 +2,13 @@ import type { FrameInfo } from '@/fits/frame-info';
 import type { SampleEncoding } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
-import { NEIGHBOUR, RISE_SIGMAS, SEEN_SHARE, ZONING } from './limits';
+import {
+  FEWEST_IN_THIRD,
+  NEIGHBOUR,
+  RISE_SIGMAS,
+  SEEN_SHARE,
+  ZONING,
+} from './limits';
 import type { Star } from './measure-star';
 import { createStarMeter } from './measure-star';
 import type { Peak } from './peaks';
@@ -10,6 +16,7 @@ import { brightestBeside, isSpike, scanRow } from './peaks';
 import type { StarProfile } from './star-profile';
 import { profileStar } from './star-profile';
 import { openStrip } from './stored-strip';
+import { thirdAt } from './zone-radii';
 import type { Size } from './zones';
 import { zoneAt, ZONES } from './zones';
 
@@ -154,6 +161,18 @@ function* searchStrip(search: StripSearch): Generator<void, StripStars> {
         Object.assign({ profile }, found[n]!, { y: found[n]!.y + top }),
       );
     }
+  }
+
+  // The search's 4 × 4 zones can leave one of the 3 × 3 with too few profiles for a radius.
+  const profiled = new Array<number>(9).fill(0);
+  for (const { profile } of stars)
+    if (profile) profiled[thirdAt(profile, size)]!++;
+  for (const star of [...stars].sort((a, b) => b.brightness - a.brightness)) {
+    const third = thirdAt(star, size);
+    if (star.profile || star.clipped || profiled[third]! > FEWEST_IN_THIRD)
+      continue;
+    star.profile = profileOf({ ...star, y: star.y - top }, []);
+    if (star.profile) profiled[third]!++;
   }
   return { stars, count };
 }

@@ -23,6 +23,7 @@ import format1 from './format-1.json';
 import format1Labels from './format-1-labels.json';
 // Each row as the list of its lines.
 import format2 from './format-2.json';
+import format3 from './format-3.json';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
@@ -94,7 +95,6 @@ test('what format 1 did not store leaves its records meaning what they did', asy
     result: { exposureSec: null },
   });
   expect(settingsRecords.find('app')).toMatchObject({
-    turnPortrait: false,
     libraryOrder: 'opened',
   });
 });
@@ -112,26 +112,84 @@ const storeAgain = async () => {
   );
 };
 
-test('a record of format 1 is stored again as format 2, in its own row and whole', async () => {
+test('a record of format 1 is stored again as format 3, in its own row and whole', async () => {
   await launchWith(format1);
   expect(await storeAgain()).toMatchObject(
     Object.fromEntries(
       Object.entries(format1).map(([key, { record }]) => [
         key,
-        [{ version: 2, record }],
+        [{ version: 3, record }],
       ]),
     ),
   );
 });
 
-// This fails for a field that the fixture lacks, which would be a new format.
-test('records of format 2 open whole, and are exactly what the app stores', async () => {
+test('records of format 2 open whole', async () => {
   await launchWith(format2);
+  expect(useStorageHealth.getState().unreadable).toBe(0);
+  for (const [key, lines] of Object.entries(format2))
+    for (const { record } of lines)
+      expect(STORES[key.split(':')[0]].find(record.id)).toMatchObject(record);
+});
+
+/** The first line of a row of format 2, with `change` made to its record. */
+const changed = (key, change) => {
+  const [line] = format2[key];
+  return {
+    [key]: { ...line, record: { ...line.record, ...change(line.record) } },
+  };
+};
+
+test('format 2’s default of not turning portrait frames gives way to the new one', async () => {
+  await launchWith(changed('settings:app', () => ({ turnPortrait: false })));
+  expect(settingsRecords.find('app')).toMatchObject({
+    turnPortrait: true,
+    curve: 'gamma',
+    panelFolded: false,
+  });
+});
+
+test.each([
+  [false, 'gamma', true],
+  [true, 'midtones', true],
+  [true, 'gamma', false],
+])(
+  'a view of format 2 with isAuto %s and the %s curve is its file’s own: %s',
+  async (isAuto, curve, isOwn) => {
+    await launchWith({
+      ...format2,
+      ...changed('view:9seEstDG26dy', () => ({ isAuto, curve })),
+    });
+    expect(viewRecords.find('9seEstDG26dy').isOwn).toBe(isOwn);
+  },
+);
+
+test('names that format 2 held garbled read as they now do from a header', async () => {
+  const garbled = (text) => Buffer.from(text).toString('latin1');
+  await launchWith({
+    ...format2,
+    ...changed('file:9seEstDG26dy', ({ info }) => ({
+      info: { ...info, filter: garbled('Hα') },
+    })),
+    ...changed('figures:9seEstDG26dy', ({ figures }) => ({
+      figures: { ...figures, target: garbled('猎户星云') },
+    })),
+  });
+  expect(fileRecords.find('9seEstDG26dy').info.filter).toBe('Hα');
+  expect(figuresRecords.find('9seEstDG26dy').figures).toMatchObject({
+    target: '猎户星云',
+    zones: null,
+  });
+});
+
+// This fails for a field that the fixture lacks, which would be a new format.
+test('records of format 3 open whole, and are exactly what the app stores', async () => {
+  await launchWith(format3);
   expect(useStorageHealth.getState().unreadable).toBe(0);
   expect(Object.values(STORES).filter((store) => store.count() === 0)).toEqual(
     [],
   );
-  expect(await storeAgain()).toEqual(format2);
+  expect(await storeAgain()).toEqual(format3);
 });
 
 test("a frame's fingerprint stays what records hold", async () => {
