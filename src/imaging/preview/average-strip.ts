@@ -1,5 +1,5 @@
 import type { SampleEncoding } from '@/fits/samples';
-import { bytesPerSample, decodeByView } from '@/fits/samples';
+import { bytesPerSample, decodeByView, wordTable } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
 import type { TailBounds, Tails } from './tails';
@@ -11,8 +11,6 @@ import { blankZeroRuns } from './zero-border';
 export interface StripToAverage {
   bytes: Uint8Array;
   encoding: SampleEncoding;
-  /** `wordTable`, for 16-bit samples, which are then not decoded. */
-  table: Float64Array | null;
   width: number;
   step: number;
   period: number;
@@ -39,7 +37,7 @@ interface Totals extends AveragedChannel {
   /** Samples added so far to each whole block, and to the last, which may be narrower. */
   samples: number;
   lastSamples: number;
-  inBins: Uint32Array;
+  inBins: Map<number, number>;
   float: Float32Array;
   bits: Int32Array;
 }
@@ -52,8 +50,7 @@ function countInTails(totals: Totals, value: number, count: number): void {
   if (value < bounds.median) return;
   totals.float[0] = value - bounds.median || 0;
   const bin = totals.bits[0]! >> BIN_SHIFT;
-  if (totals.inBins[bin] === 0) tails.bins.values.push(bin);
-  totals.inBins[bin]! += count;
+  totals.inBins.set(bin, (totals.inBins.get(bin) ?? 0) + count);
 }
 
 /** Adds every `period`th sample of a row, from `first`, to the block that it lies in. */
@@ -128,7 +125,7 @@ function startTotals(across: number, down: number, bounds: TailBounds): Totals {
     missing: new Uint32Array(across),
     samples: 0,
     lastSamples: 0,
-    inBins: new Uint32Array(2 ** (31 - BIN_SHIFT)),
+    inBins: new Map(),
     float,
     bits: new Int32Array(float.buffer),
   };
@@ -143,7 +140,8 @@ function addStoredRow(
 ): void {
   const { bytes, encoding, width, step, period, zeroRuns } = strip;
   const rowBytes = width * bytesPerSample(encoding.bitpix);
-  let { table } = strip;
+  // 16-bit samples are looked up as they are added, and not decoded first.
+  let table = encoding.bitpix === 16 ? wordTable(encoding) : null;
   let words: Uint16Array | Float64Array = table
     ? new Uint16Array(bytes.buffer, bytes.byteOffset + y * rowBytes, width)
     : decoded;
@@ -191,7 +189,7 @@ function* averageStrip(
     yield;
   }
   return totals.map(({ means, pixels, hasBorder, tails, inBins }) => {
-    tails.bins.counts = tails.bins.values.map((bin) => inBins[bin]!);
+    tails.bins = { values: [...inBins.keys()], counts: [...inBins.values()] };
     return { means, pixels, hasBorder, tails };
   });
 }

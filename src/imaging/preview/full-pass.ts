@@ -1,13 +1,12 @@
 import type { OpenFrame, RowRange } from '@/fits/frame';
 import { readStoredRows } from '@/fits/frame';
-import { wordTable } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import type { StripToAverage } from './average-strip';
 import { AVERAGE_STRIP } from './average-strip';
-import type { ChannelTails } from './clipping';
-import { clippingOf } from './clipping';
+import type { ChannelTails, Clipping } from './clipping';
+import { measureClipping } from './clipping';
 import { measureChannels } from './distribution';
 import type { Picture } from './picture';
 import { closeRange, layoutOf, stepWithin } from './picture';
@@ -15,12 +14,6 @@ import { readStride } from './stride';
 import type { Counted, Tails } from './tails';
 import { countLowest, noTails, tailBoundsOf } from './tails';
 import { withZero } from './zero-border';
-
-/** Shares of the pixels that have a value, 0–1. */
-export interface Clipping {
-  low: number;
-  high: number;
-}
 
 interface FullPass {
   /** The mean of each block. Its range is the whole frame's. */
@@ -98,7 +91,6 @@ export const readFullPass = async (
     const load = async (): Promise<StripToAverage> => ({
       bytes: await readStoredRows(frame, rows),
       encoding: { ...encoding },
-      table: encoding.bitpix === 16 ? wordTable(encoding).slice() : null,
       width: info.width,
       step,
       period,
@@ -131,16 +123,9 @@ export const readFullPass = async (
     max: 0 - lowest('brightest'),
   });
   const planes = channels.map(({ means }) => means);
+  const picture = { x: 0, y: 0, step, width, height, planes, range };
   return {
-    picture: {
-      x: 0,
-      y: 0,
-      step,
-      width,
-      height,
-      planes,
-      range: hasBorder ? withZero(range) : range,
-    },
-    clipping: clippingOf(tails, range, pixels),
+    picture: hasBorder ? { ...picture, range: withZero(range) } : picture,
+    clipping: await measureClipping(frame, picture, tails, pixels),
   };
 };

@@ -6,8 +6,12 @@ export const BLACK_MADS = 2.8;
 export const HIGHLIGHT_SHARE = 0.9995;
 /** How many times as uneven as those from zero the gains from the minimum may be. By eye: beyond it, stars look tinted. */
 export const MOST_TINT = 1.2;
-/** How bright a flat's brightest part is shown, 0–1. By eye, in the dark. */
-export const FLAT_BRIGHTEST = 0.6;
+/** How bright a flat's dimmest and brightest parts are shown, 0–1. By eye: dust shows in both, and neither dazzles. */
+export const FLAT_SHOWN = { dimmest: 0.15, brightest: 0.6 };
+/** The share of a flat's lit pixels that lie under its dimmest part: the tips of the corners, and dead pixels. */
+export const FLAT_CORNERS_SHARE = 0.02;
+/** Under this share of its median a flat is not lit, as in an overscan. Usable vignetting leaves more. */
+export const FLAT_UNLIT = 1 / 3;
 
 // Clipping
 
@@ -17,6 +21,15 @@ export const OUTLIERS = 20;
 export const SPIKE_RATIO = 5;
 /** How far saturation may differ between pixels, as a share of its height above the median: ±3σ of a full well that varies by 0.3%. */
 export const SATURATION_SPREAD = 0.02;
+/** A star's flat top, however small. */
+export const FLAT_TOP = {
+  /** The fewest that touch. An unsaturated star can have four equal pixels. */
+  pixels: 5,
+  /** Their band, as a share of its height above the median. A real CCD's blooming varies by 2.6%. */
+  spread: 0.04,
+  /** How many times the pixels of the next band it holds. A Gaussian's peak reaches 3 on a pixel grid. */
+  ratio: 3.5,
+};
 
 // Zero borders
 

@@ -1,9 +1,9 @@
 import type { OpenFrame } from '@/fits/frame';
 import type { Job } from '@/imaging/job';
 
+import type { Clipping } from './clipping';
 import type { Distribution } from './distribution';
 import { measureChannels } from './distribution';
-import type { Clipping } from './full-pass';
 import { readFullPass } from './full-pass';
 import type { Range } from './picture';
 import { layoutOf, PREVIEW_SIDE, stepWithin } from './picture';

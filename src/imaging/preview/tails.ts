@@ -1,6 +1,6 @@
 import type { Distribution } from './distribution';
 import { countBelow, levelOfRank, medianOf, sampleCount } from './distribution';
-import { OUTLIERS, SATURATION_SPREAD } from './limits';
+import { FLAT_TOP, OUTLIERS } from './limits';
 
 /** Values that occur, with how often. */
 export interface Counted {
@@ -30,9 +30,9 @@ export const tailBoundsOf = (sampled: Distribution): TailBounds => {
   const median = medianOf(sampled) || 0;
   if (total <= 2 * OUTLIERS) return { low: Infinity, median, high: -Infinity };
   // The whole frame's top is no lower than this sample's, so the two bands that
-  // `clippingOf` compares under it lie above `underBands`.
+  // `measureClipping` compares under it lie above `underBands`.
   const top = levels[levelOfRank(sampled, total - OUTLIERS)]!;
-  const underBands = top - 2.5 * SATURATION_SPREAD * (top - median);
+  const underBands = top - 2.25 * FLAT_TOP.spread * (top - median);
   return {
     low: levels[levelOfRank(sampled, OUTLIERS) + 1] ?? Infinity,
     median,

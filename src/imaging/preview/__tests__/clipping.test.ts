@@ -137,3 +137,70 @@ test('a colour that is saturated all over is clipped', async () => {
   );
   expect((await clipped(values, {}, shape)).high / PIXELS).toBeCloseTo(0.5, 3);
 });
+
+describe('one star', () => {
+  const star =
+    (sigma, peak, centre) =>
+    ({ x, y }) =>
+      peak *
+      Math.exp(-((x - centre) ** 2 + (y - centre) ** 2) / 2 / sigma ** 2);
+
+  test.each([
+    [undefined, 1.4, null],
+    [undefined, 1.4, 65535],
+    ['RGGB', 2.6, null],
+  ])(
+    'with a small, uneven flat top is clipped: pattern %s, σ %d, hot pixel %s',
+    async (pattern, sigma, hot) => {
+      let truth = 0;
+      const values = fill(FIELD, (at) => {
+        const light = sky(at) + star(sigma, 2e5, 100.3)(at);
+        const well = 58000 + 2000 * ((at.x * 0.618 + at.y * 0.271) % 1);
+        if (light > well) truth++;
+        return Math.min(light, well);
+      });
+      if (hot) values[77] = hot;
+      const { high } = await clipped(values, {}, { ...FIELD, pattern });
+      expect(truth).toBeLessThan(pattern ? 60 : 20);
+      expect(Math.abs(high / truth - 1)).toBeLessThan(0.2);
+    },
+  );
+
+  test.each(
+    [1.3, 2.2, 3.6, 5, 9].flatMap((sigma) =>
+      [100, 100.5].map((centre) => [sigma, centre]),
+    ),
+  )(
+    'that is not saturated is not, however wide: σ %d at %d',
+    async (sigma, centre) => {
+      const values = fill(
+        FIELD,
+        (at) => sky(at) + star(sigma, 4e4, centre)(at),
+      );
+      expect((await clipped(values, { bitpix: -32 })).high).toBe(0);
+    },
+  );
+
+  test('is not made of hot pixels that are alike', async () => {
+    const values = fill(FIELD, sky);
+    for (let n = 0; n < 12; n++) values[9000 + 3 * n] = 58000 + 180 * n;
+    expect((await clipped(values)).high).toBe(0);
+  });
+});
+
+test.each([
+  [65535, 16, 1],
+  [65504, 16, 1],
+  [255, 8, 1],
+  [30000, 16, 0],
+  [1, -32, 0],
+])(
+  'a frame that is all %d at BITPIX %d has %d of it clipped',
+  async (value, bitpix, share) => {
+    const { low, high } = await clipped(
+      fill(FIELD, () => value),
+      { bitpix },
+    );
+    expect([low, high / PIXELS]).toEqual([0, share]);
+  },
+);
