@@ -70,6 +70,7 @@ export const openApp = async ({
   screen = SCREENS.phone,
   locale = 'en-US',
   deviceScaleFactor = 1,
+  insets = null,
 } = {}) => {
   const [server, browser] = await start();
   const origin = `http://127.0.0.1:${server.address().port}`;
@@ -89,6 +90,10 @@ export const openApp = async ({
   );
   await installFileDialogs(context);
   const page = await context.newPage();
+  if (insets) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
   page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
   page.on(
     'console',
@@ -111,6 +116,9 @@ export const openApp = async ({
     /** Visible text; a string has to match whole. */
     text,
     see: (words) => text(words).first().waitFor(),
+    /** Waits until the Viewer has read every pixel of its frame. */
+    seePicture: () =>
+      page.locator('[role=img][aria-busy=false]:visible').waitFor(),
     tap: (name) => control('button', name).first().click(),
     goTo: (destination) => control('tab', destination).click(),
     /** Closes the app and starts it again. */

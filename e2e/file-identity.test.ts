@@ -17,12 +17,12 @@ const frame = (seed, cards = {}) =>
     { cards: { EXPTIME: 120, ...cards } },
   ).bytes;
 
-const open = async ({ disk, tap, page, see }, path, bytes?) => {
+const open = async ({ disk, tap, page, seePicture }, path, bytes?) => {
   if (bytes) await disk.put(path, bytes);
   disk.queuePick(path);
   await tap('Open FITS');
   await page.waitForURL(/\/viewer\//);
-  await see(/Clipped high/);
+  await seePicture();
   return new URL(page.url()).pathname;
 };
 
@@ -34,6 +34,7 @@ const stored = async ({ disk }, having) =>
     .filter((record) => having in record);
 
 const setPattern = async ({ tap, control, see }) => {
+  await tap('More options');
   await tap('Colour pattern');
   await control('radio', 'BGGR').click();
   await see(/BGGR/);
@@ -89,13 +90,13 @@ appTest(
 appTest(
   'an overwritten file, and a relink to a listed frame, show their own pattern',
   async (app) => {
-    const { disk, tap, see, text, relaunch } = app;
+    const { disk, tap, text, relaunch, seePicture } = app;
     await open(app, 'a.fits', frame(1));
     await setPattern(app);
     await disk.put('a.fits', frame(2));
     await relaunch();
     await tap('a.fits');
-    await see(/Clipped high/);
+    await seePicture();
     assert.equal(await text(/BGGR/).count(), 0);
 
     await setPattern(app);
@@ -107,7 +108,7 @@ appTest(
     disk.queuePick('b.fits');
     await tap('Relink');
     await tap('Relink anyway');
-    await see(/Clipped high/);
+    await seePicture();
     assert.equal(await text(/BGGR/).count(), 0);
     await relaunch();
     assert.deepEqual(
@@ -118,7 +119,7 @@ appTest(
 );
 
 appTest('Relink is still there after its picker is cancelled', async (app) => {
-  const { disk, tap, see, relaunch } = app;
+  const { disk, tap, relaunch, seePicture } = app;
   await open(app, 'a.fits', frame(1));
   await disk.move('a.fits', 'sorted/a.fits');
   await relaunch();
@@ -127,7 +128,7 @@ appTest('Relink is still there after its picker is cancelled', async (app) => {
   await tap('Relink folder');
   disk.queuePick('sorted/a.fits');
   await tap('Relink');
-  await see(/Clipped high/);
+  await seePicture();
 });
 
 appTest('relinking a large folder shows its progress', async (app) => {

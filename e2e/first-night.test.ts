@@ -21,9 +21,6 @@ const FIND_BAD_CONTROLS = `[...document.querySelectorAll('button, input, [role=t
 const firstNight = (size, language) => async (app) => {
   const { page, disk, tap, goTo, see, control } = app;
   const t = i18n.getFixedT(language);
-  const startOf = (key) =>
-    new RegExp(`^${t(key, { count: 1 }).split(/[\d{]/)[0]}`);
-  const pictureShown = () => see(startOf('viewer.clipped.high'));
   let step = 10;
   const look = async (name) => {
     // Thumbnails and fades.
@@ -43,7 +40,7 @@ const firstNight = (size, language) => async (app) => {
 
   await look('empty');
   await tap(t('library.samples'));
-  await pictureShown();
+  await app.seePicture();
   await look('viewer');
   await tap(t('common.back'));
   await look('library');
@@ -88,7 +85,7 @@ const firstNight = (size, language) => async (app) => {
   await see(/\(.+ − .+\) \/ /);
   await look('project');
   await tap(t('projects.start.label'));
-  await pictureShown();
+  await app.seePicture();
   await look('result');
   await save('stack.fits');
   await tap(t('common.back'));

@@ -93,9 +93,9 @@ export const chooseMasterFile = async ({ disk, tap, page }, type, path) => {
 };
 
 /** Presses Start and waits until the Viewer has read the whole result. */
-export const stack = async ({ tap, see }) => {
+export const stack = async ({ tap, seePicture }) => {
   await tap('Start');
-  await see(/Clipped high/);
+  await seePicture();
 };
 
 /** Once a run is combining, every read waits as on a slow card, so that it can be caught midway. */

@@ -43,7 +43,7 @@ const fullStack = async (app, name, { lights, dark, flat }) => {
   await app.page.waitForFunction(() =>
     /Combining\s+100%\s+Frames\s+10\/10/.test(document.body.innerText),
   );
-  await app.see(/Clipped high/);
+  await app.seePicture();
   await app.see('Unsaved');
   await save(app, `${name}.fits`);
 };
@@ -102,8 +102,8 @@ appTest('acceptance 12: airplane mode', async (app) => {
   await context.setOffline(true);
   disk.queuePick('large.fits');
   await tap('Open FITS');
-  for (const words of ['3000×2000×1', '120 s', 'mono', /Clipped high/])
-    await see(words);
+  for (const words of ['3000×2000×1', '120 s', 'mono']) await see(words);
+  await app.seePicture();
   await app.control('img', /^Histogram/).waitFor();
   await tap('Back');
   await fullStack(app, 'offline', night);
@@ -171,11 +171,11 @@ appTest(
 );
 
 appTest('an unsaved result is never lost without a word', async (app) => {
-  const { disk, tap, see } = app;
+  const { disk, tap, see, seePicture } = app;
   await newProject(app, 'M 27', await nightOnDisk(disk).lights(3));
   await see('No calibration');
   await app.control('button', 'Start').dblclick();
-  await see(/Clipped high/);
+  await seePicture();
   const first = await ownFiles(disk);
   assert.equal(first.length, 1);
   disk.failSave('QuotaExceededError');

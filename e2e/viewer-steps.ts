@@ -15,31 +15,29 @@ export const assertNear = (actual, expected, tolerance, what = '') =>
     `${what} ${actual}, not ${expected}`,
   );
 
-export const viewerOf = ({ page, disk, tap, see, control }) => {
+export const viewerOf = ({ page, disk, tap, see, seePicture, control }) => {
   const picture = page.getByRole('img', { name: /^Picture of|的图像$/ });
-  /** The part of the page that no control hides, and its middle. */
-  const clear = async () => {
-    const box = await page.getByTestId('clear').boundingBox();
-    return { ...box, centre: [box.x + box.width / 2, box.y + box.height / 2] };
-  };
+  const { width, height } = page.viewportSize();
+  const centre = [Math.round(width / 2), Math.round(height / 2)];
   return {
     picture,
-    clear,
-    /** `around` counts from the middle of the clear part. */
+    centre,
+    /** `around` counts from the middle of the screen. */
     async pixels() {
-      const [x, y] = (await clear()).centre;
-      const top = (await picture.boundingBox()).y;
       const canvas = await readCanvas(picture);
-      const around = (dx, dy) =>
-        canvas.at(Math.round(x) + dx, Math.round(y - top) + dy);
-      return { ...canvas, top, around };
+      const around = (dx, dy) => canvas.at(centre[0] + dx, centre[1] + dy);
+      return { ...canvas, around };
+    },
+    async switchInMenu(name) {
+      await tap('More options');
+      await control('switch', name).click();
     },
     async open(contents, name = 'light.fits') {
       await keepDrawings(page);
       await disk.put(name, contents);
       await disk.queuePick(name);
       await tap('Open FITS');
-      await see(/Clipped high/);
+      await seePicture();
     },
     /** Lists `files`, given by name, in the Library and opens the first. */
     async openList(files, openFits = 'Open FITS') {
@@ -60,8 +58,10 @@ export const viewerOf = ({ page, disk, tap, see, control }) => {
         await tap('Done');
       }
     },
-    valueOf: async (name) =>
-      Number((await control('tab', name).innerText()).split('\n')[1]),
+    async valueOf(name) {
+      await control('tab', name).click();
+      return parseFloat(await control('button', `Type ${name}`).innerText());
+    },
     zoomIs: (percent) => control('button', `Zoom ${percent}%`).waitFor(),
   };
 };

@@ -24,6 +24,10 @@ export const renderApp = async (initialUrl = '/') => {
   await screen.findAllByRole('button');
 };
 
+/** Waits until the Viewer has read every pixel of its frame. */
+export const seePicture = () =>
+  screen.findByRole('img', { name: /^Picture of/, busy: false });
+
 export const see = (words) => screen.findByText(words);
 
 export const press = async (name, role = 'button') => {

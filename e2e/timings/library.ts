@@ -47,7 +47,7 @@ export const season = async (app) => {
   const light = { kind: 'light', width: 1080, height: 1920, pattern: 'GRBG' };
   app.disk.queuePick(...(await putFrames(app, light)));
   await app.tap('Open FITS');
-  await app.see(/Clipped high/);
+  await app.seePicture();
   const few = await timeLibrary(app);
   await app.see(/^radius /);
   await seedLibrary(app, ROWS - 1);

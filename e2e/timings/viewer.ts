@@ -4,10 +4,10 @@ import { keepDrawings } from '../canvas';
 import { printSmoothness, putFrames } from './rig';
 
 export const sliderDrag = async (app) => {
-  const { page, disk, tap, see, control } = app;
+  const { page, disk, tap, control, seePicture } = app;
   disk.queuePick(...(await putFrames(app, { kind: 'light', pattern: 'RGGB' })));
   await tap('Open FITS');
-  await see(/Clipped high/);
+  await seePicture();
   await control('tab', 'Gamma').click();
   const { x, y, width, height } = await control(
     'slider',
@@ -24,22 +24,27 @@ const STEPS = 200;
 /** How long a user looks at each frame. */
 const LOOK_MS = 700;
 
-// From the key's press until the canvas holds other pixels, drawing included.
-const WATCH_STEP = `{
+// From the key's press to each change of the canvas, drawing included.
+const WATCH_STEPS = `{
   const gl = document.querySelector('[aria-label^="Picture of"] canvas').getContext('webgl2');
   const patch = () => {
     const bytes = new Uint8Array(4 * 64);
     gl.readPixels(420, 220, 8, 8, gl.RGBA, gl.UNSIGNED_BYTE, bytes);
     return bytes.join();
   };
-  const before = patch();
-  window.stepped = new Promise((resolve) =>
-    addEventListener('keydown', ({ timeStamp }) => {
-      const look = () => setTimeout(() =>
-        patch() === before ? requestAnimationFrame(look) : resolve(performance.now() - timeStamp));
-      requestAnimationFrame(look);
-    }, { once: true, capture: true }));
-  null;
+  let [before, pressedAt] = [patch(), 0];
+  window.changes = [];
+  addEventListener('keydown', ({ timeStamp }) => {
+    pressedAt = timeStamp;
+    changes.push([]);
+  }, { capture: true });
+  const look = () => setTimeout(() => {
+    const now = patch();
+    if (now !== before) changes.at(-1)?.push(performance.now() - pressedAt);
+    before = now;
+    requestAnimationFrame(look);
+  });
+  look();
 }`;
 
 /** The resident megabytes of the page, its workers and the graphics process, with no collection forced. */
@@ -63,9 +68,9 @@ const residentMb = async ({ context }) => {
   );
 };
 
-/** To and fro over more frames than the Viewer holds. */
-const walk = (name, zoomedIn) => async (app) => {
-  const { page, disk, tap, see, control } = app;
+/** To and fro over more frames than the Viewer holds. Close up, a step ends only when its true pixels show. */
+const walk = (name, closeUp?) => async (app) => {
+  const { page, disk, tap, seePicture } = app;
   const set = {
     kind: 'light',
     pattern: 'RGGB',
@@ -77,25 +82,28 @@ const walk = (name, zoomedIn) => async (app) => {
   // Putting the frames on the disk leaves a gigabyte of garbage.
   await app.relaunch();
   await page.requestGC();
+  const idle = await residentMb(app);
   await keepDrawings(page);
   disk.queuePick(...lights);
   await tap('Open FITS');
   await tap(lights[0]);
-  await see(/Clipped high/);
-  if (zoomedIn) {
-    await tap(/^Zoom/);
-    await control('button', 'Zoom 100%').waitFor();
-  }
-  const [times, memory] = [[], []];
+  await seePicture();
+  await closeUp?.(app);
+  await page.waitForTimeout(3 * LOOK_MS);
+  await page.evaluate(WATCH_STEPS);
+  const memory = [];
   for (let step = 0; step < STEPS; step++) {
-    await page.waitForTimeout(LOOK_MS);
-    await page.evaluate(WATCH_STEP);
     const isForward = Math.floor(step / (set.count - 1)) % 2 === 0;
     await page.keyboard.press(isForward ? 'ArrowRight' : 'ArrowLeft');
-    times.push(await page.evaluate('stepped'));
-    if (step % 40 === 39) memory.push(await residentMb(app));
+    await page.waitForFunction('changes.at(-1).length > 0', null, {
+      polling: 50,
+    });
+    await page.waitForTimeout(LOOK_MS);
+    if (step % 40 === 39) memory.push((await residentMb(app)) - idle);
   }
-  times.sort((a, b) => a - b);
+  const times = (await page.evaluate('changes'))
+    .map((changes) => changes.at(closeUp ? -1 : 0))
+    .sort((a, b) => a - b);
   const [usual, slow] = [0.5, 0.95].map((share) =>
     Math.round(times[share * STEPS]),
   );
@@ -103,9 +111,12 @@ const walk = (name, zoomedIn) => async (app) => {
     `| A step to a neighbour, 26 MP Bayer ${name} | ${usual} ms, 95% within ${slow} | | |`,
   );
   console.log(
-    `| Memory after every 40 of ${STEPS} such steps | ${memory.join(', ')} MB | | |`,
+    `| Memory after every 40 of ${STEPS} such steps | ${memory.join(', ')} MB over the ${idle} of an empty Library | | |`,
   );
 };
 
-export const steps = walk('at fit', false);
-export const stepsZoomedIn = walk('at 100%', true);
+export const steps = walk('at fit');
+export const stepsZoomedIn = walk('at 100%', ({ tap }) => tap(/^Zoom/));
+export const stepsInCorners = walk('in Corners', ({ control }) =>
+  control('switch', 'Corners').click(),
+);

@@ -67,6 +67,10 @@ export const formatMoment = (iso: string): string => {
   return `${day} ${twoDigits(time.getHours())}:${twoDigits(time.getMinutes())}`;
 };
 
+/** DATE-OBS to the second, by the header's own clock. */
+export const formatCaptured = (dateObs: string): string =>
+  dateObs.replace(/T(\d\d:\d\d(?::\d\d)?)(?:\.\d*)?/, ' $1');
+
 export const formatDuration = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${twoDigits(Math.floor(seconds % 60))}`;
 
@@ -76,6 +80,10 @@ export const joinFacts = (facts: (string | null | false)[]): string =>
 /** NaN unless it is a number. Some phones' decimal keypads offer only a comma. */
 export const parseTyped = (text: string): number =>
   text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+
+/** A pixel value to take in at a glance: from 100 up, whole counts. */
+export const formatCounts = (value: number): string =>
+  formatLevel(Math.abs(value) >= 100 ? Math.round(value) : value);
 
 /** A pixel value: whole counts, or four digits of a small one. */
 export const formatLevel = (value: number): string =>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { changeSettings } from '@/actions/settings';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { useAttempt } from '@/components/jobs/use-attempt';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -13,7 +12,7 @@ import { InlineMessage } from '@/components/layout/InlineMessage';
 import { UnderDialog } from '@/components/layout/UnderDialog';
 import { ResultSummary } from '@/components/project/result/ResultSummary';
 import { ResultTools } from '@/components/project/result/ResultTools';
-import { FrameStage, isPortrait } from '@/components/viewer/FrameStage';
+import { FrameStage } from '@/components/viewer/FrameStage';
 import { HeaderSheet } from '@/components/viewer/HeaderSheet';
 import type { TypedValue } from '@/components/viewer/panel/ValueDialog';
 import { ValueDialog } from '@/components/viewer/panel/ValueDialog';
@@ -21,13 +20,13 @@ import { PatternDialog } from '@/components/viewer/PatternDialog';
 import { TopBar } from '@/components/viewer/TopBar';
 import { useArrowKeys } from '@/components/viewer/use-arrow-keys';
 import { useViewedList } from '@/components/viewer/use-viewed-list';
+import { ViewerMenu } from '@/components/viewer/ViewerMenu';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, infoOf } from '@/stores/files.store';
 import type { FrameList } from '@/stores/frame-list.store';
 import { useFrameList } from '@/stores/frame-list.store';
-import { useSetting } from '@/stores/settings.store';
 
-type Overlay = 'header' | 'pattern' | TypedValue | null;
+type Overlay = 'header' | 'menu' | 'pattern' | TypedValue | null;
 
 const ListViewer = ({
   records,
@@ -37,9 +36,8 @@ const ListViewer = ({
   const { t } = useTranslation();
   const list = useViewedList(records, openedId);
   const { record, stepping } = list;
-  const frame = list.isReading ? undefined : list.shown?.preview.frame;
-  const info = frame?.info ?? infoOf(record);
-  const turned = useSetting('turnPortrait');
+  const shown = list.isReading ? null : list.shown;
+  const info = shown?.preview.frame.info ?? infoOf(record);
   const { failure, attempt, clearFailure } = useAttempt();
   const [overlay, setOverlay] = useState<Overlay>(null);
   const open = (next: Overlay): void => {
@@ -49,36 +47,30 @@ const ListViewer = ({
   const close = (): void => setOverlay(null);
   useArrowKeys(overlay ? null : stepping.step);
 
+  const topBar = (
+    <TopBar name={record.displayName} info={info}>
+      <GlyphButton
+        icon="text-box-outline"
+        label={t('viewer.header.title')}
+        disabled={!shown}
+        onPress={() => open('header')}
+      />
+      <GlyphButton
+        icon="dots-vertical"
+        label={t('viewer.menu')}
+        disabled={!shown}
+        onPress={() => open('menu')}
+      />
+    </TopBar>
+  );
   return (
     <View className="flex-1 bg-black">
       <UnderDialog covered={overlay !== null}>
-        <TopBar name={record.displayName} info={info}>
-          <ResultTools file={record} attempt={attempt} />
-          {isPortrait(info) && (
-            <GlyphButton
-              icon="phone-rotate-landscape"
-              role="switch"
-              aria-checked={turned}
-              tone={turned ? 'good' : 'ink'}
-              label={t('viewer.turn')}
-              onPress={() => changeSettings({ turnPortrait: !turned })}
-            />
-          )}
-          {info.channels === 1 && (
-            <GlyphButton
-              icon="checkerboard"
-              label={t('viewer.pattern.title')}
-              onPress={() => open('pattern')}
-            />
-          )}
-          <GlyphButton
-            icon="text-box-outline"
-            label={t('viewer.header.title')}
-            disabled={!frame}
-            onPress={() => open('header')}
-          />
-        </TopBar>
-        <FrameStage {...{ records, ticks, list }} onType={open}>
+        <FrameStage
+          {...{ records, ticks, list, topBar }}
+          tools={<ResultTools file={record} attempt={attempt} />}
+          onType={open}
+        >
           {failure && (
             <InlineMessage phrase={failure} onDismiss={clearFailure} />
           )}
@@ -88,11 +80,19 @@ const ListViewer = ({
       {overlay && typeof overlay === 'object' && (
         <ValueDialog {...overlay} onClose={close} />
       )}
-      {overlay === 'pattern' && (
-        <PatternDialog record={record} onClose={close} />
+      {overlay === 'menu' && shown && (
+        <ViewerMenu
+          info={info}
+          control={shown.control}
+          onPattern={() => open('pattern')}
+          onClose={close}
+        />
       )}
-      {overlay === 'header' && frame && (
-        <HeaderSheet cards={frame.cards} onClose={close} />
+      {overlay === 'pattern' && (
+        <PatternDialog {...{ record, records }} onClose={close} />
+      )}
+      {overlay === 'header' && shown && (
+        <HeaderSheet preview={shown.preview} onClose={close} />
       )}
     </View>
   );

@@ -20,7 +20,10 @@ export const mergeSettings = (
       ? [heir, twin]
       : [twin, heir];
   const views = [newer, older].flatMap(({ id }) => viewRecords.find(id) ?? []);
-  const view = views.find(({ isAuto }) => !isAuto) ?? views[0];
+  const view =
+    views.find(({ isAuto }) => !isAuto) ??
+    views.find(({ isOwn }) => isOwn) ??
+    views[0];
   if (view) viewRecords.put({ ...view, id: heir.id });
   viewRecords.remove(twin.id);
   const figures = figuresRecords.find(twin.id);

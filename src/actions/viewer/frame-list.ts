@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { Ticks } from '@/stores/frame-list.store';
 import { useFrameList } from '@/stores/frame-list.store';
+import { clearNotice } from '@/stores/notice.store';
 import { newId } from '@/stores/record-store';
 
 /** Opens the Viewer on a file, with the list around it to step through. */
@@ -10,6 +11,8 @@ export const showInViewer = (
   fileIds: string[] = [fileId],
   ticks?: Ticks,
 ): void => {
+  // It was about the list, and would lie over the picture.
+  clearNotice();
   useFrameList.setState({
     list: { id: newId(), openedId: fileId, fileIds, ticks },
   });

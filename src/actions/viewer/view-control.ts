@@ -2,20 +2,29 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 
+import { changeSettings } from '@/actions/settings';
+import type { Frame } from '@/fits/frame';
 import type { StretchStatistics } from '@/imaging/preview/auto-stretch';
-import { autoStretch, measureForStretch } from '@/imaging/preview/auto-stretch';
+import {
+  autoStretchOf,
+  measureForStretch,
+} from '@/imaging/preview/auto-stretch';
 import type { Distribution } from '@/imaging/preview/distribution';
 import { medianOf } from '@/imaging/preview/distribution';
 import type { Axis } from '@/imaging/preview/histogram';
 import { windowAxis } from '@/imaging/preview/histogram';
 import type { Range } from '@/imaging/preview/picture';
-import type { Curve, Stretch, StretchKey } from '@/imaging/preview/stretch';
+import type {
+  Curve,
+  ScaledStretch,
+  Stretch,
+  StretchKey,
+} from '@/imaging/preview/stretch';
 import {
   adjustStretch,
+  carryStretch,
   midtonesCurve,
-  physicalAt,
   plainStretch,
-  rescaleStretch,
   scaleOf,
   shownAs,
 } from '@/imaging/preview/stretch';
@@ -25,10 +34,10 @@ import { amendView } from '@/stores/viewer.store';
 
 export type HistogramChoices = Pick<ViewRecord, 'histLog' | 'histFull'>;
 
-/** A stretch with the counts that its black and highlight run between, from 0 to 1. */
-export interface ScaledStretch {
-  stretch: Stretch;
-  scale: Range;
+export interface ViewedFrame {
+  frame: Frame;
+  channels: Distribution[];
+  range: Range;
 }
 
 export interface ViewState extends HistogramChoices, ScaledStretch {
@@ -48,7 +57,7 @@ export interface ViewControl {
   /** For each move of a slider; `keep` stores the result. */
   adjust(key: StretchKey, value: number): void;
   keep(): void;
-  /** Adjusts and keeps a typed value, which counts over the frame's own range. */
+  /** Adjusts and keeps. */
   enter(key: StretchKey, value: number): void;
   chooseHistogram(choices: Partial<HistogramChoices>): void;
   chooseCurve(curve: Curve): void;
@@ -56,19 +65,22 @@ export interface ViewControl {
   reset(): void;
   /** Takes the frame's true range in place of the first samples'. */
   setRange(range: Range): void;
+  /** This frame's stretch, for one like it. */
+  carryTo(other: ViewedFrame): ScaledStretch;
 }
 
-export interface ViewStart extends HistogramChoices, ScaledStretch {
-  fileId: string;
-  channels: Distribution[];
-  range: Range;
+interface ViewStart extends HistogramChoices, ScaledStretch {
   origin: ViewState['origin'];
   /** Called when the user sets the stretch. */
   onSet(): void;
 }
 
-const isSameRange = (a: Range, b: Range): boolean =>
-  a.min === b.min && a.max === b.max;
+/** As Reset leaves it, from the darkest pixel to the brightest. It stays so on any range. */
+const isWhole = ({ stretch, scale, range }: ViewState): boolean =>
+  stretch.black === 0 &&
+  stretch.highlight === 1 &&
+  scale.min === range.min &&
+  scale.max === range.max;
 
 /** Hand-set values stay, and the other curve is bent to show the sky as bright as it was. */
 const withCurve = (stretch: Stretch, curve: Curve, sky: number): Stretch => {
@@ -84,54 +96,49 @@ const withCurve = (stretch: Stretch, curve: Curve, sky: number): Stretch => {
   );
 };
 
-export const createViewControl = ({
-  fileId,
-  channels,
-  onSet,
-  ...start
-}: ViewStart): ViewControl => {
+export const createViewControl = (
+  fileId: string,
+  { frame, channels, range: sampled }: ViewedFrame,
+  { onSet, ...start }: ViewStart,
+): ViewControl => {
+  const medians = channels.map(medianOf);
   const showing = ({ stretch, scale }: ScaledStretch) => ({
     stretch,
     scale,
     sky: measureForStretch(channels, scale),
     axis: windowAxis(stretch),
   });
-  const automatic = (scale: Range, curve: Curve) => {
-    const sky = measureForStretch(channels, scale);
-    const stretch = autoStretch(sky, currentSettings().autoTarget, curve);
-    return { stretch, scale, sky, axis: windowAxis(stretch) };
-  };
-  let isRangeTrue = false;
+  const automatic = (range: Range, curve: Curve) =>
+    showing(
+      autoStretchOf(
+        frame.info,
+        channels,
+        range,
+        currentSettings().autoTarget,
+        curve,
+      ),
+    );
   const store = createStore<ViewState>(() => ({
     ...start,
-    range: scaleOf(start.range),
+    range: scaleOf(sampled),
     ...(start.origin === 'auto'
-      ? automatic(scaleOf(start.range), start.stretch.curve)
+      ? automatic(sampled, start.stretch.curve)
       : showing(start)),
   }));
 
-  // Under cloud, a carried black lies below the frame's darkest pixel; the scale widens to hold it.
-  const countOverOwnRange = (): void => {
-    const { stretch, scale: from, range } = store.getState();
-    if (!isRangeTrue || isSameRange(from, range)) return;
-    const scale = {
-      min: Math.min(range.min, physicalAt(stretch.black, from)),
-      max: Math.max(range.max, physicalAt(stretch.highlight, from)),
-    };
-    if (isSameRange(from, scale)) return;
-    const medians = channels.map(medianOf);
-    store.setState(
-      showing({
-        stretch: rescaleStretch(stretch, from, scale, medians),
-        scale,
-      }),
-    );
+  const carry = (sky: number[], range: Range): ScaledStretch => {
+    const state = store.getState();
+    return isWhole(state)
+      ? { stretch: state.stretch, scale: range }
+      : carryStretch(state, medians, sky, range);
   };
-  const storeStretch = (): void => {
+  const keep = (): void => {
     const { stretch, scale, origin } = store.getState();
+    if (origin === 'carried') return;
     amendView(fileId, {
       ...stretch,
       scale,
+      isOwn: true,
       isAuto: origin === 'auto',
       isBalanceAuto: false,
     });
@@ -139,7 +146,7 @@ export const createViewControl = ({
   const replace = (change: Partial<ViewState>): void => {
     onSet();
     store.setState(change);
-    storeStretch();
+    keep();
   };
   const adjust: ViewControl['adjust'] = (key, value) => {
     onSet();
@@ -153,25 +160,23 @@ export const createViewControl = ({
     store,
     channels,
     adjust,
-    keep() {
-      if (store.getState().origin === 'carried') return;
-      countOverOwnRange();
-      storeStretch();
-    },
+    keep,
     enter(key, value) {
-      countOverOwnRange();
       adjust(key, value);
-      storeStretch();
+      keep();
     },
     chooseHistogram(choices) {
       store.setState(choices);
       amendView(fileId, choices);
     },
     chooseCurve(curve) {
+      changeSettings({ curve });
       const { stretch, origin, range, sky } = store.getState();
-      if (origin !== 'hand')
-        return replace({ ...automatic(range, curve), origin: 'auto' });
-      replace({ stretch: withCurve(stretch, curve, sky.median) });
+      replace(
+        origin === 'hand'
+          ? { stretch: withCurve(stretch, curve, sky.median) }
+          : { ...automatic(range, curve), origin: 'auto' },
+      );
     },
     autoStretch() {
       // A device with no motor refuses, which is no fault of the stretch.
@@ -185,14 +190,17 @@ export const createViewControl = ({
       replace({ ...showing({ stretch: plain, scale: range }), origin: 'hand' });
     },
     setRange(trueRange) {
-      const { stretch, origin } = store.getState();
+      const { stretch, scale, origin } = store.getState();
       const range = scaleOf(trueRange);
-      isRangeTrue = true;
+      const isHeld = scale.min <= range.min && scale.max >= range.max;
       store.setState({
         range,
-        ...(origin === 'auto' && automatic(range, stretch.curve)),
+        ...(origin === 'auto'
+          ? automatic(range, stretch.curve)
+          : !isHeld && showing(carry(medians, range))),
       });
-      if (origin === 'hand') countOverOwnRange();
     },
+    carryTo: (other) =>
+      carry(other.channels.map(medianOf), scaleOf(other.range)),
   };
 };

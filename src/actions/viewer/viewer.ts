@@ -1,27 +1,19 @@
 import { findText } from '@/fits/cards';
-import type { Frame } from '@/fits/frame';
 import { sameExposure } from '@/imaging/matching/settings';
 import { measureForStretch } from '@/imaging/preview/auto-stretch';
-import type { Distribution } from '@/imaging/preview/distribution';
-import type { Range } from '@/imaging/preview/picture';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
+import { currentSettings } from '@/stores/settings.store';
 import type { ViewRecord } from '@/stores/viewer.store';
 import { amendView, viewOf, viewRecords } from '@/stores/viewer.store';
 
-import type { ViewControl } from './view-control';
+import type { ViewControl, ViewedFrame } from './view-control';
 import { createViewControl } from './view-control';
 
-export interface ViewedFrame {
-  frame: Frame;
-  channels: Distribution[];
-  range: Range;
-}
-
 /** A frame whose stretch those like it take. */
-interface Leader extends Omit<ViewedFrame, 'channels'> {
+interface Leader extends ViewedFrame {
   fileId: string;
-  store: ViewControl['store'];
+  control: ViewControl;
 }
 
 /** A night has a few kinds of frame, and a Library any number. */
@@ -29,7 +21,7 @@ const LEADERS_KEPT = 16;
 /** Floats scaled to 0–1 stay under this, and counts do not. */
 const UNIT_RANGE_TOP = 2;
 
-const kindOf = ({ frame, range }: Omit<ViewedFrame, 'channels'>): string => {
+const kindOf = ({ frame, range }: ViewedFrame): string => {
   const { info, cards, file } = frame;
   return JSON.stringify([
     [info.width, info.height, info.colourFormat, file.patternByHand ?? null],
@@ -46,49 +38,46 @@ const areAlike = (a: Leader, b: ViewedFrame): boolean =>
 
 /**
  * One visit to the Viewer: gives the control of each frame that comes into view.
- * A frame with no stretch of its own takes, in counts, that of the first like it,
- * or the one that the user has set since.
+ * A frame with no stretch of its own takes that of the first like it, or the one
+ * that the user has set since.
  */
 export const startViewing = (): ((
   fileId: string,
   viewed: ViewedFrame,
 ) => ViewControl) => {
   let leaders: Leader[] = [];
-  let last: (Leader & { control: ViewControl }) | undefined;
+  let last: Leader | undefined;
 
   return (fileId, viewed) => {
-    const { frame, channels, range } = viewed;
-    if (last?.frame === frame) return last.control;
-    const { id, scale, isAuto, isBalanceAuto, zoom, centre, ...stored } =
+    if (last?.frame === viewed.frame) return last.control;
+    const { id, scale, isOwn, isAuto, isBalanceAuto, zoom, centre, ...stored } =
       viewOf(fileId);
     const { histLog, histFull, ...stretch } = stored;
+    if (!isOwn) stretch.curve = currentSettings().curve;
     if (isBalanceAuto)
-      Object.assign(stretch, measureForStretch(channels, scale).balance);
+      Object.assign(stretch, measureForStretch(viewed.channels, scale).balance);
 
     // A file that is read again has changed, and does not follow its old self.
     if (last?.fileId === fileId)
       leaders = leaders.filter((it) => it.fileId !== fileId);
-    const led = leaders.find((it) => areAlike(it, viewed))?.store.getState();
-    const hasOwn =
-      !isAuto || (stretch.curve !== 'gamma' && led?.stretch.curve === 'gamma');
-    const histogram = last?.store.getState() ?? stored;
+    const leader = leaders.find((it) => areAlike(it, viewed));
+    const histogram = last?.control.store.getState() ?? stored;
     const lead = (): void => {
       if (leaders[0] === self) return;
       const others = leaders.filter((it) => !areAlike(it, viewed));
       leaders = [self, ...others].slice(0, LEADERS_KEPT);
     };
-    const control = createViewControl({
-      ...{ fileId, channels, range },
-      ...(led && !hasOwn
-        ? { stretch: led.stretch, scale: led.scale, origin: 'carried' }
+    const { frame, channels, range } = viewed;
+    const control = createViewControl(fileId, viewed, {
+      ...(leader && !isOwn
+        ? { ...leader.control.carryTo(viewed), origin: 'carried' }
         : { stretch, scale, origin: isAuto ? 'auto' : 'hand' }),
       histLog: histogram.histLog,
       histFull: histogram.histFull,
       onSet: lead,
     });
-    const self = { fileId, frame, range, store: control.store };
-    if (!led) lead();
-    last = { ...self, control };
+    const self = (last = { fileId, frame, channels, range, control });
+    if (!leader) lead();
     return control;
   };
 };
@@ -105,11 +94,33 @@ export const keepPlace = (fileId: string, place: Place): void => {
     amendView(fileId, place);
 };
 
+const sensorOf = ({ info, folder, patternByHand }: FileRecord): string =>
+  JSON.stringify([
+    [
+      info.camera ?? folder,
+      info.width,
+      info.height,
+      info.channels,
+      info.bitpix,
+    ],
+    [info.binning, info.rowOrder, info.bayerPattern, patternByHand],
+  ]);
+
+/** The frames of `list` that one pattern holds for: from the camera of `record`, and read as it is now. */
+export const sharingPattern = (
+  record: FileRecord,
+  list: readonly FileRecord[],
+): FileRecord[] => {
+  const sensor = sensorOf(record);
+  return list.filter((other) => sensorOf(other) === sensor);
+};
+
 /** The old white balance belongs to other colours; the rest of a hand-set stretch stays. */
 export const setPatternByHand = (
-  fileId: string,
+  files: readonly FileRecord[],
   patternByHand: FileRecord['patternByHand'],
 ): void => {
-  viewRecords.patch(fileId, { isBalanceAuto: true });
-  fileRecords.patch(fileId, { patternByHand });
+  const views = files.flatMap(({ id }) => viewRecords.find(id) ?? []);
+  viewRecords.put(views.map((view) => ({ ...view, isBalanceAuto: true })));
+  fileRecords.put(files.map((file) => ({ ...file, patternByHand })));
 };

@@ -5,6 +5,8 @@ import { Text } from 'react-native';
 import type { Tone } from '@/helpers/theme';
 
 const KINDS = {
+  figure: 'text-[34px] font-semibold leading-[38px]',
+  verdict: 'text-lg font-semibold leading-6',
   title: 'text-xl font-semibold',
   heading: 'text-base font-semibold',
   strong: 'text-sm font-medium',

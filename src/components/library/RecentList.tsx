@@ -1,11 +1,11 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import type { JudgedLights } from '@/actions/figures/measuring';
 import { openRecent } from '@/actions/library/library';
+import { useViewedRow } from '@/components/files/use-viewed-row';
 import { useLibrary } from '@/stores/library.store';
 
 import { ColumnHeadings } from './ColumnHeadings';
@@ -17,9 +17,9 @@ interface RecentListProps {
 }
 
 export const RecentList = ({ ids, judged }: RecentListProps): ReactNode => {
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useViewedRow((id: string) => id);
   const sortings = useLibrary((library) => library.sortings);
-  useEffect(() => list.current?.scrollToTop(), [sortings]);
+  useEffect(() => list.current?.scrollToTop(), [list, sortings]);
 
   return (
     <View className="flex-1 gap-1">

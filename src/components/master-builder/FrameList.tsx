@@ -8,6 +8,7 @@ import { addFrames } from '@/actions/master-builder/frames';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { FRAME_GLYPHS } from '@/components/files/frame-glyphs';
 import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
+import { useViewedRow } from '@/components/files/use-viewed-row';
 import { JobProgress } from '@/components/jobs/JobProgress';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
@@ -57,6 +58,7 @@ export const FrameList = ({
     () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
     [frames],
   );
+  const list = useViewedRow<(typeof frames)[number]>(({ key }) => key);
   const open = (fileId: string): void =>
     showInViewer(
       fileId,
@@ -70,6 +72,7 @@ export const FrameList = ({
       <DraftProblems />
       {frames.length > 0 && (
         <FlashList
+          ref={list}
           data={sorted}
           keyExtractor={({ key }) => key}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import { addLights, includeAllLights } from '@/actions/project/lights';
 import type { ProjectSetup } from '@/actions/project/setup';
 import { TickBox } from '@/components/controls/TickBox';
 import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
+import { useViewedRow } from '@/components/files/use-viewed-row';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Words } from '@/components/layout/Words';
@@ -39,6 +40,7 @@ export const LightList = ({
     await attempt(async () => setRefusals(await addLights(project.id, source)));
     setAdding(false);
   };
+  const list = useViewedRow<(typeof lights)[number]>(({ file }) => file.id);
   const empty = lights.length === 0;
 
   return (
@@ -99,6 +101,7 @@ export const LightList = ({
         </ScrollView>
       ) : (
         <FlashList
+          ref={list}
           data={lights}
           ListHeaderComponent={
             <FilterBar projectId={project.id} setup={setup} />

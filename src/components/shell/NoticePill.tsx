@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,9 @@ import { clearNotice, useNotice } from '@/stores/notice.store';
 export const NoticePill = (): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // The Viewer's controls lie along the bottom.
+  const [screen]: string[] = useSegments();
   const notice = useNotice((state) => state.notice);
   useAnnouncement(notice && say(notice.phrase));
   useEffect(() => {
@@ -33,7 +36,7 @@ export const NoticePill = (): ReactNode => {
       role="status"
       className="absolute min-h-11 max-w-[60%] flex-row items-center gap-2 self-center rounded-3xl bg-raised px-4"
       style={{
-        bottom: bottom + 12,
+        ...(screen === 'viewer' ? { top: top + 104 } : { bottom: bottom + 12 }),
         pointerEvents: notice.undo ? 'auto' : 'none',
       }}
     >

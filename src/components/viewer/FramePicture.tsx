@@ -31,7 +31,7 @@ const AutoStretched = ({
   ...canvas
 }: Pick<FramePictureProps, 'label' | 'onTap'> & {
   preview: Preview;
-  onArea: (area: Tile | null) => void;
+  onTiles: (tiles: Tile[]) => void;
 }): ReactNode => {
   const target = useSetting('autoTarget');
   const { frame, channels, range } = preview;
@@ -70,7 +70,7 @@ export const FramePicture = ({
           <InlineMessage phrase={explainFault(fault)} />
         </View>
       ) : preview ? (
-        <AutoStretched {...canvas} preview={preview} onArea={cache.setArea} />
+        <AutoStretched {...canvas} preview={preview} onTiles={cache.setTiles} />
       ) : (
         <Reading />
       )}

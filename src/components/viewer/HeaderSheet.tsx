@@ -1,4 +1,7 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type {
+  BottomSheetBackdropProps,
+  BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
@@ -12,17 +15,38 @@ import { GlyphButton } from '@/components/controls/GlyphButton';
 import { useHardwareBack } from '@/components/layout/use-hardware-back';
 import { Words } from '@/components/layout/Words';
 import type { HeaderCard } from '@/fits/cards';
-import { colours } from '@/helpers/theme';
+import { joinFacts } from '@/helpers/format';
+
+import type { Preview } from './canvas/preview-cache';
+import { usePixelFacts } from './Figures';
 
 interface HeaderSheetProps {
-  cards: HeaderCard[];
+  preview: Preview;
   onClose: () => void;
 }
 
 const HEIGHTS = ['92%'];
 
-const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+// The library's own parts have spoken names, in English.
+const Backdrop = (props: BottomSheetBackdropProps): ReactNode => {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('viewer.header.close')}
+      accessibilityHint={t('viewer.header.close')}
+    />
+  );
+};
+
+const Background = ({ style }: BottomSheetBackgroundProps): ReactNode => (
+  <View pointerEvents="none" style={style} className="rounded-t-2xl bg-card" />
+);
+
+const Handle = (): ReactNode => (
+  <View className="mt-2.5 h-1 w-8 self-center rounded-full bg-dim" />
 );
 
 const CardRow = ({ item }: { item: HeaderCard }): ReactElement => (
@@ -42,10 +66,12 @@ const CardRow = ({ item }: { item: HeaderCard }): ReactElement => (
 );
 
 export const HeaderSheet = ({
-  cards,
+  preview,
   onClose,
 }: HeaderSheetProps): ReactNode => {
   const { t } = useTranslation();
+  const { cards } = preview.frame;
+  const pixels = usePixelFacts(preview);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const sides = { paddingLeft: left + 16, paddingRight: right + 16 };
   useHardwareBack(onClose);
@@ -61,14 +87,16 @@ export const HeaderSheet = ({
       topInset={top}
       onClose={onClose}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colours.card }}
-      handleStyle={{ paddingBottom: 0 }}
-      handleIndicatorStyle={{ backgroundColor: colours.dim }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <View className="flex-row items-center gap-3" style={sides}>
         <Words kind="heading">{t('viewer.header.title')}</Words>
-        <Words tone="dim" className="flex-1">
-          {t('viewer.header.cards', { count: cards.length })}
+        <Words kind="caption" tone="dim" className="flex-1">
+          {joinFacts([
+            t('viewer.header.cards', { count: cards.length }),
+            ...pixels,
+          ])}
         </Words>
         <GlyphButton
           icon="close"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setPatternByHand } from '@/actions/viewer/viewer';
+import { setPatternByHand, sharingPattern } from '@/actions/viewer/viewer';
 import { OptionBar } from '@/components/controls/OptionBar';
 import { Dialog } from '@/components/layout/Dialog';
 import { Words } from '@/components/layout/Words';
@@ -12,14 +12,18 @@ import type { FileRecord } from '@/stores/files.store';
 
 interface PatternDialogProps {
   record: FileRecord;
+  records: FileRecord[];
   onClose: () => void;
 }
 
 export const PatternDialog = ({
-  record: { id, info, patternByHand },
+  record,
+  records,
   onClose,
 }: PatternDialogProps): ReactNode => {
   const { t } = useTranslation();
+  const { info, patternByHand } = record;
+  const alike = sharingPattern(record, records);
   const stated = info.bayerPattern ?? 'mono';
   const current = patternByHand ?? stated;
   return (
@@ -40,10 +44,15 @@ export const PatternDialog = ({
         value={current}
         onChange={(pattern) => {
           if (pattern !== current)
-            setPatternByHand(id, pattern === stated ? null : pattern);
+            setPatternByHand(alike, pattern === stated ? null : pattern);
           onClose();
         }}
       />
+      {alike.length > 1 && (
+        <Words kind="caption" tone="dim">
+          {t('viewer.pattern.alike', { frames: alike.length })}
+        </Words>
+      )}
     </Dialog>
   );
 };

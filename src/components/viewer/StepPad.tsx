@@ -2,57 +2,71 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { Glyph } from '@/components/layout/Glyph';
 import { Words } from '@/components/layout/Words';
 
+import { PAD_FILL, PAD_KEY } from './PadButton';
 import type { Stepping } from './use-stepping';
+
+interface StepPadProps {
+  stepping: Stepping;
+  doubtful: number;
+  showsNight: boolean;
+  onShowNight: (showsNight: boolean) => void;
+}
 
 const ARROWS = [
   { by: -1, icon: 'chevron-left', name: 'previous' },
   { by: 1, icon: 'chevron-right', name: 'next' },
 ] as const;
 
-/** Under the right thumb: where the list stands, play, previous and next. */
+/** Under the right thumb: previous and next, and the place in the list, which opens its graph. */
 export const StepPad = ({
-  index,
-  count,
-  isPlaying,
-  step,
-  setPlaying,
-}: Stepping): ReactNode => {
+  stepping: { index, count, isPlaying, step },
+  doubtful,
+  showsNight,
+  onShowNight,
+}: StepPadProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <View className="rounded-xl bg-card/90 p-1 pt-0">
-      <View className="flex-row items-center">
-        <Words
-          kind={count < 1000 ? 'strong' : 'caption'}
-          aria-live={isPlaying ? 'off' : 'polite'}
-          className="flex-1 text-center"
-        >
-          {`${index + 1} / ${count}`}
-        </Words>
-        <GlyphButton
-          icon={isPlaying ? 'pause' : 'play'}
-          tone={isPlaying ? 'good' : 'ink'}
-          label={t(`viewer.step.${isPlaying ? 'pause' : 'play'}`)}
-          onPress={() => setPlaying(!isPlaying)}
-        />
-      </View>
-      <View className="flex-row gap-1">
+    <>
+      <View className="grow flex-row gap-1">
         {ARROWS.map(({ by, icon, name }) => (
           <Tappable
             key={name}
             label={t(`viewer.step.${name}`)}
             disabled={index + by < 0 || index + by >= count}
             onPress={() => step(by)}
-            className="h-14 flex-1 items-center justify-center rounded-lg bg-raised"
+            className={`h-14 grow basis-14 ${PAD_KEY} ${PAD_FILL.raised}`}
           >
             <Glyph name={icon} size={32} />
           </Tappable>
         ))}
       </View>
-    </View>
+      <Tappable
+        role="switch"
+        aria-checked={showsNight}
+        label={t('viewer.night.graph')}
+        accessibilityValue={{ text: `${index + 1} / ${count}` }}
+        onPress={() => onShowNight(!showsNight)}
+        className={`grow px-2 ${PAD_KEY} ${PAD_FILL[showsNight ? 'go' : 'raised']}`}
+      >
+        <View className="flex-row items-center gap-1.5">
+          {count < 1000 && <Glyph name="chart-line" size={18} />}
+          <Words
+            kind={count < 1000 ? 'strong' : 'caption'}
+            aria-live={isPlaying ? 'off' : 'polite'}
+          >
+            {`${index + 1} / ${count}`}
+          </Words>
+        </View>
+        {doubtful > 0 && (
+          <Words kind="caption" tone={showsNight ? 'ink' : 'warn'}>
+            {t('viewer.night.doubtful', { doubtful })}
+          </Words>
+        )}
+      </Tappable>
+    </>
   );
 };

@@ -8,6 +8,7 @@ import { FileName } from '@/components/files/FileName';
 import { Words } from '@/components/layout/Words';
 import type { FrameInfo } from '@/fits/frame-info';
 import {
+  formatCaptured,
   formatColour,
   formatExposure,
   formatNumber,
@@ -16,8 +17,6 @@ import {
   UNKNOWN,
 } from '@/helpers/format';
 
-import { Fact } from './Fact';
-
 interface TopBarProps {
   name: string;
   info?: FrameInfo;
@@ -25,23 +24,26 @@ interface TopBarProps {
   children?: ReactNode;
 }
 
+/** What the header states, and nothing for what it does not. */
 const InfoStrip = ({ info }: { info: FrameInfo }): ReactNode => {
   const { t } = useTranslation();
+  const facts = [
+    formatShape(info),
+    formatColour(t, info),
+    formatExposure(info.exposureSec),
+    info.gain !== null &&
+      t('common.setting.gain', { value: formatNumber(info.gain) }),
+    formatTemperature(info.ccdTempC),
+    info.filter,
+    `BITPIX ${info.bitpix}`,
+  ].filter((fact) => fact && fact !== UNKNOWN);
   return (
-    <View className="flex-row flex-wrap gap-x-3">
-      <Fact value={formatShape(info)} />
-      <Fact value={formatColour(t, info)} />
-      <Fact
-        label={info.exposureSec === null && t('viewer.info.exposure')}
-        value={formatExposure(info.exposureSec)}
-      />
-      <Fact label={t('viewer.info.gain')} value={formatNumber(info.gain)} />
-      <Fact
-        label={info.ccdTempC === null && t('viewer.info.temperature')}
-        value={formatTemperature(info.ccdTempC)}
-      />
-      <Fact label={t('viewer.info.filter')} value={info.filter ?? UNKNOWN} />
-      <Fact label="BITPIX" value={String(info.bitpix)} />
+    <View className="flex-row flex-wrap gap-x-2.5">
+      {facts.map((fact, n) => (
+        <Words key={n} kind="caption" tone="dim">
+          {fact}
+        </Words>
+      ))}
     </View>
   );
 };
@@ -50,13 +52,13 @@ export const TopBar = ({ name, info, children }: TopBarProps): ReactNode => {
   const { top, right, left } = useSafeAreaInsets();
   return (
     <View
-      className="bg-card"
+      className="bg-black/70"
       style={{ paddingTop: top, paddingRight: right, paddingLeft: left }}
     >
-      <View className="min-h-12 flex-row items-center gap-1 px-1.5">
+      <View className="min-h-11 flex-row items-center px-1">
         <BackButton />
-        <View className="flex-1 pr-1">
-          <View className="flex-row items-center gap-3">
+        <View className="flex-1 px-1">
+          <View className="flex-row items-center gap-2.5">
             <View
               accessible
               role="heading"
@@ -72,7 +74,7 @@ export const TopBar = ({ name, info, children }: TopBarProps): ReactNode => {
                 numberOfLines={1}
                 className="max-w-[60%] shrink-0"
               >
-                {info.dateObs}
+                {formatCaptured(info.dateObs)}
               </Words>
             )}
           </View>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { ViewControl } from '@/actions/viewer/view-control';
-import { levelsOf, shownAs } from '@/imaging/preview/stretch';
+import type { Levels } from '@/imaging/preview/stretch';
+import { levelsOf } from '@/imaging/preview/stretch';
 
-import type { Shading } from './canvas/draw-frame';
 import { FrameCanvas } from './canvas/FrameCanvas';
 import { useLevels } from './canvas/use-levels';
 
@@ -14,20 +14,13 @@ type Props = Omit<ComponentProps<typeof FrameCanvas>, 'levels' | 'label'> & {
   control: ViewControl;
 };
 
-/** In the night's stretch a dawn frame is a white sheet, which would cost the user's night vision. */
-const BRIGHTEST_CARRIED_SKY = 0.5;
-
-const levelsIn = ({ store, channels }: ViewControl): Shading => {
-  const { stretch, scale, origin, sky } = store.getState();
-  const glare = origin === 'carried' ? shownAs(sky.median, stretch) : 0;
-  return {
-    ...levelsOf(stretch, scale, channels.length),
-    brightness: Math.min(1, BRIGHTEST_CARRIED_SKY / glare),
-  };
+const levelsIn = ({ store, channels }: ViewControl): Levels => {
+  const { stretch, scale } = store.getState();
+  return levelsOf(stretch, scale, channels.length);
 };
 
 /** The shader's levels, which follow a control without a render. */
-const useShownLevels = (control: ViewControl): SharedValue<Shading> => {
+const useShownLevels = (control: ViewControl): SharedValue<Levels> => {
   const [levels, show] = useLevels(levelsIn(control));
   // In the same commit as the scene, so that no frame is drawn with another's levels.
   useLayoutEffect(() => {

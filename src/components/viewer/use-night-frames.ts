@@ -4,6 +4,8 @@ import { useJudgedLights } from '@/actions/figures/measuring';
 import { canMeasure, useFailureCount } from '@/actions/figures/measuring-queue';
 import { setRejected } from '@/actions/files/rejecting';
 import { verdictTone } from '@/components/figures/LightVerdictChip';
+import type { FrameInfo } from '@/fits/frame-info';
+import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import type { Tick, Ticks } from '@/stores/frame-list.store';
@@ -11,14 +13,17 @@ import type { Tick, Ticks } from '@/stores/frame-list.store';
 /** A frame of the Viewer's list, with all that has been said of it. */
 export interface NightFrame extends Tick {
   id: string;
-  radius: number | null;
+  info: FrameInfo;
+  /** Its place in the list. */
+  index: number;
+  figures: LightFigures | undefined;
   isWaiting: boolean;
 }
 
 interface NightFrames {
-  /** The part of the list that the graph shows, from the frame `first` on. */
+  /** The part of the list around the frame in view. */
   frames: NightFrame[];
-  first: number;
+  inView: NightFrame;
   setTicked: Ticks['setTicked'];
 }
 
@@ -52,16 +57,17 @@ export const useNightFrames = (
   const first = index - (index % size);
   const frames = useMemo(
     () =>
-      records.slice(first, first + size).map((record): NightFrame => {
-        const { id, rejected } = record;
+      records.slice(first, first + size).map((record, n): NightFrame => {
+        const { id, info, rejected } = record;
         const light = judged.get(id);
         const tick = tickOf?.(id) ?? { ticked: !rejected };
         return {
           id,
-          radius: light?.figures.hfr ?? null,
+          info,
+          index: first + n,
+          figures: light?.figures,
           isWaiting: !light && canMeasure(record),
           ...tick,
-          level: tick.level ?? light?.figures.sky ?? undefined,
           verdict:
             tick.verdict ??
             (light?.verdict ? inWords(light.verdict) : undefined),
@@ -70,5 +76,9 @@ export const useNightFrames = (
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A failure changes what can be measured.
     [records, first, size, judged, tickOf, failures],
   );
-  return { frames, first, setTicked: ticks?.setTicked ?? markRecord };
+  return {
+    frames,
+    inView: frames[index - first]!,
+    setTicked: ticks?.setTicked ?? markRecord,
+  };
 };

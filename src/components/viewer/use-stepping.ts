@@ -14,25 +14,44 @@ export interface Stepping {
   setPlaying(isPlaying: boolean): void;
 }
 
-/** Where the Viewer is in a list of `count` frames. */
-export const useStepping = (count: number, start: number): Stepping => {
-  const [{ at, heading, isPlaying }, setState] = useState({
-    at: start,
+interface Position {
+  id: string;
+  /** Where that frame last stood, and whose place it takes if it leaves the list. */
+  at: number;
+  heading: number;
+  isPlaying: boolean;
+}
+
+const indexIn = (list: { id: string }[], { id, at }: Position): number => {
+  if (list[at]?.id === id) return at;
+  const found = list.findIndex((frame) => frame.id === id);
+  return found >= 0 ? found : Math.min(at, list.length - 1);
+};
+
+/** Where the Viewer is in `list`. It stays on its frame when others come or go. */
+export const useStepping = (
+  list: { id: string }[],
+  openedId: string,
+): Stepping => {
+  const [position, setPosition] = useState<Position>({
+    id: openedId,
+    at: 0,
     heading: 1,
     isPlaying: false,
   });
-  const index = Math.min(at, count - 1);
+  const { heading, isPlaying } = position;
+  const [index, count] = [indexIn(list, position), list.length];
+  if (index !== position.at) setPosition({ ...position, at: index });
   const move = useCallback(
-    (to: (from: number) => number) =>
-      setState(({ at: from, heading }) => {
-        const at = Math.max(0, Math.min(count - 1, to(from)));
-        return {
-          at,
-          heading: Math.sign(at - from) || heading,
-          isPlaying: false,
-        };
+    (to: (from: number) => number, isPlaying = false) =>
+      setPosition((now) => {
+        if (isPlaying && !now.isPlaying) return now;
+        const from = indexIn(list, now);
+        const at = Math.max(0, Math.min(list.length - 1, to(from)));
+        const heading = isPlaying ? 1 : Math.sign(at - from) || now.heading;
+        return { id: list[at]!.id, at, heading, isPlaying };
       }),
-    [count],
+    [list],
   );
   const ahead = isPlaying
     ? [(index + 1) % count, (index + 2) % count]
@@ -46,17 +65,12 @@ export const useStepping = (count: number, start: number): Stepping => {
     goTo: useCallback((to) => move(() => to), [move]),
     step: useCallback((by) => move((from) => from + by), [move]),
     playOn: useCallback(
-      () =>
-        setState((now) =>
-          now.isPlaying
-            ? { ...now, at: (now.at + 1) % count, heading: 1 }
-            : now,
-        ),
-      [count],
+      () => move((from) => (from + 1) % count, true),
+      [move, count],
     ),
     setPlaying: useCallback(
       (isPlaying) =>
-        setState((now) =>
+        setPosition((now) =>
           now.isPlaying === isPlaying ? now : { ...now, isPlaying },
         ),
       [],

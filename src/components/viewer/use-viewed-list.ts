@@ -4,6 +4,7 @@ import type { ViewControl } from '@/actions/viewer/view-control';
 import { startViewing } from '@/actions/viewer/viewer';
 import type { Fault } from '@/fits/fault';
 import type { FileRecord } from '@/stores/files.store';
+import { useFrameList } from '@/stores/frame-list.store';
 
 import type { Preview, PreviewCache } from './canvas/preview-cache';
 import { usePreviews } from './canvas/use-previews';
@@ -21,7 +22,7 @@ export interface ViewedList {
   /** Why the frame of `record` cannot be shown. */
   fault: Fault | null;
   retry(): void;
-  setArea: PreviewCache['setArea'];
+  setTiles: PreviewCache['setTiles'];
 }
 
 /** Goes through `records`, of which there is at least one. */
@@ -29,12 +30,10 @@ export const useViewedList = (
   records: FileRecord[],
   openedId: string,
 ): ViewedList => {
-  const [start] = useState(() =>
-    records.findIndex(({ id }) => id === openedId),
-  );
-  const stepping = useStepping(records.length, Math.max(0, start));
+  const stepping = useStepping(records, openedId);
   const { index, neighbours, setPlaying } = stepping;
   const record = records[index]!;
+  useEffect(() => useFrameList.setState({ viewedId: record.id }), [record.id]);
   const { files, idOf, reopen } = useFrameFiles(
     [index, ...neighbours].map((at) => records[at]!),
   );
@@ -70,6 +69,6 @@ export const useViewedList = (
     isReading,
     fault: (!isReading && outcome?.fault) || null,
     retry: () => reopen(record.id),
-    setArea: cache.setArea,
+    setTiles: cache.setTiles,
   };
 };

@@ -5,7 +5,9 @@ import type { Distribution } from './distribution';
 import { countBelow, medianOf, quantile, sampleCount } from './distribution';
 import {
   BLACK_MADS,
-  FLAT_BRIGHTEST,
+  FLAT_CORNERS_SHARE,
+  FLAT_SHOWN,
+  FLAT_UNLIT,
   HIGHLIGHT_SHARE,
   MOST_TINT,
 } from './limits';
@@ -14,10 +16,12 @@ import type {
   ChannelScale,
   Curve,
   Levels,
+  ScaledStretch,
   Stretch,
   WhiteBalance,
 } from './stretch';
 import {
+  carryStretch,
   channelScales,
   clamp,
   GAIN,
@@ -45,6 +49,8 @@ export interface StretchStatistics {
   mad: number;
   /** The level under which `HIGHLIGHT_SHARE` of the pixels lie. */
   brightest: number;
+  /** For a flat: the level of its corners. */
+  dimmest: number;
 }
 
 // Raising the weak channels, rather than lowering the strong one, keeps saturated stars white.
@@ -105,7 +111,8 @@ export const measureForStretch = (
       0,
     );
   const total = sum(sampleCount);
-  if (total === 0) return { balance, median: 0, mad: 0, brightest: 1 };
+  if (total === 0)
+    return { balance, median: 0, mad: 0, brightest: 1, dimmest: 0 };
 
   const below = (level: number): number =>
     sum((channel, { toValue }) => countBelow(channel, toValue(level)));
@@ -122,11 +129,15 @@ export const measureForStretch = (
       ),
     ) / total;
   const mad = quantile(0.5, total, searchRank(within)) || meanDeviation();
+  const unlit = sum((channel) =>
+    countBelow(channel, FLAT_UNLIT * medianOf(channel)),
+  );
   return {
     balance,
     median,
     mad: mad < NEGLIGIBLE ? 0 : mad,
     brightest: quantile(HIGHLIGHT_SHARE, total, searchRank(below)),
+    dimmest: searchRank(below)(unlit + FLAT_CORNERS_SHARE * (total - unlit)),
   };
 };
 
@@ -177,21 +188,41 @@ export const autoStretch = (
   curve: Curve = 'gamma',
 ): Stretch => (curve === 'gamma' ? autoGamma : autoMidtones)(sky, target);
 
-/** For a picture with no controls. A flat has no sky, and stretched like one it would dazzle. */
-export const autoLevels = (
+/** How a frame first shows. A flat has no sky: stretched like one, its middle would dazzle and its corners be black. */
+export const autoStretchOf = (
   { imageType }: FrameInfo,
   channels: Distribution[],
   range: Range,
   target: number,
-): Levels => {
+  curve: Curve = 'gamma',
+): ScaledStretch => {
   const scale = scaleOf(range);
   const sky = measureForStretch(channels, scale);
-  const stretch = autoStretch(sky, target);
-  if (imageType === 'flat' && sky.brightest > stretch.black) {
-    stretch.black = Math.max(0, sky.median - 2 * BLACK_MADS * sky.mad);
-    stretch.highlight =
-      stretch.black + (sky.brightest - stretch.black) / FLAT_BRIGHTEST;
-    stretch.gamma = 1;
-  }
+  const { balance, dimmest, brightest } = sky;
+  if (imageType !== 'flat' || brightest <= dimmest)
+    return { stretch: autoStretch(sky, target, curve), scale };
+
+  const span =
+    (brightest - dimmest) / (FLAT_SHOWN.brightest - FLAT_SHOWN.dimmest);
+  const black = dimmest - FLAT_SHOWN.dimmest * span;
+  const stretch = {
+    ...plainStretch(1, curve),
+    ...balance,
+    black,
+    highlight: black + span,
+  };
+  // Its ends lie outside 0–1, and this widens the scale to hold them.
+  const medians = channels.map(medianOf);
+  return carryStretch({ stretch, scale }, medians, medians, scale);
+};
+
+/** For a picture with no controls. */
+export const autoLevels = (
+  info: FrameInfo,
+  channels: Distribution[],
+  range: Range,
+  target: number,
+): Levels => {
+  const { stretch, scale } = autoStretchOf(info, channels, range, target);
   return levelsOf(stretch, scale, channels.length);
 };

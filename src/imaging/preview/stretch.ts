@@ -158,23 +158,44 @@ export const countsOf = (
   return { black: blacks[1]!, highlight: whites[1]! };
 };
 
-/** The same look on another scale: over `to`, it shows the channels' `medians` as `stretch` does over `from`. Black 0 with highlight 1 is left alone. */
-export const rescaleStretch = (
-  stretch: Stretch,
-  from: Range,
-  to: Range,
-  medians: number[],
-): Stretch => {
-  if (stretch.black === 0 && stretch.highlight === 1) return stretch;
-  const carry = (level: number): number =>
-    normalise(physicalAt(level, from), to);
-  let carried = adjustStretch(stretch, 'highlight', carry(stretch.highlight));
-  carried = adjustStretch(carried, 'black', carry(stretch.black));
-  if (medians.length === 1 || stretch.fromZero) return carried;
-  return GAIN_KEYS.reduce((result, key, channel) => {
-    const median = medians[channel]!;
-    const gain =
-      carry(stretch[key] * normalise(median, from)) / normalise(median, to);
-    return gain > 0 ? adjustStretch(result, key, gain) : result;
-  }, carried);
+/** A stretch with the counts that its black and highlight run between, from 0 to 1. */
+export interface ScaledStretch {
+  stretch: Stretch;
+  scale: Range;
+}
+
+/**
+ * Carries a stretch from a sky with the channel medians `from` to one with `to`.
+ * The span and the curve stay, and black keeps its distance under the sky, so each
+ * median shows as bright as before. The scale is `range`, widened to hold both ends.
+ */
+export const carryStretch = (
+  { stretch, scale: old }: ScaledStretch,
+  from: number[],
+  to: number[],
+  range: Range,
+): ScaledStretch => {
+  const before = channelScales(stretch, old, from.length);
+  const green = from.length >> 1;
+  const gain = from.length > 1 ? stretch.wbG : 1;
+  const moved = (level: number): number =>
+    before[green]!.toValue(level) + (to[green]! - from[green]! || 0);
+  const [black, white] = [moved(stretch.black), moved(stretch.highlight)];
+
+  const min = Math.min(range.min, stretch.fromZero ? black * gain : black);
+  const pivot = stretch.fromZero ? 0 : min;
+  const balanced = (value: number): number => pivot + (value - pivot) * gain;
+  const ends = { min: balanced(black), max: balanced(white) };
+  const scale = { min, max: Math.max(range.max, ends.max) };
+  let carried = adjustStretch(stretch, 'highlight', normalise(ends.max, scale));
+  carried = adjustStretch(carried, 'black', normalise(ends.min, scale));
+
+  const window = { min: stretch.black, max: stretch.highlight };
+  for (const channel of from.length > 1 ? [0, 2] : []) {
+    const sky = normalise(before[channel]!.toLevel(from[channel]!), window);
+    const wanted = (physicalAt(sky, ends) - pivot) / (to[channel]! - pivot);
+    if (wanted > 0)
+      carried = adjustStretch(carried, GAIN_KEYS[channel]!, wanted);
+  }
+  return { stretch: carried, scale };
 };

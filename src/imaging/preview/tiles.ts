@@ -15,7 +15,10 @@ export const TILE_SIDE = 256;
 const READ_BYTES = 1 << 21;
 
 /** The tiles of the frame's fixed grid that `area` touches, nearest its centre first. */
-export const tilesIn = (area: Tile, frame: FrameShape): Tile[] => {
+export const tilesIn = (
+  area: Tile,
+  frame: Pick<FrameShape, 'width' | 'height'>,
+): Tile[] => {
   const starts = (from: number, length: number, limit: number): number[] => {
     const first = Math.floor(Math.max(0, from) / TILE_SIDE);
     const end = Math.ceil(Math.min(limit, from + length) / TILE_SIDE);
@@ -68,22 +71,24 @@ const cutOut = async (
   return cuts;
 };
 
-/** Reads `tiles` at full resolution, debayered, and hands over each as it is ready. */
+/** Reads `tiles` at full resolution, debayered, and hands them over a row at a time, since each handing over costs a redraw. */
 export const readTiles = async (
   frame: OpenFrame,
   tiles: Tile[],
   job: Job,
-  onTile: (texture: Texture) => void,
+  onRow: (textures: Texture[]) => void,
 ): Promise<void> => {
   const { info, encoding } = frame;
   const pattern = layoutOf(info).period > 1 ? info.bayerPattern : null;
-  for (const y of new Set(tiles.map((tile) => tile.y))) {
-    const row = tiles.filter((tile) => tile.y === y);
+  const rowsOf = ({ y, height }: Tile): string => `${y}+${height}`;
+  for (const rows of new Set(tiles.map(rowsOf))) {
+    const row = tiles.filter((tile) => rowsOf(tile) === rows);
     const areas = pattern ? row.map((tile) => mosaicAround(tile, info)) : row;
     const cuts: Uint8Array[][] = [];
     for (let plane = 0; plane < info.channels; plane++)
       cuts.push(await cutOut(frame, plane, areas, job));
 
+    const textures: Texture[] = [];
     for (const [i, tile] of row.entries()) {
       const area = areas[i]!;
       const range = openRange();
@@ -99,7 +104,8 @@ export const readTiles = async (
         ? debayerTile(stored[0]!, area, tile, pattern)
         : stored;
       const picture = { ...tile, step: 1, planes, range: closeRange(range) };
-      onTile(await packTexture(picture, job));
+      textures.push(await packTexture(picture, job));
     }
+    onRow(textures);
   }
 };

@@ -5,7 +5,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { memoryFits } from '@testing/frames';
 import { files } from '@testing/memory-files';
-import { freshInstall, renderApp } from '@testing/render-app';
+import { freshInstall, renderApp, seePicture } from '@testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
@@ -145,7 +145,7 @@ test('the Viewer draws with no warning, and gives its pictures back', async () =
   files.queuePick('a.fits');
   await renderApp();
   press('Open FITS');
-  await screen.findByText(/Clipped high/);
+  await seePicture();
   const [first, full] = made.mock.results.map(({ value }) => value);
   expect(released.mock.calls.flat(2)).toEqual([first]);
 

@@ -7,9 +7,10 @@ import { medianOf } from '@/imaging/preview/distribution';
 import { readQuickPreview } from '@/imaging/preview/preview';
 import { levelsOf } from '@/imaging/preview/stretch';
 import { fileRecords } from '@/stores/files.store';
+import { settingsRecords } from '@/stores/settings.store';
 import { viewRecords } from '@/stores/viewer.store';
 
-import { setPatternByHand, startViewing } from '../viewer';
+import { setPatternByHand, sharingPattern, startViewing } from '../viewer';
 
 const SHAPE = { width: 60, height: 40 };
 
@@ -17,12 +18,20 @@ const SHAPE = { width: 60, height: 40 };
 const shoot = async (
   id,
   sky,
-  { cards = {}, isMosaic = false, patternByHand = null, ...options } = {},
+  {
+    cards = {},
+    isMosaic = false,
+    patternByHand = null,
+    red = 1,
+    ...options
+  } = {},
 ) => {
   const values = fill(SHAPE, ({ x, y, random }) =>
     x + y === 0
       ? 40 * sky
-      : sky * (isMosaic && (x + y) % 2 ? 2 : 1) * (1 + 0.02 * random.normal()),
+      : sky *
+        (isMosaic && (x + y) % 2 ? 2 : x % 2 ? 1 : red) *
+        (1 + 0.02 * random.normal()),
   );
   const file = memoryFits(SHAPE, values, {
     cards: { EXPTIME: 60, FILTER: 'L', OBJECT: 'M 27', ...cards },
@@ -57,21 +66,62 @@ const AUTO = expect.closeTo(0.15, 2);
 
 beforeEach(() => {
   viewRecords.remove(viewRecords.all().map(({ id }) => id));
+  settingsRecords.remove('app');
   view = startViewing();
 });
 
-test('like frames keep the stretch in counts, so cloud is brighter, and none of it is stored', async () => {
-  const cards = { BAYERPAT: 'RGGB' };
-  const clear = await shoot('a', 1000, { cards, isMosaic: true });
-  const cloud = await shoot('b', 1150, {
-    cards: { ...cards, EXPTIME: 60.2 },
-    isMosaic: true,
-  });
-  const first = levels(show(clear));
-  expect(levels(show(cloud))).toEqual(first);
-  for (const level of skyOf(show(cloud))) expect(level).toBeGreaterThan(0.25);
-  expect(levels(show(clear))).toEqual(first);
-  expect(viewRecords.all()).toEqual([]);
+const spanOf = (control) =>
+  levels(control).whites[1] - levels(control).blacks[1];
+
+test.each([
+  ['falls by 5%', 1000, 950, {}],
+  ['falls after a bright one', 6000, 1000, {}],
+  ['rises at dawn', 1000, 6000, {}],
+  [
+    'falls by 5%, in colour',
+    1000,
+    950,
+    { isMosaic: true, cards: { BAYERPAT: 'RGGB' } },
+  ],
+  [
+    'turns red',
+    1000,
+    3000,
+    { isMosaic: true, cards: { BAYERPAT: 'RGGB' }, red: 1.7 },
+  ],
+])(
+  'the span and the curve are carried, and the sky stays visible when it %s',
+  async (_, from, to, options) => {
+    const first = show(await shoot('a', from, { ...options, red: 1 }));
+    const next = show(await shoot('b', to, options));
+    for (const level of skyOf(next)) expect(level).toEqual(AUTO);
+    expect(spanOf(next)).toBeCloseTo(spanOf(first), 6);
+    expect(levels(next).gamma).toBe(levels(first).gamma);
+    expect(viewRecords.all()).toEqual([]);
+  },
+);
+
+test('a frame on which Auto stretch was pressed keeps it, whatever is set on a later one', async () => {
+  const [a, b, c] = [
+    await shoot('a', 1000),
+    await shoot('b', 1000),
+    await shoot('c', 1000),
+  ];
+  show(a);
+  show(b).autoStretch();
+  const own = levels(show(b));
+  show(c).enter('black', 0.1);
+  expect(levels(show(b))).toEqual(own);
+  expect(levels(show(a)).blacks[0]).toBeGreaterThan(4000);
+});
+
+test('after Reset, each frame runs from its own darkest pixel to its brightest', async () => {
+  show(await shoot('a', 1000)).reset();
+  const b = await shoot('b', 1300);
+  expect([levels(show(b)).blacks[0], levels(show(b)).whites[0]]).toEqual([
+    b.range.min,
+    b.range.max,
+  ]);
 });
 
 test.each([
@@ -84,11 +134,11 @@ test.each([
   'a frame of another %s has its own stretch, and the first kind’s comes back',
   async (_, sky, options) => {
     const floats = { bitpix: -32 };
-    const first = levels(show(await shoot('a', 1000, floats)));
+    show(await shoot('a', 1000, floats)).enter('gamma', 4);
     expect(
       skyOf(show(await shoot('b', sky, { ...floats, ...options }))),
     ).toEqual([AUTO]);
-    expect(levels(show(await shoot('c', 1100, floats)))).toEqual(first);
+    expect(levels(show(await shoot('c', 1100, floats))).gamma).toBe(4);
   },
 );
 
@@ -102,26 +152,29 @@ test('a frame’s own hand-set stretch wins, and does not spread to the next', a
   view = startViewing();
   const first = levels(show(a));
   expect(levels(show(b)).gamma).toBe(3);
-  expect(levels(show(c))).toEqual(first);
+  expect(levels(show(c)).gamma).toBe(first.gamma);
 });
 
 test('what is set by hand on the way goes on to the next frames, and is stored for its own frame only', async () => {
   show(await shoot('a', 1000));
   const control = show(await shoot('b', 1020));
   control.enter('gamma', 3);
-  expect(levels(show(await shoot('c', 990)))).toEqual(levels(control));
+  expect(skyOf(show(await shoot('c', 990)))[0]).toBeCloseTo(
+    skyOf(control)[0],
+    6,
+  );
   expect(viewRecords.all().map(({ id }) => id)).toEqual(['b']);
 });
 
-test('a stretch adjusted under cloud keeps a black point below all of that frame', async () => {
-  const { blacks } = levels(show(await shoot('a', 1000)));
-  const cloud = await shoot('b', 1500);
-  expect(blacks[0]).toBeLessThan(cloud.range.min);
-  const control = show(cloud);
-  control.adjust('gamma', 1.5);
-  control.keep();
+test('a carried black may lie below all of a quiet frame, and stays there once adjusted', async () => {
+  show(await shoot('a', 6000));
+  const quiet = await shoot('b', 1000);
+  const control = show(quiet);
+  const { blacks } = levels(control);
+  expect(blacks[0]).toBeLessThan(quiet.range.min);
+  control.enter('gamma', 1.5);
   view = startViewing();
-  expect(levels(show(cloud)).blacks[0]).toBeCloseTo(blacks[0], 6);
+  expect(levels(show(quiet)).blacks[0]).toBeCloseTo(blacks[0], 6);
 });
 
 test('a typed black point counts over the frame’s own range, also after a step', async () => {
@@ -144,16 +197,52 @@ test('the histogram’s switches stay on a step, and store no carried stretch', 
   expect(skyOf(show(b))).toEqual([AUTO]);
 });
 
-test('the midtones curve is kept for its file, and gamma stays the default', async () => {
+test('the curve last chosen holds for new files, and a file keeps its own', async () => {
   const [a, b] = [await shoot('a', 1000), await shoot('b', 1000)];
   show(a).chooseCurve('midtones');
   view = startViewing();
-  expect(levels(show(b)).midtones).toBe(0.5);
+  expect(show(b).store.getState().stretch.curve).toBe('midtones');
+  expect(skyOf(show(b))).toEqual([AUTO]);
+  show(b).chooseCurve('gamma');
   expect(levels(show(a))).toMatchObject({
     gamma: 1,
     whites: expect.arrayContaining([a.range.max]),
   });
-  expect(skyOf(show(a))).toEqual([AUTO]);
+});
+
+test('a flat opens linear and calm', async () => {
+  const flat = show(
+    await shoot('a', 30000, { cards: { IMAGETYP: 'Flat' }, bitpix: -32 }),
+  );
+  expect(levels(flat).gamma).toBe(1);
+  expect(skyOf(flat)[0]).toBeLessThan(0.6);
+});
+
+test('a pattern is shared by one camera’s frames, unless one was set otherwise', () => {
+  const file = (info, more = {}) => ({
+    folder: 'night',
+    patternByHand: null,
+    ...more,
+    info: { width: 60, height: 40, camera: 'A', ...info },
+  });
+  const [light, dark] = [
+    file({ exposureSec: 60 }),
+    file({ imageType: 'dark' }, { folder: 'darks' }),
+  ];
+  const others = [
+    file({ camera: 'B' }),
+    file({ width: 30 }),
+    file({ bayerPattern: 'RGGB' }),
+    file({}, { patternByHand: 'mono' }),
+  ];
+  expect(sharingPattern(light, [light, dark, ...others])).toEqual([
+    light,
+    dark,
+  ]);
+  const unnamed = ['night', 'night', 'other'].map((folder) =>
+    file({ camera: null }, { folder }),
+  );
+  expect(sharingPattern(unnamed[0], unnamed)).toHaveLength(2);
 });
 
 test('a change of curve keeps hand-set ends, and the sky as bright', async () => {
@@ -171,7 +260,7 @@ test('another pattern keeps a hand-set black and gamma, and levels its own colou
   const mono = show(await shoot('a', 1000, { isMosaic: true }));
   mono.enter('black', 0.01);
   mono.enter('gamma', 2);
-  setPatternByHand('a', 'RGGB');
+  setPatternByHand([fileRecords.find('a')], 'RGGB');
   const colour = show(
     await shoot('a', 1000, { isMosaic: true, patternByHand: 'RGGB' }),
   );

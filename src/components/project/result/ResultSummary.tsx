@@ -65,7 +65,7 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
   const anySkipped = skipped.length > 0;
   return (
     <View
-      className={`max-w-full self-start rounded-lg bg-card/90 ${anySkipped ? '' : 'py-1.5 pr-3'}`}
+      className={`max-w-full self-center rounded-xl bg-card/85 ${anySkipped ? '' : 'py-1.5 pr-3'}`}
     >
       <View className="flex-row items-center gap-3 pl-3">
         <Words kind="caption" className="mr-auto shrink">

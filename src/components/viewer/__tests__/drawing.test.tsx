@@ -44,11 +44,12 @@ const show = async (element) => {
     </GestureHandlerRootView>,
   );
   const layout = { x: 0, y: 0, ...STAGE };
-  const clear = screen.queryByTestId('clear');
-  if (clear) fireEvent(clear, 'layout', { nativeEvent: { layout } });
   const picture = await screen.findByRole('img', { name: /^Picture/ });
   fireEvent(picture, 'layout', { nativeEvent: { layout } });
 };
+
+const seePicture = () =>
+  screen.findByRole('img', { name: /^Picture/, busy: false });
 
 const greyAt = (x, y) => {
   const surface = Skia.Surface.Make(STAGE.width, STAGE.height);
@@ -74,7 +75,7 @@ test('a slider changes the picture with no read, no new image and no render of t
     jest.spyOn(Skia.Image, 'MakeImage'),
   ];
   await show(<Screen file={file} />);
-  await screen.findByText(/Clipped high/);
+  await seePicture();
   fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
   fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
   await greyBecomes(0, 1, 8 / 31);
@@ -110,12 +111,12 @@ test('the picture shows before the whole file is read, and stays as it is when t
   };
   const greys = () => [3, 4, 5, 6].map((x) => greyAt(x, 2));
   await show(<Screen file={file} />);
-  expect(screen.getByText('Counting clipped pixels…')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Picture/ })).toBeBusy();
   await waitFor(() => expect(new Set(greys()).size).toBe(4));
   const before = greys();
 
   finishReading();
-  await screen.findByText(/Clipped high/);
+  await seePicture();
   await act(() => new Promise((resolve) => setTimeout(resolve, 700)));
   expect(greys()).toEqual(before);
 });
@@ -150,7 +151,7 @@ test('a picture that has been drawn over is disposed of, and the last ones on le
     fill(SHAPE, ({ x, y }) => 100 * (8 * y + x)),
   );
   await show(<Screen file={file} />);
-  await screen.findByText(/Clipped high/);
+  await seePicture();
   fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
   fireEvent.press(screen.getByRole('tab', { name: 'Gamma' }));
   for (let step = 1; step <= 10; step++) {

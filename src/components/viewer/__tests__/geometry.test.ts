@@ -1,3 +1,4 @@
+import { isCovered } from '../canvas/area';
 import {
   carryView,
   confine,
@@ -6,15 +7,14 @@ import {
   placeUnder,
   zoomBy,
 } from '../canvas/viewport';
-import { frameAt, heightsIn, lineThrough } from '../panel/night-plot';
+import { frameAt, laneOf, lineThrough, timeTicks } from '../panel/night-plot';
 import { scaleFor } from '../panel/scales';
 
 describe('the view', () => {
   const frame = { width: 3000, height: 2000 };
-  const clear = { x: 100, y: 0, width: 800, height: 400 };
-  const viewport = { width: 950, height: 500, frame, clear, turned: false };
+  const viewport = { width: 800, height: 400, frame, turned: false };
   const fit = { zoom: 0, x: 1500, y: 1000 };
-  const focus = { x: 600, y: 100 };
+  const focus = { x: 500, y: 100 };
   const under = ({ zoom, x, y }) => [x + 100 / zoom, y - 100 / zoom];
 
   it('stays between fit and 800%', () => {
@@ -37,7 +37,7 @@ describe('the view', () => {
     expect(view).toMatchObject({ x: 1500, y: 1000 });
   });
 
-  it('stops at the edges, which come out from under the controls', () => {
+  it('stops at the edges', () => {
     const far = { x: 1e6, y: -1e6 };
     const close = { ...fit, zoom: 2 };
     expect(panBy(close, viewport, far)).toEqual({ zoom: 2, x: 200, y: 1900 });
@@ -50,14 +50,14 @@ describe('the view', () => {
     // Clockwise, the frame's top is at the right of the screen and its left at the top.
     expect(placeUnder(close, turned, focus)).toEqual({ x: 1450, y: 950 });
     const dragged = panBy(close, turned, { x: 30, y: 10 });
-    expect(placeUnder(dragged, turned, { x: 630, y: 110 })).toEqual({
+    expect(placeUnder(dragged, turned, { x: 530, y: 110 })).toEqual({
       x: 1450,
       y: 950,
     });
   });
 
   it('stays at fit on a smaller viewport, and on the same part of a binned frame', () => {
-    const low = { ...viewport, clear: { ...clear, height: 200 } };
+    const low = { ...viewport, height: 200 };
     expect(
       confine(carryView({ ...fit, zoom: 0.2 }, viewport, low), low).zoom,
     ).toBe(0.1);
@@ -68,6 +68,14 @@ describe('the view', () => {
       y: 200,
     });
   });
+});
+
+test('a corner’s crop does not pass for the tile that it lies in', () => {
+  const tile = (x, width, height = 256) => ({ x, y: 0, width, height });
+  const area = { x: 100, y: 0, width: 300, height: 200 };
+  expect(isCovered(area, [tile(0, 256), tile(256, 256)])).toBe(true);
+  expect(isCovered(area, [tile(0, 190, 110), tile(256, 256)])).toBe(false);
+  expect(isCovered(area, [area])).toBe(true);
 });
 
 describe('the night graph', () => {
@@ -82,15 +90,34 @@ describe('the night graph', () => {
   });
 
   it('draws a steady night nearly flat, and shows a cloud beside a dawn', () => {
-    const [low, , high] = heightsIn([1.98, 2, 2.02], 0, 40);
+    const [low, , high] = laneOf([1.98, 2, 2.02], 0, 40).heights;
     expect(low - high).toBeLessThan(4);
-    const [clear, , , cloud, dawn] = heightsIn(
+    const [clear, , , cloud, dawn] = laneOf(
       [100, 100, 100, 120, 900],
       0,
       40,
-    );
+    ).heights;
     expect(dawn).toBe(0);
     expect(clear - cloud).toBeGreaterThan(8);
+  });
+
+  it('has a scale at both edges, and the header’s times along it', () => {
+    expect(laneOf([100, null, 40, 100, 900], 10, 40).scale).toEqual([
+      { value: 900, y: 10 },
+      { value: 40, y: 40 },
+    ]);
+    const frames = [
+      '2026-08-12T23:58:10.5',
+      null,
+      null,
+      null,
+      '2026-08-13T00:06:00',
+    ].map((dateObs, index) => ({ index, info: { dateObs } }));
+    expect(timeTicks(frames, { count: 5, width: 200 })).toEqual([
+      { x: 20, label: '23:58' },
+      { x: 100, label: '3' },
+      { x: 180, label: '00:06' },
+    ]);
   });
 
   it('breaks its line at a frame with no value', () => {

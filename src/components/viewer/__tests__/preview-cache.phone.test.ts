@@ -11,7 +11,7 @@ jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 // Wide enough that a first look steps over rows.
 const SHAPE = { width: 2100, height: 300 };
 const VALUES = fill(SHAPE, ({ x, y }) => x + y);
-const AREA = { x: 512, y: 0, width: 512, height: 256 };
+const TILES = [512, 768].map((x) => ({ x, y: 0, width: 256, height: 256 }));
 
 const frames = (count) =>
   Array.from({ length: count }, (_, n) =>
@@ -44,7 +44,7 @@ afterEach(() => cache.want([]));
 test('a step to a neighbour reads nothing, also at 100%', async () => {
   const [a, b] = frames(2);
   cache.want([a, b]);
-  cache.setArea(AREA);
+  cache.setTiles(TILES);
   await until(() => previewOf(a)?.clipping && previewOf(b)?.clipping);
   const reads = [a, b].map((file) => jest.spyOn(file, 'read'));
   cache.want([b, a]);
@@ -91,18 +91,18 @@ test('a neighbour that has moved costs only itself', async () => {
   expect(cache.store.getState().outcomes.get(gone).fault.code).toBe('moved');
 });
 
-test('a long walk holds five frames, and leaving gives back every layer once', async () => {
+test('a long walk holds three frames, and leaving gives back every layer once', async () => {
   const made = jest.spyOn(layers, 'toLayer');
   const released = jest.spyOn(layers, 'releaseLayers');
   const files = frames(12);
-  cache.setArea(AREA);
+  cache.setTiles(TILES);
   for (let at = 1; at < 11; at++) {
     cache.want([files[at], files[at + 1], files[at - 1]]);
     await until(() => cache.isSettled(files[at]));
   }
   const held = () =>
     made.mock.calls.length - released.mock.calls.flat(2).length;
-  expect(held()).toBeLessThanOrEqual(5 + 3 * 2);
+  expect(held()).toBeLessThanOrEqual(3 + 3 * 2);
   cache.want([]);
   expect(held()).toBe(0);
   expect(new Set(released.mock.calls.flat(2)).size).toBe(

@@ -6,8 +6,9 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Tile } from '@/imaging/basics/tile';
 import { PREVIEW_SIDE } from '@/imaging/preview/picture';
+import type { Levels } from '@/imaging/preview/stretch';
 
-import type { Shading } from './draw-frame';
+import { cornerPanes } from './area';
 import type { Preview } from './preview-cache';
 import { Surface } from './Surface';
 import { useArea } from './use-area';
@@ -21,14 +22,14 @@ import { carryView, zoomBy } from './viewport';
 
 interface FrameCanvasProps extends Touches {
   preview: Preview;
-  levels: SharedValue<Shading>;
+  levels: SharedValue<Levels>;
   camera: Camera;
   label: string;
-  /** The part that no control hides, if not all. */
-  clear?: Box;
+  /** The part of the canvas to show Corners in, in place of the whole frame. */
+  corners?: Box | null;
   turned?: boolean;
   marked?: Point | null;
-  onArea: (area: Tile | null) => void;
+  onTiles: (tiles: Tile[]) => void;
 }
 
 const StagedFrame = ({
@@ -37,7 +38,8 @@ const StagedFrame = ({
   camera,
   viewport,
   marked = null,
-  onArea,
+  corners = null,
+  onTiles,
   ...touches
 }: FrameCanvasProps & { viewport: Viewport }): ReactNode => {
   const { view } = camera;
@@ -57,24 +59,25 @@ const StagedFrame = ({
       tilesFrom,
       marked,
       viewport,
+      corners: corners && cornerPanes(corners, viewport),
       flipped: rowOrder === 'bottom-up',
       pixelRatio: PixelRatio.get(),
     }),
-    [overview, tiles, tilesFrom, marked, viewport, rowOrder],
+    [overview, tiles, tilesFrom, marked, viewport, corners, rowOrder],
   );
-  useArea(view, scene, onArea);
+  useArea(view, scene, onTiles);
   const picture = usePicture(scene, view, levels);
 
   const surface = useRef<View>(null);
   const zoomByWheel = useCallback(
     (factor: number, focus: Point) =>
-      view.set(zoomBy(view.get(), viewport, factor, focus)),
-    [view, viewport],
+      corners ?? view.set(zoomBy(view.get(), viewport, factor, focus)),
+    [view, viewport, corners],
   );
   useWheel(surface, zoomByWheel);
 
   return (
-    <GestureDetector gesture={useGestures(view, viewport, touches)}>
+    <GestureDetector gesture={useGestures(view, viewport, !corners, touches)}>
       <View ref={surface} style={StyleSheet.absoluteFill} collapsable={false}>
         <Surface picture={picture} />
       </View>
@@ -84,23 +87,24 @@ const StagedFrame = ({
 
 /** A frame that fills its parent, to pinch and drag. Gestures and `levels` reach it without a render. */
 export const FrameCanvas = (props: FrameCanvasProps): ReactNode => {
-  const { clear, turned = false, label } = props;
-  const { width, height } = props.preview.frame.info;
+  const { turned = false, label, onTap, preview } = props;
+  const { width, height } = preview.frame.info;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const viewport = useMemo(
     () => ({
       ...size,
       frame: { width, height },
-      clear: clear ?? { x: 0, y: 0, ...size },
       turned,
     }),
-    [size, width, height, clear, turned],
+    [size, width, height, turned],
   );
   return (
     <View
       accessible
       role="img"
       aria-label={label}
+      aria-busy={!preview.clipping}
+      onAccessibilityTap={onTap}
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that lies under another has no size in a browser.

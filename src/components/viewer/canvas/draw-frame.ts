@@ -4,55 +4,61 @@ import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
 import { colours } from '@/helpers/theme';
 import type { Levels } from '@/imaging/preview/stretch';
 
-import { areaInView, isCovered } from './area';
+import type { Pane } from './area';
+import { areaInView, isCovered, overlaps } from './area';
 import type { Layer } from './layer';
 import type { Point, View, Viewport } from './viewport';
-import { centreOf } from './viewport';
+import { centreOf, confine } from './viewport';
 
-// All in `float`: on a phone's GPU `half` has 11 bits. Codes cannot be
-// interpolated byte by byte, so blending comes after the stretch.
-const STRETCH = Skia.RuntimeEffect.Make(`
+const NEAREST = 'float3 level = levelAt(floor(at));';
+// Codes cannot be interpolated byte by byte, so the shader blends what it has decoded.
+const BLENDED = `
+  float2 corner = floor(at - 0.5);
+  float2 part = at - 0.5 - corner;
+  float3 level = mix(
+    mix(levelAt(corner), levelAt(corner + float2(1.0, 0.0)), part.x),
+    mix(levelAt(corner + float2(0.0, 1.0)), levelAt(corner + 1.0), part.x),
+    part.y);`;
+const MONO = 'float3(codeAt(texel))';
+const COLOUR = `float3(
+    codeAt(texel),
+    codeAt(texel + float2(0.0, size.y)),
+    codeAt(texel + float2(0.0, 2.0 * size.y)))`;
+
+// All in `float`: on a phone's GPU `half` has 11 bits.
+const stretchShader = (code: string, sampling: string) =>
+  Skia.RuntimeEffect.Make(`
 uniform shader codes;
 uniform float2 size;
-uniform float channels;
-uniform float blended;
 uniform float3 black;
 uniform float3 slope;
 uniform float midtones;
 uniform float power;
-uniform float brightness;
 
 float codeAt(float2 texel) {
   float3 bytes = floor(float3(codes.eval(texel).rgb) * 255.0 + 0.5);
   return bytes.r + bytes.g * 256.0 + bytes.b * 65536.0;
 }
 
-float3 stretched(float2 pixel) {
+float3 levelAt(float2 pixel) {
   float2 texel = clamp(pixel, float2(0.0), size - 1.0) + 0.5;
-  float3 code = float3(codeAt(texel));
-  if (channels > 1.0) {
-    code.g = codeAt(texel + float2(0.0, size.y));
-    code.b = codeAt(texel + float2(0.0, 2.0 * size.y));
-  }
-  float3 level = saturate((code - black) * slope) * step(0.5, code);
-  level = (1.0 - midtones) * level / (midtones * (1.0 - level) + (1.0 - midtones) * level);
-  return brightness * pow(level, float3(power));
+  float3 code = ${code};
+  return saturate((code - black) * slope) * step(0.5, code);
 }
 
 half4 main(float2 at) {
-  if (blended == 0.0) return half4(half3(stretched(floor(at))), 1.0);
-  float2 corner = floor(at - 0.5);
-  float2 part = at - 0.5 - corner;
-  float3 upper = mix(stretched(corner), stretched(corner + float2(1.0, 0.0)), part.x);
-  float3 lower = mix(stretched(corner + float2(0.0, 1.0)), stretched(corner + 1.0), part.x);
-  return half4(half3(mix(upper, lower, part.y)), 1.0);
+  ${sampling}
+  level = (1.0 - midtones) * level / (midtones * (1.0 - level) + (1.0 - midtones) * level);
+  return half4(half3(pow(level, float3(power))), 1.0);
 }`)!;
+
+/** One for each case, since a software renderer pays for both sides of a branch. */
+const SHADERS = [MONO, COLOUR].map((code) =>
+  [NEAREST, BLENDED].map((sampling) => stretchShader(code, sampling)),
+);
 
 const MARK_COLOUR = colours.good;
 const MARK_REACH = 14;
-
-/** A stretch, and the share of its brightness that reaches the screen. */
-export type Shading = Levels & { brightness?: number };
 
 export interface Scene {
   overview: Layer;
@@ -64,28 +70,28 @@ export interface Scene {
   /** The pixel of the upright frame that is being read. */
   marked: Point | null;
   viewport: Viewport;
+  /** In Corners, its nine panes, which take the place of the one view. */
+  corners: Pane[] | null;
   pixelRatio: number;
 }
 
 function drawLayer(
   canvas: SkCanvas,
   layer: Layer,
-  { blacks, whites, midtones, gamma, brightness = 1 }: Shading,
+  { blacks, whites, midtones, gamma }: Levels,
   blended: boolean,
 ): void {
   'worklet';
   const { width, height, origin, unit } = layer;
-  const shader = STRETCH.makeShaderWithChildren(
+  const effect = SHADERS[Number(layer.channels > 1)]![Number(blended)]!;
+  const shader = effect.makeShaderWithChildren(
     [
       width,
       height,
-      layer.channels,
-      blended ? 1 : 0,
       ...blacks.map((black) => (black - origin) / unit + 1),
       ...blacks.map((black, channel) => unit / (whites[channel]! - black)),
       midtones,
       1 / gamma,
-      brightness,
     ],
     [layer.codes],
   );
@@ -118,40 +124,55 @@ function drawMark(canvas: SkCanvas, { x, y }: Point, zoom: number): void {
   paint.dispose();
 }
 
-/** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
-export function drawFrame(
+function drawPane(
+  canvas: SkCanvas,
   scene: Scene,
-  view: View,
-  levels: Shading,
-): SkPicture {
+  { x, y, viewport, view }: Pane,
+  levels: Levels,
+): void {
   'worklet';
-  const { viewport, pixelRatio } = scene;
+  const { pixelRatio, flipped } = scene;
+  const { width, height, frame, turned } = viewport;
   const { zoom } = view;
   const onDevicePixel = (points: number) =>
     Math.round(points * pixelRatio) / pixelRatio;
   const centre = centreOf(viewport);
-  const along = viewport.turned ? { x: -view.y, y: view.x } : view;
+  const along = turned ? { x: -view.y, y: view.x } : view;
 
-  const recorder = Skia.PictureRecorder();
-  const canvas = recorder.beginRecording();
+  canvas.save();
+  canvas.clipRect({ x, y, width, height }, ClipOp.Intersect, false);
   canvas.translate(
-    onDevicePixel(centre.x - along.x * zoom),
-    onDevicePixel(centre.y - along.y * zoom),
+    onDevicePixel(x + centre.x - along.x * zoom),
+    onDevicePixel(y + centre.y - along.y * zoom),
   );
-  if (viewport.turned) canvas.rotate(90, 0, 0);
+  if (turned) canvas.rotate(90, 0, 0);
   canvas.scale(zoom, zoom);
   canvas.save();
-  if (scene.flipped) {
-    canvas.translate(0, viewport.frame.height);
+  if (flipped) {
+    canvas.translate(0, frame.height);
     canvas.scale(1, -1);
   }
-  canvas.clipRect({ x: 0, y: 0, ...viewport.frame }, ClipOp.Intersect, false);
-  const tiles = zoom >= scene.tilesFrom ? scene.tiles : [];
-  if (!isCovered(areaInView(view, viewport, scene.flipped), tiles))
-    drawLayer(canvas, scene.overview, levels, true);
+  canvas.clipRect({ x: 0, y: 0, ...frame }, ClipOp.Intersect, false);
+  const area = areaInView(view, viewport, flipped);
+  const tiles =
+    zoom >= scene.tilesFrom
+      ? scene.tiles.filter((it) => overlaps(it, area))
+      : [];
+  if (!isCovered(area, tiles)) drawLayer(canvas, scene.overview, levels, true);
   tiles.forEach((tile) => drawLayer(canvas, tile, levels, zoom < 1));
   canvas.restore();
   if (scene.marked) drawMark(canvas, scene.marked, zoom);
+  canvas.restore();
+}
+
+/** Records the frame as `view` and `levels` show it. No pixel is touched until the GPU plays it. */
+export function drawFrame(scene: Scene, view: View, levels: Levels): SkPicture {
+  'worklet';
+  const { viewport, corners } = scene;
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  const whole = { x: 0, y: 0, viewport, view: confine(view, viewport) };
+  (corners ?? [whole]).forEach((pane) => drawPane(canvas, scene, pane, levels));
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

@@ -23,7 +23,7 @@ export const toLayer = ({ texels, ...place }: Texture): Layer => {
 };
 
 /** The UI thread may draw a layer for a moment after it has left the scene. */
-export const GRACE_MS = 2000;
+export const GRACE_MS = 500;
 
 /** Frees layers that have left the scene, sooner than the collectors of two threads would. */
 export const releaseLayers = (layers: Layer[]): void => {

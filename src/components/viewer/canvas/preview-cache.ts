@@ -10,11 +10,11 @@ import { withFrame } from '@/fits/frame';
 import type { Tile } from '@/imaging/basics/tile';
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import type { Clipping } from '@/imaging/preview/clipping';
 import type { Distribution } from '@/imaging/preview/distribution';
-import type { Clipping } from '@/imaging/preview/full-pass';
 import type { Range } from '@/imaging/preview/picture';
 import { readFullPreview, readQuickPreview } from '@/imaging/preview/preview';
-import { readTiles, tilesIn } from '@/imaging/preview/tiles';
+import { readTiles } from '@/imaging/preview/tiles';
 import { devicePool } from '@/services/pool.service';
 
 import type { Layer } from './layer';
@@ -42,8 +42,8 @@ interface CacheState {
   outcomes: Map<FrameFile, Outcome>;
   /** The file that was asked for or, until it has a picture, the one before. */
   shown: FrameFile | null;
-  /** The stored pixels of the frame shown that are needed at full resolution. */
-  area: Tile | null;
+  /** The parts of the frame shown that are needed at full resolution. */
+  needed: Tile[];
 }
 
 /** The pictures of the frame in view and of its neighbours, read in the order in which they are needed. */
@@ -51,15 +51,15 @@ export interface PreviewCache {
   store: StoreApi<CacheState>;
   /** The file to show, then those to read ahead. With none, everything is given back. */
   want(files: FrameFile[]): void;
-  setArea(area: Tile | null): void;
+  setTiles(needed: Tile[]): void;
   /** Nothing more would be drawn of it in this view. */
   isSettled(file: FrameFile): boolean;
 }
 
-/** Enough that going to and fro reads nothing again. */
-const FRAMES_KEPT = 5;
-/** Tiles of the frame shown that are held beyond those in view: 19 MB in colour. */
-const SPARE_TILES = 24;
+/** The frame in view and its neighbours. */
+const FRAMES_KEPT = 3;
+/** Tiles of the frame shown that are held beyond those in view: 6 MB in colour. */
+const SPARE_TILES = 8;
 
 /** After a step the screen is left alone for this long, to draw it. */
 const DRAWING_MS = 80;
@@ -67,7 +67,7 @@ const DRAWING_MS = 80;
 interface Read {
   file: FrameFile;
   /** Tells it from the file's other reads. */
-  part: 'quick preview' | 'full pass' | Tile;
+  part: 'quick preview' | 'full pass' | Tile[];
   run(job: Job, leaving: AbortSignal): Promise<void>;
 }
 
@@ -87,13 +87,14 @@ const createLane = (
 const layersOf = ({ preview }: Outcome): Layer[] =>
   preview ? [preview.overview, ...preview.tiles] : [];
 
-const samePlace = (a: Tile, b: Tile): boolean => a.x === b.x && a.y === b.y;
+const samePlace = (a: Tile, b: Tile): boolean =>
+  a.x === b.x && a.y === b.y && a.width === b.width && a.height === b.height;
 
 export const createPreviewCache = (): PreviewCache => {
   const store = createStore<CacheState>(() => ({
     outcomes: new Map(),
     shown: null,
-    area: null,
+    needed: [],
   }));
   let wanted: FrameFile[] = [];
   /** Settles when no picture is awaited. */
@@ -104,13 +105,12 @@ export const createPreviewCache = (): PreviewCache => {
     file ? store.getState().outcomes.get(file)?.preview : undefined;
 
   const tilesInView = ({ frame: { info } }: Preview): Tile[] => {
-    const { area, shown } = store.getState();
+    const { needed, shown } = store.getState();
     const like = previewOf(shown)?.frame.info;
-    return area &&
-      like?.width === info.width &&
+    return like?.width === info.width &&
       like.height === info.height &&
       like.rowOrder === info.rowOrder
-      ? tilesIn(area, info)
+      ? needed
       : [];
   };
 
@@ -141,7 +141,7 @@ export const createPreviewCache = (): PreviewCache => {
     const shown = !asked || known.has(asked) ? asked : before.shown;
     const kept = [...new Set([shown!, ...wanted, ...known.keys()])]
       .flatMap((file) => known.get(file) ?? [])
-      .slice(0, asked ? FRAMES_KEPT : 0);
+      .slice(0, asked ? FRAMES_KEPT + Number(!wanted.includes(shown!)) : 0);
     const publish = (outcomes: Outcome[]): void =>
       store.setState({
         shown,
@@ -187,20 +187,20 @@ export const createPreviewCache = (): PreviewCache => {
   });
 
   const pictureRead = (file: FrameFile): Read | undefined => {
-    const { outcomes, area } = store.getState();
+    const { outcomes, needed } = store.getState();
     if (!outcomes.has(file)) return quickRead(file);
     const preview = previewOf(file);
     const missing = preview ? missingTiles(preview) : [];
-    if (!preview || !area || missing.length === 0) return undefined;
+    if (!preview || missing.length === 0) return undefined;
     return {
       file,
-      part: area,
+      part: needed,
       run: (job, leaving) =>
         withFrame(preview.frame, (open) =>
-          readTiles(open, missing, job, (texture) => {
+          readTiles(open, missing, job, (row) => {
             if (!leaving.aborted)
               amend(file, ({ tiles }) => ({
-                tiles: [...tiles, toLayer(texture)],
+                tiles: [...tiles, ...row.map(toLayer)],
               }));
           }),
         ),
@@ -252,8 +252,8 @@ export const createPreviewCache = (): PreviewCache => {
       drawn = new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
       update();
     },
-    setArea(area) {
-      store.setState({ area });
+    setTiles(needed) {
+      store.setState({ needed });
       update();
     },
     isSettled(file) {

@@ -40,30 +40,32 @@ export function glideTo(
   view.value = withTiming(to, GLIDE);
 }
 
-/** Pinch, drag and double-tap; and the touches that are listened for. */
+/** Pinch, drag and double-tap, if the view `canMove`; and the touches that are listened for. */
 export const useGestures = (
   view: SharedValue<View>,
   viewport: Viewport,
+  canMove: boolean,
   { onTap, onSwipe, onHold }: Touches,
 ): ComposedGesture => {
   const maySwipe = useSharedValue(false);
   return useMemo(() => {
-    const pinch = Gesture.Pinch().onChange(
-      ({ scaleChange, focalX, focalY }) => {
+    const pinch = Gesture.Pinch()
+      .enabled(canMove)
+      .onChange(({ scaleChange, focalX, focalY }) => {
         maySwipe.value = false;
         view.value = zoomBy(view.value, viewport, scaleChange, {
           x: focalX,
           y: focalY,
         });
-      },
-    );
+      });
     const drag = Gesture.Pan()
       .averageTouches(true)
       .onBegin(() => {
-        maySwipe.value = isAtFit(view.value, viewport);
+        maySwipe.value = !canMove || isAtFit(view.value, viewport);
       })
       .onChange(({ changeX, changeY }) => {
-        view.value = panBy(view.value, viewport, { x: changeX, y: changeY });
+        if (canMove)
+          view.value = panBy(view.value, viewport, { x: changeX, y: changeY });
       })
       .onEnd(
         ({ velocityX, velocityY, translationX, translationY }, success) => {
@@ -82,6 +84,7 @@ export const useGestures = (
         },
       );
     const doubleTap = Gesture.Tap()
+      .enabled(canMove)
       .numberOfTaps(2)
       .maxDelay(280)
       .maxDistance(32)
@@ -92,6 +95,7 @@ export const useGestures = (
     const tap = Gesture.Tap()
       .enabled(onTap !== undefined)
       .maxDistance(10)
+      .withTestId('picture')
       .onEnd((_, success) => {
         if (success && onTap) scheduleOnRN(onTap);
       });
@@ -101,7 +105,7 @@ export const useGestures = (
         scheduleOnRN(onHold, placeUnder(view.value, viewport, { x, y }));
     };
     const hold = Gesture.Pan()
-      .enabled(onHold !== undefined)
+      .enabled(canMove && onHold !== undefined)
       .maxPointers(1)
       .activateAfterLongPress(HOLD_MS)
       .onStart(tellPlace)
@@ -111,5 +115,5 @@ export const useGestures = (
       Gesture.Simultaneous(pinch, drag),
       Gesture.Exclusive(doubleTap, tap),
     );
-  }, [view, viewport, maySwipe, onTap, onSwipe, onHold]);
+  }, [view, viewport, canMove, maySwipe, onTap, onSwipe, onHold]);
 };

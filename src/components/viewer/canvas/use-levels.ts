@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Shading } from './draw-frame';
+import type { Levels } from '@/imaging/preview/stretch';
 
 const EASE = { duration: 500 };
 
@@ -11,11 +11,11 @@ const EASE = { duration: 500 };
  * colours shift a little when the true one is found; `eased` hides the step.
  */
 export const useLevels = (
-  initial: Shading,
-): [SharedValue<Shading>, (next: Shading, eased: boolean) => void] => {
+  initial: Levels,
+): [SharedValue<Levels>, (next: Levels, eased: boolean) => void] => {
   const levels = useSharedValue(initial);
   const show = useCallback(
-    (next: Shading, eased: boolean) =>
+    (next: Levels, eased: boolean) =>
       levels.set(eased ? withTiming(next, EASE) : next),
     [levels],
   );

@@ -9,11 +9,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { Scene, Shading } from './draw-frame';
+import type { Levels } from '@/imaging/preview/stretch';
+
+import type { Scene } from './draw-frame';
 import { drawFrame } from './draw-frame';
 import { GRACE_MS } from './layer';
 import type { View } from './viewport';
-import { confine } from './viewport';
 
 const BLANK = createPicture(() => {});
 /** A canvas that is mounting may have just taken the one before the newest. */
@@ -26,15 +27,13 @@ const PICTURES_KEPT = 2;
 export const usePicture = (
   scene: Scene,
   view: SharedValue<View>,
-  levels: SharedValue<Shading>,
+  levels: SharedValue<Levels>,
 ): SharedValue<SkPicture> => {
   const staged = useSharedValue<Scene | null>(null);
   useLayoutEffect(() => staged.set(scene), [staged, scene]);
   const recorded = useDerivedValue(() => {
     const now = staged.value;
-    return (
-      now && drawFrame(now, confine(view.value, now.viewport), levels.value)
-    );
+    return now && drawFrame(now, view.value, levels.value);
   });
 
   const kept = useSharedValue<SkPicture[]>([]);

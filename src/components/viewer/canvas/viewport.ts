@@ -16,13 +16,11 @@ export type Box = Point & Size;
 /** The canvas, in points, and the frame on it, in pixels. */
 export interface Viewport extends Size {
   frame: Size;
-  /** The part of the canvas that no control hides. At fit it holds the whole frame. */
-  clear: Box;
   /** The frame lies a quarter turn clockwise. */
   turned: boolean;
 }
 
-/** The place in the upright frame that is at the centre of the clear part. A zoom of 0 is fit, on any viewport. */
+/** The place in the upright frame that is at the centre of the viewport. A zoom of 0 is fit, on any viewport. */
 export type View = { zoom: number; x: number; y: number };
 
 /** A move on the screen, along the upright frame's axes. */
@@ -31,14 +29,14 @@ function alongFrame({ x, y }: Point, { turned }: Viewport): Point {
   return turned ? { x: y, y: -x } : { x, y };
 }
 
-function roomIn({ clear, turned }: Viewport): Size {
+function roomIn({ width, height, turned }: Viewport): Size {
   'worklet';
-  return turned ? { width: clear.height, height: clear.width } : clear;
+  return turned ? { width: height, height: width } : { width, height };
 }
 
-export function centreOf({ clear }: Viewport): Point {
+export function centreOf({ width, height }: Size): Point {
   'worklet';
-  return { x: clear.x + clear.width / 2, y: clear.y + clear.height / 2 };
+  return { x: width / 2, y: height / 2 };
 }
 
 export function fitZoom(viewport: Viewport): number {

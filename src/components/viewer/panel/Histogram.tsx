@@ -7,7 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { ViewControl, ViewState } from '@/actions/viewer/view-control';
 import { Words } from '@/components/layout/Words';
-import { formatLevel } from '@/helpers/format';
+import { formatCounts } from '@/helpers/format';
 import {
   clamp,
   countsOf,
@@ -15,7 +15,6 @@ import {
   physicalAt,
 } from '@/imaging/preview/stretch';
 
-import { GraphCard } from './GraphCard';
 import { HistogramCurves } from './HistogramCurves';
 
 type Props = { control: ViewControl };
@@ -26,7 +25,7 @@ const endsIn = ({ histFull, range, axis, scale }: ViewState): number[] =>
     ? [range.min, range.max]
     : [physicalAt(axis.from, scale), physicalAt(axis.to, scale)];
 
-/** A line with a flag, and a shade over what lies beyond it. */
+/** A line with a flag. */
 const Marker = ({
   control,
   name,
@@ -43,7 +42,7 @@ const Marker = ({
   return (
     <View
       testID={`${name}-marker`}
-      className={`absolute inset-y-0 border-ink bg-black/50 ${isBlack ? 'left-0 items-end border-r' : 'right-0 items-start border-l'}`}
+      className={`absolute inset-y-0 border-dim ${isBlack ? 'left-0 items-end border-r' : 'right-0 items-start border-l'}`}
       style={{ width: `${100 * (isBlack ? along : 1 - along)}%` }}
     >
       <View
@@ -56,27 +55,27 @@ const Marker = ({
 export const Histogram = ({ control }: Props): ReactNode => {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const ends = useStore(control.store, useShallow(endsIn));
   return (
-    <GraphCard
+    <View
+      accessible
+      role="img"
       aria-label={t('viewer.histogram.label')}
-      className="grow-[3] basis-28 px-2 pb-0.5 pt-1"
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
     >
-      <View
-        className="flex-1"
-        onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
-      >
-        {size.width > 0 && <HistogramCurves {...{ control, size }} />}
-        <Marker control={control} name="black" />
-        <Marker control={control} name="highlight" />
-      </View>
-      <View className="flex-row justify-between">
-        {ends.map((counts, end) => (
-          <Words key={end} kind="caption" tone="dim">
-            {formatLevel(counts)}
-          </Words>
-        ))}
-      </View>
-    </GraphCard>
+      {size.width > 0 && <HistogramCurves {...{ control, size }} />}
+      <Marker control={control} name="black" />
+      <Marker control={control} name="highlight" />
+    </View>
   );
 };
+
+export const HistogramEnds = ({ control }: Props): ReactNode => (
+  <View className="flex-row justify-between">
+    {useStore(control.store, useShallow(endsIn)).map((counts, end) => (
+      <Words key={end} kind="caption" tone="dim" maxFontSizeMultiplier={1}>
+        {formatCounts(counts)}
+      </Words>
+    ))}
+  </View>
+);

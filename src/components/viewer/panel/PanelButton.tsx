@@ -2,31 +2,35 @@ import type { ReactNode } from 'react';
 
 import type { TappableProps } from '@/components/controls/Tappable';
 import { Tappable } from '@/components/controls/Tappable';
-import type { GlyphName } from '@/components/layout/Glyph';
-import { Glyph } from '@/components/layout/Glyph';
 import { Words } from '@/components/layout/Words';
-import type { Fill } from '@/helpers/theme';
-import { FILL_CLASS } from '@/helpers/theme';
 
 interface PanelButtonProps extends TappableProps {
-  /** What it shows, if not its label. A switch names the state that it is in. */
+  /** What it shows, if not its label. */
   words?: string;
-  icon?: GlyphName;
-  fill?: Fill;
+  fill?: keyof typeof FILLS;
 }
+
+const FILLS = { go: 'bg-go', raised: 'bg-raised', none: 'bg-transparent' };
+
+/** The translucent card over the bottom of the picture. */
+export const PANEL_CARD = 'rounded-2xl bg-card/80 p-1';
 
 export const PanelButton = ({
   words,
-  icon,
-  fill = 'raised',
+  fill = 'none',
+  className = '',
   ...tappable
 }: PanelButtonProps): ReactNode => (
   <Tappable
-    className={`grow items-center justify-center rounded-lg px-0.5 ${FILL_CLASS[fill]}`}
+    className={`items-center justify-center rounded-xl px-1 ${FILLS[fill]} ${className}`}
     {...tappable}
   >
-    {icon && <Glyph name={icon} size={16} tone="dim" />}
-    <Words kind="caption" className="text-center font-medium">
+    <Words
+      kind="caption"
+      tone={fill === 'none' ? 'dim' : 'ink'}
+      maxFontSizeMultiplier={1.15}
+      className="text-center font-medium"
+    >
       {words ?? tappable.label}
     </Words>
   </Tappable>

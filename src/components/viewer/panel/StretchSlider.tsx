@@ -15,7 +15,6 @@ import { scaleFor } from './scales';
 interface StretchSliderProps {
   control: ViewControl;
   name: StretchKey;
-  onType: () => void;
 }
 
 /** With no step, Android's slider has only 128 places. */
@@ -32,7 +31,6 @@ const TRACKS: Partial<Record<StretchKey, string>> = {
 export const StretchSlider = ({
   control,
   name,
-  onType,
 }: StretchSliderProps): ReactNode => {
   const { t } = useTranslation();
   const label = t(`viewer.stretch.${name}.name`);
@@ -46,14 +44,14 @@ export const StretchSlider = ({
   );
   const nudge = (direction: number): void => {
     const { stretch } = control.store.getState();
-    control.adjust(name, scale.nudge(stretch[name], direction));
-    control.keep();
+    control.enter(name, scale.nudge(stretch[name], direction));
   };
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-1 flex-row items-center">
       <GlyphButton
         icon="minus"
+        tone="dim"
         label={t('common.less', { label })}
         onPress={() => nudge(-1)}
       />
@@ -76,13 +74,9 @@ export const StretchSlider = ({
       />
       <GlyphButton
         icon="plus"
+        tone="dim"
         label={t('common.more', { label })}
         onPress={() => nudge(1)}
-      />
-      <GlyphButton
-        icon="keyboard-outline"
-        label={t('viewer.type', { label })}
-        onPress={onType}
       />
     </View>
   );

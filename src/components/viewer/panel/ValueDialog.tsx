@@ -28,12 +28,14 @@ export const ValueDialog = ({
   const { stretch, sky } = control.store.getState();
   const { min, max } = scaleFor(name, sky);
   const label = t(`viewer.stretch.${name}.name`);
-  const [text, setText] = useState(formatStretch(stretch, name));
+  const shown = formatStretch(stretch, name);
+  const [text, setText] = useState(shown);
   const value = parseTyped(text);
   const valid = value >= min && value <= max;
   const submit = (): void => {
     if (!valid) return;
-    control.enter(name, value);
+    // What was offered is rounded.
+    if (text !== shown) control.enter(name, value);
     onClose();
   };
   return (

@@ -17,11 +17,14 @@ import { PanelButton } from './PanelButton';
 /** The zoom readout. A tap does what a double tap on the picture's centre does. */
 export const ZoomButton = ({
   camera: { view, viewport },
+  onLeaveCorners,
 }: {
   camera: Camera;
+  /** Given while Corners is on, which is always at 100%. */
+  onLeaveCorners?: () => void;
 }): ReactNode => {
   const { t } = useTranslation();
-  const [percent, setPercent] = useState(0);
+  const [zoomed, setPercent] = useState(0);
   useAnimatedReaction(
     () =>
       viewport.value
@@ -31,6 +34,7 @@ export const ZoomButton = ({
       if (now !== before) scheduleOnRN(setPercent, now);
     },
   );
+  const percent = onLeaveCorners ? 100 : zoomed;
   const step = (): void => {
     const now = viewport.get();
     if (!now) return;
@@ -39,9 +43,8 @@ export const ZoomButton = ({
   return (
     <PanelButton
       label={t('viewer.zoom', { percent })}
-      icon="magnify"
       words={percent > 0 ? `${percent}%` : ''}
-      onPress={step}
+      onPress={onLeaveCorners ?? step}
     />
   );
 };

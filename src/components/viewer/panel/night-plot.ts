@@ -1,3 +1,4 @@
+import type { FrameInfo } from '@/fits/frame-info';
 import { median } from '@/imaging/basics/statistics';
 
 /** A tap this many points from a marked frame means that frame. */
@@ -6,6 +7,7 @@ const SNAP_REACH = 10;
 const LEAST_SPAN = { from: -0.05, to: 0.3 };
 /** Further from the median a lane is logarithmic, so that dawn does not flatten a cloud. */
 const EVEN_WITHIN = 0.1;
+const TICK_SPACING = 70;
 
 /** `count` frames side by side over `width` points. */
 export interface Span {
@@ -30,24 +32,52 @@ export const frameAt = (
   return Math.max(0, Math.min(span.count - 1, Math.floor(x / slotOf(span))));
 };
 
-/** The height of each value in a lane from `top` down to `bottom`; null where there is none. */
-export const heightsIn = (
+interface Lane {
+  /** Of each value; null where there is none. */
+  heights: (number | null)[];
+  /** The values at its upper and lower edge. */
+  scale: { value: number; y: number }[];
+}
+
+/** Lays `values` between the heights `top` and `bottom`. */
+export const laneOf = (
   values: (number | null)[],
   top: number,
   bottom: number,
-): (number | null)[] => {
+): Lane => {
   const known = values.filter((value) => value !== null);
-  if (known.length === 0) return values;
+  if (known.length === 0) return { heights: values, scale: [] };
   const usual = median(known);
-  const bend = (share: number): number => Math.asinh(share / EVEN_WITHIN);
+  const unit = Math.abs(usual) || 1;
+  const low = Math.min(usual + LEAST_SPAN.from * unit, ...known);
+  const high = Math.max(usual + LEAST_SPAN.to * unit, ...known);
   const bent = (value: number): number =>
-    bend((value - usual) / (Math.abs(usual) || 1));
-  const low = Math.min(bend(LEAST_SPAN.from), ...known.map(bent));
-  const high = Math.max(bend(LEAST_SPAN.to), ...known.map(bent));
-  return values.map((value) =>
-    value === null
-      ? null
-      : bottom + ((top - bottom) * (bent(value) - low)) / (high - low),
+    Math.asinh((value - usual) / unit / EVEN_WITHIN);
+  const heightOf = (value: number): number =>
+    bottom +
+    ((top - bottom) * (bent(value) - bent(low))) / (bent(high) - bent(low));
+  return {
+    heights: values.map((value) => (value === null ? null : heightOf(value))),
+    scale: [
+      { value: high, y: top },
+      { value: low, y: bottom },
+    ],
+  };
+};
+
+/** Labels for frames some way apart: the time that the header gives, or else the place in the list. */
+export const timeTicks = (
+  frames: { index: number; info: Pick<FrameInfo, 'dateObs'> }[],
+  span: Span,
+): { x: number; label: string }[] => {
+  const every = Math.ceil(TICK_SPACING / slotOf(span));
+  return frames.flatMap(({ index, info }, i) =>
+    i % every === 0
+      ? {
+          x: xOf(i, span),
+          label: /\d\d:\d\d/.exec(info.dateObs ?? '')?.[0] ?? `${index + 1}`,
+        }
+      : [],
   );
 };
 

@@ -13,8 +13,11 @@ const DECIMALS: Record<StretchKey, number> = {
   wbB: 3,
 };
 
+/** Short enough to take in at a glance. A slider is finer, and the counts beside it show that. */
 export const formatStretch = (stretch: Stretch, key: StretchKey): string =>
-  formatNumber(stretch[key], DECIMALS[key]);
+  key === 'midtones'
+    ? String(Number(stretch[key].toPrecision(2)))
+    : formatNumber(stretch[key], DECIMALS[key] > 3 ? 4 : 2);
 
 /** How a slider's travel, 0–1, maps to a value. */
 interface SliderScale {

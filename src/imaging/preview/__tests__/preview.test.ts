@@ -148,8 +148,8 @@ describe('tiles', () => {
   const readAll = (file, area) =>
     withFrame(file, async (frame) => {
       const textures = [];
-      await readTiles(frame, tilesIn(area, frame.info), job, (texture) =>
-        textures.push(texture),
+      await readTiles(frame, tilesIn(area, frame.info), job, (row) =>
+        textures.push(...row),
       );
       return textures;
     });

@@ -5,11 +5,11 @@ import { medianOf } from '../distribution';
 import { FULL_AXIS, histogramOf, windowAxis } from '../histogram';
 import {
   adjustStretch,
+  carryStretch,
   channelScales,
   levelsOf,
   NO_BALANCE,
   plainStretch,
-  rescaleStretch,
   scaleOf,
 } from '../stretch';
 
@@ -117,7 +117,12 @@ describe('auto stretch', () => {
     expect([guess.min > 50, auto.fromZero]).toEqual([true, false]);
     const early = autoStretch(measureForStretch(first.channels, guess), 0.15);
     const medians = first.channels.map(medianOf);
-    const carried = rescaleStretch(early, guess, scale, medians);
+    const carried = carryStretch(
+      { stretch: early, scale: guess },
+      medians,
+      medians,
+      scale,
+    ).stretch;
     ['wbR', 'wbG', 'wbB'].forEach((gain, c) => {
       expect(shown(medians[c], guess, early, early[gain])).toBeCloseTo(0.15, 2);
       expect(shown(medians[c], scale, auto, auto[gain])).toBeCloseTo(0.15, 2);
@@ -161,23 +166,43 @@ describe('auto stretch', () => {
     expect(brightness(early, star)[0]).toBeCloseTo(red, 4);
   });
 
-  it('shows a colour flat with no controls in calm greys', async () => {
-    const shape = { width: 60, height: 40, pattern: 'RGGB' };
-    const panel = [24000, 34000, 28000];
-    const values = fill(
-      shape,
-      ({ x, y }) => panel[(x % 2) + (y % 2)] * (1 - 0.008 * (x >> 1)),
-    );
-    const { first } = await preview(shape, values);
-    const levels = autoLevels(
-      { imageType: 'flat' },
-      first.channels,
-      first.range,
-      0.15,
-    );
-    for (const peak of brightness(levels, panel))
-      expect(peak).toBeCloseTo(0.6, 2);
-  });
+  it.each([
+    ['mono', undefined, 0],
+    ['colour', 'RGGB', 0],
+    ['mono, beside its overscan', undefined, 12],
+  ])(
+    'shows a flat’s dust out to the corners, and dazzles nowhere: %s',
+    async (_, pattern, overscan) => {
+      const shape = { width: 300, height: 200, pattern };
+      const panel = pattern ? [24000, 34000, 28000] : [30000];
+      const lit = (x, y) =>
+        1 - (0.35 * ((x - 150) ** 2 + (y - 100) ** 2)) / 32500;
+      const values = fill(shape, ({ x, y, random }) =>
+        x < overscan
+          ? 500
+          : panel[pattern ? (x % 2) + (y % 2) : 0] * lit(x, y) +
+            30 * random.normal(),
+      );
+      const { first } = await preview(shape, values);
+      const levels = autoLevels(
+        { imageType: 'flat' },
+        first.channels,
+        first.range,
+        0.15,
+      );
+      const shows = (share) =>
+        brightness(
+          levels,
+          panel.map((level) => level * share),
+        );
+      for (const middle of shows(1))
+        expect(Math.abs(middle - 0.6)).toBeLessThan(0.02);
+      for (const corner of shows(lit(299, 199)))
+        expect(Math.abs(corner - 0.06)).toBeLessThan(0.03);
+      // A mote 2% deep there is four grey levels or more.
+      expect(255 * (shows(0.65)[0] - shows(0.65 * 0.98)[0])).toBeGreaterThan(4);
+    },
+  );
 
   it('shows a mono frame the same when the true range arrives', async () => {
     const shape = { ...MOSAIC, pattern: undefined };
