@@ -9,7 +9,7 @@ import { fileRecords } from '@/stores/files.store';
 import { frameFileOf } from './files';
 
 /** About 10 MB of encoded pictures. */
-const MOST_KEPT = 240;
+const MOST_KEPT = 800;
 
 const kept = new Map<string, string>();
 // One at a time: each takes the JavaScript thread, which the list needs too.

@@ -41,7 +41,6 @@ const density = (bins: number, { min, max }: Range): number =>
 interface Tally {
   range: Range;
   core: Range;
-  bins: number;
   counts: Uint32Array;
   /** A value that fell in each bin. */
   values: Float64Array;
@@ -53,11 +52,11 @@ function count(
   samples: ArrayLike<number>,
   from: number,
   to: number,
-  { range, core, bins, counts, values }: Tally,
+  { range, core, counts, values }: Tally,
 ): void {
   const { min } = range;
   const { min: coreMin, max: coreMax } = core;
-  const coarse = density(bins, range);
+  const coarse = density(MOST_BINS, range);
   const coreBins = CORE_BINS;
   const fine = coarse + density(coreBins, core);
   const coreBin = (coreMin - min) * coarse;
@@ -84,20 +83,18 @@ function listLevels({ counts, values }: Tally): Distribution {
   return { levels, below };
 }
 
-/** A distribution for each channel. Fewer `bins` are quicker and coarser. */
+/** A distribution for each channel. */
 export const measureChannels = async (
   { planes, range }: Picture,
   job: Job,
-  bins: number = MOST_BINS,
 ): Promise<Distribution[]> => {
   const channels: Distribution[] = [];
   for (const samples of planes) {
     const tally = {
       range,
       core: coreOf(samples),
-      bins,
-      counts: new Uint32Array(bins + CORE_BINS + 2),
-      values: new Float64Array(bins + CORE_BINS + 2),
+      counts: new Uint32Array(MOST_BINS + CORE_BINS + 2),
+      values: new Float64Array(MOST_BINS + CORE_BINS + 2),
     };
     await inSteps(samples.length, job, (from, to) =>
       count(samples, from, to, tally),

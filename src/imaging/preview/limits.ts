@@ -48,3 +48,22 @@ export const WINDOW_MARGIN = 0.08;
 export const LEAST_WINDOW_SHARE = 0.4;
 /** A value with under this share of the commonest one's pixels lies between the data's steps. Chosen on Seestar frames, which have a few such values. */
 export const OFF_STEP_SHARE = 0.1;
+
+// Thumbnails
+
+/** All by eye, at 44 points, on real frames of a Seestar, an ASI224MC and several mono cameras. */
+export const THUMBNAIL = {
+  /** Blocks along a side. */
+  side: 64,
+  /** Pixels averaged in each block. */
+  samples: { mono: 64, colour: 128 },
+  /** How bright the median is shown, 0–1, and that of a flat. */
+  sky: 0.16,
+  flat: 0.4,
+  /** The curve is straight up to the greater of these, in MADs of the noise and of the whole picture. */
+  straight: { noises: 10, spreads: 3 },
+  /** White is at the greatest of these: a share of the blocks, and MADs as above. */
+  white: { share: 0.999, noises: 80, spreads: 12 },
+  /** A tint of this many times the usual one is shown at half its strength. */
+  faintTint: 3,
+} as const;

@@ -13,8 +13,8 @@ jest.mock('@/components/layout/Glyph', () => ({ Glyph: 'Glyph' }));
 
 // A frame is known by its width.
 const add = async (width) => {
-  const values = Array.from({ length: width }, (_, x) => x);
-  const { bytes } = memoryFits({ width, height: 1 }, values);
+  const values = Array.from({ length: width * width }, (_, x) => x);
+  const { bytes } = memoryFits({ width, height: width }, values);
   return (await registerFile(files.put(`${width}.fits`, bytes))).id;
 };
 const widthShown = () => {
