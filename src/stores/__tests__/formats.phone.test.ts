@@ -12,6 +12,7 @@ import { sayPhrase } from '@/i18n/phrase';
 import { buildAllRecords } from '../build-all.store';
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
+import { judgingRecords } from '../judging.store';
 import { masterRecords } from '../masters.store';
 import { projectRecords } from '../project.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
@@ -30,6 +31,7 @@ jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 const STORES = {
   file: fileRecords,
   view: viewRecords,
+  judging: judgingRecords,
   master: masterRecords,
   project: projectRecords,
   settings: settingsRecords,
