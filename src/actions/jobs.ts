@@ -1,12 +1,10 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-
 import { explainFault, Fault, isFault } from '@/fits/fault';
 import type { Job, Progress } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
+import { keepAwake } from '@/services/awake.service';
 import { devicePool } from '@/services/pool.service';
 import type { JobStatus, QueuedJob } from '@/stores/jobs.store';
 import { useJobs } from '@/stores/jobs.store';
-import { newId } from '@/stores/record-store';
 
 /** `signal` aborts when the job is cancelled. */
 type Work<T> = (job: Job, signal: AbortSignal) => Promise<T>;
@@ -47,9 +45,7 @@ const perform = async <T>(
     if (newStage || latest.fraction === 1) tell();
   };
 
-  const tag = newId();
-  // A browser may refuse the wake lock, which costs the job nothing.
-  const awake = activateKeepAwakeAsync(tag).catch(() => {});
+  const letSleep = keepAwake();
   const timer = setInterval(tell, STATUS_EVERY_MS);
   tell();
   try {
@@ -57,7 +53,7 @@ const perform = async <T>(
     return await work(job, signal);
   } finally {
     clearInterval(timer);
-    void awake.then(() => deactivateKeepAwake(tag)).catch(() => {});
+    letSleep();
   }
 };
 
