@@ -12,7 +12,7 @@ interface PageProps {
   onBack?: () => unknown;
   /** At the end of the title's line. */
   tools?: ReactNode;
-  /** Round actions at the bottom right. They get a lane, so that they cover nothing. */
+  /** Round actions at the bottom right. They get a lane, so that they cover nothing; in a narrow window it runs along the bottom. */
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -44,12 +44,12 @@ export const Page = ({
         </Words>
         {tools}
       </View>
-      <View className="flex-1 flex-row">
-        <View className={`flex-1 gap-2 pl-4 ${actions ? '' : 'pr-4'}`}>
+      <View className="flex-1 sm:flex-row">
+        <View className={`flex-1 gap-2 px-4 ${actions ? 'sm:pr-0' : ''}`}>
           {children}
         </View>
         {actions && (
-          <View className="w-[92px] items-center justify-end gap-2 pb-3">
+          <View className="flex-row items-start justify-end gap-2 px-3 pb-3 pt-1 sm:w-[92px] sm:flex-col sm:items-center sm:px-0 sm:pt-0">
             {actions}
           </View>
         )}
