@@ -4,9 +4,10 @@ import { giveTurn } from '@/services/turns.service';
 import { buildAllRecords } from '@/stores/build-all.store';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
+import { folderRecords } from '@/stores/folders.store';
 import { useJobs } from '@/stores/jobs.store';
 import { judgingRecords } from '@/stores/judging.store';
-import { reviseLibrary } from '@/stores/library.store';
+import { reviseFolders, reviseLibrary } from '@/stores/library.store';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/project.store';
 import { useStorageHealth } from '@/stores/record-storage';
@@ -16,10 +17,12 @@ import { viewRecords } from '@/stores/viewer.store';
 import { resumeMeasuring } from './figures/measuring-queue';
 import { refreshSummaries } from './files/checks';
 import { forgetFiles, freeFullStore } from './files/housekeeping';
+import { prepareFolders } from './library/folders';
 
 const STORES = [
   settingsRecords,
   fileRecords,
+  folderRecords,
   viewRecords,
   figuresRecords,
   judgingRecords,
@@ -32,6 +35,7 @@ const STORES = [
 const connectParts = (): void => {
   giveTurnsBy(giveTurn);
   fileRecords.watch(reviseLibrary);
+  folderRecords.watch(reviseFolders);
   fileRecords.watch(freeFullStore);
   fileRecords.watch(resumeMeasuring);
   useJobs.subscribe(resumeMeasuring);
@@ -52,6 +56,7 @@ export const launch = async (onLoaded?: () => void): Promise<void> => {
         error: { key: 'common.interrupted' },
       });
   }
+  prepareFolders();
   onLoaded?.();
   await forgetFiles();
   void refreshSummaries();

@@ -27,6 +27,7 @@ export interface FrameInfo extends FrameShape {
   readoutMode: string | null;
   ccdTempC: number | null;
   filter: string | null;
+  target: string | null;
   camera: string | null;
   dateObs: string | null;
   /** As it falls on the stored rows, offsets and row order applied. */
@@ -185,6 +186,7 @@ export const describeFrame = (
     readoutMode: findText(cards, 'READOUTM'),
     ccdTempC: findValue(cards, KEYWORDS.temperature, readTemperature),
     filter: findText(cards, ...KEYWORDS.filter),
+    target: findText(cards, 'OBJECT'),
     camera: findText(cards, 'INSTRUME'),
     dateObs: findText(cards, 'DATE-OBS'),
     ...colourOf(shape.channels, readPattern(cards, shape.height)),

@@ -58,13 +58,44 @@ export const formatColour = (t: TFunction, info: FrameInfo): string =>
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-/** Local time as 2027-01-06 21:30, which reads the same in both languages. */
-export const formatMoment = (iso: string): string => {
-  const time = new Date(iso);
-  const day = [time.getFullYear(), time.getMonth() + 1, time.getDate()]
+/** The local day as 2027-01-06, which reads the same in both languages. */
+export const formatDay = (time: Date): string =>
+  [time.getFullYear(), time.getMonth() + 1, time.getDate()]
     .map(twoDigits)
     .join('-');
-  return `${day} ${twoDigits(time.getHours())}:${twoDigits(time.getMinutes())}`;
+
+const formatClock = (time: Date): string =>
+  `${twoDigits(time.getHours())}:${twoDigits(time.getMinutes())}`;
+
+export const formatMoment = (iso: string): string =>
+  `${formatDay(new Date(iso))} ${formatClock(new Date(iso))}`;
+
+/** A night runs past midnight. */
+const RECENT_MS = 18 * 3_600_000;
+
+/** The time of what happened tonight, and the day of anything older. */
+export const formatRecent = (iso: string): string =>
+  (Date.now() - Date.parse(iso) < RECENT_MS ? formatClock : formatDay)(
+    new Date(iso),
+  );
+
+/** Of many exposures together: "2 h 5 min". */
+export const formatTotal = (t: TFunction, seconds: number): string => {
+  const whole = Math.round(seconds);
+  const [hours, minutes] = [
+    Math.floor(whole / 3600),
+    Math.floor(whole / 60) % 60,
+  ];
+  if (whole < 60) return formatExposure(seconds);
+  return [
+    hours > 0 && t('projects.result.hours', { hours }),
+    minutes > 0 && t('projects.result.minutes', { minutes }),
+    hours === 0 &&
+      whole % 60 > 0 &&
+      t('projects.result.seconds', { seconds: whole % 60 }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 };
 
 /** DATE-OBS to the second, by the header's own clock. */
@@ -76,6 +107,10 @@ export const formatDuration = (seconds: number): string =>
 
 export const joinFacts = (facts: (string | null | false)[]): string =>
   facts.filter((fact) => fact && fact !== UNKNOWN).join(' · ');
+
+/** For a line that may wrap, but only between its facts. */
+export const joinWhole = (facts: (string | null | false)[]): string =>
+  joinFacts(facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
 
 /** NaN unless it is a number. Some phones' decimal keypads offer only a comma. */
 export const parseTyped = (text: string): number =>

@@ -40,6 +40,8 @@ const buildAllRecord = z.object({
   id: z.literal(BUILD_ALL),
   /** The name of the folder that was picked. */
   name: z.string(),
+  /** The Library's folder, if the plan came from there and so leads on to its lights. */
+  folderId: z.string().nullable().default(null),
   frames: z.array(folderFrame),
   /** By the id of each set's first file. */
   sets: z.record(z.string(), setRecord),

@@ -24,6 +24,7 @@ const frameInfo = z.object({
   readoutMode: maybeText.default(null),
   ccdTempC: maybeNumber,
   filter: maybeText,
+  target: maybeText.default(null),
   camera: maybeText,
   dateObs: maybeText,
   bayerPattern: z.enum(BAYER_PATTERNS).nullable(),
@@ -53,6 +54,8 @@ const fileRecord = z.object({
   rejected: z.boolean().default(false),
   /** Its path from the folder that was picked, that one included. Null for a file picked by itself. */
   folder: maybeText.default(null),
+  /** The Library's folder that its row stands in. Records before format 3 lack it until a launch has placed their rows. */
+  folderId: maybeText.optional(),
   /** Tells this frame from any other, wherever it lies. Null until a format-1 record's file is read again. */
   fingerprint: maybeText.default(null),
   /** Why it is stale: its place now holds something else. */

@@ -30,6 +30,8 @@ export interface FrameList {
   fileIds: string[];
   /** Without them, rejecting marks the file's record, as in the Library. */
   ticks?: Ticks;
+  /** The Library's folder whose new frames join the list. */
+  folderId?: string | null;
 }
 
 interface FrameListState {

@@ -1,14 +1,11 @@
 import { create } from 'zustand';
 
-import { timeOf } from '@/fits/frame-info';
-import { naturalKey, sortedBy } from '@/helpers/natural-order';
 import type { Phrase } from '@/i18n/phrase';
 
-import { figuresOf } from './figures.store';
 import type { FileRecord } from './files.store';
 import { fileRecords } from './files.store';
+import type { FolderRecord } from './folders.store';
 import type { RecordChange } from './record-store';
-import type { LibraryOrder } from './settings.store';
 
 /** The owner of the Library's jobs and failures. */
 export const LIBRARY = 'library';
@@ -19,6 +16,26 @@ export interface LibraryProblem {
   relinkId?: string;
 }
 
+/** A file of a folder that does not open yet. */
+export interface WaitingFile {
+  path: string;
+  /** It is not opened again while it is smaller than this. */
+  wholeAtBytes: number;
+  /** Until it is refused, unless it is only cut short. */
+  looksLeft: number;
+}
+
+/** What came of listing a folder. */
+export interface Look {
+  waiting: WaitingFile[];
+  /** Paths whose row is another folder's, or is spelt otherwise. */
+  elsewhere: string[];
+  /** Why it could not be listed. */
+  failure: Phrase | null;
+}
+
+const NO_NEWS: Look = { waiting: [], elsewhere: [], failure: null };
+
 interface LibraryState {
   /** From the last thing that the user tried. */
   problems: LibraryProblem[];
@@ -28,6 +45,10 @@ interface LibraryState {
   revision: number;
   /** Counts the times that the list is to be read from its top again. */
   sortings: number;
+  /** Only the doubtful and the rejected frames are shown. */
+  isSifted: boolean;
+  /** The last of each folder, by its id. */
+  looks: Record<string, Look>;
 }
 
 export const useLibrary = create<LibraryState>(() => ({
@@ -35,9 +56,11 @@ export const useLibrary = create<LibraryState>(() => ({
   heldTimes: {},
   revision: 0,
   sortings: 0,
+  isSifted: false,
+  looks: {},
 }));
 
-const listedTime = (file: FileRecord | undefined): string | null =>
+export const listedTime = (file: FileRecord | undefined): string | null =>
   file?.lastOpenedAt
     ? (useLibrary.getState().heldTimes[file.id] ?? file.lastOpenedAt)
     : null;
@@ -45,9 +68,13 @@ const listedTime = (file: FileRecord | undefined): string | null =>
 const LISTED_BY = [
   'displayName',
   'folder',
+  'folderId',
   'fingerprint',
   'patternByHand',
 ] as const;
+
+const revise = (): void =>
+  useLibrary.setState(({ revision }) => ({ revision: revision + 1 }));
 
 /** Sorting a season takes too long to repeat whenever a row is checked or rejected. */
 export const reviseLibrary = (changes: RecordChange<FileRecord>[]): void => {
@@ -57,35 +84,30 @@ export const reviseLibrary = (changes: RecordChange<FileRecord>[]): void => {
       (!!after?.lastOpenedAt &&
         LISTED_BY.some((field) => before?.[field] !== after[field])),
   );
-  if (changesList)
-    useLibrary.setState(({ revision }) => ({ revision: revision + 1 }));
+  if (changesList) revise();
 };
 
-/** Files picked together have one time, and then each folder's stay together. */
-const placeOf = ({ folder, displayName }: FileRecord): string[] => [
-  naturalKey(folder ?? ''),
-  naturalKey(displayName),
-];
-
-const KEYS: Record<LibraryOrder, (file: FileRecord) => (string | number)[]> = {
-  // Among files opened together, lights come first: they are what there is to judge.
-  opened: (file) => [
-    -Date.parse(listedTime(file)!),
-    Number((file.info.imageType ?? 'light') !== 'light'),
-    ...placeOf(file),
-  ],
-  name: (file) => placeOf(file).reverse(),
-  captured: (file) => [timeOf(file.info) ?? Infinity, ...placeOf(file)],
-  // The widest stars first, as those are the frames to look at.
-  radius: (file) => [-(figuresOf(file)?.hfr ?? 0), ...placeOf(file)],
+export const reviseFolders = (changes: RecordChange<FolderRecord>[]): void => {
+  if (changes.some(({ before, after }) => before?.openedAt !== after?.openedAt))
+    revise();
 };
 
-/** The Library's files. */
-export const recentsOf = (order: LibraryOrder): FileRecord[] =>
-  sortedBy(
-    fileRecords.all().filter(({ lastOpenedAt }) => lastOpenedAt !== null),
-    KEYS[order],
-  );
+export const lastLookAt = (
+  folderId: string,
+  { looks } = useLibrary.getState(),
+): Look => looks[folderId] ?? NO_NEWS;
+
+export const useLastLook = (folderId: string): Look =>
+  useLibrary((library) => lastLookAt(folderId, library));
+
+/** Most looks find nothing new, and then nothing is drawn again. */
+export const noteLook = (folderId: string, news: Partial<Look>): void => {
+  const look = { ...NO_NEWS, ...news };
+  if (JSON.stringify(look) !== JSON.stringify(lastLookAt(folderId)))
+    useLibrary.setState(({ looks }) => ({
+      looks: { ...looks, [folderId]: look },
+    }));
+};
 
 const byListedAccess = fileRecords.index(({ lastOpenedAt, accessState }) =>
   lastOpenedAt && accessState === 'stale' ? accessState : null,

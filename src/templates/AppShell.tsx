@@ -9,6 +9,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { launch } from '@/actions/launch';
+import { followOnReturn } from '@/actions/library/following';
 import { openIncomingFiles } from '@/actions/library/incoming';
 import { UnderDialog } from '@/components/layout/UnderDialog';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
@@ -47,6 +48,7 @@ export const AppShell = (): ReactNode => {
     if (ready) SplashScreen.hide();
   }, [ready]);
   useEffect(() => (ready ? openIncomingFiles() : undefined), [ready]);
+  useEffect(followOnReturn, []);
   if (!ready) return null;
 
   return (

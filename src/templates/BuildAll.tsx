@@ -31,6 +31,8 @@ import {
   useBuildAllRecord,
   usePlan,
 } from '@/stores/build-all.store';
+import { rowsOfFolder, useListedFolder } from '@/stores/folders.store';
+import { isLight } from '@/stores/frame-kinds';
 import { useBusy } from '@/stores/jobs.store';
 
 export const BuildAll = (): ReactNode => {
@@ -43,6 +45,9 @@ export const BuildAll = (): ReactNode => {
   useWatch(BUILD_ALL);
   useOnReturn(refreshPlan);
   const hasCards = sets.length > 0 || !!plan?.untyped.length;
+  const folder = useListedFolder(buildAll?.folderId);
+  const toStack =
+    folder && rowsOfFolder(folder.id).some(isLight) ? folder : undefined;
   const choose = {
     icon: 'folder-open-outline',
     label: t('masters.night.choose'),
@@ -65,7 +70,9 @@ export const BuildAll = (): ReactNode => {
           </>
         )
       }
-      actions={(hasCards || busy) && <PlanActions sets={sets} />}
+      actions={
+        (hasCards || busy || toStack) && <PlanActions {...{ sets, toStack }} />
+      }
     >
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       {!busy && <LostFiles lost={lostFrames()} onRelink={relinkPlan} />}

@@ -2,25 +2,33 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openFolder } from '@/actions/library/folders';
 import {
-  makeSampleFrames,
-  openFolder,
   openFromPicker,
   relinkRecentsInFolder,
-  removeAllRecents,
+  setSifted,
 } from '@/actions/library/library';
-import { ActionButton } from '@/components/controls/ActionButton';
+import { removeAllRows } from '@/actions/library/removing';
+import { makeSampleNight } from '@/actions/library/samples';
+import { GlyphButton } from '@/components/controls/GlyphButton';
 import { RoundAction } from '@/components/controls/RoundAction';
 import { CancelAction } from '@/components/jobs/CancelAction';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Page } from '@/components/layout/Page';
 import { UnderDialog } from '@/components/layout/UnderDialog';
+import { FolderDialog } from '@/components/library/FolderDialog';
 import { LibraryProblems } from '@/components/library/LibraryProblems';
 import { OrderDialog } from '@/components/library/OrderDialog';
 import { RecentList } from '@/components/library/RecentList';
+import { ToolButton } from '@/components/library/ToolButton';
 import { useRows } from '@/components/library/use-rows';
+import { useListedFolder } from '@/stores/folders.store';
 import { jobOf, useJobs } from '@/stores/jobs.store';
-import { LIBRARY, useHasStaleRecents } from '@/stores/library.store';
+import {
+  LIBRARY,
+  useHasStaleRecents,
+  useLibrary,
+} from '@/stores/library.store';
 import { useSetting } from '@/stores/settings.store';
 
 /** A few files are added within this, and so flash no Cancel. */
@@ -29,35 +37,50 @@ const QUICK_SEC = 0.2;
 export const Library = (): ReactNode => {
   const { t } = useTranslation();
   const order = useSetting('libraryOrder');
-  const { ids, judged } = useRows(order);
+  const rows = useRows(order);
+  const isSifted = useLibrary((library) => library.isSifted);
   const hasStale = useHasStaleRecents();
   const isAdding = useJobs(
     (jobs) => (jobOf(LIBRARY, jobs)?.status.elapsedSec ?? 0) > QUICK_SEC,
   );
   const [isOrdering, setOrdering] = useState(false);
-  const isEmpty = ids.length === 0;
+  const [menuOf, setMenuOf] = useState<string | null>(null);
+  const menuFolder = useListedFolder(menuOf);
+  const isEmpty = rows.sections.length === 0;
 
   const tools = !isEmpty && (
     <>
       {hasStale && (
-        <ActionButton
+        <ToolButton
           icon="folder-search-outline"
+          tone="warn"
           label={t('files.relinkFolder')}
           onPress={relinkRecentsInFolder}
         />
       )}
-      <ActionButton
+      <ToolButton
+        icon={isSifted ? 'filter' : 'filter-outline'}
+        tone={isSifted ? 'good' : 'dim'}
+        isKey={isSifted}
+        role="switch"
+        aria-checked={isSifted}
+        text={t('library.sift.text')}
+        label={t('library.sift.label')}
+        onPress={() => setSifted(!isSifted)}
+      />
+      <ToolButton
         icon="sort"
-        label={t(`library.order.${order}`)}
-        aria-label={t('library.order.current', {
+        text={t(`library.order.${order}`)}
+        label={t('library.order.current', {
           order: t(`library.order.${order}`),
         })}
         onPress={() => setOrdering(true)}
       />
-      <ActionButton
+      <GlyphButton
         icon="playlist-remove"
+        tone="dim"
         label={t('library.removeAll.label')}
-        onPress={removeAllRecents}
+        onPress={removeAllRows}
       />
     </>
   );
@@ -70,7 +93,7 @@ export const Library = (): ReactNode => {
           icon="creation"
           fill="raised"
           label={t('library.samples')}
-          onPress={makeSampleFrames}
+          onPress={() => makeSampleNight(t('library.sampleNight'))}
         />
       )}
       <RoundAction
@@ -89,9 +112,9 @@ export const Library = (): ReactNode => {
 
   return (
     <>
-      <UnderDialog covered={isOrdering}>
+      <UnderDialog covered={isOrdering || !!menuFolder}>
         <Page title={t('common.rail.library')} tools={tools} actions={actions}>
-          <LibraryProblems ids={ids} />
+          <LibraryProblems />
           {isEmpty ? (
             <EmptyState
               icon="telescope"
@@ -99,11 +122,14 @@ export const Library = (): ReactNode => {
               note={t('library.samplesNote')}
             />
           ) : (
-            <RecentList ids={ids} judged={judged} />
+            <RecentList rows={rows} isSifted={isSifted} onMenu={setMenuOf} />
           )}
         </Page>
       </UnderDialog>
       {isOrdering && <OrderDialog onClose={() => setOrdering(false)} />}
+      {menuFolder && (
+        <FolderDialog folder={menuFolder} onClose={() => setMenuOf(null)} />
+      )}
     </>
   );
 };

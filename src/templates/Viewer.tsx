@@ -19,6 +19,7 @@ import { ValueDialog } from '@/components/viewer/panel/ValueDialog';
 import { PatternDialog } from '@/components/viewer/PatternDialog';
 import { TopBar } from '@/components/viewer/TopBar';
 import { useArrowKeys } from '@/components/viewer/use-arrow-keys';
+import { useNewFrames } from '@/components/viewer/use-new-frames';
 import { useViewedList } from '@/components/viewer/use-viewed-list';
 import { ViewerMenu } from '@/components/viewer/ViewerMenu';
 import type { FileRecord } from '@/stores/files.store';
@@ -32,6 +33,7 @@ const ListViewer = ({
   records,
   openedId,
   ticks,
+  folderId,
 }: Omit<FrameList, 'fileIds'> & { records: FileRecord[] }): ReactNode => {
   const { t } = useTranslation();
   const list = useViewedList(records, openedId);
@@ -45,6 +47,7 @@ const ListViewer = ({
     setOverlay(next);
   };
   const close = (): void => setOverlay(null);
+  useNewFrames(list, folderId, overlay !== null);
   useArrowKeys(overlay ? null : stepping.step);
 
   const topBar = (

@@ -15,7 +15,11 @@ import { planMasters } from '@/imaging/masters/plan';
 import type { BuildAllRecord, PlanFile } from '@/stores/build-all.store';
 import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
 import { fileRecords, infoOf } from '@/stores/files.store';
+import type { FolderRecord } from '@/stores/folders.store';
+import { rowsOfFolder } from '@/stores/folders.store';
+import { isLight } from '@/stores/frame-kinds';
 import { jobOf } from '@/stores/jobs.store';
+import { inOrder } from '@/stores/library-order';
 import { askChoice } from '@/stores/question.store';
 
 import { asPlanMaster, countToBuild, lostFrames, mastersInReach } from './sets';
@@ -96,7 +100,14 @@ export const chooseFolder = async (): Promise<void> => {
     );
     usePlan.setState({ refusals: explainRefusals(refused) });
     const frames = records.map(({ id }) => ({ fileRefId: id }));
-    await replaceRecord({ id: BUILD_ALL, name, frames, sets: {}, toBuild: 0 });
+    await replaceRecord({
+      id: BUILD_ALL,
+      name,
+      folderId: null,
+      frames,
+      sets: {},
+      toBuild: 0,
+    });
     await makePlan(partOfJob(job, HEADERS_SHARE_OF_TIME, 1));
   };
   usePlan.setState(usePlan.getInitialState());
@@ -108,6 +119,32 @@ export const chooseFolder = async (): Promise<void> => {
 export const showBuildAll = (): void => {
   if (!usePlan.getState().plan) void checkFolder();
   router.navigate('/build-all');
+};
+
+/** Plans a folder of the Library in place of any other. A plan of the same folder keeps the user's choices, and a running one goes on. */
+export const planLibraryFolder = ({ id, name }: FolderRecord): void => {
+  const stored = buildAllRecords.find(BUILD_ALL);
+  const before = stored?.folderId === id ? stored : undefined;
+  const chosen = new Map(before?.frames.map((one) => [one.fileRefId, one]));
+  const frames = inOrder(rowsOfFolder(id), id, 'name')
+    .filter((file) => !isLight(file))
+    .map(({ id: fileRefId }) => chosen.get(fileRefId) ?? { fileRefId });
+  const isPlanned =
+    frames.length === chosen.size &&
+    frames.every(({ fileRefId }) => chosen.has(fileRefId));
+  if (!isPlanned && !jobOf(BUILD_ALL)) {
+    usePlan.setState(usePlan.getInitialState());
+    const { sets = {}, toBuild = 0 } = before ?? {};
+    void replaceRecord({
+      id: BUILD_ALL,
+      name,
+      folderId: id,
+      frames,
+      sets,
+      toBuild,
+    });
+  }
+  showBuildAll();
 };
 
 /** Forgets the plan. Its masters stay. */

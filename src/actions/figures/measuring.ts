@@ -1,9 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { inBatches } from '@/helpers/batches';
 import type { Job } from '@/imaging/job';
+import { createJob } from '@/imaging/job';
+import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
-import { judgeLights } from '@/imaging/stars/judge-lights';
+import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
 import { measureEach } from '@/imaging/stars/measure-light';
 import type { ListedLight } from '@/imaging/stars/nights';
 import { splitIntoNights } from '@/imaging/stars/nights';
@@ -30,14 +33,33 @@ export interface JudgedLight {
 /** By file id, those of a list that have been measured. */
 export type JudgedLights = ReadonlyMap<string, JudgedLight>;
 
+interface Night {
+  lights: ListedLight[];
+  verdicts?: (LightVerdict | null)[];
+}
+
+/** By the figures of their first lights. A new frame changes one night, and the others keep their verdicts. */
+const knownNights = new WeakMap<LightFigures, Night>();
+
+const nightOf = (lights: ListedLight[]): Night => {
+  const known = knownNights.get(lights[0]!.figures);
+  const isSame =
+    known?.lights.length === lights.length &&
+    known.lights.every(
+      ({ figures, info }, n) =>
+        figures === lights[n]!.figures && info === lights[n]!.info,
+    );
+  if (isSame) return known;
+  const night = { lights };
+  knownNights.set(lights[0]!.figures, night);
+  return night;
+};
+
 /** A season is too much to judge at each change, so a night is judged when one of its verdicts is read. */
 class LightOfNight implements JudgedLight {
   constructor(
     readonly figures: LightFigures,
-    private readonly night: {
-      lights: ListedLight[];
-      verdicts?: (LightVerdict | null)[];
-    },
+    private readonly night: Night,
     private readonly place: number,
   ) {}
 
@@ -47,21 +69,47 @@ class LightOfNight implements JudgedLight {
   }
 }
 
+/** Files for which it differs are not compared. */
+type KeptApartBy = (file: FileRecord) => string | null;
+
 /** The stored figures of these files, each judged among the others. It measures nothing. */
-export const judgedLightsOf = (files: readonly FileRecord[]): JudgedLights => {
+export const judgedLightsOf = (
+  files: readonly FileRecord[],
+  apartBy: KeptApartBy = () => null,
+): JudgedLights => {
   const measured: ListedLight[] = [];
   files.forEach((file, index) => {
     const figures = figuresOf(file);
     if (figures) measured.push({ index, info: infoOf(file), figures });
   });
+  const lists = groupBy(measured, ({ index }) => apartBy(files[index]!));
   const judged = new Map<string, JudgedLight>();
-  for (const lights of splitIntoNights(measured)) {
-    const night = { lights };
+  for (const lights of [...lists.values()].flatMap(splitIntoNights)) {
+    const night = nightOf(lights);
     lights.forEach(({ index, figures }, place) =>
       judged.set(files[index]!.id, new LightOfNight(figures, night, place)),
     );
   }
   return judged;
+};
+
+const COUNTED_AT_ONCE = 100;
+
+/** The ids of those with a bad verdict, found between the screen's own turns. Null after a cancel. */
+export const findDoubtful = async (
+  files: readonly FileRecord[],
+  judged: JudgedLights,
+  signal: AbortSignal,
+): Promise<Set<string> | null> => {
+  const job = createJob({ timeSliceMs: 10 });
+  const doubtful = new Set<string>();
+  for (const batch of inBatches(files, COUNTED_AT_ONCE)) {
+    for (const { id } of batch)
+      if (flawIn(judged.get(id)?.verdict ?? null)) doubtful.add(id);
+    await job.checkpoint();
+    if (signal.aborted) return null;
+  }
+  return doubtful;
 };
 
 /** Measures those that have no figures yet. A file that cannot be read stays without. */
@@ -94,11 +142,14 @@ const SHORTEST_WAIT_MS = 400;
 /** Keeps the redrawing of a whole season to a small share of the time. */
 const WAIT_MS_A_FILE = 0.3;
 
-/** Measures a list in the background, and follows its figures twice a second or less. Keep `files` stable. */
-export const useJudgedLights = (files: readonly FileRecord[]): JudgedLights => {
+/** Measures a list in the background, and follows its figures twice a second or less. Keep both arguments stable. */
+export const useJudgedLights = (
+  files: readonly FileRecord[],
+  apartBy?: KeptApartBy,
+): JudgedLights => {
   const [atFirst, figuresAtFirst] = useMemo(
-    () => [judgedLightsOf(files), figuresRecords.use.getState()],
-    [files],
+    () => [judgedLightsOf(files, apartBy), figuresRecords.use.getState()],
+    [files, apartBy],
   );
   const [since, setSince] = useState<{
     of: JudgedLights;
@@ -108,7 +159,7 @@ export const useJudgedLights = (files: readonly FileRecord[]): JudgedLights => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const redraw = (): void => {
       timer = undefined;
-      setSince({ of: atFirst, judged: judgedLightsOf(files) });
+      setSince({ of: atFirst, judged: judgedLightsOf(files, apartBy) });
     };
     const waitMs = Math.max(SHORTEST_WAIT_MS, WAIT_MS_A_FILE * files.length);
     const redrawSoon = (): void => void (timer ??= setTimeout(redraw, waitMs));
@@ -121,6 +172,6 @@ export const useJudgedLights = (files: readonly FileRecord[]): JudgedLights => {
       stop();
       clearTimeout(timer);
     };
-  }, [files, atFirst, figuresAtFirst]);
+  }, [files, apartBy, atFirst, figuresAtFirst]);
   return since?.of === atFirst ? since.judged : atFirst;
 };

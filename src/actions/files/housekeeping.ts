@@ -4,6 +4,7 @@ import { files } from '@/services/files.service';
 import { figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
+import { folderRecords } from '@/stores/folders.store';
 import { judgingRecords } from '@/stores/judging.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 import type { RecordChange } from '@/stores/record-store';
@@ -23,7 +24,12 @@ export const releaseUnusedFiles = async (
   const { unreadable, saveFailed } = useStorageHealth.getState();
   if (unreadable > 0 || saveFailed) return;
   // A failure only leaves the tidying to the next launch.
-  await files.releaseAllBut(fileRecords.all(), dropped).catch(() => {});
+  const folders = folderRecords
+    .all()
+    .flatMap(({ reference }) => reference ?? []);
+  await files
+    .releaseAllBut([...fileRecords.all(), ...folders], dropped)
+    .catch(() => {});
 };
 
 const unusedAmong = (ids: string[]): string[] => {

@@ -54,6 +54,7 @@ const isNews = (record: FileRecord): boolean => {
 const startRecord = (id: string, { fingerprint }: SeenFile) => ({
   id,
   lastOpenedAt: null,
+  folderId: null,
   exportedTo: null,
   exportReplaced: false,
   ...recallJudging(id, fingerprint),
@@ -88,6 +89,7 @@ export const settle = (matches: Match[]): FileRecord[] => {
       } else {
         displaced.push({ ...other, ...UNLISTED_AND_REPLACED });
       }
+      if (other.lastOpenedAt) next.folderId = other.folderId ?? next.folderId;
       next.lastOpenedAt = later(next.lastOpenedAt, other.lastOpenedAt);
     }
     return next;

@@ -4,9 +4,15 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
-import type { FileLocation } from '@/services/file-access';
+import type { FileLocation, Reference } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { fileRecords, recordsAt } from '@/stores/files.store';
+import {
+  folderIdOf,
+  folderRecords,
+  listedFolder,
+  pathOf,
+} from '@/stores/folders.store';
 import { showNotice } from '@/stores/notice.store';
 import { askToConfirm } from '@/stores/question.store';
 
@@ -96,7 +102,24 @@ const regained = (seen: SeenFile): Match => ({
   ),
 });
 
-const relinkAll = async (found: FileLocation[], job: Job): Promise<number> => {
+/** A folder of the Library that cannot be listed any more goes where its rows are found, each at its old path. */
+const followMovedFolders = async (
+  matches: Match[],
+  reference: Reference,
+): Promise<void> => {
+  const ids = matches.map(
+    ({ seen, record }) =>
+      pathOf(record!) === pathOf(seen) && folderIdOf(record!),
+  );
+  for (const id of new Set(ids)) {
+    const old = id && listedFolder(id)?.reference;
+    if (old && !(await files.listFolder(old).catch(() => null)))
+      folderRecords.patch(id, { name: reference.displayName, reference });
+  }
+};
+
+const relinkAll = async (folder: Reference, job: Job): Promise<number> => {
+  const found = await (await files.listFolder(folder)).locate();
   const { seenFiles } = await identifyAll(
     mayBeKnown(found),
     partOfJob(job, 0, 0.7),
@@ -107,6 +130,7 @@ const relinkAll = async (found: FileLocation[], job: Job): Promise<number> => {
     .map(({ seen }) => regained(seen));
   const matches = [...byFrame, ...rest].filter(({ record }) => record);
   settle(matches);
+  await followMovedFolders(matches, folder);
   const undated = await matchUndated(
     rest.filter(({ record }) => !record).map(({ seen }) => seen),
   );
@@ -117,8 +141,7 @@ const relinkAll = async (found: FileLocation[], job: Job): Promise<number> => {
 export const relinkFolder = async (): Promise<void> => {
   const folder = await files.pickFolder();
   if (!folder) return;
-  const found = await (await files.listFolder(folder)).locate();
-  const count = await runJob(RELINK, (job) => relinkAll(found, job), {
+  const count = await runJob(RELINK, (job) => relinkAll(folder, job), {
     alongside: true,
   });
   if (count === 0) throw new Fault('bad-input', { key: 'files.noneInFolder' });

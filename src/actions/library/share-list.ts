@@ -7,6 +7,7 @@ import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
+import { isCalibration } from '@/stores/frame-kinds';
 import { LIBRARY } from '@/stores/library.store';
 
 // Scripts read the list, so its words are the same in every language.
@@ -44,17 +45,16 @@ const COLUMNS: Record<string, (file: FileRecord, light?: JudgedLight) => Cell> =
     kept: (file) => (file.rejected || isShort(file) ? 'no' : 'yes'),
   };
 
-const isLight = ({ info }: FileRecord): boolean =>
-  (info.imageType ?? 'light') === 'light';
+const isJudged = (file: FileRecord): boolean => !isCalibration(file);
 
 /** Hands over the judging of these frames as `name`.csv, a row for each in the order given. */
 export const shareList = (name: string, frames: FileRecord[]): Promise<void> =>
   attempt(LIBRARY, async () => {
-    await runJob(LIBRARY, (job) => measureAll(frames.filter(isLight), job), {
+    await runJob(LIBRARY, (job) => measureAll(frames.filter(isJudged), job), {
       alongside: true,
     });
     const listed = frames.flatMap(({ id }) => fileRecords.find(id) ?? []);
-    const judged = judgedLightsOf(listed.filter(isLight));
+    const judged = judgedLightsOf(listed.filter(isJudged));
     const rows = listed.map((file) =>
       Object.values(COLUMNS).map((cell) => cell(file, judged.get(file.id))),
     );

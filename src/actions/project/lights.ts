@@ -93,6 +93,26 @@ const admit = (
       };
 };
 
+const takeIn = (
+  project: ProjectRecord,
+  found: FileRecord[],
+  source: FrameSource,
+): void => {
+  const { lights, notice } = admit(project, found, source);
+  if (lights.length > 0)
+    editProject(project.id, () => ({ lights: [...project.lights, ...lights] }));
+  if (notice) showNotice(notice);
+};
+
+/** Adds those of a Library folder's lights that the project lacks, unless it is being stacked. */
+export const addFolderLights = (id: string, lights: FileRecord[]): void => {
+  const project = projectRecords.find(id);
+  if (!project || project.status === 'running') return;
+  const held = new Set(project.lights.map(({ fileRefId }) => fileRefId));
+  const fresh = lights.filter((file) => !held.has(file.id));
+  takeIn(project, fresh, 'folder');
+};
+
 /** Resolves to the reasons why files could not be read. */
 export const addLights = async (
   id: string,
@@ -101,10 +121,7 @@ export const addLights = async (
   const intake = await chooseFrames(source, 'light');
   const project = projectRecords.find(id);
   if (!intake || !project) return [];
-  const { lights, notice } = admit(project, intake.records, source);
-  if (lights.length > 0)
-    editProject(id, () => ({ lights: [...project.lights, ...lights] }));
-  if (notice) showNotice(notice);
+  takeIn(project, intake.records, source);
   return explainRefusals(intake.refused);
 };
 

@@ -41,12 +41,18 @@ export const addProject = (name: string): string => {
   return id;
 };
 
-/** Suggests `plainName`, numbered if another project has it. */
-export const createProject = async (plainName: string): Promise<void> => {
+/** `plainName`, numbered if a project has it. */
+export const unusedProjectName = (plainName: string): string => {
   const taken = new Set(projectRecords.all().map(({ name }) => name));
-  let suggested = plainName;
-  for (let n = 2; taken.has(suggested); n++) suggested = `${plainName} (${n})`;
-  const name = await askName(suggested, { key: 'projects.new' });
+  let name = plainName;
+  for (let n = 2; taken.has(name); n++) name = `${plainName} (${n})`;
+  return name;
+};
+
+export const createProject = async (plainName: string): Promise<void> => {
+  const name = await askName(unusedProjectName(plainName), {
+    key: 'projects.new',
+  });
   if (name) showProject(addProject(name));
 };
 

@@ -10,11 +10,12 @@ export const showInViewer = (
   fileId: string,
   fileIds: string[] = [fileId],
   ticks?: Ticks,
+  folderId?: string | null,
 ): void => {
   // It was about the list, and would lie over the picture.
   clearNotice();
   useFrameList.setState({
-    list: { id: newId(), openedId: fileId, fileIds, ticks },
+    list: { id: newId(), openedId: fileId, fileIds, ticks, folderId },
   });
   router.navigate(`/viewer/${fileId}`);
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/controls/Tappable';
 import { FileName } from '@/components/files/FileName';
 import { joinFacts } from '@/helpers/format';
+import { nameWith } from '@/helpers/namesakes';
 
 import { Words } from './Words';
 
@@ -11,6 +12,8 @@ interface RowCardProps {
   title: string;
   /** The title is no file name: it takes more lines rather than lose its middle. */
   wraps?: boolean;
+  /** Leads the second line, to tell the row from others of its title. */
+  mark?: string | null;
   /** The grey second line. */
   detail?: string;
   /** An icon or a thumbnail. */
@@ -35,6 +38,7 @@ const BODY = 'min-h-14 flex-1 flex-row items-center gap-3 py-1.5 pr-3';
 export const RowCard = ({
   title,
   wraps,
+  mark = null,
   detail,
   picture,
   children,
@@ -62,6 +66,7 @@ export const RowCard = ({
         </View>
         {!!detail && (
           <Words kind="caption" tone="dim">
+            {!!mark && <Words kind="caption">{mark} · </Words>}
             {detail}
           </Words>
         )}
@@ -77,7 +82,7 @@ export const RowCard = ({
       {before}
       {onPress ? (
         <Tappable
-          label={title}
+          label={nameWith(title, mark)}
           accessibilityHint={joinFacts([detail ?? null, ...spoken])}
           onPress={onPress}
           className={BODY}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { countRefused } from '@/actions/files/refusals';
-import { clearProblems, relinkRecent } from '@/actions/library/library';
+import { relinkRecent } from '@/actions/library/library';
+import { clearProblems } from '@/actions/library/problems';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { useAttempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
@@ -16,8 +17,7 @@ import { useStorageHealth } from '@/stores/record-storage';
 const FEW = 3;
 const SHOWN_AT_ONCE = 50;
 
-/** `ids` are the rows, for the Viewer that a relink opens. */
-export const LibraryProblems = ({ ids }: { ids: string[] }): ReactNode => {
+export const LibraryProblems = (): ReactNode => {
   const { t } = useTranslation();
   const { failure } = useAttempt(LIBRARY);
   const listed = useLibrary((library) => library.problems);
@@ -58,7 +58,7 @@ export const LibraryProblems = ({ ids }: { ids: string[] }): ReactNode => {
                 icon="link-variant"
                 fill="go"
                 label={t('files.relink')}
-                onPress={() => relinkRecent(relinkId, ids)}
+                onPress={() => relinkRecent(relinkId)}
               />
             )}
           </InlineMessage>

@@ -1,11 +1,13 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFigures } from '@/actions/figures/measuring';
 import { accessOf } from '@/actions/files/checks';
-import { removeFromRecents } from '@/actions/library/library';
-import { GlyphButton } from '@/components/controls/GlyphButton';
+import { openRecent } from '@/actions/library/library';
+import { removeRow } from '@/actions/library/removing';
+import { RemoveButton } from '@/components/controls/RemoveButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { LightVerdictChip } from '@/components/figures/LightVerdictChip';
 import { AccessChip } from '@/components/files/AccessChip';
@@ -13,115 +15,129 @@ import { FileName } from '@/components/files/FileName';
 import { FrameThumbnail } from '@/components/files/FrameThumbnail';
 import { RejectedMark } from '@/components/files/RejectedMark';
 import { useFileCheck } from '@/components/files/use-file-check';
+import { useFollowing } from '@/components/files/use-following';
 import { Words } from '@/components/layout/Words';
 import {
   formatColour,
   formatExposure,
-  formatMoment,
   formatRadius,
+  formatRecent,
   formatSize,
   joinFacts,
+  joinWhole,
 } from '@/helpers/format';
+import { nameWith } from '@/helpers/namesakes';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
+import type { FileRecord } from '@/stores/files.store';
 import { infoOf, useFileRecord } from '@/stores/files.store';
+import { folderIdOf } from '@/stores/folders.store';
+import { isCalibration, kindOf } from '@/stores/frame-kinds';
 
-import type { Fact } from './Columns';
-import { Columns } from './Columns';
 import { SwipeToRemove } from './SwipeToRemove';
 
 interface RecentRowProps {
   id: string;
+  /** What tells it from the frames of the same name. */
+  mark: string | null;
   verdict: LightVerdict | null;
-  onOpen: () => unknown;
 }
 
-export const RecentRow = ({
-  id,
-  verdict,
-  onOpen,
-}: RecentRowProps): ReactNode => {
+const factsOf = (t: TFunction, file: FileRecord): (string | null)[] => {
+  const info = infoOf(file);
+  const kind = kindOf(file);
+  return [
+    formatSize(info),
+    formatExposure(info.exposureSec),
+    formatColour(t, info),
+    kind === 'bias' || kind === 'dark' ? null : info.filter,
+    t('library.opened', { time: formatRecent(file.lastOpenedAt!) }),
+  ];
+};
+
+const typeOf = (t: TFunction, file: FileRecord): string | null => {
+  const kind = kindOf(file);
+  const type = kind === 'combined' ? file.info.imageType : kind;
+  return type && type !== 'light' ? t(`common.type.${type}`) : null;
+};
+
+export const RecentRow = ({ id, mark, verdict }: RecentRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const file = useFileRecord(id);
-  const radius = useFigures(id)?.hfr;
+  const figures = useFigures(file && !isCalibration(file) ? id : null);
+  const folderId = file && folderIdOf(file);
   useFileCheck(id);
+  useFollowing(folderId);
   if (!file?.lastOpenedAt) return null;
 
-  const info = infoOf(file);
+  const name = nameWith(file.displayName, mark);
   const access = accessOf(file);
-  const facts = {
-    size: formatSize(info),
-    exposure: formatExposure(info.exposureSec),
-    colour: formatColour(t, info),
-    opened: formatMoment(file.lastOpenedAt),
-  };
-  const summary =
-    info.imageType && info.imageType !== 'light'
-      ? joinFacts([
-          t(`common.type.${info.imageType}`),
-          info.imageType === 'flat' && info.filter,
-        ])
-      : radius
-        ? t('library.radius', { radius: formatRadius(radius) })
-        : null;
-  const remove = (): void => removeFromRecents(file);
+  const isOk = access === 'ok';
+  const facts = factsOf(t, file);
+  const type = typeOf(t, file);
+  const radius =
+    figures &&
+    (figures.hfr === null ? t('library.noStars') : formatRadius(figures.hfr));
+  const remove = (): void => removeRow(file);
 
-  const name = (
-    <View className="flex-row items-center gap-3">
-      <FileName
-        name={file.displayName}
-        tone={file.rejected ? 'dim' : 'ink'}
-        className="flex-1"
-      />
-      {file.rejected && <RejectedMark />}
-      {summary && (
-        <Words kind="caption" tone="dim" numberOfLines={1} className="max-w-32">
-          {summary}
-        </Words>
-      )}
-      {!!(verdict ?? radius) && (
-        <View className="min-w-14 items-end">
-          {verdict && <LightVerdictChip verdict={verdict} />}
-        </View>
-      )}
-    </View>
-  );
-  const fact = (column: Fact): ReactNode =>
-    column === 'access' ? (
-      <AccessChip state={access} />
-    ) : (
+  const state = !isOk ? (
+    <AccessChip state={access} />
+  ) : (
+    verdict &&
+    (verdict.kind === 'good' ? (
       <Words kind="caption" tone="dim">
-        {facts[column]}
+        {t('stacking.verdict.good')}
       </Words>
-    );
+    ) : (
+      <LightVerdictChip verdict={verdict} />
+    ))
+  );
 
   return (
-    <View className="mb-1.5">
+    <View className={`mb-1.5 ${folderId ? 'ml-3' : 'ml-0'}`}>
       {/* A recycled row must not inherit another file's swipe. */}
       <SwipeToRemove key={id} onRemove={remove}>
         {(isSwiping) => (
           <View className="flex-row items-center rounded-lg bg-card">
             <Tappable
-              label={file.displayName}
+              label={name}
               accessibilityHint={joinFacts([
                 file.rejected && t('library.rejected'),
-                verdict ? say(verdict.reason) : summary,
-                ...Object.values(facts),
+                verdict ? say(verdict.reason) : (type ?? radius ?? null),
+                ...facts,
                 t(`files.access.${access}`),
               ])}
-              onPress={() => isSwiping() || onOpen()}
-              className="min-h-14 flex-1 flex-row items-center gap-2 py-1.5 pl-1.5"
+              onPress={() => isSwiping() || openRecent(id)}
+              className="min-h-14 flex-1 flex-row items-center gap-2.5 py-1.5 pl-1.5"
             >
               <View className={file.rejected ? 'opacity-40' : 'opacity-100'}>
                 <FrameThumbnail fileId={id} />
               </View>
-              <Columns name={name} fact={fact} />
+              <View className="flex-1">
+                <FileName
+                  name={file.displayName}
+                  tone={file.rejected ? 'dim' : 'ink'}
+                />
+                <Words kind="caption" tone="dim">
+                  {!!mark && <Words kind="caption">{mark} · </Words>}
+                  {joinWhole([...facts, isOk && t('files.access.ok')])}
+                </Words>
+              </View>
+              <View className="items-end">
+                <View className="flex-row items-center gap-3">
+                  {file.rejected && <RejectedMark />}
+                  {!!(type ?? radius) && (
+                    <Words kind="strong" tone={figures?.hfr ? 'ink' : 'dim'}>
+                      {type ?? radius}
+                    </Words>
+                  )}
+                </View>
+                {state}
+              </View>
             </Tappable>
-            <GlyphButton
-              icon="close"
-              tone="dim"
-              label={t('library.remove', { name: file.displayName })}
+            <RemoveButton
+              label={t('library.remove', { name })}
               onPress={() => isSwiping() || remove()}
             />
           </View>

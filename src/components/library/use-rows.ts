@@ -5,10 +5,21 @@ import type { JudgedLights } from '@/actions/figures/measuring';
 import { useJudgedLights } from '@/actions/figures/measuring';
 import { releaseRows } from '@/actions/library/library';
 import type { FileRecord } from '@/stores/files.store';
-import { recentsOf, useLibrary } from '@/stores/library.store';
+import { folderIdOf } from '@/stores/folders.store';
+import { isCalibration } from '@/stores/frame-kinds';
+import { useLibrary } from '@/stores/library.store';
+import type { Section } from '@/stores/library-order';
+import { sectionsOf } from '@/stores/library-order';
 import type { LibraryOrder } from '@/stores/settings.store';
 
 const NO_FILES: FileRecord[] = [];
+
+export interface Rows {
+  sections: Section[];
+  files: FileRecord[];
+  /** Each among its own folder, as the Viewer judges it. */
+  judged: JudgedLights;
+}
 
 /** `value`, or while `isHeld` the last one before that. */
 const useHeld = <T>(value: T, isHeld: boolean): T => {
@@ -17,10 +28,8 @@ const useHeld = <T>(value: T, isHeld: boolean): T => {
   return isHeld ? last : value;
 };
 
-/** The ids of the Library's rows in `order`. Out of view, it neither sorts nor measures. */
-export const useRows = (
-  order: LibraryOrder,
-): { ids: string[]; judged: JudgedLights } => {
+/** The Library's rows in `order`. Out of view, it neither sorts nor measures. */
+export const useRows = (order: LibraryOrder): Rows => {
   const isHidden = !useIsFocused();
   const [group, tab]: (string | undefined)[] = useSegments();
   const isOnOtherTab = group === '(rail)' && tab !== undefined;
@@ -32,18 +41,23 @@ export const useRows = (
     useLibrary((library) => library.revision),
     isHidden,
   );
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
-  const files = useMemo(() => recentsOf(order), [order, revision]);
+  const { listed, files, toJudge } = useMemo(() => {
+    const listed = sectionsOf(order);
+    const files = listed.flatMap((section) => section.files);
+    const toJudge = files.filter((file) => !isCalibration(file));
+    return { listed, files, toJudge };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+  }, [order, revision]);
   // The rows show first, since a season takes a moment to judge.
   const isResting = useDeferredValue(isHidden, true) || isHidden;
   const judged = useHeld(
-    useJudgedLights(isResting ? NO_FILES : files),
+    useJudgedLights(isResting ? NO_FILES : toJudge, folderIdOf),
     isResting,
   );
   const radii = order === 'radius' ? judged : null;
-  const ids = useMemo(
-    () => (radii ? recentsOf('radius') : files).map(({ id }) => id),
-    [files, radii],
+  const sections = useMemo(
+    () => (radii ? sectionsOf('radius') : listed),
+    [listed, radii],
   );
-  return { ids, judged };
+  return { sections, files, judged };
 };

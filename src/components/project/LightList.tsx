@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { useViewedRow } from '@/components/files/use-viewed-row';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Words } from '@/components/layout/Words';
+import { tellApartIn } from '@/helpers/namesakes';
 import { colours } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
 import type { ProjectRecord } from '@/stores/project.store';
@@ -41,6 +42,10 @@ export const LightList = ({
     setAdding(false);
   };
   const list = useViewedRow<(typeof lights)[number]>(({ file }) => file.id);
+  const tellApart = useMemo(
+    () => tellApartIn(lights.map(({ file }) => file)),
+    [lights],
+  );
   const empty = lights.length === 0;
 
   return (
@@ -108,7 +113,12 @@ export const LightList = ({
           }
           keyExtractor={({ file }) => file.id}
           renderItem={({ item }) => (
-            <LightRow project={project} light={item} attempt={attempt} />
+            <LightRow
+              project={project}
+              light={item}
+              mark={tellApart(item.file)}
+              attempt={attempt}
+            />
           )}
         />
       )}

@@ -10,7 +10,7 @@ import {
   removeLight,
 } from '@/actions/project/lights';
 import type { SetupLight } from '@/actions/project/setup';
-import { GlyphButton } from '@/components/controls/GlyphButton';
+import { RemoveButton } from '@/components/controls/RemoveButton';
 import { TickBox } from '@/components/controls/TickBox';
 import { LightVerdictChip } from '@/components/figures/LightVerdictChip';
 import { AccessChip } from '@/components/files/AccessChip';
@@ -19,6 +19,7 @@ import type { Attempt } from '@/components/jobs/use-attempt';
 import { RowCard } from '@/components/layout/RowCard';
 import { Words } from '@/components/layout/Words';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import { nameWith } from '@/helpers/namesakes';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
 import type { ProjectRecord } from '@/stores/project.store';
@@ -28,6 +29,8 @@ import { showLight } from './show-light';
 interface LightRowProps {
   project: ProjectRecord;
   light: SetupLight;
+  /** What tells it from the lights of the same name. */
+  mark: string | null;
   attempt: Attempt['attempt'];
 }
 
@@ -51,6 +54,7 @@ const remarkOn = (
 export const LightRow = ({
   project,
   light,
+  mark,
   attempt,
 }: LightRowProps): ReactNode => {
   const { t } = useTranslation();
@@ -58,14 +62,16 @@ export const LightRow = ({
   const { file, included, verdict } = light;
   // A row in view is measured first.
   useFigures(file.id);
-  const { displayName: name, info } = file;
+  const { displayName, info } = file;
+  const name = nameWith(displayName, mark);
   const stale = file.accessState === 'stale';
   // The remark on a ticked light says that it is cut short.
   const access = stale || !light.misfit ? accessOf(file) : 'ok';
   const remark = remarkOn(light, project);
   return (
     <RowCard
-      title={name}
+      title={displayName}
+      mark={mark}
       detail={joinFacts([
         formatSize(info),
         formatExposure(info.exposureSec),
@@ -86,9 +92,7 @@ export const LightRow = ({
         />
       }
       after={
-        <GlyphButton
-          icon="close"
-          tone="dim"
+        <RemoveButton
           label={t('projects.lights.remove', { name })}
           onPress={() => removeLight(project.id, file)}
           className="-ml-3"

@@ -8,16 +8,19 @@ import { RejectedMark } from '@/components/files/RejectedMark';
 import { useFileCheck } from '@/components/files/use-file-check';
 import { RowCard } from '@/components/layout/RowCard';
 import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import { nameWith } from '@/helpers/namesakes';
 import { useFileRecord } from '@/stores/files.store';
 
 interface ChooserRowProps {
   id: string;
+  mark: string | null;
   ticked: boolean;
   onToggle: () => void;
 }
 
 export const ChooserRow = ({
   id,
+  mark,
   ticked,
   onToggle,
 }: ChooserRowProps): ReactNode => {
@@ -30,6 +33,7 @@ export const ChooserRow = ({
   return (
     <RowCard
       title={displayName}
+      mark={mark}
       detail={joinFacts([
         info.imageType && t(`common.type.${info.imageType}`),
         formatSize(info),
@@ -37,7 +41,11 @@ export const ChooserRow = ({
         info.filter,
       ])}
       before={
-        <TickBox label={displayName} ticked={ticked} onChange={onToggle} />
+        <TickBox
+          label={nameWith(displayName, mark)}
+          ticked={ticked}
+          onChange={onToggle}
+        />
       }
       chip={rejected && <RejectedMark />}
       status={access !== 'ok' && <AccessChip state={access} />}

@@ -8,7 +8,8 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Dialog } from '@/components/layout/Dialog';
 import type { FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES } from '@/fits/frame-info';
-import { recentsOf } from '@/stores/library.store';
+import { tellApartIn } from '@/helpers/namesakes';
+import { recentsOf } from '@/stores/library-order';
 import { currentSettings } from '@/stores/settings.store';
 
 import { ChooserRow } from './ChooserRow';
@@ -24,6 +25,7 @@ export const LibraryChooser = ({
 }: LibraryChooserProps): ReactNode => {
   const { t } = useTranslation();
   const [recents] = useState(() => recentsOf(currentSettings().libraryOrder));
+  const [tellApart] = useState(() => tellApartIn(recents));
   // Masters and stacks carry a type too, but are not raw frames.
   const idsOf = (wanted: FrameType | null): Set<string> =>
     new Set(
@@ -66,11 +68,12 @@ export const LibraryChooser = ({
           data={rows}
           extraData={ticked}
           keyExtractor={({ id }) => id}
-          renderItem={({ item: { id } }) => (
+          renderItem={({ item }) => (
             <ChooserRow
-              id={id}
-              ticked={ticked.has(id)}
-              onToggle={() => toggle(id)}
+              id={item.id}
+              mark={tellApart(item)}
+              ticked={ticked.has(item.id)}
+              onToggle={() => toggle(item.id)}
             />
           )}
         />

@@ -30,7 +30,10 @@ const ChoiceDialog = ({
           <Words tone="dim">{say(message)}</Words>
         </ScrollView>
       )}
-      <View className="flex-row flex-wrap justify-end gap-2 pt-1">
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName="flex-row flex-wrap justify-end gap-2 pt-1"
+      >
         <ActionButton label={t('common.cancel')} onPress={() => answer(null)} />
         {choices.map(({ value, label, fill }) => (
           <ActionButton
@@ -40,7 +43,7 @@ const ChoiceDialog = ({
             onPress={() => answer(value)}
           />
         ))}
-      </View>
+      </ScrollView>
     </Dialog>
   );
 };

@@ -29,7 +29,7 @@ const fold = (words: string): string => words.trim().toLowerCase();
 // In photometry, r is Sloan's filter and R is Cousins's.
 const PASSBAND = /^[ubvgrizy]'?$/i;
 
-const identifyFilter = (name: string): string =>
+export const identifyFilter = (name: string): string =>
   PASSBAND.test(name.trim()) ? name.trim() : fold(name);
 
 export const sameFilter = (a: string, b: string): boolean =>

@@ -14,6 +14,10 @@ export interface ListedLight extends MeasuredLight {
   index: number;
 }
 
+/** "M 27" is "m27". */
+export const targetKey = (target: string | null): string =>
+  target?.toLowerCase().replace(/\s/g, '') ?? '';
+
 const known = new WeakMap<
   LightFigures,
   { info: FrameInfo; setup: string; time: number | null }
@@ -29,7 +33,7 @@ const setupAndTime = ({
     const time = timeOf(info);
     const { width, height, channels, camera, filter, combinedCount } = info;
     const stacked = (combinedCount ?? 1) > 1;
-    const target = figures.target?.toLowerCase().replace(/\s/g, '');
+    const target = targetKey(figures.target);
     const traits = [width, height, channels, camera, filter, target, stacked];
     entry = { info, time, setup: [...traits, time === null].join('\n') };
     known.set(figures, entry);

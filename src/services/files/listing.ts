@@ -10,7 +10,7 @@ import { inNameOrder, isFitsName } from './names';
 
 /** A folder is listed every few seconds while the user steps through it, so its names are sifted a little at a time. */
 export const LISTING_SLICE_MS = 5;
-const SIFTED_AT_ONCE = 200;
+export const SIFTED_AT_ONCE = 200;
 
 const nameAt = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 

@@ -13,6 +13,7 @@ import { buildAllRecords } from '../build-all.store';
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
 import { judgingRecords } from '../judging.store';
+import { folderRecords } from '../folders.store';
 import { masterRecords } from '../masters.store';
 import { projectRecords } from '../project.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
@@ -30,6 +31,7 @@ jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const STORES = {
   file: fileRecords,
+  folder: folderRecords,
   view: viewRecords,
   judging: judgingRecords,
   master: masterRecords,
@@ -132,6 +134,17 @@ test('records of format 2 open whole', async () => {
   for (const [key, lines] of Object.entries(format2))
     for (const { record } of lines)
       expect(STORES[key.split(':')[0]].find(record.id)).toMatchObject(record);
+});
+
+test('a row of format 2 that has only its folder’s name stands under that, unfollowed', async () => {
+  await launchWith(format2);
+  const [folder, ...others] = folderRecords.all();
+  expect([folder.name, folder.reference, others]).toEqual(['M42', null, []]);
+  expect(
+    format2['file:9seEstDG26dy'].map(
+      ({ record }) => fileRecords.find(record.id).folderId,
+    ),
+  ).toEqual([folder.id, null, null]);
 });
 
 /** The first line of a row of format 2, with `change` made to its record. */
@@ -250,7 +263,9 @@ test.each([
   'a launch repairs %s, and the settings stay',
   async (_what, cards, was, is) => {
     const refreshed = new Promise((resolve) => {
-      const stop = fileRecords.watch(([{ after }]) => resolve(after) ?? stop());
+      const stop = fileRecords.watch(
+        ([{ after }]) => after.fingerprint && (resolve(after) ?? stop()),
+      );
     });
     await launchWith(oldRowsFor(cards, was));
     expect(await refreshed).toMatchObject({

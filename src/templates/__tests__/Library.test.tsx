@@ -38,10 +38,13 @@ test('lists every picked file once, with its facts', async () => {
   files.queuePick('a.fits', 'notes.fits');
   press('Open FITS');
   await screen.findByText('notes.fits: Not a FITS file');
-  for (const words of ['a.fits', '120 s', 'mono', '0.5 s', 'Bayer GRBG']) {
+  for (const words of [
+    'a.fits',
+    /^4×2 · 120 s · mono · opened \d\d:\d\d · ok$/,
+    /^4×2 · 0.5 s · Bayer GRBG · opened \d\d:\d\d · ok$/,
+  ]) {
     expect(screen.getAllByText(words)).toHaveLength(1);
   }
-  expect(screen.getAllByText('4×2')).toHaveLength(2);
 });
 
 test('of files added together, the lights come first', async () => {

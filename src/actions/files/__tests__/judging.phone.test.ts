@@ -4,12 +4,9 @@ import { files } from '@testing/memory-files';
 import { answerNext, putFrame } from '@testing/projects';
 
 import { launch } from '@/actions/launch';
-import {
-  makeSampleFrames,
-  openFolder,
-  removeAllRecents,
-  removeFromRecents,
-} from '@/actions/library/library';
+import { openFolder } from '@/actions/library/folders';
+import { removeAllRows, removeRow } from '@/actions/library/removing';
+import { makeSampleNight } from '@/actions/library/samples';
 import { addLights } from '@/actions/project/lights';
 import { addProject } from '@/actions/project/project';
 import { setupOf } from '@/actions/project/setup';
@@ -50,7 +47,7 @@ const restart = async () => {
   files.relaunch();
   await launch();
 };
-const removeAll = () => Promise.all([answerNext('yes'), removeAllRecents()]);
+const removeAll = () => Promise.all([answerNext('yes'), removeAllRows()]);
 
 beforeEach(async () => {
   uncapStore();
@@ -62,7 +59,7 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['its row', () => removeFromRecents(named('night/2.fits'))],
+  ['its row', () => removeRow(named('night/2.fits'))],
   ['all rows', removeAll],
 ])(
   'a rejected frame comes unticked to a project after %s went and the app restarted',
@@ -105,7 +102,7 @@ test('a rejection that was taken back stays so', async () => {
 test('a copy neither erases the judging nor uses it up', async () => {
   files.put('copy/2.fits', files.file('night/2.fits').bytes);
   await open('copy');
-  removeFromRecents(named('night/2.fits'));
+  removeRow(named('night/2.fits'));
   await restart();
   await removeAll();
   await restart();
@@ -115,7 +112,7 @@ test('a copy neither erases the judging nor uses it up', async () => {
 });
 
 test("nothing is kept of the app's own frames, or of frames that were not judged", async () => {
-  await makeSampleFrames();
+  await makeSampleNight('Sample');
   judge(fileRecords.all().find((file) => files.ownFolderOf(file)));
   await removeAll();
   await restart();

@@ -8,7 +8,8 @@ import { putFrame } from '@testing/projects';
 
 import { chooseFolder } from '@/actions/build-all/folder';
 import { launch } from '@/actions/launch';
-import { openFolder, openLocations } from '@/actions/library/library';
+import { openFolder } from '@/actions/library/folders';
+import { openLocations } from '@/actions/library/library';
 import { addFrames } from '@/actions/master-builder/frames';
 import { addLights } from '@/actions/project/lights';
 import { addProject } from '@/actions/project/project';

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Words } from '@/components/layout/Words';
 import { Remark } from '@/components/project/Remark';
-import { formatExposure, joinFacts } from '@/helpers/format';
+import { formatTotal, joinFacts } from '@/helpers/format';
 import type { LabelKey, Phrase } from '@/i18n/phrase';
 import { skipHeading } from '@/imaging/stack/skip-heading';
 import type { FileRecord } from '@/stores/files.store';
@@ -17,24 +16,6 @@ import { useProjectOfResult } from '@/stores/project.store';
 import { SavedChip } from './SavedChip';
 
 type Skipped = NonNullable<ProjectRecord['result']>['skipped'];
-
-const formatTotal = (t: TFunction, seconds: number): string => {
-  const whole = Math.round(seconds);
-  const [hours, minutes] = [
-    Math.floor(whole / 3600),
-    Math.floor(whole / 60) % 60,
-  ];
-  if (whole < 60) return formatExposure(seconds);
-  return [
-    hours > 0 && t('projects.result.hours', { hours }),
-    minutes > 0 && t('projects.result.minutes', { minutes }),
-    hours === 0 &&
-      whole % 60 > 0 &&
-      t('projects.result.seconds', { seconds: whole % 60 }),
-  ]
-    .filter(Boolean)
-    .join(' ');
-};
 
 /** One line for each kind of reason. Each light's own figures are in its row of the project. */
 const groupByReason = (skipped: Skipped): Phrase[] => {
