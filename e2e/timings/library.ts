@@ -1,5 +1,6 @@
-import { seedLibrary } from '../season';
-import { putFrames, seconds } from './rig';
+import { fillFolder, seedLibrary } from '../season';
+import { frameOf } from '../viewer-steps';
+import { printSmoothness, putFrames, seconds } from './rig';
 
 const ROWS = 10_000;
 const RUNS = 3;
@@ -43,18 +44,46 @@ const timeLibrary = async (app) => {
   return best;
 };
 
-export const season = async (app) => {
+const timeSeason = (inFolders) => async (app) => {
   const light = { kind: 'light', width: 1080, height: 1920, pattern: 'GRBG' };
   app.disk.queuePick(...(await putFrames(app, light)));
   await app.tap('Open FITS');
   await app.seePicture();
   const few = await timeLibrary(app);
-  await app.see(/^radius /);
-  await seedLibrary(app, ROWS - 1);
+  await app.see(/^[\d.]+ px$/);
+  await seedLibrary(app, ROWS - 1, inFolders);
   for (const [name, time] of Object.entries(await timeLibrary(app))) {
     const verdict = time < 1 ? '' : ' (**misses** 1 s)';
     console.log(
-      `| ${name}, 10,000 measured lights in the Library | ${time.toFixed(2)} s${verdict}; with one, ${few[name].toFixed(2)} s | | |`,
+      `| ${name}, 10,000 measured lights in ${inFolders ? '50 folders' : 'the Library'} | ${time.toFixed(2)} s${verdict}; with one, ${few[name].toFixed(2)} s | | |`,
     );
+  }
+};
+
+export const season = timeSeason(false);
+export const seasonInFolders = timeSeason(true);
+
+/** Darks, which are not measured, so that listing is all that runs beside the steps. */
+export const followedFolder = async (app) => {
+  const { page, disk, tap } = app;
+  const cards = { IMAGETYP: 'Dark', 'DATE-OBS': '2026-01-01T00:00:00' };
+  const dark = frameOf({ width: 64, height: 48 }, (x, y) => (x * y) % 9, cards);
+  for (const count of [100, 5000]) {
+    const name = `night${count}`;
+    await disk.put(`${name}/0.fit`, dark);
+    await fillFolder(app, name, count);
+    disk.queueFolderPick(name);
+    await tap('Open folder');
+    await tap(`0.fit${count > 100 ? ` (${name})` : ''}`);
+    await app.seePicture();
+    await page.waitForTimeout(2000);
+    const title = `80 steps in a followed folder of ${count.toLocaleString('en')}`;
+    await printSmoothness(app, title, async () => {
+      for (let step = 0; step < 80; step++) {
+        await page.keyboard.press('ArrowRight');
+        await page.waitForTimeout(250);
+      }
+    });
+    await app.relaunch();
   }
 };
