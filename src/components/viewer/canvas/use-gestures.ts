@@ -95,7 +95,6 @@ export const useGestures = (
     const tap = Gesture.Tap()
       .enabled(onTap !== undefined)
       .maxDistance(10)
-      .withTestId('picture')
       .onEnd((_, success) => {
         if (success && onTap) scheduleOnRN(onTap);
       });
