@@ -66,6 +66,20 @@ describe('clipping', () => {
   );
 
   test.each([
+    [4, 1, 0],
+    [5, 1, 5],
+    [8, 2, 8],
+    [6, 2, 0],
+  ])(
+    'of %d touching pixels over %d in the next band, %d are saturated',
+    async (top, next, count) => {
+      const values = skyWith([evenly(10300, 10500), next]);
+      for (let i = 0; i < top; i++) values[5000 + i] = 11000 - (380 * i) / top;
+      expect(await saturated(values)).toBe(count);
+    },
+  );
+
+  test.each([
     [0.015, 600],
     [0.04, 0],
   ])(
