@@ -24,8 +24,8 @@ export const files = {
   relinked_one: '{{count}} file relinked',
   relinked_other: '{{count}} files relinked',
   noneInFolder: 'None of the missing files is in that folder',
-  manyCompressed_one: '{{cause}}, like {{count}} more file',
-  manyCompressed_other: '{{cause}}, like {{count}} more files',
+  manyCompressed_one: '{{cause}}, as is {{count}} more file',
+  manyCompressed_other: '{{cause}}, as are {{count}} more files',
   emptyFolder: 'That folder holds no FITS files',
   otherFrame: {
     title: 'This looks like another frame',

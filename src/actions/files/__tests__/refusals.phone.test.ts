@@ -84,7 +84,7 @@ test.each([
 ])('a folder of them is one line in %s', async (_where, add) => {
   files.queueFolderPick('night');
   expect((await add()).map(say)).toEqual([
-    `a.fits.fz: ${COMPRESSED}, like 5 more files`,
+    `a.fits.fz: ${COMPRESSED}, as are 5 more files`,
   ]);
   expect(useJobs.getState().failures).toEqual({});
 });
