@@ -68,6 +68,8 @@ export const followedFolder = async (app) => {
   const { page, disk, tap } = app;
   const cards = { IMAGETYP: 'Dark', 'DATE-OBS': '2026-01-01T00:00:00' };
   const dark = frameOf({ width: 64, height: 48 }, (x, y) => (x * y) % 9, cards);
+  // A browser takes about a minute to store 5,000 handles.
+  app.context.setDefaultTimeout(300_000);
   for (const count of [100, 5000]) {
     const name = `night${count}`;
     await disk.put(`${name}/0.fit`, dark);

@@ -4,7 +4,7 @@ import {
   showProject,
   unusedProjectName,
 } from '@/actions/project/project';
-import { sortedBy } from '@/helpers/natural-order';
+import type { FileRecord } from '@/stores/files.store';
 import type { FolderRecord } from '@/stores/folders.store';
 import { rowsOfFolder } from '@/stores/folders.store';
 import { inOrder } from '@/stores/library-order';
@@ -33,27 +33,37 @@ const chooseTarget = async (
   return chosen === null ? undefined : targets[Number(chosen)];
 };
 
-/** The project, changed last, that has any of a target's lights. */
-const projectOf = ({ lights }: Target): ProjectRecord | undefined => {
-  const ids = new Set(lights.map(({ id }) => id));
-  return sortedBy(
-    projectRecords
-      .all()
-      .filter(({ lights }) =>
-        lights.some(({ fileRefId }) => ids.has(fileRefId)),
-      ),
-    ({ updatedAt }) => [updatedAt],
-  ).at(-1);
+const fileIdsOf = ({ lights }: ProjectRecord): Set<string> =>
+  new Set(lights.map(({ fileRefId }) => fileRefId));
+
+/** The project that has any of these lights, and whose name begins with their target's. */
+const projectOf = (
+  name: string,
+  lights: FileRecord[],
+): ProjectRecord | undefined =>
+  projectRecords.all().find((project) => {
+    const held = project.name.startsWith(name) && fileIdsOf(project);
+    return held && lights.some(({ id }) => held.has(id));
+  });
+
+/** An earlier light that the project lacks has been taken out of it. */
+const shotSince = (
+  project: ProjectRecord,
+  lights: FileRecord[],
+): FileRecord[] => {
+  const held = fileIdsOf(project);
+  const shot = inOrder(lights, null, 'captured');
+  return shot.slice(shot.map(({ id }) => held.has(id)).lastIndexOf(true) + 1);
 };
 
-/** Opens the project of a folder's target, with all its lights. The first time, that project is made. */
+/** Makes a project of a folder's target or, the next time, brings that one the new lights. */
 export const stackFolder = async (folder: FolderRecord): Promise<void> => {
   const rows = inOrder(rowsOfFolder(folder.id), folder.id, 'opened');
   const target = await chooseTarget(contentsOf(rows).targets, folder);
   if (!target) return;
-  const id =
-    projectOf(target)?.id ??
-    addProject(unusedProjectName(target.name ?? folder.name));
-  addFolderLights(id, target.lights);
+  const name = target.name ?? folder.name;
+  const known = projectOf(name, target.lights);
+  const id = known?.id ?? addProject(unusedProjectName(name));
+  addFolderLights(id, known ? shotSince(known, target.lights) : target.lights);
   showProject(id);
 };

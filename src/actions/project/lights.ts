@@ -104,13 +104,11 @@ const takeIn = (
   if (notice) showNotice(notice);
 };
 
-/** Adds those of a Library folder's lights that the project lacks, unless it is being stacked. */
+/** Adds lights of a Library folder, unless the project is being stacked. */
 export const addFolderLights = (id: string, lights: FileRecord[]): void => {
   const project = projectRecords.find(id);
-  if (!project || project.status === 'running') return;
-  const held = new Set(project.lights.map(({ fileRefId }) => fileRefId));
-  const fresh = lights.filter((file) => !held.has(file.id));
-  takeIn(project, fresh, 'folder');
+  if (project && project.status !== 'running')
+    takeIn(project, lights, 'folder');
 };
 
 /** Resolves to the reasons why files could not be read. */
