@@ -108,9 +108,15 @@ export const formatDuration = (seconds: number): string =>
 export const joinFacts = (facts: (string | null | false)[]): string =>
   facts.filter((fact) => fact && fact !== UNKNOWN).join(' · ');
 
+/** Chinese may wrap between any two characters. */
+const unbroken = (text: string): string =>
+  text
+    .replace(/ /g, '\u00a0')
+    .replace(/[\u4e00-\u9fff](?=[\u4e00-\u9fff])/g, '$&\u2060');
+
 /** For a line that may wrap, but only between its facts. */
 export const joinWhole = (facts: (string | null | false)[]): string =>
-  joinFacts(facts.map((fact) => fact && fact.replace(/ /g, '\u00a0')));
+  joinFacts(facts.map((fact) => fact && unbroken(fact)));
 
 /** NaN unless it is a number. Some phones' decimal keypads offer only a comma. */
 export const parseTyped = (text: string): number =>

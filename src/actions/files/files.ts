@@ -26,7 +26,7 @@ export interface Intake {
 }
 
 /** A browser that only waits for a tap has not lost the file. */
-const isLoss = (error: unknown): boolean =>
+export const isLoss = (error: unknown): boolean =>
   needsRelink(error) && toFault(error).phrase.key !== 'files.needsTap';
 
 /**

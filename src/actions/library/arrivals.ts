@@ -1,4 +1,4 @@
-import { registerFiles } from '@/actions/files/files';
+import { isLoss, registerFiles } from '@/actions/files/files';
 import type { RefusedFile } from '@/actions/files/identify';
 import { explainFault } from '@/fits/fault';
 import { inBatches } from '@/helpers/batches';
@@ -178,6 +178,10 @@ export const lookInto = async (folderId: string): Promise<void> => {
         : { elsewhere: lastLookAt(folderId).elsewhere },
     );
   } catch (error) {
-    noteLook(folderId, { failure: explainFault(error) });
+    noteLook(folderId, {
+      failure: isLoss(error)
+        ? { key: 'library.folder.lost' }
+        : explainFault(error),
+    });
   }
 };

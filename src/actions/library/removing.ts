@@ -69,11 +69,14 @@ export const removeFolder = (folder: FolderRecord): void => {
 
 export const removeAllRows = async (): Promise<void> => {
   const values = { count: listedFiles().length };
-  const agreed = await askToConfirm(
-    { key: 'library.removeAll.title', values },
-    { key: 'library.removeAll.message' },
-    { key: 'common.remove' },
-  );
+  // Folders that are still empty cost nothing to open again.
+  const agreed =
+    values.count === 0 ||
+    (await askToConfirm(
+      { key: 'library.removeAll.title', values },
+      { key: 'library.removeAll.message' },
+      { key: 'common.remove' },
+    ));
   if (!agreed) return;
   const folders = folderRecords.all();
   unlistFolders(folders);

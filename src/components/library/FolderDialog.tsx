@@ -28,8 +28,12 @@ export const FolderDialog = ({
   const say = usePhrase();
   const { waiting, failure } = useLastLook(folder.id);
   const rows = rowsOfFolder(folder.id);
-  const isFollowed = !!folder.reference && !failure;
   const isSample = !!rows[0] && files.ownFolderOf(rows[0]) !== null;
+  const state = folder.reference
+    ? 'followed'
+    : isSample
+      ? 'simulated'
+      : 'notFollowed';
   const thenClose = (action: () => unknown) => (): void => {
     onClose();
     action();
@@ -38,16 +42,11 @@ export const FolderDialog = ({
   return (
     <Dialog title={folder.name} onClose={onClose}>
       <ScrollView className="grow-0" contentContainerClassName="gap-1">
-        {failure && <Words tone="warn">{say(failure)}</Words>}
-        <Words tone="dim">
-          {t(
-            isFollowed
-              ? 'library.folder.followed'
-              : isSample
-                ? 'library.folder.simulated'
-                : 'library.folder.notFollowed',
-          )}
-        </Words>
+        {failure ? (
+          <Words tone="warn">{say(failure)}</Words>
+        ) : (
+          <Words tone="dim">{t(`library.folder.${state}`)}</Words>
+        )}
         {waiting.length > 0 && (
           <Words tone="dim">
             {t('library.folder.waiting', {
@@ -63,10 +62,10 @@ export const FolderDialog = ({
       <View className="flex-row flex-wrap justify-end gap-2 pt-1">
         <ActionButton
           icon="playlist-remove"
-          label={t('library.folder.remove')}
+          label={t('common.remove')}
           onPress={thenClose(() => removeFolder(folder))}
         />
-        {!isFollowed && !isSample && (
+        {(!!failure || state === 'notFollowed') && (
           <ActionButton
             icon="folder-open"
             label={t('library.folder.openAgain')}

@@ -98,7 +98,7 @@ export const FolderHeading = ({
           !!failure && t('library.folder.outOfReach'),
         ])}
         onPress={() => toggleFolded(folder)}
-        className="min-h-14 shrink grow basis-64 flex-row items-center gap-1.5 p-1.5"
+        className="min-h-14 shrink grow basis-52 flex-row items-center gap-1.5 p-1.5"
       >
         <Glyph name={folded ? 'chevron-right' : 'chevron-down'} tone="dim" />
         <View className="flex-1">
@@ -131,41 +131,42 @@ export const FolderHeading = ({
           </Words>
         </View>
       </Tappable>
-<View className="ml-auto flex-row items-center gap-1.5 py-1.5">
-      {lights.length > 0 && (
-        <ToolButton
-          icon="page-last"
-          text={t('library.folder.latest')}
-          label={t('library.folder.latestOf', { name })}
-          onPress={() => openLatest(lights)}
-        />
-      )}
-      {lights.length > 0 ? (
-        <ToolButton
-          icon="layers-triple"
-          text={t('library.folder.stack')}
-          label={t('library.folder.stackOf', { name })}
-          isKey
-          onPress={leadOn}
-        />
-      ) : (
-        calibration.length > 0 && (
+      <View className="ml-auto flex-row items-center gap-1.5 py-1.5">
+        {lights.length > 0 && (
           <ToolButton
-            icon="camera-iris"
-            text={t('masters.night.title')}
-            label={t('library.folder.buildOf', { name })}
+            icon="page-last"
+            text={t('library.folder.latest')}
+            label={t('library.folder.latestOf', { name })}
+            onPress={() => openLatest(lights)}
+          />
+        )}
+        {lights.length > 0 ? (
+          <ToolButton
+            icon="layers-triple"
+            text={t('library.folder.stack')}
+            label={t('library.folder.stackOf', { name })}
             isKey
             onPress={leadOn}
           />
-        )
-      )}
-      <GlyphButton
-        icon="dots-vertical"
-        tone="dim"
-        label={t('library.folder.menu', { name })}
-        onPress={() => onMenu(folder.id)}
-        className="-ml-1.5"
-      /></View>
+        ) : (
+          calibration.length > 0 && (
+            <ToolButton
+              icon="camera-iris"
+              text={t('masters.night.title')}
+              label={t('library.folder.buildOf', { name })}
+              isKey
+              onPress={leadOn}
+            />
+          )
+        )}
+        <GlyphButton
+          icon="dots-vertical"
+          tone="dim"
+          label={t('library.folder.menu', { name })}
+          onPress={() => onMenu(folder.id)}
+          className="-ml-1.5"
+        />
+      </View>
     </View>
   );
 };

@@ -46,7 +46,7 @@ export const library = {
     waiting: 'Still being written, or cut short: {{names}}',
     openAgain: 'Open again',
     share: 'Share list',
-    remove: 'Remove from the Library',
+    lost: 'This folder cannot be reached. The app keeps trying; if it has moved, open it again.',
     removed: '{{name}} removed from the list. The files stay.',
   },
   order: {

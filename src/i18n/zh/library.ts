@@ -47,7 +47,7 @@ export const library: typeof english = {
     waiting: '仍在写入或不完整：{{names}}',
     openAgain: '重新打开',
     share: '分享列表',
-    remove: '从图库移除',
+    lost: '无法访问此文件夹。应用会继续尝试；如果它已被移动，请重新打开。',
     removed: '已从列表移除 {{name}}，文件本身不受影响。',
   },
   order: {

@@ -189,7 +189,7 @@ test('a folder’s menu shares its list and removes it', async () => {
   await press('Share list');
   await waitFor(() => expect(files.sharedCsvs).toHaveLength(1));
   await press('More for monday');
-  await press('Remove from the Library');
+  await press('Remove');
   await see('No files yet. Open a FITS file to start.');
 });
 

@@ -184,7 +184,10 @@ test('a subfolder that is opened takes its frames, new ones too, and gives them 
   await open(`${NIGHT}/lights`);
   shoot('darks/e.fits', 'lights/2.fits');
   await look();
-  expect(shown()).toEqual({ [NIGHT]: 'd.fits e.fits', lights: '1.fits 2.fits' });
+  expect(shown()).toEqual({
+    [NIGHT]: 'd.fits e.fits',
+    lights: '1.fits 2.fits',
+  });
 
   await open();
   expect(shown()).toEqual({ [NIGHT]: '1.fits 2.fits d.fits e.fits' });
@@ -213,7 +216,7 @@ test('a moved folder is followed on iOS, and on Android once it is relinked', as
   phone.put('archive/M 27/lights/2.fits', frame());
   await look();
   if (!isIos) {
-    expect(lastLook().failure).toEqual({ key: 'faults.moved' });
+    expect(lastLook().failure).toEqual({ key: 'library.folder.lost' });
     phone.queueFolderPick('archive/M 27');
     await app.relinkRecentsInFolder();
   }
