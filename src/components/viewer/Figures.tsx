@@ -141,7 +141,7 @@ export const Figures = ({
         role="group"
         aria-label={t('viewer.figures.title')}
         // Lines with no room wrap into a second column, out of sight, so that none is cut through.
-        className="max-h-full flex-wrap gap-x-4 overflow-hidden rounded-xl bg-black/60 px-1.5 py-1"
+        className="max-h-full flex-wrap gap-x-4 overflow-hidden rounded-xl bg-black/70 px-1.5 py-1"
       >
         <View className={`${LINE} pb-1`}>
           {figures === null ? (
