@@ -15,7 +15,7 @@ const NIGHT = monoNight({ width: 300, height: 200, frames: 5 });
 const putNight = async ({ disk }) => {
   for (const [path, bytes] of NIGHT) await disk.put(path, bytes);
   await disk.put(
-    'masters/master_bias_gain100_-10C.fits',
+    'masters/master_bias_gain100_-10C_2026-09-14.fits',
     NIGHT.values().next().value,
   );
 };
@@ -98,7 +98,7 @@ for (const [locale, labels, size] of [
       );
       assert.equal(saved.length, 15);
       assert.deepEqual(
-        await disk.read('masters/master_bias_gain100_-10C.fits'),
+        await disk.read('masters/master_bias_gain100_-10C_2026-09-14.fits'),
         NIGHT.values().next().value,
       );
       const path = 'masters/master_flat_SII_6s_gain100_2026-09-14.fits';

@@ -116,8 +116,8 @@ const firstNight = (size, language) => async (app) => {
     [
       3,
       6,
-      'master_dark_60s_gain100_-10C.fits',
-      'master_flat_UV-IR_0.2s_gain100_2026-08-12.fits',
+      'master_dark_60s_gain100_-10C_FieldStack-simulated_2026-08-12.fits',
+      'master_flat_UV-IR_0.2s_gain100_FieldStack-simulated_2026-08-12.fits',
     ],
   );
 };

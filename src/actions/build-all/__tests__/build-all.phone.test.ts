@@ -101,7 +101,7 @@ test('a night is built in order, each flat with its own dust and its own dark-fl
 
 test('one dialog saves them all, replacing no file, and the frames are let go', async () => {
   const theirs = new Uint8Array([1, 2, 3]);
-  files.put('masters/master_bias_gain100_-10C.fits', theirs);
+  files.put('masters/master_bias_gain100_-10C_2026-09-14.fits', theirs);
   await plan();
   await buildSets();
   expect(await saveMasters(listMasters())).toBe(false);
@@ -109,11 +109,11 @@ test('one dialog saves them all, replacing no file, and the frames are let go', 
   await saveMasters(listMasters());
   await dropFinishedPlan();
 
-  expect(files.file('masters/master_bias_gain100_-10C.fits').bytes).toEqual(
-    theirs,
-  );
+  expect(
+    files.file('masters/master_bias_gain100_-10C_2026-09-14.fits').bytes,
+  ).toEqual(theirs);
   expect(listMasters().at(-1).file.displayName).toBe(
-    'master_bias_gain100_-10C_2.fits',
+    'master_bias_gain100_-10C_2026-09-14_2.fits',
   );
   expect(fileRecords.all().map(({ uri }) => uri)).toEqual(
     Array(14).fill(expect.stringContaining('/masters/')),

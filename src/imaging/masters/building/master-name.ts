@@ -8,24 +8,38 @@ const safeWord = (text: string): string =>
     .slice(0, LONGEST_WORD)
     .join('');
 
-/** Such as master_dark_120s_gain100_-10C, with no extension. A flat with no filter card goes by `label`. */
+/** Up to the model's number, which is what people call a camera: "ZWO CCD ASI224MC Pro" is ZWO-ASI224MC. */
+const shortCamera = (camera: string): string => {
+  const words = camera
+    .split(/[\s:,]+/)
+    .filter((word) => word && !/^(ccd|cmos|camera)$/i.test(word));
+  const model = words.findIndex((word) => /\d/.test(word));
+  return words.slice(0, model < 0 ? undefined : model + 1).join(' ');
+};
+
+/**
+ * Such as master_dark_120s_gain100_-10C_ZWO-ASI2600MC_2026-09-14, with no
+ * extension. A flat with no filter card goes by `label`.
+ */
 export const nameMaster = (
   type: MasterType,
-  { exposureSec, gain, filter, dateObs, ccdTempC }: FrameInfo,
+  { exposureSec, gain, filter, dateObs, ccdTempC, camera }: FrameInfo,
   label: string | null = null,
 ): string => {
   const exposure =
     exposureSec === null ? null : `${Number(exposureSec.toPrecision(4))}s`;
   const gainPart = gain === null ? null : `gain${gain}`;
   const temperature = ccdTempC === null ? null : `${Math.round(ccdTempC)}C`;
-  // Flats belong to one night; bias and darks last for months.
-  const night = /^\d{4}-\d\d-\d\d/.exec(dateObs ?? '')?.[0];
-  const parts = {
+  const day = /^\d{4}-\d\d-\d\d/.exec(dateObs ?? '')?.[0];
+  const settings = {
     bias: [gainPart, temperature],
     dark: [exposure, gainPart, temperature],
-    flat: [safeWord(filter ?? label ?? ''), exposure, gainPart, night],
+    flat: [safeWord(filter ?? label ?? ''), exposure, gainPart],
   }[type];
-  return ['master', type, ...parts].filter(Boolean).join('_');
+  // The settings lead, since a name that does not fit loses its later words.
+  return ['master', type, ...settings, safeWord(shortCamera(camera ?? '')), day]
+    .filter(Boolean)
+    .join('_');
 };
 
 /** `name`, numbered if it is taken. Case counts for nothing, as on a phone's disks. */
