@@ -1,3 +1,5 @@
+import { unescapeText } from './escapes';
+
 export const CARD_BYTES = 80;
 export const BLOCK_BYTES = 2880;
 
@@ -15,8 +17,8 @@ export const paddedToBlock = (bytes: number): number =>
 
 const COMMENTARY_KEYS = ['COMMENT', 'HISTORY', ''];
 // The closing quote is optional: some programs run past the end of the card.
-const QUOTED = /^\s*'((?:[^']|'')*)'?[^/]*(?:\/(.*))?$/;
-const UNQUOTED = /^([^/]*)(?:\/(.*))?$/;
+const QUOTED = /^\s*'((?:[^']|'')*)'?[^/]*(?:\/(.*))?$/s;
+const UNQUOTED = /^([^/]*)(?:\/(.*))?$/s;
 
 const parseValue = (key: string, field: string): HeaderCard => {
   const quoted = QUOTED.exec(field);
@@ -46,6 +48,22 @@ const parseCard = (line: string): HeaderCard => {
   };
 };
 
+/** The card that follows one whose string had to be cut, and holds all of it. */
+export const wholeKeyOf = (key: string): string => `WHOLE ${key}`;
+
+const withWholeStrings = (cards: HeaderCard[]): HeaderCard[] => {
+  // Another program may have given the cut card a new value since.
+  const completes = (cut?: HeaderCard, whole?: HeaderCard): boolean =>
+    !!cut?.value &&
+    whole?.key === wholeKeyOf(cut.key) &&
+    whole.value.startsWith(cut.value);
+  return cards.flatMap((card, n) => {
+    const next = cards[n + 1];
+    if (completes(cards[n - 1], card)) return [];
+    return completes(card, next) ? { ...next!, key: card.key } : card;
+  });
+};
+
 /** Cards from their 80-character lines, with long strings joined up. */
 export const parseCards = (lines: string[]): HeaderCard[] => {
   const cards: HeaderCard[] = [];
@@ -65,7 +83,11 @@ export const parseCards = (lines: string[]): HeaderCard[] => {
     continued =
       part.kind === 'string' && part.value.endsWith('&') ? card : undefined;
   }
-  return cards;
+  return withWholeStrings(cards).map((card) => ({
+    ...card,
+    value: unescapeText(card.value),
+    comment: unescapeText(card.comment),
+  }));
 };
 
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)([ED][+-]?\d+)?$/i;

@@ -1,5 +1,6 @@
 import type { HeaderCard } from './cards';
-import { CARD_BYTES, paddedToBlock, parseNumber } from './cards';
+import { CARD_BYTES, paddedToBlock, parseNumber, wholeKeyOf } from './cards';
+import { charactersOf, escapeText } from './escapes';
 
 const STANDARD_KEY = /^[A-Z0-9_-]{1,8}$/;
 // Leaves a HIERARCH card room for a number or the start of a string.
@@ -9,11 +10,18 @@ const LONGEST_KEY = 44;
 const RESERVED_KEY =
   /^(DATE.*|ORIGIN|TELESCOP|INSTRUME|OBSERVER|OBJECT|AUTHOR|REFERENC|BUNIT|EXTNAME|TIMESYS|TIMEUNIT|TREFPOS|TREFDIR|PLEPHEM|OBSORBIT|RADECSYS|(C(TYPE|UNIT|NAME)\d+|PS\d+_\d+|WCSNAME|RADESYS|SPECSYS|SSYSOBS|SSYSSRC)[A-Z]?)$/;
 
-const ascii = (text: string): string => text.replace(/[^ -~]/gu, '?');
+const wrap = (text: string, width: number): string[] => {
+  const parts = [''];
+  for (const character of charactersOf(text)) {
+    if (parts.at(-1)!.length + character.length > width) parts.push('');
+    parts[parts.length - 1] += character;
+  }
+  return parts;
+};
 
 const formatCommentary = (key: string, text: string): string[] => {
   const known = key === 'HISTORY' || key === 'COMMENT' || key === '';
-  const parts = (known ? text : `${key} ${text}`).match(/.{1,72}/g) ?? [''];
+  const parts = wrap(known ? text : `${key} ${text}`, 72);
   // A leading equals sign would make other readers look for a value.
   return parts.map(
     (part) => (known ? key : 'COMMENT').padEnd(8) + part.replace(/^=/, '-'),
@@ -23,10 +31,11 @@ const formatCommentary = (key: string, text: string): string[] => {
 const formatString = (lead: string, text: string): string[] => {
   const lines: string[] = [];
   let line = `${lead}'`;
+  const characters = charactersOf(text);
   // Character by character, so that a doubled quote is never split.
-  for (let i = 0; i < text.length; i++) {
-    const piece = text[i] === "'" ? "''" : text[i]!;
-    const closing = i === text.length - 1 ? 1 : 2;
+  for (const [i, character] of characters.entries()) {
+    const piece = character === "'" ? "''" : character;
+    const closing = i === characters.length - 1 ? 1 : 2;
     if (line.length + piece.length + closing > CARD_BYTES) {
       lines.push(`${line}&'`);
       line = "CONTINUE  '";
@@ -40,8 +49,11 @@ const isLiteral = (value: string): boolean =>
   value.length <= 24 && (/^[TF]?$/.test(value) || parseNumber(value) !== null);
 
 const formatCard = (card: HeaderCard): string[] => {
-  const key = ascii(card.key).replace(/=/g, '-').slice(0, LONGEST_KEY);
-  const value = ascii(card.value);
+  const key = card.key
+    .replace(/[^ -~]/gu, '?')
+    .replace(/=/g, '-')
+    .slice(0, LONGEST_KEY);
+  const value = escapeText(card.value);
   if (card.kind === 'commentary') return formatCommentary(key, value);
   const lead = STANDARD_KEY.test(key)
     ? `${key.padEnd(8)}= `
@@ -57,9 +69,14 @@ const formatCard = (card: HeaderCard): string[] => {
         ]
       : formatString(lead, value);
   if (lines.length > 1 && RESERVED_KEY.test(key))
-    return [lines[0]!.replace(/&'$/, "'"), ...formatCommentary(key, value)];
+    return [
+      lines[0]!.replace(/&'$/, "'"),
+      ...formatCard({ ...card, key: wholeKeyOf(key) }),
+    ];
   if (card.comment)
-    lines.push(`${lines.pop()} / ${ascii(card.comment)}`.slice(0, CARD_BYTES));
+    lines.push(
+      wrap(`${lines.pop()} / ${escapeText(card.comment)}`, CARD_BYTES)[0]!,
+    );
   return lines;
 };
 

@@ -257,3 +257,35 @@ test("other makers' files look like what they are", needsFrames, async () => {
     );
   }
 });
+
+test('text in other scripts comes back from a master, which fitsverify and astropy accept', async () => {
+  const camera = createCamera({ seed: 8 });
+  const TEXT = { FILTER: 'Hα', OBJECT: '马头星云与火焰星云 IC 434' };
+  const flats = times(3, (n) => {
+    const cards = { FILTER: '-', OBJECT: '-' };
+    const bytes = Buffer.from(camera.flat({ cards }).bytes);
+    // As a capture program writes it, in raw UTF-8.
+    for (const [key, text] of Object.entries(TEXT)) {
+      const lead = `${key.padEnd(8)}= `;
+      bytes.write(`${lead}'${text}'`, bytes.indexOf(lead));
+    }
+    return put({ name: `alpha-${n}.fit`, bytes });
+  });
+  const { out } = master('flat', 'alpha.fit', flats);
+
+  const { info } = await inspectFrame(nodeFile(out));
+  assert.deepEqual([info.filter, info.target], Object.values(TEXT));
+  assert.match(fitsverify(out), /^verification OK/);
+  assert.deepEqual(
+    astropy(
+      String.raw`import re
+with fits.open(args) as units:
+    units.verify('exception')
+    header = units[0].header
+plain = lambda text: re.sub(r'\\u\{(\w+)\}', lambda code: chr(int(code[1], 16)), text)
+print(json.dumps([plain(header[key]) for key in ('FILTER', 'OBJECT', 'WHOLE OBJECT')]))`,
+      out,
+    ),
+    [TEXT.FILTER, '马头星云与火焰星', TEXT.OBJECT],
+  );
+});

@@ -66,7 +66,7 @@ test('what is written reads back as the same image and cards', async () => {
           false,
           whole(1e6),
           between(-1, 1) * 1e-12,
-          text("ab '&/=", 200).trimEnd(),
+          text("ab '&/=α星\\u{}", 200).trimEnd(),
         ]),
       ),
     );
@@ -96,8 +96,8 @@ test('any name stays one string value in printable ASCII', async () => {
   );
   expect(read.info.width).toBe(1);
   expect([...read.planes[0]]).toEqual([7]);
-  expect(read.cards.find(({ key }) => key === 'CALIBDRK').value).toMatch(
-    /^M31 \?\?\? \? 'a'\/50%\? +END +NAXIS1 {2}= 99$/,
+  expect(read.cards.find(({ key }) => key === 'CALIBDRK').value).toBe(
+    name.replace('\n', ' '),
   );
 });
 

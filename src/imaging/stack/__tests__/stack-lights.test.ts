@@ -49,14 +49,7 @@ test('the header keeps the reference’s true cards and records the stack', asyn
       'CALIBDRK',
       'CALIBFLT',
     ),
-  ).toEqual([
-    'M 27',
-    'TOP-DOWN',
-    '2',
-    'sigma',
-    'dark.fits',
-    flatName.replace('平场 🌙', '?? ?'),
-  ]);
+  ).toEqual(['M 27', 'TOP-DOWN', '2', 'sigma', 'dark.fits', flatName]);
   expect(
     values('BAYERPAT', 'XBAYROFF', 'DATAMIN', 'BZERO', 'CALIBIAS'),
   ).toEqual(Array(5).fill(null));
