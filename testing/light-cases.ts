@@ -12,15 +12,14 @@ import { createRandom } from '@/imaging/simulation/random';
 import { memoryFrame, readWhole } from './frames';
 import { MemoryFile } from './memory-file';
 
-/** Each light is a frame, or a frame with some of a placement and a dark's fit. */
+/** Each light is a frame, or a frame with some of a placement, masters of its own and a dark's fit. */
 export const combineLightsInMemory = async (
-  { lights, ...request },
+  { lights, calibration = NO_CALIBRATION, ...request },
   job = createJob(),
 ) => {
   const file = new MemoryFile('stack.fits');
   await combineLights(
     {
-      calibration: NO_CALIBRATION,
       method: 'sigma',
       kappa: 2.5,
       cards: [],
@@ -28,6 +27,7 @@ export const combineLightsInMemory = async (
       lights: lights.map((light) => ({
         frame: light.frame ?? light,
         placement: { ...UNMOVED, ...light.placement },
+        calibration: light.calibration ?? calibration,
         darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
       })),
     },
@@ -122,6 +122,15 @@ export const randomLights = async (seed, method) => {
       },
     });
   }
+  if (sometimes(0.4)) {
+    const frame = await master(() => between(90, 130));
+    const own = {
+      ...calibration,
+      hotPixels: calibration.hotPixels.filter(() => sometimes(0.5)),
+      flat: { frame, cellMeans: Array(12).fill(110) },
+    };
+    for (const light of lights) if (sometimes(0.5)) light.calibration = own;
+  }
   return { lights, calibration, method, tileSide: oneOf(3, 8, 50) };
 };
 
@@ -194,7 +203,7 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
 export const expectedStack = async ({ lights, calibration }, combine) => {
   const { width, height, channels, bayerPattern } = lights[0].frame.info;
   const whole = await Promise.all(
-    lights.map((light) => wholeLight(light, calibration)),
+    lights.map((light) => wholeLight(light, light.calibration ?? calibration)),
   );
   const samplesAt = (x, y, channel) =>
     lights.flatMap(({ placement: { dx, dy, angle, scale } }, k) => {

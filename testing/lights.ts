@@ -67,10 +67,10 @@ export const stackRequest = (lights, options = {}) => ({
 
 /** Gives the result of a stack together with the file that it wrote. */
 const inMemory =
-  (stack, prepare = (light) => light) =>
+  (stack) =>
   async (lights, options = {}, job = createJob()) => {
     const sink = new MemoryFile('stack.fits');
-    const request = stackRequest(lights.map(prepare), options);
+    const request = stackRequest(lights, options);
     const result = await stack(request, sink, job);
     return {
       ...result,
@@ -81,9 +81,29 @@ const inMemory =
 
 export const stackInMemory = inMemory(stackFromFiles);
 
+const chosen = (light) => (light.file ? light : { file: light });
+
 /** Stacks all of the lights, unjudged. Each is a file, or a file with its stars. */
-export const stackChosen = inMemory(stackLights, (light) =>
-  light.file ? light : { file: light },
+export const stackChosen = inMemory(
+  ({ lights, masters, ...request }, ...rest) =>
+    stackLights(
+      { ...request, groups: [{ lights: lights.map(chosen), masters }] },
+      ...rest,
+    ),
+);
+
+/** As `stackChosen`, of groups of lights with their masters. */
+export const stackGroups = inMemory(({ lights: groups, ...request }, ...rest) =>
+  stackLights(
+    {
+      ...request,
+      groups: groups.map(({ lights, masters }) => ({
+        lights: lights.map(chosen),
+        masters,
+      })),
+    },
+    ...rest,
+  ),
 );
 
 export const turnOver = (values, width) =>

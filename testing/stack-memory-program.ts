@@ -1,14 +1,17 @@
 // Prints how far the whole process grows while it stacks, beside the estimate.
-import { stackRequest } from '@testing/lights';
-
 import { inspectFrame } from '@/fits/frame';
 import { estimateStackMemory } from '@/imaging/stack/memory';
-import { stackFromFiles } from '@/imaging/stack/stack-from-files';
+import { stackLights } from '@/imaging/stack/stack-lights';
 
 import { syntheticFiles } from '../tools/bench/frames';
 import { withThreads } from '../tools/engine/threads';
 
-const main = async ({ method = 'sigma', threads = 1, ...frames }) => {
+const main = async ({
+  method = 'sigma',
+  threads = 1,
+  nights = 1,
+  ...frames
+}) => {
   const set = { kind: 'light', bitpix: 16, pattern: null, ...frames };
   const lights = syntheticFiles(set);
   const [dark, flat] = ['masterDark', 'masterFlat'].map(
@@ -17,7 +20,8 @@ const main = async ({ method = 'sigma', threads = 1, ...frames }) => {
   const { info } = await inspectFrame(lights[0]);
   const estimate = estimateStackMemory({
     lights: lights.map(() => info),
-    masters: 2,
+    masters: 2 * nights,
+    groups: nights,
     method,
     threads,
   });
@@ -42,13 +46,15 @@ const main = async ({ method = 'sigma', threads = 1, ...frames }) => {
       };
     },
   });
-  const request = stackRequest(lights.map(watched), {
-    method,
-    alignment: 'rotation',
+  const groups = Array.from({ length: nights }, (_, night) => ({
+    lights: lights
+      .filter((_, n) => n % nights === night)
+      .map((file) => ({ file: watched(file) })),
     masters: { dark: watched(dark), flat: watched(flat) },
-  });
+  }));
+  const request = { groups, method, alignment: 'rotation', kappa: 2.5 };
   await withThreads(String(threads), (job) =>
-    stackFromFiles(request, { write: sample }, job),
+    stackLights(request, { write: sample }, job),
   );
   console.log(JSON.stringify({ peak: peak - before, estimate, largestRead }));
 };

@@ -48,10 +48,17 @@ export const stack: Command = async (args) => {
   );
   const nameAt = (index: number): string => request.lights[index]!.name;
   print({
-    frames: frames.map(({ index, ...placement }) => ({
-      file: nameAt(index),
-      ...placement,
-    })),
+    frames: frames.map(
+      ({ index, masters: { bias, dark, flat }, ...placement }) => ({
+        file: nameAt(index),
+        ...placement,
+        masters: {
+          bias: bias?.name ?? null,
+          dark: dark?.name ?? null,
+          flat: flat?.name ?? null,
+        },
+      }),
+    ),
     skipped: skipped.map(({ index, reason }) => ({
       file: nameAt(index),
       reason: inEnglish(reason),

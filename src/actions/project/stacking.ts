@@ -50,12 +50,12 @@ const stack = async (
   const setup = setupOf(project);
   if (setup.blocker) throw new Fault('bad-input', setup.blocker);
   const { usable } = setup;
+  const lights = usable.map((file) => ({
+    file: frameFileOf(file),
+    stars: starsOf(file),
+  }));
   const request = {
-    lights: usable.map((file) => ({
-      file: frameFileOf(file),
-      stars: starsOf(file),
-    })),
-    masters: masterFilesOf(setup),
+    groups: [{ lights, masters: masterFilesOf(setup) }],
     alignment: project.alignment,
     method: project.combine,
     kappa: project.kappa,

@@ -9,6 +9,7 @@ export const calibration = {
     scaledBoth: 'light − bias − {{k}} × dark',
     scaledDark: 'light − {{k}} × dark',
   },
+  inSomeLights: 'In {{some}} of {{all}} lights, such as {{name}}: {{remark}}',
   lightOver: 'light / {{divisor}}',
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(flat − bias)',

@@ -11,6 +11,7 @@ export const calibration: typeof english = {
     scaledBoth: '亮场 − 偏置场 − {{k}} × 暗场',
     scaledDark: '亮场 − {{k}} × 暗场',
   },
+  inSomeLights: '{{all}} 张亮场中的 {{some}} 张（如 {{name}}）：{{remark}}',
   lightOver: '亮场 / {{divisor}}',
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(平场 − 偏置场)',

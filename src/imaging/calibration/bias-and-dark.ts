@@ -1,15 +1,15 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
-import { inRowOrderOf } from '@/imaging/basics/row-order';
 import { masterName } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { matchMaster } from '@/imaging/matching/match';
 
 import type { SubtractedMaster } from './calibration';
 import { BIAS_FREE, TOO_BRIGHT_SIGMAS } from './limits';
-import { blankFault } from './masters';
-import { withoutPedestal } from './pedestal';
+import { blankFault, masterInRowOrderOf } from './masters';
+import { masterWithoutPedestal } from './pedestal';
+import { remembered } from './remembered';
 import type { MeasuredFrame } from './units';
 import {
   inUnitsBeside,
@@ -22,6 +22,8 @@ export interface BiasOrDark extends MeasuredFrame, SubtractedMaster {
   type: 'bias' | 'dark';
 }
 
+const measureOnce = remembered(measureMasterFrame);
+
 /** Measures a master, and turns and scales it to come off `light`. */
 export const measureBeside = async (
   light: MeasuredFrame,
@@ -29,8 +31,8 @@ export const measureBeside = async (
   frame: Frame,
   job: Job,
 ): Promise<BiasOrDark> => {
-  const measured = await measureMasterFrame(
-    await withoutPedestal(frame, job),
+  const measured = await measureOnce(
+    await masterWithoutPedestal(frame, job),
     job,
   );
   if (Number.isNaN(measured.level)) throw blankFault(frame);
@@ -38,7 +40,7 @@ export const measureBeside = async (
   return {
     ...master,
     type,
-    frame: inRowOrderOf(master.frame, light.frame.info),
+    frame: masterInRowOrderOf(master.frame, light.frame.info),
     scale: scaleBetween(master, light),
   };
 };

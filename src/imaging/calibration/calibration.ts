@@ -64,6 +64,20 @@ export function mapMasters<From, To>(
   };
 }
 
+/** The same calibration, for lights whose values are multiplied by `factor`. */
+export const scaledCalibration = (
+  calibration: Calibration,
+  factor: number,
+): Calibration => {
+  const all = (masters: SubtractedMaster[] = []): SubtractedMaster[] =>
+    masters.map(({ frame, scale }) => ({ frame, scale: factor * scale }));
+  return {
+    ...calibration,
+    subtract: all(calibration.subtract),
+    darkCurrent: all(calibration.darkCurrent),
+  };
+};
+
 export const masterFramesOf = (calibration: Calibration): Frame[] => {
   const frames: Frame[] = [];
   mapMasters(calibration, (frame) => frames.push(frame));

@@ -1,13 +1,16 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
-import { inRowOrderOf } from '@/imaging/basics/row-order';
 import type { Job } from '@/imaging/job';
 import type { CellSum } from '@/imaging/measure/cell-sums';
 import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
 import { findDepthFault, measureBeside } from './bias-and-dark';
 import type { AppliedFlat, SubtractedMaster } from './calibration';
+import { masterInRowOrderOf } from './masters';
+import { remembered } from './remembered';
 import { measureFrame } from './units';
+
+const sumOnce = remembered(sumCells);
 
 /** The mean of each cell's colour: the cell's own in a mosaic, otherwise its plane's. */
 export const colourMeans = (cells: CellSum[], mosaic: boolean): number[] =>
@@ -38,15 +41,15 @@ export const prepareFlat = async (
   job: Job,
   heldBias?: Frame | null,
 ): Promise<AppliedFlat> => {
-  const frame = inRowOrderOf(flat, light);
+  const frame = masterInRowOrderOf(flat, light);
   // A light that states no pattern is a mosaic if its flat is.
   const mosaic =
     light.bayerPattern !== null ||
     (!file.patternByHand && frame.info.bayerPattern !== null);
-  const cellMeans = colourMeans(await sumCells(frame, job), mosaic);
+  const cellMeans = colourMeans(await sumOnce(frame, job), mosaic);
   const subtract = heldBias ? [await biasOfFlat(frame, heldBias, job)] : [];
   for (const bias of subtract) {
-    const means = colourMeans(await sumCells(bias.frame, job), mosaic);
+    const means = colourMeans(await sumOnce(bias.frame, job), mosaic);
     means.forEach((mean, cell) => (cellMeans[cell]! -= bias.scale * mean));
   }
   if (!cellMeans.every((mean) => mean > 0)) {

@@ -5,7 +5,10 @@ import { inspectFrame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { sameSize } from '@/fits/shape';
+import { inRowOrderOf, storedOppositeWays } from '@/imaging/basics/row-order';
 import { masterName, sizeText } from '@/imaging/basics/wording';
+
+import { remembered } from './remembered';
 
 export type Masters<T> = Partial<Record<MasterType, T | null>>;
 
@@ -30,6 +33,12 @@ export const inspectMasters = async (
   }
   return frames;
 };
+
+const turnedOnce = remembered(inRowOrderOf);
+
+/** As `inRowOrderOf`, but the same frame for all the lights that it is turned over for. */
+export const masterInRowOrderOf = (master: Frame, light: FrameInfo): Frame =>
+  storedOppositeWays(master.info, light) ? turnedOnce(master, light) : master;
 
 export const blankFault = ({ file }: Frame): Fault =>
   Object.assign(new Fault('bad-input', { key: 'checks.noPixels' }), {

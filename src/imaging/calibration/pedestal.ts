@@ -6,13 +6,11 @@ import { withoutCards } from '@/fits/output-cards';
 import type { Job } from '@/imaging/job';
 
 import type { MasterFiles } from './masters';
+import { remembered } from './remembered';
 import { measureFrame, WORD_SCALE } from './units';
 
 /** MaxIm adds 100 counts to what it has calibrated, and says so with PEDESTAL = −100. */
-export const withoutPedestal = async (
-  frame: Frame,
-  job: Job,
-): Promise<Frame> => {
+const withoutPedestal = async (frame: Frame, job: Job): Promise<Frame> => {
   const { cards, encoding, info } = frame;
   const pedestal = findNumber(cards, 'PEDESTAL') ?? 0;
   // A raw frame's pedestal is part of its bias, and leaves with it.
@@ -28,6 +26,8 @@ export const withoutPedestal = async (
     info: { ...info, bzero },
   };
 };
+
+export const masterWithoutPedestal = remembered(withoutPedestal);
 
 /** A pedestal does no harm to a light until a flat divides it. */
 export const inspectLight = async (

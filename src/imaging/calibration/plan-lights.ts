@@ -1,4 +1,3 @@
-import type { HeaderCard } from '@/fits/cards';
 import type { FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
@@ -7,7 +6,6 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 
 import type { Calibration } from './calibration';
-import { calibrationCards, darkFitCards } from './cards';
 import { isBiasLeft, measureCornerError, warnOfCorners } from './corners';
 import { listPixelsToCorrect } from './cosmetic';
 import type { MeasuredFit } from './dark-fit';
@@ -40,34 +38,45 @@ export interface CalibrationSummary {
 
 export interface FinishedPlan extends CalibrationSummary {
   calibration: Calibration;
-  /** What the output's header says of the calibration. */
-  cards: HeaderCard[];
+  masters: MasterFrames;
+  /** One for each light. */
+  fits: readonly MeasuredFit[];
 }
+
+/** Plans for `reference`, and so for all of `lights`. */
+export const planLightsOn = async (
+  reference: Frame,
+  masters: MasterFrames,
+  job: Job,
+  lights?: readonly FrameInfo[],
+): Promise<LightsPlan> => {
+  const plan = await planCalibration(reference, masters, job, lights);
+  const referenceFit = await fitDark(plan, reference, job);
+  const error = await measureCornerError(plan, reference, referenceFit, job);
+  const { dark } = masters;
+  if (error && dark && !dark.info.biasRemoved && isBiasLeft(plan, error)) {
+    const biasFree = { ...dark, info: { ...dark.info, biasRemoved: true } };
+    return planLightsOn(reference, { ...masters, dark: biasFree }, job, lights);
+  }
+  // A flat with nothing subtracted has its own warning.
+  if (error && (plan.subtracted.length > 0 || reference.info.biasRemoved))
+    plan.warnings.unshift(warnOfCorners(plan, referenceFit, error));
+  return { ...plan, reference, referenceFit, masters };
+};
 
 /** Inspects a light and its masters, and plans for it and so for all of `lights`. */
 export const planLights = async (
   file: FrameFile,
-  masterFiles: MasterFiles,
+  masters: MasterFiles,
   job: Job,
   lights?: readonly FrameInfo[],
-): Promise<LightsPlan> => {
-  const reference = await inspectLight(file, masterFiles, job);
-  const planWith = async (masters: MasterFrames): Promise<LightsPlan> => {
-    const plan = await planCalibration(reference, masters, job, lights);
-    const referenceFit = await fitDark(plan, reference, job);
-    const error = await measureCornerError(plan, reference, referenceFit, job);
-    const { dark } = masters;
-    if (error && dark && !dark.info.biasRemoved && isBiasLeft(plan, error)) {
-      const info = { ...dark.info, biasRemoved: true };
-      return planWith({ ...masters, dark: { ...dark, info } });
-    }
-    // A flat with nothing subtracted has its own warning.
-    if (error && (plan.subtracted.length > 0 || reference.info.biasRemoved))
-      plan.warnings.unshift(warnOfCorners(plan, referenceFit, error));
-    return { ...plan, reference, referenceFit, masters };
-  };
-  return planWith(await inspectMasters(masterFiles));
-};
+): Promise<LightsPlan> =>
+  planLightsOn(
+    await inspectLight(file, masters, job),
+    await inspectMasters(masters),
+    job,
+    lights,
+  );
 
 /** `fits` has one for each light. */
 export const summarisePlan = (
@@ -88,19 +97,11 @@ export const finishPlan = async (
   fits: readonly MeasuredFit[],
   job: Job,
 ): Promise<FinishedPlan> => {
-  const { reference, masters, darkPlan } = plan;
+  const { masters, darkPlan } = plan;
   const calibration = { ...plan.calibration };
   if (darkPlan && fits.some(isScaled))
     calibration.darkCurrent = darkPlan.current;
   if (darkPlan && fits.some(({ cosmetic }) => cosmetic))
     calibration.hotPixels = await listPixelsToCorrect(darkPlan, fits, job);
-  const summary = summarisePlan(plan, fits);
-  return {
-    ...summary,
-    calibration,
-    cards: [
-      ...calibrationCards(reference, masters, summary.used),
-      ...darkFitCards(fits, calibration.hotPixels?.length ?? 0),
-    ],
-  };
+  return { ...summarisePlan(plan, fits), calibration, masters, fits };
 };

@@ -18,7 +18,7 @@ import { measureDarkStrength, sampleHotPixels } from './dark-strength';
 import { prepareFlat } from './flat-means';
 import type { MasterFrames } from './masters';
 import { findMasterFault } from './masters';
-import { withoutPedestal } from './pedestal';
+import { masterWithoutPedestal } from './pedestal';
 import { noteOnMaster, warnOfMaster, warnOfSubtracted } from './remarks';
 import type { MeasuredFrame } from './units';
 import { measureFrame } from './units';
@@ -119,7 +119,7 @@ export const planCalibration = async (
     flat: null,
   };
   if (masters.flat) {
-    const flat = await withoutPedestal(masters.flat, job);
+    const flat = await masterWithoutPedestal(masters.flat, job);
     const held = masters.flatHoldsBias ? masters.bias : null;
     calibration.flat = await prepareFlat(flat, frame, job, held);
     remarkOn('flat');

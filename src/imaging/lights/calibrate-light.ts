@@ -5,6 +5,7 @@ import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
 import { inheritCards, withoutBayerCards } from '@/fits/output-cards';
 import { UNMOVED } from '@/imaging/basics/placement';
+import { cardsOfGroups } from '@/imaging/calibration/cards';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import type { FinishedPlan } from '@/imaging/calibration/plan-lights';
 import { finishPlan, planLights } from '@/imaging/calibration/plan-lights';
@@ -37,12 +38,13 @@ export const calibrateLight = async (
   const plan = await finishPlan(planned, [darkFit], job);
   await combineLights(
     {
-      lights: [{ frame, placement: UNMOVED, darkFit }],
+      lights: [
+        { frame, placement: UNMOVED, calibration: plan.calibration, darkFit },
+      ],
       keepMosaic: true,
-      calibration: plan.calibration,
       method: 'mean',
       kappa: KAPPA.initial,
-      cards: inheritCards(cardsOf(frame), plan.cards),
+      cards: inheritCards(cardsOf(frame), cardsOfGroups(frame, [plan])),
     },
     sink,
     job,

@@ -3,13 +3,14 @@ import { createFloatImageWriter } from '@/fits/writer';
 import { withOpenFiles } from '@/imaging/basics/open-files';
 import { transformOf } from '@/imaging/basics/placement';
 import { mapMasters } from '@/imaging/calibration/calibration';
+import { remembered } from '@/imaging/calibration/remembered';
 import type { Job } from '@/imaging/job';
 import { combiningReporter } from '@/imaging/job';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import { layOut } from './layout';
 import { createTileLoader } from './load-tiles';
-import { createTilePlanner, debayers } from './plan-tile';
+import { calibrationsOf, createTilePlanner, debayers } from './plan-tile';
 import type { LightsRequest, SkyLevels } from './request';
 import type { SkyMap } from './sky-levels';
 import { createSkyMeter, skyAgainst } from './sky-levels';
@@ -23,21 +24,25 @@ const stackTiles = async (
   sink: ByteSink,
   job: Job,
 ): Promise<void> => {
-  const { lights, calibration, cards } = request;
+  const { lights, cards } = request;
   const { info } = lights[0]!.frame;
   const { width, height, channels } = info;
   const total = lights.length;
   const report = combiningReporter(job, total);
 
   report(0);
-  const measureSky = await createSkyMeter(info, calibration, job);
   const skies: SkyLevels[] = [];
   let reference: SkyMap | undefined;
-  for (const { frame, placement, darkFit } of lights) {
-    const sky = await measureSky(frame, darkFit);
-    reference ??= sky;
-    skies.push(skyAgainst(reference, sky, transformOf(placement, info)));
-    report((SKY_SHARE_OF_TIME * skies.length) / total);
+  let measured = 0;
+  for (const calibration of calibrationsOf(lights)) {
+    const measureSky = await createSkyMeter(info, calibration, job);
+    for (const [k, light] of lights.entries()) {
+      if (light.calibration !== calibration) continue;
+      const sky = await measureSky(light.frame, light.darkFit);
+      reference ??= sky;
+      skies[k] = skyAgainst(reference, sky, transformOf(light.placement, info));
+      report((SKY_SHARE_OF_TIME * ++measured) / total);
+    }
   }
 
   const writer = createFloatImageWriter(
@@ -76,20 +81,18 @@ export const combineLights = (
   sink: ByteSink,
   job: Job,
 ): Promise<void> =>
-  withOpenFiles((keepOpen) =>
-    stackTiles(
-      {
-        ...request,
-        lights: request.lights.map((light) => ({
-          ...light,
-          frame: keepOpen(light.frame),
-        })),
-        calibration: {
-          ...mapMasters(request.calibration, keepOpen),
-          hotPixels: request.calibration.hotPixels,
-        },
-      },
-      sink,
-      job,
-    ),
-  );
+  withOpenFiles((keepOpen) => {
+    const keepMasterOpen = remembered(keepOpen);
+    const kept = new Map(
+      calibrationsOf(request.lights).map((calibration) => [
+        calibration,
+        { ...calibration, ...mapMasters(calibration, keepMasterOpen) },
+      ]),
+    );
+    const lights = request.lights.map((light) => ({
+      ...light,
+      frame: keepOpen(light.frame),
+      calibration: kept.get(light.calibration)!,
+    }));
+    return stackTiles({ ...request, lights }, sink, job);
+  });

@@ -1,4 +1,5 @@
 import type { FrameInfo } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
 import { readAheadBytes } from '@/imaging/basics/read-ahead';
 import type { CombineMethod } from '@/imaging/combine/method';
@@ -13,7 +14,9 @@ export interface LightsLoad {
   /** The light with the widest samples. */
   info: FrameInfo;
   lights: number;
+  /** How many files serve as masters, and how many groups of lights have their own choice of them. */
   masters: number;
+  groups?: number;
   method: CombineMethod;
   threads: number;
 }
@@ -26,14 +29,15 @@ const TABLE_BYTES = 8 * 65536;
 
 /** The most that `combineLights` holds at once, beyond the runtimes themselves. */
 export const estimateLightsBytes = (load: LightsLoad): number => {
-  const { info, lights, masters, method, threads } = load;
+  const { info, lights, masters, groups = 1, method, threads } = load;
   const planePixels = info.width * info.height;
   const planes = info.bayerPattern ? 3 : 1;
   const pixels = Math.min(planePixels, tilePixels(lights));
-  const correction = 4 * masters * TURNED * pixels;
+  const correction =
+    4 * Math.min(masters, MASTER_TYPES.length) * TURNED * pixels;
   const sent =
     lights * pixels * bytesPerSample(info.bitpix) +
-    Math.min(lights, PLACES) * correction +
+    Math.min(lights, PLACES * groups) * correction +
     TABLE_BYTES;
   const returned = 4 * planes * pixels;
   const working =

@@ -4,6 +4,7 @@ import { bytesPerSample, wordTable } from '@/fits/samples';
 import { transformOf } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
+import type { Calibration } from '@/imaging/calibration/calibration';
 import { mapMasters } from '@/imaging/calibration/calibration';
 
 import type { Cutout } from './cutout';
@@ -14,7 +15,7 @@ import {
   overlapOf,
   wholeCutout,
 } from './cutout';
-import type { LightsRequest, SkyLevels } from './request';
+import type { Light, LightsRequest, SkyLevels } from './request';
 import { COSMETIC_MARGIN } from './steps/cosmetic';
 import { DEBAYER_MARGIN } from './steps/finish';
 import { starShareOf } from './steps/mad-clip';
@@ -40,6 +41,11 @@ const CELLS = [0, 1, 2, 3];
 
 export const debayers = ({ lights, keepMosaic }: LightsRequest): boolean =>
   !keepMosaic && lights[0]!.frame.info.bayerPattern !== null;
+
+/** That of the reference comes first. */
+export const calibrationsOf = (lights: readonly Light[]): Calibration[] => [
+  ...new Set(lights.map(({ calibration }) => calibration)),
+];
 
 const sizeOf = ({ width, height }: Tile): number => width * height;
 
@@ -94,7 +100,7 @@ export const createTilePlanner = (
   request: LightsRequest,
   skies: SkyLevels[],
 ): TilePlanner => {
-  const { lights, calibration, method, kappa } = request;
+  const { lights, method, kappa } = request;
   const { info, encoding: usual } = lights[0]!.frame;
   const frameArea = { x: 0, y: 0, width: info.width, height: info.height };
   const isMosaic = debayers(request);
@@ -132,6 +138,11 @@ export const createTilePlanner = (
     };
   });
 
+  const byMasters = calibrationsOf(lights).map((calibration) => ({
+    calibration,
+    own: known.filter((_, k) => lights[k]!.calibration === calibration),
+  }));
+
   return (area, plane, sensor = frameArea) => {
     const combined = grown(area, isMosaic ? DEBAYER_MARGIN : 0);
     const cutouts: TilePlan['cutouts'] = [];
@@ -145,7 +156,7 @@ export const createTilePlanner = (
       return stored;
     };
 
-    const covering = known.flatMap((light): TileLight[] => {
+    const covering = (light: (typeof known)[number]): TileLight[] => {
       const { frame, offsets, margin, ...rest } = light;
       const cutout = cutoutUnder(combined, light.transform, margin, sensor);
       if (cutout.pixels === 0) return [];
@@ -159,21 +170,23 @@ export const createTilePlanner = (
           levels,
         },
       ];
-    });
-    const groups = groupByPlace(covering, sensor).map((group) => {
-      let cutout: Cutout | undefined;
-      return {
-        ...group,
-        masters: mapMasters(calibration, (frame) =>
-          store(frame, (cutout ??= wholeCutout(group.area))),
-        ),
-        hotPixels:
-          calibration.hotPixels &&
-          group.lights.some(({ darkFit }) => darkFit.cosmetic)
-            ? hotPixelsIn(calibration.hotPixels, group.area, plane, frameArea)
-            : null,
-      };
-    });
+    };
+    const groups = byMasters.flatMap(({ calibration, own }) =>
+      groupByPlace(own.flatMap(covering), sensor).map((group) => {
+        let cutout: Cutout | undefined;
+        return {
+          ...group,
+          masters: mapMasters(calibration, (frame) =>
+            store(frame, (cutout ??= wholeCutout(group.area))),
+          ),
+          hotPixels:
+            calibration.hotPixels &&
+            group.lights.some(({ darkFit }) => darkFit.cosmetic)
+              ? hotPixelsIn(calibration.hotPixels, group.area, plane, frameArea)
+              : null,
+        };
+      }),
+    );
     return {
       cutouts,
       bytes,

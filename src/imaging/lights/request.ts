@@ -8,13 +8,14 @@ export interface Light {
   /** In the reference's units and row order. A mosaic's colours go by its own pattern. */
   frame: Frame;
   placement: Placement;
+  /** The same object for all the lights of one group. */
+  calibration: Calibration;
   darkFit: DarkFit;
 }
 
 export interface LightsRequest {
   /** All of one size, and all mosaics or none. The first is the reference. */
   lights: Light[];
-  calibration: Calibration;
   method: CombineMethod;
   kappa: number;
   cards: HeaderCard[];

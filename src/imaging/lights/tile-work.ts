@@ -26,7 +26,7 @@ export interface TileLight extends StoredCutout {
   levels: number[];
 }
 
-/** Lights whose cutouts lie close enough to share one cutout of the masters. */
+/** Lights that have the same masters, and lie close enough to share one cutout of them. */
 export interface LightGroup {
   area: Tile;
   masters: Calibration<StoredCutout>;

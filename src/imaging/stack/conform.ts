@@ -8,7 +8,8 @@ import { withoutZeroBorder } from './zero-border';
 
 const BYTE_TO_WORD = 65535 / 255;
 
-const scaleToReference = (
+/** What brings a light's values to the reference's units. */
+export const scaleToReference = (
   light: MeasuredFrame,
   reference: MeasuredFrame,
 ): number => {
@@ -22,6 +23,20 @@ const scaleToReference = (
   return inBytes ? BYTE_TO_WORD : 1 / BYTE_TO_WORD;
 };
 
+/** The frame, reading as `scale` times its values. */
+export const scaledFrame = (frame: Frame, scale: number): Frame => {
+  const { info, encoding } = frame;
+  const units = {
+    bzero: scale * encoding.bzero,
+    bscale: scale * encoding.bscale,
+  };
+  return {
+    ...frame,
+    info: { ...info, ...units },
+    encoding: { ...encoding, ...units },
+  };
+};
+
 /** The light as it is to be read: in the reference's row order and units, with a border of zeros as missing pixels. */
 export const conformLight = async (
   light: Frame,
@@ -30,18 +45,13 @@ export const conformLight = async (
 ): Promise<Frame> => {
   const wanted = reference.frame.info;
   const frame = inRowOrderOf(await withoutZeroBorder(light), wanted);
-  const { info, encoding } = frame;
+  const { info } = frame;
   const sameUnits = info.bitpix === 16 && wanted.bitpix === 16;
   const scale = sameUnits
     ? 1
     : scaleToReference(await measureFrame(light, job), reference);
-  const units = {
-    bzero: scale * encoding.bzero,
-    bscale: scale * encoding.bscale,
-  };
-  return {
-    ...frame,
-    info: { ...info, ...units, rowOrder: wanted.rowOrder },
-    encoding: { ...encoding, ...units },
-  };
+  return scaledFrame(
+    { ...frame, info: { ...info, rowOrder: wanted.rowOrder } },
+    scale,
+  );
 };

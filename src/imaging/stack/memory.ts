@@ -9,8 +9,9 @@ import { starSearchBytes } from '@/imaging/stars/find-stars';
 interface StackLoad {
   /** The lights that `chooseLights` finds usable, the reference first. */
   lights: readonly FrameInfo[];
-  /** How many masters are chosen. */
+  /** How many files serve as masters, and how many groups of lights have their own choice of them. */
   masters: number;
+  groups?: number;
   method: CombineMethod;
   threads: number;
 }

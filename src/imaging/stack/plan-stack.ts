@@ -1,7 +1,8 @@
 import type { BayerPattern } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
-import { planLights } from '@/imaging/calibration/plan-lights';
+import type { LightsPlan } from '@/imaging/calibration/plan-lights';
+import { planLights, planLightsOn } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
 import type { SkyLevels } from '@/imaging/lights/request';
 import { createSkyMeter } from '@/imaging/lights/sky-levels';
@@ -33,10 +34,23 @@ const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   );
 };
 
-/** The plan that a stack follows, and that a project shows before Start. */
-export const planStack: typeof planLights = async (file, masters, job, all) => {
-  const plan = await planLights(file, masters, job, all);
+const withMosaicWarning = async (
+  plan: LightsPlan,
+  job: Job,
+): Promise<LightsPlan> => {
   if (await hidesMosaic(plan.reference, job))
     plan.warnings.push({ key: 'stacking.unstatedMosaic' });
   return plan;
 };
+
+/** The plan that a stack follows for one group of lights. */
+export const planStackOn: typeof planLightsOn = async (
+  light,
+  masters,
+  job,
+  all,
+) => withMosaicWarning(await planLightsOn(light, masters, job, all), job);
+
+/** The same plan from files, which a project shows before Start. */
+export const planStack: typeof planLights = async (file, masters, job, all) =>
+  withMosaicWarning(await planLights(file, masters, job, all), job);

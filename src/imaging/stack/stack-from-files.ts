@@ -1,5 +1,6 @@
 import type { ByteSink, FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
+import type { MasterFiles } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
@@ -10,9 +11,14 @@ import { withMosaics } from './mosaics';
 import type { StackRequest, StackResult } from './stack-lights';
 import { MEASURING_SHARE, stackLights } from './stack-lights';
 
+interface FilesRequest extends Omit<StackRequest, 'groups'> {
+  lights: FrameFile[];
+  masters: MasterFiles;
+}
+
 /** What a project does at Start, with every tick left as the verdicts set it. */
 export const stackFromFiles = async (
-  { lights: files, ...request }: StackRequest<FrameFile>,
+  { lights: files, masters, ...request }: FilesRequest,
   sink: ByteSink,
   job: Job,
 ): Promise<StackResult> => {
@@ -43,7 +49,10 @@ export const stackFromFiles = async (
   if (blocker) throw blocker;
 
   const result = await stackLights(
-    { ...request, lights: usable.map((index) => lights[index]!) },
+    {
+      ...request,
+      groups: [{ lights: usable.map((index) => lights[index]!), masters }],
+    },
     sink,
     partOfJob(job, MEASURING_SHARE, 1),
   );

@@ -7,6 +7,7 @@ import {
   withoutBayerCards,
   withoutCards,
 } from '@/fits/output-cards';
+import { CALIBRATION_KEY } from '@/imaging/calibration/cards';
 
 import { isStack } from './misfit';
 
@@ -16,8 +17,7 @@ const OUTDATED = [
   ...KEYWORDS.frameCount,
   ASTAP_COUNTS.light,
 ];
-const OUTDATED_KEY =
-  /^(SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG)|CALIB(IAS|DRK|FLT|SCL|HOT))$/;
+const OUTDATED_KEY = /^(SUBEXP|KAPPA|EXPEND|(DATE|MJD|JD)-(END|AVG))$/;
 
 /** The cards of a light that are read after its header has been summed up. */
 export const NEEDED_KEYS: readonly string[] = KEYWORDS.totalExposure;
@@ -44,7 +44,7 @@ export const stackCards = (
 ): HeaderCard[] =>
   inheritCards(
     withoutCards(withoutBayerCards(reference.cards), OUTDATED).filter(
-      ({ key }) => !OUTDATED_KEY.test(key),
+      ({ key }) => !OUTDATED_KEY.test(key) && !CALIBRATION_KEY.test(key),
     ),
     exposureSec === null
       ? added

@@ -1,19 +1,12 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink, FrameFile } from '@/fits/file';
 import type { Frame } from '@/fits/frame';
-import { MASTER_TYPES } from '@/fits/frame-info';
 import { combineCards } from '@/fits/output-cards';
 import type { Phrase } from '@/i18n/phrase';
 import { withOpenFiles } from '@/imaging/basics/open-files';
 import type { Placement } from '@/imaging/basics/placement';
-import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
-import { fitDark } from '@/imaging/calibration/dark-fit';
 import type { MasterFiles } from '@/imaging/calibration/masters';
-import { findMasterFault, inspectMasters } from '@/imaging/calibration/masters';
 import { inspectLight } from '@/imaging/calibration/pedestal';
-import type { LightsPlan } from '@/imaging/calibration/plan-lights';
-import { finishPlan } from '@/imaging/calibration/plan-lights';
-import { measureFrame } from '@/imaging/calibration/units';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob, reportFrames } from '@/imaging/job';
@@ -22,13 +15,12 @@ import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 import { measureEach, measureLight } from '@/imaging/stars/measure-light';
 import type { PackedStars } from '@/imaging/stars/packed-stars';
 
-import type { AlignedLight } from './align';
 import { alignLights } from './align';
 import type { Alignment } from './alignment';
+import type { MastersUsed } from './calibrate-groups';
+import { calibrateGroups, openMasters } from './calibrate-groups';
 import type { SkippedLight } from './choose-lights';
-import { conformLight } from './conform';
 import { findMisfits } from './misfit';
-import { planStack } from './plan-stack';
 import { NEEDED_KEYS, stackCards, totalExposure } from './stack-header';
 
 interface ChosenLight {
@@ -38,18 +30,25 @@ interface ChosenLight {
   stars?: PackedStars;
 }
 
-export interface StackRequest<Light = ChosenLight> {
-  lights: Light[];
+/** Lights that share their masters, as those of one night and setting do. */
+export interface StackGroup {
+  lights: ChosenLight[];
+  /** A master that serves several groups is read once, if they hold the same `FrameFile`. */
   masters: MasterFiles;
+}
+
+export interface StackRequest {
+  /** The first light of the first group is the best reference. */
+  groups: StackGroup[];
   alignment: Alignment;
   method: CombineMethod;
   kappa: number;
 }
 
-/** `index` is a light's place in the request. */
+/** `index` is a light's place in the request, counted through the groups in order. */
 export interface StackResult {
   /** The reference comes first. */
-  frames: (Placement & { index: number })[];
+  frames: (Placement & { index: number; masters: MastersUsed })[];
   skipped: SkippedLight[];
   /** The total; null unless every light states its own. */
   exposureSec: number | null;
@@ -64,11 +63,11 @@ const SHARES = { read: 0.02, align: 0.02, fit: 0.03 };
 const NO_STARS: PackedStars = new Float32Array();
 
 const inspectLights = async (
-  { lights, masters }: StackRequest,
+  lights: readonly { file: FrameFile; masters: MasterFiles }[],
   job: Job,
 ): Promise<Frame[]> => {
   const frames: Frame[] = [];
-  for (const { file } of lights) {
+  for (const { file, masters } of lights) {
     await job.checkpoint();
     const frame = await inspectLight(file, masters, job);
     // A thousand headers' cards would weigh as much as the tiles.
@@ -85,42 +84,19 @@ const inspectLights = async (
   return frames;
 };
 
-/** Brings each light to the reference's units and row order, and fits the dark to it. */
-const fitLights = async (
-  lights: AlignedLight[],
-  plan: LightsPlan,
-  job: Job,
-): Promise<(AlignedLight & { darkFit: MeasuredFit })[]> => {
-  const reference = await measureFrame(plan.reference, job);
-  const fitted = [];
-  for (const light of lights) {
-    await job.checkpoint();
-    const frame = await conformLight(light.frame, reference, job);
-    fitted.push({ ...light, frame, darkFit: await fitDark(plan, frame, job) });
-    if (Object.keys(plan.masters).length > 0)
-      reportFrames(job, 'calibrating', fitted.length, lights.length);
-  }
-  return fitted;
-};
-
 const stack = async (
   request: StackRequest,
   keepOpen: (frame: Frame) => Frame,
   sink: ByteSink,
   job: Job,
 ): Promise<StackResult> => {
-  const { alignment, method, kappa } = request;
-  const frames = await inspectLights(request, partOfJob(job, 0, SHARES.read));
-  const masterFrames = await inspectMasters(request.masters);
-  const masterFault = findMasterFault(frames[0]!.info, masterFrames);
-  if (masterFault) throw masterFault;
-
-  const masters = { ...request.masters };
-  for (const type of MASTER_TYPES) {
-    const frame = masterFrames[type];
-    if (frame) masters[type] = keepOpen(frame).file;
-  }
-  const chosen = request.lights.map(({ stars = NO_STARS }, index) => ({
+  const { groups, alignment, method, kappa } = request;
+  const listed = groups.flatMap(({ lights, masters }, group) =>
+    lights.map((light) => ({ ...light, masters, group })),
+  );
+  const frames = await inspectLights(listed, partOfJob(job, 0, SHARES.read));
+  const masters = await openMasters(groups, frames[0]!.info, keepOpen);
+  const chosen = listed.map(({ stars = NO_STARS }, index) => ({
     index,
     frame: keepOpen(frames[index]!),
     stars,
@@ -145,35 +121,35 @@ const stack = async (
     partOfJob(job, searchedAt, alignedAt),
   );
 
-  const infos = aligned.map(({ frame }) => frame.info);
-  const plan = await planStack(aligned[0]!.frame.file, masters, job, infos);
-  const lights = await fitLights(
-    aligned,
-    plan,
-    partOfJob(job, alignedAt, fittedAt),
-  );
-  const fits = lights.map(({ darkFit }) => darkFit);
-  const { calibration, notes, warnings, ...finished } = await finishPlan(
-    plan,
-    fits,
-    job,
-  );
+  const { lights, reference, notes, warnings, ...calibrated } =
+    await calibrateGroups(
+      aligned,
+      ({ index }) => masters[listed[index]!.group]!,
+      partOfJob(job, alignedAt, fittedAt),
+    );
   const exposureSec = totalExposure(aligned.map(({ frame }) => frame));
-  const cards = stackCards(plan.reference, exposureSec, [
+  const cards = stackCards(reference, exposureSec, [
     ...combineCards(lights.length, method, kappa),
-    ...finished.cards,
+    ...calibrated.cards,
   ]);
   await combineLights(
-    { lights, calibration, method, kappa, cards },
+    { lights, method, kappa, cards },
     sink,
     partOfJob(job, fittedAt, 1),
   );
   return {
-    frames: lights.map(({ index, placement }) => ({ index, ...placement })),
+    frames: lights.map(({ index, placement, masters }) => ({
+      index,
+      ...placement,
+      masters,
+    })),
     skipped,
     exposureSec,
     notes,
-    warnings: [...warnings, ...warnOfMixedLights(infos)],
+    warnings: [
+      ...warnings,
+      ...warnOfMixedLights(aligned.map(({ frame }) => frame.info)),
+    ],
   };
 };
 

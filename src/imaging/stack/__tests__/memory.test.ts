@@ -12,6 +12,10 @@ test.each([
     { width: 3000, height: 2000, count: 20, pattern: 'RGGB', threads: 4 },
   ],
   [
+    '12 nights, each with its own masters',
+    { width: 3000, height: 2000, count: 12, nights: 12, threads: 4 },
+  ],
+  [
     'a mean of 12 mosaics',
     { width: 3000, height: 2000, count: 12, pattern: 'RGGB', method: 'mean' },
   ],
