@@ -17,6 +17,7 @@ import {
   needsRelink,
   reconcile,
 } from './identity';
+import { outlastingSaves } from './saves';
 
 export { needsRelink };
 
@@ -60,41 +61,43 @@ export const frameFileOf = (record: FileRecord): FrameFile => {
       ({ patternByHand } = confirmed);
   };
 
+  const open = async (): Promise<ByteSource> => {
+    const location = fileRecords.find(id) ?? record;
+    let openedUri = location.uri;
+    const noteLoss = (error: unknown): never => {
+      const current = fileRecords.find(id);
+      if (
+        isLoss(error) &&
+        current?.uri === openedUri &&
+        current.accessState !== 'stale'
+      )
+        fileRecords.patch(id, { accessState: 'stale' });
+      throw error;
+    };
+    const source = await files
+      .open(location, ({ uri, bookmark, displayName }) => {
+        openedUri = uri;
+        fileRecords.patch(id, { uri, bookmark, displayName });
+      })
+      .catch(noteLoss);
+    await confirm(source, openedUri).catch(async (error: unknown) => {
+      await source.close();
+      noteLoss(error);
+    });
+    return {
+      size: source.size,
+      prefersLongReads: source.prefersLongReads,
+      read: (offset, length) => source.read(offset, length).catch(noteLoss),
+      close: () => source.close(),
+    };
+  };
+
   return {
     name: record.displayName,
     get patternByHand() {
       return patternByHand;
     },
-    async open() {
-      const location = fileRecords.find(id) ?? record;
-      let openedUri = location.uri;
-      const noteLoss = (error: unknown): never => {
-        const current = fileRecords.find(id);
-        if (
-          isLoss(error) &&
-          current?.uri === openedUri &&
-          current.accessState !== 'stale'
-        )
-          fileRecords.patch(id, { accessState: 'stale' });
-        throw error;
-      };
-      const source = await files
-        .open(location, ({ uri, bookmark, displayName }) => {
-          openedUri = uri;
-          fileRecords.patch(id, { uri, bookmark, displayName });
-        })
-        .catch(noteLoss);
-      await confirm(source, openedUri).catch(async (error: unknown) => {
-        await source.close();
-        noteLoss(error);
-      });
-      return {
-        size: source.size,
-        prefersLongReads: source.prefersLongReads,
-        read: (offset, length) => source.read(offset, length).catch(noteLoss),
-        close: () => source.close(),
-      };
-    },
+    open: outlastingSaves(id, open),
   };
 };
 

@@ -1,7 +1,7 @@
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import type { Job } from '@/imaging/job';
-import type { OwnFolder, SavedFile } from '@/services/file-access';
+import type { OwnFolder, SavedFile, SaveFolder } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
@@ -12,6 +12,7 @@ import { mastersOfFile, retireMaster } from './holders';
 import { releaseUnusedFiles } from './housekeeping';
 import { identifyAt } from './identify';
 import { isLost, settle } from './identity';
+import { stopReaders, whileSaving } from './saves';
 
 /** Runs `write` into a new file of the app's own. A failure or a cancel leaves no file. */
 export const writeOutput = async <T>(
@@ -67,7 +68,10 @@ const noteOverwrite = async (
     masters.forEach((master) => retireMaster(master, replacement));
   for (const { id } of exported)
     fileRecords.patch(id, { exportedTo: null, exportReplaced: true });
-  for (const { id } of inPlace) await checkAccess(id);
+  for (const { id, fingerprint } of inPlace) {
+    if (fingerprint !== record.fingerprint) stopReaders(id);
+    await checkAccess(id);
+  }
 };
 
 /**
@@ -75,7 +79,7 @@ const noteOverwrite = async (
  * that, at the app's own, which is kept. A master gives way to the master that
  * is saved over it; anything else that was overwritten is marked.
  */
-export const recordSaved = async (
+const recordSaved = async (
   id: string,
   { location, displayName, uri = location?.uri }: SavedFile,
 ): Promise<void> => {
@@ -95,17 +99,30 @@ export const recordSaved = async (
 };
 
 /** Saves an output through the system dialog; false if that is dismissed. */
-export const saveOutput = async (
+export const saveOutput = (
   id: string,
   suggestedName?: string,
-): Promise<boolean> => {
-  const record = requireRecord(id);
-  const saved = await files.save(record, suggestedName ?? record.displayName);
-  if (!saved) return false;
-  await recordSaved(id, saved);
-  showNotice({ key: 'files.saved', values: { name: saved.displayName } });
-  return true;
-};
+): Promise<boolean> =>
+  whileSaving(id, async () => {
+    const record = requireRecord(id);
+    const saved = await files.save(record, suggestedName ?? record.displayName);
+    if (!saved) return false;
+    await recordSaved(id, saved);
+    showNotice({ key: 'files.saved', values: { name: saved.displayName } });
+    return true;
+  });
+
+/** Passes over an output that has been saved or removed while it waited. */
+export const saveOutputInto = (
+  folder: SaveFolder,
+  id: string,
+  name: string,
+): Promise<void> =>
+  whileSaving(id, async () => {
+    const record = fileRecords.find(id);
+    if (record && isUnsaved(record))
+      await recordSaved(id, await folder.add(record, name));
+  });
 
 export const shareFile = async (id: string): Promise<void> =>
   files.share(requireRecord(id));

@@ -1,4 +1,4 @@
-import { isUnsaved, recordSaved } from '@/actions/files/outputs';
+import { isUnsaved, saveOutputInto } from '@/actions/files/outputs';
 import { runJob } from '@/actions/jobs';
 import { explainFault, Fault, toFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
@@ -24,7 +24,7 @@ const saveInto = async (
   for (const [done, { name, file }] of masters.entries()) {
     reportFrames(job, 'reading', done, total);
     try {
-      await recordSaved(file.id, await folder.add(file, name));
+      await saveOutputInto(folder, file.id, name);
     } catch (error) {
       faults.push(Object.assign(toFault(error), { fileName: name }));
     }
