@@ -3,7 +3,7 @@ import { BAYER_PATTERNS, shiftPattern } from './bayer';
 import type { HeaderCard } from './cards';
 import { findNumber, findText, findValue, parseNumber } from './cards';
 import type { FrameFile } from './file';
-import { ASTAP_COUNTS, KEYWORDS } from './keywords';
+import { ASTAP_COUNTS, KEYWORDS, NO_BIAS } from './keywords';
 import { LARGEST_SCALING } from './limits';
 import { cardsInName } from './named-cards';
 import type { Bitpix, FrameShape } from './shape';
@@ -41,6 +41,12 @@ export interface FrameInfo extends FrameShape {
   combinedCount: number | null;
   /** The header says that a bias has been subtracted. */
   biasRemoved: boolean;
+  /** A smart telescope has calibrated it, and states no steps. Like the next two, it is absent where it does not hold. */
+  selfCalibrated?: true;
+  /** A master flat that was built here with no bias taken off. */
+  builtWithoutBias?: true;
+  /** What such a flat's frames were divided by, which gives the bias's share of it. */
+  flatLevel?: number;
 }
 
 // In this order, so that a dark-flat is a dark.
@@ -155,6 +161,25 @@ const readBiasRemoved = (cards: HeaderCard[]): boolean => {
   );
 };
 
+// A Seestar takes its own dark off each light. Newer ones name only their sensor in INSTRUME.
+const readSelfCalibrated = (cards: HeaderCard[]): boolean =>
+  KEYWORDS.device.some((key) => /seestar/i.test(findText(cards, key) ?? ''));
+
+const readHeldBias = (
+  cards: HeaderCard[],
+): Pick<FrameInfo, 'builtWithoutBias' | 'flatLevel'> => {
+  const holds =
+    !readBiasRemoved(cards) &&
+    cards.some(
+      ({ key, value }) => key === 'HISTORY' && value === NO_BIAS.history,
+    );
+  const level = findNumber(cards, NO_BIAS.levelKey) ?? 0;
+  return {
+    builtWithoutBias: holds || undefined,
+    flatLevel: holds && level > 0 ? level : undefined,
+  };
+};
+
 const colourOf = (
   channels: number,
   pattern: BayerPattern | null,
@@ -195,6 +220,8 @@ export const describeFrame = (
     rowOrder: readRowOrder(cards),
     combinedCount: readCombinedCount(cards) ?? liveCount,
     biasRemoved: readBiasRemoved(cards),
+    selfCalibrated: readSelfCalibrated(cards) || undefined,
+    ...readHeldBias(cards),
   };
 };
 

@@ -20,6 +20,7 @@ export const KEYWORDS = {
     'TEMPERAT',
     'TEMP',
   ],
+  device: ['CREATOR', 'TELESCOP', 'INSTRUME'],
   filter: ['FILTER', 'FILT-1'],
   pattern: ['BAYERPAT', 'COLORTYP', 'CFAIMAGE'],
 } as const;
@@ -30,4 +31,10 @@ export const ASTAP_COUNTS = {
   flat: 'FLAT_CNT',
   dark: 'DARK_CNT',
   bias: 'BIAS_CNT',
+} as const;
+
+/** How a master flat that was built here says that it still holds its bias. */
+export const NO_BIAS = {
+  history: 'No bias was subtracted',
+  levelKey: 'FLATLVL',
 } as const;

@@ -34,6 +34,9 @@ const frameInfo = z.object({
   rowOrder: z.enum(['top-down', 'bottom-up']).nullable(),
   combinedCount: maybeNumber,
   biasRemoved: z.boolean(),
+  selfCalibrated: z.literal(true).optional(),
+  builtWithoutBias: z.literal(true).optional(),
+  flatLevel: z.number().optional(),
 }) satisfies z.ZodType<FrameInfo>;
 
 export const patternByHand = z.enum([...BAYER_PATTERNS, 'mono']).nullable();

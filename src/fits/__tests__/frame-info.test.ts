@@ -44,6 +44,9 @@ test.each([
   ["ISOSPEED= 'ISO 800'", 'gain', 800],
   ['GAIN    = -1', 'gain', null],
   ['CCD-TEMP= -273.15', 'ccdTempC', null],
+  ["INSTRUME= 'Seestar S50'", 'selfCalibrated', true],
+  ["CREATOR = 'ZWO Seestar S30 Pro'", 'selfCalibrated', true],
+  ["INSTRUME= 'DWARF 3'", 'selfCalibrated', undefined],
   ["CALSTAT = 'M'", 'biasRemoved', false],
   ["SUBBIAS = 'ccd=<CCDData>'", 'biasRemoved', true],
 ])('%s gives %s %p', async (line, field, value) => {

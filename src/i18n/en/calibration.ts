@@ -51,6 +51,8 @@ export const calibration = {
   },
   flatNeedsBias:
     'This flat still holds its bias – choose a master bias as well',
+  flatLevelLost:
+    'This flat has been divided by its mean, so its bias can no longer be taken off – build it again with a master bias',
   corners: {
     bright: 'Calibrated corners are {{percent}}% too bright. {{cause}}',
     dark: 'Calibrated corners are {{percent}}% too dark. {{cause}}',

@@ -43,6 +43,8 @@ export const calibration: typeof english = {
     alien: '对不含暗场热像素的亮场，这些位置改用相邻像素修补',
   },
   flatNeedsBias: '此平场仍含偏置 – 请同时选择主偏置场',
+  flatLevelLost:
+    '此平场已除以自身均值，无法再减去偏置 – 请带上主偏置场重新制作',
   corners: {
     bright: '校准后四角偏亮 {{percent}}%。{{cause}}',
     dark: '校准后四角偏暗 {{percent}}%。{{cause}}',

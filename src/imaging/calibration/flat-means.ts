@@ -6,9 +6,10 @@ import { meanOfCells, sumCells } from '@/imaging/measure/frame-sums';
 
 import { findDepthFault, measureBeside } from './bias-and-dark';
 import type { AppliedFlat, SubtractedMaster } from './calibration';
+import { CORNERS } from './limits';
 import { masterInRowOrderOf } from './masters';
 import { remembered } from './remembered';
-import { measureFrame } from './units';
+import { formatScaleOf, measureFrame } from './units';
 
 const sumOnce = remembered(sumCells);
 
@@ -18,20 +19,31 @@ export const colourMeans = (cells: CellSum[], mosaic: boolean): number[] =>
     meanOfCells(mosaic ? [own] : cells.slice(cell & ~3, (cell & ~3) + 4)),
   );
 
-const biasOfFlat = async (
+/** The bias that a flat still holds, in the flat's own units. */
+export const biasOfFlat = async (
   flat: Frame,
   bias: Frame,
   job: Job,
 ): Promise<SubtractedMaster> => {
-  const measured = await measureBeside(
-    await measureFrame(flat, job),
-    'bias',
-    bias,
-    job,
-  );
+  const own = await measureFrame(flat, job);
+  const { flatLevel } = flat.info;
+  if (!flatLevel && own.fullScale === 1 && own.level > CORNERS.undividedFlat)
+    throw new Fault('bad-input', { key: 'calibration.flatLevelLost' });
+  // The bias is in the units that the flat had before it was divided by its mean.
+  const divisor = flatLevel ?? 1;
+  const level = divisor * own.level;
+  const undivided = flatLevel
+    ? {
+        ...own,
+        level,
+        noise: divisor * own.noise,
+        fullScale: formatScaleOf(flat.info, { level, highest: level }),
+      }
+    : own;
+  const measured = await measureBeside(undivided, 'bias', bias, job);
   const fault = findDepthFault(measured, flat.info);
   if (fault) throw fault;
-  return { frame: measured.frame, scale: measured.scale };
+  return { frame: measured.frame, scale: measured.scale / divisor };
 };
 
 /** Each colour has its own mean, so that the panel's tint stays out of the picture. */

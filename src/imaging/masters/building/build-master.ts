@@ -91,6 +91,7 @@ export const buildMaster = async (
         method,
         kappa,
         subtracted: bias?.frame ?? null,
+        scales: normalisation.map(({ scale = 1 }) => scale),
       }),
     },
     sink,

@@ -2,9 +2,9 @@ import type { HeaderCard } from '@/fits/cards';
 import { makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
-import { KEYWORDS } from '@/fits/keywords';
+import { KEYWORDS, NO_BIAS } from '@/fits/keywords';
 import { combineCards, inheritCards, withoutCards } from '@/fits/output-cards';
-import { median } from '@/imaging/basics/statistics';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 import { calibrationCards } from '@/imaging/calibration/cards';
 import type { CombineMethod } from '@/imaging/combine/method';
@@ -34,6 +34,8 @@ interface MasterFacts {
   method: CombineMethod;
   kappa: number;
   subtracted: Frame | null;
+  /** What brought each flat to a mean of 1. */
+  scales: number[];
 }
 
 /** The frame whose header the master inherits: a typical one, not one ticked against its verdict. */
@@ -46,15 +48,26 @@ const temperatureOf = (frames: Profile[]): number =>
 
 const subtractionCards = (
   reference: Frame,
-  subtracted: Frame | null,
+  { subtracted, scales, method }: MasterFacts,
 ): HeaderCard[] => {
-  if (!subtracted) return [makeCard('HISTORY', 'No bias was subtracted')];
+  if (!subtracted) {
+    // The bias was scaled with each frame, and then combined as they were.
+    const level = 1 / (method === 'median' ? median(scales) : meanOf(scales));
+    return [
+      makeCard('HISTORY', NO_BIAS.history),
+      makeCard(
+        NO_BIAS.levelKey,
+        Number(level.toPrecision(6)),
+        'level of the frames, with their bias',
+      ),
+    ];
+  }
   const type = subtracted.info.imageType === 'dark' ? 'dark' : 'bias';
   return calibrationCards(reference, { [type]: subtracted }, [type]);
 };
 
 export const masterCards = (facts: MasterFacts): HeaderCard[] => {
-  const { type, frames, method, kappa, subtracted } = facts;
+  const { type, frames, method, kappa } = facts;
   const reference = referenceOf(type, frames);
   const tempC = temperatureOf(frames);
   return inheritCards(
@@ -68,7 +81,7 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
       ...(Number.isNaN(tempC)
         ? []
         : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),
-      ...(type === 'flat' ? subtractionCards(reference, subtracted) : []),
+      ...(type === 'flat' ? subtractionCards(reference, facts) : []),
     ],
   );
 };
