@@ -142,6 +142,45 @@ webTest(
 );
 
 webTest(
+  'a tab that is closed during a save to a folder leaves no file under the name',
+  async ({ page, device }) => {
+    const output = await writeOutput(device);
+    await device.put('masters/old.fits', new Uint8Array(1));
+    const save = async () => {
+      device.queueFolderPick('masters');
+      return (await device.files.pickSaveFolder()).add(output, 'dark');
+    };
+    const names = async () =>
+      (await fileDialogs(page).list()).map(({ path }) => path);
+    await page.evaluate(`void (Blob.prototype.stream = () =>
+      new ReadableStream({ pull: () => void (window.isWriting = true) }, { highWaterMark: 0 }))`);
+    const killed = assert.rejects(save());
+    await page.waitForFunction('window.isWriting');
+    await device.relaunch();
+    await killed;
+    assert.ok(!(await names()).includes('masters/dark.fits'));
+
+    await save();
+    assert.deepEqual(await names(), ['masters/dark.fits', 'masters/old.fits']);
+  },
+);
+
+webTest(
+  'a browser that cannot rename saves to a folder all the same',
+  async ({ page, device }) => {
+    const output = await writeOutput(device);
+    await device.put('masters/dark.fits', new Uint8Array(1));
+    await page.evaluate('delete FileSystemFileHandle.prototype.move');
+    device.queueFolderPick('masters');
+    await (await device.files.pickSaveFolder()).add(output, 'dark');
+    assert.deepEqual(
+      (await fileDialogs(page).list()).map(({ size }) => size).sort(),
+      [1, output.sizeBytes],
+    );
+  },
+);
+
+webTest(
   'a browser that cannot share says so and keeps the output',
   async ({ page, device }) => {
     await page.evaluate('navigator.canShare = () => false');

@@ -53,7 +53,7 @@ export interface SavedFile {
 
 /** A folder that the user has chosen for several of the app's own files. */
 export interface SaveFolder {
-  /** Under `name`, numbered if that is taken: no file is replaced. A failure leaves none. */
+  /** Under `name`, numbered if that is taken: no file is replaced, and only a whole one gets the name. */
   add(output: FileLocation, name: string): Promise<SavedFile>;
   close(): Promise<void>;
 }

@@ -39,7 +39,7 @@ import {
   ownFile,
   removeUnusedOwnFiles,
 } from './files/web/own-files';
-import { pickWebSaveFolder } from './files/web/save-folder';
+import { fillFile, pickWebSaveFolder } from './files/web/save-folder';
 
 const FITS_TYPES: FilePickerAcceptType[] = [
   {
@@ -99,19 +99,7 @@ const download = (contents: Blob, name: string): SavedFile => {
   return { displayName: name, location: null };
 };
 
-const saveAs = async (
-  target: FileSystemFileHandle,
-  contents: Blob,
-): Promise<SavedFile> => {
-  try {
-    await contents.stream().pipeTo(await target.createWritable());
-  } catch (error) {
-    const isFull =
-      error instanceof DOMException && error.name === 'QuotaExceededError';
-    throw isFull
-      ? new Fault('disk-full')
-      : new Fault('io', { key: 'files.saveRefused' });
-  }
+const savedAt = async (target: FileSystemFileHandle): Promise<SavedFile> => {
   const [location = null] = await claimEach([target], rememberHandle).catch(
     () => [],
   );
@@ -180,19 +168,28 @@ export const files: FileAccess = {
     const target = await unlessDismissed(
       showSaveFilePicker({ suggestedName, types: FITS_TYPES }),
     );
-    return target && saveAs(target, contents);
+    if (!target) return null;
+    await fillFile(target, contents);
+    return savedAt(target);
   },
 
-  pickSaveFolder: async () =>
-    hasHandles()
-      ? pickWebSaveFolder(async (output, target) =>
-          saveAs(target, await fileOf(output)),
-        )
-      : {
-          add: async (output, name) =>
-            download(await fileOf(output), fitsFileName(name)),
-          close: async () => undefined,
-        },
+  async pickSaveFolder() {
+    const close = async (): Promise<void> => undefined;
+    if (!hasHandles())
+      return {
+        add: async (output, name) =>
+          download(await fileOf(output), fitsFileName(name)),
+        close,
+      };
+    const save = await pickWebSaveFolder();
+    return (
+      save && {
+        add: async (output, name) =>
+          savedAt(await save(await fileOf(output), name)),
+        close,
+      }
+    );
+  },
 
   async share(location) {
     const file = new File([await fileOf(location)], location.displayName, {

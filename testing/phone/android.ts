@@ -163,6 +163,24 @@ export const androidModule = (system: System): AndroidModule => {
       const file = contentFile(system, uri);
       file.bytes = file.bytes.slice(0, size);
     },
+    async createFile(folder, _, name) {
+      const path = `${pathBehind(system, folder)}/${name}`;
+      await system.createSaved(path);
+      return idOf(path);
+    },
+    copyFile: async (from, to) =>
+      system.fillSaved(pathBehind(system, to), pathOf(from)),
+    async renameFile(uri, name) {
+      if (system.renaming === 'unsupported')
+        throw javaError('java.lang.UnsupportedOperationException');
+      const from = pathBehind(system, uri);
+      const to = from.slice(0, -nameOf(from).length) + name;
+      await system.renameSaved(from, to);
+      if (system.renaming === 'fails afterwards')
+        throw javaError('java.io.FileNotFoundException: Missing file');
+      return idOf(to);
+    },
+    deleteFile: async (uri) => system.deleteSaved(pathBehind(system, uri)),
     listGrants: async () => [...system.grants],
     takeGrant: async (uri) => takeGrant(system, uri),
     shareContent: async (uri) =>

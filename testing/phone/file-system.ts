@@ -1,4 +1,4 @@
-import { contentFile, pathBehind } from './android';
+import { contentFile } from './android';
 import type { StoredFile, System } from './system';
 import { fileUri, nameOf, pathOf } from './system';
 
@@ -17,9 +17,6 @@ export const fakeFileSystem = (system: System) => {
     if (!isOwn(path))
       throw new Error(`The app tried to change a user's file: ${path}`);
   };
-
-  /** What this launch has saved to the user's folders. */
-  const copies = new Set<StoredFile>();
 
   class Handle {
     private position = 0;
@@ -47,13 +44,7 @@ export const fakeFileSystem = (system: System) => {
     }
 
     writeBytes(bytes: Uint8Array) {
-      if (system.isDiskFull) {
-        throw new Error(
-          system.os === 'ios'
-            ? '无法存储文件，因为空间不足。'
-            : 'write failed: ENOSPC (No space left on device)',
-        );
-      }
+      system.mustHaveSpace();
       const grown = new Uint8Array(
         Math.max(this.size, this.position + bytes.length),
       );
@@ -108,42 +99,9 @@ export const fakeFileSystem = (system: System) => {
       return new Handle(system.disk.get(path)!);
     }
 
-    /** Both systems refuse a name that is taken, and leave what they had written when they fail. */
-    async copy(destination: FileSystemFile | FileSystemDirectory) {
-      const source = pathOf(this.uri);
-      const isContent = destination.uri.startsWith('content:');
-      // For a file of a folder, Android's copy deletes it and then cannot write to it.
-      if (isContent && destination instanceof FileSystemFile)
-        throw new Error('Destination already exists');
-      const [tree, id] = /^.*\/tree\/([^/]+)/.exec(destination.uri) ?? [];
-      const path = isContent
-        ? `${pathBehind(system, `${tree}/document/${id}`)}/${nameOf(source)}`
-        : pathOf(destination.uri);
-      if (!isContent && !isReadable(path))
-        throw new Error('You don’t have permission');
-      if (
-        system
-          .pathsUnder(parentOf(path))
-          .some((one) => one.toLowerCase() === path.toLowerCase())
-      )
-        throw new Error('Destination already exists');
-      const copy = { bytes: new Uint8Array(0) };
-      system.disk.set(path, copy);
-      copies.add(copy);
-      const handle = new Handle(copy);
-      try {
-        handle.writeBytes(system.disk.get(source)!.bytes);
-      } finally {
-        handle.close();
-      }
-    }
-
     delete() {
-      const path = this.uri.startsWith('content:')
-        ? pathBehind(system, this.uri)
-        : pathOf(this.uri);
-      if (!copies.has(system.disk.get(path)!)) mustBeOwn(path);
-      system.disk.delete(path);
+      mustBeOwn(pathOf(this.uri));
+      system.disk.delete(pathOf(this.uri));
     }
 
     rename(name: string) {

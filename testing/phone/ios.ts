@@ -93,6 +93,13 @@ export const iosPicker = (system: System) => {
   };
 };
 
+const inScope = (system: System, uri: string) => {
+  const path = pathOf(uri);
+  if (!system.scopes.some((scope) => path.startsWith(scope)))
+    throw new Error('You don’t have permission to view it.');
+  return path;
+};
+
 export const iosModule = (system: System): IosModule => ({
   async startAccess(bookmark, child) {
     const { path, isStale } = resolveBookmark(system, bookmark);
@@ -105,9 +112,7 @@ export const iosModule = (system: System): IosModule => ({
   },
   stopAccess: async (token) => stopScope(system, token),
   async listFolder(uri) {
-    const folder = pathOf(uri);
-    if (!system.scopes.some((scope) => folder.startsWith(scope)))
-      throw new Error('You don’t have permission to view it.');
+    const folder = inScope(system, uri);
     system.listings++;
     return Object.fromEntries(
       system
@@ -120,6 +125,13 @@ export const iosModule = (system: System): IosModule => ({
         .filter(([path]) => !/(^|\/)\./.test(path)),
     );
   },
+  async copyFile(from, to) {
+    await system.createSaved(inScope(system, to));
+    await system.fillSaved(pathOf(to), pathOf(from));
+  },
+  moveFile: async (from, to) =>
+    system.renameSaved(inScope(system, from), inScope(system, to)),
+  deleteFile: async (uri) => system.deleteSaved(inScope(system, uri)),
   takeIncoming: async () => system.handedOver.splice(0),
   excludeFromBackup: async (uri) =>
     void system.excludedFromBackup.push(pathOf(uri)),

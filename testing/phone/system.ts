@@ -19,6 +19,8 @@ export interface StoredFile {
   bytes: Uint8Array;
   /** Its card has been pulled, so open descriptors fail too. */
   isUnplugged?: boolean;
+  /** The app has put it in a user's folder, and so may change it. */
+  isSaved?: boolean;
 }
 
 export type SaveAnswer = {
@@ -44,6 +46,8 @@ export class System {
   openHandles = 0;
   /** How often each file has been opened. */
   readonly opens = new Map<StoredFile, number>();
+  /** Awaited before each change to a user's folder, and halfway through a copy. */
+  beforeChange = async () => {};
   /** How often the local module has listed a folder. */
   listings = 0;
   /** iOS: what reads have returned, which Hermes does not count towards a collection. */
@@ -63,6 +67,7 @@ export class System {
   grants: string[] = [];
   apiLevel = 34;
   isFromRecents = false;
+  renaming: 'works' | 'unsupported' | 'fails afterwards' = 'works';
   readonly pipes = new Set<string>();
   sharePayloads: { value: string }[] = [];
 
@@ -101,6 +106,58 @@ export class System {
     if (this.disk.has(to)) throw new Error('Destination already exists');
     this.disk.set(to, this.disk.get(from)!);
     this.disk.delete(from);
+  }
+
+  /** Case counts for nothing on a phone's disks. */
+  isTaken(path: string) {
+    return [...this.disk.keys()].some(
+      (one) => one.toLowerCase() === path.toLowerCase(),
+    );
+  }
+
+  mustHaveSpace() {
+    if (!this.isDiskFull) return;
+    throw new Error(
+      this.os === 'ios'
+        ? '无法存储文件，因为空间不足。'
+        : 'write failed: ENOSPC (No space left on device)',
+    );
+  }
+
+  private saved(path: string) {
+    const file = this.disk.get(path);
+    if (!file?.isSaved)
+      throw new Error(`The app tried to change a user's file: ${path}`);
+    return file;
+  }
+
+  async createSaved(path: string) {
+    await this.beforeChange();
+    if (this.isTaken(path)) throw new Error('Destination already exists');
+    this.disk.set(path, { bytes: new Uint8Array(0), isSaved: true });
+  }
+
+  /** A failure leaves what has been written. */
+  async fillSaved(path: string, source: string) {
+    const { bytes } = this.disk.get(source)!;
+    for (const length of [bytes.length >> 1, bytes.length]) {
+      await this.beforeChange();
+      this.mustHaveSpace();
+      this.saved(path).bytes = bytes.slice(0, length);
+    }
+  }
+
+  async renameSaved(from: string, to: string) {
+    await this.beforeChange();
+    this.saved(from);
+    if (this.isTaken(to)) throw new Error('Destination already exists');
+    this.move(from, to);
+  }
+
+  async deleteSaved(path: string) {
+    await this.beforeChange();
+    this.saved(path);
+    this.disk.delete(path);
   }
 
   /** The app's other parts hold some too. */

@@ -10,6 +10,10 @@ export interface IosModule {
   stopAccess(token: string): Promise<void>;
   /** The size of each file at any depth, by its path. Hidden entries are left out. */
   listFolder(uri: string): Promise<Record<string, number>>;
+  /** These three tell the folder's file provider. None replaces a file. */
+  copyFile(from: string, to: string): Promise<void>;
+  moveFile(from: string, to: string): Promise<void>;
+  deleteFile(uri: string): Promise<void>;
   takeIncoming(): Promise<{ uri: string; bookmark?: string }[]>;
   excludeFromBackup(uri: string): Promise<void>;
   freeMemory(): Promise<number>;
@@ -31,6 +35,13 @@ export interface AndroidModule {
   ): Promise<Uint8Array>;
   closeFile(descriptor: number): Promise<void>;
   truncateFile(uri: string, size: number): Promise<void>;
+  /** Gives the document's id. A provider numbers a name that is taken, or refuses it. */
+  createFile(folder: string, mimeType: string, name: string): Promise<string>;
+  /** From one of the app's own files into a document. */
+  copyFile(from: string, to: string): Promise<void>;
+  /** Gives the document's id, which may be a new one. */
+  renameFile(uri: string, name: string): Promise<string>;
+  deleteFile(uri: string): Promise<void>;
   listGrants(): Promise<string[]>;
   takeGrant(uri: string): Promise<void>;
   shareContent(uri: string, mimeType: string): Promise<void>;

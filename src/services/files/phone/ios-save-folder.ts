@@ -1,40 +1,53 @@
 import { pickDirectory } from '@react-native-documents/picker';
-import { Directory, File } from 'expo-file-system';
+import type { File } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 
-import { freeFileName } from '@/services/files/free-name';
+import { wholeFileSaver } from '@/services/files/save-whole';
 
-import { unlessDismissed } from './dialogs';
+import type { IosModule } from './device-module';
+import { deviceModule } from './device-module';
+import { refuseFolders, unlessDismissed } from './dialogs';
 import { childBookmark, plainUri } from './ios-access';
 import type { Picked } from './ios-picks';
 import { closePicks } from './ios-picks';
-import { refuseSave, remove } from './own-files';
+import { refuseSave } from './own-files';
 import type { UserFiles } from './user-files';
 
 /** A file that iCloud has offloaded may be listed under another name. */
 const OFFLOADED = /^\.(.*)\.icloud$/;
 
 export const pickIosSaveFolder: UserFiles['pickSaveFolder'] = async () => {
+  const module = deviceModule<IosModule>() ?? refuseFolders();
   const picked: Picked | null = await unlessDismissed(
     pickDirectory({ requestLongTermAccess: true }),
   );
   if (!picked) return null;
   const directory = new Directory(picked.uri);
+  const entryOf = (name: string) => ({
+    name,
+    uri: directory.uri.replace(/\/?$/, '/') + encodeURIComponent(name),
+  });
+  const save = wholeFileSaver({
+    list: async () =>
+      directory
+        .list()
+        .map(({ name }) => entryOf(name.replace(OFFLOADED, '$1'))),
+    // The copy makes the file.
+    create: async (name) => entryOf(name),
+    fill: ({ uri }, source: File) => module.copyFile(source.uri, uri),
+    async rename({ uri }, name) {
+      const renamed = entryOf(name);
+      await module.moveFile(uri, renamed.uri);
+      return renamed;
+    },
+    remove: ({ uri }) => module.deleteFile(uri),
+  });
+
   return {
     async add(file, wanted) {
-      const displayName = freeFileName(
-        wanted,
-        directory.list().map(({ name }) => name.replace(OFFLOADED, '$1')),
-      );
-      const target = new File(
-        directory.uri.replace(/\/?$/, '/') + encodeURIComponent(displayName),
-      );
-      // From here on, whatever is at the target is the app's own doing.
-      if (target.exists) return refuseSave();
-      await file.copy(target).catch((error: unknown) => {
-        remove(target);
-        refuseSave(error);
-      });
-      const uri = plainUri(target.uri);
+      const saved = await save(file, wanted).catch(refuseSave);
+      const displayName = saved.name;
+      const uri = plainUri(saved.uri);
       const bookmark =
         picked.bookmark && childBookmark(picked.bookmark, displayName);
       const location = bookmark
