@@ -23,6 +23,7 @@ const PIXEL_LAYERS = ['imaging', 'fits'];
 const IMAGING = [
   'simulation',
   'stack',
+  'choice',
   'masters',
   'preview',
   'lights',

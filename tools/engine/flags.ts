@@ -4,6 +4,7 @@ import type { MasterFiles } from '@/imaging/calibration/masters';
 import { KAPPA } from '@/imaging/combine/method';
 
 import { UsageError } from './command';
+import { findFiles, isFolder } from './find-files';
 import { nodeFile } from './node-files';
 
 export const TEXT = { type: 'string' } as const;
@@ -44,4 +45,12 @@ export const readMasters = (
     ),
     paths: given.map(([, path]) => path),
   };
+};
+
+/** The FITS files in and under the folder of `--masters`. */
+export const readLibrary = (folder: string | undefined): string[] => {
+  if (folder === undefined) return [];
+  if (!isFolder(folder))
+    throw new UsageError('--masters names a folder of masters');
+  return findFiles([folder]);
 };

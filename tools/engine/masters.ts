@@ -1,11 +1,5 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  realpathSync,
-  statSync,
-} from 'node:fs';
-import { basename, dirname, join, parse } from 'node:path';
+import { mkdirSync, readdirSync } from 'node:fs';
+import { dirname, join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { explainFault } from '@/fits/fault';
@@ -20,32 +14,14 @@ import type {
   PlannedSet,
 } from '@/imaging/masters/plan';
 import { planMasters } from '@/imaging/masters/plan';
-import { isFitsName, isHidden } from '@/services/files/names';
 
 import type { Command } from './command';
 import { inEnglish, print, UsageError } from './command';
+import { findFiles } from './find-files';
 import { TEXT } from './flags';
 import { describeReport } from './master';
 import { nodeFile, withNodeOutput } from './node-files';
 import { withThreads } from './threads';
-
-const isFolder = (path: string): boolean =>
-  existsSync(path) && statSync(path).isDirectory();
-
-/** The FITS files at or under each path. Links lead to no file or folder twice. */
-const findFiles = (paths: string[], seen = new Set<string>()): string[] =>
-  paths.flatMap((path) => {
-    const real = existsSync(path) ? realpathSync(path) : path;
-    if (seen.has(real)) return [];
-    seen.add(real);
-    if (!isFolder(path)) return [path];
-    const inside = readdirSync(path)
-      .filter((name) => !isHidden(name))
-      .sort(new Intl.Collator('en', { numeric: true }).compare)
-      .map((name) => join(path, name))
-      .filter((entry) => isFitsName(basename(entry)) || isFolder(entry));
-    return findFiles(inside, seen);
-  });
 
 const buildAll = async (
   paths: string[],

@@ -10,6 +10,7 @@ import {
   MASTER_FLAGS,
   readChoice,
   readKappa,
+  readLibrary,
   readMasters,
   readOut,
   TEXT,
@@ -23,6 +24,7 @@ export const stack: Command = async (args) => {
     allowPositionals: true,
     options: {
       ...MASTER_FLAGS,
+      masters: TEXT,
       align: TEXT,
       combine: TEXT,
       kappa: TEXT,
@@ -33,16 +35,18 @@ export const stack: Command = async (args) => {
   const { align = STACK_DEFAULTS.alignment, combine = STACK_DEFAULTS.method } =
     values;
   const { masters, paths } = readMasters(values);
+  const library = readLibrary(values.masters);
   const request = {
     lights: positionals.map(nodeFile),
     masters,
+    library: library.map(nodeFile),
     alignment: readChoice('align', ALIGNMENTS, align),
     method: readChoice('combine', COMBINE_METHODS, combine),
     kappa: readKappa(values.kappa),
   };
   const { frames, skipped, notes, warnings } = await withNodeOutput(
     readOut(values.out),
-    [...positionals, ...paths],
+    [...positionals, ...paths, ...library],
     (sink) =>
       withThreads(values.threads, (job) => stackFromFiles(request, sink, job)),
   );

@@ -1,6 +1,7 @@
 export const matching = {
   matches: 'Matches',
   otherSize: 'Different size',
+  noBias: 'Built with no bias',
   all: { lights: 'lights are', flats: 'flats are' },
   some: {
     lights_one: '{{count}} light is',

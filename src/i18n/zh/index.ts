@@ -1,5 +1,6 @@
 import { calibration } from './calibration';
 import { checks } from './checks';
+import { choice } from './choice';
 import { common } from './common';
 import { faults } from './faults';
 import { files } from './files';
@@ -19,6 +20,7 @@ export const zh = {
   viewer,
   checks,
   matching,
+  choice,
   masters,
   calibration,
   stacking,

@@ -3,6 +3,7 @@ import type { matching as english } from '@/i18n/en/matching';
 export const matching: typeof english = {
   matches: '匹配',
   otherSize: '尺寸不同',
+  noBias: '制作时未减偏置',
   all: { lights: '亮场为', flats: '平场为' },
   some: {
     lights_one: '{{count}} 张亮场为',

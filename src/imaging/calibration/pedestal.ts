@@ -10,7 +10,10 @@ import { remembered } from './remembered';
 import { measureFrame, WORD_SCALE } from './units';
 
 /** MaxIm adds 100 counts to what it has calibrated, and says so with PEDESTAL = −100. */
-const withoutPedestal = async (frame: Frame, job: Job): Promise<Frame> => {
+export const withoutPedestal = async (
+  frame: Frame,
+  job: Job,
+): Promise<Frame> => {
   const { cards, encoding, info } = frame;
   const pedestal = findNumber(cards, 'PEDESTAL') ?? 0;
   // A raw frame's pedestal is part of its bias, and leaves with it.

@@ -3,7 +3,7 @@ import { sameSize } from '@/fits/shape';
 import type { Phrase } from '@/i18n/phrase';
 import { masterName } from '@/imaging/basics/wording';
 
-import type { Target, TraitMatch } from './traits';
+import type { Target, TraitMatch, TraitName } from './traits';
 import { compareTraits } from './traits';
 
 /** Best first. Only a master of another size cannot be used. */
@@ -38,6 +38,7 @@ export const matchMaster = (
     };
   const traits = compareTraits(type, master, target);
   const differences = reasonsOf(traits, 'differs');
+  if (master.builtWithoutBias) differences.push({ key: 'matching.noBias' });
   const reasons = [...differences, ...reasonsOf(traits, 'unknown')];
   if (reasons.length === 0)
     return { fit: 'full', reasons: [{ key: 'matching.matches' }], traits };
@@ -47,6 +48,24 @@ export const matchMaster = (
     traits,
   };
 };
+
+const differenceIn = ({ traits }: Match, names: TraitName[]): Phrase | null =>
+  traits.find(
+    ({ trait, state }) => state === 'differs' && names.includes(trait),
+  )?.reason ?? null;
+
+/** Of the frames' camera, as it was binned, and for a flat of their filter. */
+export const isClose = (match: Match): boolean =>
+  match.fit !== 'other-size' &&
+  !differenceIn(match, ['camera', 'binning', 'filter']);
+
+/** A difference that rules out a master that is close. Exposure, temperature and date do not. */
+export const otherSettingIn = (match: Match): Phrase | null =>
+  differenceIn(match, ['readout', 'gain', 'offset']);
+
+/** Whether the headers leave a master for the pixels to judge. */
+export const isEligible = (match: Match): boolean =>
+  isClose(match) && !otherSettingIn(match);
 
 /** One for each stated difference between a master and the lights. None of them blocks. */
 export const warnOfDifferences = (

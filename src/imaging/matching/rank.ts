@@ -1,9 +1,11 @@
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
+import { timeOf } from '@/fits/frame-info';
 
+import { SEASON_DAYS } from './limits';
 import type { Match } from './match';
-import { FITS, matchMaster } from './match';
+import { FITS, isEligible, matchMaster } from './match';
 import type { Target } from './traits';
-import { HARM } from './traits';
+import { DAY_MS, HARM } from './traits';
 
 export interface MasterHeader {
   type: MasterType;
@@ -14,35 +16,50 @@ export type Ranked<T> = Match & { master: T };
 
 const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
-/** Compared in order; lower is better. */
-const faultsOf = ({ fit, traits, master }: Ranked<MasterHeader>): number[] => [
-  FITS.indexOf(fit),
-  ...(['differs', 'unknown'] as const).map((wanted) =>
-    sum(traits.map(({ trait, state }) => (state === wanted ? HARM[trait] : 0))),
-  ),
-  // Of two that fit a flat, the dark-flat also takes off its hot pixels.
-  Number(master.type !== 'dark'),
-  Math.round(2 * sum(traits.map(({ gap }) => gap))),
-  -(master.info.combinedCount ?? 0),
-];
+/** Compared in order; lower is better. `days` lie between the master and its frames. */
+const faultsOf = (ranked: Ranked<MasterHeader>, days: number): number[] => {
+  const { fit, traits, master } = ranked;
+  return [
+    Number(fit === 'other-size'),
+    Number(!isEligible(ranked)),
+    Number(Boolean(master.info.builtWithoutBias)),
+    FITS.indexOf(fit),
+    ...(['differs', 'unknown'] as const).map((wanted) =>
+      sum(
+        traits.map(({ trait, state }) => (state === wanted ? HARM[trait] : 0)),
+      ),
+    ),
+    // Of two that fit a flat, the dark-flat also takes off its hot pixels.
+    Number(master.type !== 'dark'),
+    Math.round(2 * sum(traits.map(({ gap }) => gap))),
+    Math.floor(days / SEASON_DAYS),
+    -(master.info.combinedCount ?? 0),
+  ];
+};
+
+const daysApart = (master: FrameInfo, time: number | null): number =>
+  Math.abs((timeOf(master) ?? NaN) - (time ?? NaN)) / DAY_MS || 0;
 
 const rank = <T extends MasterHeader>(
   masters: T[],
   target: Target,
-): Ranked<T>[] =>
-  masters
+): Ranked<T>[] => {
+  const [first] = target.frames;
+  const time = first && target.kind === 'lights' ? timeOf(first) : null;
+  return masters
     .map((master) => {
       const ranked = {
         master,
         ...matchMaster(master.type, master.info, target),
       };
-      return { ranked, faults: faultsOf(ranked) };
+      return { ranked, faults: faultsOf(ranked, daysApart(master.info, time)) };
     })
     .sort(
       (a, b) =>
         a.faults.map((fault, i) => fault - b.faults[i]!).find(Boolean) ?? 0,
     )
     .map(({ ranked }) => ranked);
+};
 
 /** The masters of one type, best first for these lights. Equals keep their order. */
 export const rankForLights = <T extends MasterHeader>(

@@ -43,7 +43,7 @@ export interface TraitMatch {
 /** Null where the target does not state the trait, and so asks nothing. */
 type Trait = (master: FrameInfo, target: Target) => TraitMatch | null;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 const unknown = (trait: TraitName): TraitMatch => ({
   trait,

@@ -1,6 +1,7 @@
 import type { ByteSink, FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { MasterFiles } from '@/imaging/calibration/masters';
+import { chooseAmongFiles } from '@/imaging/choice/among-files';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
@@ -13,12 +14,17 @@ import { MEASURING_SHARE, stackLights } from './stack-lights';
 
 interface FilesRequest extends Omit<StackRequest, 'groups'> {
   lights: FrameFile[];
+  /** Each holds for all the lights. A type that is left out is on Automatic. */
   masters: MasterFiles;
+  /** What Automatic chooses from. */
+  library?: FrameFile[];
 }
+
+const CHOSEN_AT = MEASURING_SHARE + 0.02;
 
 /** What a project does at Start, with every tick left as the verdicts set it. */
 export const stackFromFiles = async (
-  { lights: files, masters, ...request }: FilesRequest,
+  { lights: files, masters, library = [], ...request }: FilesRequest,
   sink: ByteSink,
   job: Job,
 ): Promise<StackResult> => {
@@ -48,17 +54,21 @@ export const stackFromFiles = async (
   );
   if (blocker) throw blocker;
 
-  const result = await stackLights(
-    {
-      ...request,
-      groups: [{ lights: usable.map((index) => lights[index]!), masters }],
-    },
-    sink,
-    partOfJob(job, MEASURING_SHARE, 1),
+  const { groups, ...remarks } = await chooseAmongFiles(
+    usable.map((index) => ({ ...lights[index]!, index })),
+    masters,
+    library,
+    partOfJob(job, MEASURING_SHARE, CHOSEN_AT),
   );
+  const result = await stackLights(
+    { ...request, groups },
+    sink,
+    partOfJob(job, CHOSEN_AT, 1),
+  );
+  const stacked = groups.flatMap((group) => group.lights);
   const amongFiles = <T extends { index: number }>(light: T): T => ({
     ...light,
-    index: usable[light.index]!,
+    index: stacked[light.index]!.index,
   });
   return {
     ...result,
@@ -66,5 +76,7 @@ export const stackFromFiles = async (
     skipped: [...skipped, ...result.skipped.map(amongFiles)].sort(
       (a, b) => a.index - b.index,
     ),
+    notes: [...remarks.notes, ...result.notes],
+    warnings: [...remarks.warnings, ...result.warnings],
   };
 };
