@@ -74,3 +74,13 @@ export const answerNext = (value) =>
       resolve(question);
     });
   });
+
+/** Puts in-memory files on the user's disk, under their own names. */
+export const putFiles = (memoryFiles) =>
+  memoryFiles.map(({ name, bytes }) => files.put(name, bytes));
+
+/** Lists an in-memory file as a master of the type that it states. */
+export const putMasterFile = async (file) => {
+  const record = await registerFile(putFiles([file])[0]);
+  return addMaster(record, record.info.imageType);
+};

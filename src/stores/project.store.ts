@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MASTER_TYPES } from '@/fits/frame-info';
+import type { Finding } from '@/imaging/choice/request';
 import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { ALIGNMENTS } from '@/imaging/stack/alignment';
 
@@ -29,6 +30,24 @@ const projectLight = z.object({
 
 export type ProjectLight = z.infer<typeof projectLight>;
 
+const finding = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('level'),
+    tooBright: z.boolean(),
+    strength: z.number().nullable(),
+  }),
+  z.object({
+    kind: z.literal('flat'),
+    roughness: z.number(),
+    doubt: z.number(),
+    rawBow: z.number(),
+    bow: z.number(),
+    strayDust: z.number(),
+  }),
+  z.object({ kind: z.literal('silent') }),
+  z.object({ kind: z.literal('unusable'), reason: storedPhrase }),
+]) satisfies z.ZodType<Finding>;
+
 const projectRecord = z.object({
   id: z.string(),
   name: z.string(),
@@ -37,6 +56,11 @@ const projectRecord = z.object({
   chosenMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string().nullable()),
   /** The name of the master that each slot lost, until the slot is chosen for. */
   removedMasters: z.partialRecord(z.enum(MASTER_TYPES), z.string()).default({}),
+  /** What its lights' pixels have said of masters, by the fingerprints of both. They can be found again, so a damaged one costs no project. */
+  findings: z
+    .record(z.string(), z.record(z.string(), finding))
+    .catch({})
+    .optional(),
   /** A dark that does not fit a light is scaled, or backed by cosmetic correction. */
   fitDark: z.boolean().default(true),
   alignment: z.enum(ALIGNMENTS),

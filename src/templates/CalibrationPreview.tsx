@@ -4,18 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { previewCalibration } from '@/actions/project/calibration';
+import { planKeyOf } from '@/actions/project/calibration';
+import { previewCalibration } from '@/actions/project/calibration-preview';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { goBack } from '@/components/controls/BackButton';
 import { OptionBar } from '@/components/controls/OptionBar';
 import { FileName } from '@/components/files/FileName';
 import { JobProgress } from '@/components/jobs/JobProgress';
+import { useJobResult } from '@/components/jobs/use-job';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
 import { SummaryCard } from '@/components/layout/SummaryCard';
 import { Words } from '@/components/layout/Words';
+import { GroupStepper } from '@/components/project/GroupStepper';
 import { Remark } from '@/components/project/Remark';
-import { useCalibration } from '@/components/project/use-calibration';
+import { usePixelChecks } from '@/components/project/use-calibration';
 import { useSetup } from '@/components/project/use-setup';
 import { FramePicture } from '@/components/viewer/FramePicture';
 import { formatPercent } from '@/helpers/format';
@@ -29,13 +32,21 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const setup = useSetup(project);
-  const { result, failure, owner, retry } = useCalibration(
-    previewCalibration,
-    setup,
-  );
+  const { groups, isChecked } = setup;
+  const checking = usePixelChecks(project, setup);
+  const [place, setPlace] = useState(0);
   const [shown, setShown] = useState(1);
-  const [light] = setup.usable;
-  if (!light) return <Redirect href={`/project/${project.id}`} />;
+  const group = groups[place] ?? groups[0];
+  const previewing = useJobResult(
+    group && isChecked ? planKeyOf(group, setup.fitDark) : '',
+    group && isChecked
+      ? (job, signal) => previewCalibration(setup, group, job, signal)
+      : undefined,
+  );
+  if (!group) return <Redirect href={`/project/${project.id}`} />;
+  const { result } = previewing;
+  const { failure, owner, retry } = isChecked ? previewing : checking;
+  const light = group.lights[0]!.file;
 
   if (!result) {
     return (
@@ -58,7 +69,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
       title={t('projects.preview.title')}
       onBack={goBack}
       tools={
-        <View className="w-[272px]">
+        <View className="w-[200px] sm:w-[272px]">
           <OptionBar
             label={t('projects.preview.shown')}
             options={SIDES.map((side, value) => ({
@@ -71,7 +82,7 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
         </View>
       }
     >
-      <View className="flex-1 flex-row gap-3 pb-3">
+      <View className="flex-1 gap-3 pb-3 sm:flex-row">
         <View className="flex-1 overflow-hidden rounded-xl bg-black">
           <FramePicture
             files={files}
@@ -83,9 +94,10 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
           />
         </View>
         <ScrollView
-          className="w-[272px] shrink-0 grow-0"
+          className="max-h-[45%] shrink-0 grow-0 sm:max-h-full sm:w-[272px]"
           contentContainerClassName="gap-2"
         >
+          <GroupStepper groups={groups} group={group} onStep={setPlace} />
           <SummaryCard
             figures={[
               {
@@ -110,7 +122,12 @@ const Preview = ({ project }: { project: ProjectRecord }): ReactNode => {
           </SummaryCard>
           <View>
             <Words kind="strong">{say(plan.formula)}</Words>
-            <FileName name={light.displayName} kind="caption" tone="dim" />
+            {[
+              light.displayName,
+              ...plan.used.flatMap((type) => group.masters[type]?.name ?? []),
+            ].map((name, n) => (
+              <FileName key={n} name={name} kind="caption" tone="dim" />
+            ))}
           </View>
           {plan.warnings.map((phrase, index) => (
             <Remark key={index} phrase={phrase} tone="warn" />

@@ -5,7 +5,7 @@ import { isCutShort, withoutShortFiles } from '@/actions/files/short-files';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
 import { makeMaster } from '@/actions/masters/masters';
-import { chooseForSlot } from '@/actions/project/slots';
+import { offerToSlot } from '@/actions/project/slots';
 import type { MasterType } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
 import { isWatched, jobOf, useJobs } from '@/stores/jobs.store';
@@ -93,7 +93,7 @@ export const buildDraft = async (): Promise<void> => {
   await attempt(BUILDER, async () => {
     const builtId = await runJob(BUILDER, build);
     setState({ builtId });
-    if (slot?.type === type) chooseForSlot(slot.projectId, type, builtId);
+    if (slot?.type === type) offerToSlot(slot.projectId, type, builtId);
     if (isWatched(BUILDER)) router.push(`/master/${builtId}?built=1`);
     else showNotice({ key: 'masters.builder.built' });
   });

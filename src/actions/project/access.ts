@@ -13,16 +13,29 @@ export const checkProjectFiles = async (
   const project = projectRecords.find(id);
   if (!project) return;
   const job = createJob();
-  const files = [
-    project.result ?? [],
-    setupOf(project).masters,
-    project.lights,
-  ].flat();
-  for (const { fileRefId } of files) {
-    if (signal?.aborted) return;
-    await checkAccess(fileRefId);
-    await job.checkpoint();
+  const checked = new Set<string>();
+  const check = async (files: { fileRefId: string }[]): Promise<void> => {
+    for (const { fileRefId } of files) {
+      if (signal?.aborted || checked.has(fileRefId)) continue;
+      checked.add(fileRefId);
+      await checkAccess(fileRefId);
+      await job.checkpoint();
+    }
+  };
+  await check(project.result ? [project.result] : []);
+  // A lost master that was passed over may be back, and one that is found lost may have a stand-in.
+  for (let before = -1; before < checked.size;) {
+    before = checked.size;
+    const { groups, masters } = setupOf(project);
+    const weighed = groups.flatMap(({ picks }) =>
+      Object.values(picks).flatMap((pick) => pick.weighed),
+    );
+    await check([
+      ...masters,
+      ...weighed.map(({ master }) => master).filter(({ lost }) => lost),
+    ]);
   }
+  await check(project.lights);
 };
 
 /** A browser grants access again only on a tap, and a card may be back in its reader. */

@@ -1,161 +1,170 @@
-import { router } from 'expo-router';
-
 import { frameFileOf } from '@/actions/files/files';
-import { forgetFiles } from '@/actions/files/housekeeping';
-import { writeOutput } from '@/actions/files/outputs';
 import { isFault } from '@/fits/fault';
-import type { FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
-import type { FrameInfo } from '@/fits/frame-info';
+import { MASTER_TYPES } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
 import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
 import { fitDark } from '@/imaging/calibration/dark-fit';
+import { describeFormula } from '@/imaging/calibration/formula';
+import { mergeRemarks } from '@/imaging/calibration/groups';
+import { inspectLight } from '@/imaging/calibration/pedestal';
 import type {
   CalibrationSummary,
   LightsPlan,
 } from '@/imaging/calibration/plan-lights';
 import { summarisePlan } from '@/imaging/calibration/plan-lights';
+import { remarkOnChoice } from '@/imaging/choice/remarks';
 import type { Job } from '@/imaging/job';
-import { calibrateLight } from '@/imaging/lights/calibrate-light';
-import { measureSkyFlatness } from '@/imaging/measure/flatness';
-import type { BadPixels } from '@/imaging/measure/hot-pixels';
-import { countBadPixels } from '@/imaging/measure/hot-pixels';
+import { groupBy } from '@/imaging/masters/sorting/frame-sets';
+import { warnOfDifferences } from '@/imaging/matching/match';
+import { openMasters } from '@/imaging/stack/calibrate-groups';
 import { conformLight } from '@/imaging/stack/conform';
-import { planStack } from '@/imaging/stack/plan-stack';
+import { planStackOn } from '@/imaging/stack/plan-stack';
 import type { FileRecord } from '@/stores/files.store';
-import type { ListedMaster } from '@/stores/masters.store';
 import { masterRecords } from '@/stores/masters.store';
 
-import { masterFilesOf } from './setup';
+import type { ProjectGroup } from './choice';
+import type { ProjectSetup } from './setup';
+import { masterFilesIn } from './setup';
 
-export interface CalibrationInput {
-  light: FileRecord;
-  /** All that are to be stacked, of which `light` is the first. */
-  lights: FrameInfo[];
-  masters: ListedMaster[];
-  fitDark: boolean;
-}
-
-/** A plan, and the dark's fit to each light that has been measured under it, by `fitKeyOf`. */
-export interface ProjectPlan {
+/** A group's plan, and the dark's fit to each light that has been measured under it, by `fitKeyOf`. */
+export interface GroupPlan {
   plan: LightsPlan;
   fits: Map<string, MeasuredFit>;
 }
 
-interface PreviewFigures extends BadPixels {
-  flatness: number | null;
-}
-
-/** In pairs: raw, then calibrated. */
-export interface CalibrationPreview {
-  plan: CalibrationSummary;
-  files: [FrameFile, FrameFile];
-  figures: [PreviewFigures, PreviewFigures];
-}
-
-export const showCalibrationPreview = (projectId: string): void =>
-  router.navigate(`/calibration/${projectId}`);
-
 const fitKeyOf = ({ id, fingerprint }: FileRecord): string =>
   `${id} ${fingerprint}`;
 
-export const planFor = async (
-  input: CalibrationInput,
-  job: Job,
-): Promise<ProjectPlan> => {
-  const { light, lights, masters } = input;
-  const plan = await planStack(
-    frameFileOf(light),
-    masterFilesOf(input),
-    job,
-    lights,
-  );
-  // Only a bias can show that a dark is bias-subtracted, so store that in case the bias goes missing.
-  const dark = masters.find(({ type }) => type === 'dark');
-  const foundBiasFree = plan.subtracted.length > 1;
-  if (dark && plan.bias && dark.foundBiasFree !== foundBiasFree)
-    masterRecords.patch(dark.id, { foundBiasFree });
-  return { plan, fits: new Map([[fitKeyOf(light), plan.referenceFit]]) };
+/** Names all that a group's plan rests on. Ticking another light matters only if it changes what there is to warn of. */
+export const planKeyOf = (
+  { lights, masters, flatHoldsBias }: ProjectGroup,
+  fitDark: boolean,
+): string => {
+  const infos = lights.map(({ info }) => info);
+  const taken = MASTER_TYPES.flatMap((type) => masters[type] ?? []);
+  return JSON.stringify([
+    fitDark,
+    flatHoldsBias,
+    taken.map(({ type, info }) => [type, warnOfDifferences(type, info, infos)]),
+    [lights[0]!, ...taken].map(({ file }) => [
+      file.id,
+      file.info,
+      file.fingerprint,
+      file.accessState,
+      file.patternByHand,
+    ]),
+  ]);
 };
 
-/** Measures the dark's strength in the lights that the plan has no fit for. */
+/** Plans each group as the stack will. `known` holds the plans that still stand, by `planKeyOf`, and is brought up to date. */
+export const planGroups = async (
+  setup: ProjectSetup,
+  job: Job,
+  known = new Map<string, GroupPlan>(),
+): Promise<GroupPlan[]> => {
+  const keys = setup.groups.map((group) => planKeyOf(group, setup.fitDark));
+  for (const key of known.keys()) if (!keys.includes(key)) known.delete(key);
+  const plans = keys.map((key) => known.get(key));
+  const masterFiles = masterFilesIn(setup);
+  const unplanned = setup.groups
+    .map((group, n) => ({ group, n, masters: masterFiles(group) }))
+    .filter(({ n }) => !plans[n]);
+  const opened = await openMasters(
+    unplanned,
+    setup.groups[0]!.typical,
+    (frame) => frame,
+  );
+  for (const [at, { group, n, masters }] of unplanned.entries()) {
+    const light = group.lights[0]!.file;
+    const plan = await planStackOn(
+      await inspectLight(frameFileOf(light), masters, job),
+      opened[at]!.frames,
+      job,
+      group.lights.map(({ info }) => info),
+    );
+    // Only a bias can show that a dark is bias-subtracted, so store that in case the bias goes missing.
+    const { dark } = group.masters;
+    const foundBiasFree = plan.subtracted.length > 1;
+    if (dark && plan.bias && dark.foundBiasFree !== foundBiasFree)
+      masterRecords.patch(dark.id, { foundBiasFree });
+    plans[n] = { plan, fits: new Map([[fitKeyOf(light), plan.referenceFit]]) };
+    known.set(keys[n]!, plans[n]);
+  }
+  return plans.map((plan) => plan!);
+};
+
+/** Measures the dark's strength in the lights that their group's plan has no fit for. */
 export const fitLights = async (
-  { plan, fits }: ProjectPlan,
-  lights: FileRecord[],
+  plans: GroupPlan[],
+  groups: ProjectGroup[],
   job: Job,
 ): Promise<void> => {
-  if (!plan.darkPlan) return;
-  for (const light of lights.filter((light) => !fits.has(fitKeyOf(light)))) {
-    try {
-      const frame = await inspectFrame(frameFileOf(light));
-      const conformed = await conformLight(frame, plan.darkPlan.reference, job);
-      fits.set(fitKeyOf(light), await fitDark(plan, conformed, job));
-    } catch (error) {
-      // A light that cannot be read says so in its row, or when it is stacked.
-      if (isFault(error, 'cancelled')) throw error;
+  for (const [n, { plan, fits }] of plans.entries()) {
+    if (!plan.darkPlan) continue;
+    for (const { file } of groups[n]!.lights) {
+      if (fits.has(fitKeyOf(file))) continue;
+      try {
+        const frame = await inspectFrame(frameFileOf(file));
+        const conformed = await conformLight(
+          frame,
+          plan.darkPlan.reference,
+          job,
+        );
+        fits.set(fitKeyOf(file), await fitDark(plan, conformed, job));
+      } catch (error) {
+        // A light that cannot be read says so in its row, or when it is stacked.
+        if (isFault(error, 'cancelled')) throw error;
+      }
     }
   }
 };
 
-/** Covers only those of `lights` that have been measured. */
-export const summariseFor = (
-  { plan, fits }: ProjectPlan,
-  lights: FileRecord[],
-): CalibrationSummary =>
-  summarisePlan(
-    plan,
-    lights.flatMap((light) => fits.get(fitKeyOf(light)) ?? []),
-  );
-
-const measure = async (file: FrameFile, job: Job): Promise<PreviewFigures> => {
-  const frame = await inspectFrame(file);
-  return {
-    ...(await countBadPixels(frame, job)),
-    flatness: await measureSkyFlatness(frame, job),
-  };
-};
-
-const WRITTEN_AT = 0.6;
-
-/** The calibrated light is a temporary file, which lasts until `signal` aborts. */
-export const previewCalibration = async (
-  input: CalibrationInput,
-  job: Job,
-  signal: AbortSignal,
-): Promise<CalibrationPreview> => {
-  const { light } = input;
-  const raw = frameFileOf(light);
-  const { record, result } = await writeOutput(
-    light.displayName,
-    'temporary',
-    job,
-    (sink) =>
-      calibrateLight(raw, masterFilesOf(input), sink, {
-        ...job,
-        report: ({ fraction }) =>
-          job.report({
-            stage: 'calibrating',
-            done: 0,
-            total: 1,
-            fraction: WRITTEN_AT * fraction,
-          }),
-      }),
-  );
-  const remove = (): void => void forgetFiles([record.id]);
-  if (signal.aborted) remove();
-  else signal.addEventListener('abort', remove);
-
-  const calibrated = frameFileOf(record);
-  job.report({ stage: 'measuring', done: 0, total: 2, fraction: WRITTEN_AT });
-  const before = await measure(raw, job);
-  job.report({
-    stage: 'measuring',
-    done: 1,
-    total: 2,
-    fraction: (1 + WRITTEN_AT) / 2,
+/** What is said of all the groups. The dark's fit covers only the lights that have been measured. */
+export const summariseGroups = (
+  plans: GroupPlan[],
+  groups: ProjectGroup[],
+): CalibrationSummary => {
+  const parts = groups.map(({ lights }, n) => {
+    const { plan, fits: known } = plans[n]!;
+    const fits = lights.flatMap(({ file }) => known.get(fitKeyOf(file)) ?? []);
+    const name = lights[0]!.file.displayName;
+    return {
+      ...summarisePlan(plan, fits),
+      plan,
+      fits,
+      name,
+      lights: lights.length,
+    };
   });
+  const merged = (kind: 'notes' | 'warnings'): Phrase[] =>
+    mergeRemarks(parts.map((part) => ({ ...part, remarks: part[kind] })));
+  const count = (some: typeof parts): number =>
+    some.reduce((sum, { lights }) => sum + lights, 0);
+
+  // Groups with the same terms share a formula, whichever masters stand in them.
+  const kinds = groupBy(parts, ({ plan }) =>
+    JSON.stringify(describeFormula(plan, [])),
+  );
+  const [formula, ...others] = [...kinds.values()].map((alike): Phrase => {
+    const own = describeFormula(
+      alike[0]!.plan,
+      alike.flatMap(({ fits }) => fits),
+    );
+    return kinds.size === 1
+      ? own
+      : {
+          key: 'projects.start.formulaOfSome',
+          values: { formula: own, some: count(alike), all: count(parts) },
+        };
+  });
+  const choice = remarkOnChoice(groups, ({ file }) => file.displayName);
   return {
-    plan: result,
-    files: [raw, calibrated],
-    figures: [before, await measure(calibrated, job)],
+    formula: formula!,
+    used: MASTER_TYPES.filter((type) =>
+      parts.some(({ used }) => used.includes(type)),
+    ),
+    warnings: [...choice.warnings, ...merged('warnings')],
+    notes: [...others, ...choice.notes, ...merged('notes')],
   };
 };

@@ -22,11 +22,12 @@ export const passMemoryGuard = async (
   project: ProjectRecord,
 ): Promise<boolean> => {
   if (!currentSettings().memoryGuard) return true;
-  const { usable, masters } = setupOf(project);
+  const { usable, masters, groups } = setupOf(project);
   const need = (method: CombineMethod): number =>
     estimateStackMemory({
       lights: usable.map(infoOf),
       masters: masters.length,
+      groups: groups.length,
       method,
       threads: devicePool().threads,
     });

@@ -2,29 +2,28 @@ import { judgedLightsOf } from '@/actions/figures/measuring';
 import { frameFileOf } from '@/actions/files/files';
 import { CUT_SHORT } from '@/actions/files/short-files';
 import { explainFault } from '@/fits/fault';
-import type { FrameInfo, MasterType } from '@/fits/frame-info';
-import { MASTER_TYPES } from '@/fits/frame-info';
+import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { findMasterFault } from '@/imaging/calibration/masters';
-import type { Ranked } from '@/imaging/matching/rank';
-import { rankForLights } from '@/imaging/matching/rank';
+import { chooseMasters, masterFilesOf } from '@/imaging/choice/choose-masters';
 import { chooseLights } from '@/imaging/stack/choose-lights';
 import { withMosaics } from '@/imaging/stack/mosaics';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { flawIn } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, infoOf } from '@/stores/files.store';
-import type { ListedMaster } from '@/stores/masters.store';
 import { listMasters, masterRecords } from '@/stores/masters.store';
 import type { ProjectRecord } from '@/stores/project.store';
 
+import type { ProjectGroup, ProjectMaster, ProjectRequest } from './choice';
+import { isCleared, requestFor, takenFor } from './choice';
+
 export interface Slot {
   type: MasterType;
-  /** Every master of this type, best first. */
-  ranked: Ranked<ListedMaster>[];
-  filled: Ranked<ListedMaster> | null;
-  /** The user has made no choice, so a full match fills it. */
+  /** One by hand, or as many as Automatic gives the groups. */
+  taken: ProjectMaster[];
+  /** The user has made no choice. */
   automatic: boolean;
   /** Why the slot can do without a master, or null if it should have one. */
   excuse: 'calibrated' | 'spare' | null;
@@ -49,79 +48,57 @@ export interface ProjectSetup {
   included: FileRecord[];
   /** The included lights that fit each other, the reference first, each with the mosaic that it is stacked by. */
   usable: FileRecord[];
+  /** The same lights by night and setting, the reference's first, each group with its masters. */
+  groups: ProjectGroup[];
+  request: ProjectRequest;
+  /** False until the pixels have been asked all that the choice depends on. */
+  isChecked: boolean;
   slots: Record<MasterType, Slot>;
   /** Those that fill the slots, less a lost bias that is not needed. */
-  masters: ListedMaster[];
+  masters: ProjectMaster[];
   fitDark: boolean;
   /** The included lights and the chosen masters that need a relink. A stack can do without a light that is cut short, but not without such a master. */
   stale: FileRecord[];
+  /** Those masters that the system cleared before they were saved, which no relink brings back. */
+  cleared: ProjectMaster[];
   blocker: Phrase | null;
 }
 
 const REJECTED: Phrase = { key: 'projects.lights.rejected' };
 
-const fillSlot = (
+const slotOf = (
   type: MasterType,
-  { chosenMasters, removedMasters }: ProjectRecord,
-  masters: ListedMaster[],
-  lights: FrameInfo[],
+  { removedMasters }: ProjectRecord,
+  groups: ProjectGroup[],
+  request: ProjectRequest,
 ): Slot => {
-  const ranked = rankForLights(type, masters, lights);
-  const chosen = chosenMasters[type];
-  const automatic = chosen === undefined;
-  // Lights that have been calibrated would be spoiled by a second calibration.
-  const calibrated = lights.some(({ biasRemoved }) => biasRemoved);
-  const raw = lights.length > 0 && !calibrated;
-  const filled = ranked.find(({ fit, master }) =>
-    automatic ? raw && fit === 'full' : master.id === chosen,
-  );
+  const taken = takenFor(type, groups, request);
+  const canDoWithout = (group: ProjectGroup): boolean =>
+    type === 'bias' ? group.isBiasSpare : group.isCalibrated;
+  const excuse = groups[0]?.isCalibrated ? 'calibrated' : 'spare';
   return {
     type,
-    ranked,
-    automatic,
-    filled: filled ?? null,
-    excuse: calibrated ? 'calibrated' : null,
-    removed: (!filled && removedMasters[type]) || null,
+    taken,
+    automatic: request.byHand[type] === undefined,
+    excuse: groups.length > 0 && groups.every(canDoWithout) ? excuse : null,
+    removed: (taken.length === 0 && removedMasters[type]) || null,
   };
 };
 
-const fillSlots = (
-  project: ProjectRecord,
-  masters: ListedMaster[],
-  lights: FrameInfo[],
-): ProjectSetup['slots'] => {
-  const [bias, dark, flat] = MASTER_TYPES.map((type) =>
-    fillSlot(type, project, masters, lights),
-  ) as [Slot, Slot, Slot];
-  const darkHoldsBias =
-    dark.filled !== null &&
-    !dark.filled.master.info.biasRemoved &&
-    !dark.filled.master.foundBiasFree;
-  const needsScaling = project.fitDark && dark.filled?.fit === 'differs';
-  if (flat.filled?.master.holdsBias) bias.excuse = null;
-  else if (darkHoldsBias && !needsScaling) bias.excuse ??= 'spare';
-  return { bias, dark, flat };
-};
-
-const masterIn = ({ type, filled, excuse }: Slot): ListedMaster[] =>
-  !filled ||
-  (type === 'bias' && excuse && filled.master.file.accessState !== 'ok')
-    ? []
-    : [filled.master];
-
-const holdsBias = (masters: ListedMaster[]): boolean =>
-  masters.some(({ type, holdsBias }) => type === 'flat' && holdsBias);
-
-export const masterFilesOf = ({
+/** Each group's masters as a stack takes them, with one file for a master that several share. */
+export const masterFilesIn = ({
   masters,
   fitDark,
-}: Pick<ProjectSetup, 'masters' | 'fitDark'>): MasterFiles => ({
-  ...Object.fromEntries(
-    masters.map(({ type, file }) => [type, frameFileOf(file)]),
-  ),
-  fitDark,
-  flatHoldsBias: holdsBias(masters),
-});
+}: ProjectSetup): ((group: ProjectGroup) => MasterFiles) => {
+  const files = new Map(masters.map((one) => [one, frameFileOf(one.file)]));
+  return (group) => masterFilesOf(group, fitDark, (one) => files.get(one)!);
+};
+
+const nameCleared = ([first, ...others]: ProjectMaster[]): Phrase | undefined =>
+  first && {
+    key: `projects.start.${others.length > 0 ? 'clearedMany' : 'cleared'}`,
+    values: { name: first.name, count: others.length },
+  };
 
 const nameStale = ([first, ...others]: FileRecord[]): Phrase | null => {
   if (!first) return null;
@@ -186,8 +163,14 @@ export const setupOf = (
   );
 
   const library = listMasters(filesById, mastersById);
-  const slots = fillSlots(project, library, usable.map(infoOf));
-  const masters = Object.values(slots).flatMap(masterIn);
+  const request = requestFor(project, usable, library);
+  const { groups, wanted } = chooseMasters(request);
+  const slot = (type: MasterType): Slot =>
+    slotOf(type, project, groups, request);
+  const masters = [
+    ...new Set(groups.flatMap((group) => Object.values(group.masters))),
+  ].filter((master) => master !== undefined);
+  const cleared = masters.filter(isCleared);
   const stale = [
     ...included.filter(({ accessState }) => accessState === 'stale'),
     ...masters
@@ -196,10 +179,11 @@ export const setupOf = (
   ];
   const blocker =
     fitting.blocker ??
-    findMasterFault(infoOf(usable[0]!), {
-      ...Object.fromEntries(masters.map((master) => [master.type, master])),
-      flatHoldsBias: holdsBias(masters),
-    });
+    groups
+      .map(({ typical, masters, flatHoldsBias }) =>
+        findMasterFault(typical, { ...masters, flatHoldsBias }),
+      )
+      .find(Boolean);
   return {
     lights: listed.map((light) => ({
       ...light,
@@ -207,10 +191,17 @@ export const setupOf = (
     })),
     included,
     usable,
-    slots,
+    groups,
+    request,
+    isChecked: wanted.length === 0,
+    slots: { bias: slot('bias'), dark: slot('dark'), flat: slot('flat') },
     masters,
     fitDark: project.fitDark,
     stale,
-    blocker: nameStale(stale) ?? (blocker && explainFault(blocker)),
+    cleared,
+    blocker:
+      nameCleared(cleared) ??
+      nameStale(stale) ??
+      (blocker ? explainFault(blocker) : null),
   };
 };

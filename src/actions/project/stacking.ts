@@ -7,6 +7,7 @@ import { runJob } from '@/actions/jobs';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { explainFault, Fault, isFault } from '@/fits/fault';
 import type { Phrase } from '@/i18n/phrase';
+import { CHECKING_SHARE } from '@/imaging/choice/settle-choice';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { MEASURING_SHARE, stackLights } from '@/imaging/stack/stack-lights';
@@ -18,9 +19,11 @@ import type { ProjectRecord } from '@/stores/project.store';
 import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
 
+import { checkPixels } from './choice';
 import { passMemoryGuard } from './memory-guard';
 import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
-import { lightFilesOf, masterFilesOf, setupOf } from './setup';
+import type { ProjectSetup } from './setup';
+import { lightFilesOf, masterFilesIn, setupOf } from './setup';
 
 type StackResult = NonNullable<ProjectRecord['result']>;
 
@@ -32,6 +35,21 @@ const skip = (
   name: file.displayName,
   reason,
 });
+
+/** The lights may have changed since the screen checked their masters, if it did. */
+const checkedSetupOf = async (
+  project: ProjectRecord,
+  job: Job,
+): Promise<ProjectSetup> => {
+  for (;;) {
+    const stored = projectRecords.find(project.id);
+    if (!stored) throw new Fault('cancelled');
+    const setup = setupOf({ ...project, findings: stored.findings });
+    if (setup.blocker) throw new Fault('bad-input', setup.blocker);
+    if (setup.isChecked) return setup;
+    await checkPixels(project.id, setup.request, job);
+  }
+};
 
 const stack = async (
   project: ProjectRecord,
@@ -47,15 +65,23 @@ const stack = async (
   for (const file of setupOf(project).included)
     if (!figuresOf(file) && !isCutShort(file)) await measureFile(file, job);
 
-  const setup = setupOf(project);
-  if (setup.blocker) throw new Fault('bad-input', setup.blocker);
-  const { usable } = setup;
-  const lights = usable.map((file) => ({
-    file: frameFileOf(file),
-    stars: starsOf(file),
-  }));
+  const checkedAt = measuredAt + CHECKING_SHARE;
+  const setup = await checkedSetupOf(
+    project,
+    partOfJob(job, measuredAt, checkedAt),
+  );
+  const masterFiles = masterFilesIn(setup);
+  const usable = setup.groups.flatMap(({ lights }) =>
+    lights.map(({ file }) => file),
+  );
   const request = {
-    groups: [{ lights, masters: masterFilesOf(setup) }],
+    groups: setup.groups.map((group) => ({
+      lights: group.lights.map(({ file }) => ({
+        file: frameFileOf(file),
+        stars: starsOf(file),
+      })),
+      masters: masterFiles(group),
+    })),
     alignment: project.alignment,
     method: project.combine,
     kappa: project.kappa,
@@ -64,7 +90,7 @@ const stack = async (
     project.name,
     'temporary',
     job,
-    (sink) => stackLights(request, sink, partOfJob(job, measuredAt, 1)),
+    (sink) => stackLights(request, sink, partOfJob(job, checkedAt, 1)),
   );
   const unaligned = new Map(
     result.skipped.map(({ index, reason }) => [usable[index]!.id, reason]),
@@ -108,8 +134,9 @@ const run = async (project: ProjectRecord): Promise<void> => {
   const markFailure = (error: unknown): void => {
     // A file lost before the run began blocks Start, as it would have if known.
     const blocked =
-      ['measuring', 'reading'].includes(jobOf(id)?.status.stage ?? '') &&
-      setupOf(project).stale.length > 0;
+      ['measuring', 'checking', 'reading'].includes(
+        jobOf(id)?.status.stage ?? '',
+      ) && setupOf(project).stale.length > 0;
     mark(
       blocked || isFault(error, 'cancelled')
         ? { status: 'draft' }

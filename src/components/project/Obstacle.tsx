@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { buildAgain } from '@/actions/build-all/build-again';
 import { relinkFolder } from '@/actions/files/relink';
 import { regainFile } from '@/actions/project/access';
 import type { ProjectSetup } from '@/actions/project/setup';
@@ -27,13 +28,21 @@ export const Obstacle = ({
   attempt,
 }: ObstacleProps): ReactNode => {
   const { t } = useTranslation();
-  const [stale] = setup.stale;
+  const [cleared] = setup.cleared;
+  const stale = cleared ? undefined : setup.stale[0];
   return (
     <View className="pb-3">
       <InlineMessage
         phrase={phrase}
-        tone={setup.included.length < 2 && !stale ? 'dim' : 'bad'}
+        tone={setup.included.length < 2 && !cleared && !stale ? 'dim' : 'bad'}
       >
+        {cleared && (
+          <ActionButton
+            fill="go"
+            label={t('projects.start.buildAgain')}
+            onPress={() => buildAgain(cleared, projectId)}
+          />
+        )}
         {stale && (
           <>
             <ActionButton

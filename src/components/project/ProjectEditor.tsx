@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { showCalibrationPreview } from '@/actions/project/calibration';
+import { showCalibrationPreview } from '@/actions/project/calibration-preview';
 import { renameProject } from '@/actions/project/project';
 import { startStack } from '@/actions/project/stacking';
 import { goBack } from '@/components/controls/BackButton';
@@ -40,7 +40,7 @@ export const ProjectEditor = ({
   const { t } = useTranslation();
   const { id, name } = project;
   const setup = useSetup(project);
-  const plan = useCalibrationSummary(setup);
+  const plan = useCalibrationSummary(project, setup);
   const { failure, attempt, clearFailure } = useAttempt();
   const [openSlot, setOpenSlot] = useState<MasterType | null>(null);
   const [remarksOpen, setRemarksOpen] = useState(false);
@@ -107,7 +107,7 @@ export const ProjectEditor = ({
           {failure && (
             <InlineMessage phrase={failure} onDismiss={clearFailure} />
           )}
-          <View className="flex-1 flex-row gap-3">
+          <View className="flex-1 gap-3 sm:flex-row">
             <LightList project={project} setup={setup} attempt={attempt} />
             <SetupPanel
               project={project}

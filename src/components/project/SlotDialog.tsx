@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -18,7 +19,8 @@ import { usePhrase } from '@/i18n/use-phrase';
 import { masterName } from '@/imaging/basics/wording';
 
 import { Remark } from './Remark';
-import { unmatchedLight } from './slot-words';
+import { listForSlot, unmatchedGroup } from './slot-words';
+import { SlotPicks } from './SlotPicks';
 import { SlotSwitch } from './SlotSwitch';
 
 interface SlotDialogProps {
@@ -37,9 +39,19 @@ export const SlotDialog = ({
   const { t } = useTranslation();
   const say = usePhrase();
   const { failure, attempt, clearFailure } = useAttempt();
-  const { ranked, filled, automatic } = setup.slots[type];
-  const wanting = unmatchedLight(setup, type);
-  const settings = wanting && describeSettings(t, type, wanting);
+  const { groups } = setup;
+  const { taken, automatic } = setup.slots[type];
+  const ranked = useMemo(() => listForSlot(setup, type), [setup, type]);
+  // A choice by hand has no need of new frames where a master that matches is there to choose.
+  const wanting =
+    (automatic ||
+      !ranked.some(
+        ({ traits, fit }) =>
+          fit !== 'other-size' &&
+          traits.every(({ state }) => state === 'agrees'),
+      )) &&
+    unmatchedGroup(setup, type);
+  const settings = wanting && describeSettings(t, type, wanting.typical);
   const named = { type: say(masterName(type)) };
 
   const choose = (masterId: string | null | undefined): void => {
@@ -82,6 +94,7 @@ export const SlotDialog = ({
       </View>
       <ScrollView contentContainerClassName="gap-1">
         {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
+        <SlotPicks groups={groups} type={type} />
         <SlotSwitch projectId={projectId} setup={setup} type={type} />
         {wanting && (
           <View className="flex-row items-center gap-2">
@@ -106,7 +119,15 @@ export const SlotDialog = ({
             />
           </View>
         )}
-        <Words kind="strong">{t('projects.slot.built')}</Words>
+        <Words kind="strong" className="pt-1">
+          {t('projects.slot.built')}
+          {groups.length > 1 && (
+            <Words kind="caption" tone="dim">
+              {' · '}
+              {t('projects.slot.holdsForAll')}
+            </Words>
+          )}
+        </Words>
         <View>
           {ranked.length === 0 && (
             <Words tone="dim">{t('projects.slot.noneBuilt', named)}</Words>
@@ -116,7 +137,7 @@ export const SlotDialog = ({
               key={match.master.id}
               match={match}
               judged={setup.usable.length > 0}
-              chosen={match === filled}
+              chosen={taken.length === 1 && match.master === taken[0]}
               onPress={() => choose(match.master.id)}
             />
           ))}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ProjectMaster } from '@/actions/project/choice';
 import { editProject } from '@/actions/project/project';
 import type { ProjectSetup } from '@/actions/project/setup';
 import { stateFlatHoldsBias } from '@/actions/project/slots';
@@ -12,15 +13,17 @@ import type { MasterType } from '@/fits/frame-info';
 
 interface SwitchProps {
   name: 'fitDark' | 'holdsBias';
+  /** Which master it is about, where the slot has several. Its name then stands for the note. */
+  of?: string;
   on: boolean;
   onChange: (on: boolean) => void;
 }
 
-const Switch = ({ name, on, onChange }: SwitchProps): ReactNode => {
+const Switch = ({ name, of, on, onChange }: SwitchProps): ReactNode => {
   const { t } = useTranslation();
   const [label, note] = [
     t(`projects.slot.${name}.label`),
-    t(`projects.slot.${name}.note`),
+    of ?? t(`projects.slot.${name}.note`),
   ];
   return (
     <Tappable
@@ -57,8 +60,8 @@ export const SlotSwitch = ({
   setup,
   type,
 }: SlotSwitchProps): ReactNode => {
-  const master = setup.slots[type].filled?.master;
-  if (!master || type === 'bias') return null;
+  const { taken, automatic } = setup.slots[type];
+  if (taken.length === 0 || type === 'bias') return null;
   if (type === 'dark') {
     return (
       <Switch
@@ -68,13 +71,21 @@ export const SlotSwitch = ({
       />
     );
   }
-  return (
-    (master.holdsBias || !master.info.biasRemoved) && (
-      <Switch
-        name="holdsBias"
-        on={master.holdsBias}
-        onChange={(holds) => stateFlatHoldsBias(master.id, holds)}
-      />
-    )
-  );
+  // Automatic takes the bias off a flat that is known to hold it, unasked.
+  const isSettled = (flat: ProjectMaster): boolean =>
+    flat.info.biasRemoved ||
+    (automatic &&
+      setup.groups.some(
+        ({ masters, flatHoldsBias }) => masters.flat === flat && flatHoldsBias,
+      ));
+  const flats = taken.filter((flat) => flat.holdsBias || !isSettled(flat));
+  return flats.map(({ id, name, holdsBias }) => (
+    <Switch
+      key={id}
+      name="holdsBias"
+      of={taken.length > 1 ? name : undefined}
+      on={holdsBias}
+      onChange={(holds) => stateFlatHoldsBias(id, holds)}
+    />
+  ));
 };

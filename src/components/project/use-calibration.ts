@@ -1,59 +1,68 @@
-import type { CalibrationInput } from '@/actions/project/calibration';
+import { useMemo, useState } from 'react';
+
+import type { GroupPlan } from '@/actions/project/calibration';
 import {
   fitLights,
-  planFor,
-  summariseFor,
+  planGroups,
+  planKeyOf,
+  summariseGroups,
 } from '@/actions/project/calibration';
+import { checkPixels } from '@/actions/project/choice';
 import type { ProjectSetup } from '@/actions/project/setup';
 import type { JobResult } from '@/components/jobs/use-job';
 import { useJobResult } from '@/components/jobs/use-job';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
-import type { Job } from '@/imaging/job';
-import { warnOfDifferences } from '@/imaging/matching/match';
+import type { ProjectRecord } from '@/stores/project.store';
 
-/** Runs `work` on a project's reference light and masters, and again whenever one of them changes. */
-export const useCalibration = <T>(
-  work: (input: CalibrationInput, job: Job, signal: AbortSignal) => Promise<T>,
-  { usable, masters, fitDark }: ProjectSetup,
-): JobResult<T> => {
-  const [light] = usable;
-  const lights = usable.map(({ info }) => info);
+/** Asks the pixels what the choice of masters still needs. The answers arrive with the project's record. */
+export const usePixelChecks = (
+  { id, chosenMasters, fitDark }: ProjectRecord,
+  { request, isChecked, usable, stale }: ProjectSetup,
+): JobResult<void> => {
+  const wanted =
+    !isChecked && !usable.some(({ accessState }) => accessState === 'stale');
+  // Ticks change as verdicts come in. They wait for the checks under way, whose findings then start the next.
   const key = JSON.stringify([
+    wanted,
+    chosenMasters,
     fitDark,
-    // Ticking another light matters only if it changes what there is to warn of.
-    masters.map(({ type, info, holdsBias }) => [
-      type,
-      holdsBias,
-      warnOfDifferences(type, info, lights),
+    stale.length,
+    request.masters.map(({ key, lost }) => [key, lost]),
+    Object.entries(request.findings).map(([light, found]) => [
+      light,
+      Object.keys(found).length,
     ]),
-    [light, ...masters.map(({ file }) => file)].map(
-      (file) =>
-        file && [
-          file.id,
-          file.info,
-          file.fingerprint,
-          file.accessState,
-          file.patternByHand,
-        ],
-    ),
   ]);
   return useJobResult(
     key,
-    light &&
-      ((job, signal) => work({ light, lights, masters, fitDark }, job, signal)),
+    wanted ? (job) => checkPixels(id, request, job) : undefined,
   );
 };
 
-/** What Start will compute. It is known once the reference light is, and covers the others as they are measured. */
+/** What Start will compute. It is known once each group's first light is, and covers the others as they are measured. */
 export const useCalibrationSummary = (
+  project: ProjectRecord,
   setup: ProjectSetup,
 ): JobResult<CalibrationSummary> => {
-  const { usable } = setup;
-  const planning = useCalibration(planFor, setup);
-  const plan = planning.result;
-  useJobResult(
-    plan ? `${planning.owner} ${usable.map(({ id }) => id).join()}` : '',
-    plan && ((job) => fitLights(plan, usable, job)),
+  const { groups, fitDark, isChecked, usable } = setup;
+  const checking = usePixelChecks(project, setup);
+  const [known] = useState(() => new Map<string, GroupPlan>());
+  const key = useMemo(
+    () =>
+      isChecked ? groups.map((group) => planKeyOf(group, fitDark)).join() : '',
+    [groups, fitDark, isChecked],
   );
-  return { ...planning, result: plan && summariseFor(plan, usable) };
+  const planning = useJobResult(
+    key,
+    key ? (job) => planGroups(setup, job, known) : undefined,
+  );
+  const plans = planning.result;
+  useJobResult(
+    plans ? `${planning.owner} ${usable.map(({ id }) => id).join()}` : '',
+    plans && ((job) => fitLights(plans, groups, job)),
+  );
+  return {
+    ...(isChecked ? planning : checking),
+    result: plans && summariseGroups(plans, groups),
+  };
 };

@@ -3,6 +3,7 @@ export const choice = {
   noneFor: 'No {{master}} suits them, so they get none',
   untyped:
     '{{name}} is not used. Nothing says that it is a master bias, dark or flat',
+  silent: 'The pixels cannot tell',
   lost: 'Its file is no longer accessible',
   calibrated: 'The lights are already calibrated',
   tooBright: 'It is brighter than the lights',
@@ -12,11 +13,7 @@ export const choice = {
     foreign: 'Its hot pixels are not in the lights',
     needsBias: 'It has had its bias removed, and needs a master bias beside it',
     tooWeak: 'It is too short or too cold to be scaled up',
-    tooStrong: {
-      noBias:
-        'It is too long or too warm. With a master bias it could be scaled',
-      unfitted: 'It is too long or too warm to be taken off as it is',
-    },
+    tooStrong: 'It is too long or too warm to be taken off as it is',
   },
   flat: {
     agrees: 'It evens out the lights',
@@ -24,6 +21,7 @@ export const choice = {
     lessEven: 'Another flat leaves the lights more even',
     harms: 'It makes the lights less even, as a flat from other optics does',
     needsBias: 'With no bias or dark, it makes the lights less even',
+    losesBias: 'The master bias is taken off it',
     doubted: 'The flat {{name}} may leave rings. {{reason}}',
     keepsBias:
       'The flat {{name}} was built with no bias, which leaves the corners dark – build it again with one',

@@ -4,6 +4,7 @@ export const choice: typeof english = {
   notTaken: '未使用{{master}} {{name}}。{{reason}}',
   noneFor: '没有合适的{{master}}，因此不使用',
   untyped: '未使用 {{name}}。无法确定它是主偏置场、主暗场还是主平场',
+  silent: '从像素上无法判断',
   lost: '其文件已无法访问',
   calibrated: '亮场已经校准过',
   tooBright: '它比亮场还亮',
@@ -13,10 +14,7 @@ export const choice: typeof english = {
     foreign: '亮场中没有它的热像素',
     needsBias: '它已减去偏置，需要搭配主偏置场',
     tooWeak: '曝光太短或温度太低，无法放大使用',
-    tooStrong: {
-      noBias: '曝光太长或温度太高。有主偏置场才能按比例缩放',
-      unfitted: '曝光太长或温度太高，不能按原样减去',
-    },
+    tooStrong: '曝光太长或温度太高，不能按原样减去',
   },
   flat: {
     agrees: '它能让亮场变均匀',
@@ -24,6 +22,7 @@ export const choice: typeof english = {
     lessEven: '另一张平场能让亮场更均匀',
     harms: '它让亮场更不均匀，像是用别的光路拍的',
     needsBias: '没有偏置场或暗场时，它会让亮场更不均匀',
+    losesBias: '会从中减去主偏置场',
     doubted: '平场 {{name}} 可能留下灰尘环。{{reason}}',
     keepsBias:
       '平场 {{name}} 制作时未减偏置，四角会偏暗 – 请带上偏置场重新制作',

@@ -31,7 +31,7 @@ import type { Job } from '@/imaging/job';
 import { gridOf, measureCells } from './cell-map';
 import type { Sky } from './flat-check';
 import { holdFlatAgainst, skyOf } from './flat-check';
-import { FLAT_CHECK } from './limits';
+import { DARK_CHOICE, FLAT_CHECK } from './limits';
 import type { Candidate, Check, Finding, Keyed } from './request';
 
 const SILENT: Finding = { kind: 'silent' };
@@ -129,7 +129,7 @@ export const createChecker = <L extends Keyed, M extends Candidate>(
     const shows =
       found &&
       found.strength >
-        Math.max(DARK_FIT.otherCamera, DARK_FIT.sureSigmas * found.error);
+        Math.max(DARK_CHOICE.foreign, DARK_FIT.sureSigmas * found.error);
     return {
       kind: 'level',
       tooBright,

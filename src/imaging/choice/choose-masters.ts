@@ -8,6 +8,7 @@ import { flatRules } from './flat-rules';
 import type { LightGroup } from './groups';
 import { groupLights } from './groups';
 import type { Candidate, Check, ChoiceRequest, Keyed } from './request';
+import { checkKeyOf } from './request';
 import type { Pick, Rules } from './weighing';
 import {
   closeMasters,
@@ -26,6 +27,8 @@ export interface CalibratedGroup<L, M> extends LightGroup<L> {
   isCalibrated: boolean;
   /** They can do without a bias. */
   isBiasSpare: boolean;
+  /** No check is wanted for them. */
+  isChecked: boolean;
 }
 
 export interface Choice<L, M> {
@@ -76,10 +79,8 @@ const chooseForGroup = <L extends Keyed, M extends Candidate>(
     beside: Partial<Check<L, M>> = {},
     mayAsk = true,
   ) => {
-    const { bias, dark, flatHoldsBias } = beside;
-    const key = [master.type, master.key, bias?.key, dark?.key, flatHoldsBias]
-      .join(' ')
-      .trim();
+    const { bias, dark } = beside;
+    const key = checkKeyOf(master, beside);
     const finding = findings[light.key]?.[key];
     if (!finding && mayAsk && ![master, bias, dark].some((own) => own?.lost))
       wanted.push({ ...beside, key, light, master });
@@ -134,6 +135,7 @@ const chooseForGroup = <L extends Keyed, M extends Candidate>(
     flatHoldsBias,
     isCalibrated,
     isBiasSpare: (darkDoes || isCalibrated) && !flatHoldsBias,
+    isChecked: wanted.length === wantedBefore,
   };
 };
 

@@ -25,15 +25,11 @@ export const isBiasFree = ({ info, foundBiasFree }: Candidate): boolean =>
 export const strengthIn = (finding: Finding | undefined): number | null =>
   finding?.kind === 'level' ? finding.strength : null;
 
-const exposureRatio = (light: FrameInfo, dark: FrameInfo): number =>
-  light.exposureSec && dark.exposureSec !== null
-    ? light.exposureSec / dark.exposureSec
-    : 1;
-
 /** The strength that the headers promise. */
 const expectedStrength = (light: FrameInfo, dark: FrameInfo): number => {
+  const longer = (light.exposureSec || NaN) / (dark.exposureSec ?? NaN) || 1;
   const warmer = (light.ccdTempC ?? NaN) - (dark.ccdTempC ?? NaN) || 0;
-  return exposureRatio(light, dark) * 2 ** (warmer / DARK_CHOICE.doublingC);
+  return longer * 2 ** (warmer / DARK_CHOICE.doublingC);
 };
 
 const misfitOf = (strength: number): number => Math.abs(Math.log(strength));
@@ -59,21 +55,17 @@ const judgeDark = (
     return vetoed({ key: 'choice.dark.needsBias' });
   const measured = strengthIn(finding);
   if (measured === 0) return vetoed({ key: 'choice.dark.foreign' });
-  // With no bias, even the shortest dark takes that off.
-  if (hasBias && (measured ?? expectedStrength(light, dark.info)) > mostScaled)
+  // Unscaled, and with no bias, even the shortest dark takes that off.
+  const strength = measured ?? expectedStrength(light, dark.info);
+  if (strength > mostScaled && (hasBias || fitDark))
     return vetoed({ key: 'choice.dark.tooWeak' });
   if (finding?.kind !== 'level') return finding ? SILENT : UNREAD;
 
-  const scalable =
-    fitDark && measured !== null && (hasBias || isBiasFree(dark));
-  if (
-    !scalable &&
-    (measured ?? exposureRatio(light, dark.info)) < leastUnscaled
-  )
-    return vetoed({
-      key: `choice.dark.tooStrong.${hasBias ? 'unfitted' : 'noBias'}`,
-    });
-  if (!scalable && finding.tooBright) return vetoed(TOO_BRIGHT);
+  if (!fitDark && strength < leastUnscaled)
+    return vetoed({ key: 'choice.dark.tooStrong' });
+  // Only a bias lets a dark's level be scaled with the rest of it.
+  if (finding.tooBright && !(fitDark && hasBias && measured !== null))
+    return vetoed(TOO_BRIGHT);
   if (measured === null) return SILENT;
   return Math.abs(measured - 1) <= agrees
     ? { pixels: 'agree', said: { key: 'choice.dark.agrees' }, veto: null }

@@ -128,8 +128,10 @@ export function holdFlatAgainst(sky: Sky, flat: Cells): FlatFinding | null {
   const left = fineStructureOf(divided, grid);
 
   const most = (FLAT_CHECK.clipSigmas * sigma) ** 2;
-  const shadow = -FLAT_CHECK.shadow;
-  let [count, before, after, shadows, shown] = [0, 0, 0, 0, 0];
+  const shadow = -Math.max(FLAT_CHECK.shadow, FLAT_CHECK.clipSigmas * sigma);
+  let [count, before, after, shadows, missing, missingCells] = [
+    0, 0, 0, 0, 0, 0,
+  ];
   for (let i = 0; i < left.length; i++) {
     const was = fine[i]!;
     const is = left[i]!;
@@ -138,10 +140,11 @@ export function holdFlatAgainst(sky: Sky, flat: Cells): FlatFinding | null {
     before += was * was < most ? was * was : most;
     after += is * is < most ? is * is : most;
     const inFlat = was - is;
-    if (inFlat < shadow) {
-      shadows += inFlat * inFlat;
-      shown += inFlat * was;
-    }
+    if (inFlat >= shadow) continue;
+    shadows += inFlat * inFlat;
+    if (was < inFlat / 2) continue;
+    missing += inFlat * inFlat;
+    missingCells++;
   }
   if (count === 0) return null;
   const floor = count * LEAST_SIGMA ** 2;
@@ -151,9 +154,6 @@ export function holdFlatAgainst(sky: Sky, flat: Cells): FlatFinding | null {
     doubt: Math.max(FLAT_CHECK.leastDoubt, FLAT_CHECK.doubtCells / count),
     rawBow: sky.bow,
     bow: bowOf(divided, grid),
-    dust:
-      shadows > 0
-        ? shown / shadows + (FLAT_CHECK.dustSigmas * sigma) / Math.sqrt(shadows)
-        : null,
+    strayDust: missingCells >= FLAT_CHECK.strayCells ? missing / shadows : 0,
   };
 }

@@ -19,13 +19,13 @@ const judgeFlat = (
   isBare: boolean,
 ): Judgement => {
   if (finding?.kind !== 'flat') return finding ? SILENT : UNREAD;
-  const { roughness, doubt, bow, rawBow, dust } = finding;
+  const { roughness, doubt, bow, rawBow, strayDust } = finding;
   const rougher = isRougher(finding, { roughness: 1 });
   const moreBowed = isMoreBowed(bow, rawBow);
   if (rougher && moreBowed)
     return vetoed({ key: `choice.flat.${isBare ? 'needsBias' : 'harms'}` });
   if (isBare) return SILENT;
-  if (rougher || (dust ?? 1) < FLAT_CHECK.leastDust)
+  if (rougher || strayDust > FLAT_CHECK.mostStray)
     return {
       pixels: 'disagree',
       said: { key: 'choice.flat.otherDust' },

@@ -3,7 +3,7 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Masters } from '@/imaging/calibration/masters';
 
 export interface Keyed {
-  /** Stands for the frame's pixels: what was found under it is not looked for again. */
+  /** Stands for the frame's pixels: what was found under it is not looked for again. It holds no space. */
   key: string;
   info: FrameInfo;
 }
@@ -36,8 +36,8 @@ export interface FlatFinding {
   /** By what share the outer sky is brighter than the inner: without the flat, and with it. */
   rawBow: number;
   bow: number;
-  /** The most strongly that the flat's dust can show in the light; null if it has none. */
-  dust: number | null;
+  /** The share of the flat's dust that is not in the light. */
+  strayDust: number;
 }
 
 /** What one light's pixels say of one master. */
@@ -74,3 +74,34 @@ export interface Check<L, M> {
   /** The bias comes off the flat too. */
   flatHoldsBias?: boolean;
 }
+
+/** Names all that a finding rests on, beside its light. */
+export const checkKeyOf = (
+  { type, key }: Candidate,
+  { bias, dark, flatHoldsBias }: Partial<Check<unknown, Candidate>>,
+): string =>
+  [flatHoldsBias ? 'flat-less-bias' : type, key, bias?.key, dark?.key]
+    .join(' ')
+    .trim();
+
+/** Without those of lights or masters that have gone. */
+export const findingsThatHold = (
+  findings: Findings,
+  keys: ReadonlySet<string>,
+): Findings => {
+  const holds = (check: string): boolean =>
+    check
+      .split(' ')
+      .slice(1)
+      .every((key) => !key || keys.has(key));
+  return Object.fromEntries(
+    Object.entries(findings)
+      .filter(([light]) => keys.has(light))
+      .map(([light, found]) => [
+        light,
+        Object.fromEntries(
+          Object.entries(found).filter(([check]) => holds(check)),
+        ),
+      ]),
+  );
+};

@@ -5,21 +5,24 @@ import { createChecker } from './check-pixels';
 import type { Choice } from './choose-masters';
 import { chooseForGroups } from './choose-masters';
 import { groupLights } from './groups';
-import type { Candidate, ChoiceRequest, Findings, Keyed } from './request';
+import type { Candidate, ChoiceRequest, Keyed } from './request';
 
-/** Makes the checks that the choice asks for, until it asks for none. `findings` are the request's, with the new ones. */
+/** Of a stack's time, what the checks take. */
+export const CHECKING_SHARE = 0.02;
+
+/** Makes the checks that the choice asks for, until it asks for none. Each is added to the request's `findings`, and so outlasts a cancel. */
 export const settleChoice = async <L extends Keyed, M extends Candidate>(
   request: ChoiceRequest<L, M>,
   fileOf: (frame: L | M) => FrameFile,
   job: Job,
-): Promise<Choice<L, M> & { findings: Findings }> => {
+): Promise<Choice<L, M>> => {
   const check = createChecker<L, M>(fileOf, job);
-  const findings = { ...request.findings };
+  const { findings } = request;
   const groups = groupLights(request.lights);
   // A group at a time, so that its light is read once.
   for (const [done, group] of groups.entries()) {
     for (;;) {
-      const { wanted } = chooseForGroups([group], { ...request, findings });
+      const { wanted } = chooseForGroups([group], request);
       if (wanted.length === 0) break;
       for (const one of wanted) {
         await job.checkpoint();
@@ -37,5 +40,5 @@ export const settleChoice = async <L extends Keyed, M extends Candidate>(
       fraction: (done + 1) / groups.length,
     });
   }
-  return { ...chooseForGroups(groups, { ...request, findings }), findings };
+  return chooseForGroups(groups, request);
 };

@@ -40,6 +40,8 @@ export interface PassedOver<M> {
 /** One slot, for one group of lights. */
 export interface Pick<M> {
   taken: Weighed<M> | null;
+  /** All that were judged, that one among them. */
+  weighed: Weighed<M>[];
   /** Those that were close, nearest first. */
   passedOver: PassedOver<M>[];
 }
@@ -64,7 +66,11 @@ export interface Candidacy<M> {
   match: Match;
 }
 
-export const NO_PICK: Pick<never> = { taken: null, passedOver: [] };
+export const NO_PICK: Pick<never> = {
+  taken: null,
+  weighed: [],
+  passedOver: [],
+};
 export const UNREAD: Judgement = { pixels: 'unread', said: null, veto: null };
 export const SILENT: Judgement = { ...UNREAD, pixels: 'silent' };
 
@@ -114,7 +120,7 @@ export const pickByHand = <M extends Candidate>(
     match.fit === 'other-size'
       ? { master, match, finding: undefined, ...SILENT }
       : weigh({ master, match }, rules);
-  return { taken, passedOver: [] };
+  return { taken, weighed: [taken], passedOver: [] };
 };
 
 const classOf = ({ match }: Candidacy<unknown>): number =>
@@ -184,6 +190,7 @@ export const pickAutomatically = <M extends Candidate>(
       : (rules.lostBy?.(other, taken!) ?? null));
   return {
     taken,
+    weighed,
     passedOver: [
       ...weighed.flatMap((other, n) => {
         const reason = other !== taken && reasonAgainst(other);

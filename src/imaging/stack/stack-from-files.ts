@@ -2,6 +2,7 @@ import type { ByteSink, FrameFile } from '@/fits/file';
 import { inspectFrame } from '@/fits/frame';
 import type { MasterFiles } from '@/imaging/calibration/masters';
 import { chooseAmongFiles } from '@/imaging/choice/among-files';
+import { CHECKING_SHARE } from '@/imaging/choice/settle-choice';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
@@ -20,7 +21,7 @@ interface FilesRequest extends Omit<StackRequest, 'groups'> {
   library?: FrameFile[];
 }
 
-const CHOSEN_AT = MEASURING_SHARE + 0.02;
+const CHOSEN_AT = MEASURING_SHARE + CHECKING_SHARE;
 
 /** What a project does at Start, with every tick left as the verdicts set it. */
 export const stackFromFiles = async (

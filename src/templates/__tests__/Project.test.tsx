@@ -1,10 +1,13 @@
 import { memoryFits } from '@testing/frames';
 import { createNight } from '@testing/lights';
 import { files } from '@testing/memory-files';
+import { createRig } from '@testing/nights';
 import {
   answerNext,
+  putFiles,
   putFrame,
   putMaster,
+  putMasterFile,
   putProject,
   putStarryProject,
 } from '@testing/projects';
@@ -91,7 +94,8 @@ test('a master that comes later fills its slot, and another can be chosen', asyn
     await putMaster('bias', 'bias.fits');
   });
   await see('light − dark · the bias is not needed');
-  expect(screen.getAllByText('Matches · auto')).toHaveLength(2);
+  // These frames have no hot pixels to know a dark by.
+  expect(screen.getByHintText(/^right · Headers match/)).toBeTruthy();
 
   await press('Master dark');
   await press('long');
@@ -102,15 +106,56 @@ test('a master that comes later fills its slot, and another can be chosen', asyn
 });
 
 test('a slot says how many masters are close, and that its own was removed', async () => {
-  await putMaster('dark', 'long.fits', { EXPTIME: 120 });
+  await putMaster('dark', 'short.fits', { EXPTIME: 2 });
   await putMaster('dark', 'loud.fits', { GAIN: 300 });
   await putMaster('dark', 'narrow.fits', { width: 8 });
   const flat = await putMaster('flat', 'panel.fits');
   await renderApp(`/project/${await putProject()}`);
   await see('2 are close');
+  await see('The dark loud is not used. Gain 300, lights are 100');
   void answerNext('yes');
   await act(() => removeMaster(masterRecords.find(flat)));
   await see('panel was removed');
+});
+
+test('two nights take a flat each, which the slot and the preview show', async () => {
+  const rig = createRig({ width: 256, height: 192 });
+  const id = addProject('M 31');
+  await putMasterFile(rig.dark('dark.fits'));
+  for (const n of [0, 1]) {
+    const shot = { night: 9 * n, motes: [n] };
+    await putMasterFile(rig.flat(`flat${n}.fits`, shot));
+    files.queuePick(
+      ...putFiles(
+        ['a', 'b'].map((name) => rig.light(`${name}${n}.fits`, shot)),
+      ),
+    );
+    await addLights(id, 'files');
+  }
+  files.slow('flat1.fits', 30);
+  await renderApp(`/project/${id}`);
+  await see('2 flats, by night');
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  await see('(light − dark) / flat');
+  expect(screen.getAllByText('Matches · auto')).toHaveLength(2);
+
+  await press('Master flat');
+  await see(/^2026-10-21.+2.lights$/);
+  expect(screen.getAllByText('It evens out the lights')).toHaveLength(2);
+  await press('Close');
+  await press('Preview calibration');
+  await press('Next night or setting');
+  await screen.findByLabelText('a1.fits, calibrated');
+  await see('flat1');
+});
+
+test('a Seestar’s lights are not told to shoot darks and flats', async () => {
+  const id = await putProject('M 27', 2, { INSTRUME: 'Seestar S50' });
+  await renderApp(`/project/${id}`);
+  await see('No calibration');
+  expect(screen.getAllByText(/already calibrated/)).toHaveLength(3);
+  await press('Master dark');
+  expect(screen.queryByText(/Shoot/)).toBeNull();
 });
 
 test('a flat that is said to hold its bias asks for one, and then loses it', async () => {
@@ -132,7 +177,11 @@ test('before Start, the dark is held against the pixels of every light', async (
     .counts()
     .map((value, i) => value + 60 * night.sensor.darkCurrent[i]);
   files.queuePick(
-    files.put('warm.fits', memoryFits(night.sensor, warmer).bytes),
+    files.put(
+      'warm.fits',
+      memoryFits(night.sensor, warmer, { cards: { EXPTIME: 60, GAIN: 100 } })
+        .bytes,
+    ),
   );
   await addLights(id, 'files');
   const dark = await registerFile(files.put('dark.fits', night.dark().bytes));

@@ -13,7 +13,7 @@ import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
 
 import { checkProjectFiles, regainFile } from '../access';
-import { planFor } from '../calibration';
+import { planGroups } from '../calibration';
 import { addLights, includeFilter, includeLight, removeLight } from '../lights';
 import {
   addProject,
@@ -28,7 +28,7 @@ import { startStack } from '../stacking';
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
 const setup = (id) => setupOf(projectRecords.find(id));
-const darkOf = (id) => setup(id).slots.dark.filled?.master.name;
+const darkOf = (id) => setup(id).slots.dark.taken[0]?.name;
 const lightsOf = (id) =>
   setup(id).lights.map(({ file, included }) => [file.displayName, included]);
 
@@ -38,11 +38,14 @@ beforeEach(async () => {
 });
 
 describe('a slot', () => {
-  test('is filled by a full match only, also one that comes later', async () => {
+  test('takes the nearest master that its headers leave, also one that comes later', async () => {
     const id = await putProject();
     await putMaster('dark', 'other.fits', { GAIN: 0 });
-    await putMaster('dark', 'silent.fits', { GAIN: '' });
     expect(darkOf(id)).toBeUndefined();
+    await putMaster('dark', 'long.fits', { EXPTIME: 90 });
+    expect(darkOf(id)).toBe('long');
+    await putMaster('dark', 'silent.fits', { GAIN: '' });
+    expect(darkOf(id)).toBe('silent');
     await putMaster('dark', 'right.fits');
     expect(darkOf(id)).toBe('right');
     expect(darkOf(addProject('No lights'))).toBeUndefined();
@@ -71,10 +74,20 @@ describe('a slot', () => {
     ).toBeUndefined();
   });
 
-  test('becomes None when its master is removed, even if another matches', async () => {
+  test('on Automatic takes the next best when its master is removed', async () => {
     const id = await putProject();
     await putMaster('dark', 'spare.fits');
     const used = await putMaster('dark', 'used.fits', { NCOMBINE: 30 });
+    void answerNext('yes');
+    await removeMaster(masterRecords.find(used));
+    expect(darkOf(id)).toBe('spare');
+  });
+
+  test('becomes None when its chosen master is removed, even if another matches', async () => {
+    const id = await putProject();
+    await putMaster('dark', 'spare.fits');
+    const used = await putMaster('dark', 'used.fits', { NCOMBINE: 30 });
+    chooseForSlot(id, 'dark', used);
     const asked = answerNext('yes');
     await removeMaster(masterRecords.find(used));
     expect(say((await asked).message)).toContain('M 27');
@@ -223,11 +236,7 @@ describe('a lost bias', () => {
     const { blocker, masters } = setup(id);
     return blocker ? say(blocker) : masters.map(({ type }) => type);
   };
-  const plan = (id) =>
-    planFor(
-      { ...setup(id), light: setup(id).usable[0], lights: [] },
-      createJob(),
-    );
+  const plan = (id) => planGroups(setup(id), createJob());
 
   test('does not block Start beside a dark that fits', async () =>
     expect(await blockerWith({}, plan)).toEqual(['dark']));

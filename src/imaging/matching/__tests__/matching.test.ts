@@ -1,4 +1,5 @@
 import { say } from '@testing/lights';
+import { testLimit } from '@testing/limit';
 
 import { describeFrame } from '@/fits/frame-info';
 
@@ -161,9 +162,9 @@ test('masters are ranked by the harm they would do, in whatever order they come'
     master('unknown', 'dark', { gain: null }),
     master('a little warm', 'dark', { ccdTempC: -6 }),
     master('hot', 'dark', { ccdTempC: 20 }),
-    master('gain', 'dark', { gain: 0 }),
     master('90 s', 'dark', { exposureSec: 90 }),
     master('600 s', 'dark', { exposureSec: 600 }),
+    master('gain', 'dark', { gain: 0 }),
     master('camera', 'dark', { camera: 'QHY' }),
     master('size', 'dark', { height: 2 }),
   ];
@@ -175,6 +176,29 @@ test('masters are ranked by the harm they would do, in whatever order they come'
   expect(ranked.map((match) => match.master.name)).toEqual(
     best.map(({ name }) => name),
   );
+});
+
+test('a flat built with no bias ranks under any proper one that could be used', () => {
+  const best = [
+    master('tonight', 'flat', { combinedCount: 3 }),
+    master('last month', 'flat', { dateObs: '2026-07-12' }),
+    master('no bias', 'flat', { builtWithoutBias: true, combinedCount: 50 }),
+    master('another filter', 'flat', { filter: 'L' }),
+  ];
+  const ranked = rankForLights('flat', [...best].reverse(), [info()]);
+  expect(ranked.map((match) => match.master)).toEqual(best);
+  expect(ranked[2].reasons.map(say)).toEqual(['Built with no bias']);
+});
+
+testLimit('a deeper dark beats a newer one, days before', 89, 91, (days) => {
+  const dateObs = new Date(
+    Date.parse(`${info().dateObs}Z`) - days * 864e5,
+  ).toISOString();
+  const darks = [
+    master('newer', 'dark', { combinedCount: 20 }),
+    master('deeper', 'dark', { combinedCount: 50, dateObs }),
+  ];
+  return rankForLights('dark', darks, [info()])[0].master.name === 'deeper';
 });
 
 describe('for flats', () => {
