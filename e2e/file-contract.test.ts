@@ -132,6 +132,38 @@ webTest(
   },
 );
 
+webTest('a folder that has been deleted is moved', async ({ device }) => {
+  await pickNew(device, 'night/a.fits');
+  device.queueFolderPick('night');
+  const folder = await device.files.pickFolder();
+  await device.remove('night');
+  await assert.rejects(device.files.listFolder(folder), { code: 'moved' });
+});
+
+webTest(
+  'with no handles, a folder gives the files that were chosen with it',
+  async ({ page, device }) => {
+    await page.evaluate(`{
+      delete window.showOpenFilePicker;
+      HTMLInputElement.prototype.click = function () {
+        const files = ['night/lights/a.fits', 'night/.old/b.fits'].map((path) =>
+          Object.defineProperty(new File(['12345'], path.split('/').pop()), 'webkitRelativePath', { value: path }));
+        Object.defineProperty(this, 'files', { value: files });
+        this.dispatchEvent(new Event('change'));
+      };
+      null;
+    }`);
+    const folder = await device.files.pickFolder();
+    const found = await (await device.files.listFolder(folder)).locate();
+    assert.equal(folder.isSnapshot, true);
+    assert.deepEqual(
+      found.map(({ folder, path }) => [folder, path]),
+      [['night/lights', 'lights/a.fits']],
+    );
+    assert.equal((await contentsOf(device, found[0])).length, 5);
+  },
+);
+
 webTest(
   'a second tab does not release the first one’s output',
   async ({ page, device }) => {

@@ -27,10 +27,11 @@ import {
   chosenFolders,
   rememberChosen,
 } from './files/web/file-input';
+import { handleAt, pathsIn } from './files/web/folder-paths';
 import {
   fileOfHandle,
   forgetUnusedHandles,
-  handlesIn,
+  readableHandle,
   referTo,
   rememberHandle,
 } from './files/web/handles';
@@ -130,11 +131,15 @@ export const files: FileAccess = {
       return listingOf(folder, chosen, (entries) =>
         claimEach(entries, ({ file }) => rememberChosen(file)),
       );
-    const handles = await handlesIn(folder.uri).catch(rethrowAsFault);
-    return listingOf(folder, handles, (entries) =>
-      claimEach(entries, ({ handle }) =>
-        rememberHandle(handle).catch(unlessGone),
-      ),
+    const handle = await readableHandle<FileSystemDirectoryHandle>(folder.uri);
+    const paths = await pathsIn(handle).catch(rethrowAsFault);
+    return listingOf(
+      folder,
+      paths.map((path) => ({ path })),
+      (entries) =>
+        claimEach(entries, ({ path }) =>
+          handleAt(handle, path).then(rememberHandle).catch(unlessGone),
+        ),
     );
   },
 

@@ -10,11 +10,8 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { Fault } from '@/fits/fault';
 import { createSerialQueue } from '@/imaging/basics/serial-queue';
-import { createJob } from '@/imaging/job';
 import type { FileLocation, Reference } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
-import { LISTING_SLICE_MS } from '@/services/files/listing';
-import { isHidden } from '@/services/files/names';
 
 const store = createStore('fieldstack-references', 'handles');
 
@@ -66,7 +63,7 @@ export const rememberHandle = async (
   return { ...reference, sizeBytes: size };
 };
 
-const readableHandle = async <T extends FileSystemHandle>(
+export const readableHandle = async <T extends FileSystemHandle>(
   uri: string,
 ): Promise<T> => {
   const handle = await get<T>(uri, store);
@@ -85,26 +82,4 @@ export const forgetUnusedHandles = async (): Promise<void> => {
     uris.filter((uri) => !needed.has(uri)),
     store,
   );
-};
-
-interface Entry {
-  path: string;
-  handle: FileSystemFileHandle;
-}
-
-export const handlesIn = async (folderUri: string): Promise<Entry[]> => {
-  const job = createJob({ timeSliceMs: LISTING_SLICE_MS });
-  const entries: Entry[] = [];
-  const walk = async (
-    directory: FileSystemDirectoryHandle,
-    prefix: string,
-  ): Promise<void> => {
-    for await (const [name, handle] of directory.entries()) {
-      if (handle.kind === 'file') entries.push({ path: prefix + name, handle });
-      else if (!isHidden(name)) await walk(handle, `${prefix}${name}/`);
-      await job.checkpoint();
-    }
-  };
-  await walk(await readableHandle(folderUri), '');
-  return entries;
 };
