@@ -81,7 +81,7 @@ appTest(
     assert.equal(await open(app, 'sorted/a.fits'), viewer);
     await see(/BGGR/);
     await relaunch();
-    await see('ok');
+    await see(/ · ok$/);
     assert.equal(await control('button', 'a.fits').count(), 1);
     assert.notEqual(await open(app, 'backup/a.fits', frame(1)), viewer);
   },

@@ -32,6 +32,19 @@ interface FolderHeadingProps {
   onMenu: (folderId: string) => void;
 }
 
+const NEXT_STEPS = {
+  stack: {
+    icon: 'layers-triple',
+    text: 'library.folder.stack',
+    label: 'library.folder.stackOf',
+  },
+  build: {
+    icon: 'camera-iris',
+    text: 'masters.night.title',
+    label: 'library.folder.buildOf',
+  },
+} as const;
+
 /** What the folder's own name leaves unsaid of its targets. */
 const nameTargets = (
   t: TFunction,
@@ -83,6 +96,7 @@ export const FolderHeading = ({
     (files.length > 0
       ? t('library.folder.files', { count: files.length })
       : t('library.folder.empty'));
+  const next = NEXT_STEPS[lights.length > 0 ? 'stack' : 'build'];
   const leadOn = (): unknown =>
     calibration.length > 0 ? planLibraryFolder(folder) : stackFolder(folder);
 
@@ -140,24 +154,14 @@ export const FolderHeading = ({
             onPress={() => openLatest(lights)}
           />
         )}
-        {lights.length > 0 ? (
+        {lights.length + calibration.length > 0 && (
           <ToolButton
-            icon="layers-triple"
-            text={t('library.folder.stack')}
-            label={t('library.folder.stackOf', { name })}
+            icon={next.icon}
+            text={t(next.text)}
+            label={t(next.label, { name })}
             isKey
             onPress={leadOn}
           />
-        ) : (
-          calibration.length > 0 && (
-            <ToolButton
-              icon="camera-iris"
-              text={t('masters.night.title')}
-              label={t('library.folder.buildOf', { name })}
-              isKey
-              onPress={leadOn}
-            />
-          )
         )}
         <GlyphButton
           icon="dots-vertical"
