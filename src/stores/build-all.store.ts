@@ -19,7 +19,7 @@ export const BUILD_ALL = 'night';
 // Optional fields are the user's choices. Without one, the plan decides.
 const folderFrame = z.object({
   fileRefId: z.string(),
-  /** Set by the user, for a frame whose type nothing else tells. */
+  /** Where format 2 held the user's word on a frame's type. The next plan moves it to the file's record. */
   type: z.enum(MASTER_TYPES).optional(),
   ticked: z.boolean().optional(),
 });
@@ -69,7 +69,7 @@ export interface PlanRun {
 
 interface PlanState {
   /** Null until the frames have been checked. */
-  plan: MastersPlan<PlanFile, PlanMaster> | null;
+  plan: MastersPlan<PlanFile> | null;
   /** Why files of the folder could not be opened. */
   refusals: Phrase[];
   /** Why sets could not be built. */

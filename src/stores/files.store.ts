@@ -41,6 +41,11 @@ const frameInfo = z.object({
 
 export const patternByHand = z.enum([...BAYER_PATTERNS, 'mono']).nullable();
 
+/** What the user or the pixels made of a frame's type. Absent where header, name or folder decides. */
+export const retyped = z
+  .object({ type: z.enum(FRAME_TYPES).nullable(), byHand: z.boolean() })
+  .optional();
+
 const fileRecord = z.object({
   id: z.string(),
   displayName: z.string(),
@@ -54,6 +59,7 @@ const fileRecord = z.object({
   /** As the header has it. Cards would fill Android's storage, so they are read when shown. */
   info: frameInfo,
   patternByHand,
+  retyped,
   rejected: z.boolean().default(false),
   /** Its path from the folder that was picked, that one included. Null for a file picked by itself. */
   folder: maybeText.default(null),

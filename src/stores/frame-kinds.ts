@@ -16,7 +16,8 @@ const kindsByPlace = new WeakMap<FileRecord, FrameType>();
 /** A frame whose header, name and folder tell nothing is taken for a light. */
 export const kindOf = (file: FileRecord): FrameKind => {
   if (isCombined(file.info)) return 'combined';
-  if (file.info.imageType) return file.info.imageType;
+  const type = file.retyped?.type ?? file.info.imageType;
+  if (type) return type;
   if (!kindsByPlace.has(file))
     kindsByPlace.set(
       file,

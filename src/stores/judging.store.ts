@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { patternByHand } from './files.store';
+import { patternByHand, retyped } from './files.store';
 import { createRecordStore, MANY_PER_ROW } from './record-store';
 import { viewRecord } from './viewer.store';
 
@@ -10,6 +10,7 @@ const judgingRecord = z.object({
   id: z.string(),
   rejected: z.boolean(),
   patternByHand,
+  retyped,
   view: viewRecord.nullable(),
   /** The file records that have had it, and so may take it back. */
   fileIds: z.array(z.string()),

@@ -16,6 +16,8 @@ const masterRecord = z.object({
   sourceCount: z.number().nullable(),
   /** One source frame's noise, known only of a master built here. */
   frameNoise: z.number().optional(),
+  /** The fingerprints of its frames, likewise. */
+  madeOf: z.array(z.string()).optional(),
   /** The user says that no bias was subtracted from this flat. */
   holdsBias: z.boolean().default(false),
   /** Comparing this dark with a bias showed it to be bias-subtracted, whatever its header says. */

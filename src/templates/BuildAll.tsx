@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { chooseFolder } from '@/actions/build-all/choose-folder';
 import {
   checkFolder,
-  chooseFolder,
   refreshPlan,
   relinkPlan,
 } from '@/actions/build-all/folder';
@@ -24,6 +24,7 @@ import { useWatch } from '@/components/jobs/use-job';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
+import { useIsNarrow } from '@/components/layout/use-is-narrow';
 import { LostFiles } from '@/components/masters/LostFiles';
 import { joinFacts } from '@/helpers/format';
 import {
@@ -44,7 +45,9 @@ export const BuildAll = (): ReactNode => {
   const { failure, attempt, clearFailure } = useAttempt(BUILD_ALL);
   useWatch(BUILD_ALL);
   useOnReturn(refreshPlan);
-  const hasCards = sets.length > 0 || !!plan?.untyped.length;
+  const hasCards =
+    sets.length > 0 || !!plan?.untyped.length || !!plan?.calledLights.length;
+  const isNarrow = useIsNarrow();
   const folder = useListedFolder(buildAll?.folderId);
   const toStack =
     folder && rowsOfFolder(folder.id).some(isLight) ? folder : undefined;
@@ -65,7 +68,12 @@ export const BuildAll = (): ReactNode => {
       tools={
         hasCards && (
           <>
-            <PlanSummary sets={sets} />
+            {!isNarrow && (
+              <PlanSummary
+                sets={sets}
+                className="max-w-[50%] px-1.5 text-right"
+              />
+            )}
             <GlyphButton {...choose} tone="dim" />
           </>
         )
@@ -74,6 +82,7 @@ export const BuildAll = (): ReactNode => {
         (hasCards || busy || toStack) && <PlanActions {...{ sets, toStack }} />
       }
     >
+      {hasCards && isNarrow && <PlanSummary sets={sets} />}
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       {!busy && <LostFiles lost={lostFrames()} onRelink={relinkPlan} />}
       {plan && refusals[0] && (

@@ -17,6 +17,7 @@ import { useOnReturn } from '@/components/files/use-on-return';
 import { useWatch } from '@/components/jobs/use-job';
 import { Page } from '@/components/layout/Page';
 import { UnderDialog } from '@/components/layout/UnderDialog';
+import { useIsNarrow } from '@/components/layout/use-is-narrow';
 import { BiasDialog } from '@/components/master-builder/BiasDialog';
 import { BuildBar } from '@/components/master-builder/BuildBar';
 import { BuildOptions } from '@/components/master-builder/BuildOptions';
@@ -32,8 +33,8 @@ export const MasterBuilder = (): ReactNode => {
   const offer = useBuilder((state) => state.offer);
   const busy = useBusy(BUILDER);
   const hasFrames = useBuilder((state) => state.frames.length > 0);
+  const isNarrow = useIsNarrow();
   const [choosingBias, setChoosingBias] = useState(false);
-
   const [kappaRefused, setKappaRefused] = useState(false);
 
   useEffect(
@@ -62,14 +63,18 @@ export const MasterBuilder = (): ReactNode => {
                   disabled={busy}
                   onPress={() => clearDraft()}
                 />
-                <FrameSourceButtons disabled={busy} onChoose={addFrames} />
+                <FrameSourceButtons
+                  compact={isNarrow}
+                  disabled={busy}
+                  onChoose={addFrames}
+                />
               </>
             )
           }
         >
-          <View className="flex-1 flex-row gap-3">
+          <View className="flex-1 gap-3 sm:flex-row">
             <FrameList onChooseBias={() => setChoosingBias(true)} />
-            <View className="w-60 lg:w-80">
+            <View className="gap-2 sm:w-60 sm:gap-0 lg:w-80">
               <BuildOptions onKappaRefused={setKappaRefused} />
               <BuildBar held={kappaRefused} />
             </View>

@@ -4,11 +4,8 @@ import type { ReactNode } from 'react';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  chooseFolder,
-  dropFinishedPlan,
-  showBuildAll,
-} from '@/actions/build-all/folder';
+import { chooseFolder } from '@/actions/build-all/choose-folder';
+import { dropFinishedPlan, showBuildAll } from '@/actions/build-all/folder';
 import { showBuilder } from '@/actions/master-builder/draft';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
 import { checkMasters, showMaster } from '@/actions/masters/masters';

@@ -42,7 +42,7 @@ const buildAll = async (
       (error) => skip([path], explainFault(error)),
     );
   }
-  const plan = await planMasters(files, [], job);
+  const plan = await planMasters(files, job);
   for (const set of plan.untyped) skip(namesOf(set), { key: 'checks.untyped' });
 
   const built: KnownMaster[] = [];

@@ -4,10 +4,11 @@ import {
   withoutShortFiles,
 } from '@/actions/files/short-files';
 import { attempt, runJob } from '@/actions/jobs';
-import { writeMaster } from '@/actions/masters/masters';
+import { noteFramesOf, writeMaster } from '@/actions/masters/masters';
 import { explainFault, isFault } from '@/fits/fault';
 import type { Job } from '@/imaging/job';
 import { buildPlannedSet } from '@/imaging/masters/build-set';
+import type { KnownMaster } from '@/imaging/masters/plan';
 import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { fileRecords } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
@@ -17,20 +18,36 @@ import { currentSettings } from '@/stores/settings.store';
 
 import { refreshPlan } from './folder';
 import type { ListedSet } from './sets';
-import { builtMasters, changeSet, chosenBias, listSets } from './sets';
+import {
+  asPlanMaster,
+  builtMasters,
+  changeSet,
+  chosenBias,
+  listSets,
+} from './sets';
 
 /** Flats are read twice, and are normalised on the way. */
 const FLAT_COST = 1.25;
 
 const costOf = ({ kept, planned: { type, info } }: ListedSet): number =>
-  kept *
+  kept.length *
   info.width *
   info.height *
   info.channels *
   (type === 'flat' ? FLAT_COST : 1);
 
+/** What the plan named for a flat, now that it is built. Undefined if it named nothing, or a set that has failed. */
+const namedMaster = (
+  named: ListedSet['subtraction'],
+): KnownMaster | undefined => {
+  if (named === null || typeof named === 'string') return undefined;
+  if (!('key' in named)) return named;
+  const master = listSets().find(({ key }) => key === named.key)?.master;
+  return master ? asPlanMaster(master) : undefined;
+};
+
 const buildSet = async (
-  { key, planned, stored, ticks }: ListedSet,
+  { key, planned, stored, ticks, kept, subtraction }: ListedSet,
   failed: ListedSet[],
   job: Job,
 ): Promise<void> => {
@@ -41,16 +58,24 @@ const buildSet = async (
       isCutShort(records[n]!) ? { cause: CUT_SHORT } : sample,
     ),
   });
-  const { id, subtracted } = await withoutShortFiles(records, () =>
+  const chosen = chosenBias(stored);
+  const { id, subtracted, used } = await withoutShortFiles(records, () =>
     writeMaster(planned.type, planned.name, job, (sink) =>
       buildPlannedSet(asItIs(), builtMasters(), sink, job, {
         method: stored.method,
         kappa: stored.kappa ?? currentSettings().defaultKappa,
         ticks,
-        bias: chosenBias(stored),
+        bias: chosen === undefined ? namedMaster(subtraction) : chosen,
         failed: failed.map((set) => set.planned),
       }),
     ),
+  );
+  // With its bias off, a flat may be judged otherwise than in the plan.
+  noteFramesOf(
+    id,
+    planned.files
+      .filter((one) => kept.includes(one) || used.includes(one.file))
+      .map(({ record }) => record),
   );
   changeSet(key, {
     ticked: undefined,

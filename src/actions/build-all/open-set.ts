@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
+import { askAboutDraft } from '@/actions/master-builder/draft';
 import { clearDraft } from '@/actions/master-builder/frames';
 import { changeDraft } from '@/actions/master-builder/review';
+import type { FrameType } from '@/fits/frame-info';
 import { fileRecords } from '@/stores/files.store';
 import { jobOf } from '@/stores/jobs.store';
 import {
@@ -10,30 +12,19 @@ import {
   useBuilder,
 } from '@/stores/master-builder.store';
 import { showNotice } from '@/stores/notice.store';
-import { askToConfirm } from '@/stores/question.store';
 
 import { buildSets } from './building';
-import { changeFrames, checkFolder } from './folder';
+import { changeFrames, changeType, checkFolder } from './folder';
 import type { ListedSet } from './sets';
 import { changeSet, chosenBias, listSets } from './sets';
+import { retypableIn } from './types';
 
 // A set of the plan in the builder: what the user changes there goes back to the plan.
 
 const mayTakeBuilder = async (): Promise<boolean> => {
-  const { frames, builtId } = useBuilder.getState();
-  if (jobOf(BUILDER)) {
-    showNotice({ key: 'masters.night.builderBusy' });
-    return false;
-  }
-  return (
-    frames.length === 0 ||
-    builtId !== null ||
-    askToConfirm(
-      { key: 'masters.night.replaceDraft.title' },
-      { key: 'masters.night.replaceDraft.message' },
-      { key: 'masters.builder.clear' },
-    )
-  );
+  if (!jobOf(BUILDER)) return (await askAboutDraft()) === 'clear';
+  showNotice({ key: 'masters.night.builderBusy' });
+  return false;
 };
 
 export const openInBuilder = async ({
@@ -93,6 +84,18 @@ export const leaveBiasToPlan = (key: string): Promise<void> => {
 export const leaveSet = async (): Promise<void> => {
   const { setKey } = useBuilder.getState();
   if (setKey) await Promise.all([keepChanges(setKey), clearDraft(null)]);
+};
+
+/** Goes back to the plan, which sorts these frames again. */
+export const retypeOpenSet = async (
+  { planned }: ListedSet,
+  type: FrameType,
+): Promise<void> => {
+  if (type === planned.type) return;
+  const left = leaveSet();
+  router.back();
+  await left;
+  await changeType(retypableIn(planned.files), type);
 };
 
 /** Goes back to the plan, which builds this set and what it needs. */

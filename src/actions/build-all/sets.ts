@@ -12,13 +12,16 @@ import { fileRecords } from '@/stores/files.store';
 import type { ListedMaster } from '@/stores/masters.store';
 import { listMasters } from '@/stores/masters.store';
 
+import { isMadeOf } from './made-of';
+
 /** A set of the plan, joined with the user's choices and the masters as they now are. */
 export interface ListedSet {
   key: string;
-  planned: PlannedSet<PlanFile, PlanMaster>;
+  planned: PlannedSet<PlanFile>;
   stored: SetRecord;
   ticks: Ticks;
-  kept: number;
+  /** The frames that go in. */
+  kept: PlanFile[];
   /** Why it cannot be built. */
   obstacle: Phrase | null;
   /** The master that it has already. */
@@ -27,8 +30,8 @@ export interface ListedSet {
   isBuilt: boolean;
   /** It is to be built. */
   ticked: boolean;
-  /** What is subtracted from a flat: another set, or a master by its name. */
-  subtraction: ListedSet | string | null;
+  /** What is subtracted from a flat: another set, or a master. Of one that was subtracted, only the name is kept. */
+  subtraction: ListedSet | KnownMaster | string | null;
 }
 
 export const asPlanMaster = ({
@@ -65,23 +68,30 @@ export const chosenBias = ({
         .map(asPlanMaster)[0];
 
 const findSubtraction = (
-  { planned, stored, master, ticked }: ListedSet,
+  { planned, stored, master, ticked, ticks, isBuilt }: ListedSet,
   sets: ListedSet[],
   masters: KnownMaster[],
 ): ListedSet['subtraction'] => {
-  const setOr = (name: string | null | undefined): ListedSet['subtraction'] =>
-    sets.find((set) => !set.ticked && set.master && set.master.name === name) ??
-    name ??
-    null;
-  if (master && !ticked) return setOr(stored.built?.subtracted);
+  const setOf = (name: string | null | undefined): ListedSet | undefined =>
+    sets.find((set) => !set.ticked && set.master && set.master.name === name);
+  if (master && !ticked) {
+    const name = (isBuilt && stored.built?.subtracted) || null;
+    return setOf(name) ?? name;
+  }
   const chosen = chosenBias(stored);
-  if (chosen !== undefined) return setOr(chosen?.name);
+  if (chosen !== undefined) return setOf(chosen?.name) ?? chosen;
   const toBuild = sets.filter((set) => set.ticked);
-  const best = subtractionFor(planned, [
-    ...toBuild.map((set) => set.planned),
-    ...masters,
-  ]);
-  return toBuild.find((set) => set.planned === best) ?? setOr(best?.name);
+  const best = subtractionFor(
+    planned,
+    [...toBuild.map((set) => set.planned), ...masters],
+    ticks,
+  );
+  return (
+    toBuild.find((set) => set.planned === best) ??
+    setOf(best?.name) ??
+    masters.find((known) => known === best) ??
+    null
+  );
 };
 
 /** In the order that they are built in. */
@@ -92,9 +102,7 @@ export const listSets = (): ListedSet[] => {
   const frameTicks = new Map(
     buildAll.frames.map(({ fileRefId, ticked }) => [fileRefId, ticked]),
   );
-  const masters = new Map(
-    mastersInReach().map((master) => [master.id, master]),
-  );
+  const masters = mastersInReach();
 
   const sets = plan.sets.map((planned): ListedSet => {
     const key = planned.files[0]!.record.id;
@@ -104,20 +112,21 @@ export const listSets = (): ListedSet[] => {
         frameTicks.get(record.id) ??
         (fileRecords.find(record.id)?.rejected ? false : undefined),
     );
-    const kept = planned.verdicts.filter((verdict, n) =>
-      isKept(verdict, ticks[n]),
-    ).length;
+    const kept = planned.verdicts.flatMap((verdict, n) =>
+      isKept(verdict, ticks[n]) ? planned.files[n]! : [],
+    );
     const obstacle: Phrase | null =
-      kept >= FEWEST_FRAMES
+      kept.length >= FEWEST_FRAMES
         ? null
         : (planned.fault ?? {
             key: 'checks.tooFew',
-            values: { usable: kept, fewest: FEWEST_FRAMES },
+            values: { usable: kept.length, fewest: FEWEST_FRAMES },
           });
-    const master =
-      masters.get(stored.built?.masterId ?? '') ??
-      masters.get(planned.existing?.id ?? '') ??
-      null;
+    const builtId = stored.built?.masterId;
+    const made = masters.filter((master) =>
+      isMadeOf(master, planned, kept, { sets: plan.sets, builtId }),
+    );
+    const master = made.find(({ id }) => id === builtId) ?? made[0] ?? null;
     const ticked = !obstacle && (stored.ticked ?? !master);
     return {
       key,
@@ -127,7 +136,7 @@ export const listSets = (): ListedSet[] => {
       kept,
       obstacle,
       master,
-      isBuilt: master !== null && master.id === stored.built?.masterId,
+      isBuilt: master !== null && master.id === builtId,
       ticked,
       subtraction: null,
     };

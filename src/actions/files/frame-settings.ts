@@ -8,7 +8,7 @@ import { viewRecords } from '@/stores/viewer.store';
 
 // What the user has decided about a frame, and its figures. They follow the frame, not the path.
 
-type FrameSettings = Pick<FileRecord, 'patternByHand' | 'rejected'>;
+type FrameSettings = Pick<FileRecord, 'patternByHand' | 'retyped' | 'rejected'>;
 
 /** Of two records of one frame: what was set by hand wins, and then what was opened last. */
 export const mergeSettings = (
@@ -31,6 +31,10 @@ export const mergeSettings = (
   figuresRecords.remove(twin.id);
   return {
     patternByHand: newer.patternByHand ?? older.patternByHand,
+    retyped:
+      older.retyped?.byHand && !newer.retyped?.byHand
+        ? older.retyped
+        : newer.retyped,
     rejected: newer.rejected || older.rejected,
   };
 };
@@ -55,11 +59,13 @@ export const setJudgingAside = (records: FileRecord[]): string[] => {
     // The app's own file goes with its record.
     if (fingerprint === null || files.ownFolderOf(record)) continue;
     const view = viewRecords.find(id) ?? null;
-    if (rejected || patternByHand || view)
+    const retyped = record.retyped?.byHand ? record.retyped : undefined;
+    if (rejected || patternByHand || retyped || view)
       kept.push({
         id: fingerprint,
         rejected,
         patternByHand,
+        retyped,
         view,
         fileIds: [id],
         keptAt,
@@ -81,12 +87,13 @@ export const recallJudging = (
   fingerprint: string,
 ): FrameSettings => {
   const judging = judgingRecords.find(fingerprint);
-  if (!judging) return { patternByHand: null, rejected: false };
-  const { patternByHand, rejected, view, fileIds } = judging;
+  if (!judging)
+    return { patternByHand: null, retyped: undefined, rejected: false };
+  const { patternByHand, retyped, rejected, view, fileIds } = judging;
   if (view) viewRecords.put({ ...view, id });
   // It stays, since this may be a copy, with the original still to come.
   judgingRecords.patch(fingerprint, {
     fileIds: [...new Set([...fileIds, id])],
   });
-  return { patternByHand, rejected };
+  return { patternByHand, retyped, rejected };
 };

@@ -202,7 +202,7 @@ export const changeFrame = async (
     const { fingerprint } = seen;
     fileRecords.patch(id, { ...recallJudging(id, fingerprint), fingerprint });
     masterRecords.put(
-      mastersOfFile(id).map(({ frameNoise, ...master }) => ({
+      mastersOfFile(id).map(({ frameNoise, madeOf, ...master }) => ({
         ...master,
         sourceCount: seen.info.combinedCount,
         holdsBias: false,

@@ -4,7 +4,7 @@ import { saveOutput } from '@/actions/files/outputs';
 import { isCutShort, withoutShortFiles } from '@/actions/files/short-files';
 import { attempt, clearFailure, runJob } from '@/actions/jobs';
 import { chooseMasterFile } from '@/actions/masters/choose-file';
-import { makeMaster } from '@/actions/masters/masters';
+import { makeMaster, noteFramesOf } from '@/actions/masters/masters';
 import { offerToSlot } from '@/actions/project/slots';
 import type { MasterType } from '@/fits/frame-info';
 import type { Job } from '@/imaging/job';
@@ -20,28 +20,54 @@ import {
 } from '@/stores/master-builder.store';
 import type { MasterRecord } from '@/stores/masters.store';
 import { showNotice } from '@/stores/notice.store';
+import { askChoice } from '@/stores/question.store';
 import { currentSettings } from '@/stores/settings.store';
 
 import { clearDraft, recheckFrames } from './frames';
-import { changeDraft, lostFilesOf } from './review';
+import { changeDraft, followTicks, lostFilesOf } from './review';
 
 const { getState, setState } = useBuilder;
 
-/**
- * Opens the builder, for a project's slot or for a type if one is given. A draft
- * of that type carries on, unless its master has been built.
- */
-export const showBuilder = (wanted: Partial<ProjectSlot> = {}): void => {
+/** Asks before frames that have not been built are dropped. Null if the user backs out. */
+export const askAboutDraft = async (
+  mayCarryOn = false,
+): Promise<'clear' | 'continue' | null> => {
+  const { frames, builtId } = getState();
+  if (frames.length === 0 || builtId) return 'clear';
+  return askChoice<'clear' | 'continue'>({
+    title: { key: 'masters.builder.replaceDraft.title' },
+    message: { key: 'masters.builder.replaceDraft.message' },
+    choices: [
+      { value: 'clear', label: { key: 'masters.builder.clear' }, fill: 'stop' },
+      ...(mayCarryOn
+        ? [
+            {
+              value: 'continue',
+              label: { key: 'masters.night.continue' },
+              fill: 'go',
+            } as const,
+          ]
+        : []),
+    ],
+  });
+};
+
+/** Opens the builder, for a project's slot or for a type if one is given. A draft of a slot's type carries on unasked. */
+export const showBuilder = async (
+  wanted: Partial<ProjectSlot> = {},
+): Promise<void> => {
   const { frames, builtId, type } = getState();
   const { projectId, type: wantedType } = wanted;
   const slot = projectId && wantedType ? { projectId, type: wantedType } : null;
-  const carriesOn =
-    frames.length > 0 && !builtId && type === (wantedType ?? type);
   // A build that is running is shown as it is.
-  if (!jobOf(BUILDER))
-    void (carriesOn
+  if (!jobOf(BUILDER)) {
+    const fitsSlot = frames.length > 0 && !builtId && type === slot?.type;
+    const answer = fitsSlot ? 'continue' : await askAboutDraft(true);
+    if (!answer) return;
+    void (answer === 'continue'
       ? changeDraft({ slot })
       : clearDraft(slot, wantedType ?? null));
+  }
   router.navigate('/builder');
 };
 
@@ -67,12 +93,14 @@ export const chooseBiasFile = (): Promise<void> =>
     if (id) await chooseBias(id);
   });
 
-export const tickFrame = (key: string, tickedByUser: boolean): void =>
+export const tickFrame = (key: string, tickedByUser: boolean): void => {
   setState(({ frames }) => ({
     frames: frames.map((frame) =>
       frame.key === key ? { ...frame, tickedByUser } : frame,
     ),
   }));
+  void followTicks();
+};
 
 export const buildDraft = async (): Promise<void> => {
   const draft = getState();
@@ -92,6 +120,7 @@ export const buildDraft = async (): Promise<void> => {
     });
   await attempt(BUILDER, async () => {
     const builtId = await runJob(BUILDER, build);
+    noteFramesOf(builtId, filesOf(ticked));
     setState({ builtId });
     if (slot?.type === type) offerToSlot(slot.projectId, type, builtId);
     if (isWatched(BUILDER)) router.push(`/master/${builtId}?built=1`);

@@ -24,7 +24,7 @@ import {
   useBuilder,
 } from '@/stores/master-builder.store';
 
-import { changeDraft } from './review';
+import { changeDraft, followTicks } from './review';
 
 const { getState, setState } = useBuilder;
 
@@ -108,6 +108,8 @@ export const refreshDraft = async (signal?: AbortSignal): Promise<void> => {
   );
   if ((await isAnyOutdated(sampled, signal)) && !jobOf(BUILDER))
     await attempt(BUILDER, recheckFrames);
+  // A rejection in the Library unticks a frame.
+  else await followTicks();
 };
 
 export const relinkDraft = (fileId?: string): Promise<void> =>

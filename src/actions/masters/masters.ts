@@ -61,6 +61,11 @@ export const writeMaster = async <T extends { frameNoise: number }>(
   return { ...result, id: addMaster(record, type, { name, frameNoise }) };
 };
 
+export const noteFramesOf = (id: string, frames: FileRecord[]): void =>
+  masterRecords.patch(id, {
+    madeOf: frames.flatMap(({ fingerprint }) => fingerprint ?? []),
+  });
+
 /** Resolves to the new master's id. */
 export const makeMaster = async (
   recipe: MasterRecipe,

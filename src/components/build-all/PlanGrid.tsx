@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ListedSet } from '@/actions/build-all/sets';
 import { Words } from '@/components/layout/Words';
 import { joinFacts } from '@/helpers/format';
+import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 import { usePlan } from '@/stores/build-all.store';
 
+import { isTooSmall } from './set-words';
 import { SetCard } from './SetCard';
+import { SmallSetsCard } from './SmallSetsCard';
 import { UntypedCard } from './UntypedCard';
 
 const TWO_COLUMNS_FROM = 780;
@@ -35,6 +38,10 @@ export const PlanGrid = ({ sets }: { sets: ListedSet[] }): ReactNode => {
     follow();
   }, [follow, run]);
   const lights = plan?.lights.length ?? 0;
+  const [isUnfolded, setUnfolded] = useState(false);
+  const small = [
+    ...groupBy(sets.filter(isTooSmall), ({ planned }) => planned.type).values(),
+  ];
 
   return (
     <ScrollView
@@ -43,24 +50,41 @@ export const PlanGrid = ({ sets }: { sets: ListedSet[] }): ReactNode => {
       contentContainerClassName="flex-row flex-wrap pb-2"
       onScrollBeginDrag={() => (userScrolled.current = run !== null)}
     >
-      {sets.map((set) => (
-        <View
-          key={set.key}
-          className={cell}
-          onLayout={({ nativeEvent }) => {
-            const isNew = !tops.current.has(set.key);
-            tops.current.set(set.key, nativeEvent.layout.y);
-            if (isNew && set.key === followed) follow();
-          }}
-        >
-          <SetCard set={set} />
-        </View>
-      ))}
-      {plan?.untyped.map((files) => (
-        <View key={files[0]!.record.id} className={cell}>
-          <UntypedCard files={files} />
-        </View>
-      ))}
+      {sets
+        .filter((set) => !isTooSmall(set))
+        .map((set) => (
+          <View
+            key={set.key}
+            className={cell}
+            onLayout={({ nativeEvent }) => {
+              const isNew = !tops.current.has(set.key);
+              tops.current.set(set.key, nativeEvent.layout.y);
+              if (isNew && set.key === followed) follow();
+            }}
+          >
+            <SetCard set={set} />
+          </View>
+        ))}
+      {[...(plan?.untyped ?? []), ...(plan?.calledLights ?? [])].map(
+        (files) => (
+          <View key={files[0]!.record.id} className={cell}>
+            <UntypedCard files={files} />
+          </View>
+        ),
+      )}
+      {small.map((ofType) =>
+        ofType.length > 1 && !isUnfolded ? (
+          <View key={ofType[0]!.key} className={cell}>
+            <SmallSetsCard sets={ofType} onUnfold={() => setUnfolded(true)} />
+          </View>
+        ) : (
+          ofType.map((set) => (
+            <View key={set.key} className={cell}>
+              <SetCard set={set} />
+            </View>
+          ))
+        ),
+      )}
       <Words kind="caption" tone="dim" className="w-full px-1 pt-1">
         {joinFacts([
           !run && t('masters.night.hint'),

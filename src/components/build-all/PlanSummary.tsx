@@ -10,7 +10,13 @@ import { useJobStatus } from '@/stores/jobs.store';
 import { verdictOnSet, warningsOn } from './set-words';
 
 /** One line on the whole plan: what Build would do, how far it is, or what came of it. */
-export const PlanSummary = ({ sets }: { sets: ListedSet[] }): ReactNode => {
+export const PlanSummary = ({
+  sets,
+  className,
+}: {
+  sets: ListedSet[];
+  className?: string;
+}): ReactNode => {
   const { t } = useTranslation();
   const { plan, run, failures } = usePlan();
   const status = useJobStatus(BUILD_ALL);
@@ -57,7 +63,7 @@ export const PlanSummary = ({ sets }: { sets: ListedSet[] }): ReactNode => {
   return (
     <Words
       kind="strong"
-      className="max-w-[50%] px-1.5 text-right"
+      className={className}
       aria-live={run ? 'off' : 'polite'}
     >
       {joinFacts(facts)}

@@ -8,12 +8,11 @@ import { changeSet } from '@/actions/build-all/sets';
 import { showMaster } from '@/actions/masters/masters';
 import { TickBox } from '@/components/controls/TickBox';
 import { FrameThumbnail } from '@/components/files/FrameThumbnail';
-import { DotChip } from '@/components/layout/DotChip';
 import { Glyph } from '@/components/layout/Glyph';
 import { RowCard } from '@/components/layout/RowCard';
+import { StateChip } from '@/components/layout/StateChip';
 import { Words } from '@/components/layout/Words';
 import { usePhrase } from '@/i18n/use-phrase';
-import { isKept } from '@/imaging/masters/checking/verdict';
 import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 
@@ -32,7 +31,7 @@ const SetProgress = ({ from, to }: { from: number; to: number }): ReactNode => {
 export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const { key, planned, ticks, ticked, obstacle } = set;
+  const { key, planned, kept, ticked, obstacle } = set;
   const run = usePlan((state) => state.run);
   const failure = usePlan((state) => state.failures[key]);
   const title = titleOf(t, set);
@@ -41,10 +40,10 @@ export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
   const master = ticked ? null : set.master;
   const problem = failure ?? (master ? null : obstacle);
   const remarks = problem ? [problem] : warningsOn(set);
-  const firstKept = planned.verdicts.findIndex((verdict, n) =>
-    isKept(verdict, ticks[n]),
-  );
-  const cover = planned.files[Math.max(0, firstKept)]!.record;
+  const notes = planned.notes
+    .filter(({ needsLook }) => !needsLook)
+    .map(({ phrase }) => phrase);
+  const cover = (kept[0] ?? planned.files[0]!).record;
   const current = ticked && run?.current?.key === key && run.current;
 
   const open = (): unknown =>
@@ -58,10 +57,11 @@ export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
       before={
         master && set.isBuilt ? (
           <View className="w-11 items-center">
-            <Glyph name="check" tone="good" />
+            <Glyph name="check" tone="dim" />
           </View>
         ) : (
           <TickBox
+            quiet
             label={t('masters.night.include', { title })}
             ticked={ticked}
             disabled={run !== null || obstacle !== null}
@@ -72,12 +72,17 @@ export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
       picture={
         <FrameThumbnail fileId={master?.fileRefId ?? cover.id} size={40} />
       }
-      chip={<DotChip label={say(state.label)} tone={state.tone} />}
-      spoken={[state.label, ...remarks].map(say)}
+      chip={<StateChip label={say(state.label)} tone={state.tone} />}
+      spoken={[state.label, ...notes, ...remarks].map(say)}
       onPress={
         master || (!run && planned.checked.length > 0) ? open : undefined
       }
     >
+      {notes.map((phrase) => (
+        <Words key={phrase.key} kind="caption">
+          {say(phrase)}
+        </Words>
+      ))}
       {remarks.map((phrase, index) => (
         <Words key={index} kind="caption" tone={problem ? 'bad' : 'warn'}>
           {say(phrase)}

@@ -9,6 +9,7 @@ import { sayPhrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
 import { MASTER_METHOD } from '@/imaging/masters/building/build-master';
 import { isKept, verdictOf } from '@/imaging/masters/checking/verdict';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 import type { PlanRun } from '@/stores/build-all.store';
 
 interface Chip {
@@ -27,10 +28,19 @@ export const titleOf = (t: TFunction, { planned }: ListedSet): string =>
 export const subtractionOf = (
   t: TFunction,
   { subtraction }: ListedSet,
-): string | null =>
-  subtraction === null || typeof subtraction === 'string'
-    ? subtraction
-    : titleOf(t, subtraction);
+): string | null => {
+  if (subtraction === null || typeof subtraction === 'string')
+    return subtraction;
+  return 'key' in subtraction ? titleOf(t, subtraction) : subtraction.name;
+};
+
+const doubtsOn = ({ warnings, notes }: ListedSet['planned']): Phrase[] => [
+  ...notes.flatMap(({ phrase, needsLook }) => (needsLook ? phrase : [])),
+  ...warnings,
+];
+
+export const isTooSmall = ({ planned, master }: ListedSet): boolean =>
+  planned.files.length < FEWEST_FRAMES && !master;
 
 /** The commonest fault among the frames that are left out or, failing that, among those that are kept. */
 export const verdictOnSet = ({ planned, ticks, obstacle }: ListedSet): Chip => {
@@ -45,11 +55,15 @@ export const verdictOnSet = ({ planned, ticks, obstacle }: ListedSet): Chip => {
   const { label } = verdictChip(verdictOf(finding ?? 'good'));
   if (obstacle)
     return {
-      label: finding ? label : { key: 'masters.night.notBuildable' },
+      label: finding
+        ? label
+        : {
+            key: `masters.night.${planned.verdicts.length > 0 ? 'tooFew' : 'notBuildable'}`,
+          },
       tone: 'bad',
     };
   if (finding) return { label, tone: 'warn' };
-  return planned.warnings.length > 0
+  return doubtsOn(planned).length > 0
     ? { label: { key: 'masters.night.doubtful' }, tone: 'warn' }
     : { label, tone: 'good' };
 };
@@ -78,7 +92,7 @@ export const stateOf = (
 export const detailOf = (t: TFunction, set: ListedSet): string => {
   const { planned, stored, master, isBuilt, ticked } = set;
   if (master && !isBuilt && !ticked) return master.name;
-  const count = (isBuilt && master?.sourceCount) || set.kept;
+  const count = (isBuilt && master?.sourceCount) || set.kept.length;
   const n = planned.files.length - count;
   const name = subtractionOf(t, set)?.replace(/ · /g, ' ');
   const { method = MASTER_METHOD } = stored;
@@ -101,6 +115,6 @@ export const warningsOn = ({
   const keepsBias =
     planned.type === 'flat' && !subtraction && !planned.info.biasRemoved;
   return keepsBias
-    ? [...planned.warnings, { key: 'masters.night.noBias' }]
-    : planned.warnings;
+    ? [...doubtsOn(planned), { key: 'masters.night.noBias' }]
+    : doubtsOn(planned);
 };

@@ -4,13 +4,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { planLibraryFolder } from '@/actions/build-all/folder';
+import { leadOnFrom } from '@/actions/build-all/choose-folder';
 import type { JudgedLights } from '@/actions/figures/measuring';
 import type { FolderContents } from '@/actions/library/contents';
 import { contentsOf, startOf } from '@/actions/library/contents';
 import { toggleFolded } from '@/actions/library/folders';
 import { openLatest } from '@/actions/library/library';
-import { stackFolder } from '@/actions/library/stack-folder';
 import { GlyphButton } from '@/components/controls/GlyphButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { useFollowing } from '@/components/files/use-following';
@@ -97,8 +96,7 @@ export const FolderHeading = ({
       ? t('library.folder.files', { count: files.length })
       : t('library.folder.empty'));
   const next = NEXT_STEPS[lights.length > 0 ? 'stack' : 'build'];
-  const leadOn = (): unknown =>
-    calibration.length > 0 ? planLibraryFolder(folder) : stackFolder(folder);
+  const leadOn = (): unknown => leadOnFrom(folder);
 
   return (
     <View className="mb-1.5 flex-row flex-wrap items-center rounded-lg border border-outline">

@@ -25,6 +25,7 @@ export const BuildBar = ({ held }: { held: boolean }): ReactNode => {
   const setKey = useBuilder((state) => state.setKey);
   const total = useBuilder((state) => state.frames.length);
   const ticked = useBuilder((state) => state.frames.filter(isTicked).length);
+  const reviewing = useBuilder((state) => state.reviewing);
   const lack = ticked < FEWEST_FRAMES ? 'needFrames' : !type && 'needType';
 
   return (
@@ -35,7 +36,14 @@ export const BuildBar = ({ held }: { held: boolean }): ReactNode => {
             {t('masters.builder.ticked', { ticked, total })}
           </Words>
         )}
-        {total > 0 && lack && (
+        {total > 0 && reviewing && (
+          <Words kind="caption" tone="dim">
+            {t(
+              `masters.builder.${type === 'flat' ? 'comparing' : 'searching'}`,
+            )}
+          </Words>
+        )}
+        {total > 0 && !reviewing && lack && (
           <Words kind="caption" tone="warn">
             {t(`masters.builder.${lack}`, { fewest: FEWEST_FRAMES })}
           </Words>

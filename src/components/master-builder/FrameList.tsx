@@ -12,6 +12,7 @@ import { useViewedRow } from '@/components/files/use-viewed-row';
 import { JobProgress } from '@/components/jobs/JobProgress';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
+import type { Phrase } from '@/i18n/phrase';
 import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 import { useBusy } from '@/stores/jobs.store';
 import type { BuilderFrame } from '@/stores/master-builder.store';
@@ -21,7 +22,7 @@ import { BiasField } from './BiasField';
 import { DraftProblems } from './DraftProblems';
 import { FrameRow } from './FrameRow';
 import { BUILDER_TICKS } from './ticks';
-import { usePlannedBias } from './use-open-set';
+import { useOpenSet, usePlannedBias } from './use-open-set';
 
 // Among 200 frames, the few that need a look come first.
 const PLACES = { spoiled: 0, unusable: 1, note: 2, good: 3 };
@@ -31,10 +32,15 @@ const placeOf = ({ verdict }: BuilderFrame): number =>
 const SetMessages = (): ReactNode => {
   const review = useBuilder((state) => state.review);
   const planned = usePlannedBias();
-  const warnings = (review?.warnings ?? []).filter(
+  const remarks = useOpenSet()?.planned.notes ?? [];
+  const ofPlan = (needsLook: boolean): Phrase[] =>
+    remarks.flatMap((note) =>
+      note.needsLook === needsLook ? note.phrase : [],
+    );
+  const warnings = [...ofPlan(true), ...(review?.warnings ?? [])].filter(
     ({ key }) => !planned || key !== 'checks.noBias',
   );
-  const notes = review?.subtraction?.notes ?? [];
+  const notes = [...ofPlan(false), ...(review?.subtraction?.notes ?? [])];
   return [...warnings, ...notes].map((phrase, index) => (
     <View key={index} className="mb-1.5">
       <InlineMessage

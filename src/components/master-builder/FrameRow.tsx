@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { tickFrame } from '@/actions/master-builder/draft';
 import { TickBox } from '@/components/controls/TickBox';
 import { FrameThumbnail } from '@/components/files/FrameThumbnail';
-import { DotChip } from '@/components/layout/DotChip';
 import { Glyph } from '@/components/layout/Glyph';
 import { RowCard } from '@/components/layout/RowCard';
+import { StateChip } from '@/components/layout/StateChip';
 import { Words } from '@/components/layout/Words';
 import { shootingFacts } from '@/components/masters/master-facts';
 import { formatLevel, formatPercent, joinFacts } from '@/helpers/format';
@@ -57,6 +57,7 @@ export const FrameRow = ({
       ])}
       before={
         <TickBox
+          quiet
           label={t('masters.builder.use', { name })}
           ticked={isTicked(frame)}
           disabled={busy || !canTick(frame)}
@@ -73,7 +74,7 @@ export const FrameRow = ({
         )
       }
       chip={
-        verdict && <DotChip label={say(verdict.label)} tone={verdict.tone} />
+        verdict && <StateChip label={say(verdict.label)} tone={verdict.tone} />
       }
       onPress={file ? onOpen : undefined}
     >

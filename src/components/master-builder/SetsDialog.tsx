@@ -35,6 +35,7 @@ export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
                 t('masters.frames', { count: set.length }),
               ])}
               detail={joinFacts([
+                !type && info.target,
                 (!type || lacksFilter(info)) && folderLabel(folder),
                 shootingFacts(t, info, type),
                 offset !== null &&

@@ -96,6 +96,8 @@ export const checks = {
     rowOrder: '{{value}}',
     pattern: '{{value}}',
     nth: 'set {{value}}',
+    mistyped: 'The header says light, but name and pixels say {{type}}',
+    otherNight: 'Unlike another night’s, so kept apart. {{reason}}',
   },
   untyped: 'Neither header, name nor folder says what type these frames are',
   unticked: 'Left out by hand',

@@ -76,6 +76,11 @@ export const masters = {
     asPlanned: 'As planned',
     doubtful: 'Doubtful',
     notBuildable: 'Cannot be built',
+    tooFew: 'Too few',
+    smallSets: {
+      title: '{{n}} small sets',
+      reason: 'A master needs {{fewest}} frames alike',
+    },
     building: 'Building',
     waiting: 'Waiting',
     leftOut: 'Left out',
@@ -84,9 +89,9 @@ export const masters = {
     hasMaster: 'Has a master',
     chooseType: 'Choose a type',
     askType: 'What are these frames?',
-    askTypeOf_one: 'Nothing says what {{name}} is.',
+    askTypeOf_one: 'The header of {{name}} does not settle it.',
     askTypeOf_other:
-      'Nothing says what these {{count}} frames are. The first is {{name}}.',
+      'The headers of these {{count}} frames do not settle it. The first is {{name}}.',
     tally: {
       built: '{{n}} built',
       failed: '{{n}} failed',
@@ -107,13 +112,18 @@ export const masters = {
     unfinished_other: '{{name}}: {{count}} masters are still to build',
     continue: 'Continue',
     builderBusy: 'The builder is busy with another master',
+    replacePlan: {
+      message:
+        'Planning {{name}} drops that plan and your choices in it. Masters that are built stay.',
+      accept: 'Drop that plan',
+    },
+  },
+  builder: {
     replaceDraft: {
       title: 'The builder holds other frames',
       message:
         'They have not been built into a master. Their files stay where they are.',
     },
-  },
-  builder: {
     title: 'Master builder',
     build: 'Build',
     clear: 'Clear the frames',
@@ -127,6 +137,8 @@ export const masters = {
     ticked: '{{ticked}} of {{total}} ticked',
     needType: 'The headers give no type. Choose one.',
     needFrames: 'Tick at least {{fewest}} frames to build.',
+    searching: 'Searching the frames for stars…',
+    comparing: 'Comparing the frames…',
     use: 'Use {{name}}',
     rejected: 'Rejected',
     level: 'level {{level}}',

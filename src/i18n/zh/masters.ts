@@ -75,6 +75,11 @@ export const masters: typeof english = {
     asPlanned: '按计划',
     doubtful: '存疑',
     notBuildable: '无法制作',
+    tooFew: '帧数不足',
+    smallSets: {
+      title: '{{n}} 组零散帧',
+      reason: '制作主帧需要 {{fewest}} 张同样的帧',
+    },
     building: '制作中',
     waiting: '等候中',
     leftOut: '已跳过',
@@ -104,12 +109,17 @@ export const masters: typeof english = {
     unfinished_other: '{{name}}：还有 {{count}} 个主帧待制作',
     continue: '继续',
     builderBusy: '正在制作另一个主帧，请稍候',
+    replacePlan: {
+      message:
+        '改为处理 {{name}} 会放弃原计划及其中的选择。已制作的主帧会保留。',
+      accept: '放弃原计划',
+    },
+  },
+  builder: {
     replaceDraft: {
       title: '制作列表中还有其他帧',
       message: '这些帧尚未制作成主帧。清空后，文件仍留在原处。',
     },
-  },
-  builder: {
     title: '制作主校准帧',
     build: '制作',
     clear: '清空帧列表',
@@ -123,6 +133,8 @@ export const masters: typeof english = {
     ticked: '已选 {{ticked}} / {{total}} 帧',
     needType: '文件头没有标明类型，请选择一种。',
     needFrames: '至少勾选 {{fewest}} 帧才能制作。',
+    searching: '正在查找帧中的星点…',
+    comparing: '正在比对各帧…',
     use: '使用 {{name}}',
     rejected: '已剔除',
     level: '亮度 {{level}}',

@@ -9,7 +9,7 @@ import type { MasterReport, Ticks } from './building/build-from-files';
 import { buildCheckedFiles } from './building/build-from-files';
 import { MASTER_METHOD } from './building/build-master';
 import { checkFrameCount } from './checking/profile';
-import type { KnownMaster, PlacedFile, PlannedSet } from './plan';
+import type { KnownMaster, PlannedSet } from './plan';
 import { subtractionFor } from './plan';
 
 export interface SetChoices<M> {
@@ -24,7 +24,7 @@ export interface SetChoices<M> {
 
 /** Builds one set of a plan from the samples that the plan took. A flat has the best of `masters` taken off. */
 export const buildPlannedSet = async <M extends KnownMaster>(
-  set: PlannedSet<PlacedFile, unknown>,
+  set: PlannedSet,
   masters: readonly M[],
   sink: ByteSink,
   job: Job,
@@ -37,8 +37,9 @@ export const buildPlannedSet = async <M extends KnownMaster>(
   }: SetChoices<M> = {},
 ): Promise<MasterReport & { subtracted: M | null }> => {
   checkFrameCount(set.files.length);
-  const subtracted = bias === undefined ? subtractionFor(set, masters) : bias;
-  if (!subtracted && bias === undefined && subtractionFor(set, failed))
+  const subtracted =
+    bias === undefined ? subtractionFor(set, masters, ticks) : bias;
+  if (!subtracted && bias === undefined && subtractionFor(set, failed, ticks))
     throw new Fault('bad-input', { key: 'checks.biasFailed' });
   const report = await buildCheckedFiles(
     {
@@ -53,5 +54,9 @@ export const buildPlannedSet = async <M extends KnownMaster>(
     sink,
     job,
   );
-  return { ...report, subtracted };
+  return {
+    ...report,
+    warnings: [...set.notes.map(({ phrase }) => phrase), ...report.warnings],
+    subtracted,
+  };
 };

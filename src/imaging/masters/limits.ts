@@ -8,13 +8,16 @@ export const FEWEST_FRAMES = 3;
 
 /** The gaps that cut frames into sets. */
 export const SET_GAP = {
-  flatHours: 12, // Between one evening's flats and the next.
-  darkC: 4, // °C. An uncooled camera drifts in smaller steps; a dark library is shot in larger ones.
+  nightHours: 12, // Between one evening's frames and the next.
+  degreesC: 4, // An uncooled camera drifts in smaller steps; a dark library is shot in larger ones.
+  heldC: 0.5, // Either side of a set point. The coolers of three real cameras held to 0.2.
   seriesExposure: 0.01, // Share of an exposure. Cameras report one setting a little differently each time.
   inSeries: 2 / 3, // Share of a set that has to lie in such series for it to be cut.
 };
 /** A file's name and its folders, nearest first, that may give its type. Further out, they name targets and sites. */
 export const NEAREST_NAMES = 3;
+/** A folder with a longer name, such as "M 31 lights and darks", says nothing against a header. */
+export const WORDS_IN_FOLDER = 2;
 /** Flats are normalised colour by colour once a tint changes by both. Less is lost in their noise. */
 export const TINT_CHANGE = { share: 0.003, standardErrors: 5 };
 

@@ -1,29 +1,24 @@
 import type { FrameFile } from '@/fits/file';
+import type { FrameType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
-import { matchMaster } from '@/imaging/matching/match';
 import type { MasterHeader } from '@/imaging/matching/rank';
-import { bestForFlats } from '@/imaging/matching/rank';
 
-import { findTooFewFault, keptFrames } from './building/build-from-files';
-import { describeMaster } from './building/master-header';
+import type { Ticks } from './building/build-from-files';
+import { keptFrames } from './building/build-from-files';
 import { nameMaster, unusedName } from './building/master-name';
-import type { CheckedSet, TypedFile } from './checking/check-sets';
+import type { TypedFile } from './checking/check-sets';
 import { checkSets, masterTypeOf } from './checking/check-sets';
-import type { CheckedFile } from './checking/profile';
-import { isProfile } from './checking/profile';
-import { alikeFrames, reviewSet } from './checking/review';
-import type { Verdict } from './checking/verdict';
-import type { PlacedFrame } from './sorting/frame-sets';
+import { nearestForFlats } from './checking/subtraction';
+import type { JudgedSet } from './judge-set';
+import { judgeByNight } from './judge-set';
+import type { PlacedFile } from './mistyped';
+import { findMistyped, typeOf } from './mistyped';
 import { groupIntoSets, isCombined } from './sorting/frame-sets';
 import { folderLabel, titleSets } from './sorting/set-titles';
-import { typeByPlace } from './sorting/type-by-place';
 
-export interface PlacedFile extends PlacedFrame {
-  file: FrameFile;
-}
+export type { PlacedFile };
 
 /** A master that is built already. */
 export interface KnownMaster extends MasterHeader {
@@ -31,160 +26,104 @@ export interface KnownMaster extends MasterHeader {
   file: FrameFile;
 }
 
-/** One master to be. `info` is the header that it will have. */
-export interface PlannedSet<
-  F = PlacedFile,
-  M = KnownMaster,
-> extends MasterHeader {
+export interface PlannedSet<F = PlacedFile> extends JudgedSet<F> {
   /** Unique in the plan and safe on any disk, with no extension. */
   name: string;
   /** What tells it from the other sets of its type. */
   title: Phrase[];
   /** Darks as long as some of the plan's flats. */
   isDarkFlat: boolean;
-  files: F[];
-  /** One for each file. Both are empty for a set past the frame limit. */
-  checked: CheckedFile[];
-  verdicts: Verdict[];
-  usable: number;
-  warnings: Phrase[];
-  /** Why it cannot be built. */
-  fault: Phrase | null;
-  /** The master that these very frames have made before. */
-  existing: M | null;
 }
 
-export interface MastersPlan<F = PlacedFile, M = KnownMaster> {
+export interface MastersPlan<F = PlacedFile> {
   /** In the order to build them: bias, dark-flats, darks, flats. */
-  sets: PlannedSet<F, M>[];
+  sets: PlannedSet<F>[];
   /** Sets whose type neither header, name nor folder tells. */
   untyped: F[][];
+  /** Sets that the user has called lights. */
+  calledLights: F[][];
+  /** The other lights. */
   lights: F[];
   /** Masters that lie among the frames. */
   saved: KnownMaster[];
 }
 
-type JudgedSet<F> = PlacedFrame &
-  Omit<PlannedSet<F>, 'name' | 'title' | 'isDarkFlat' | 'existing'>;
-
-const judgeSet = async <F extends PlacedFile>(
-  { type, files, checked }: CheckedSet<F>,
-  job: Job,
-): Promise<JudgedSet<F>> => {
-  const { verdicts, warnings } = await reviewSet(type, checked, null, job);
-  const kept = keptFrames(checked, verdicts);
-  const sources = files.map(({ source }) => source);
-  const fault =
-    findFrameLimitFault(files.length) ??
-    findTooFewFault(
-      sources.map(({ file }) => file),
-      verdicts,
-    );
-  return {
-    type,
-    info: kept.length > 0 ? describeMaster(type, kept) : files[0]!.info,
-    folder: files[0]!.folder,
-    files: sources,
-    checked,
-    verdicts,
-    usable: kept.length,
-    // What comes off a flat is settled only when it is built.
-    warnings: warnings.filter(({ key }) => key !== 'checks.noBias'),
-    fault: fault?.phrase ?? null,
-  };
-};
-
-/** The bias or dark-flat, built or planned, that comes off a set. Of equals, the first. */
+/** The bias or dark-flat, built or planned, that comes off the frames that a set keeps. Of equals, the first. */
 export const subtractionFor = <S extends MasterHeader>(
-  { type, checked }: Pick<PlannedSet, 'type' | 'checked'>,
+  { type, checked, verdicts }: JudgedSet<unknown>,
   sources: readonly S[],
+  ticks?: Ticks,
 ): S | null =>
   type === 'flat'
-    ? bestForFlats(
+    ? nearestForFlats(
         sources,
-        alikeFrames(type, checked.filter(isProfile)).map(
-          ({ frame }) => frame.info,
-        ),
+        keptFrames(checked, verdicts, ticks).map(({ frame }) => frame.info),
       )
     : null;
 
-/** A master bears the time of one of its frames. */
-const couldBeMadeOf = (
-  { type, info }: MasterHeader,
-  set: MasterHeader & { files: PlacedFile[] },
-): boolean =>
-  type === set.type &&
-  set.files.some(
-    (frame) =>
-      frame.info.dateObs === info.dateObs &&
-      frame.info.exposureSec === info.exposureSec,
-  ) &&
-  matchMaster(type, info, { kind: 'lights', frames: [set.info] }).fit ===
-    'full';
+const withType = <F extends PlacedFile>(
+  source: F,
+  imageType: FrameType | null,
+): TypedFile<F> => ({
+  source,
+  folder: source.folder,
+  info: { ...source.info, imageType },
+});
 
-/** Sorts files into the masters that they make, and checks each set. */
-export const planMasters = async <F extends PlacedFile, M extends KnownMaster>(
-  files: readonly F[],
-  masters: readonly M[],
-  job: Job,
-): Promise<MastersPlan<F, M>> => {
-  const typed = files.map((source): TypedFile<F> => {
-    const { info, folder, file } = source;
-    const imageType = info.imageType ?? typeByPlace(file.name, folder);
-    return { source, folder, info: { ...info, imageType } };
-  });
-  const groups = groupIntoSets(typed);
-  const groupsOf = (type: 'light' | null): F[][] =>
-    groups
-      .filter(([first]) => first!.info.imageType === type)
-      .map((group) => group.map(({ source }) => source));
-
-  const judged: JudgedSet<F>[] = [];
-  for (const set of await checkSets(
-    groups.filter(([first]) => masterTypeOf(first!.info)),
-    job,
-  )) {
-    judged.push(await judgeSet(set, job));
-  }
-
+const nameSets = <F>(judged: JudgedSet<F>[]): PlannedSet<F>[] => {
   const buildable = judged.filter(({ fault }) => !fault);
   const subtracted = new Set(
     buildable.map((set) => subtractionFor(set, buildable)),
   );
   const titles = titleSets(judged);
   const names: string[] = [];
-  const sets = judged.map((set, n): PlannedSet<F, M> => {
-    const { folder, ...rest } = set;
-    const name = unusedName(
-      nameMaster(set.type, set.info, folderLabel(folder)),
-      names,
-    );
-    names.push(name);
-    // Where the time does not tell one set from another, the name has to.
-    const existing = masters.find(
-      (master) =>
-        couldBeMadeOf(master, set) &&
-        (master.name === name ||
-          (master.info.dateObs !== null &&
-            !judged.some(
-              (other) => other !== set && couldBeMadeOf(master, other),
-            ))),
-    );
-    return {
-      ...rest,
-      name,
-      title: titles[n]!,
-      isDarkFlat: set.type === 'dark' && subtracted.has(set),
-      existing: existing ?? null,
-    };
-  });
-  const place = ({ type, isDarkFlat }: PlannedSet<F, M>): number =>
+  const place = ({ type, isDarkFlat }: PlannedSet<F>): number =>
     2 * MASTER_TYPES.indexOf(type) - Number(isDarkFlat);
+  return judged
+    .map((set, n) => {
+      const name = unusedName(
+        nameMaster(set.type, set.info, folderLabel(set.folder)),
+        names,
+      );
+      names.push(name);
+      const isDarkFlat = set.type === 'dark' && subtracted.has(set);
+      return { ...set, name, title: titles[n]!, isDarkFlat };
+    })
+    .sort((a, b) => place(a) - place(b));
+};
 
+/** Sorts files into the masters that they make, and checks each set. */
+export const planMasters = async <F extends PlacedFile>(
+  files: readonly F[],
+  job: Job,
+): Promise<MastersPlan<F>> => {
+  const found = await findMistyped(files, job);
+  const typed = files
+    .map((file) => ({ ...file, retyped: found.get(file) ?? file.retyped }))
+    .map((file) => withType(file, typeOf(file)));
+  const ofType = (type: 'light' | null): F[] =>
+    typed
+      .filter(({ info }) => info.imageType === type && !isCombined(info))
+      .map(({ source }) => source);
+  const asUntyped = (some: F[]): F[][] =>
+    groupIntoSets(some.map((file) => withType(file, null))).map((set) =>
+      set.map(({ source }) => source),
+    );
+
+  const judged: JudgedSet<F>[] = [];
+  for (const set of await checkSets<F>(
+    groupIntoSets(typed.filter(({ info }) => masterTypeOf(info))),
+    job,
+  )) {
+    judged.push(...(await judgeByNight(set, job)));
+  }
+
+  const lights = ofType('light');
   return {
-    sets: sets.sort((a, b) => place(a) - place(b)),
-    untyped: groupsOf(null),
-    lights: groupsOf('light').flat(),
+    sets: nameSets(judged),
+    untyped: asUntyped(ofType(null)),
+    calledLights: asUntyped(lights.filter(({ retyped }) => retyped?.byHand)),
+    lights: lights.filter(({ retyped }) => !retyped?.byHand),
     saved: typed.flatMap(({ info, source: { file } }) => {
       const type = masterTypeOf(info);
       return type && isCombined(info)

@@ -1,9 +1,11 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { files } from '@testing/memory-files';
 import { freshInstall, press, renderApp, see } from '@testing/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
+import { projectRecords } from '@/stores/project.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
 
@@ -25,6 +27,14 @@ const putNight = () =>
 const plan = async () => {
   files.queueFolderPick('night');
   await press('Build all');
+};
+
+/** A button of the question, whatever the screen under it has. */
+const answer = async (name) => {
+  await screen.findByRole('button', { name: 'Cancel' });
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)),
+  );
 };
 
 beforeEach(async () => {
@@ -92,10 +102,87 @@ test('an unbuilt draft is not lost without a question', async () => {
   await press('Cancel');
   await press('Back');
   await press('New master');
+  await answer('Continue');
   await see('1 of 1 ticked');
 });
 
-test('frames of no known type join the plan when the user names it', async () => {
+test('a plan with sets still to build is not dropped without a question', async () => {
+  putNight();
+  put(
+    times(3, () => camera.bias()),
+    'other',
+  );
+  await plan();
+  await press('Build Bias', 'checkbox');
+  await press('Back');
+  files.queueFolderPick('other');
+  await press('Build all');
+  await see(/^Planning other drops that plan/);
+  await press('Cancel');
+  await press('Continue');
+  await see(/^2 to build/);
+
+  await press('Back');
+  await press('Library', 'tab');
+  files.queueFolderPick('other');
+  await press('Open folder');
+  await press(/^Build .*other/);
+  await press('Drop that plan');
+  await see('Build all · other');
+  await see('1 to build');
+});
+
+describe('from a Library folder', () => {
+  const sky = createCamera();
+  const asLights = (type, stem) =>
+    times(3, (n) =>
+      sky[type]({
+        name: `${stem}${n}.fits`,
+        cards: { IMAGETYP: 'Light', FILTER: 'L' },
+      }),
+    );
+  const stack = async (frames) => {
+    put(frames);
+    await press('Library', 'tab');
+    files.queueFolderPick('night');
+    await press('Open folder');
+    await press(/^Stack night/);
+  };
+  const stacked = async () => {
+    await screen.findByRole('button', { name: 'Start' });
+    return projectRecords
+      .all()[0]
+      .lights.map(({ fileRefId }) => fileRecords.find(fileRefId).displayName[0])
+      .join('');
+  };
+
+  test('flats typed as lights are built, and stay out of the stack', async () => {
+    await stack([
+      ...asLights('flat', 'flat-dome'),
+      ...asLights('light', 'm57-'),
+    ]);
+    await see('The header says light, but name and pixels say flat');
+    await press('Build');
+    await see('1 built');
+    await press('Stack');
+    expect([counts(), await stacked()]).toEqual([['flat 3'], 'mmm']);
+  });
+
+  test('lights of a dark nebula go straight to their stack', async () => {
+    await stack(asLights('light', 'Dark Shark '));
+    expect(await stacked()).toBe('DDD');
+  });
+});
+
+test('a ladder of darks is one card until it is tapped', async () => {
+  put([10, 20, 30].map((exposureSec) => camera.dark({ exposureSec })));
+  await plan();
+  await see('10 s · 20 s · 30 s');
+  await press('Dark · 3 small sets');
+  await see('Dark · 20 s');
+});
+
+test('frames of no known type join the plan when the user names it, and a wrong answer can be changed', async () => {
   put(
     times(3, (n) =>
       camera.dark({ name: `IMG_${n}.fits`, cards: { IMAGETYP: null } }),
@@ -106,7 +193,17 @@ test('frames of no known type join the plan when the user names it', async () =>
   await plan();
   await see(/^cut\.fits: The file is cut short/);
   await press('capped');
-  await press('Dark');
+  await press('Light');
+  await see('Light');
+  await press('capped');
+  await press('Flat');
+  await press('Flat · capped');
+  await press('Light', 'radio');
+  await press('capped');
+  await press('Bias');
+  await press('Bias');
+  await press('Dark', 'radio');
+  await see('Dark · 60 s');
   await see('1 to build');
   await press('Build');
   await see('1 built');

@@ -1,13 +1,16 @@
 import { createCamera, times } from '@testing/calibration-sets';
+import { readWhole } from '@testing/frames';
 import { files } from '@testing/memory-files';
 import { freshInstall, press, renderApp, see } from '@testing/render-app';
 import { act, screen } from '@testing-library/react-native';
 
-import { registerFiles } from '@/actions/files/files';
+import { frameFileOf, registerFiles } from '@/actions/files/files';
 import { setRejected } from '@/actions/files/rejecting';
 import { showBuilder } from '@/actions/master-builder/draft';
+import { reviewDraft } from '@/actions/master-builder/review';
 import { addProject } from '@/actions/project/project';
-import { masterRecords } from '@/stores/masters.store';
+import { findText } from '@/fits/cards';
+import { listMasters, masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/project.store';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
@@ -35,6 +38,7 @@ const saveEarlierMaster = async () => {
   await see(/^Saved as/);
   await press('Back');
   await press('New master');
+  await press('Continue');
 };
 
 beforeEach(async () => {
@@ -65,6 +69,68 @@ test('frames added after a build make a draft that a save does not end', async (
   await see('4 of 4 ticked');
   await saveEarlierMaster();
   await see('4 of 4 ticked');
+});
+
+test('frames that were left in the builder are not dropped without a question', async () => {
+  await add(darks(3));
+  await press('Back');
+  await press('New master');
+  await see('The builder holds other frames');
+  await press('Cancel');
+  act(() => void showBuilder({ projectId: addProject('M 31'), type: 'flat' }));
+  await press('Continue');
+  await see('3 of 3 ticked');
+  await press('Back');
+  await press('New master');
+  await press('Clear the frames');
+  await see('Add at least 3 frames');
+});
+
+test('the bias follows the flats that are ticked', async () => {
+  const seeBias = (gain) =>
+    screen.findByRole('button', {
+      name: new RegExp(`^Bias or dark-flat: .*gain${gain}`),
+    });
+  for (const GAIN of [100, 200]) {
+    await add(times(3, () => camera.bias({ cards: { GAIN } })));
+    await build();
+    await press('Back');
+    await press('Clear the frames');
+  }
+  const flats = [100, 100, 100, 200, 200, 200].map((GAIN, n) =>
+    camera.flat({ name: `${n}.fits`, cards: { GAIN } }),
+  );
+  files.queuePick(...put(flats));
+  await press('Add files');
+  await press('Add all 6 frames');
+  await seeBias(100);
+  for (const n of [3, 4, 5]) await press(`Use ${n}.fits`, 'checkbox');
+  await see(/^What is subtracted differs from the flats/);
+  for (const n of [0, 1, 2]) await press(`Use ${n}.fits`, 'checkbox');
+  await seeBias(200);
+  await screen.findByRole('button', { name: 'Build', disabled: false });
+  expect(screen.queryByText(/^What is subtracted|Another gain/)).toBeNull();
+
+  await press('Build');
+  await see('Corner falloff');
+  const { cards } = await readWhole(
+    frameFileOf(listMasters().find(({ type }) => type === 'flat').file),
+  );
+  expect([findText(cards, 'GAIN'), findText(cards, 'CALIBIAS')]).toEqual([
+    '200',
+    expect.stringContaining('gain200'),
+  ]);
+});
+
+test('a grey Build says that darks are being searched', async () => {
+  await add(darks(3));
+  await screen.findByRole('button', { name: 'Build', disabled: false });
+  // A review is under way from the moment that it is asked for.
+  act(() => void reviewDraft());
+  expect(screen.getByRole('button', { name: 'Build' })).toBeDisabled();
+  screen.getByText('Searching the frames for stars…');
+  await screen.findByRole('button', { name: 'Build', disabled: false });
+  expect(screen.queryByText(/^Searching/)).toBeNull();
 });
 
 test('a tick outlasts a tap on the type already chosen', async () => {
@@ -146,7 +212,7 @@ test('a frame rejected in the Library comes unticked, and the Viewer changes its
 test('a master built for a slot goes into it, though it does not match', async () => {
   await press('Back');
   const projectId = addProject('M 31');
-  act(() => showBuilder({ projectId, type: 'dark' }));
+  await act(() => showBuilder({ projectId, type: 'dark' }));
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
   await add(darks(3, 20));
   await build();

@@ -19,10 +19,10 @@ import { isTicked, useBuilder } from '@/stores/master-builder.store';
 import { listMasters, masterRecords } from '@/stores/masters.store';
 
 import { buildSets } from '../building';
+import { chooseFolder } from '../choose-folder';
 import {
   changeFrames,
   checkFolder,
-  chooseFolder,
   dropFinishedPlan,
   relinkPlan,
 } from '../folder';
@@ -248,14 +248,14 @@ test('the Library’s word reaches a plan and a draft that are already made', as
   const [first, second] = bias().planned.files.map(({ record }) => record.id);
   changeFrames(new Map([[first, { ticked: true }]]));
   setRejected(first, true);
-  expect(bias().kept).toBe(3);
+  expect(bias().kept).toHaveLength(3);
 
   await openInBuilder(bias());
   expect(drafted()).toEqual([false, true, true, true]);
   setRejected(second, true);
   expect(drafted()).toEqual([false, false, true, true]);
   await leaveSet();
-  expect(bias().kept).toBe(2);
+  expect(bias().kept).toHaveLength(2);
 
   setRejected(first, false);
   await buildSets(bias().key);

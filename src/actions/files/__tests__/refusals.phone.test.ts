@@ -6,7 +6,7 @@ import { say } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
 
-import { chooseFolder } from '@/actions/build-all/folder';
+import { chooseFolder } from '@/actions/build-all/choose-folder';
 import { launch } from '@/actions/launch';
 import { openFolder } from '@/actions/library/folders';
 import { openLocations } from '@/actions/library/library';

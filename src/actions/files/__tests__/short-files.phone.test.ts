@@ -6,7 +6,8 @@ import { files } from '@testing/memory-files';
 import { putFrame, putMaster, putProject } from '@testing/projects';
 
 import { buildSets } from '@/actions/build-all/building';
-import { chooseFolder, refreshPlan } from '@/actions/build-all/folder';
+import { chooseFolder } from '@/actions/build-all/choose-folder';
+import { refreshPlan } from '@/actions/build-all/folder';
 import { listSets } from '@/actions/build-all/sets';
 import { measureAll } from '@/actions/figures/measuring';
 import { launch } from '@/actions/launch';
@@ -205,10 +206,10 @@ describe('a master', () => {
     const mend = cut('night/1.fits');
     await buildSets();
     expectBuiltWithoutIt();
-    expect(listSets()).toMatchObject([{ kept: 3, isBuilt: true }]);
+    expect(listSets()).toMatchObject([{ kept: { length: 3 }, isBuilt: true }]);
 
     mend();
     await refreshPlan();
-    expect(listSets()).toMatchObject([{ kept: 4 }]);
+    expect(listSets()).toMatchObject([{ kept: { length: 4 } }]);
   });
 });

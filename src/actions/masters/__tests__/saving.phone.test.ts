@@ -6,7 +6,7 @@ import { monoNight } from '@testing/mono-night';
 import { putProject } from '@testing/projects';
 
 import { buildSets } from '@/actions/build-all/building';
-import { chooseFolder } from '@/actions/build-all/folder';
+import { chooseFolder } from '@/actions/build-all/choose-folder';
 import { frameFileOf } from '@/actions/files/files';
 import { saveOutput } from '@/actions/files/outputs';
 import { launch } from '@/actions/launch';

@@ -14,7 +14,7 @@ import { measureSaturation } from '../checking/full-scale';
 import { longBiasCheck } from '../checking/header-checks';
 import { judgeLikeness, warnOfSetType } from '../checking/likeness';
 import { groupIntoSets } from '../sorting/frame-sets';
-import { typeByPlace } from '../sorting/type-by-place';
+import { typeByPlace, typesNamed } from '../sorting/type-by-place';
 
 const job = createJob();
 const infoOf = (more = {}) => ({
@@ -43,6 +43,18 @@ describe('sets', () => {
   );
   testLimit('degrees cut darks', 4.5, 3.5, (tempC) =>
     areCut('dark', 'ccdTempC', [0, tempC]),
+  );
+  testLimit('degrees of wander leave a set point held', 0.45, 0.55, (by) =>
+    areCut('bias', 'ccdTempC', [-by, 0, by, 3, 3, 3]),
+  );
+  testLimit('degrees part two set points', 2.1, 1.9, (tempC) =>
+    areCut('bias', 'ccdTempC', [0, 0, 0, tempC, tempC, tempC]),
+  );
+  testLimit('seconds cut a dark from its series', 105, 104.7, (sec) =>
+    areCut('dark', 'exposureSec', [100, 100, 100, 95.5, sec]),
+  );
+  testLimit('a folder names a type', 'sky flats', 'old sky flats', (folder) =>
+    typesNamed('1.fits', folder, infoOf()).includes('flat'),
   );
   testLimit('seconds make a second series', 1.011, 1.009, (sec) =>
     flatsOf(1, 1, 1, sec, sec, sec),

@@ -39,8 +39,22 @@ interface MasterFacts {
 }
 
 /** The frame whose header the master inherits: a typical one, not one ticked against its verdict. */
-const referenceOf = (type: MasterType, frames: Profile[]): Frame =>
-  (alikeFrames(type, frames)[0] ?? frames[0]!).frame;
+const referenceOf = (type: MasterType, frames: Profile[]): Frame => {
+  const alike = alikeFrames(type, frames);
+  const secondsOf = ({ frame }: Profile): number =>
+    frame.info.exposureSec ?? NaN;
+  // Lights are matched to a dark by its exposure, so that is the middle one.
+  const seconds = alike
+    .map(secondsOf)
+    .filter((sec) => sec >= 0)
+    .sort((a, b) => a - b);
+  const middle = seconds[seconds.length >> 1];
+  const typical =
+    type === 'dark'
+      ? alike.find((one) => secondsOf(one) === middle)
+      : undefined;
+  return (typical ?? alike[0] ?? frames[0]!).frame;
+};
 
 /** NaN where no header states one. */
 const temperatureOf = (frames: Profile[]): number =>

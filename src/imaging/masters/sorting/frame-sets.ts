@@ -1,9 +1,15 @@
 import type { FrameInfo, FrameType } from '@/fits/frame-info';
 import { FRAME_TYPES, timeOf } from '@/fits/frame-info';
 import { sizeText } from '@/imaging/basics/wording';
-import { FEWEST_FRAMES, SET_GAP } from '@/imaging/masters/limits';
-import { EXPOSURE_TOLERANCE } from '@/imaging/matching/limits';
+import { SET_GAP } from '@/imaging/masters/limits';
+import {
+  EXPOSURE_TOLERANCE,
+  TEMPERATURE_TOLERANCE_C,
+} from '@/imaging/matching/limits';
 import { settingsOf } from '@/imaging/matching/settings';
+
+import type { Cut } from './cuts';
+import { aroundCommonest, atGaps, bySetPoint, intoSeries } from './cuts';
 
 export interface PlacedFrame {
   info: FrameInfo;
@@ -24,6 +30,7 @@ const keyOf = ({ info, folder }: PlacedFrame): string =>
     info.imageType,
     sizeText(info),
     info.imageType === null || lacksFilter(info) ? folder : null,
+    info.imageType === null ? info.target : null,
     ...settingsOf(
       info.imageType === 'light' ? null : info.imageType,
       'exposure',
@@ -36,9 +43,7 @@ const keyOf = ({ info, folder }: PlacedFrame): string =>
 interface Split {
   applies(info: FrameInfo): boolean;
   read(info: FrameInfo): number;
-  gap: number;
-  /** Cut only if most frames then lie in parts that could each make a master. */
-  intoSeries?: boolean;
+  cut: Cut;
 }
 
 const ofType =
@@ -49,28 +54,44 @@ const ofType =
 const logExposure = ({ exposureSec }: FrameInfo): number =>
   Math.log(Math.max(exposureSec ?? NaN, 1e-3));
 
+const LOG_TOLERANCE = Math.log(1 + EXPOSURE_TOLERANCE) + 1e-9;
+
+const temperature = ({ ccdTempC }: FrameInfo): number => ccdTempC ?? NaN;
+
+const BY_NIGHT: Omit<Split, 'applies'> = {
+  read: (info) => timeOf(info) ?? NaN,
+  cut: atGaps(SET_GAP.nightHours * 3_600_000),
+};
+
 const SPLITS: Split[] = [
   {
     applies: ofType('dark', 'light', null),
     read: logExposure,
-    gap: Math.log(1 + EXPOSURE_TOLERANCE) + 1e-9,
+    cut: atGaps(LOG_TOLERANCE),
   },
   {
-    applies: ofType('dark'),
-    read: ({ ccdTempC }) => ccdTempC ?? NaN,
-    gap: SET_GAP.darkC,
+    applies: ofType('bias', 'dark'),
+    read: temperature,
+    cut: atGaps(SET_GAP.degreesC),
   },
+  // A cooler on its way to another set point leaves no gap.
   {
-    applies: ofType('flat'),
-    read: (info) => timeOf(info) ?? NaN,
-    gap: SET_GAP.flatHours * 3_600_000,
+    applies: ofType('bias', 'dark'),
+    read: temperature,
+    cut: bySetPoint(SET_GAP.heldC, TEMPERATURE_TOLERANCE_C),
   },
+  { applies: ofType('flat'), ...BY_NIGHT },
   // A panel gives each filter, and its dark-flats, one exposure. Twilight gives each frame its own.
   {
     applies: (info) => info.imageType === 'dark' || lacksFilter(info),
     read: logExposure,
-    gap: SET_GAP.seriesExposure,
-    intoSeries: true,
+    cut: intoSeries(SET_GAP.seriesExposure),
+  },
+  // Half the tolerance either way, so that any two darks of a set agree.
+  {
+    applies: ofType('dark'),
+    read: logExposure,
+    cut: aroundCommonest(LOG_TOLERANCE / 2),
   },
 ];
 
@@ -87,32 +108,21 @@ export const groupBy = <T, Key>(
   return groups;
 };
 
-/** Cuts a set wherever its sorted values jump. One unknown value leaves it whole. */
+/** One unknown value leaves a set whole. */
 const split = <T extends PlacedFrame>(
   set: T[],
-  { applies, read, gap, intoSeries }: Split,
+  { read, cut }: Omit<Split, 'applies'>,
 ): T[][] => {
-  if (!applies(set[0]!.info)) return [set];
   const values = set.map(({ info }) => read(info));
   if (values.some(Number.isNaN)) return [set];
-  const partOf = new Map<number, number>();
-  let part = 0;
-  [...values]
-    .sort((a, b) => a - b)
-    .forEach((value, i, sorted) => {
-      if (i > 0 && value - sorted[i - 1]! > gap) part++;
-      partOf.set(value, part);
-    });
-  const parts = [...groupBy(set, (_, i) => partOf.get(values[i]!)!)]
+  const parts = cut(values);
+  return [...groupBy(set, (_, i) => parts[i]!)]
     .sort(([a], [b]) => a - b)
     .map(([, frames]) => frames);
-  if (!intoSeries) return parts;
-  const series = parts.filter(({ length }) => length >= FEWEST_FRAMES);
-  return series.length > 1 &&
-    series.flat().length >= SET_GAP.inSeries * set.length
-    ? parts
-    : [set];
 };
+
+export const splitByNight = <T extends PlacedFrame>(set: T[]): T[][] =>
+  split(set, BY_NIGHT);
 
 const ORDER: (FrameType | null)[] = [...FRAME_TYPES.slice(1), null, 'light'];
 
@@ -123,7 +133,10 @@ export const groupIntoSets = <T extends PlacedFrame>(
   const singles = frames.filter(({ info }) => !isCombined(info));
   const place = ([first]: T[]): number => ORDER.indexOf(first!.info.imageType);
   return SPLITS.reduce(
-    (sets, rule) => sets.flatMap((set) => split(set, rule)),
+    (sets, rule) =>
+      sets.flatMap((set) =>
+        rule.applies(set[0]!.info) ? split(set, rule) : [set],
+      ),
     [...groupBy(singles, keyOf).values()],
   ).sort((a, b) => place(a) - place(b));
 };

@@ -18,6 +18,8 @@ const plain = (value: string | null | undefined): Phrase | null =>
 const exposureOf = ({ exposureSec }: FrameInfo): Phrase | null =>
   plain(exposureSec === null ? null : showSeconds(exposureSec));
 
+const dayOf: Fact = ({ info }) => plain(info.dateObs?.slice(0, 10));
+
 /** The folder's own name, unless that only says "flats". */
 export const folderLabel = (folder: string | null): string | null => {
   const name = folder?.split('/').pop();
@@ -46,12 +48,13 @@ const furtherFacts = (type: MasterType): Fact[] => [
   ...(type === 'flat'
     ? ([
         ({ info }) => (lacksFilter(info) ? exposureOf(info) : null),
-        ({ info }) => plain(info.dateObs?.slice(0, 10)),
+        dayOf,
         ({ info, folder }) => plain(lacksFilter(info) ? folder : null),
       ] satisfies Fact[])
     : ([
         ({ info: { ccdTempC } }) =>
           plain(ccdTempC === null ? null : `${Math.round(ccdTempC)} °C`),
+        dayOf,
       ] satisfies Fact[])),
 ];
 

@@ -30,14 +30,46 @@ test('a night falls into bias, darks by exposure, flats by filter, then lights',
   ).toEqual(['b', 'B', 'dd', 'D', 'RR', 'G', 'l']);
 });
 
-test('two set points are two sets, and a drift is one', async () => {
-  const dark = (name, tempC) => [name, { IMAGETYP: 'Dark', 'CCD-TEMP': tempC }];
-  expect(
-    await setsOf([
-      ...times(2, () => dark('c', -10)),
-      ...times(6, (n) => dark('w', 2 * n)),
-    ]),
-  ).toEqual(['cc', 'wwwwww']);
+describe.each(['Bias', 'Dark'])('%s frames', (IMAGETYP) => {
+  const at = (name, ...temperatures) =>
+    temperatures.map((tempC) => [name, { IMAGETYP, 'CCD-TEMP': tempC }]);
+
+  test('at two set points are two sets, and a drift is one', async () => {
+    expect(
+      await setsOf([...at('c', -10, -10), ...at('w', 0, 2, 4, 6, 8, 10)]),
+    ).toEqual(['cc', 'wwwwww']);
+    expect(
+      await setsOf(at('u', ...times(18, (n) => 10 + Math.floor(n / 3)))),
+    ).toHaveLength(1);
+  });
+
+  test('shot while the cooler moved do not join two set points', async () => {
+    expect(
+      await setsOf([
+        ...at('w', -5, -5.2, -4.8, -6.5),
+        ...at('c', -8.5, -10, -9.8, -10.2),
+      ]),
+    ).toEqual(['cccc', 'wwww']);
+  });
+});
+
+describe('exposures do not chain', () => {
+  const darks = (name, ...seconds) =>
+    seconds.map((EXPTIME) => [name, { IMAGETYP: 'Dark', EXPTIME }]);
+
+  test('in a ladder', async () => {
+    expect(await setsOf(darks('d', 100, 110, 120, 130))).toHaveLength(4);
+  });
+
+  test('from a series, though that of a timed bulb stays whole', async () => {
+    expect(
+      await setsOf([
+        ...darks('a', 100),
+        ...darks('b', 110, 108.5, 111.7, 110.2),
+        ...darks('c', 120),
+      ]),
+    ).toEqual(['a', 'bbbb', 'c']);
+  });
 });
 
 test('flats of two nights are two sets', async () => {
