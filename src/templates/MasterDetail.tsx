@@ -7,45 +7,57 @@ import { ScrollView, View } from 'react-native';
 import { frameFileOf, needsRelink } from '@/actions/files/files';
 import { isUnsaved } from '@/actions/files/outputs';
 import { saveMaster } from '@/actions/master-builder/draft';
-import { relinkMaster } from '@/actions/masters/masters';
+import { relinkMaster, showMaster } from '@/actions/masters/masters';
+import { findSuperseded } from '@/actions/masters/superseded';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { goBack } from '@/components/controls/BackButton';
 import { RoundAction } from '@/components/controls/RoundAction';
 import { useAttempt } from '@/components/jobs/use-attempt';
+import { DotChip } from '@/components/layout/DotChip';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
 import { FactsCard } from '@/components/masters/FactsCard';
 import { FiguresCard } from '@/components/masters/FiguresCard';
-import { MasterChip } from '@/components/masters/MasterChip';
+import { LinkCard } from '@/components/masters/LinkCard';
+import { titleFacts, troubleOf } from '@/components/masters/master-facts';
 import { MasterTools } from '@/components/masters/MasterTools';
+import { MasterUses } from '@/components/masters/MasterUses';
 import { useFigures } from '@/components/masters/use-figures';
+import { useMasters } from '@/components/masters/use-masters';
 import { FramePicture } from '@/components/viewer/FramePicture';
-import { fileRecords, useFileRecord } from '@/stores/files.store';
-import type { MasterRecord } from '@/stores/masters.store';
-import { masterRecords } from '@/stores/masters.store';
+import { joinFacts } from '@/helpers/format';
+import { isDefaultName } from '@/imaging/masters/building/master-name';
+import { fileRecords } from '@/stores/files.store';
+import type { ListedMaster } from '@/stores/masters.store';
 
 const MasterPage = ({
   master,
+  masters,
   overBuilder,
 }: {
-  master: MasterRecord;
+  master: ListedMaster;
+  masters: ListedMaster[];
   overBuilder: boolean;
 }): ReactNode => {
   const { t } = useTranslation();
   const { failure, attempt, clearFailure } = useAttempt();
-  const { fileRefId, type, name } = master;
-  const file = useFileRecord(fileRefId);
+  const { fileRefId, type, name, file } = master;
   const [relinks, setRelinks] = useState(0);
   // Saving moves the file, and a relink may only grant it again.
-  const version = `${file?.uri} ${relinks}`;
-  const { figures, fault } = useFigures(fileRefId, type, version);
+  const version = `${file.uri} ${relinks}`;
+  const { figures, making, fault } = useFigures(fileRefId, type, version);
   const pictured = useMemo(() => {
     const record = fileRecords.find(fileRefId);
     return record ? [frameFileOf(record)] : [];
   }, [fileRefId]);
-  const unsaved = file !== undefined && isUnsaved(file);
+  const unsaved = isUnsaved(file);
   const cleared = unsaved && needsRelink(fault);
+  const trouble = troubleOf(t, file);
+  const better = useMemo(
+    () => findSuperseded(masters).get(master.id),
+    [masters, master],
+  );
 
   const relink = async (): Promise<void> => {
     if (await relinkMaster(master)) setRelinks(relinks + 1);
@@ -53,13 +65,19 @@ const MasterPage = ({
 
   return (
     <Page
-      title={name}
+      title={
+        isDefaultName(name, type, master.info)
+          ? joinFacts(titleFacts(t, master))
+          : name
+      }
       onBack={goBack}
       tools={
         <>
-          <View className="px-1.5">
-            <MasterChip file={file} />
-          </View>
+          {trouble && (
+            <View className="px-1.5">
+              <DotChip {...trouble} />
+            </View>
+          )}
           <MasterTools master={master} inReach={!fault} attempt={attempt} />
         </>
       }
@@ -80,7 +98,7 @@ const MasterPage = ({
               onPress={() => attempt(() => saveMaster(master, overBuilder))}
             />
           )}
-          {fault && file && !unsaved && (
+          {fault && !unsaved && (
             <RoundAction
               icon="link-variant"
               label={t('files.relink')}
@@ -91,8 +109,8 @@ const MasterPage = ({
       }
     >
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
-      <View className="flex-1 flex-row gap-3">
-        <View className="mb-3 flex-1 justify-center overflow-hidden rounded-xl bg-black">
+      <View className="flex-1 gap-3 sm:flex-row">
+        <View className="h-2/5 justify-center sm:mb-3 sm:h-auto sm:flex-1 overflow-hidden rounded-xl bg-black">
           {fault ? (
             <View className="p-3">
               <InlineMessage
@@ -110,13 +128,19 @@ const MasterPage = ({
           )}
         </View>
         <ScrollView
-          className="w-56 grow-0 lg:w-80"
+          className="sm:w-60 sm:grow-0 md:w-72 lg:w-80"
           contentContainerClassName="gap-2 pb-3"
         >
+          <LinkCard
+            title={t('masters.detail.supersededBy')}
+            links={better ? [better] : []}
+            onOpen={showMaster}
+          />
           {!fault && (
             <FiguresCard figures={figures} frameNoise={master.frameNoise} />
           )}
-          {file && <FactsCard master={master} file={file} />}
+          <FactsCard master={master} making={making} />
+          <MasterUses id={master.id} masters={masters} />
         </ScrollView>
       </View>
     </Page>
@@ -126,9 +150,15 @@ const MasterPage = ({
 export const MasterDetail = (): ReactNode => {
   const { t } = useTranslation();
   const { id, built } = useLocalSearchParams<{ id: string; built?: string }>();
-  const master = masterRecords.use(({ byId }) => byId[id]);
+  const masters = useMasters();
+  const master = masters.find((one) => one.id === id);
   return master ? (
-    <MasterPage key={id} master={master} overBuilder={built !== undefined} />
+    <MasterPage
+      key={id}
+      master={master}
+      masters={masters}
+      overBuilder={built !== undefined}
+    />
   ) : (
     <Page title={t('common.rail.masters')} onBack={goBack}>
       <EmptyState

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chooseFolder } from '@/actions/build-all/choose-folder';
@@ -17,8 +16,9 @@ import { useAttempt } from '@/components/jobs/use-attempt';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
-import { MasterRow } from '@/components/masters/MasterRow';
+import { MasterList } from '@/components/masters/MasterList';
 import { Unfinished } from '@/components/masters/Unfinished';
+import { useMasters } from '@/components/masters/use-masters';
 import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import { BUILD_ALL } from '@/stores/build-all.store';
@@ -57,15 +57,25 @@ export const Masters = (): ReactNode => {
   const { t } = useTranslation();
   const { failure, attempt, clearFailure } = useAttempt();
   const [filter, setFilter] = useState<MasterType | 'all'>('all');
-  const byId = masterRecords.use((records) => records.byId);
-  const hasAny = Object.keys(byId).length > 0;
+  const [arrivedId, setArrivedId] = useState<string | null>(null);
+  const masters = useMasters();
+  const hasAny = masters.length > 0;
   const type = hasAny && filter !== 'all' ? filter : undefined;
   const shown = useMemo(
+    () => masters.filter((master) => !type || master.type === type),
+    [masters, type],
+  );
+  const isFocused = useIsFocused();
+  useEffect(
     () =>
-      Object.values(byId)
-        .filter((master) => !type || master.type === type)
-        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
-    [byId, type],
+      masterRecords.watch((changes) => {
+        const added = changes.find(({ before }) => !before)?.after;
+        if (!added) return;
+        setFilter((was) => (was === added.type ? was : 'all'));
+        // A list that is being read is not scrolled away.
+        if (!isFocused) setArrivedId(added.id);
+      }),
+    [isFocused],
   );
   useFocusEffect(
     useCallback(() => {
@@ -77,8 +87,8 @@ export const Masters = (): ReactNode => {
   const chooseFile = async (): Promise<void> => {
     const id = await chooseMasterFile();
     if (!id) return;
-    setFilter('all');
     showMaster(id);
+    setArrivedId(id);
   };
 
   return (
@@ -116,12 +126,7 @@ export const Masters = (): ReactNode => {
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       <Unfinished attempt={attempt} />
       {shown.length > 0 ? (
-        <FlashList
-          data={shown}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <MasterRow master={item} />}
-        />
+        <MasterList masters={shown} arrivedId={arrivedId} />
       ) : (
         <EmptyState
           icon={type ? FRAME_GLYPHS[type] : 'layers-triple-outline'}

@@ -13,7 +13,11 @@ import type { MasterRecipe } from '@/imaging/masters/building/build-master';
 import { buildMaster } from '@/imaging/masters/building/build-master';
 import type { MasterFigures } from '@/imaging/masters/building/figures';
 import { measureMaster } from '@/imaging/masters/building/figures';
-import { defaultMasterName } from '@/imaging/masters/building/master-header';
+import type { Making } from '@/imaging/masters/building/master-header';
+import {
+  defaultMasterName,
+  readMaking,
+} from '@/imaging/masters/building/master-header';
 import { unusedName } from '@/imaging/masters/building/master-name';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
@@ -86,11 +90,14 @@ export const measureMasterFile = async (
   fileId: string,
   type: MasterType,
   signal: JobOptions['signal'],
-): Promise<MasterFigures> => {
+): Promise<{ figures: MasterFigures; making: Making }> => {
   const file = fileRecords.find(fileId);
   if (!file) throw new Fault('moved');
   const frame = await inspectFrame(frameFileOf(file));
-  return measureMaster(frame, type, createJob({ signal }));
+  return {
+    figures: await measureMaster(frame, type, createJob({ signal })),
+    making: readMaking(frame),
+  };
 };
 
 export const relinkMaster = async ({

@@ -7,9 +7,9 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { BUILD_ALL, useBuildAllRecord } from '@/stores/build-all.store';
-import { fileRecords } from '@/stores/files.store';
 import { useBusy } from '@/stores/jobs.store';
-import { listMasters, masterRecords } from '@/stores/masters.store';
+
+import { useMasters } from './use-masters';
 
 /** Over the list of masters: an unfinished Build all, and masters that wait to be saved. */
 export const Unfinished = ({
@@ -19,10 +19,7 @@ export const Unfinished = ({
   const buildAll = useBuildAllRecord();
   const building = useBusy(BUILD_ALL);
   const saving = useBusy(SAVING);
-  const unsaved = listMasters(
-    fileRecords.use(({ byId }) => byId),
-    masterRecords.use(({ byId }) => byId),
-  ).filter(awaitsSaving);
+  const unsaved = useMasters().filter(awaitsSaving);
   if (building) return null;
   return (
     <>

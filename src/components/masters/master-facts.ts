@@ -1,23 +1,41 @@
 import type { TFunction } from 'i18next';
 
+import { accessOf } from '@/actions/files/checks';
+import { isUnsaved } from '@/actions/files/outputs';
 import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
-import {
-  formatExposure,
-  formatMoment,
-  formatTemperature,
-  joinFacts,
-} from '@/helpers/format';
+import { formatExposure, formatTemperature, joinFacts } from '@/helpers/format';
 import type { Tone } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
 import type { Verdict } from '@/imaging/masters/checking/verdict';
 import type { Fit } from '@/imaging/matching/match';
-import type { MasterRecord } from '@/stores/masters.store';
+import type { FileRecord } from '@/stores/files.store';
+import type { ListedMaster } from '@/stores/masters.store';
 
-/** The day that the frames were shot or, failing that, that the master came in. */
-export const dayOf = ({ createdAt }: MasterRecord, info: FrameInfo): string =>
-  (
-    /^\d{4}-\d\d-\d\d/.exec(info.dateObs ?? '')?.[0] ?? formatMoment(createdAt)
-  ).slice(0, 10);
+/** What a master is for: "Dark", "120 s", "gain 100", "-10 °C". */
+export const titleFacts = (
+  t: TFunction,
+  { type, info }: ListedMaster,
+): (string | null | false)[] => [
+  t(`common.type.${type}`),
+  type === 'flat' && info.filter,
+  type !== 'bias' && formatExposure(info.exposureSec),
+  info.gain !== null && t('common.setting.gain', { value: info.gain }),
+  type !== 'flat' &&
+    info.ccdTempC !== null &&
+    formatTemperature(Math.round(info.ccdTempC)),
+];
+
+/** A chip for a master's file, unless that is saved and in reach. */
+export const troubleOf = (
+  t: TFunction,
+  file: FileRecord,
+): { label: string; tone: Tone } | null => {
+  const access = accessOf(file);
+  if (access === 'cleared') return { label: t('masters.lost'), tone: 'bad' };
+  if (access !== 'ok')
+    return { label: t(`files.access.${access}`), tone: 'bad' };
+  return isUnsaved(file) ? { label: t('common.unsaved'), tone: 'warn' } : null;
+};
 
 /** Exposure, gain, temperature and, where it matters, the filter. */
 export const shootingFacts = (

@@ -5,9 +5,11 @@ import type { Fault } from '@/fits/fault';
 import { toFault } from '@/fits/fault';
 import type { MasterType } from '@/fits/frame-info';
 import type { MasterFigures } from '@/imaging/masters/building/figures';
+import type { Making } from '@/imaging/masters/building/master-header';
 
 interface Measured {
   figures?: MasterFigures;
+  making?: Making;
   fault?: Fault;
 }
 
@@ -22,10 +24,7 @@ export const useFigures = (
     const signal = { aborted: false };
     setMeasured({});
     void measureMasterFile(fileId, type, signal)
-      .then(
-        (figures) => ({ figures }),
-        (error: unknown) => ({ fault: toFault(error) }),
-      )
+      .catch((error: unknown) => ({ fault: toFault(error) }))
       .then((result) => signal.aborted || setMeasured(result));
     return () => {
       signal.aborted = true;

@@ -11,6 +11,13 @@ export const masters = {
   frames_other: '{{count}} frames',
   lost: 'Lost',
   lostFiles: '{{name}} and {{others}} more: {{cause}}',
+  list: {
+    count_one: '{{count}} master',
+    count_other: '{{count}} masters',
+    unnamedCamera: 'Unnamed camera, {{size}}',
+    holdsBias: 'bias left in',
+    superseded: 'Superseded',
+  },
   askType: {
     title: 'What kind of master is this?',
     message: 'The header of {{name}} does not say. It looks like a {{likely}}.',
@@ -37,6 +44,13 @@ export const masters = {
     camera: 'Camera',
     date: 'Date',
     file: 'File',
+    offset: 'Offset',
+    method: 'Method',
+    takenOff: 'Taken off',
+    nothing: 'Nothing: it still holds its bias',
+    someBias: 'A bias or dark-flat',
+    supersededBy: 'Superseded by',
+    usedBy: 'Used by',
   },
   figures: {
     level: 'Level',

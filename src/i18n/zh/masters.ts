@@ -13,6 +13,13 @@ export const masters: typeof english = {
   frames_other: '{{count}} 帧',
   lost: '已丢失',
   lostFiles: '{{name}} 和另外 {{others}} 个文件：{{cause}}',
+  list: {
+    count_one: '{{count}} 个主帧',
+    count_other: '{{count}} 个主帧',
+    unnamedCamera: '未命名相机（{{size}}）',
+    holdsBias: '未扣除偏置',
+    superseded: '已被取代',
+  },
   askType: {
     title: '这是哪种主校准帧？',
     message: '{{name}} 的文件头没有标明类型。它看起来是{{likely}}。',
@@ -37,6 +44,13 @@ export const masters: typeof english = {
     camera: '相机',
     date: '日期',
     file: '文件',
+    offset: '偏移',
+    method: '合成方法',
+    takenOff: '已扣除',
+    nothing: '无，仍含偏置',
+    someBias: '偏置或暗平场',
+    supersededBy: '取代它的主帧',
+    usedBy: '使用它的项目',
   },
   figures: {
     level: '亮度',

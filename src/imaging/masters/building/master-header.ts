@@ -1,5 +1,5 @@
 import type { HeaderCard } from '@/fits/cards';
-import { makeCard } from '@/fits/cards';
+import { findNumber, findText, makeCard } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import type { FrameInfo, MasterType } from '@/fits/frame-info';
 import { KEYWORDS, NO_BIAS } from '@/fits/keywords';
@@ -99,6 +99,20 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
     ],
   );
 };
+
+/** How a master was made, where its header tells. */
+export interface Making {
+  method: string | null;
+  kappa: number | null;
+  /** The file of the bias or dark-flat that was taken off. */
+  subtracted: string | null;
+}
+
+export const readMaking = ({ cards }: Frame): Making => ({
+  method: findText(cards, 'STACKMTH'),
+  kappa: findNumber(cards, 'KAPPA'),
+  subtracted: findText(cards, 'CALIBDRK', 'CALIBIAS'),
+});
 
 /** What the master of these frames will say of itself. */
 export const describeMaster = (

@@ -42,6 +42,19 @@ export const nameMaster = (
     .join('_');
 };
 
+/** Whether a name holds only words that `nameMaster` gives, and perhaps a number. */
+export const isDefaultName = (
+  name: string,
+  type: MasterType,
+  info: FrameInfo,
+): boolean => {
+  const words = nameMaster(type, info).split('_');
+  return name
+    .replace(/_\d{1,2}$/, '')
+    .split('_')
+    .every((word) => words.includes(word));
+};
+
 /** `name`, numbered if it is taken. Case counts for nothing, as on a phone's disks. */
 export const unusedName = (name: string, taken: Iterable<string>): string => {
   const folded = new Set(Array.from(taken, (one) => one.toLowerCase()));

@@ -1,4 +1,4 @@
-import { nameMaster } from '../master-name';
+import { isDefaultName, nameMaster } from '../master-name';
 
 const INFO = {
   exposureSec: 120,
@@ -30,4 +30,14 @@ test.each([
   expect(nameMaster('bias', { ...INFO, camera, dateObs: null })).toBe(
     `master_bias_gain100_-10C${word}`,
   );
+});
+
+test.each([
+  ['master_dark_120s_gain100_-10C_ZWO-ASI2600MC_2026-09-14', true],
+  ['master_dark_120s_gain100_-10C_2', true],
+  ['master_dark_120s_gain100_-10C_garage', false],
+  ['master_dark_2025', false],
+  ['Winter darks', false],
+])('that %s says no more than the header is %p', (name, expected) => {
+  expect(isDefaultName(name, 'dark', INFO)).toBe(expected);
 });
