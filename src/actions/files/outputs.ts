@@ -55,6 +55,8 @@ const noteOverwrite = async (
   const isOther = ({ id }: FileRecord): boolean => id !== record.id;
   // On iOS a file that has left the place may be followed elsewhere.
   for (const other of recordsAt(uri).filter(isOther)) await isLost(other);
+  for (const { id, fingerprint } of recordsAt(uri).filter(isOther))
+    if (fingerprint !== record.fingerprint) stopReaders(id);
   const inPlace = recordsAt(uri).filter(
     (other) => isOther(other) && !other.replaced,
   );
@@ -68,10 +70,7 @@ const noteOverwrite = async (
     masters.forEach((master) => retireMaster(master, replacement));
   for (const { id } of exported)
     fileRecords.patch(id, { exportedTo: null, exportReplaced: true });
-  for (const { id, fingerprint } of inPlace) {
-    if (fingerprint !== record.fingerprint) stopReaders(id);
-    await checkAccess(id);
-  }
+  for (const { id } of inPlace) await checkAccess(id);
 };
 
 /**

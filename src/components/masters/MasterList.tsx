@@ -47,6 +47,14 @@ export const MasterList = ({
 
   const unfold = (key: string): void =>
     setFolded((keys) => keys.filter((other) => other !== key));
+  const fold = (group: CameraGroup): void => {
+    setFolded([...folded, group.key]);
+    const index = items.indexOf(group);
+    const view = list.current;
+    // A heading that was stuck at the top stays there.
+    if (view && index < view.getFirstVisibleIndex())
+      void view.scrollToIndex({ index });
+  };
 
   const isFocused = useIsFocused();
   const shownId = useRef<string | null>(null);
@@ -74,9 +82,7 @@ export const MasterList = ({
             group={item}
             folded={folded.includes(item.key)}
             onPress={() =>
-              folded.includes(item.key)
-                ? unfold(item.key)
-                : setFolded([...folded, item.key])
+              folded.includes(item.key) ? unfold(item.key) : fold(item)
             }
           />
         ) : (

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { createCamera, times } from '@testing/calibration-sets';
 import { files } from '@testing/memory-files';
 import { putMaster } from '@testing/projects';
@@ -131,14 +132,11 @@ test('removing a master names its projects and keeps its file', async () => {
 
 const SHOT = { INSTRUME: 'QHY268M', NCOMBINE: 20, 'CCD-TEMP': -10 };
 
-/** The list's headings and rows, from the top. The heading that sticks there is drawn twice. */
-const listed = () => [
-  ...new Set(
-    screen
-      .getAllByRole('button', { name: /^(master_|QHY|old|new|flat)/ })
-      .map(({ props }) => props.accessibilityLabel),
-  ),
-];
+/** The list's headings and rows, from the top. It recycles its views, so their order says nothing. */
+const listed = () =>
+  screen
+    .UNSAFE_getByType(FlashList)
+    .props.data.map((item) => item.camera ?? item.name);
 
 test('a new dark is not hidden by a list of flats, and waits at the top while others are saved', async () => {
   await putMaster('flat', 'flat.fits', SHOT);
