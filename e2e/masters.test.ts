@@ -112,7 +112,8 @@ appTest(
     assert.equal(await figure(app, 'Pixels under 0.01'), '0');
     disk.queueSave('flat.fits');
     await tap('Save');
-    await see(/^Flat · Ha/);
+    await see('Saved as flat.fits');
+    await see(/^4\sframes · 300×200/);
 
     const { cards, planes } = await readSaved(app, 'flat.fits');
     assert.equal(findText(cards, 'CALIBIAS'), 'bias.fits');

@@ -126,7 +126,7 @@ export const Masters = (): ReactNode => {
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       <Unfinished attempt={attempt} />
       {shown.length > 0 ? (
-        <MasterList masters={shown} arrivedId={arrivedId} />
+        <MasterList masters={shown} type={type} arrivedId={arrivedId} />
       ) : (
         <EmptyState
           icon={type ? FRAME_GLYPHS[type] : 'layers-triple-outline'}

@@ -7,6 +7,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { CameraGroup } from '@/actions/masters/order';
 import { cameraKeyOf, orderMasters } from '@/actions/masters/order';
 import { findSuperseded } from '@/actions/masters/superseded';
+import type { MasterType } from '@/fits/frame-info';
 import type { ListedMaster } from '@/stores/masters.store';
 
 import { CameraHeading } from './CameraHeading';
@@ -20,12 +21,15 @@ const keyOf = (item: Item): string => (isHeading(item) ? item.key : item.id);
 
 interface MasterListProps {
   masters: ListedMaster[];
+  /** The one type that they have been filtered to. */
+  type?: MasterType;
   /** A master that came in while another screen showed, to be brought into view. */
   arrivedId: string | null;
 }
 
 export const MasterList = ({
   masters,
+  type,
   arrivedId,
 }: MasterListProps): ReactNode => {
   const list = useRef<FlashListRef<Item>>(null);
@@ -55,6 +59,8 @@ export const MasterList = ({
     if (view && index < view.getFirstVisibleIndex())
       void view.scrollToIndex({ index });
   };
+
+  useEffect(() => list.current?.scrollToTop(), [type]);
 
   const isFocused = useIsFocused();
   const shownId = useRef<string | null>(null);
