@@ -110,7 +110,7 @@ const MasterPage = ({
     >
       {failure && <InlineMessage phrase={failure} onDismiss={clearFailure} />}
       <View className="flex-1 gap-3 sm:flex-row">
-        <View className="h-2/5 justify-center sm:mb-3 sm:h-auto sm:flex-1 overflow-hidden rounded-xl bg-black">
+        <View className="min-h-[40%] flex-1 justify-center sm:mb-3 overflow-hidden rounded-xl bg-black">
           {fault ? (
             <View className="p-3">
               <InlineMessage
@@ -128,7 +128,7 @@ const MasterPage = ({
           )}
         </View>
         <ScrollView
-          className="sm:w-60 sm:grow-0 md:w-72 lg:w-80"
+          className="grow-0 sm:w-60 md:w-72 lg:w-80"
           contentContainerClassName="gap-2 pb-3"
         >
           <LinkCard
