@@ -1,5 +1,6 @@
 import { memoryFits } from '@testing/frames';
 import { createNight } from '@testing/lights';
+import { createRig } from '@testing/nights';
 
 const SETTINGS = {
   INSTRUME: 'Test camera',
@@ -108,3 +109,22 @@ export const slowCombining = (page) =>
       return new Promise((resolve) => setTimeout(resolve, delayMs)).then(() => read.call(this));
     };
   }`);
+
+/** Two nights under `M 31`, between which the dust moved, each with its flats. Resolves to their camera. */
+export const twoNightsOnDisk = async (disk, size = {}) => {
+  const rig = createRig(size);
+  const put = async (folder, count, shoot, shot = {}) => {
+    for (let n = 1; n <= count; n++) {
+      const { name, bytes } = shoot(`M 31/${folder}_${n}.fits`, shot);
+      await disk.put(name, bytes);
+    }
+  };
+  await put('bias/bias', 3, rig.rawBias);
+  await put('darks/dark', 3, rig.rawDark);
+  for (const n of [0, 1]) {
+    const shot = { night: 9 * n, motes: [n, 2] };
+    await put(`night ${n + 1}/light`, 4, rig.light, shot);
+    await put(`night ${n + 1}/flat`, 3, rig.rawFlat, shot);
+  }
+  return rig;
+};

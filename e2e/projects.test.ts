@@ -108,7 +108,7 @@ appTest(
     disk.queueSave();
     await tap('Save');
     await see('light − dark');
-    assert.match(await slotText(app, 'dark'), /Differs master_dark_60s/);
+    assert.match(await slotText(app, 'dark'), /Nearest · auto master_dark_60s/);
     await see('The dark differs from the lights: 8 °C warmer');
   },
 );

@@ -11,6 +11,7 @@ import {
   nightOnDisk,
   slowCombining,
   stack,
+  twoNightsOnDisk,
 } from './project-steps';
 
 const ownFiles = async (disk) => (await disk.appStorage()).files;
@@ -76,6 +77,29 @@ appTest('acceptance 9: full stack', async (app) => {
   );
   assert.deepEqual(await ownFiles(app.disk), []);
 });
+
+appTest(
+  'two nights with moved dust go from their folder to a stack with no ring',
+  async (app) => {
+    const { disk, tap, see } = app;
+    const rig = await twoNightsOnDisk(disk);
+    disk.queueFolderPick('M 31');
+    await tap('Open folder');
+    await tap('Stack M 31');
+    await see('4 to build');
+    await tap('Build');
+    await see('4 built');
+    await tap('Stack');
+    await see('2 flats, by night');
+    await stack(app);
+    await save(app, 'M 31.fits');
+    const { planes, info } = await readSaved(disk, 'M 31.fits');
+    assert.equal(info.combinedCount, 8);
+    // Each is 8% deep in the lights that have it.
+    for (const mote of [0, 1, 2])
+      assert.ok(Math.abs(rig.ringIn(planes[0], mote)) < 0.005, `mote ${mote}`);
+  },
+);
 
 appTest('acceptance 10: cancel', async (app) => {
   await startSlowly(app);

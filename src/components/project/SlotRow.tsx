@@ -48,7 +48,7 @@ export const SlotRow = ({
   const excused = excuse && t(`projects.slot.${excuse}`);
   const only = taken.length === 1 ? taken[0] : undefined;
 
-  const detail = (): string => {
+  const detailOf = (): string => {
     if (taken.length > 0)
       return joinFacts([
         !only &&
@@ -104,11 +104,11 @@ export const SlotRow = ({
     );
   };
   const chip = chipOf();
+  const detail = detailOf();
 
   return (
     <RowCard
       title={t(`projects.slot.title.${type}`)}
-      detail={detail()}
       picture={
         <Glyph
           name={FRAME_GLYPHS[type]}
@@ -118,6 +118,7 @@ export const SlotRow = ({
       chip={chip && <DotChip {...chip} />}
       spoken={[
         only?.name ?? null,
+        detail,
         chip && chip.label,
         ...new Set(standings.flatMap(({ reasons }) => reasons.map(say))),
       ]}
@@ -138,6 +139,11 @@ export const SlotRow = ({
       onPress={onPress}
     >
       {only && <FileName name={only.name} kind="caption" tone="dim" />}
+      {detail !== '' && (
+        <Words kind="caption" tone="dim">
+          {detail}
+        </Words>
+      )}
     </RowCard>
   );
 };

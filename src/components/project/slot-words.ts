@@ -100,6 +100,18 @@ export const listForSlot = (
     const against: Phrase | null | undefined = own.find(
       (one) => one?.pixels === 'disagree',
     )?.said;
+    const served = groups.filter(
+      (_, n) =>
+        picks[n]!.taken?.master === master && own[n]?.pixels === 'agree',
+    );
+    if (against && served.length > 0) {
+      const values = { some: countLights(served), all: lights.length };
+      return {
+        ...ranked,
+        fit: 'differs',
+        reasons: [{ key: 'projects.slot.suitsSome', values }],
+      };
+    }
     if (against)
       return {
         ...ranked,

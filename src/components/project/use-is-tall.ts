@@ -1,4 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-/** A tablet shows all of a project at once; a phone on its side folds parts away. */
-export const useIsTall = (): boolean => useWindowDimensions().height >= 640;
+/** A tablet shows all of a project at once. A phone on its side folds parts away, and so does a narrow window, where the lights take the upper half. */
+export const useIsTall = (): boolean => {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= 640;
+};

@@ -8,7 +8,7 @@ export const choice = {
   calibrated: 'The lights are already calibrated',
   tooBright: 'It is brighter than the lights',
   dark: {
-    agrees: 'Its hot pixels match the lights’',
+    agrees: 'The lights have the same hot pixels',
     strength: 'Its hot pixels show in the lights at {{percent}}% strength',
     foreign: 'Its hot pixels are not in the lights',
     needsBias: 'It has had its bias removed, and needs a master bias beside it',

@@ -78,6 +78,7 @@ export const projects = {
     allLights_other: 'All {{count}} lights',
     nights: '{{count}} nights, {{first}} to {{last}}',
     passedOver: 'Not used: {{name}}. {{reason}}',
+    suitsSome: 'Suits {{some}} of {{all}} lights',
     holdsForAll: 'Your choice holds for all the lights',
     inUse: 'In use',
     noMatch: 'No match',

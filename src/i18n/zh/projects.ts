@@ -73,6 +73,7 @@ export const projects: typeof english = {
     allLights_other: '全部 {{count}} 张亮场',
     nights: '{{count}} 个夜晚，{{first}} 至 {{last}}',
     passedOver: '未使用 {{name}}。{{reason}}',
+    suitsSome: '适合 {{all}} 张亮场中的 {{some}} 张',
     holdsForAll: '手动选择将用于全部亮场',
     inUse: '使用中',
     noMatch: '无匹配',
