@@ -79,7 +79,7 @@ export const planGroups = async (
     const light = group.lights[0]!.file;
     const plan = await planStackOn(
       await inspectLight(frameFileOf(light), masters, job),
-      opened[at]!.frames,
+      { ...opened[at]!.frames, roughMeans: true },
       job,
       group.lights.map(({ info }) => info),
     );

@@ -52,16 +52,21 @@ export const prepareFlat = async (
   { info: light, file }: Frame,
   job: Job,
   heldBias?: Frame | null,
+  roughMeans = false,
 ): Promise<AppliedFlat> => {
   const frame = masterInRowOrderOf(flat, light);
   // A light that states no pattern is a mosaic if its flat is.
   const mosaic =
     light.bayerPattern !== null ||
     (!file.patternByHand && frame.info.bayerPattern !== null);
-  const cellMeans = colourMeans(await sumOnce(frame, job), mosaic);
+  const meansOf = async (own: Frame): Promise<number[]> =>
+    roughMeans
+      ? Array(4 * light.channels).fill((await measureFrame(own, job)).level)
+      : colourMeans(await sumOnce(own, job), mosaic);
+  const cellMeans = await meansOf(frame);
   const subtract = heldBias ? [await biasOfFlat(frame, heldBias, job)] : [];
   for (const bias of subtract) {
-    const means = colourMeans(await sumOnce(bias.frame, job), mosaic);
+    const means = await meansOf(bias.frame);
     means.forEach((mean, cell) => (cellMeans[cell]! -= bias.scale * mean));
   }
   if (!cellMeans.every((mean) => mean > 0)) {

@@ -20,7 +20,11 @@ export interface MasterUse {
 }
 
 export type MasterFiles = Masters<FrameFile> & MasterUse;
-export type MasterFrames = Masters<Frame> & MasterUse;
+export type MasterFrames = Masters<Frame> &
+  MasterUse & {
+    /** For a plan that is only to be described: the flat's means come from a few rows, not from all of it. */
+    roughMeans?: boolean;
+  };
 
 export const inspectMasters = async (
   files: MasterFiles,

@@ -121,7 +121,13 @@ export const planCalibration = async (
   if (masters.flat) {
     const flat = await masterWithoutPedestal(masters.flat, job);
     const held = masters.flatHoldsBias ? masters.bias : null;
-    calibration.flat = await prepareFlat(flat, frame, job, held);
+    calibration.flat = await prepareFlat(
+      flat,
+      frame,
+      job,
+      held,
+      masters.roughMeans,
+    );
     remarkOn('flat');
     if (subtracted.length === 0 && !frame.info.biasRemoved)
       warnings.push({ key: 'calibration.flatAlone' });

@@ -172,6 +172,18 @@ test.each(['on Automatic', 'by hand'])(
   },
 );
 
+test('before Start, no flat is read whole', async () => {
+  const id = await projectOf({});
+  const flat = rig.flat('flat.fits');
+  await putMasterFile(flat);
+  const read = jest.spyOn(files.file('flat.fits'), 'read');
+  await check(id);
+  await planGroups(setup(id), createJob());
+  const bytes = read.mock.calls.reduce((sum, [, length]) => sum + length, 0);
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThan(flat.bytes.length);
+});
+
 test('a lost master that is not the best blocks nothing', async () => {
   const id = await projectOf({ motes: [0] });
   await putMasterFile(rig.flat('tonight.fits', { motes: [0] }));
