@@ -1,5 +1,6 @@
 import { isLoss, registerFiles } from '@/actions/files/files';
 import type { RefusedFile } from '@/actions/files/identify';
+import { patternsSetIn } from '@/actions/viewer/viewer';
 import { explainFault } from '@/fits/fault';
 import { inBatches } from '@/helpers/batches';
 import type { Job } from '@/imaging/job';
@@ -111,6 +112,7 @@ const knownAs = ({ uri, folder }: FoundFile): FileRecord | undefined => {
 
 const giveRows = (folderId: string, records: FileRecord[]): void => {
   const now = new Date().toISOString();
+  const patternFor = patternsSetIn(rowsOfFolder(folderId));
   const rows = records.flatMap(({ id, folder }) => {
     const record = fileRecords.find(id);
     const headed = record && folderIdOf(record);
@@ -118,7 +120,8 @@ const giveRows = (folderId: string, records: FileRecord[]): void => {
     if (!record || (headed && headed !== folderId)) return [];
     if (headed && record.folder === folder) return [];
     const lastOpenedAt = record.lastOpenedAt ?? now;
-    return { ...record, folder, folderId, lastOpenedAt };
+    const patternByHand = headed ? record.patternByHand : patternFor(record);
+    return { ...record, folder, folderId, lastOpenedAt, patternByHand };
   });
   fileRecords.put(rows);
   extendSequence(folderId, rows);

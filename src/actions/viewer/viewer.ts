@@ -115,6 +115,22 @@ export const sharingPattern = (
   return list.filter((other) => sensorOf(other) === sensor);
 };
 
+/** For frames that join `list`: the pattern that was last set by hand for their camera there. */
+export const patternsSetIn = (
+  list: readonly FileRecord[],
+): ((record: FileRecord) => FileRecord['patternByHand']) => {
+  const patterns = new Map(
+    list
+      .filter(({ patternByHand }) => patternByHand)
+      .map((record) => [
+        sensorOf({ ...record, patternByHand: null }),
+        record.patternByHand,
+      ]),
+  );
+  return (record) =>
+    record.patternByHand ?? patterns.get(sensorOf(record)) ?? null;
+};
+
 /** The old white balance belongs to other colours; the rest of a hand-set stretch stays. */
 export const setPatternByHand = (
   files: readonly FileRecord[],

@@ -264,3 +264,15 @@ test.each([1, 2])(
     expect(shown()).toEqual({ [NIGHT]: '1.fits 2.fits', single: 'alone.fits' });
   },
 );
+
+test('a new frame takes the pattern that was set for its camera', async () => {
+  shoot('1.fits');
+  await open();
+  app.fileRecords.patch(row('1.fits').id, { patternByHand: 'GRBG' });
+  shoot('2.fits');
+  const other = memoryFits({ width: 50, height: 40 }, Array(2000).fill(7));
+  phone.put(`${NIGHT}/other.fits`, other.bytes);
+  await look();
+  expect(row('2.fits').patternByHand).toBe('GRBG');
+  expect(row('other.fits').patternByHand).toBeNull();
+});
