@@ -9,6 +9,7 @@ import type { PlanFile, PlanMaster, SetRecord } from '@/stores/build-all.store';
 import { BUILD_ALL, buildAllRecords, usePlan } from '@/stores/build-all.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
+import type { BuilderFrame } from '@/stores/master-builder.store';
 import type { ListedMaster } from '@/stores/masters.store';
 import { listMasters } from '@/stores/masters.store';
 
@@ -94,14 +95,15 @@ const findSubtraction = (
   );
 };
 
-/** In the order that they are built in. */
-export const listSets = (): ListedSet[] => {
+/** In the order that they are built in. The ticks of `open` frames, in the builder, are newer than the stored ones. */
+export const listSets = (open: BuilderFrame[] = []): ListedSet[] => {
   const buildAll = buildAllRecords.find(BUILD_ALL);
   const { plan } = usePlan.getState();
   if (!buildAll || !plan) return [];
   const frameTicks = new Map(
     buildAll.frames.map(({ fileRefId, ticked }) => [fileRefId, ticked]),
   );
+  for (const { key, tickedByUser } of open) frameTicks.set(key, tickedByUser);
   const masters = mastersInReach();
 
   const sets = plan.sets.map((planned): ListedSet => {

@@ -43,7 +43,7 @@ export const askAboutDraft = async (
         ? [
             {
               value: 'continue',
-              label: { key: 'masters.night.continue' },
+              label: { key: 'masters.builder.replaceDraft.keep' },
               fill: 'go',
             } as const,
           ]

@@ -7,7 +7,7 @@ import { formatDuration, joinFacts } from '@/helpers/format';
 import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 
-import { verdictOnSet, warningsOn } from './set-words';
+import { couldMakeMaster, verdictOnSet, warningsOn } from './set-words';
 
 /** One line on the whole plan: what Build would do, how far it is, or what came of it. */
 export const PlanSummary = ({
@@ -52,7 +52,7 @@ export const PlanSummary = ({
               set.ticked &&
               !(set.key in failures) &&
               (verdictOnSet(set).tone === 'warn' || warningsOn(set).length > 0),
-            plan?.untyped.length,
+            plan?.untyped.filter(couldMakeMaster).length,
           ),
           tally(
             'blocked',

@@ -16,7 +16,13 @@ import { usePhrase } from '@/i18n/use-phrase';
 import { BUILD_ALL, usePlan } from '@/stores/build-all.store';
 import { useJobStatus } from '@/stores/jobs.store';
 
-import { detailOf, stateOf, titleOf, warningsOn } from './set-words';
+import {
+  detailOf,
+  isTooSmall,
+  stateOf,
+  titleOf,
+  warningsOn,
+} from './set-words';
 
 const SetProgress = ({ from, to }: { from: number; to: number }): ReactNode => {
   const fraction = useJobStatus(BUILD_ALL)?.fraction ?? 0;
@@ -39,6 +45,7 @@ export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
   // Ticking a set that has a master asks for another.
   const master = ticked ? null : set.master;
   const problem = failure ?? (master ? null : obstacle);
+  const remarkTone = !problem ? 'warn' : isTooSmall(set) ? 'dim' : 'bad';
   const remarks = problem ? [problem] : warningsOn(set);
   const notes = planned.notes
     .filter(({ needsLook }) => !needsLook)
@@ -84,7 +91,7 @@ export const SetCard = ({ set }: { set: ListedSet }): ReactNode => {
         </Words>
       ))}
       {remarks.map((phrase, index) => (
-        <Words key={index} kind="caption" tone={problem ? 'bad' : 'warn'}>
+        <Words key={index} kind="caption" tone={remarkTone}>
           {say(phrase)}
         </Words>
       ))}

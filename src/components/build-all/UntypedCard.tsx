@@ -13,6 +13,8 @@ import { joinFacts } from '@/helpers/format';
 import type { PlanFile } from '@/stores/build-all.store';
 import { usePlan } from '@/stores/build-all.store';
 
+import { couldMakeMaster } from './set-words';
+
 /** Frames that join the plan once the user says what they are. Called lights, they stay here, so that it can be taken back. */
 export const UntypedCard = ({ files }: { files: PlanFile[] }): ReactNode => {
   const { t } = useTranslation();
@@ -34,7 +36,12 @@ export const UntypedCard = ({ files }: { files: PlanFile[] }): ReactNode => {
         </View>
       }
       picture={<FrameThumbnail fileId={record.id} size={40} />}
-      chip={<StateChip label={state} tone={isLight ? 'dim' : 'warn'} />}
+      chip={
+        <StateChip
+          label={state}
+          tone={!isLight && couldMakeMaster(files) ? 'warn' : 'dim'}
+        />
+      }
       spoken={[state]}
       onPress={running ? undefined : () => askTypeOf(files)}
     />

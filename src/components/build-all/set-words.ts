@@ -22,7 +22,12 @@ export const titleOf = (t: TFunction, { planned }: ListedSet): string =>
     planned.isDarkFlat
       ? t('masters.night.darkFlat')
       : t(`common.type.${planned.type}`),
-    ...planned.title.map((fact) => sayPhrase(t, fact).replace(' °', '\u00a0°')),
+    ...planned.title.map((fact) =>
+      // No line may end inside a temperature or a date.
+      sayPhrase(t, fact)
+        .replace(' °', '\u00a0°')
+        .replace(/\d-(?=\d)/g, '$&\u2060'),
+    ),
   ]);
 
 export const subtractionOf = (
@@ -39,11 +44,17 @@ const doubtsOn = ({ warnings, notes }: ListedSet['planned']): Phrase[] => [
   ...warnings,
 ];
 
+export const couldMakeMaster = ({ length }: unknown[]): boolean =>
+  length >= FEWEST_FRAMES;
+
 export const isTooSmall = ({ planned, master }: ListedSet): boolean =>
-  planned.files.length < FEWEST_FRAMES && !master;
+  !couldMakeMaster(planned.files) && !master;
 
 /** The commonest fault among the frames that are left out or, failing that, among those that are kept. */
-export const verdictOnSet = ({ planned, ticks, obstacle }: ListedSet): Chip => {
+export const verdictOnSet = (set: ListedSet): Chip => {
+  const { planned, ticks, obstacle } = set;
+  if (isTooSmall(set))
+    return { label: { key: 'masters.night.tooFew' }, tone: 'warn' };
   const faulted = (kept: boolean): typeof planned.verdicts =>
     planned.verdicts.filter(
       (verdict, n) =>

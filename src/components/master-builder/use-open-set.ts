@@ -8,7 +8,8 @@ import { useBuilder } from '@/stores/master-builder.store';
 /** The set of Build all's plan that the builder has open, if it has one. */
 export const useOpenSet = (): ListedSet | undefined => {
   const setKey = useBuilder((state) => state.setKey);
-  return useSets().find(({ key }) => key === setKey);
+  const frames = useBuilder((state) => (setKey ? state.frames : undefined));
+  return useSets(frames).find(({ key }) => key === setKey);
 };
 
 /** What the plan subtracts from the open flats, unless the user has chosen. */

@@ -97,7 +97,7 @@ export const checks = {
     pattern: '{{value}}',
     nth: 'set {{value}}',
     mistyped: 'The header says light, but name and pixels say {{type}}',
-    otherNight: 'Unlike another night’s, so kept apart. {{reason}}',
+    otherNight: 'Kept apart from another night’s: {{finding}}',
   },
   untyped: 'Neither header, name nor folder says what type these frames are',
   unticked: 'Left out by hand',

@@ -137,6 +137,7 @@ export const masters = {
       title: 'The builder holds other frames',
       message:
         'They have not been built into a master. Their files stay where they are.',
+      keep: 'Keep the frames',
     },
     title: 'Master builder',
     build: 'Build',

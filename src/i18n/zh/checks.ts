@@ -90,7 +90,7 @@ export const checks: typeof english = {
     pattern: '{{value}}',
     nth: '第 {{value}} 组',
     mistyped: '文件头标为亮场，但名称和像素都表明是{{type}}',
-    otherNight: '与另一晚的不一致，因此单独成组。{{reason}}',
+    otherNight: '未与另一晚的合并：{{finding}}',
   },
   untyped: '文件头、文件名和文件夹都未标明这些帧的类型',
   unticked: '已手动排除',

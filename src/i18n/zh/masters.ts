@@ -133,6 +133,7 @@ export const masters: typeof english = {
     replaceDraft: {
       title: '制作列表中还有其他帧',
       message: '这些帧尚未制作成主帧。清空后，文件仍留在原处。',
+      keep: '保留这些帧',
     },
     title: '制作主校准帧',
     build: '制作',

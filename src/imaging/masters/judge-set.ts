@@ -1,5 +1,6 @@
 import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
+import { majorityOf } from '@/imaging/basics/majority';
 import type { Job } from '@/imaging/job';
 import type { MasterHeader } from '@/imaging/matching/rank';
 
@@ -103,11 +104,12 @@ export const judgeByNight = async <F extends PlacedFile>(
       .map(({ n }) => whole.verdicts[n]!)
       .filter((verdict) => !isKeptByDefault(verdict));
     // Light that leaked all night would look like this too, so the user is told.
-    if (2 * regained.length > set.usable)
+    const finding = majorityOf(regained.map((verdict) => verdict.finding));
+    if (finding && 2 * regained.length > set.usable)
       set.notes.push({
         phrase: {
           key: 'checks.sets.otherNight',
-          values: { reason: regained[regained.length >> 1]!.reason },
+          values: { finding: { key: `checks.traits.${finding}` } },
         },
         needsLook: true,
       });

@@ -16,8 +16,6 @@ export const SET_GAP = {
 };
 /** A file's name and its folders, nearest first, that may give its type. Further out, they name targets and sites. */
 export const NEAREST_NAMES = 3;
-/** A folder with a longer name, such as "M 31 lights and darks", says nothing against a header. */
-export const WORDS_IN_FOLDER = 2;
 /** Flats are normalised colour by colour once a tint changes by both. Less is lost in their noise. */
 export const TINT_CHANGE = { share: 0.003, standardErrors: 5 };
 

@@ -10,6 +10,7 @@ import { keptFrames } from './building/build-from-files';
 import { nameMaster, unusedName } from './building/master-name';
 import type { TypedFile } from './checking/check-sets';
 import { checkSets, masterTypeOf } from './checking/check-sets';
+import { isProfile } from './checking/profile';
 import { nearestForFlats } from './checking/subtraction';
 import type { JudgedSet } from './judge-set';
 import { judgeByNight } from './judge-set';
@@ -53,13 +54,16 @@ export const subtractionFor = <S extends MasterHeader>(
   { type, checked, verdicts }: JudgedSet<unknown>,
   sources: readonly S[],
   ticks?: Ticks,
-): S | null =>
-  type === 'flat'
-    ? nearestForFlats(
-        sources,
-        keptFrames(checked, verdicts, ticks).map(({ frame }) => frame.info),
-      )
-    : null;
+): S | null => {
+  if (type !== 'flat') return null;
+  const kept = keptFrames(checked, verdicts, ticks);
+  return nearestForFlats(
+    sources,
+    (kept.length > 0 ? kept : checked.filter(isProfile)).map(
+      ({ frame }) => frame.info,
+    ),
+  );
+};
 
 const withType = <F extends PlacedFile>(
   source: F,

@@ -1,7 +1,7 @@
 import { createCamera, times } from '@testing/calibration-sets';
 import { files } from '@testing/memory-files';
 import { freshInstall, press, renderApp, see } from '@testing/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fileRecords } from '@/stores/files.store';
 import { masterRecords } from '@/stores/masters.store';
@@ -27,14 +27,6 @@ const putNight = () =>
 const plan = async () => {
   files.queueFolderPick('night');
   await press('Build all');
-};
-
-/** A button of the question, whatever the screen under it has. */
-const answer = async (name) => {
-  await screen.findByRole('button', { name: 'Cancel' });
-  await act(async () =>
-    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)),
-  );
 };
 
 beforeEach(async () => {
@@ -89,6 +81,21 @@ test('what is changed in the builder goes back to the plan, and Build there buil
   await see('Add at least 3 frames');
 });
 
+test('in the builder, what the plan takes off follows the ticks', async () => {
+  put([
+    ...times(3, () => camera.bias()),
+    ...times(3, () => camera.dark({ exposureSec: 2 })),
+    ...[2, 2, 2, 4].map((exposureSec, n) =>
+      camera.flat({ name: `flat${n}.fits`, exposureSec }),
+    ),
+  ]);
+  await plan();
+  await press('Flat · L');
+  await screen.findByRole('button', { name: 'Bias or dark-flat: Bias' });
+  await press('Use flat3.fits', 'checkbox');
+  await screen.findByRole('button', { name: /^Bias or dark-flat: Dark.* 2 s/ });
+});
+
 test('an unbuilt draft is not lost without a question', async () => {
   putNight();
   files.queuePick('night/flat0.fits');
@@ -102,7 +109,7 @@ test('an unbuilt draft is not lost without a question', async () => {
   await press('Cancel');
   await press('Back');
   await press('New master');
-  await answer('Continue');
+  await press('Keep the frames');
   await see('1 of 1 ticked');
 });
 

@@ -38,7 +38,7 @@ const saveEarlierMaster = async () => {
   await see(/^Saved as/);
   await press('Back');
   await press('New master');
-  await press('Continue');
+  await press('Keep the frames');
 };
 
 beforeEach(async () => {
@@ -78,7 +78,7 @@ test('frames that were left in the builder are not dropped without a question', 
   await see('The builder holds other frames');
   await press('Cancel');
   act(() => void showBuilder({ projectId: addProject('M 31'), type: 'flat' }));
-  await press('Continue');
+  await press('Keep the frames');
   await see('3 of 3 ticked');
   await press('Back');
   await press('New master');

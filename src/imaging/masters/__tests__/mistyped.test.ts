@@ -43,10 +43,16 @@ test.each([
   ['dark', 'flat', 'night'],
   ['flat', 'M42', 'night'],
   ['dark', 'spectrum.NOAUTODARK', 'night'],
-  ['dark', 'M42', 'M42 lights and darks'],
+  ['dark', 'M42', 'dark site'],
+  ['dark', 'Dark_Shark', 'Dark Shark/LIGHT'],
 ])('a %s named %s in %s stays a light', async (type, stem, folder) =>
   expect(await typesOf(await place(series(type, stem), folder))).toBe('- - -'),
 );
+
+test('a starless light is not named after its target', async () => {
+  const lights = series('dark', 'Dark_Nebula', { OBJECT: 'Dark Nebula' });
+  expect(await typesOf(await place(lights))).toBe('- - -');
+});
 
 test('lights of a dark nebula are told from its darks, and cloud makes no darks of them', async () => {
   const placed = await place([

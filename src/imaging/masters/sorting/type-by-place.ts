@@ -1,6 +1,6 @@
 import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
-import { NEAREST_NAMES, WORDS_IN_FOLDER } from '@/imaging/masters/limits';
+import { NEAREST_NAMES } from '@/imaging/masters/limits';
 
 // In this order, so that a dark-flat is a dark and a light of a dark nebula is a light.
 const WORDS: [FrameType, RegExp][] = [
@@ -33,21 +33,38 @@ export const typeByPlace = (
 const HINT =
   /^(sky|dome|twi|twilight|dark|flat)?(bias|dark|flat)(e?s|fields?|frames?)?$/;
 
-/** The calibration types that a frame is named after, by its file, its target or its folder. */
+const QUALIFIER =
+  /^(sky|dome|twilight|panel|field|frames?|wizard|raw|lum|red|green|blue|oiii|sii)$/;
+
+/** Those of three letters or more, so that neither "M 31" nor "Ha" is one. */
+const wordsOf = (text: string): string[] =>
+  text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .match(/[a-z]{3,}/g) ?? [];
+
+const saysNothingElse = (words: string[]): boolean =>
+  words.every((word) => HINT.test(word) || QUALIFIER.test(word));
+
+/**
+ * The calibration types that a frame is named after. Lights with few stars look
+ * like darks, so a target or a folder counts only if it says nothing else:
+ * not "Dark Shark" or "dark site", nor those words in the file's name.
+ */
 export const typesNamed = (
   name: string,
   folder: string | null,
-  { target }: FrameInfo,
+  info: FrameInfo,
 ): MasterType[] => {
-  const [own, ...folders] = nearestNames(name, folder);
-  const short = folders.filter(
-    (one) => (one.match(/[a-z]{3,}/gi)?.length ?? 0) <= WORDS_IN_FOLDER,
-  );
-  const hints = [own, target, ...short]
-    .join(' ')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .split(/[^a-z]+/)
-    .filter((word) => HINT.test(word));
+  const [own, ...folders] = nearestNames(name, folder).map(wordsOf);
+  const places = [wordsOf(info.target ?? ''), ...folders];
+  const borrowed = places
+    .filter((words) => !saysNothingElse(words))
+    .filter((words) => words.every((word) => own!.includes(word)))
+    .flat();
+  const hints = [
+    ...own!.filter((word) => !borrowed.includes(word)),
+    ...places.filter(saysNothingElse).flat(),
+  ].filter((word) => HINT.test(word));
   return MASTER_TYPES.filter((type) => hints.some((w) => w.includes(type)));
 };
