@@ -42,7 +42,7 @@ appTest('acceptance 8: start rules', async (app) => {
 });
 
 appTest(
-  'masters are ranked with reasons, and a full match fills its slot',
+  'masters are ranked with reasons, and the best fills its slot',
   async (app) => {
     const { disk, page, tap, see } = app;
     const night = nightOnDisk(disk);

@@ -167,7 +167,7 @@ appTest(
     await save(app);
     const saved = await readSaved(disk, `猎户座 🌌 _M42__it's 100%.fits`);
     assert.equal(cardOf(saved, 'NCOMBINE'), '3');
-    assert.equal(cardOf(saved, 'CALIBDRK'), `?? 'x' 5%.fits`);
+    assert.equal(cardOf(saved, 'CALIBDRK'), `暗场 'x' 5%.fits`);
   },
 );
 
