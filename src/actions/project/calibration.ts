@@ -1,6 +1,7 @@
 import { frameFileOf } from '@/actions/files/files';
 import { isFault } from '@/fits/fault';
 import { inspectFrame } from '@/fits/frame';
+import type { MasterType } from '@/fits/frame-info';
 import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { MeasuredFit } from '@/imaging/calibration/dark-fit';
@@ -36,17 +37,16 @@ export interface GroupPlan {
 const fitKeyOf = ({ id, fingerprint }: FileRecord): string =>
   `${id} ${fingerprint}`;
 
-/** Names all that a group's plan rests on. Ticking another light matters only if it changes what there is to warn of. */
+/** Names all that a group's plan rests on. */
 export const planKeyOf = (
   { lights, masters, flatHoldsBias }: ProjectGroup,
   fitDark: boolean,
 ): string => {
-  const infos = lights.map(({ info }) => info);
   const taken = MASTER_TYPES.flatMap((type) => masters[type] ?? []);
   return JSON.stringify([
     fitDark,
     flatHoldsBias,
-    taken.map(({ type, info }) => [type, warnOfDifferences(type, info, infos)]),
+    taken.map(({ type }) => type),
     [lights[0]!, ...taken].map(({ file }) => [
       file.id,
       file.info,
@@ -81,7 +81,8 @@ export const planGroups = async (
       await inspectLight(frameFileOf(light), masters, job),
       { ...opened[at]!.frames, roughMeans: true },
       job,
-      group.lights.map(({ info }) => info),
+      // Headers are compared in the summary, so that a tick needs no new plan.
+      [],
     );
     // Only a bias can show that a dark is bias-subtracted, so store that in case the bias goes missing.
     const { dark } = group.masters;
@@ -120,12 +121,36 @@ export const fitLights = async (
   }
 };
 
+/** Each master against all the lights that it serves, so that one flat for a month of nights is one warning. */
+const warnOfHeaders = (
+  groups: ProjectGroup[],
+  usedBy: (place: number) => MasterType[],
+): Phrase[] =>
+  MASTER_TYPES.flatMap((type) => {
+    const served = groupBy(groups, ({ masters }, n) =>
+      usedBy(n).includes(type) ? masters[type] : undefined,
+    );
+    return mergeRemarks(
+      [...served].map(([master, own]) => {
+        const lights = own.flatMap((group) => group.lights);
+        const infos = lights.map(({ info }) => info);
+        const nights = new Set(own.map(({ night }) => night));
+        return {
+          name: lights[0]!.file.displayName,
+          night: nights.size === 1 ? own[0]!.night : null,
+          lights: lights.length,
+          remarks: master ? warnOfDifferences(type, master.info, infos) : [],
+        };
+      }),
+    );
+  });
+
 /** What is said of all the groups. The dark's fit covers only the lights that have been measured. */
 export const summariseGroups = (
   plans: GroupPlan[],
   groups: ProjectGroup[],
 ): CalibrationSummary => {
-  const parts = groups.map(({ lights }, n) => {
+  const parts = groups.map(({ lights, night }, n) => {
     const { plan, fits: known } = plans[n]!;
     const fits = lights.flatMap(({ file }) => known.get(fitKeyOf(file)) ?? []);
     const name = lights[0]!.file.displayName;
@@ -134,6 +159,7 @@ export const summariseGroups = (
       plan,
       fits,
       name,
+      night,
       lights: lights.length,
     };
   });
@@ -164,7 +190,11 @@ export const summariseGroups = (
     used: MASTER_TYPES.filter((type) =>
       parts.some(({ used }) => used.includes(type)),
     ),
-    warnings: [...choice.warnings, ...merged('warnings')],
+    warnings: [
+      ...choice.warnings,
+      ...merged('warnings'),
+      ...warnOfHeaders(groups, (n) => parts[n]!.used),
+    ],
     notes: [...others, ...choice.notes, ...merged('notes')],
   };
 };

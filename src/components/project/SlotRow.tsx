@@ -79,7 +79,7 @@ export const SlotRow = ({
     // The checks wait for a light that is lost.
     if (worst === 'checking' && setup.stale.length > 0) return null;
     if (worst && worst !== 'checking' && lacking.length > 0)
-      return warn(t('projects.slot.noneFor', { count: countLights(lacking) }));
+      return warn(t('projects.slot.noneFor', { lights: countLights(lacking) }));
     if (worst) {
       const isOwnLabel =
         automatic && (worst === 'matches' || worst === 'differs');

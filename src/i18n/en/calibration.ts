@@ -10,6 +10,7 @@ export const calibration = {
     scaledDark: 'light − {{k}} × dark',
   },
   inSomeLights: 'In {{some}} of {{all}} lights, such as {{name}}: {{remark}}',
+  onNight: '{{night}}: {{remark}}',
   lightOver: 'light / {{divisor}}',
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(flat − bias)',

@@ -1,6 +1,7 @@
 export const choice = {
-  notTaken: 'The {{master}} {{name}} is not used. {{reason}}',
-  noneFor: 'No {{master}} suits them, so they get none',
+  notTaken_one: 'The {{master}} {{names}} is not used. {{reason}}',
+  notTaken_other: 'None of {{names}} is used as the {{master}}. {{reason}}',
+  noneFor: 'No {{master}} suits these lights',
   untyped:
     '{{name}} is not used. Nothing says that it is a master bias, dark or flat',
   silent: 'The pixels cannot tell',

@@ -12,6 +12,7 @@ export const calibration: typeof english = {
     scaledDark: '亮场 − {{k}} × 暗场',
   },
   inSomeLights: '{{all}} 张亮场中的 {{some}} 张（如 {{name}}）：{{remark}}',
+  onNight: '{{night}}：{{remark}}',
   lightOver: '亮场 / {{divisor}}',
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(平场 − 偏置场)',

@@ -1,8 +1,9 @@
 import type { choice as english } from '@/i18n/en/choice';
 
 export const choice: typeof english = {
-  notTaken: '未使用{{master}} {{name}}。{{reason}}',
-  noneFor: '没有合适的{{master}}，因此不使用',
+  notTaken_one: '未使用{{master}} {{names}}。{{reason}}',
+  notTaken_other: '未使用{{master}} {{names}}。{{reason}}',
+  noneFor: '没有适合这些亮场的{{master}}',
   untyped: '未使用 {{name}}。无法确定它是主偏置场、主暗场还是主平场',
   silent: '从像素上无法判断',
   lost: '其文件已无法访问',

@@ -4,6 +4,8 @@ import type { Phrase } from '@/i18n/phrase';
 export interface GroupRemarks {
   /** Of its first light. */
   name: string;
+  /** The date of its night, which tells more than a name that every night repeats. */
+  night?: string | null;
   lights: number;
   remarks: readonly Phrase[];
 }
@@ -20,9 +22,11 @@ export const mergeRemarks = (groups: readonly GroupRemarks[]): Phrase[] => {
       said.get(text)!.of.add(group);
     }
   }
-  return [...said.values()].map(({ remark, of }) => {
+  return [...said.values()].map(({ remark, of }): Phrase => {
     if (of.size === groups.length) return remark;
-    const { name } = [...of][0]!;
+    const { name, night } = [...of][0]!;
+    if (night && groups.every((one) => of.has(one) === (one.night === night)))
+      return { key: 'calibration.onNight', values: { night, remark } };
     return {
       key: 'calibration.inSomeLights',
       values: { some: count(of), all: count(groups), name, remark },

@@ -3,11 +3,10 @@ import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { masterName } from '@/imaging/basics/wording';
 import { mergeRemarks } from '@/imaging/calibration/groups';
+import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 
 import type { CalibratedGroup } from './choose-masters';
 import type { Candidate } from './request';
-
-const MOST_NAMED = 3;
 
 type Group<L> = CalibratedGroup<L, Candidate>;
 
@@ -17,14 +16,21 @@ export const lacks = (group: Group<unknown>, type: MasterType): boolean =>
   !group.isCalibrated &&
   !(type === 'bias' && group.isBiasSpare);
 
-const notTaken = (group: Group<unknown>, type: MasterType): Phrase[] =>
-  group.picks[type].passedOver
-    .filter(({ wasNearer }) => wasNearer)
-    .slice(0, MOST_NAMED)
-    .map(({ master: { name }, reason }) => ({
-      key: 'choice.notTaken',
-      values: { master: masterName(type), name, reason },
-    }));
+const notTaken = (group: Group<unknown>, type: MasterType): Phrase[] => {
+  const nearer = group.picks[type].passedOver.filter(
+    ({ wasNearer }) => wasNearer,
+  );
+  const byReason = groupBy(nearer, ({ reason }) => JSON.stringify(reason));
+  return [...byReason.values()].map((alike) => ({
+    key: 'choice.notTaken',
+    values: {
+      master: masterName(type),
+      count: alike.length,
+      names: alike.map(({ master }) => master.name).join(', '),
+      reason: alike[0]!.reason,
+    },
+  }));
+};
 
 const warningsOn = (
   group: Group<unknown>,
@@ -70,6 +76,7 @@ export const remarkOnChoice = <L>(
       return mergeRemarks(
         groups.map((group) => ({
           name: nameOf(group.lights[0]!),
+          night: group.night,
           lights: group.lights.length,
           remarks: on(group, type, anyHasOne),
         })),

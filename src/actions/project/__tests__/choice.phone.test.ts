@@ -129,10 +129,18 @@ test('before Start, the corners and formula of a later night are told too', asyn
     '(light − bias) / flat · 2 of 4 lights',
   ]);
   expect(warnings.map(say)).toContainEqual(
-    expect.stringMatching(
-      /^In 2 of 4 lights, such as 1-0.fits: Calibrated corners are \d+% too dark/,
-    ),
+    expect.stringMatching(/^2026-10-21: Calibrated corners are \d+% too dark/),
   );
+});
+
+test('one flat for three nights is one warning', async () => {
+  const id = await projectOf({}, {}, {});
+  await putMasterFile(rig.flat('flat.fits'));
+  await check(id);
+  const plans = await planGroups(setup(id), createJob());
+  expect(summariseGroups(plans, setup(id).groups).warnings.map(say)).toEqual([
+    'The flat differs from the lights: Shot up to 18 days before 4 lights',
+  ]);
 });
 
 test('“This flat still holds its bias” evens the corners under a flat built here with none', async () => {

@@ -166,9 +166,7 @@ describe('flats', () => {
       ],
       [bias, rig.flat('flat', cards('L'))],
     );
-    expect(warnings).toEqual([
-      'In 1 of 2 lights, such as b: No flat suits them, so they get none',
-    ]);
+    expect(warnings).toEqual(['2026-10-13: No flat suits these lights']);
   });
 
   describe('built with no bias', () => {
