@@ -186,7 +186,7 @@ appTest(
       'dark',
       await night.dark('long.fits', { EXPTIME: 120 }),
     );
-    await see('light − dark · hot pixels mended');
+    await see('light − dark · hot pixels × 0.50');
     await chooseMasterFile(app, 'bias', await night.bias());
     await see('light − bias − 0.50 × (dark − bias)');
 

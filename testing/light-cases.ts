@@ -37,6 +37,33 @@ export const combineLightsInMemory = async (
   return { ...(await readWhole(file)), bytes: file.bytes };
 };
 
+const glowAt = (x, y, layer) => 3 + layer + 0.3 * x - 0.2 * y;
+
+/** A glow that straight lines between squares of 4 px give exactly. */
+const slopedGlow = ({ width, height, channels }, isMosaic, hasBias) => {
+  const [columns, rows] = [width, height].map((pixels) => ({
+    start: 0,
+    side: 4,
+    count: Math.max(2, pixels >> 2),
+  }));
+  const middle = (square, odd) => 4 * square + (isMosaic ? 1 + odd : 1.5);
+  const layers = Array.from({ length: isMosaic ? 4 : channels }, (_, n) =>
+    Float32Array.from({ length: columns.count * rows.count }, (_, i) =>
+      glowAt(
+        middle(i % columns.count, n & 1),
+        middle(Math.floor(i / columns.count), n >> 1),
+        n,
+      ),
+    ),
+  );
+  return {
+    grid: { columns, rows, period: isMosaic ? 2 : 1, layers },
+    overFloor: hasBias
+      ? null
+      : { floors: layers.map((_, n) => 2 * n), least: 5 },
+  };
+};
+
 /** A seeded night that mixes encodings, gaps, mosaics, placements, masters and their fits. */
 export const randomLights = async (seed, method) => {
   const { uniform, between, normal } = createRandom(seed);
@@ -70,6 +97,10 @@ export const randomLights = async (seed, method) => {
           { frame: bias, scale: -1 },
         ]
       : [],
+    glow:
+      hasDark && sometimes(0.6)
+        ? slopedGlow(shape, isMosaic, sometimes(0.5))
+        : undefined,
     hotPixels: Uint32Array.from(
       pixels((_, i) => i).filter(() => sometimes(0.08)),
     ),
@@ -116,10 +147,9 @@ export const randomLights = async (seed, method) => {
       }),
       placement:
         k === 0 ? UNMOVED : turns && sometimes(0.8) ? turned() : shifted(),
-      darkFit: {
-        scale: hasDark ? oneOf(1, 1, 0.6, 2) : 1,
-        cosmetic: sometimes(0.25),
-      },
+      darkFit: hasDark
+        ? { scale: oneOf(1, 1, 0.6, 2), glow: oneOf(1, 1, 0.5) }
+        : DARK_AS_IT_IS,
     });
   }
   if (sometimes(0.4)) {
@@ -166,15 +196,19 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
       flat &&
       (flats[i] - flatBias(i)) /
         flat.cellMeans[4 * plane + 2 * (y % 2) + (x % 2)];
-    return (
-      (value - offset(i) - (darkFit.scale - 1) * current(i)) /
-      (response >= 0.01 ? response : 1)
-    );
+    const layer = bayerPattern ? 2 * (y % 2) + (x % 2) : plane;
+    const glow = calibration.glow ? glowAt(x, y, layer) : 0;
+    const { floors, least = -Infinity } = calibration.glow?.overFloor ?? {};
+    const rest = current(i) - glow - (floors?.[layer] ?? 0);
+    const more =
+      (rest > least ? (darkFit.scale - 1) * rest : 0) +
+      (darkFit.glow - 1) * glow;
+    return (value - offset(i) - more) / (response >= 0.01 ? response : 1);
   });
   const skies = [0, 1, 2].map((channel) =>
     median(calibrated.filter((_, i) => channelOf(i) === channel)),
   );
-  const hot = new Set(darkFit.cosmetic ? calibration.hotPixels : []);
+  const hot = new Set(darkFit.scale !== 1 ? calibration.hotPixels : []);
   const steps = bayerPattern ? [-2, 0, 2] : [-1, 0, 1];
   const corrected = calibrated.map((value, i) => {
     if (!hot.has(i)) return value;

@@ -15,7 +15,8 @@ export const calibration = {
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(flat − bias)',
   withRange: '{{formula}} · k = {{range}}',
-  withMending: '{{formula}} · hot pixels mended',
+  withHotPixels: '{{formula}} · hot pixels × {{range}}',
+  withGlow: '{{formula}} · glow × {{range}}',
   biasNotNeeded: '{{formula}} · the bias is not needed',
   sizeMismatch:
     'Calibration size mismatch: the {{master}} is {{masterSize}}, the frames are {{size}}',
@@ -42,14 +43,6 @@ export const calibration = {
   darkStrengthInSome:
     'The dark does not fit {{some}} of {{all}} lights: its hot pixels show in them at {{percent}}% strength. Check their exposure, gain and temperature',
   darkScaled: 'The dark is scaled to each light that it does not fit',
-  darkMended: {
-    noBias:
-      'The dark’s hot pixels are taken from their neighbours. With a master bias, it could be scaled instead',
-    otherBias:
-      'The dark’s hot pixels are taken from their neighbours. The bias was shot with other settings, so it cannot be used to scale the dark',
-    alien:
-      'Where a light shows none of the dark’s hot pixels, they are taken from their neighbours',
-  },
   flatNeedsBias:
     'This flat still holds its bias – choose a master bias as well',
   flatLevelLost:
@@ -62,6 +55,8 @@ export const calibration = {
     darkBiasFree:
       'The dark has probably had its bias removed – choose a master bias as well, or check its offset',
     darkMisfit: 'The likely cause is the dark, which does not fit',
+    darkLevel:
+      'The dark does not fit, and its level can be scaled only with a bias – choose a master bias of the same settings',
     tooLittle:
       'The {{master}} probably takes off too little – check its offset and readout mode',
     tooMuch:

@@ -89,7 +89,7 @@ export const projects = {
     withBias: 'holds its bias',
     fitDark: {
       label: 'Fit the dark to each light',
-      note: 'Where it is too strong or too weak, scale it or, with no bias, mend its hot pixels.',
+      note: 'Where it is too strong or too weak, scale it so that it leaves no hot pixels, pits or glow.',
     },
     holdsBias: {
       label: 'This flat still holds its bias',

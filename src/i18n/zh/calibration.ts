@@ -17,7 +17,8 @@ export const calibration: typeof english = {
   differenceOver: '({{difference}}) / {{divisor}}',
   flatLessBias: '(平场 − 偏置场)',
   withRange: '{{formula}} · k = {{range}}',
-  withMending: '{{formula}} · 已修补热像素',
+  withHotPixels: '{{formula}} · 热像素 × {{range}}',
+  withGlow: '{{formula}} · 辉光 × {{range}}',
   biasNotNeeded: '{{formula}} · 无需偏置场',
   sizeMismatch:
     '校准帧尺寸不匹配：{{master}}为 {{masterSize}}，待校准帧为 {{size}}',
@@ -37,12 +38,6 @@ export const calibration: typeof english = {
   darkStrengthInSome:
     '暗场与 {{all}} 张亮场中的 {{some}} 张不匹配：其热像素在这些亮场中的强度为 {{percent}}%。请核对它们的曝光、增益和温度',
   darkScaled: '暗场已按每张不匹配的亮场分别缩放',
-  darkMended: {
-    noBias: '暗场的热像素改用相邻像素修补。若有主偏置场，则可改为缩放暗场',
-    otherBias:
-      '暗场的热像素改用相邻像素修补。偏置场的拍摄参数不同，无法用来缩放暗场',
-    alien: '对不含暗场热像素的亮场，这些位置改用相邻像素修补',
-  },
   flatNeedsBias: '此平场仍含偏置 – 请同时选择主偏置场',
   flatLevelLost:
     '此平场已除以自身均值，无法再减去偏置 – 请带上主偏置场重新制作',
@@ -53,6 +48,8 @@ export const calibration: typeof english = {
   cause: {
     darkBiasFree: '暗场很可能已扣除偏置 – 请同时选择主偏置场，或核对其偏移',
     darkMisfit: '很可能是暗场不匹配所致',
+    darkLevel:
+      '暗场不匹配，而缩放其整体水平需要偏置场 – 请选择参数相同的主偏置场',
     tooLittle: '{{master}}很可能扣得太少 – 请核对其偏移和读出模式',
     tooMuch: '{{master}}很可能扣得太多 – 请核对其偏移和读出模式',
     flatHoldsBias:

@@ -84,7 +84,7 @@ export const projects: typeof english = {
     withBias: '仍含偏置',
     fitDark: {
       label: '让暗场适配每张亮场',
-      note: '暗场过强或过弱时按比例缩放；没有偏置场时则修补其热像素。',
+      note: '暗场过强或过弱时按比例缩放，不留下热像素、黑坑或辉光。',
     },
     holdsBias: {
       label: '此平场仍含偏置',

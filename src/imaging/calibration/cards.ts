@@ -7,7 +7,7 @@ import { MASTER_TYPES } from '@/fits/frame-info';
 import { median } from '@/imaging/basics/statistics';
 
 import type { Calibration, DarkFit } from './calibration';
-import { isScaled } from './dark-fit';
+import { isScaled } from './calibration';
 import type { MasterFrames } from './masters';
 
 const RECORDS = {
@@ -33,7 +33,8 @@ const keyOf = (type: MasterType, nth: number): string => {
 };
 
 /** Matches the key of each card that `cardsOfGroups` may add, other than CALSTAT. */
-export const CALIBRATION_KEY = /^(CALIB(IAS|DRK|FLT|SCL|HOT)|CALI?B?[BDF]\d+)$/;
+export const CALIBRATION_KEY =
+  /^(CALIB(IAS|DRK|FLT|SCL|GLW|HOT)|CALI?B?[BDF]\d+)$/;
 
 /** Lights that share their masters. */
 interface Group {
@@ -88,17 +89,21 @@ const darkFitCards = (
   correctedPixels: number,
 ): HeaderCard[] => {
   const scales = fits.filter(isScaled).map(({ scale }) => scale);
-  const corrected = fits.filter(({ cosmetic }) => cosmetic).length;
+  const glows = fits
+    .filter(({ scale, glow }) => glow !== scale)
+    .map(({ glow }) => glow);
   const among = (count: number): string =>
     fits.length > 1 ? ` in ${count} of ${fits.length}` : '';
   const cards: HeaderCard[] = [];
-  if (scales.length > 0) {
-    const scale = Number(median(scales).toPrecision(4));
-    const comment = `dark current scaled${among(scales.length)}`;
-    cards.push(makeCard('CALIBSCL', scale, comment));
-  }
-  if (corrected > 0 && correctedPixels > 0) {
-    const comment = `hot pixels mended${among(corrected)}`;
+  const addMedian = (key: string, values: number[], comment: string): void => {
+    const value = Number(median(values).toPrecision(4));
+    if (values.length > 0)
+      cards.push(makeCard(key, value, comment + among(values.length)));
+  };
+  addMedian('CALIBSCL', scales, 'dark current scaled');
+  addMedian('CALIBGLW', glows, 'glow scaled apart');
+  if (correctedPixels > 0) {
+    const comment = `hot pixels mended${among(scales.length)}`;
     cards.push(makeCard('CALIBHOT', correctedPixels, comment));
   }
   return cards;

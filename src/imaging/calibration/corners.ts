@@ -1,14 +1,20 @@
 import type { Frame } from '@/fits/frame';
 import type { Phrase } from '@/i18n/phrase';
-import { median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import { meanOf, median, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import { masterName } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
-import { measurePatches, PATCHES_NEED } from '@/imaging/measure/patches';
+import {
+  measurePatches,
+  patchAreas,
+  PATCHES_NEED,
+} from '@/imaging/measure/patches';
 
 import { levelOf } from './bias-and-dark';
 import type { SubtractedMaster } from './calibration';
+import { isScaled } from './calibration';
 import type { MeasuredFit } from './dark-fit';
-import { isScaled } from './dark-fit';
+import { isGlowApart } from './dark-fit';
+import { levelsOver } from './level-grid';
 import { BIAS_FREE, CORNERS } from './limits';
 import type { CalibrationPlan } from './plan';
 import { WORD_SCALE } from './units';
@@ -50,7 +56,7 @@ export const measureCornerError = async (
   job: Job,
 ): Promise<CornerError | null> => {
   const { flat, subtract } = calibration;
-  const { width, height, bitpix, bscale } = light.info;
+  const { width, height, channels, bitpix, bscale } = light.info;
   if (!flat || Math.min(width, height) < PATCHES_NEED) return null;
   const levelsLess = async (
     frame: Frame,
@@ -71,6 +77,13 @@ export const measureCornerError = async (
       scale: (fit.scale - 1) * scale,
     })),
   ]);
+  if (darkPlan?.glow && isGlowApart(darkPlan, fit)) {
+    const { grid } = darkPlan.glow;
+    const excess = fit.glow - (current.length > 0 ? fit.scale : 1);
+    patchAreas(light.info).forEach((area, i) => {
+      lit[i]! -= excess * meanOf(levelsOver(grid, area, channels >> 1));
+    });
+  }
   const flats = await levelsLess(flat.frame, flat.subtract ?? []);
   const flatLevel = Math.max(...flats.filter((level) => level > 0));
   const patches = flats.map((level, i) => {
@@ -129,15 +142,18 @@ export const isBiasLeft = (
   Math.abs(pedestal / levelOf(bias) - 1) < BIAS_FREE.samePedestal;
 
 const findCause = (
-  { calibration, bias, subtracted }: CalibrationPlan,
+  { calibration, bias, subtracted, darkPlan }: CalibrationPlan,
   fit: MeasuredFit,
   { pedestal, flatPedestal, flatLevel }: CornerError,
 ): Phrase => {
   const master = subtracted[0];
   if (!master) return { key: 'calibration.cause.otherFlat' };
   const values = { master: masterName(master.type) };
-  if (fit.misfit !== null && !isScaled(fit) && fit.misfit > 1 === pedestal > 0)
-    return { key: 'calibration.cause.darkMisfit' };
+  if (fit.misfit && fit.misfit.strength > 1 === pedestal > 0) {
+    if (!isScaled(fit)) return { key: 'calibration.cause.darkMisfit' };
+    if (darkPlan!.current.length === 0)
+      return { key: 'calibration.cause.darkLevel' };
+  }
   if (pedestal > 0) {
     return master.type === 'dark' && !bias
       ? { key: 'calibration.cause.darkBiasFree' }

@@ -3,14 +3,21 @@ import type { Frame, RowRange } from '@/fits/frame';
 import { readRows, withFrame } from '@/fits/frame';
 import type { Tile } from '@/imaging/basics/tile';
 
-import type { AppliedFlat, Calibration, SubtractedMaster } from './calibration';
+import type {
+  AppliedFlat,
+  AppliedGlow,
+  Calibration,
+  SubtractedMaster,
+} from './calibration';
 import { mapMasters, masterFramesOf } from './calibration';
+import { layerAt, levelsOver } from './level-grid';
 import { FLAT_FLOOR } from './limits';
 
-/** What a calibration does to one area of any frame: (stored − offset − excess × current) × gain. */
+/** What a calibration does to one area of any frame: (stored − offset − (fit.scale − 1) × current − (fit.glow − 1) × glow) × gain. */
 export interface Correction {
   offset: Float32Array | null;
   current: Float32Array | null;
+  glow: Float32Array | null;
   gain: Float32Array | null;
 }
 
@@ -52,15 +59,45 @@ function gainOf(flat: AppliedFlat<Pixels>, area: Tile, plane: number): Pixels {
   return gain;
 }
 
+/** The current with the glow taken out of it. */
+function withoutGlow(
+  current: Pixels,
+  glow: Pixels,
+  { grid, overFloor }: AppliedGlow,
+  area: Tile,
+  plane: number,
+): Pixels {
+  const { width, height } = area;
+  const least = overFloor?.least ?? -Infinity;
+  const rest = new Float32Array(current.length);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < 2; x++) {
+      const floor =
+        overFloor?.floors[layerAt(grid, area.x + x, area.y + y, plane)] ?? 0;
+      for (let i = y * width + x, end = (y + 1) * width; i < end; i += 2) {
+        const value = current[i]! - glow[i]! - floor;
+        if (value > least) rest[i] = value;
+      }
+    }
+  }
+  return rest;
+}
+
 /** `masters` hold the pixels of `area`. */
 export function correctionOf(
   masters: Calibration<Pixels>,
   area: Tile,
   plane: number,
 ): Correction {
+  const current = sumOf(masters.darkCurrent ?? []);
+  const glow = masters.glow ? levelsOver(masters.glow.grid, area, plane) : null;
   return {
     offset: sumOf(masters.subtract),
-    current: sumOf(masters.darkCurrent ?? []),
+    current:
+      current && glow
+        ? withoutGlow(current, glow, masters.glow!, area, plane)
+        : current,
+    glow,
     gain: masters.flat && gainOf(masters.flat, area, plane),
   };
 }

@@ -19,6 +19,8 @@ const ENOUGH = { pixels: 100, strips: 8 };
 const AT_LEAST = { pixels: 24, strips: 32 };
 // Only pixels so high in the light's noise count towards ENOUGH: each one's ratio is good to a few per cent.
 const STRONG_SIGMAS = 15;
+// So many of the hottest give the scatter.
+const HOTTEST = 24;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
 
 interface HotPixel {
@@ -36,6 +38,8 @@ export interface DarkStrength {
   strength: number;
   /** Its standard error. */
   error: number;
+  /** How far one of the hottest pixels strays from it, by its noise or by warming at a rate of its own. */
+  scatter: number;
 }
 
 /** The strips of a frame from the middle on, each far from those before it. */
@@ -97,6 +101,12 @@ export const sampleHotPixels = (
       return { rows: { plane: 0, first, count }, pixels };
     });
   });
+
+/** The height of the hottest sampled pixel, in the lights' units. */
+export const hottestOf = (sample: HotPixelSample): number =>
+  Math.max(
+    ...sample.flatMap(({ pixels }) => pixels.map(({ excess }) => excess)),
+  );
 
 interface Reading {
   value: number;
@@ -161,10 +171,16 @@ export const measureDarkStrength = async (
   const kept = readings.filter(
     (_, i) => distances[i]! <= STRENGTH.outlierSigmas * spread,
   );
+  const strength =
+    total(kept.map(({ inLight }) => inLight)) /
+    total(kept.map(({ inDark }) => inDark));
+  const strays = readings
+    .sort((a, b) => b.inDark - a.inDark)
+    .slice(0, HOTTEST)
+    .map(({ inLight, inDark }) => Math.abs(inLight / inDark - strength));
   return {
-    strength:
-      total(kept.map(({ inLight }) => inLight)) /
-      total(kept.map(({ inDark }) => inDark)),
+    strength,
     error: spread / Math.sqrt(kept.length),
+    scatter: SIGMA_PER_MAD * median(strays),
   };
 };

@@ -1,7 +1,8 @@
 import type { Phrase } from '@/i18n/phrase';
 
+import { isFitted, isScaled } from './calibration';
 import type { MeasuredFit } from './dark-fit';
-import { isCosmeticOnly, isScaled, rangeText } from './dark-fit';
+import { isGlowApart, rangeText } from './dark-fit';
 import type { CalibrationPlan } from './plan';
 
 /** Whether the chosen bias takes part: off the lights, off the flat, or to scale the dark. */
@@ -12,7 +13,7 @@ export const usesBias = (
   bias !== null &&
   (subtracted.includes(bias) ||
     Boolean(calibration.flat?.subtract?.length) ||
-    (fits.some(isScaled) && darkPlan!.current.length > 1));
+    (fits.some(isFitted) && darkPlan!.current.length > 1));
 
 const differenceOf = (
   { subtracted, darkPlan }: CalibrationPlan,
@@ -30,14 +31,17 @@ export const describeFormula = (
   plan: CalibrationPlan,
   fits: readonly MeasuredFit[],
 ): Phrase => {
-  const { flat } = plan.calibration;
-  const scaled = fits.some(isScaled);
-  const range = scaled
-    ? rangeText(
-        fits.map(({ scale }) => scale),
-        2,
-      )
-    : '';
+  const {
+    calibration: { flat },
+    darkPlan,
+  } = plan;
+  const rangeOf = (part: 'scale' | 'glow'): string =>
+    rangeText(
+      fits.map((fit) => fit[part]),
+      2,
+    );
+  const scaled = fits.some(isScaled) && darkPlan!.current.length > 0;
+  const range = scaled ? rangeOf('scale') : '';
   const varies = range.includes('–');
   const taken = differenceOf(plan, scaled);
   const difference: Phrase | null = taken && {
@@ -54,9 +58,17 @@ export const describeFormula = (
       : { key: 'calibration.lightOver', values: { divisor } };
   if (varies)
     formula = { key: 'calibration.withRange', values: { formula, range } };
-  if (fits.some(isCosmeticOnly))
-    formula = { key: 'calibration.withMending', values: { formula } };
-  return plan.bias && !usesBias(plan, fits) && !fits.some(isCosmeticOnly)
+  if (!scaled && fits.some(isScaled))
+    formula = {
+      key: 'calibration.withHotPixels',
+      values: { formula, range: rangeOf('scale') },
+    };
+  if (darkPlan && fits.some((fit) => isGlowApart(darkPlan, fit)))
+    formula = {
+      key: 'calibration.withGlow',
+      values: { formula, range: rangeOf('glow') },
+    };
+  return plan.bias && !usesBias(plan, fits) && !fits.some(isFitted)
     ? { key: 'calibration.biasNotNeeded', values: { formula } }
     : formula;
 };

@@ -33,18 +33,34 @@ export const STRENGTH = {
   fewestPixels: 8, // With fewer, the dark is taken as it is.
 };
 
-/** A strength of 1 is a perfect fit. */
+/** When a dark is fitted to a light. A strength of 1 needs no fit. */
 export const DARK_FIT = {
-  tolerance: 0.15, // To either side of 1. About 1.3 °C, as dark current doubles every 6 °C.
-  sureSigmas: 4, // Standard errors by which a strength has to differ from 1, and from 0 to be scaled.
-  otherCamera: 0.02, // Strength under which the hot pixels are not this camera's.
+  pitSigmas: 5, // σ of the light, that the dark as it is has to leave at its hottest pixel.
+  sureSigmas: 4, // Standard errors by which the strength has to differ from 1,
+  scatters: 2, // and times the hottest pixels' own scatter, which no scale takes away,
+  mostScatter: 0.05, // up to this. More is no noise: the pixels warm at rates of their own.
+  hotSigmas: 5, // σ of the dark above which a pixel is scaled, with no bias. Below it lies the bias's own pattern.
+  warnedOf: 0.15, // To either side of 1. A fitted dark this far off, about 1.3 °C, is worth shooting again.
 };
 
-/** Which of a misfitting dark's hot pixels get cosmetic correction. */
+/** The dark's smooth part, and what its strength goes by. */
+export const GLOW = {
+  mostSquares: 192, // Along the frame's long side: 32 px at 26 MP, under the width of a starburst's rays.
+  smoothedSigmas: 3, // σ of a square's level, within which it takes its neighbours' mean.
+  floorShare: 0.1, // Of the squares, that lie under the floor,
+  peakShare: 0.995, // and under the peak, so that a few blemishes are not taken for it.
+  sureSigmas: 5, // σ of a square's level, above which a rise or a bend is glow.
+  localShare: 0.1, // Of its peak, that a local glow stays under in half the frame. Real CCDs' gradients read 0.2 to 0.5.
+  sameScale: 0.02, // Share within which two scales are one, as a timer's 59.5 s and 60 s are.
+  leastSigmas: 0.05, // σ of the light, that a wrong scale has to leave: the noise of 400 lights.
+  lawSigmas: 2, // Standard errors by which a light has to speak for another scale than the usual: odds of 7 to 1.
+};
+
+/** Which of a scaled dark's hot pixels get cosmetic correction as well. */
 export const COSMETIC = {
   darkSigmas: 5, // Their least height, in σ of the dark.
-  leftSigmas: 2, // What one may leave behind, in σ of the light.
-  nearClipping: 0.9, // Share of the hottest one's height, before or after scaling, where the dark is scaled.
+  leftSigmas: 2, // What their scatter may leave behind, in σ of the light.
+  nearClipping: 0.9, // Share of the hottest sampled one's height, before or after scaling.
   mostShare: 0.02, // Of the frame's pixels. The hottest are taken.
 };
 

@@ -6,10 +6,11 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Job } from '@/imaging/job';
 
 import type { Calibration } from './calibration';
+import { isScaled } from './calibration';
 import { isBiasLeft, measureCornerError, warnOfCorners } from './corners';
 import { listPixelsToCorrect } from './cosmetic';
 import type { MeasuredFit } from './dark-fit';
-import { fitDark, isScaled } from './dark-fit';
+import { fitDark, splitDark } from './dark-fit';
 import { describeFormula, usesBias } from './formula';
 import type { MasterFiles, MasterFrames } from './masters';
 import { inspectMasters } from './masters';
@@ -87,7 +88,7 @@ export const summarisePlan = (
   used: MASTER_TYPES.filter((type) =>
     type === 'bias' ? usesBias(plan, fits) : plan.masters[type],
   ),
-  notes: [...plan.notes, ...noteOnFits(plan, fits)],
+  notes: [...plan.notes, ...noteOnFits(fits)],
   warnings: [...plan.warnings, ...warnOfStrength(fits)],
 });
 
@@ -98,10 +99,16 @@ export const finishPlan = async (
   job: Job,
 ): Promise<FinishedPlan> => {
   const { masters, darkPlan } = plan;
-  const calibration = { ...plan.calibration };
-  if (darkPlan && fits.some(isScaled))
-    calibration.darkCurrent = darkPlan.current;
-  if (darkPlan && fits.some(({ cosmetic }) => cosmetic))
-    calibration.hotPixels = await listPixelsToCorrect(darkPlan, fits, job);
+  const calibration = {
+    ...plan.calibration,
+    ...(darkPlan && (await splitDark(darkPlan, fits, job))),
+  };
+  const strengths = fits.filter(isScaled).map(({ misfit }) => misfit!);
+  if (strengths.length > 0)
+    calibration.hotPixels = await listPixelsToCorrect(
+      darkPlan!,
+      strengths,
+      job,
+    );
   return { ...summarisePlan(plan, fits), calibration, masters, fits };
 };

@@ -79,7 +79,14 @@ const planSubtraction = async (
   return {
     subtracted: biasFree ? [...biases, dark] : [dark],
     bias,
-    darkPlan: { dark, reference: light, sample, current, fitting },
+    darkPlan: {
+      dark,
+      reference: light,
+      sample,
+      current,
+      fitting,
+      laws: new Map(),
+    },
   };
 };
 

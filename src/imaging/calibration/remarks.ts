@@ -7,9 +7,11 @@ import { warnOfDifferences } from '@/imaging/matching/match';
 
 import type { BiasOrDark } from './bias-and-dark';
 import { isAbove, levelOf, looksBiasFree } from './bias-and-dark';
+import { isScaled } from './calibration';
 import { wasApplied } from './cards';
-import type { DarkPlan, MeasuredFit } from './dark-fit';
-import { isCosmeticOnly, isScaled, rangeText } from './dark-fit';
+import type { MeasuredFit } from './dark-fit';
+import { rangeText } from './dark-fit';
+import { DARK_FIT } from './limits';
 import type { MeasuredFrame } from './units';
 
 /** What is done to a master so that it lies on the frames, in their units. */
@@ -72,11 +74,16 @@ export const warnOfSubtracted = (
   return warnings;
 };
 
+/** A dark that is nearly right is fitted without a word, other than the formula's. */
+const isWorthTelling = (fit: MeasuredFit): boolean =>
+  fit.misfit !== null &&
+  (!isScaled(fit) || Math.abs(fit.scale - 1) > DARK_FIT.warnedOf);
+
 /** One warning for all the lights that the dark does not fit. */
 export const warnOfStrength = (fits: readonly MeasuredFit[]): Phrase[] => {
-  const percents = fits.flatMap(({ misfit }) =>
-    misfit === null ? [] : 100 * misfit,
-  );
+  const percents = fits
+    .filter(isWorthTelling)
+    .map(({ misfit }) => 100 * misfit!.strength);
   if (percents.length === 0) return [];
   const percent = rangeText(percents, 0);
   return [
@@ -90,16 +97,7 @@ export const warnOfStrength = (fits: readonly MeasuredFit[]): Phrase[] => {
 };
 
 /** What is done about those lights. */
-export const noteOnFits = (
-  { bias, darkPlan }: { bias: BiasOrDark | null; darkPlan: DarkPlan | null },
-  fits: readonly MeasuredFit[],
-): Phrase[] => {
-  const notes: Phrase[] = [];
-  if (fits.some(isScaled)) notes.push({ key: 'calibration.darkScaled' });
-  if (fits.some(isCosmeticOnly)) {
-    const why =
-      darkPlan!.current.length > 0 ? 'alien' : bias ? 'otherBias' : 'noBias';
-    notes.push({ key: `calibration.darkMended.${why}` });
-  }
-  return notes;
-};
+export const noteOnFits = (fits: readonly MeasuredFit[]): Phrase[] =>
+  fits.filter(isWorthTelling).some(isScaled)
+    ? [{ key: 'calibration.darkScaled' }]
+    : [];

@@ -5,7 +5,12 @@ import { transformOf } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration } from '@/imaging/calibration/calibration';
-import { mapMasters } from '@/imaging/calibration/calibration';
+import {
+  isFitted,
+  isScaled,
+  mapMasters,
+} from '@/imaging/calibration/calibration';
+import { gridUnder } from '@/imaging/calibration/level-grid';
 
 import type { Cutout } from './cutout';
 import {
@@ -74,6 +79,20 @@ const groupByPlace = (
   return groups;
 };
 
+/** The dark's parts only where one of these lights needs them, and of its glow only their area. */
+const partNeeded = (
+  { subtract, flat, darkCurrent, glow }: Calibration,
+  { area, lights }: { area: Tile; lights: TileLight[] },
+): Calibration =>
+  lights.some(({ darkFit }) => isFitted(darkFit))
+    ? {
+        subtract,
+        flat,
+        darkCurrent,
+        glow: glow && { ...glow, grid: gridUnder(glow.grid, area) },
+      }
+    : { subtract, flat };
+
 const hotPixelsIn = (
   hotPixels: Uint32Array,
   area: Tile,
@@ -122,7 +141,7 @@ export const createTilePlanner = (
     const { bayerPattern } = frame.info;
     return {
       frame,
-      darkFit,
+      darkFit: { scale: darkFit.scale, glow: darkFit.glow },
       usesTable:
         !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
       transform: transformOf(placement, info),
@@ -134,7 +153,7 @@ export const createTilePlanner = (
       offsets: target.map((level, n) => level - skies[k]!.levels[n]! || 0),
       margin:
         (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
-        (darkFit.cosmetic ? COSMETIC_MARGIN : 0),
+        (isScaled(darkFit) ? COSMETIC_MARGIN : 0),
     };
   });
 
@@ -176,12 +195,12 @@ export const createTilePlanner = (
         let cutout: Cutout | undefined;
         return {
           ...group,
-          masters: mapMasters(calibration, (frame) =>
+          masters: mapMasters(partNeeded(calibration, group), (frame) =>
             store(frame, (cutout ??= wholeCutout(group.area))),
           ),
           hotPixels:
             calibration.hotPixels &&
-            group.lights.some(({ darkFit }) => darkFit.cosmetic)
+            group.lights.some(({ darkFit }) => isScaled(darkFit))
               ? hotPixelsIn(calibration.hotPixels, group.area, plane, frameArea)
               : null,
         };

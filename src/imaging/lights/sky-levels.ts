@@ -42,7 +42,7 @@ const spreadOver = (pixels: number, most: number): Spread => {
 
 /** The most that a sky meter holds at once. */
 export const skyMeterBytes = ({ width, channels }: FrameInfo): number =>
-  2 * ROW_PAIRS * channels * (16 * width + 4 * 16 * CELLS_PER_ROW);
+  2 * ROW_PAIRS * channels * (20 * width + 4 * 16 * CELLS_PER_ROW);
 
 /** Gives what measures a calibrated light's sky, always on the same spread of rows. */
 export const createSkyMeter = async (
@@ -67,7 +67,7 @@ export const createSkyMeter = async (
     }
   }
 
-  return (frame, { scale } = DARK_AS_IT_IS) =>
+  return (frame, fit = DARK_AS_IT_IS) =>
     withFrame(frame, async (open) => {
       await job.checkpoint();
       const { bayerPattern } = frame.info;
@@ -83,13 +83,14 @@ export const createSkyMeter = async (
       const planes: Float32Array[] = [];
       for (let plane = 0; plane < channels; plane++)
         planes.push(await samplePlane(open, plane, { starts, length: 2 }));
-      corrections.forEach(({ rows: pair, offset, current, gain }, n) => {
+      corrections.forEach(({ rows: pair, offset, current, glow, gain }, n) => {
         const nth = n % rows.count;
         const stored = planes[pair.plane]!.subarray(2 * nth * width);
         const calibrated = (i: number): number =>
           (stored[i]! -
             (offset ? offset[i]! : 0) -
-            (current ? (scale - 1) * current[i]! : 0)) *
+            (current ? (fit.scale - 1) * current[i]! : 0) -
+            (glow ? (fit.glow - 1) * glow[i]! : 0)) *
           (gain ? gain[i]! : 1);
         for (let cell = 0; cell < 2 * pair.count; cell++) {
           const [column, row] = [cell & 1, cell >> 1];

@@ -1,3 +1,5 @@
+import { isScaled } from '@/imaging/calibration/calibration';
+
 import { calibrate, correctionFor } from './steps/calibrate';
 import { combine } from './steps/combine';
 import { correctHotPixels } from './steps/cosmetic';
@@ -38,7 +40,7 @@ function* calibrateLights(
       const values = new Float32Array(room.buffer, 4 * taken, length);
       taken += length;
       const calibrated = calibrate(work, light, correction, group.area, values);
-      if (light.darkFit.cosmetic && group.hotPixels)
+      if (isScaled(light.darkFit) && group.hotPixels)
         correctHotPixels(calibrated, group.hotPixels);
       lights.push(calibrated);
     }

@@ -1,6 +1,8 @@
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
+import type { FrameShape } from '@/fits/shape';
 import { meanOf } from '@/imaging/basics/statistics';
+import type { Tile } from '@/imaging/basics/tile';
 import type { Job } from '@/imaging/job';
 
 import { PATCHES } from './limits';
@@ -29,15 +31,28 @@ const runsOver = (room: number, length: number): Runs => {
   return { starts, length };
 };
 
+const runsOf = ({ width, height }: FrameShape): [down: Runs, across: Runs] => [
+  runsOver(height, ROWS),
+  runsOver(width, Math.min(2 * MOST_COLUMNS, 2 * Math.floor(width / SIDE / 2))),
+];
+
+/** Where the patches lie, row by row. */
+export const patchAreas = (shape: FrameShape): Tile[] => {
+  const [down, across] = runsOf(shape);
+  return down.starts.flatMap((y) =>
+    across.starts.map((x) => ({ x, y, width: across.length, height: ROWS })),
+  );
+};
+
 /**
  * The level at 7 × 7 small patches from corner to corner, row by row, without
  * stars or hot pixels. Each cell of a mosaic and each plane counts the same.
  */
 export const measurePatches = (frame: Frame, job: Job): Promise<number[]> =>
   withFrame(frame, async (open) => {
-    const { width, height, channels } = frame.info;
-    const wide = Math.min(2 * MOST_COLUMNS, 2 * Math.floor(width / SIDE / 2));
-    const [down, across] = [runsOver(height, ROWS), runsOver(width, wide)];
+    const { channels } = frame.info;
+    const [down, across] = runsOf(frame.info);
+    const wide = across.length;
     const patches = Array.from({ length: SIDE * SIDE }, (): number[] => []);
     for (let plane = 0; plane < channels; plane++) {
       const sample = await samplePlane(open, plane, down, across);

@@ -8,8 +8,11 @@ import { isAbove, lacksBias, looksBiasFree } from '../bias-and-dark';
 import { isBiasLeft, measureCornerError, warnOfCorners } from '../corners';
 import { correctionOf } from '../correction';
 import { listPixelsToCorrect } from '../cosmetic';
-import { fitDark } from '../dark-fit';
+import { fitDark, splitDark } from '../dark-fit';
 import { measureDarkStrength, sampleHotPixels } from '../dark-strength';
+import { measureGlow } from '../glow';
+import { measureLevels } from '../level-grid';
+import { warnOfStrength } from '../remarks';
 import { formatScaleOf, inUnitsBeside } from '../units';
 
 const job = createJob();
@@ -102,25 +105,38 @@ describe('a dark’s hot pixels', () => {
       await withHot([99, ...ratios]),
       job,
     );
-  /** Sixteen ratios, whose standard error is 0.37 of `scatter`. */
-  const fitOf = async (strength, scatter = 0) => {
+  const planOf = async (heights, darkNoise = 0, noise = 0) => ({
+    dark: await darkOf(heights, darkNoise),
+    reference: measured(0, { noise }),
+    sample: sampleOf(1),
+    current: [],
+    laws: new Map(),
+  });
+  /** Of `count` pixels of height 1, whose ratios lie `stray` to either side of `strength`. */
+  const misfits = async (
+    strength,
+    { stray = 0, count = 16, noise = 0, hottest = 1 } = {},
+  ) => {
     const ratios = Array.from(
-      { length: 16 },
-      (_, n) => strength + (n & 1 ? scatter : -scatter),
+      { length: count },
+      (_, n) => strength + (n & 1 ? stray : -stray),
     );
-    const darkPlan = { sample: sampleOf(17), current: [{}], fitting: true };
-    return fitDark({ darkPlan }, await withHot([99, ...ratios]), job);
-  };
-  const corrected = async (heights, fit, darkNoise = 0, noise = 0) => {
-    const plan = {
-      dark: await darkOf(heights, darkNoise),
-      reference: measured(0, { noise }),
-      sample: sampleOf(1),
+    const darkPlan = {
+      ...(await planOf([hottest], 0, noise)),
+      sample: sampleOf(count + 1),
     };
-    return (await listPixelsToCorrect(plan, [{ cosmetic: true, ...fit }], job))
-      .length;
+    return (await fitDark({ darkPlan }, await withHot([99, ...ratios]), job))
+      .misfit;
   };
-  const UNSCALED = { scale: 1, misfit: 0 };
+  /** The hottest sampled pixel is 100 high. */
+  const corrected = async (heights, strength, darkNoise = 0, noise = 0) => {
+    const plan = {
+      ...(await planOf(heights, darkNoise, noise)),
+      sample: [{ pixels: [{ excess: 100 }] }],
+    };
+    return (await listPixelsToCorrect(plan, [strength], job)).length;
+  };
+  const SCATTERED = { strength: 0.5, scatter: 0.5 };
 
   testLimit('are sampled over the dark’s σ', 12.5, 11.5, (h) =>
     sampled(h, 1, 0),
@@ -140,48 +156,50 @@ describe('a dark’s hot pixels', () => {
     },
   );
 
-  testLimit(
-    'fit when stronger',
-    1.14,
-    1.16,
-    async (k) => !(await fitOf(k)).cosmetic,
+  testLimit('leave specks in a σ of 0.02', 1.105, 1.095, (k) =>
+    misfits(k, { noise: 0.02 }),
+  );
+  testLimit('and pits', 0.895, 0.905, (k) => misfits(k, { noise: 0.02 }));
+  testLimit('as does a hotter one outside the sample', 52, 48, (hottest) =>
+    misfits(0.9, { noise: 1, hottest }),
   );
   testLimit(
-    'fit when weaker',
-    0.86,
-    0.84,
-    async (k) => !(await fitOf(k)).cosmetic,
-  );
-  testLimit(
-    'fit at 1.5, given a scatter',
-    0.36,
+    'are surely off at 1.5, with ratios that stray',
     0.32,
-    async (scatter) => !(await fitOf(1.5, scatter)).cosmetic,
+    0.36,
+    (stray) => misfits(1.5, { stray }),
+  );
+  testLimit('are off by 3% beyond their scatter', 0.009, 0.011, (stray) =>
+    misfits(1.03, { stray }),
+  );
+  testLimit('and beyond any', 1.052, 1.048, (k) =>
+    misfits(k, { stray: 0.025 }),
   );
   testLimit(
-    'scale the dark',
-    0.025,
-    0.015,
-    async (k) => (await fitOf(k)).scale < 1,
+    'are warned of once scaled',
+    0.84,
+    0.86,
+    (scale) => warnOfStrength([{ scale, misfit: { strength: scale } }]).length,
   );
   testLimit(
-    'do so at 0.3, given a scatter',
-    0.19,
-    0.22,
-    async (scatter) => (await fitOf(0.3, scatter)).scale < 1,
+    'are scaled with no bias, over the dark’s σ of 1',
+    5.1,
+    4.9,
+    async (height) => {
+      const plan = { ...(await planOf([], 1)), glow: {} };
+      const { glow } = await splitDark(plan, [{ scale: 2, glow: 1 }], job);
+      return height > glow.overFloor.least;
+    },
   );
 
   testLimit('are corrected over the dark’s σ', 5.2, 4.8, (h) =>
-    corrected([h], UNSCALED, 1),
+    corrected([h], SCATTERED, 1, 0.1),
   );
-  testLimit('and over the light’s', 2.1, 1.9, (h) =>
-    corrected([h], UNSCALED, 0, 1),
+  testLimit('and where half of them is 2σ of the light', 4.1, 3.9, (h) =>
+    corrected([h], SCATTERED, 0, 1),
   );
-  testLimit(
-    'and, once scaled, near the hottest',
-    91,
-    89,
-    async (h) => (await corrected([100, h], { scale: 0.5 })) === 2,
+  testLimit('and near the hottest, of 100', 91, 89, (h) =>
+    corrected([h], { strength: 0.5, scatter: 0 }, 0, 1),
   );
   testLimit('are all corrected, in 1000 px', 20, 21, async (count) => {
     const frame = await drawnFrame(1000, 1, (x) =>
@@ -189,18 +207,112 @@ describe('a dark’s hot pixels', () => {
     );
     const plan = {
       dark: measured(0, { frame }),
-      reference: measured(0),
-      sample: [],
+      reference: measured(0, { noise: 0.1 }),
+      sample: sampleOf(1),
     };
-    return (
-      (await listPixelsToCorrect(plan, [{ cosmetic: true, ...UNSCALED }], job))
-        .length === count
-    );
+    return (await listPixelsToCorrect(plan, [SCATTERED], job)).length === count;
   });
 });
 
+describe('a dark’s glow', () => {
+  /** One row of 60 squares, whose levels go up and down by what reads as a σ of 1. */
+  const glowOf = async (levelAt, sigma = 1) => {
+    const frame = await drawnFrame(
+      960,
+      16,
+      (x) => levelAt(x >> 4) + sigma * (x & 16 ? 0.413 : -0.413),
+    );
+    return measureGlow([{ frame, scale: 1 }], 1, job);
+  };
+  const peak = (height) => (square) => (square === 30 ? height : 0);
+  /** The scale of a gradient up to `height` in a light of σ 1, whose hot pixels fit and which shows it at `seconds` in 60. */
+  const fitted = async (seconds, { height = 1000, noise = 0 } = {}) => {
+    const shot = (exposure) =>
+      drawnFrame(
+        320,
+        160,
+        (x, y) =>
+          (x > 300 ? (height * exposure) / 60 : 0) +
+          (exposure === 60 ? 0 : noise * (((x >> 4) * 7 + (y >> 4) * 3) % 5)),
+        { cards: { EXPTIME: exposure } },
+      );
+    const dark = measured(0, { frame: await shot(60) });
+    const darkPlan = {
+      dark,
+      reference: measured(0, { noise: 1 }),
+      sample: [],
+      current: [],
+      fitting: true,
+      laws: new Map(),
+    };
+    const calibration = { subtract: [dark], flat: null };
+    return (
+      (await fitDark({ calibration, darkPlan }, await shot(seconds), job))
+        .glow !== 1
+    );
+  };
+
+  testLimit(
+    'has squares of 16 px',
+    3072,
+    3080,
+    async (width) =>
+      (await measureLevels(await drawnFrame(width, 16, () => 0), 1, job))
+        .columns.side === 16,
+  );
+  testLimit(
+    'is smoothed at a peak',
+    3.9,
+    4.4,
+    async (height) => (await glowOf(peak(height))).grid.layers[0][30] < 2,
+  );
+  testLimit(
+    'stands out at one',
+    4.9,
+    4.3,
+    async (height) => (await glowOf(peak(height))).height,
+  );
+  testLimit(
+    'has its floor under so many of 60 squares',
+    9,
+    5,
+    async (count) =>
+      (await glowOf((square) => (square < count ? 0 : 9), 0)).floors[0] < 1,
+  );
+  testLimit(
+    'is local, with a peak of 100 over a level',
+    8,
+    13,
+    async (level) =>
+      (
+        await glowOf(
+          (square) => (square < 20 ? 0 : square > 50 ? 100 : level),
+          0,
+        )
+      ).isLocal,
+  );
+  testLimit(
+    'and with a peak of so many of 960 squares',
+    6,
+    4,
+    async (count) => {
+      const frame = await drawnFrame(960, 256, (x, y) =>
+        y < 16 && x < 16 * count ? 100 : x / 480,
+      );
+      return (await measureGlow([{ frame, scale: 1 }], 1, job)).isLocal;
+    },
+  );
+  testLimit('is scaled from 60 s', 58.6, 59, fitted);
+  testLimit('is halved from a height', 0.1, 0.07, (height) =>
+    fitted(30, { height }),
+  );
+  testLimit('and through a mottled sky', 1, 1000, (noise) =>
+    fitted(30, { noise }),
+  );
+});
+
 describe('corners', () => {
-  const FITS = { scale: 1, cosmetic: false, misfit: null };
+  const FITS = { scale: 1, glow: 1, misfit: null };
   const fromMiddle = (px) => Math.floor(px / 20) - 3;
   /** 1 / flat: from 1 in the middle one of the 7 × 7 patches to 2 in the corners. */
   const gainAt = (x, y) => 1 + (fromMiddle(x) ** 2 + fromMiddle(y) ** 2) / 18;

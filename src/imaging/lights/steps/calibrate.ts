@@ -1,7 +1,8 @@
 import { cellAt } from '@/fits/bayer';
 import { bytesPerSample, decodeByView } from '@/fits/samples';
 import type { Tile } from '@/imaging/basics/tile';
-import { mapMasters } from '@/imaging/calibration/calibration';
+import type { DarkFit } from '@/imaging/calibration/calibration';
+import { isScaled, mapMasters } from '@/imaging/calibration/calibration';
 import type { Correction } from '@/imaging/calibration/correction';
 import { correctionOf } from '@/imaging/calibration/correction';
 import type {
@@ -36,6 +37,7 @@ interface Run extends Correction {
   table: Float64Array | null;
   values: Float32Array;
   step: number;
+  fit: DarkFit;
 }
 
 /** Calibrates every `step`th of `stored` from `i` up to `end`. Pixel i is at i + `toMasters` in the masters, and at i + `toValues` in `values`. */
@@ -74,12 +76,16 @@ const rawRun: RunLoop = (run, i, end, _toMasters, toValues, level) => {
   for (; i < end; i += step) values[i + toValues] = table![stored[i]!]! + level;
 };
 
-/** Takes `excess` more of the dark's current off a run that is calibrated already. */
-const scaleDarkRun: RunLoop = (run, i, end, toMasters, toValues, excess) => {
-  const { current, gain, values, step } = run;
+const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
+  const { stored, table, offset, current, glow, gain, values, step } = run;
+  const moreCurrent = run.fit.scale - 1;
+  const moreGlow = run.fit.glow - 1;
   for (; i < end; i += step) {
     const at = i + toMasters;
-    values[i + toValues]! -= excess * current![at]! * (gain ? gain[at]! : 1);
+    let value = (table ? table[stored[i]!]! : stored[i]!) - offset![at]!;
+    if (current) value -= moreCurrent * current[at]!;
+    if (glow) value -= moreGlow * glow[at]!;
+    values[i + toValues] = (gain ? value * gain[at]! : value) + level;
   }
 };
 
@@ -90,21 +96,31 @@ const scaleDarkRun: RunLoop = (run, i, end, toMasters, toValues, excess) => {
 export function calibrate(
   work: TileWork,
   light: TileLight,
-  { offset, current, gain }: Correction,
+  { offset, current, glow, gain }: Correction,
   area: Tile,
   values: Float32Array,
 ): CalibratedLight {
-  const { cutout, levels, period: step } = light;
+  const { cutout, levels, period: step, darkFit: fit } = light;
   const { spans, width, height } = cutout;
   const table = light.usesTable ? work.table : null;
   const stored = table
     ? new Uint16Array(work.stored.buffer, light.start, cutout.pixels)
     : decodeCutout(work.stored, light);
-  const run = { stored, table, offset, current, gain, values, step };
+  const run = {
+    stored,
+    table,
+    offset,
+    gain,
+    values,
+    step,
+    fit,
+    current: isScaled(fit) ? current : null,
+    glow: fit.glow === 1 ? null : glow,
+  };
   let loop = anyRun;
   if (table && offset && gain) loop = calibratedRun;
   if (table && !offset && !gain) loop = rawRun;
-  const excess = current ? light.darkFit.scale - 1 : 0;
+  if (run.current || run.glow) loop = fittedRun;
   if (cutout.overhangs) values.fill(NaN);
 
   for (let row = 0, read = 0; row < height; row++) {
@@ -117,7 +133,6 @@ export function calibrate(
     for (let i = read; i < read + step; i++) {
       const level = levels[cellAt(left + i - read, y)]!;
       loop(run, i, end, toMasters, toValues, level);
-      if (excess !== 0) scaleDarkRun(run, i, end, toMasters, toValues, excess);
     }
     read = end;
   }

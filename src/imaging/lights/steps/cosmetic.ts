@@ -5,8 +5,8 @@ import type { CalibratedLight } from '@/imaging/lights/tile-work';
 export const COSMETIC_MARGIN = 2;
 
 /**
- * Step 3, cosmetic correction, for a light that the dark does not fit: each of the
- * dark's hot pixels takes the median of the good pixels of its colour around it.
+ * Step 3, cosmetic correction, for a light whose dark is scaled: each of the
+ * dark's hottest pixels takes the median of the good pixels of its colour around it.
  */
 export function correctHotPixels(
   light: CalibratedLight,
