@@ -22,6 +22,7 @@ export const checks = {
     saturated: 'Saturated',
     unlit: 'No light',
     uneven: 'Uneven',
+    shutter: 'Shutter',
     fixedBands: 'Bands',
     calibrated: 'Already calibrated',
     units: 'Other units',
@@ -63,6 +64,8 @@ export const checks = {
     unlit: 'Almost no light: the cap was on or the panel was off',
     uneven:
       'Lit unevenly, {{percent}}% off the others: dew, stray light or a moved panel',
+    shutter:
+      'The shutter’s shadow leaves it {{percent}}% off the longer flats. Dim the light and expose for longer',
     fixedBands:
       'Bands of {{percent}}%, in the same place in each frame. If the lights lack them, the panel flickers',
     master: 'Not a single frame: its header says it is a master',
@@ -82,7 +85,7 @@ export const checks = {
       'Its brightest part has reached the sensor’s full well. Shorten the exposure',
     flicker:
       'Bands of {{percent}}% from a flickering light. Dim it with paper and expose for longer',
-    dust: 'Its dust lies elsewhere than the others’: probably another filter',
+    dust: 'Its dust lies elsewhere than the others’: another filter, or the camera was turned',
     size: 'Different size: {{found}}, the others are {{usual}}',
     unreadable: '{{cause}}',
   },

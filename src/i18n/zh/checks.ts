@@ -24,6 +24,7 @@ export const checks: typeof english = {
     saturated: '过曝',
     unlit: '没有光照',
     uneven: '光照不均',
+    shutter: '快门阴影',
     fixedBands: '条纹',
     calibrated: '已校准',
     units: '单位不同',
@@ -62,6 +63,8 @@ export const checks: typeof english = {
     saturated: '{{percent}}% 的像素已饱和，请缩短曝光',
     unlit: '几乎没有光：镜头盖未取下，或平场板未点亮',
     uneven: '光照与其他帧相差 {{percent}}%：可能结露、有杂光或平场板移位',
+    shutter:
+      '快门的阴影使它与曝光更长的平场相差 {{percent}}%。请调暗光源并延长曝光',
     fixedBands:
       '每帧相同位置都有 {{percent}}% 的条纹；若亮场没有，则是平场板频闪',
     master: '不是单帧：文件头标明它是主帧',
@@ -75,7 +78,7 @@ export const checks: typeof english = {
     hotPixels: '热像素远多于其他帧：这是暗场，不是偏置帧',
     fullWell: '最亮的部分已达到传感器满阱，请缩短曝光',
     flicker: '光源频闪造成 {{percent}}% 的条纹，请用纸减光并延长曝光',
-    dust: '灰尘位置与其他帧不同：可能是另一块滤镜',
+    dust: '灰尘位置与其他帧不同：可能是另一块滤镜，或相机转动过',
     size: '尺寸为 {{found}}，其他帧为 {{usual}}',
     unreadable: '{{cause}}',
   },

@@ -1,7 +1,7 @@
 // Where no source is named, a value was chosen by judgement, on simulated frames.
 // σ is a pixel's noise, and a tile is one of the 12 × 8 parts of a frame.
 
-/** Frames that a master needs. From the specification. */
+/** Frames that a master needs. From the specification. A standard has as many, so that one may be spoiled. */
 export const FEWEST_FRAMES = 3;
 
 // Sorting and building
@@ -51,28 +51,18 @@ export const SATURATION = {
   lowestClip: 0.8 * 4095, // Counts. Many DSLRs clip a little under 12 or 14 bits.
   clipNoise: 10, // Counts. Quieter pixels share one value without being clipped.
 };
-/** A flat at the sensor's full well, where each pixel has a ceiling of its own. */
+/** A flat at the sensor's full well, judged on its difference from another. */
 export const FULL_WELL = {
-  sigmas: 20, // Least level, in σ: no well is so small that a full one is noisier.
-  comparedCells: 8, // Of the brightest, and as many dimmer ones.
-  fewestPixels: 300, // In either group.
-  mostEqual: 0.15, // Share of pixels with no grain at all. With more, as in 8 bits, the grain is that of the steps.
-  keptGrain: 0.9, // Share of the pixels, the smoothest, that give the grain.
-  underKnee: 0.9, // Share of the top level under which the dimmer ones are taken, if there are enough.
-  leastFalloff: 0.02, // Share of the level between the two groups.
-  plateauDepth: 0.05, // Share of the falloff. Vignetting leaves about a tenth of the frame this near its top;
-  plateauShare: 0.2, // more than this is a plateau.
-  slack: 1.4, // Factor by which the grain may stray from what the light explains,
-  plateauSlack: 1.15, // and on a plateau.
-  sameLevel: 0.02, // Share of the level within which flats share a verdict.
+  cells: 8, // The brightest of one colour, and as many of the dimmest. Their 128 pixels give a noise to 7%.
+  nearLevel: 0.1, // Share of a cell's level within which a pixel counts. Wells and grain spread by a few percent.
+  noiseShare: 0.5, // Of the dim cells' noise. Below the well, the bright cells have more than they do.
+  fewestPixels: 25_000, // In a frame. With fewer, a cell's pixels would be read twice.
 };
 
 // Comparing frames
 
-/** An outlier has this many times the set's usual figure, so that a set which drifts as a whole is kept. */
+/** An outlier has this many times the set's usual figure, or as many standard errors. */
 export const TIMES_USUAL = 5;
-/** Frames that make a standard: one of them may be spoiled. */
-export const STANDARD_FRAMES = 3;
 /** A tile's mean leaves out pixels so far above its upper quartile: about 4σ above its level. */
 export const TILE_CLIP = { quartileRanges: 2.5, sigmas: 3.3 };
 
@@ -86,61 +76,68 @@ export const HOT_SPOT = {
 /** A dark has `times` as many hot pixels as a bias, and `more` besides. */
 export const HOT_COUNT = { times: 3, more: 10 };
 export const DARKS = {
-  leastSigmas: 0.5, // A leak or a change of level. The set's own scatter may raise this,
-  mostSigmas: 1.5, // but for a leak not past this.
-  bandSigmas: 0.3, // Root mean square of the rows.
+  // A tile's change, in σ, which the set's own jitter raises. Real first darks settle by up to 0.7.
+  leakSigmas: { least: 0.8, most: 1.5 },
+  levelSigmas: 1, // A jump in level. Real offsets jump by up to 0.8σ from one frame to the next.
   driftWeight: 0.2, // What light all over counts for, beside light in one part: offsets drift.
   noiseChange: 0.1, // Share of σ, for another gain.
   shotNoise: 0.04, // Share of σ that light all over adds.
-  noiseErrors: 5, // Standard errors of σ as well, which matter in small frames.
   litSigmas: 10, // Light all over, where nothing tells the temperature: far past an uncooled camera's drift,
   litNoiseTimes: 2, // and with this many times the noise.
+};
+/** Shares of a dark's own glow by which it may change. */
+export const GLOW = {
+  jitter: 0.025, // A cooler holds to 0.2 °C, and glow has shot noise.
+  settling: 0.3, // Glow can be a fifth weaker until the amplifier is warm.
+  perWarmth: 1.5, // For each share by which the hot pixels change: glow may warm faster than they do.
+};
+export const WARMTH = {
   doublingC: 6, // °C in which dark current doubles: the usual rule of thumb.
-  heatSlack: 1.5, // Glow and most pixels may warm this many times as fast as the hot ones.
-  glowJitter: 0.025, // Share of the glow. A cooler holds to 0.2 °C, and glow has shot noise.
-  warmingStep: 1.45, // Factor in dark current from one frame to the next: about 3 °C.
+  leastStep: 1.06, // Factor in dark current from one frame to the next, in a camera that warms: 0.5 °C,
+  mostStep: 1.45, // to about 3 °C.
 };
 /** Stars in a dark, against clumps of hot pixels and cosmic rays. */
 export const STRAY_STARS = {
   searched: 2, // Frames of a set, the likeliest, that are searched first.
   fluxPerPeak: 4, // Clumps hold less light for their peak.
-  leastHfr: 1, // Pixels. Cosmic rays are sharper,
-  mostElongation: 1.6, // or drawn out.
-  fewest: 5, // Round stars.
-  fewestTrailed: 20, // Wide spots of any shape,
-  trailedShare: 0.6, // and their share of all spots.
-  oneShapeShare: 0.45, // Of the wide spots, whose radius and elongation differ
-  oneShapeHfr: 0.2, // by less than these shares,
-  oneShapeElongation: 0.1, // as undersampled stars on a mosaic do.
+  leastHfr: 1, // Pixels. Cosmic rays are sharper.
+  fewest: 5, // Wide spots of one shape,
+  alikeShare: 0.45, // and their share of all wide spots. Their radius and elongation differ
+  hfrSpread: 0.2, // by less than these shares,
+  shapeSpread: 0.1, // as undersampled stars on a mosaic do.
 };
 
-export const FLICKER = {
-  depth: 0.007, // Root mean square, as a share of the level: a swing of 1% either way.
-  standardErrors: 4, // Of a row's mean, as well.
-  curveDegree: 4, // Of a polynomial down the frame. Vignetting, gradients and dew are smoother.
-  fewestRowPairs: 16, // To fit it to.
-  periodicSwings: 9, // What it leaves of a prism's shadow or a hard vignette swings fewer times.
-  movingShare: 0.25, // Of the set, whose bands have to move.
+export const BANDS = {
+  curveDegree: 4, // Of a polynomial down the frame. Vignetting, gradients, glow and dew are smoother.
+  sigmas: 0.3, // Root mean square of what it leaves of a bias's or dark's rows.
+  striped: 0.85, // Share of a change's root mean square that whole rows or columns hold, where it is banding.
 };
-/** Share of a difference's variance that whole rows or columns have to explain, for it to be banding. */
-export const BANDED_SHARE = 0.7;
-/** Flats through different filters. */
+export const FLICKER = {
+  depth: 0.007, // Root mean square, as a share of the level: a swing of 1% either way. Real panels stay under 0.1%.
+  periodicSwings: 9, // A prism's shadow or a hard vignette swings fewer times.
+  movingShare: 0.25, // Of a banded set, whose bands have to move.
+};
+/** Flats through different filters, or with the camera turned. */
 export const DUST = {
   leastChange: 0.0025, // Share of the level. Dew of 10% leaves a little over half of this.
   standardErrors: 6, // Of that change, as well.
   fading: 0.4, // Share of a shadow's depth. The pedestal casts none, so dust pales as the light fades.
-  compared: 4, // Flats that stand for a group, whatever one of them shows.
 };
-export const EVENNESS = {
-  least: 0.01, // A tile's change, as a share of the level. The set's own scatter may raise this,
-  most: 0.03, // but not past this.
-  smallFrame: 100_000, // Pixels. In fewer, one twilight star can fill a tile,
-  sparedTiles: 3, // so the worst are not counted.
+export const FLAT_LIGHT = {
   unlit: 0.05, // Share of the set's level: no use at all.
-  dark: 0.2, // The same: too dark to blame on dew.
+  dark: 0.2, // Share of the brightest flats' level, or of a frame's: too little light to measure a shape by.
   highestPedestal: 0.15, // Share of full scale. A 14-bit DSLR's 2048 is an eighth.
   fadedTimes: 1.1, // Ratio of two flats' levels from which they tell the pedestal.
-  falseStart: 0.2, // Share of the set. Fewer early flats, unlike a steady rest, are the odd ones.
-  suddenFalseStart: 0.3, // The same where the change is sudden, as dew seldom is.
-  step: 0.15, // Share of a set's whole change that counts as a step on the way.
+};
+export const EVENNESS = {
+  // A tile's change, as a share of its light, which the set's own jitter raises. Real flats differ by up to 0.6%.
+  change: { least: 0.01, most: 0.03 },
+  smallFrame: 100_000, // Pixels. In fewer, one twilight star can fill a tile,
+  sparedTiles: 3, // so the worst are not counted.
+};
+/** A change that follows 1 ÷ exposure. */
+export const SHUTTER = {
+  longestSec: 0.05, // By which a tile's exposure differs from the frame's. An iris takes a few hundredths to open.
+  misfit: 0.1, // Share of the whole change by which a flat may miss that law,
+  following: 0.75, // and the share of the set that has to follow it.
 };

@@ -9,8 +9,7 @@ import {
   exposureNote,
   saturationCheck,
   setFullScale,
-} from '../checking/flat-checks';
-import { measureSaturation } from '../checking/full-scale';
+} from '../checking/full-scale';
 import { longBiasCheck } from '../checking/header-checks';
 import { judgeLikeness, warnOfSetType } from '../checking/likeness';
 import { groupIntoSets } from '../sorting/frame-sets';
@@ -150,8 +149,12 @@ describe('types', () => {
 
 describe('levels and saturation', () => {
   const noteOn = (level) => exposureNote(65535)([profileOf(level)])[0];
-  const isClipped = (peak, noise) =>
-    measureSaturation(infoOf(), [Float32Array.of(peak, peak)], { peak, noise });
+  const isClipped = (peak, noise, share = 1) => {
+    const probes = new Float32Array(1000).fill(peak, 0, 1000 * share);
+    return saturationCheck([
+      { ...profileOf(peak, noise), planes: [{ probes }] },
+    ])[0];
+  };
   const isNarrow = (level) => (electrons) =>
     setFullScale([profileOf(level, Math.sqrt(level / electrons))]) < 65535;
 
@@ -165,11 +168,8 @@ describe('levels and saturation', () => {
   );
   testLimit('electrons a count mean 12 bits', 0.65, 0.55, isNarrow(2000));
   testLimit('they mean 14 bits', 1.6, 1.4, isNarrow(8000));
-  testLimit(
-    'a share spoils a flat',
-    0.011,
-    0.009,
-    (saturatedShare) => saturationCheck([{ saturatedShare }])[0],
+  testLimit('a share spoils a flat', 0.011, 0.009, (share) =>
+    isClipped(65535, 0, share),
   );
   testLimit('a pixel is at the ceiling', 65_480, 65_460, (peak) =>
     isClipped(peak, 0),

@@ -1,7 +1,10 @@
 import { DUST, FEWEST_FRAMES } from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
+import { gather, lowest } from './groups';
 import type { Profile } from './profile';
+import type { Check } from './verdict';
+import { verdictOf } from './verdict';
 
 /**
  * Second differences across and down. They keep what differs from one tile to
@@ -40,17 +43,11 @@ export const groupByDust = (flats: Profile[]): Profile[][] => {
       return Math.abs(one - other) > limit + DUST.fading * depth;
     });
   };
-  const groups: number[][] = [];
   // The quietest first, since a dim frame is like every other.
-  const order = flats.map((_, n) => n).sort((a, b) => errors[a]! - errors[b]!);
-  for (const n of order) {
-    const group = groups.find((members) =>
-      members.slice(0, DUST.compared).some((member) => alike(member, n)),
-    );
-    if (group) group.push(n);
-    else groups.push([n]);
-  }
-  const [, ...others] = groups
+  const order = lowest([...flats.keys()], (n) => errors[n]!, Infinity);
+  const [, ...others] = gather(order, (group, n) =>
+    group.slice(0, FEWEST_FRAMES).some((member) => alike(member, n)),
+  )
     .filter(({ length }) => length >= FEWEST_FRAMES)
     .map((members) => members.sort((a, b) => a - b))
     .sort((a, b) => b.length - a.length || a[0]! - b[0]!);
@@ -59,4 +56,9 @@ export const groupByDust = (flats: Profile[]): Profile[][] => {
     flats.filter((_, n) => !apart.has(n)),
     ...others.map((members) => members.map((n) => flats[n]!)),
   ];
+};
+
+export const dustCheck: Check = (set) => {
+  const commonest = new Set(groupByDust(set)[0]);
+  return set.map((flat) => (commonest.has(flat) ? null : verdictOf('dust')));
 };

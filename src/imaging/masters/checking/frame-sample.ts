@@ -10,13 +10,6 @@ const SAMPLES_PER_TILE = 1024;
 const RUN_PIXELS = 64;
 const RUNS_PER_TILE = 2;
 
-/** A small picture made of runs all over a frame. Every pixel keeps its place in the mosaic. */
-export interface FrameSample {
-  width: number;
-  height: number;
-  planes: Float32Array[];
-}
-
 /** Evenly spread runs that start on even pixels; one whole run where they would not fit. */
 const spreadRuns = (count: number, length: number, extent: number): Runs =>
   count * length >= extent
@@ -29,8 +22,10 @@ const spreadRuns = (count: number, length: number, extent: number): Runs =>
         length,
       };
 
-/** About 100,000 pixels a plane, whatever the frame's size. */
-export const sampleFrame = (target: Frame): Promise<FrameSample> =>
+/** About 100,000 pixels of each plane, from runs all over it. Every pixel keeps its place in the mosaic. */
+export const sampleFrame = (
+  target: Frame,
+): Promise<{ width: number; samples: Float32Array[] }> =>
   withFrame(target, async (frame) => {
     const { info } = frame;
     const across = spreadRuns(
@@ -43,9 +38,8 @@ export const sampleFrame = (target: Frame): Promise<FrameSample> =>
       (SAMPLES_PER_TILE * GRID.columns) / (2 * width),
     );
     const down = spreadRuns(GRID.rows * pairsPerTile, 2, info.height);
-    const height = down.starts.length * down.length;
-    const planes: Float32Array[] = [];
+    const samples: Float32Array[] = [];
     for (let plane = 0; plane < info.channels; plane++)
-      planes.push(await samplePlane(frame, plane, down, across));
-    return { width, height, planes };
+      samples.push(await samplePlane(frame, plane, down, across));
+    return { width, samples };
   });

@@ -1,8 +1,17 @@
+import { findText } from '@/fits/cards';
 import type { FrameInfo } from '@/fits/frame-info';
+import { KEYWORDS } from '@/fits/keywords';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import { formatScaleOf, WORD_SCALE } from '@/imaging/calibration/units';
-import { NARROW_CEILINGS, SATURATION } from '@/imaging/masters/limits';
+import {
+  NARROW_CEILINGS,
+  SATURATION,
+  WELL_EXPOSED,
+} from '@/imaging/masters/limits';
 
-const SATURATION_SAMPLES = 16384;
+import type { Profile } from './profile';
+import type { Check } from './verdict';
+import { verdictOf } from './verdict';
 
 /**
  * The camera's own ceiling, judged from the brightest pixel seen. A narrow one
@@ -20,31 +29,67 @@ export const fullScaleOf = (info: FrameInfo, peak: number): number => {
   );
 };
 
-/** The share of pixels at the camera's ceiling. */
-export function measureSaturation(
-  info: FrameInfo,
-  planes: Float32Array[],
-  { peak, noise }: { peak: number; noise: number },
-): number {
-  const fullScale = fullScaleOf(info, peak);
-  const atCeiling =
-    peak >= SATURATION.atCeiling * fullScale && peak <= fullScale;
-  // Many DSLRs clip a little under 12 or 14 bits: their brightest pixels share one value.
-  const mayClipLower =
-    noise > SATURATION.clipNoise && peak > SATURATION.lowestClip;
-  if (!atCeiling && !mayClipLower) return 0;
+const peakOf = (set: Profile[]): number =>
+  Math.max(...set.map(({ peak }) => peak));
 
-  const from = atCeiling ? SATURATION.atCeiling * fullScale : peak;
-  let saturated = 0;
-  let seen = 0;
-  for (const plane of planes) {
-    // Odd, so that the walk meets every cell of a mosaic.
-    const stride = Math.floor(plane.length / SATURATION_SAMPLES) | 1;
-    for (let i = 0, end = plane.length; i < end; i += stride) {
-      if (plane[i]! >= from) saturated++;
-    }
-    seen += Math.ceil(plane.length / stride);
-  }
-  // The brightest pixel alone is no sign of clipping, however small the frame.
-  return saturated > 1 ? saturated / seen : 0;
-}
+/** The narrowest sensor, under `fullScale`, for which these flats would not be dim. */
+const narrowSensorFor = (
+  set: Profile[],
+  fullScale: number,
+): (typeof NARROW_CEILINGS)[number] | undefined =>
+  NARROW_CEILINGS.find(
+    ({ counts }) =>
+      counts < fullScale &&
+      peakOf(set) <= counts &&
+      set.some(({ level }) => level >= WELL_EXPOSED.from * counts),
+  );
+
+/** The camera's ceiling. A DSLR, which states an ISO, never fills 16 bits. */
+export const setFullScale = (set: Profile[]): number => {
+  const { info, cards } = set[0]!.frame;
+  const fullScale = fullScaleOf(info, peakOf(set));
+  const narrow = narrowSensorFor(set, fullScale);
+  if (!narrow) return fullScale;
+  const electrons = median(set.map(({ level, noise }) => level / noise ** 2));
+  return electrons >= narrow.leastElectrons || findText(cards, ...KEYWORDS.iso)
+    ? narrow.counts
+    : fullScale;
+};
+
+export const saturationCheck: Check = (set) =>
+  set.map(({ frame, peak, noise, planes }) => {
+    const fullScale = fullScaleOf(frame.info, peak);
+    const ceiling = SATURATION.atCeiling * fullScale;
+    const atCeiling = peak >= ceiling && peak <= fullScale;
+    // Many DSLRs clip a little under 12 or 14 bits: their brightest pixels share one value.
+    const mayClip =
+      noise > SATURATION.clipNoise && peak > SATURATION.lowestClip;
+    if (!atCeiling && !mayClip) return null;
+    const from = atCeiling ? ceiling : peak;
+    const share = meanOf(
+      planes.map(
+        ({ probes }) =>
+          probes.filter((one) => one >= from).length / probes.length,
+      ),
+    );
+    return share > SATURATION.mostShare
+      ? verdictOf('saturated', { percent: Math.round(100 * share) })
+      : null;
+  });
+
+export const exposureNote =
+  (fullScale: number): Check =>
+  (set) => {
+    const narrow = narrowSensorFor(set, fullScale);
+    return set.map(({ level }) => {
+      const percent = Math.round((100 * level) / fullScale);
+      if (percent > 100 * WELL_EXPOSED.to)
+        return verdictOf('bright', { percent });
+      // Signed data starts below zero, so its share of the scale is unknown.
+      if (percent >= 100 * WELL_EXPOSED.from || percent < 0) return null;
+      if (!narrow) return verdictOf('dim', { percent });
+      const narrowPercent = Math.round((100 * level) / narrow.counts);
+      const values = { percent, bits: narrow.bits, narrowPercent };
+      return verdictOf('dim', values, 'checks.reasons.dimOrNarrow');
+    });
+  };

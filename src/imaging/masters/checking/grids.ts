@@ -2,17 +2,7 @@ import { meanOf, median, medianInPlace } from '@/imaging/basics/statistics';
 import { TIMES_USUAL } from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
-import type { Profile } from './profile';
-
-/** The figure that a frame has to pass to stand out from its set. */
-export const outlierLimit = (figures: number[], floor: number): number =>
-  Math.max(floor, TIMES_USUAL * median(figures));
-
-/** Tiles of a few pixels say nothing that could be held against a frame. */
-export const canCompare = ([first]: Profile[]): boolean =>
-  first !== undefined &&
-  first.frame.info.width >= 2 * GRID.columns &&
-  first.frame.info.height >= 2 * GRID.rows;
+import { lowerMedian } from './groups';
 
 export const medianGrid = (grids: number[][]): number[] => {
   const column = new Float64Array(grids.length);
@@ -47,59 +37,54 @@ export const rmsOf = (values: number[]): number =>
   Math.sqrt(meanOf(values.map((value) => value * value)));
 
 /**
- * How far chance alone moves a grid, from each one's distance to the line
- * through its neighbours. A fault that creeps lies on that line.
+ * How far a tile may change: further in a set that jitters, as seen in each
+ * grid's distance from the line through its neighbours. A fault that creeps lies on that line.
  */
-export const scatterOf = (grids: number[][], spared = 0): number =>
-  median(
-    grids.slice(2).map((third, n) => {
-      const step = minus(grids[n + 1]!, grids[n]!);
-      const bend = minus(minus(third, grids[n + 1]!), step);
-      // Among three frames, the last may be the spoiled one.
-      return Math.min(
-        worstOf(bend, spared) / Math.sqrt(6),
-        worstOf(step, spared),
-      );
-    }),
-  ) || 0;
-
-/** Takes off the best fit of `terms`, which lie at right angles to one another. Unknown values count as 0. */
-const withoutTerms = (values: number[], terms: number[][]): number[] => {
-  const rest = values.map((value) => value || 0);
-  for (const term of terms) {
-    let along = 0;
-    let size = 0;
-    for (let i = 0; i < rest.length; i++) {
-      along += rest[i]! * term[i]!;
-      size += term[i]! * term[i]!;
-    }
-    for (let i = 0; i < rest.length; i++) rest[i]! -= (along / size) * term[i]!;
-  }
-  return rest;
+export const tileLimit = (
+  grids: number[][],
+  { least, most }: { least: number; most: number },
+  spared = 0,
+): number => {
+  const jitters = grids.slice(2).map((third, n) => {
+    const step = minus(grids[n + 1]!, grids[n]!);
+    const bend = minus(minus(third, grids[n + 1]!), step);
+    // Among three frames, the last may be the spoiled one.
+    return Math.min(worstOf(bend, spared) / 6 ** 0.5, worstOf(step, spared));
+  });
+  return Math.min(
+    Math.max(TIMES_USUAL * lowerMedian(jitters) || 0, least),
+    most,
+  );
 };
+
+/** The multiple of `pattern` that fits `values` best. Unknown values count as 0. */
+export function shareOf(values: number[], pattern: number[]): number {
+  let along = 0;
+  let size = 0;
+  for (let i = 0; i < values.length; i++) {
+    along += values[i]! * pattern[i]! || 0;
+    size += pattern[i]! * pattern[i]! || 0;
+  }
+  return along / size || 0;
+}
+
+/** Takes off the best fit of `patterns`, which lie at right angles to one another. */
+export const without = (values: number[], patterns: number[][]): number[] =>
+  patterns.reduce((rest, pattern) => {
+    const share = shareOf(rest, pattern);
+    return rest.map((value, i) => value - share * pattern[i]!);
+  }, values);
 
 const TILES = Array.from({ length: GRID.columns * GRID.rows }, (_, n) => n);
-const PLANE = [
-  TILES.map(() => 1),
-  TILES.map((n) => (n % GRID.columns) - (GRID.columns - 1) / 2),
-  TILES.map((n) => Math.floor(n / GRID.columns) - (GRID.rows - 1) / 2),
+/** Each runs from −1 at one edge to 1 at the other. */
+export const TILTS = [
+  TILES.map((n) => (2 * (n % GRID.columns)) / (GRID.columns - 1) - 1),
+  TILES.map((n) => (2 * Math.floor(n / GRID.columns)) / (GRID.rows - 1) - 1),
 ];
-
-export const withoutPlane = (grid: number[]): number[] =>
-  withoutTerms(grid, PLANE);
-
-/** What takes the best polynomial of this degree off `count` evenly spaced values. */
-export const curveRemover = (
-  count: number,
-  degree: number,
-): ((values: number[]) => number[]) => {
-  const terms: number[][] = [];
-  for (let power = 0; power <= degree; power++) {
-    const term = Array.from(
-      { length: count },
-      (_, i) => (i / count - 0.5) ** power,
-    );
-    terms.push(withoutTerms(term, terms));
-  }
-  return (values) => withoutTerms(values, terms);
-};
+export const EVEN = TILES.map(() => 1);
+export const PLANE = [EVEN, ...TILTS];
+/** Higher by 1 in the middle than in the corners. */
+export const DOME = without(
+  TILES.map((n) => -(TILTS[0]![n]! ** 2 + TILTS[1]![n]! ** 2) / 2),
+  PLANE,
+);

@@ -1,9 +1,10 @@
 import { findText } from '@/fits/cards';
-import type { FrameType, MasterType } from '@/fits/frame-info';
+import type { FrameInfo, FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
+import { findOriginals } from '@/imaging/basics/copies';
 import { majorityOf } from '@/imaging/basics/majority';
 import { median } from '@/imaging/basics/statistics';
-import { tenths } from '@/imaging/basics/wording';
+import { sizeText, tenths } from '@/imaging/basics/wording';
 import { formatScaleOf } from '@/imaging/calibration/units';
 import { FEWEST_FRAMES, LONGEST_BIAS_SEC } from '@/imaging/masters/limits';
 import { isCombined } from '@/imaging/masters/sorting/frame-sets';
@@ -11,7 +12,7 @@ import { TEMPERATURE_TOLERANCE_C } from '@/imaging/matching/limits';
 import { settingsOf } from '@/imaging/matching/settings';
 
 import type { Profile } from './profile';
-import type { Check, Verdict } from './verdict';
+import type { Check, Finding, Verdict } from './verdict';
 import { verdictOf } from './verdict';
 
 export const typeName = (type: FrameType): Phrase => ({
@@ -30,7 +31,7 @@ export const expectedType = (
   return stated.includes(chosen) ? chosen : majorityOf(stated);
 };
 
-export const typeCheck =
+const typeCheck =
   (chosen: MasterType): Check =>
   (set) => {
     const expected = expectedType(set, chosen);
@@ -54,11 +55,12 @@ const amongRaw =
   };
 
 /** Other programs save their masters and their calibrated frames beside the raw ones. */
-export const RAW_CHECKS: Check[] = [
+const RAW_CHECKS: Check[] = [
   amongRaw(({ frame: { info, cards } }) => {
     if (isCombined(info))
       return verdictOf('combined', { frames: info.combinedCount! });
-    return /master/i.test(findText(cards, 'IMAGETYP') ?? '')
+    return /master/i.test(findText(cards, 'IMAGETYP') ?? '') ||
+      findText(cards, 'COMBINED') === 'T'
       ? verdictOf('combined', undefined, 'checks.reasons.master')
       : null;
   }),
@@ -72,16 +74,6 @@ export const RAW_CHECKS: Check[] = [
   ),
 ];
 
-export const depthCheck: Check = (set) => {
-  const depths = set.map(({ frame }) => (frame.info.bitpix === 8 ? 8 : 16));
-  const usual = majorityOf(depths)!;
-  return depths.map((found) =>
-    found === usual
-      ? null
-      : verdictOf('units', { found, usual }, 'checks.reasons.depth'),
-  );
-};
-
 /** Bias frames may differ in exposure, so long as it lets no dark current gather. */
 export const longBiasCheck: Check = (set) => {
   const exposures = set.map(({ frame }) => frame.info.exposureSec ?? NaN);
@@ -93,17 +85,47 @@ export const longBiasCheck: Check = (set) => {
   );
 };
 
-/** Each setting that the type depends on is held against the majority's. */
-export const settingChecks = (type: MasterType): Check[] =>
-  settingsOf(type).map(({ name, read, agree }) => (set) => {
+/** Holds a value against the majority's. An unknown one is no mismatch. */
+const majorityCheck =
+  <T extends string | number>(
+    finding: Finding,
+    read: (info: FrameInfo) => T | null,
+    agree: (one: T, other: T) => boolean = Object.is,
+    key?: Phrase['key'],
+  ): Check =>
+  (set) => {
     const values = set.map(({ frame }) => read(frame.info));
     const usual = majorityOf(values, agree);
     return values.map((found) =>
       found === null || usual === null || agree(found, usual)
         ? null
-        : verdictOf(name, { found, usual }),
+        : verdictOf(finding, { found, usual }, key),
     );
-  });
+  };
+
+const depthOf = ({ bitpix }: FrameInfo): number => (bitpix === 8 ? 8 : 16);
+
+/** Noise makes every exposure unique, so equal tiles and hot pixels mean one exposure. */
+const twiceCheck: Check = (set) =>
+  findOriginals(
+    set.map(({ tiles, noise, spots, frame: { file } }) => ({
+      name: file.name,
+      pixelHash: noise > 0 ? [noise, tiles, ...spots.hot].join() : file.name,
+    })),
+  ).map((name) => (name === null ? null : verdictOf('twice', { name })));
+
+/** What tells that a frame is not one of the set at all. */
+export const headerChecks = (type: MasterType): Check[] => [
+  typeCheck(type),
+  majorityCheck('size', sizeText),
+  twiceCheck,
+  ...RAW_CHECKS,
+  majorityCheck('units', depthOf, Object.is, 'checks.reasons.depth'),
+  ...settingsOf(type).map(({ name, read, agree }) =>
+    majorityCheck(name, read, agree),
+  ),
+  ...(type === 'bias' ? [longBiasCheck] : []),
+];
 
 export const temperatureNote: Check = (set) => {
   const temperatures = set.map(({ frame }) => frame.info.ccdTempC ?? NaN);

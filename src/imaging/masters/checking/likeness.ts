@@ -1,4 +1,3 @@
-import { isFault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
 import type { FrameType, MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -14,7 +13,7 @@ import { fullScaleOf } from './full-scale';
 import { expectedType, typeName } from './header-checks';
 import type { Profile } from './profile';
 import { profileFrame } from './profile';
-import { showsStars } from './stray-stars';
+import { showsStars, unlessGone } from './stray-stars';
 
 /** Far above its own noise, and either high on the scale or divided by its mean. */
 const isBright = ({ frame, level, noise, peak }: Profile): boolean => {
@@ -103,14 +102,10 @@ export const provenOtherType = async (
   if (!stated || kindOf(stated) === kindOf(chosen)) return null;
   // Twilight flats have stars too.
   if (chosen === 'flat' && isBright(set[0]!)) return null;
-  try {
-    const { plausible } = await judgeLikeness(set[0]!.frame, job);
-    return kindOf(plausible[0]!) === kindOf(stated) ? stated : null;
-  } catch (error) {
-    // A frame that has gone proves nothing; the build will name it.
-    if (isFault(error) && error.code !== 'cancelled') return null;
-    throw error;
-  }
+  const found = await unlessGone(judgeLikeness(set[0]!.frame, job));
+  return found && kindOf(found.plausible[0]!) === kindOf(stated)
+    ? stated
+    : null;
 };
 
 /** Why a file seems not to be a master of the chosen type, if it does. */

@@ -9,14 +9,12 @@ import { meanOf } from '@/imaging/basics/statistics';
 import { blankFault } from '@/imaging/calibration/masters';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
-import { clippedNoise, neighbourGaps } from '@/imaging/measure/noise';
 
 import { GRID, sampleFrame } from './frame-sample';
-import { measureSaturation } from './full-scale';
-import { measureFullWell } from './full-well';
 import type { Spots } from './spots';
 import { findSpots } from './spots';
-import { measureTiles } from './tiles';
+import type { Plane } from './tiles';
+import { CELLS, measurePlane } from './tiles';
 
 /** What a small sample says of one frame, in its own counts. */
 export interface Profile {
@@ -33,19 +31,11 @@ export interface Profile {
   /** Of the first plane. */
   spots: Spots;
   peak: number;
-  /** Tells apart frames so quiet that only their outliers differ. */
-  checksum: number;
-  saturatedShare: number;
-  /** Over 1 at the sensor's full well. */
-  fullWell: number;
-  planes: { level: number; noise: number }[];
+  planes: Plane[];
 }
 
-interface UnreadableFrame {
-  cause: Phrase;
-}
-
-export type CheckedFile = Profile | UnreadableFrame;
+/** With a `cause` where it cannot be read. */
+export type CheckedFile = Profile | { cause: Phrase };
 
 export const isProfile = (file: CheckedFile): file is Profile =>
   'frame' in file;
@@ -57,52 +47,36 @@ export const noiseAsSeen = (
 ): number => (bitpix > 0 ? Math.max(noise, bscale / 2) : noise);
 
 export const profileFrame = async (frame: Frame): Promise<Profile> => {
-  const sample = await sampleFrame(frame);
-  const { width, height } = sample;
-  const planes = sample.planes.map((values) => {
-    const noise = clippedNoise(neighbourGaps(values, width));
-    const measured = measureTiles(sample, values, noise);
-    return { ...measured, values, noise, level: meanOf(measured.means) };
-  });
+  const { width, samples } = await sampleFrame(frame);
+  const planes = samples.map((values) => measurePlane(values, width));
   const level = meanOf(planes.map((plane) => plane.level));
   if (Number.isNaN(level)) throw blankFault(frame);
   const noise = meanOf(planes.map((plane) => plane.noise));
-  const peak = Math.max(
-    ...planes.flatMap(({ cells }) => cells.map((cell) => cell.peak)),
+  const [first, values] = [planes[0]!, samples[0]!];
+  const peaks = planes.flatMap((plane, n) =>
+    plane.peaks.map((place) => samples[n]![place]!),
   );
-  const averaged = (name: 'means' | 'rows'): number[] =>
-    planes.length === 1
-      ? planes[0]![name]
-      : planes[0]![name].map((_, n) =>
-          meanOf(planes.map((plane) => plane[name][n]!)),
-        );
-  const first = planes[0]!;
+  const tiles = Array.from({ length: GRID.columns * GRID.rows }, (_, n) =>
+    meanOf(
+      planes.flatMap(({ cells }) => cells.slice(n * CELLS, (n + 1) * CELLS)),
+    ),
+  );
   return {
     frame,
-    peak,
     level,
     noise,
-    tiles: averaged('means'),
-    rows: averaged('rows'),
-    tileNoise: noise / Math.sqrt((width * height) / (GRID.columns * GRID.rows)),
+    planes,
+    tiles,
+    rows: first.rows.map((_, n) => meanOf(planes.map(({ rows }) => rows[n]!))),
+    peak: Math.max(...peaks.filter(Number.isFinite)),
+    tileNoise: noise / Math.sqrt(values.length / tiles.length),
     rowNoise: noise / Math.sqrt(2 * width),
     spots: findSpots(
-      first.values,
+      values,
       width,
-      first.cells,
+      first,
       noiseAsSeen(frame.info, first.noise),
     ),
-    fullWell: Math.max(
-      ...planes.map((plane) =>
-        measureFullWell(plane.values, width, plane.cells, plane.noise),
-      ),
-    ),
-    planes: planes.map(({ level, noise }) => ({ level, noise })),
-    checksum: meanOf(planes.map(({ checksum }) => checksum)),
-    saturatedShare: measureSaturation(frame.info, sample.planes, {
-      peak,
-      noise,
-    }),
   };
 };
 
@@ -126,9 +100,7 @@ export const profileFiles = async (
       if (!isFault(error)) throw error;
       checked.push({ cause: error.phrase });
     }
-    const done = checked.length;
-    const total = files.length;
-    reportFrames(job, 'checking', done, total);
+    reportFrames(job, 'checking', checked.length, files.length);
   }
   return checked;
 };

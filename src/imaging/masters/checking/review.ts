@@ -2,41 +2,36 @@ import type { Frame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { majorityOf } from '@/imaging/basics/majority';
+import { meanOf } from '@/imaging/basics/statistics';
 import { sizeText } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
+import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 
-import { flickerCheck } from './banding';
+import { bandsCheck, flickerCheck } from './banding';
 import { masterTypeOf } from './check-sets';
-import { twiceCheck } from './copies';
 import {
   blankCheck,
-  darkChecks,
+  exposedCheck,
+  jumpCheck,
+  leakCheck,
   litCheck,
   unexposedCheck,
 } from './dark-checks';
+import { dustCheck } from './dust';
 import { evennessCheck } from './evenness';
-import {
-  dustCheck,
-  exposureNote,
-  fullWellCheck,
-  saturationCheck,
-  setFullScale,
-} from './flat-checks';
-import {
-  depthCheck,
-  longBiasCheck,
-  RAW_CHECKS,
-  settingChecks,
-  temperatureNote,
-  typeCheck,
-  typeName,
-} from './header-checks';
+import { estimatePedestal, unlitCheck } from './flat-light';
+import { GRID } from './frame-sample';
+import { exposureNote, saturationCheck, setFullScale } from './full-scale';
+import { fullWellCheck } from './full-well';
+import { headerChecks, temperatureNote, typeName } from './header-checks';
 import { provenOtherType, warnOfSetType } from './likeness';
 import type { CheckedFile, Profile } from './profile';
 import { isProfile } from './profile';
 import { prepareStarCheck } from './stray-stars';
 import type { Subtraction } from './subtraction';
 import { planSubtraction, warnOfBias } from './subtraction';
+import type { TwoGroups } from './two-groups';
+import { describeGroups } from './two-groups';
 import type { Check, Verdict } from './verdict';
 import { isKeptByDefault, verdictOf } from './verdict';
 
@@ -46,6 +41,8 @@ export interface Review {
   /** The camera's ceiling, for flats. */
   fullScale: number | null;
   subtraction: Subtraction | null;
+  /** Where the frames that differ from the kept ones could make a master of their own. */
+  groups: TwoGroups | null;
   /** About the set as a whole. */
   warnings: Phrase[];
 }
@@ -67,35 +64,21 @@ const sift = (
     });
   }, set);
 
-const sizeOf = ({ frame }: Profile): string => sizeText(frame.info);
-
 /** The frames whose headers agree with the set's. `found` gets the others' verdicts. */
 export const alikeFrames = (
   type: MasterType,
   set: Profile[],
   found?: Map<CheckedFile, Verdict>,
 ): Profile[] => {
-  // Stray lights, however many, do not set the size.
-  const usual = majorityOf(sift(set, [typeCheck(type)]).map(sizeOf))!;
-  const sizeCheck: Check = (all) =>
-    all.map((profile) =>
-      sizeOf(profile) === usual
-        ? null
-        : verdictOf('size', { found: sizeOf(profile), usual }),
-    );
-  return sift(
-    set,
-    [
-      sizeCheck,
-      twiceCheck,
-      typeCheck(type),
-      ...RAW_CHECKS,
-      depthCheck,
-      ...settingChecks(type),
-      ...(type === 'bias' ? [longBiasCheck] : []),
-    ],
-    found,
-  );
+  const alike = sift(set, headerChecks(type), found);
+  // Stray lights do not set the size, and no tick brings in a frame of another.
+  const usual = alike[0] && sizeText(alike[0].frame.info);
+  for (const profile of set) {
+    const size = sizeText(profile.frame.info);
+    if (usual && size !== usual)
+      found?.set(profile, verdictOf('size', { found: size, usual }));
+  }
+  return alike;
 };
 
 /** The master type that most headers state. */
@@ -106,6 +89,39 @@ export const statedType = (checked: CheckedFile[]): MasterType | null =>
       .map(({ frame }) => masterTypeOf(frame.info) ?? null),
   );
 
+/** Tiles of a few pixels, or with no noise, say nothing that could be held against a frame. */
+const isComparable = (type: MasterType, set: Profile[]): boolean =>
+  set.some(
+    ({ frame: { info }, noise }) =>
+      info.width >= 2 * GRID.columns &&
+      info.height >= 2 * GRID.rows &&
+      (type === 'flat' || noise > 0),
+  );
+
+/** Leaves out what is spoiled whatever the rest are like, and gives the checks for what remains. */
+const siftSpoiled = async (
+  type: MasterType,
+  set: Profile[],
+  subtraction: Subtraction | null,
+  found: Map<CheckedFile, Verdict>,
+  job: Job,
+): Promise<[Profile[], Check[]]> => {
+  if (!isComparable(type, set)) return [set, []];
+  if (type === 'flat') {
+    const unlit = unlitCheck(subtraction && meanOf(subtraction.tiles));
+    const lit = sift(set, [unlit, fullWellCheck, flickerCheck], found);
+    const pedestal = subtraction ? 0 : estimatePedestal(lit);
+    const bias = subtraction?.tiles ?? set[0]!.tiles.map(() => pedestal);
+    return [lit, [dustCheck, evennessCheck(bias)]];
+  }
+  // A failed download or a bias would be the darkest of darks, and so their standard.
+  const tooDark = type === 'dark' ? [blankCheck, unexposedCheck] : [blankCheck];
+  const unlit = sift(set, [...tooDark, litCheck], found);
+  const stars = await prepareStarCheck(unlit, job);
+  const exposed = type === 'bias' ? [stars, exposedCheck] : [stars];
+  return [sift(unlit, exposed, found), [leakCheck, bandsCheck, jumpCheck]];
+};
+
 /** Judges frames for a master. Throws when `bias`, which only flats take, does not fit them. */
 export const reviewSet = async (
   type: MasterType,
@@ -115,50 +131,46 @@ export const reviewSet = async (
 ): Promise<Review> => {
   const found = new Map<CheckedFile, Verdict>();
   const alike = alikeFrames(type, checked.filter(isProfile), found);
-  const review: Review = {
-    verdicts: [],
-    fullScale: null,
-    subtraction: null,
-    warnings: [],
-  };
   await job.checkpoint();
+  const flat = type === 'flat' ? alike[0]?.frame : undefined;
+  const fullScale = flat ? setFullScale(alike) : null;
+  const subtraction =
+    flat && bias ? await planSubtraction(flat, bias, job) : null;
+  const warnings = [warnOfSetType(type, alike) ?? []].flat();
+  if (bias && subtraction) warnings.push(...warnOfBias(bias, alike));
+  if (flat && !bias && !flat.info.biasRemoved)
+    warnings.push({ key: 'checks.noBias' });
 
-  const [first] = alike;
-  const otherType = await provenOtherType(type, alike, job);
-  if (first && type === 'flat') {
-    review.fullScale = setFullScale(alike);
-    review.subtraction =
-      bias && (await planSubtraction(first.frame, bias, job));
-    const evenness = evennessCheck(review.subtraction?.tiles ?? null);
-    const note = exposureNote(review.fullScale);
-    sift(
-      alike,
-      [saturationCheck, fullWellCheck, flickerCheck, dustCheck, evenness, note],
-      found,
-    );
-    if (bias && review.subtraction)
-      review.warnings.push(...warnOfBias(bias, alike));
-    if (!bias && !first.frame.info.biasRemoved) {
-      review.warnings.push({ key: 'checks.noBias' });
-    }
-  } else if (!otherType) {
-    const tooDark = [blankCheck, ...(type === 'dark' ? [unexposedCheck] : [])];
-    const unlit = sift(alike, [...tooDark, litCheck], found);
-    const starCheck = await prepareStarCheck(unlit, job);
-    const notes = type === 'dark' ? [temperatureNote] : [];
-    sift(unlit, [starCheck, ...darkChecks(type), ...notes], found);
-  }
-  if (otherType) {
-    const verdict = verdictOf('type', { found: typeName(otherType) });
-    alike.forEach((profile) => found.set(profile, verdict));
-  }
-  const warning = warnOfSetType(type, alike);
-  if (warning) review.warnings.unshift(warning);
+  const other = await provenOtherType(type, alike, job);
+  const otherType: Check = (set) =>
+    set.map(() => other && verdictOf('type', { found: typeName(other) }));
+  const typed = sift(
+    alike,
+    [otherType, ...(flat ? [saturationCheck] : [])],
+    found,
+  );
+  const [sound, checks] = await siftSpoiled(
+    type,
+    typed,
+    subtraction,
+    found,
+    job,
+  );
+  const kept = sift(sound, checks, found);
+  if (fullScale) sift(kept, [exposureNote(fullScale)], found);
+  if (type === 'dark') sift(kept, [temperatureNote], found);
 
-  review.verdicts = checked.map((file) =>
+  // The rest are a second group if most of them pass the same checks among themselves.
+  const rest = sound.filter((profile) => !kept.includes(profile));
+  const second = rest.length < FEWEST_FRAMES ? [] : sift(rest, checks);
+  const groups =
+    second.length >= FEWEST_FRAMES && second.length > rest.length / 2
+      ? describeGroups(type, checked, [kept, second], found)
+      : null;
+  const verdicts = checked.map((file) =>
     isProfile(file)
       ? (found.get(file) ?? verdictOf('good'))
       : verdictOf('unreadable', { cause: file.cause }),
   );
-  return review;
+  return { verdicts, fullScale, subtraction, groups, warnings };
 };

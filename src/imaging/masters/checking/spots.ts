@@ -1,14 +1,16 @@
 import { median } from '@/imaging/basics/statistics';
-import { HOT_SPOT } from '@/imaging/masters/limits';
+import { HOT_SPOT, WARMTH } from '@/imaging/masters/limits';
 
-import type { MeasuredCell } from './tiles';
+import { lowest } from './groups';
+import type { Profile } from './profile';
+import type { Plane } from './tiles';
 
 const SKY_REACH = 8;
 
 /** The bright spots of a sample: each cell's brightest pixel, where it stands well out. */
 export interface Spots {
   /** Hot pixels: their height above the cell, by their place in the sample. */
-  hot: { places: Int32Array; heights: Float32Array };
+  hot: Map<number, number>;
   /** How many are as wide as a star, in both rows of their pair. */
   wide: number;
 }
@@ -38,44 +40,44 @@ const isWide = (
 };
 
 export const findSpots = (
-  plane: Float32Array,
+  values: Float32Array,
   width: number,
-  cells: MeasuredCell[],
+  { cells, peaks }: Plane,
   noise: number,
 ): Spots => {
-  const spots: MeasuredCell[] = [];
+  const hot = new Map<number, number>();
   let wide = 0;
-  for (const cell of cells) {
-    if (!(cell.peak - cell.mean > HOT_SPOT.sigmas * noise)) continue;
-    if (isWide(plane, width, cell.peakAt, noise)) wide++;
-    else spots.push(cell);
-  }
+  peaks.forEach((place, cell) => {
+    const height = values[place]! - cells[cell]!;
+    if (!(height > HOT_SPOT.sigmas * noise)) return;
+    if (isWide(values, width, place, noise)) wide++;
+    else hot.set(place, height);
+  });
   // The brightest may be clipped, and then tell nothing of the current.
-  const top = Math.max(...spots.map(({ peak }) => peak));
-  const hot = spots.filter(
-    ({ peak, mean }) => peak - mean < HOT_SPOT.clipped * (top - mean),
-  );
-  return {
-    wide,
-    hot: {
-      places: Int32Array.from(hot, ({ peakAt }) => peakAt),
-      heights: Float32Array.from(hot, ({ peak, mean }) => peak - mean),
-    },
-  };
+  const clipped = HOT_SPOT.clipped * Math.max(...hot.values());
+  hot.forEach((height, place) => height >= clipped && hot.delete(place));
+  return { hot, wide };
 };
 
-/** A frame's dark current as a multiple of the standard's, by the hot pixels that they share. NaN with too few. */
-export const currentAgainst = (standard: Spots): ((spots: Spots) => number) => {
-  const heights = new Map<number, number>();
-  standard.hot.places.forEach((place, n) =>
-    heights.set(place, standard.hot.heights[n]!),
-  );
-  return ({ hot }) => {
+export const hotCount = ({ spots }: Profile): number => spots.hot.size;
+
+/**
+ * Each frame's dark current as a multiple of the standard frames': by the hot
+ * pixels that they share, or else by their headers. NaN where nothing tells.
+ */
+export const currentsOf = (set: Profile[], standard: Profile[]): number[] => {
+  const middle = lowest(standard, hotCount, Infinity)[standard.length >> 1]!;
+  const tempOf = ({ frame }: Profile): number => frame.info.ccdTempC ?? NaN;
+  const currents = set.map((dark) => {
     const ratios: number[] = [];
-    hot.places.forEach((place, n) => {
-      const height = heights.get(place);
-      if (height) ratios.push(hot.heights[n]! / height);
+    dark.spots.hot.forEach((height, place) => {
+      const usual = middle.spots.hot.get(place);
+      if (usual) ratios.push(height / usual);
     });
-    return ratios.length < HOT_SPOT.fewestShared ? NaN : median(ratios);
-  };
+    return ratios.length < HOT_SPOT.fewestShared
+      ? 2 ** ((tempOf(dark) - tempOf(middle)) / WARMTH.doublingC)
+      : median(ratios);
+  });
+  const usual = median(standard.map((dark) => currents[set.indexOf(dark)]!));
+  return currents.map((current) => current / usual);
 };

@@ -10,54 +10,43 @@ import type { Profile } from './profile';
 import type { Check } from './verdict';
 import { verdictOf } from './verdict';
 
-/** One lens draws every star alike. A thick sensor's cosmic rays are as wide, but of every length. */
-const shareOneShape = (profiles: StarProfile[]): boolean => {
-  const countLike = ({ hfr, elongation }: StarProfile): number =>
-    profiles.filter(
+/** One lens draws every star alike, round or trailed. A thick sensor's cosmic rays are as wide, but of every length. */
+export const areStars = (spots: StarProfile[]): boolean => {
+  const { leastHfr, fewest, alikeShare, hfrSpread, shapeSpread } = STRAY_STARS;
+  return spots.some(({ hfr, elongation }) => {
+    const { length } = spots.filter(
       (other) =>
-        Math.abs(other.hfr / hfr - 1) < STRAY_STARS.oneShapeHfr &&
-        Math.abs(other.elongation / elongation - 1) <
-          STRAY_STARS.oneShapeElongation,
-    ).length;
-  return (
-    Math.max(0, ...profiles.map(countLike)) >=
-    STRAY_STARS.oneShapeShare * profiles.length
-  );
+        Math.abs(other.hfr / hfr - 1) < hfrSpread &&
+        Math.abs(other.elongation / elongation - 1) < shapeSpread,
+    );
+    return (
+      hfr >= leastHfr && length >= Math.max(fewest, alikeShare * spots.length)
+    );
+  });
 };
 
-export const showsStars = async (frame: Frame, job: Job): Promise<boolean> => {
-  const spots = await findStars(frame, searchFor(frame.info), job);
-  const wide = spots.filter(
-    ({ flux, level }) => flux >= STRAY_STARS.fluxPerPeak * level,
+export const showsStars = async (frame: Frame, job: Job): Promise<boolean> =>
+  areStars(
+    (await findStars(frame, searchFor(frame.info), job))
+      .filter(({ flux, level }) => flux >= STRAY_STARS.fluxPerPeak * level)
+      .flatMap(({ profile }) => profile ?? []),
   );
-  const profiles = wide.flatMap(({ profile }) => profile ?? []);
-  if (!shareOneShape(profiles)) return false;
-  const round = profiles.filter(
-    ({ hfr, elongation }) =>
-      hfr >= STRAY_STARS.leastHfr && elongation < STRAY_STARS.mostElongation,
-  );
-  return (
-    round.length >= STRAY_STARS.fewest ||
-    wide.length >=
-      Math.max(
-        STRAY_STARS.fewestTrailed,
-        STRAY_STARS.trailedShare * spots.length,
-      )
-  );
-};
+
+/** A frame that has gone proves nothing; the build will name it. */
+export const unlessGone = <T>(work: Promise<T>): Promise<T | null> =>
+  work.catch((error) => {
+    if (isFault(error) && error.code !== 'cancelled') return null;
+    throw error;
+  });
 
 // A set is reviewed again after every change to it.
 const searched = new WeakMap<Profile, boolean>();
 
 const search = async (profile: Profile, job: Job): Promise<boolean> => {
-  try {
-    if (!searched.has(profile))
-      searched.set(profile, await showsStars(profile.frame, job));
-  } catch (error) {
-    // A frame that has gone proves nothing; the build will name it.
-    if (!isFault(error) || error.code === 'cancelled') throw error;
-  }
-  return searched.get(profile) ?? false;
+  const shows =
+    searched.get(profile) ?? (await unlessGone(showsStars(profile.frame, job)));
+  if (shows !== null) searched.set(profile, shows);
+  return shows ?? false;
 };
 
 /**

@@ -1,105 +1,67 @@
 import { meanOf, selectRank } from '@/imaging/basics/statistics';
 import { TILE_CLIP } from '@/imaging/masters/limits';
+import { clippedNoise, neighbourGaps } from '@/imaging/measure/noise';
 
-import type { FrameSample } from './frame-sample';
 import { GRID } from './frame-sample';
 
-const PROBES = 16;
+/** A tile has a cell for each place in a mosaic: every second pixel of every second row. */
 export const CELLS = 4;
+export const PROBES = 16;
 
-/** One cell of the mosaic within one tile: every second pixel of every second row. */
-export interface TileCell {
-  /** Its first pixel in the sample. */
-  start: number;
-  columns: number;
-  rows: number;
-}
-
-export interface MeasuredCell extends TileCell {
-  /** NaN where it has no pixels. */
-  mean: number;
-  peak: number;
-  peakAt: number;
-}
-
-interface Tiles {
-  /** Tile by tile, the four cells of each. */
-  cells: MeasuredCell[];
-  /** Row by row; NaN where a tile has no pixels. */
-  means: number[];
-  /** The mean of each pair of the sample's rows. */
+/** One plane of a frame's sample. A mean of no pixels is NaN. */
+export interface Plane {
+  level: number;
+  noise: number;
+  /** Tile by tile, the mean of each cell, without hot pixels and stars. */
+  cells: number[];
+  /** A few pixels of each cell, from the same places in every frame. */
+  probes: Float32Array;
+  /** Where each cell's brightest pixel lies in the sample. */
+  peaks: number[];
+  /** The mean of each pair of rows. */
   rows: number[];
-  /** Of the pixels left out, by value and place. */
-  checksum: number;
 }
 
 const edge = (index: number, parts: number, extent: number): number =>
   index === parts ? extent : ((index * extent) / parts) & ~1;
 
-const cellsOf = ({ width, height }: FrameSample): TileCell[] => {
-  const cells: TileCell[] = [];
-  for (let row = 0; row < GRID.rows; row++) {
-    const top = edge(row, GRID.rows, height);
-    const bottom = edge(row + 1, GRID.rows, height);
-    for (let column = 0; column < GRID.columns; column++) {
-      const left = edge(column, GRID.columns, width);
-      const right = edge(column + 1, GRID.columns, width);
-      for (let cell = 0; cell < CELLS; cell++) {
-        const x = left + (cell & 1);
-        const y = top + (cell >> 1);
-        cells.push({
-          start: y * width + x,
-          columns: (right - x + 1) >> 1,
-          rows: (bottom - y + 1) >> 1,
-        });
-      }
-    }
-  }
-  return cells;
-};
-
-/**
- * Trimmed means, which leave out hot pixels and stars. The four cells of a
- * mosaic are trimmed apart, then averaged.
- */
-export function measureTiles(
-  sample: FrameSample,
-  plane: Float32Array,
-  noise: number,
-): Tiles {
-  const { width, height } = sample;
-  const probes = new Float32Array(PROBES);
+export function measurePlane(values: Float32Array, width: number): Plane {
+  const height = values.length / width;
+  const noise = clippedNoise(neighbourGaps(values, width));
+  const probes = new Float32Array(GRID.columns * GRID.rows * CELLS * PROBES);
+  const sorted = new Float32Array(PROBES);
   const pairSums = new Float64Array((height + 1) >> 1);
-  let checksum = 0;
+  const cells: number[] = [];
+  const peaks: number[] = [];
 
-  // A few probes set the level to clip at, so that the rest take one pass and no sort.
-  // A lower clip would cut into a dust shadow, differently in each frame.
-  const measure = ({ start, columns, rows }: TileCell): MeasuredCell => {
-    const values = plane;
-    const rowStep = 2 * width;
+  for (let cell = 0; cell * PROBES < probes.length; cell++) {
+    const across = (cell >> 2) % GRID.columns;
+    const down = ((cell >> 2) / GRID.columns) | 0;
+    const x = edge(across, GRID.columns, width) + (cell & 1);
+    const y = edge(down, GRID.rows, height) + ((cell >> 1) & 1);
+    const columns = (edge(across + 1, GRID.columns, width) - x + 1) >> 1;
+    const rows = (edge(down + 1, GRID.rows, height) - y + 1) >> 1;
+    let peakAt = y * width + x;
+    // The probes set the level to clip at, so that the rest take one pass and no sort.
     let known = 0;
-    for (let n = 0; n < PROBES && columns * rows > 0; n++) {
-      const row = (((n * 7) % PROBES) * rows) / PROBES;
-      const column = (n * columns) / PROBES;
-      const value = values[start + (row | 0) * rowStep + 2 * (column | 0)]!;
-      if (value === value) probes[known++] = value;
+    for (let n = 0; n < PROBES; n++) {
+      const row = ((((n * 7) % PROBES) * rows) / PROBES) | 0;
+      const place = peakAt + 2 * (row * width + (((n * columns) / PROBES) | 0));
+      const value = columns * rows > 0 ? values[place]! : NaN;
+      probes[cell * PROBES + n] = value;
+      if (value === value) sorted[known++] = value;
     }
-    let peak = -Infinity;
-    let peakAt = start;
-    if (known === 0) return { start, columns, rows, mean: NaN, peak, peakAt };
-    const lower = selectRank(probes, known >> 2, known);
-    const upper = selectRank(probes, known - 1 - (known >> 2), known);
+    const lower = selectRank(sorted, known >> 2, known);
+    const upper = selectRank(sorted, known - 1 - (known >> 2), known);
+    // A lower clip would cut into a dust shadow, differently in each frame.
+    const { quartileRanges, sigmas } = TILE_CLIP;
     const clip =
-      upper +
-      Math.max(
-        TILE_CLIP.quartileRanges * (upper - lower),
-        TILE_CLIP.sigmas * noise,
-      );
-    const firstPair = (start / rowStep) | 0;
+      upper + Math.max(quartileRanges * (upper - lower), sigmas * noise);
+    let peak = -Infinity;
     let total = 0;
-    let kept = columns * rows;
-    for (let row = 0; row < rows; row++) {
-      const first = start + row * rowStep;
+    let kept = 0;
+    for (let row = 0; row < rows && known > 0; row++) {
+      const first = (y + 2 * row) * width + x;
       let sum = 0;
       let out = 0;
       for (let i = first, end = first + 2 * columns; i < end; i += 2) {
@@ -109,28 +71,18 @@ export function measureTiles(
           peakAt = i;
         }
         if (value <= clip) sum += value;
-        else {
-          out++;
-          checksum += value * i || 0;
-        }
+        else out++;
       }
       total += sum;
-      kept -= out;
-      pairSums[firstPair + row]! += sum + (out * (lower + upper)) / 2;
+      kept += columns - out;
+      pairSums[(y >> 1) + row]! += sum + (out * (lower + upper)) / 2;
     }
-    return { start, columns, rows, mean: total / kept, peak, peakAt };
-  };
-
-  const cells = cellsOf(sample).map(measure);
-  const means: number[] = [];
-  for (let first = 0; first < cells.length; first += CELLS) {
-    const four = cells.slice(first, first + CELLS);
-    means.push(meanOf(four.map(({ mean }) => mean)));
+    cells.push(total / kept);
+    peaks.push(peakAt);
   }
   // An odd last row is no pair.
-  const rows = Array.from(
-    pairSums.subarray(0, height >> 1),
+  const rows = [...pairSums.subarray(0, height >> 1)].map(
     (sum) => sum / (2 * width),
   );
-  return { cells, means, rows, checksum };
+  return { level: meanOf(cells), noise, cells, probes, peaks, rows };
 }

@@ -1,45 +1,23 @@
+import type { checks } from '@/i18n/en/checks';
 import type { Phrase } from '@/i18n/phrase';
 
 import type { Profile } from './profile';
 
+export type Finding = keyof typeof checks.traits;
+
 /** A `spoiled` frame is left out unless the user insists; an `unusable` one always. */
-const SEVERITIES = {
+type Severity = 'good' | 'note' | 'spoiled' | 'unusable';
+
+/** Any other finding spoils a frame. */
+const SEVERITIES: Partial<Record<Finding, Severity>> = {
   good: 'good',
   warmth: 'note',
   dim: 'note',
   bright: 'note',
   fixedBands: 'note',
-  type: 'spoiled',
-  calibrated: 'spoiled',
-  units: 'spoiled',
-  combined: 'spoiled',
-  camera: 'spoiled',
-  gain: 'spoiled',
-  offset: 'spoiled',
-  binning: 'spoiled',
-  readout: 'spoiled',
-  pattern: 'spoiled',
-  rowOrder: 'spoiled',
-  exposure: 'spoiled',
-  filter: 'spoiled',
-  twice: 'spoiled',
-  level: 'spoiled',
-  leak: 'spoiled',
-  stars: 'spoiled',
-  bands: 'spoiled',
-  hotPixels: 'spoiled',
-  noise: 'spoiled',
-  saturated: 'spoiled',
-  unlit: 'spoiled',
-  flicker: 'spoiled',
-  dust: 'spoiled',
-  uneven: 'spoiled',
   size: 'unusable',
   unreadable: 'unusable',
-} as const;
-
-export type Finding = keyof typeof SEVERITIES;
-type Severity = (typeof SEVERITIES)[Finding];
+};
 
 export interface Verdict {
   finding: Finding;
@@ -53,7 +31,7 @@ export const verdictOf = (
   key: Phrase['key'] = `checks.reasons.${finding}`,
 ): Verdict => ({
   finding,
-  severity: SEVERITIES[finding],
+  severity: SEVERITIES[finding] ?? 'spoiled',
   reason: { key, values },
 });
 

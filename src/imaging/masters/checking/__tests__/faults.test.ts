@@ -171,6 +171,11 @@ describe('spoiled darks', () =>
         ),
     ],
     [
+      'a master that says only COMBINED = T',
+      '1 combined, 4 good',
+      ({ dark }) => times(5, (n) => dark({ cards: { COMBINED: n === 0 } })),
+    ],
+    [
       'frames stored from 0 to 1',
       '3 units, 3 good',
       ({ dark }) => times(6, (n) => dark(n < 3 ? UNIT : {})),
@@ -223,6 +228,20 @@ describe('good darks', () =>
           });
           return dark({ light });
         }),
+    ],
+    [
+      'whose glow settles',
+      '16 good',
+      ({ dark }) =>
+        times(16, (n) =>
+          dark({
+            alter: (value, x, y) =>
+              value +
+              600 *
+                (1 - 0.2 * Math.exp(-n / 2)) *
+                Math.exp(-12 * Math.hypot(1 - x, y - 0.3)),
+          }),
+        ),
     ],
     ['with amp glow', '8 good', ({ dark }) => times(8, () => dark())],
     [
@@ -349,10 +368,10 @@ describe('spoiled flats', () =>
         ),
     ],
     [
-      'a false start',
-      '3 uneven, 15 good',
+      'dew that falls at once, early',
+      '3 good, 15 uneven',
       ({ flat, dew }) =>
-        times(18, (n) => flat({ alter: dew(n < 3 ? -0.05 : 0) })),
+        times(18, (n) => flat({ alter: dew(n < 3 ? 0 : 0.1) })),
     ],
     [
       'stray light in the first few',
@@ -361,10 +380,22 @@ describe('spoiled flats', () =>
         times(15, (n) => flat({ alter: inCorner(n < 4 ? 0.12 : 0) })),
     ],
     [
-      'stray light in the middle of the first few',
-      '4 uneven, 11 good',
+      'a false start',
+      '2 uneven, 8 good',
       ({ flat, dew }) =>
-        times(15, (n) => flat({ alter: dew(n < 4 ? -0.05 : 0) })),
+        times(10, (n) => flat({ alter: dew(n < 2 ? -0.05 : 0) })),
+    ],
+    [
+      'a shutter whose shadow fades in the long ones',
+      '[123] shutter, [567] good',
+      ({ flat, dew }) =>
+        [0.5, 1, 1.5, 2, 2.5, 3, 4, 5].map((exposureSec) =>
+          flat({
+            exposureSec,
+            level: 8000 * exposureSec,
+            alter: dew(-0.05 / exposureSec),
+          }),
+        ),
     ],
     [
       'stray light that fades',
@@ -518,6 +549,20 @@ describe('good flats', () =>
         times(10, (n) =>
           flat({ level: 10000 * 0.87 ** n, cards: { ISO: 400, FILTER: null } }),
         ),
+    ],
+    [
+      'of a sensor whose rim is grainy',
+      '3 good',
+      ({ flat, random, sensor: { response, width, height } }) => {
+        response.forEach((_, i) => {
+          const out = Math.hypot(
+            (i % width) / width - 0.5,
+            i / width / height - 0.5,
+          );
+          response[i] *= 1 + 0.06 * out ** 2 * random.normal();
+        });
+        return [31000, 35000, 38000].map((level) => flat({ level }));
+      },
     ],
     [
       'that are bright',
