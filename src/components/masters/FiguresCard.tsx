@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SummaryCard } from '@/components/layout/SummaryCard';
 import { Words } from '@/components/layout/Words';
 import { formatNumber, formatPercent } from '@/helpers/format';
+import type { masters } from '@/i18n/en/masters';
 import type { MasterFigures } from '@/imaging/masters/building/figures';
 
 interface FiguresCardProps {
@@ -12,11 +13,19 @@ interface FiguresCardProps {
   frameNoise?: number;
 }
 
-const valuesOf = (figures: MasterFigures, frameNoise?: number) => {
+type Name = keyof typeof masters.figures;
+
+const valuesOf = (
+  figures: MasterFigures,
+  frameNoise?: number,
+): Partial<Record<Name, string>> => {
   if (figures.kind === 'flat') {
     return {
       falloff: formatPercent(figures.cornerFalloff),
       dead: String(figures.deadPixels),
+      ...(figures.filledStars > 0 && {
+        filledStars: String(figures.filledStars),
+      }),
     };
   }
   const { level, noise, hotPixels, scale } = figures;
@@ -43,7 +52,7 @@ export const FiguresCard = ({
     );
   }
   const values = valuesOf(figures, frameNoise);
-  const names = Object.keys(values) as (keyof typeof values)[];
+  const names = Object.keys(values) as Name[];
   return (
     <SummaryCard
       figures={names.map((name) => ({

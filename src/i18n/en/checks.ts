@@ -103,6 +103,10 @@ export const checks = {
     otherNight: 'Kept apart from another night’s: {{finding}}',
   },
   untyped: 'Neither header, name nor folder says what type these frames are',
+  twoGroups:
+    'Two groups, of {{kept}} and {{other}} frames, differ from each other',
+  filledStars:
+    'Stars filled from the flat around them: {{n}}. Move the mount between twilight flats',
   unticked: 'Left out by hand',
   biasFailed:
     'The bias or dark-flat that comes off these flats could not be built',

@@ -59,6 +59,7 @@ export const masters = {
     hotPixels: 'Hot pixels',
     falloff: 'Corner falloff',
     dead: 'Pixels under 0.01',
+    filledStars: 'Stars taken out',
     unitScaled: 'The file runs from 0 to 1; these figures are in counts.',
   },
   removal: {
@@ -138,6 +139,12 @@ export const masters = {
       message:
         'They have not been built into a master. Their files stay where they are.',
       keep: 'Keep the frames',
+    },
+    groups: {
+      title: 'These frames fall into two groups',
+      difference: 'B against A, from {{low}} (dark) to {{high}} (light)',
+      name: 'Group {{name}}',
+      take: '{{name}} · {{n}} frames',
     },
     title: 'Master builder',
     build: 'Build',

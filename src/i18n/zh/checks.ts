@@ -96,6 +96,9 @@ export const checks: typeof english = {
     otherNight: '未与另一晚的合并：{{finding}}',
   },
   untyped: '文件头、文件名和文件夹都未标明这些帧的类型',
+  twoGroups: '这些帧分为互不相同的两组，各有 {{kept}} 帧和 {{other}} 帧',
+  filledStars:
+    '已用周围的平场填补 {{n}} 个星点。拍摄天光平场时，请在各帧之间移动赤道仪',
   unticked: '已手动排除',
   biasFailed: '这组平场要减去的偏置帧或暗平场未能制作',
   noPixels: '所有像素均缺失',

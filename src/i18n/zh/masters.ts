@@ -59,6 +59,7 @@ export const masters: typeof english = {
     hotPixels: '热像素',
     falloff: '四角减光',
     dead: '低于 0.01 的像素',
+    filledStars: '已去除的星点',
     unitScaled: '文件数值范围为 0 到 1，此处已换算为 ADU。',
   },
   removal: {
@@ -134,6 +135,12 @@ export const masters: typeof english = {
       title: '制作列表中还有其他帧',
       message: '这些帧尚未制作成主帧。清空后，文件仍留在原处。',
       keep: '保留这些帧',
+    },
+    groups: {
+      title: '这些帧分为两组',
+      difference: 'B 组与 A 组之差：{{low}}（暗）至 {{high}}（亮）',
+      name: '{{name}} 组',
+      take: '{{name}} 组 · {{n}} 帧',
     },
     title: '制作主校准帧',
     build: '制作',

@@ -67,9 +67,11 @@ export const combineFrames = async (
   if (normalise) {
     if (!(mean > 0)) throw new Fault('bad-input');
     const frame = writtenSoFar(sink, reference, shape, writer.dataOffset);
-    writer = createFloatImageWriter(sink, shape, cards);
+    const retouched = await request.retouch?.(frame);
+    const scale = 1 / (mean + (retouched?.meanChange ?? 0));
+    writer = createFloatImageWriter(sink, shape, retouched?.cards ?? cards);
     await writeStrips(
-      { inputs: [{ frame, scale: 1 / mean }], method: 'mean', kappa, cards },
+      { inputs: [{ frame, scale }], method: 'mean', kappa, cards },
       writer,
       job,
       (share) => report(1 - (1 - share) * (1 - combining)),

@@ -29,6 +29,10 @@ export interface CombineRequest {
   background?: Background;
   /** Divides the result by its own mean. */
   normalise?: boolean;
+  /** Changes the written pixels before `normalise`. Its cards replace `cards`, and have to be as many. */
+  retouch?: (
+    written: Frame,
+  ) => Promise<{ meanChange: number; cards: HeaderCard[] }>;
   cards: HeaderCard[];
   /** At most this many rows a strip. The result does not depend on it. */
   stripRows?: number;

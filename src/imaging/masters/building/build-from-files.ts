@@ -98,8 +98,15 @@ export const buildCheckedFiles = async (
   const tooFew = findTooFewFault(files, verdicts, ticks);
   if (tooFew) throw tooFew;
   const frames = keptFrames(checked, verdicts, ticks);
+  const { frameNoise, filledStars } = await buildMaster(
+    { ...recipe, frames, subtraction },
+    sink,
+    job,
+  );
+  if (filledStars > 0)
+    warnings.push({ key: 'checks.filledStars', values: { n: filledStars } });
   return {
-    ...(await buildMaster({ ...recipe, frames, subtraction }, sink, job)),
+    frameNoise,
     used: frames.map(({ frame }) => frame.file),
     excluded: leftOut(files, verdicts, ticks),
     warnings: [

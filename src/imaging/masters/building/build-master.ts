@@ -1,16 +1,19 @@
+import type { HeaderCard } from '@/fits/cards';
 import { Fault } from '@/fits/fault';
 import type { ByteSink } from '@/fits/file';
 import type { MasterType } from '@/fits/frame-info';
-import { median } from '@/imaging/basics/statistics';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import { combineFrames } from '@/imaging/combine/combine-frames';
 import type { CombineMethod } from '@/imaging/combine/method';
 import type { Background, CombineInput } from '@/imaging/combine/request';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
+import { estimatePedestal } from '@/imaging/masters/checking/flat-light';
 import type { Profile } from '@/imaging/masters/checking/profile';
 import type { Subtraction } from '@/imaging/masters/checking/subtraction';
 import { FEWEST_FRAMES } from '@/imaging/masters/limits';
 
+import { fillFlatStars, twilightOf } from './flat-stars';
 import { masterCards } from './master-header';
 import { normaliseFlats } from './normalise-flats';
 
@@ -26,6 +29,7 @@ export interface MasterRecipe {
 interface BuiltMaster {
   /** One frame's noise, in the master's units. */
   frameNoise: number;
+  filledStars: number;
 }
 
 export const MASTER_METHOD: CombineMethod = 'median';
@@ -76,6 +80,23 @@ export const buildMaster = async (
     : [];
   const inputs = frames.map(({ frame }, n) => ({ frame, ...normalisation[n] }));
   const background = backgroundOf(recipe, inputs);
+  const twilight = isFlat
+    ? twilightOf(
+        frames,
+        subtraction ? meanOf(subtraction.tiles) : estimatePedestal(frames),
+      )
+    : null;
+  let filledStars = 0;
+  const cards = (): HeaderCard[] =>
+    masterCards({
+      type,
+      frames,
+      method,
+      kappa,
+      subtracted: bias?.frame ?? null,
+      scales: normalisation.map(({ scale = 1 }) => scale),
+      filledStars: twilight && filledStars,
+    });
 
   await combineFrames(
     {
@@ -85,17 +106,22 @@ export const buildMaster = async (
       kappa,
       background,
       normalise: isFlat,
-      cards: masterCards({
-        type,
-        frames,
-        method,
-        kappa,
-        subtracted: bias?.frame ?? null,
-        scales: normalisation.map(({ scale = 1 }) => scale),
+      cards: cards(),
+      ...(twilight && {
+        async retouch(master) {
+          const { stars, meanChange } = await fillFlatStars(
+            master,
+            twilight,
+            sink,
+            job,
+          );
+          filledStars = stars;
+          return { meanChange, cards: cards() };
+        },
       }),
     },
     sink,
     partOfJob(job, head, 1),
   );
-  return { frameNoise: median(background.noise) };
+  return { frameNoise: median(background.noise), filledStars };
 };

@@ -1,4 +1,5 @@
 import { cellAt } from '@/fits/bayer';
+import { findNumber } from '@/fits/cards';
 import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { MasterType } from '@/fits/frame-info';
@@ -10,6 +11,8 @@ import { profileFrame } from '@/imaging/masters/checking/profile';
 import { measureFlatness } from '@/imaging/measure/flatness';
 import { countBadPixels } from '@/imaging/measure/hot-pixels';
 import { forEachStrip } from '@/imaging/measure/strips';
+
+import { FILLED_STARS_KEY } from './master-header';
 
 export type MasterFigures =
   | {
@@ -27,6 +30,7 @@ export type MasterFigures =
       cornerFalloff: number | null;
       /** Pixels under the flat floor, which calibration leaves as they are. */
       deadPixels: number;
+      filledStars: number;
     };
 
 const countDeadPixels = async (frame: Frame, job: Job): Promise<number> => {
@@ -62,6 +66,7 @@ export const measureMaster = async (
       kind: 'flat',
       cornerFalloff: flatness === null ? null : 1 - flatness,
       deadPixels: await countDeadPixels(frame, job),
+      filledStars: findNumber(frame.cards, FILLED_STARS_KEY) ?? 0,
     };
   }
   const { fullScale } = await measureMasterFrame(frame, job);

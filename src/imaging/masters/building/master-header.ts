@@ -28,6 +28,8 @@ const SUPERSEDED = [
 // In counts, which a flat no longer is.
 const IN_COUNTS = ['BUNIT', 'PEDESTAL', 'SATURATE', 'CBLACK', 'CWHITE'];
 
+export const FILLED_STARS_KEY = 'STARFILL';
+
 interface MasterFacts {
   type: MasterType;
   frames: Profile[];
@@ -36,6 +38,8 @@ interface MasterFacts {
   subtracted: Frame | null;
   /** What brought each flat to a mean of 1. */
   scales: number[];
+  /** Null unless these are twilight flats. */
+  filledStars?: number | null;
 }
 
 /** The frame whose header the master inherits: a typical one, not one ticked against its verdict. */
@@ -81,7 +85,7 @@ const subtractionCards = (
 };
 
 export const masterCards = (facts: MasterFacts): HeaderCard[] => {
-  const { type, frames, method, kappa } = facts;
+  const { type, frames, method, kappa, filledStars = null } = facts;
   const reference = referenceOf(type, frames);
   const tempC = temperatureOf(frames);
   return inheritCards(
@@ -96,6 +100,15 @@ export const masterCards = (facts: MasterFacts): HeaderCard[] => {
         ? []
         : [makeCard('CCD-TEMP', tempC, 'median of the frames, C')]),
       ...(type === 'flat' ? subtractionCards(reference, facts) : []),
+      ...(filledStars === null
+        ? []
+        : [
+            makeCard(
+              FILLED_STARS_KEY,
+              filledStars,
+              'stars filled from the flat around them',
+            ),
+          ]),
     ],
   );
 };
