@@ -94,6 +94,12 @@ export const isTicked = (frame: BuilderFrame): boolean =>
     (!frame.file?.rejected &&
       (!frame.verdict || isKeptByDefault(frame.verdict))));
 
+/** Which of the review's two groups a frame is in; −1 for neither. */
+export const groupOf = ({ frames, review }: Draft, key: string): number =>
+  review?.groups?.places.findIndex((group) =>
+    group.some((n) => frames[n]?.key === key),
+  ) ?? -1;
+
 export const filesOf = (frames: BuilderFrame[]): FileRecord[] =>
   frames.flatMap(({ file }) => file ?? []);
 

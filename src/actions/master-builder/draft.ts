@@ -14,6 +14,7 @@ import {
   BUILDER,
   canBuild,
   filesOf,
+  groupOf,
   isTicked,
   tickedProfiles,
   useBuilder,
@@ -98,6 +99,22 @@ export const tickFrame = (key: string, tickedByUser: boolean): void => {
     frames: frames.map((frame) =>
       frame.key === key ? { ...frame, tickedByUser } : frame,
     ),
+  }));
+  void followTicks();
+};
+
+/** Ticks one of the review's two groups in place of the other. The first is what the verdicts tick. */
+export const takeGroup = (taken: number): void => {
+  setState((draft) => ({
+    frames: draft.frames.map((frame) => {
+      const group = groupOf(draft, frame.key);
+      if (group < 0) return frame;
+      const isAsJudged = taken === 0 || frame.file?.rejected;
+      return {
+        ...frame,
+        tickedByUser: isAsJudged ? undefined : group === taken,
+      };
+    }),
   }));
   void followTicks();
 };

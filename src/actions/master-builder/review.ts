@@ -88,10 +88,11 @@ const reviewTicked = async (
   const { wanted, overrulesHeaders } = wantedFlats(frames);
   if (type !== 'flat' || !overrulesHeaders) return review(frames, bias);
 
-  const { verdicts } = await review(frames, null);
+  const { verdicts, groups } = await review(frames, null);
   const ticked = await review(wanted, bias);
   return {
     ...ticked,
+    groups,
     // Only a tick by hand stays put whatever the verdict.
     verdicts: frames.map((frame, n) =>
       frame.tickedByUser && wanted.includes(frame)

@@ -21,6 +21,7 @@ import { BUILDER, filesOf, useBuilder } from '@/stores/master-builder.store';
 import { BiasField } from './BiasField';
 import { DraftProblems } from './DraftProblems';
 import { FrameRow } from './FrameRow';
+import { GroupChoice } from './GroupChoice';
 import { BUILDER_TICKS } from './ticks';
 import { useOpenSet, usePlannedBias } from './use-open-set';
 
@@ -38,7 +39,8 @@ const SetMessages = (): ReactNode => {
       note.needsLook === needsLook ? note.phrase : [],
     );
   const warnings = [...ofPlan(true), ...(review?.warnings ?? [])].filter(
-    ({ key }) => !planned || key !== 'checks.noBias',
+    ({ key }) =>
+      key !== 'checks.twoGroups' && (!planned || key !== 'checks.noBias'),
   );
   const notes = [...ofPlan(false), ...(review?.subtraction?.notes ?? [])];
   return [...warnings, ...notes].map((phrase, index) => (
@@ -59,6 +61,7 @@ export const FrameList = ({
   const { t } = useTranslation();
   const frames = useBuilder((state) => state.frames);
   const type = useBuilder((state) => state.type);
+  const groups = useBuilder((state) => state.review?.groups);
   const busy = useBusy(BUILDER);
   const sorted = useMemo(
     () => [...frames].sort((a, b) => placeOf(a) - placeOf(b)),
@@ -86,6 +89,7 @@ export const FrameList = ({
             <>
               {type === 'flat' && <BiasField onPress={onChooseBias} />}
               <SetMessages />
+              {groups && <GroupChoice {...groups} />}
             </>
           }
           renderItem={({ item }) => (

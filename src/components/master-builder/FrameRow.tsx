@@ -18,10 +18,12 @@ import type { BuilderFrame } from '@/stores/master-builder.store';
 import {
   BUILDER,
   canTick,
+  groupOf,
   isTicked,
   useBuilder,
 } from '@/stores/master-builder.store';
 
+import { GROUP_NAMES } from './GroupChoice';
 import { verdictOn } from './ticks';
 
 export const FrameRow = ({
@@ -38,12 +40,14 @@ export const FrameRow = ({
   const busy = useBusy(BUILDER);
   const { key, name, file, candidate } = frame;
   const profile = isProfile(candidate) ? candidate : null;
+  const group = useBuilder((state) => GROUP_NAMES[groupOf(state, key)]);
   const verdict = verdictOn(frame);
 
   return (
     <RowCard
       title={name}
       detail={joinFacts([
+        !!group && t('masters.builder.groups.name', { name: group }),
         file && shootingFacts(t, file.info, type),
         profile &&
           t('masters.builder.level', {

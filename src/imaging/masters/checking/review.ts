@@ -164,9 +164,12 @@ export const reviewSet = async (
   const rest = sound.filter((profile) => !kept.includes(profile));
   const second = rest.length < FEWEST_FRAMES ? [] : sift(rest, checks);
   const groups =
-    second.length >= FEWEST_FRAMES && second.length > rest.length / 2
-      ? describeGroups(type, checked, [kept, second], found)
+    Math.min(kept.length, second.length) >= FEWEST_FRAMES &&
+    second.length > rest.length / 2
+      ? describeGroups(type, checked, [kept, second])
       : null;
+  const values = { kept: kept.length, other: second.length };
+  if (groups) warnings.push({ key: 'checks.twoGroups', values });
   const verdicts = checked.map((file) =>
     isProfile(file)
       ? (found.get(file) ?? verdictOf('good'))

@@ -1,16 +1,14 @@
 import type { MasterType } from '@/fits/frame-info';
 
+import { GRID } from './frame-sample';
 import { medianGrid, minus } from './grids';
 import type { CheckedFile, Profile } from './profile';
-import type { Verdict } from './verdict';
 
 /** Two groups of frames, each of which agrees within itself. */
 export interface TwoGroups {
   /** Places among the files. The checks keep the first group. */
   places: [number[], number[]];
-  /** What they found in the second. */
-  verdict: Verdict;
-  /** By how much the second's tiles are brighter, in stored order: in percent for flats, else in counts. */
+  /** By how much the second's tiles are brighter, top row first: in percent for flats, else in counts. */
   difference: number[];
 }
 
@@ -18,7 +16,6 @@ export const describeGroups = (
   type: MasterType,
   checked: CheckedFile[],
   [kept, other]: [Profile[], Profile[]],
-  found: Map<CheckedFile, Verdict>,
 ): TwoGroups => {
   const placesOf = (group: Profile[]): number[] =>
     group.map((profile) => checked.indexOf(profile));
@@ -28,9 +25,12 @@ export const describeGroups = (
         type === 'flat' ? tiles.map((tile) => (100 * tile) / level) : tiles,
       ),
     );
+  const stored = minus(tilesOf(other), tilesOf(kept));
+  const isTurned = kept[0]!.frame.info.rowOrder === 'bottom-up';
+  const turned = (n: number): number =>
+    stored.length - GRID.columns - n + 2 * (n % GRID.columns);
   return {
     places: [placesOf(kept), placesOf(other)],
-    verdict: found.get(other[other.length >> 1]!)!,
-    difference: minus(tilesOf(other), tilesOf(kept)),
+    difference: stored.map((_, n) => stored[isTurned ? turned(n) : n] || 0),
   };
 };
