@@ -47,13 +47,11 @@ export const glowOf = async (plan: DarkPlan, job: Job): Promise<Glow> => {
 
 const leavesPits = async (
   { dark, reference, sample }: DarkPlan,
-  { strength, error, scatter }: DarkStrength,
+  { strength, error }: DarkStrength,
   job: Job,
 ): Promise<boolean> => {
   const off = Math.abs(strength - 1);
   if (off <= DARK_FIT.sureSigmas * error) return false;
-  if (off <= Math.min(DARK_FIT.scatters * scatter, DARK_FIT.mostScatter))
-    return false;
   const least = (DARK_FIT.pitSigmas * reference.noise) / off;
   return (
     hottestOf(sample) > least ||

@@ -36,9 +36,7 @@ export const STRENGTH = {
 /** When a dark is fitted to a light. A strength of 1 needs no fit. */
 export const DARK_FIT = {
   pitSigmas: 5, // σ of the light, that the dark as it is has to leave at its hottest pixel.
-  sureSigmas: 4, // Standard errors by which the strength has to differ from 1,
-  scatters: 2, // and times the hottest pixels' own scatter, which no scale takes away,
-  mostScatter: 0.05, // up to this. More is no noise: the pixels warm at rates of their own.
+  sureSigmas: 4, // Standard errors by which the strength has to differ from 1.
   hotSigmas: 5, // σ of the dark above which a pixel is scaled, with no bias. Below it lies the bias's own pattern.
   warnedOf: 0.15, // To either side of 1. A fitted dark this far off, about 1.3 °C, is worth shooting again.
 };
