@@ -25,7 +25,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'FieldStack',
   slug: 'fieldstack',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'fieldstack',
   orientation: 'landscape',
   userInterfaceStyle: 'dark',
