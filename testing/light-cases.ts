@@ -7,6 +7,7 @@ import {
 } from '@/imaging/calibration/calibration';
 import { createJob } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
+import { normaliseLights } from '@/imaging/lights/sky-levels';
 import { createRandom } from '@/imaging/simulation/random';
 
 import { memoryFrame, readWhole } from './frames';
@@ -24,12 +25,15 @@ export const combineLightsInMemory = async (
       kappa: 2.5,
       cards: [],
       ...request,
-      lights: lights.map((light) => ({
-        frame: light.frame ?? light,
-        placement: { ...UNMOVED, ...light.placement },
-        calibration: light.calibration ?? calibration,
-        darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
-      })),
+      ...(await normaliseLights(
+        lights.map((light) => ({
+          frame: light.frame ?? light,
+          placement: { ...UNMOVED, ...light.placement },
+          calibration: light.calibration ?? calibration,
+          darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
+        })),
+        job,
+      )),
     },
     file,
     job,

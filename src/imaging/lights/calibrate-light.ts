@@ -13,6 +13,7 @@ import { KAPPA } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 
 import { combineLights } from './combine-lights';
+import { AS_IT_IS } from './request';
 
 /** The light's cards, stating the mosaic that it was calibrated as. */
 const cardsOf = ({ file, cards, info }: Frame): HeaderCard[] => {
@@ -39,8 +40,15 @@ export const calibrateLight = async (
   await combineLights(
     {
       lights: [
-        { frame, placement: UNMOVED, calibration: plan.calibration, darkFit },
+        {
+          frame,
+          placement: UNMOVED,
+          calibration: plan.calibration,
+          darkFit,
+          normalisation: AS_IT_IS,
+        },
       ],
+      skyLevels: [0, 0, 0],
       keepMosaic: true,
       method: 'mean',
       kappa: KAPPA.initial,

@@ -1,7 +1,6 @@
 import type { ByteSink } from '@/fits/file';
 import { createFloatImageWriter } from '@/fits/writer';
 import { withOpenFiles } from '@/imaging/basics/open-files';
-import { transformOf } from '@/imaging/basics/placement';
 import { mapMasters } from '@/imaging/calibration/calibration';
 import { remembered } from '@/imaging/calibration/remembered';
 import type { Job } from '@/imaging/job';
@@ -11,13 +10,9 @@ import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 import { layOut } from './layout';
 import { createTileLoader } from './load-tiles';
 import { calibrationsOf, createTilePlanner, debayers } from './plan-tile';
-import type { LightsRequest, SkyLevels } from './request';
-import type { SkyMap } from './sky-levels';
-import { createSkyMeter, skyAgainst } from './sky-levels';
+import type { LightsRequest } from './request';
 import { STACK_TILE } from './stack-tile';
 import { createStripWriter } from './strip-writer';
-
-const SKY_SHARE_OF_TIME = 0.03;
 
 const stackTiles = async (
   request: LightsRequest,
@@ -27,30 +22,15 @@ const stackTiles = async (
   const { lights, cards } = request;
   const { info } = lights[0]!.frame;
   const { width, height, channels } = info;
-  const total = lights.length;
-  const report = combiningReporter(job, total);
+  const report = combiningReporter(job, lights.length);
 
   report(0);
-  const skies: SkyLevels[] = [];
-  let reference: SkyMap | undefined;
-  let measured = 0;
-  for (const calibration of calibrationsOf(lights)) {
-    const measureSky = await createSkyMeter(info, calibration, job);
-    for (const [k, light] of lights.entries()) {
-      if (light.calibration !== calibration) continue;
-      const sky = await measureSky(light.frame, light.darkFit);
-      reference ??= sky;
-      skies[k] = skyAgainst(reference, sky, transformOf(light.placement, info));
-      report((SKY_SHARE_OF_TIME * ++measured) / total);
-    }
-  }
-
   const writer = createFloatImageWriter(
     sink,
     { width, height, channels: debayers(request) ? 3 : channels },
     cards,
   );
-  const planTile = createTilePlanner(request, skies);
+  const planTile = createTilePlanner(request);
   const strips = layOut(request, planTile);
   const blocks = Array.from({ length: channels }, (_, plane) =>
     strips.flatMap((strip) => {
@@ -67,7 +47,7 @@ const stackTiles = async (
     const { block, tile, area, write } = tasks[n]!;
     const load = () => loader.load(block, tile);
     await write(area, await job.pool.run(STACK_TILE, load, job.checkpoint));
-    report(1 - (1 - SKY_SHARE_OF_TIME) * (1 - ++finished / tasks.length));
+    report(++finished / tasks.length);
   }).finally(loader.settled);
   await writer.finish();
 };

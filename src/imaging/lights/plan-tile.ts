@@ -20,7 +20,7 @@ import {
   overlapOf,
   wholeCutout,
 } from './cutout';
-import type { Light, LightsRequest, SkyLevels } from './request';
+import type { Light, LightsRequest } from './request';
 import { COSMETIC_MARGIN } from './steps/cosmetic';
 import { DEBAYER_MARGIN } from './steps/finish';
 import { starShareOf } from './steps/mad-clip';
@@ -48,9 +48,9 @@ export const debayers = ({ lights, keepMosaic }: LightsRequest): boolean =>
   !keepMosaic && lights[0]!.frame.info.bayerPattern !== null;
 
 /** That of the reference comes first. */
-export const calibrationsOf = (lights: readonly Light[]): Calibration[] => [
-  ...new Set(lights.map(({ calibration }) => calibration)),
-];
+export const calibrationsOf = (
+  lights: readonly Pick<Light, 'calibration'>[],
+): Calibration[] => [...new Set(lights.map(({ calibration }) => calibration))];
 
 const sizeOf = ({ width, height }: Tile): number => width * height;
 
@@ -115,15 +115,12 @@ const hotPixelsIn = (
 };
 
 /** Gives what works out which pixels of which files a tile of the stack needs. */
-export const createTilePlanner = (
-  request: LightsRequest,
-  skies: SkyLevels[],
-): TilePlanner => {
+export const createTilePlanner = (request: LightsRequest): TilePlanner => {
   const { lights, method, kappa } = request;
   const { info, encoding: usual } = lights[0]!.frame;
   const frameArea = { x: 0, y: 0, width: info.width, height: info.height };
   const isMosaic = debayers(request);
-  const target = skies[0]!.levels;
+  const target = request.skyLevels;
   const starShare = starShareOf(
     lights.map(({ frame }) => frame.info.exposureSec),
   );
@@ -133,11 +130,14 @@ export const createTilePlanner = (
     starShare,
     sky: {
       level: level || 0,
-      noise: median(skies.map(({ noise }) => noise[channel]!)) || 0,
+      noise:
+        median(
+          lights.map(({ normalisation }) => normalisation.noise[channel]!),
+        ) || 0,
     },
   }));
   const table = usual.bitpix === 16 ? wordTable(usual) : null;
-  const known = lights.map(({ frame, placement, darkFit }, k) => {
+  const known = lights.map(({ frame, placement, darkFit, normalisation }) => {
     const { bayerPattern } = frame.info;
     return {
       frame,
@@ -150,7 +150,7 @@ export const createTilePlanner = (
         isMosaic && bayerPattern
           ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
           : null,
-      offsets: target.map((level, n) => level - skies[k]!.levels[n]! || 0),
+      offsets: normalisation.sky.map(([offset]) => offset!),
       margin:
         (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
         (isScaled(darkFit) ? COSMETIC_MARGIN : 0),

@@ -3,6 +3,7 @@ import type { Frame } from '@/fits/frame';
 import { withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Transform } from '@/imaging/basics/placement';
+import { transformOf } from '@/imaging/basics/placement';
 import { medianInPlace } from '@/imaging/basics/statistics';
 import type { Calibration, DarkFit } from '@/imaging/calibration/calibration';
 import { DARK_AS_IT_IS } from '@/imaging/calibration/calibration';
@@ -13,10 +14,17 @@ import { medianNoise } from '@/imaging/measure/noise';
 import { samplePlane } from '@/imaging/measure/sample';
 
 import { FEWEST_SHARED_CELLS } from './limits';
-import type { SkyLevels } from './request';
+import { calibrationsOf } from './plan-tile';
+import type { Light, LightsRequest } from './request';
 
 const ROW_PAIRS = 20;
 const CELLS_PER_ROW = 128;
+
+/** One calibrated light's sky and noise, one for each channel of the stack. */
+export interface SkyLevels {
+  levels: number[];
+  noise: number[];
+}
 
 /** `count` mosaic cells, `step` pixels apart from `first` on. */
 interface Spread {
@@ -26,7 +34,7 @@ interface Spread {
 }
 
 /** A light's sky, with each channel's mean in a grid of cells. NaN where it has no pixels. */
-export interface SkyMap extends SkyLevels {
+interface SkyMap extends SkyLevels {
   rows: Spread;
   columns: Spread;
   grids: Float32Array[];
@@ -129,7 +137,7 @@ export const createSkyMeter = async (
  * compared place for place: their own medians differ by whatever nebula has
  * entered or left the frame.
  */
-export const skyAgainst = (
+const skyAgainst = (
   reference: SkyMap,
   { rows, columns, grids, levels, noise }: SkyMap,
   { cos, sin, x0, y0 }: Transform,
@@ -160,4 +168,30 @@ export const skyAgainst = (
       : reference.levels[channel]! + medianInPlace(gaps, count);
   };
   return { levels: grids.map(levelOf), noise };
+};
+
+/** Brings each light's sky to that of the first. */
+export const normaliseLights = async (
+  lights: Omit<Light, 'normalisation'>[],
+  job: Job,
+): Promise<Pick<LightsRequest, 'lights' | 'skyLevels'>> => {
+  const { info } = lights[0]!.frame;
+  const normalised: Light[] = [];
+  let reference: SkyMap | undefined;
+  for (const calibration of calibrationsOf(lights)) {
+    const measureSky = await createSkyMeter(info, calibration, job);
+    for (const [k, light] of lights.entries()) {
+      if (light.calibration !== calibration) continue;
+      const map = await measureSky(light.frame, light.darkFit);
+      reference ??= map;
+      const transform = transformOf(light.placement, info);
+      const { levels, noise } = skyAgainst(reference, map, transform);
+      const sky = reference.levels.map((level, n) => [level - levels[n]! || 0]);
+      normalised[k] = {
+        ...light,
+        normalisation: { scale: 1, sky, noise, weight: 1 },
+      };
+    }
+  }
+  return { lights: normalised, skyLevels: reference!.levels };
 };

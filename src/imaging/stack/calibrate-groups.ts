@@ -36,7 +36,10 @@ export type MastersUsed = Record<MasterType, FrameFile | null>;
 
 interface CalibratedGroups {
   /** In the order of the aligned lights. */
-  lights: (Light & { index: number; masters: MastersUsed })[];
+  lights: (Omit<Light, 'normalisation'> & {
+    index: number;
+    masters: MastersUsed;
+  })[];
   /** The first light, with all of its cards. */
   reference: Frame;
   cards: HeaderCard[];

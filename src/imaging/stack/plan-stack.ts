@@ -4,7 +4,7 @@ import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
 import type { LightsPlan } from '@/imaging/calibration/plan-lights';
 import { planLights, planLightsOn } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
-import type { SkyLevels } from '@/imaging/lights/request';
+import type { SkyLevels } from '@/imaging/lights/sky-levels';
 import { createSkyMeter } from '@/imaging/lights/sky-levels';
 
 import { LEAST_MOSAIC_SIDE } from './limits';

@@ -11,6 +11,7 @@ import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob, reportFrames } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
+import { normaliseLights } from '@/imaging/lights/sky-levels';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
 import { measureEach, measureLight } from '@/imaging/stars/measure-light';
 import type { PackedStars } from '@/imaging/stars/packed-stars';
@@ -133,7 +134,7 @@ const stack = async (
     ...calibrated.cards,
   ]);
   await combineLights(
-    { lights, method, kappa, cards },
+    { ...(await normaliseLights(lights, job)), method, kappa, cards },
     sink,
     partOfJob(job, fittedAt, 1),
   );
