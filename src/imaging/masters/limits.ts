@@ -22,9 +22,8 @@ export const TINT_CHANGE = { share: 0.003, standardErrors: 5 };
 export const FLAT_STARS = {
   leastFading: 0.05, // Share by which the light changes over the set. A panel's stays within it.
   sigmas: 3, // Height of a star's brightest 2 × 2 pixels: six times their own noise.
-  leastNoise: 0.001, // Share of the level. Fainter spots are not worth a fill.
-  near: 16, // Pixels to the flat that it has to outshine, and to a second ring:
-  far: 64, // a dust ring is seldom four times as wide as its hole. A fill reaches half as far.
+  near: 16, // Pixels to the nearest flat that it has to outshine. A faint star reaches half as far.
+  far: 64, // To the furthest, beyond a small dust ring. A fill reaches half as far.
   standardErrors: 3, // By which contrast has to grow as the sky fades.
 };
 

@@ -1,4 +1,4 @@
-import { median } from '@/imaging/basics/statistics';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import { FLAT_STARS } from '@/imaging/masters/limits';
 
 /** Whole rows of one plane, from row `top`. */
@@ -44,7 +44,7 @@ const rimOf = (rows: Rows, { x, y, radius }: Spot): number[][] =>
 
 /** Opposite ends cancel a gradient, and the median a neighbouring star. */
 const levelAround = (rows: Rows, spot: Spot): number =>
-  median(rimOf(rows, spot).map(([one, other]) => (one! + other!) / 2));
+  median(rimOf(rows, spot).map(meanOf));
 
 /** A spot's height, as a share of the light around it. */
 export const contrastOf = (rows: Rows, spot: Spot, bias: number): number =>
@@ -71,8 +71,10 @@ function spotNear(
 
   const levelAt = (radius: number): number =>
     levelAround(rows, { ...spot, radius });
-  // The hole of a dust ring is brighter than one of these, but not than both.
-  const sky = Math.max(levelAt(FLAT_STARS.near), levelAt(FLAT_STARS.far));
+  // The clear flat, past any dust: the highest level around, after one that may be another star's.
+  const sky = [FLAT_STARS.near, FLAT_STARS.far / 2, FLAT_STARS.far]
+    .flatMap((radius) => rimOf(rows, { ...spot, radius }).map(meanOf))
+    .sort((a, b) => b - a)[1]!;
   if (!(peak - sky > least)) return null;
   const half = (peak + sky) / 2;
   const stillFalls = (radius: number): boolean =>

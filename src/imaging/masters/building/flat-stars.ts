@@ -63,19 +63,20 @@ const readAround = async (
   return { values, width, top };
 };
 
-const findFlatStars = async (
+const measureSpots = async (
   master: OpenFrame,
-  { ends, bias, growth }: Twilight,
+  twilight: Twilight,
   job: Job,
 ): Promise<Found[]> => {
-  const { sky, noise } = await measureBackground(master, job);
-  const sigma = Math.max(noise, FLAT_STARS.leastNoise * sky);
+  const { ends, bias, growth } = twilight;
+  const { noise } = await measureBackground(master, job);
+  if (!(noise > 0)) return [];
   const found: Found[] = [];
   for (const strip of stripsOf(master)) {
     await job.checkpoint();
     const { plane, first, count } = strip;
     const rows = await readAround(master, strip);
-    const spots = findSpotsIn(rows, first, first + count, sigma);
+    const spots = findSpotsIn(rows, first, first + count, noise);
     if (spots.length === 0) continue;
     const contrasts: number[][] = [];
     for (const { frame } of ends) {
@@ -89,14 +90,23 @@ const findFlatStars = async (
       found.push({ ...spot, plane, expected, grown });
     });
   }
+  return found;
+};
+
+export const keepStars = (
+  found: Found[],
+  { ends, bias }: Twilight,
+): Found[] => {
   // Of a block's four pixels, and a little for its rim.
   const error =
     0.55 * Math.hypot(...ends.map((flat) => flat.noise / (flat.level - bias)));
   const slack = FLAT_STARS.standardErrors * error;
+  // A faint spot proves nothing by itself. It has to be small, and together they have to have grown.
   const stars = found.filter(
-    ({ grown, expected }) => grown > Math.min(expected / 2, expected - slack),
+    ({ grown, expected, radius }) =>
+      grown > Math.max(expected / 2, slack) ||
+      (grown > expected - slack && radius <= FLAT_STARS.near / 2),
   );
-  // A faint spot proves nothing by itself, so together they have to have grown.
   const grown = meanOf(stars.map((star) => star.grown));
   return grown * Math.sqrt(stars.length) > slack ? stars : [];
 };
@@ -110,7 +120,7 @@ export const fillFlatStars = (
 ): Promise<{ stars: number; meanChange: number }> =>
   withFrame(master, async (open) => {
     const { width, height, channels } = master.info;
-    const stars = await findFlatStars(open, twilight, job);
+    const stars = keepStars(await measureSpots(open, twilight, job), twilight);
     let added = 0;
     for (const strip of stripsOf(master)) {
       const { plane, first, count } = strip;
