@@ -7,13 +7,13 @@ import {
 } from '@/imaging/calibration/calibration';
 import { createJob } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
-import { normaliseLights } from '@/imaging/lights/sky-levels';
+import { AS_IT_IS } from '@/imaging/lights/request';
 import { createRandom } from '@/imaging/simulation/random';
 
 import { memoryFrame, readWhole } from './frames';
 import { MemoryFile } from './memory-file';
 
-/** Each light is a frame, or a frame with some of a placement, masters of its own and a dark's fit. */
+/** Each light is a frame, or a frame with some of a placement, masters of its own, a dark's fit and a normalisation. */
 export const combineLightsInMemory = async (
   { lights, calibration = NO_CALIBRATION, ...request },
   job = createJob(),
@@ -24,16 +24,15 @@ export const combineLightsInMemory = async (
       method: 'sigma',
       kappa: 2.5,
       cards: [],
+      skyLevels: [1000, 1000, 1000],
       ...request,
-      ...(await normaliseLights(
-        lights.map((light) => ({
-          frame: light.frame ?? light,
-          placement: { ...UNMOVED, ...light.placement },
-          calibration: light.calibration ?? calibration,
-          darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
-        })),
-        job,
-      )),
+      lights: lights.map((light) => ({
+        frame: light.frame ?? light,
+        placement: { ...UNMOVED, ...light.placement },
+        calibration: light.calibration ?? calibration,
+        darkFit: { ...DARK_AS_IT_IS, ...light.darkFit },
+        normalisation: { ...AS_IT_IS, ...light.normalisation },
+      })),
     },
     file,
     job,
@@ -68,8 +67,8 @@ const slopedGlow = ({ width, height, channels }, isMosaic, hasBias) => {
   };
 };
 
-/** A seeded night that mixes encodings, gaps, mosaics, placements, masters and their fits. */
-export const randomLights = async (seed, method) => {
+/** A seeded night that mixes encodings, gaps, mosaics, placements, masters, their fits and normalisations. */
+export const randomLights = async (seed, method, noise = 30) => {
   const { uniform, between, normal } = createRandom(seed);
   const sometimes = (share) => uniform() < share;
   const oneOf = (...choices) => choices[Math.floor(between(0, choices.length))];
@@ -118,6 +117,9 @@ export const randomLights = async (seed, method) => {
   };
 
   const turns = sometimes(0.6);
+  const differ = sometimes(0.6);
+  const terms = (count, most) =>
+    Array.from({ length: count }, () => between(-most, most));
   const lights = [];
   for (let k = 0, count = oneOf(1, 2, 5, 12); k < count; k++) {
     const bitpix = oneOf(16, 16, 16, 16, -32, 32, -64);
@@ -133,7 +135,11 @@ export const randomLights = async (seed, method) => {
     const cards =
       hasGaps && bitpix > 0 ? { BLANK: bitpix === 16 ? 7 - 32768 : 7 } : {};
     const pattern = isMosaic ? oneOf(...BAYER_PATTERNS) : null;
+    const bendTerms = oneOf(0, 0, 6, 10);
     const turned = () => ({
+      bend: bendTerms
+        ? { x: terms(bendTerms, 3), y: terms(bendTerms, 3) }
+        : undefined,
       dx: between(-6, 6),
       dy: between(-6, 6),
       angle: oneOf(between(-180, 180), between(-1, 1), 90, 180),
@@ -154,6 +160,12 @@ export const randomLights = async (seed, method) => {
       darkFit: hasDark
         ? { scale: oneOf(1, 1, 0.6, 2), glow: oneOf(1, 1, 0.5) }
         : DARK_AS_IT_IS,
+      normalisation: {
+        scale: differ ? between(0.9, 1.1) : 1,
+        sky: [0, 1, 2].map(() => terms(differ && sometimes(0.3) ? 6 : 1, 50)),
+        noise: [noise, noise, noise],
+        weight: differ ? between(0.1, 3) : 0.3,
+      },
     });
   }
   if (sometimes(0.4)) {
@@ -177,7 +189,7 @@ const sumOf = async (masters = []) => {
     parts.reduce((sum, part, n) => sum + (masters[n].scale * part[i] || 0), 0);
 };
 
-/** A light calibrated and corrected whole, on a sky of 0, with the sky that it had. */
+/** A light calibrated and corrected whole. */
 const wholeLight = async ({ frame, darkFit }, calibration) => {
   const { width, height, bayerPattern } = frame.info;
   const { flat } = calibration;
@@ -209,9 +221,6 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
       (darkFit.glow - 1) * glow;
     return (value - offset(i) - more) / (response >= 0.01 ? response : 1);
   });
-  const skies = [0, 1, 2].map((channel) =>
-    median(calibrated.filter((_, i) => channelOf(i) === channel)),
-  );
   const hot = new Set(darkFit.scale !== 1 ? calibration.hotPixels : []);
   const steps = bayerPattern ? [-2, 0, 2] : [-1, 0, 1];
   const corrected = calibrated.map((value, i) => {
@@ -230,32 +239,57 @@ const wholeLight = async ({ frame, darkFit }, calibration) => {
       value
     );
   });
-  return {
-    skies,
-    channelOf,
-    values: corrected.map((value, i) => value - skies[channelOf(i)]),
-  };
+  return { channelOf, values: corrected };
 };
 
-/** The stack by plain arithmetic on whole frames. `combine` makes one value of a pixel's samples of one colour. */
+/** The stack by plain arithmetic on whole frames. `combine` makes one `{ value, weight }` of those of a pixel's samples of one colour. */
 export const expectedStack = async ({ lights, calibration }, combine) => {
   const { width, height, channels, bayerPattern } = lights[0].frame.info;
   const whole = await Promise.all(
     lights.map((light) => wholeLight(light, light.calibration ?? calibration)),
   );
   const samplesAt = (x, y, channel) =>
-    lights.flatMap(({ placement: { dx, dy, angle, scale } }, k) => {
+    lights.flatMap(({ placement, normalisation }, k) => {
+      const { dx, dy, angle, scale, bend } = placement;
       const [across, down] = [x - (width - 1) / 2, y - (height - 1) / 2];
       const [cos, sin] = [Math.cos, Math.sin].map(
         (part) => scale * part((angle * Math.PI) / 180),
       );
-      const u = Math.round((width - 1) / 2 + dx + cos * across - sin * down);
-      const v = Math.round((height - 1) / 2 + dy + sin * across + cos * down);
+      const [p, q] = [across, down].map(
+        (pixels) => (2 * pixels) / Math.hypot(width, height),
+      );
+      const terms = [
+        1,
+        p,
+        q,
+        p * p,
+        p * q,
+        q * q,
+        p ** 3,
+        p * p * q,
+        p * q * q,
+        q ** 3,
+      ];
+      const here = (factors = []) =>
+        factors.reduce((sum, factor, n) => sum + factor * terms[n], 0);
+      const u = Math.round(
+        (width - 1) / 2 + dx + here(bend?.x) + cos * across - sin * down,
+      );
+      const v = Math.round(
+        (height - 1) / 2 + dy + here(bend?.y) + sin * across + cos * down,
+      );
       if (u < 0 || v < 0 || u >= width || v >= height) return [];
       const i = ((bayerPattern ? 0 : channel) * height + v) * width + u;
       const { values, channelOf } = whole[k];
       return channelOf(i) === channel && !Number.isNaN(values[i])
-        ? [values[i] + whole[0].skies[channel]]
+        ? [
+            {
+              value:
+                normalisation.scale * values[i] +
+                here(normalisation.sky[channel]),
+              weight: normalisation.weight,
+            },
+          ]
         : [];
     });
   return Array.from({ length: bayerPattern ? 3 : channels }, (_, channel) => {
@@ -274,9 +308,10 @@ export const expectedStack = async ({ lights, calibration }, combine) => {
               channel,
             )
           : [];
-        if (samples.length > 0)
-          sum += weight * samples.length * combine(samples);
-        count += weight * samples.length;
+        if (samples.length === 0) return;
+        const made = combine(samples);
+        sum += weight * made.weight * made.value;
+        count += weight * made.weight;
       });
       return sum / count || 0;
     });

@@ -1,4 +1,5 @@
-import type { Transform } from '@/imaging/basics/placement';
+import type { Bend, Transform } from '@/imaging/basics/placement';
+import { bendTerms } from '@/imaging/basics/placement';
 import type { Tile } from '@/imaging/basics/tile';
 
 /** The pixels of a sensor that one tile of the stack needs, and the box around them, which may overhang it. */
@@ -50,6 +51,52 @@ export const wholeCutout = (box: Tile): Cutout => {
   const spans = new Int32Array(2 * box.height).fill(box.x);
   for (let i = 1; i < spans.length; i += 2) spans[i] = box.x + box.width;
   return { ...box, spans, pixels: box.width * box.height, overhangs: false };
+};
+
+/** A bend is sampled at so many steps each way across an area. */
+const BEND_STEPS = 2;
+
+/** A light's transform, shifted to where its bend takes `area`, and the whole pixels by which it may then be off. */
+export const straightened = (
+  { transform, bend }: { transform: Transform; bend: Bend | null },
+  area: Tile,
+  frame: Pick<Tile, 'width' | 'height'>,
+): { transform: Transform; error: number } => {
+  if (!bend) return { transform, error: 0 };
+  const points: number[][] = [];
+  for (let row = 0; row <= BEND_STEPS; row++) {
+    const y = area.y + (row * area.height) / BEND_STEPS;
+    for (let column = 0; column <= BEND_STEPS; column++)
+      points.push(
+        bendTerms(area.x + (column * area.width) / BEND_STEPS, y, frame),
+      );
+  }
+  const apart =
+    (2 * Math.hypot(area.width, area.height)) /
+    (BEND_STEPS * Math.hypot(frame.width, frame.height));
+  const rangeOf = (of: number[]): { middle: number; error: number } => {
+    const shifts = points.map((terms) =>
+      of.reduce((sum, factor, n) => sum + factor * terms[n]!, 0),
+    );
+    const [least, most] = [Math.min(...shifts), Math.max(...shifts)];
+    // Between samples, a curve strays by up to its curvature × their distance² ÷ 8.
+    const curvature = of
+      .slice(3)
+      .reduce((sum, factor) => sum + 6 * Math.abs(factor), 0);
+    return {
+      middle: (least + most) / 2,
+      error: (most - least) / 2 + (curvature * apart * apart) / 8,
+    };
+  };
+  const [x, y] = [rangeOf(bend.x), rangeOf(bend.y)];
+  return {
+    transform: {
+      ...transform,
+      x0: transform.x0 + x.middle,
+      y0: transform.y0 + y.middle,
+    },
+    error: Math.ceil(Math.max(x.error, y.error)),
+  };
 };
 
 /** What `area` of the stack takes from a light, and `margin` pixels around that. */

@@ -1,8 +1,8 @@
 import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { bytesPerSample, wordTable } from '@/fits/samples';
-import { transformOf } from '@/imaging/basics/placement';
-import { median } from '@/imaging/basics/statistics';
+import { bendTerms, transformOf } from '@/imaging/basics/placement';
+import { meanOf, median } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration } from '@/imaging/calibration/calibration';
 import {
@@ -18,12 +18,12 @@ import {
   cutoutUnder,
   grown,
   overlapOf,
+  straightened,
   wholeCutout,
 } from './cutout';
 import type { Light, LightsRequest } from './request';
 import { COSMETIC_MARGIN } from './steps/cosmetic';
 import { DEBAYER_MARGIN } from './steps/finish';
-import { starShareOf } from './steps/mad-clip';
 import { SPARSE_STACK_MARGIN } from './steps/sparse-stacks';
 import type { StoredCutout, TileLight, TileWork } from './tile-work';
 
@@ -43,6 +43,7 @@ export type TilePlanner = (
 ) => TilePlan;
 
 const CELLS = [0, 1, 2, 3];
+const QUADRATIC = [0, 1, 2, 3, 4, 5];
 
 export const debayers = ({ lights, keepMosaic }: LightsRequest): boolean =>
   !keepMosaic && lights[0]!.frame.info.bayerPattern !== null;
@@ -51,6 +52,14 @@ export const debayers = ({ lights, keepMosaic }: LightsRequest): boolean =>
 export const calibrationsOf = (
   lights: readonly Pick<Light, 'calibration'>[],
 ): Calibration[] => [...new Set(lights.map(({ calibration }) => calibration))];
+
+/** Scaled so that a light of the mean variance weighs 1, as like lights then all do, exactly. */
+const relativeWeights = (lights: readonly Light[]): number[] => {
+  const first = lights[0]!.normalisation.weight;
+  const variances = lights.map((light) => first / light.normalisation.weight);
+  const usual = meanOf(variances);
+  return variances.map((variance) => usual / variance);
+};
 
 const sizeOf = ({ width, height }: Tile): number => width * height;
 
@@ -120,42 +129,52 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
   const { info, encoding: usual } = lights[0]!.frame;
   const frameArea = { x: 0, y: 0, width: info.width, height: info.height };
   const isMosaic = debayers(request);
-  const target = request.skyLevels;
-  const starShare = starShareOf(
-    lights.map(({ frame }) => frame.info.exposureSec),
-  );
-  const rules = target.map((level, channel) => ({
+  const weights = relativeWeights(lights);
+  const rules = request.skyLevels.map((level, channel) => ({
     method,
     kappa,
-    starShare,
+    heaviest: Math.max(...weights),
     sky: {
       level: level || 0,
       noise:
         median(
-          lights.map(({ normalisation }) => normalisation.noise[channel]!),
+          lights.map(
+            ({ normalisation }, k) =>
+              normalisation.noise[channel]! * Math.sqrt(weights[k]!),
+          ),
         ) || 0,
     },
   }));
   const table = usual.bitpix === 16 ? wordTable(usual) : null;
-  const known = lights.map(({ frame, placement, darkFit, normalisation }) => {
-    const { bayerPattern } = frame.info;
-    return {
-      frame,
-      darkFit: { scale: darkFit.scale, glow: darkFit.glow },
-      usesTable:
-        !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
-      transform: transformOf(placement, info),
-      period: bayerPattern ? (2 as const) : (1 as const),
-      colours:
-        isMosaic && bayerPattern
-          ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
+  const known = lights.map(
+    ({ frame, placement, darkFit, normalisation }, k) => {
+      const { bayerPattern } = frame.info;
+      const { scale, sky } = normalisation;
+      const slopes = sky.some((terms) => terms.length > 1);
+      return {
+        frame,
+        darkFit: { scale: darkFit.scale, glow: darkFit.glow },
+        usesTable:
+          !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
+        transform: transformOf(placement, info),
+        period: bayerPattern ? (2 as const) : (1 as const),
+        colours:
+          isMosaic && bayerPattern
+            ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
+            : null,
+        bend: placement.bend ?? null,
+        scale,
+        weight: weights[k]!,
+        offsets: sky.map(([offset]) => (slopes ? 0 : offset!)),
+        sky: slopes
+          ? sky.map((terms) => QUADRATIC.map((n) => terms[n] ?? 0))
           : null,
-      offsets: normalisation.sky.map(([offset]) => offset!),
-      margin:
-        (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
-        (isScaled(darkFit) ? COSMETIC_MARGIN : 0),
-    };
-  });
+        margin:
+          (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
+          (isScaled(darkFit) ? COSMETIC_MARGIN : 0),
+      };
+    },
+  );
 
   const byMasters = calibrationsOf(lights).map((calibration) => ({
     calibration,
@@ -164,6 +183,8 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
 
   return (area, plane, sensor = frameArea) => {
     const combined = grown(area, isMosaic ? DEBAYER_MARGIN : 0);
+    const [, x, y] = bendTerms(combined.x, combined.y, info);
+    const step = bendTerms(combined.x + 1, combined.y, info)[1]! - x!;
     const cutouts: TilePlan['cutouts'] = [];
     let bytes = 0;
     const store = (frame: Frame, cutout: Cutout): StoredCutout => {
@@ -177,7 +198,8 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
 
     const covering = (light: (typeof known)[number]): TileLight[] => {
       const { frame, offsets, margin, ...rest } = light;
-      const cutout = cutoutUnder(combined, light.transform, margin, sensor);
+      const { transform, error } = straightened(light, combined, info);
+      const cutout = cutoutUnder(combined, transform, margin + error, sensor);
       if (cutout.pixels === 0) return [];
       const levels = CELLS.map(
         (cell) => offsets[light.colours?.[cell] ?? plane]!,
@@ -187,6 +209,7 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
           ...store(frame, cutout),
           ...rest,
           levels,
+          sky: light.sky && (isMosaic ? light.sky : [light.sky[plane]!]),
         },
       ];
     };
@@ -212,6 +235,7 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
       workOn: (stored) => ({
         area,
         combined,
+        field: { x: x!, y: y!, step },
         plane,
         stored,
         // A worker takes the arrays that it is sent.

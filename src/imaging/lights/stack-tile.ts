@@ -5,7 +5,7 @@ import { combine } from './steps/combine';
 import { correctHotPixels } from './steps/cosmetic';
 import type { FinishedPlane } from './steps/finish';
 import { finish } from './steps/finish';
-import { createPlacer } from './steps/place';
+import { place } from './steps/place';
 import { clipSparseStacks } from './steps/sparse-stacks';
 import type { CalibratedLight, TileWork } from './tile-work';
 
@@ -51,7 +51,7 @@ function* calibrateLights(
 /** The steps that follow `steps/read.ts`, in order, for one tile of the stack. */
 function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
   const { area, rules } = work;
-  const { x, y, width, height } = work.combined;
+  const { width, height } = work.combined;
   const isMosaic = rules.length > 1;
   const room = takeRoom(work);
   const lights = yield* calibrateLights(work, room);
@@ -59,19 +59,20 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
   const row = rules.length * width;
   const stacks = {
     samples: new Float32Array(row * lights.length),
+    weights:
+      rules[0]!.heaviest > 1 ? new Float32Array(row * lights.length) : null,
     ends: new Int32Array(row),
     spare: new Float64Array(lights.length),
   };
-  const place = createPlacer(lights, stacks);
   const combined = {
     sums: new Float64Array(row * height),
-    counts: new Uint16Array(row * height),
+    totals: new Float64Array(row * height),
   };
   const stackRow = (n: number): void => {
-    place(x, y + n);
+    const tracks = place(lights, work, n, stacks);
     rules.forEach((rule, colour) => {
       if (isMosaic && rule.method !== 'mean')
-        clipSparseStacks(lights, x, y + n, stacks, colour, rule);
+        clipSparseStacks(lights, tracks, stacks, colour, rule);
       const first = colour * width;
       combine(stacks, first, first + width, rule, combined, n * row);
     });

@@ -1,5 +1,5 @@
 import type { SampleEncoding } from '@/fits/samples';
-import type { Transform } from '@/imaging/basics/placement';
+import type { Bend, Transform } from '@/imaging/basics/placement';
 import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration, DarkFit } from '@/imaging/calibration/calibration';
 import type { CombineMethod } from '@/imaging/combine/method';
@@ -17,13 +17,19 @@ export interface TileLight extends StoredCutout {
   /** `TileWork.table` decodes it. */
   usesTable: boolean;
   transform: Transform;
+  bend: Bend | null;
   darkFit: DarkFit;
   /** From one pixel to the next of its colour. */
   period: 1 | 2;
   /** The channel that each cell records, by `cellAt`; null unless it is debayered. */
   colours: number[] | null;
-  /** Additive normalisation: what brings each cell's sky to the reference's. */
+  scale: number;
+  /** What is added to each cell after scaling. */
   levels: number[];
+  /** In their place, where the sky slopes: a quadratic for each of `TileWork.rules`. */
+  sky: number[][] | null;
+  /** 1 for a light with a rule's noise. */
+  weight: number;
 }
 
 /** Lights that have the same masters, and lie close enough to share one cutout of them. */
@@ -38,9 +44,9 @@ export interface LightGroup {
 export interface ChannelRule {
   method: CombineMethod;
   kappa: number;
-  /** How far a star's core may differ from light to light, as a share of its height above the sky. */
-  starShare: number;
-  /** The reference's sky, and the lights' usual noise. */
+  /** The greatest of the lights' weights: 1 if they are alike. */
+  heaviest: number;
+  /** The normalised sky, and its noise in a light of weight 1. */
   sky: { level: number; noise: number };
 }
 
@@ -49,6 +55,8 @@ export interface TileWork {
   area: Tile;
   /** The area that is combined: wider, where it is then debayered. */
   combined: Tile;
+  /** Its first pixel, and a pixel's width, in the units of `bendTerms`. */
+  field: { x: number; y: number; step: number };
   plane: number;
   stored: Uint8Array;
   /** `wordTable` of the reference, if it has 16 bits. */
@@ -61,7 +69,7 @@ export interface TileWork {
 /** A light's cutout as floats that fill its box. Missing pixels, and those off the sensor, are NaN. */
 export interface CalibratedLight extends Pick<
   TileLight,
-  'cutout' | 'transform' | 'period' | 'colours'
+  'cutout' | 'transform' | 'bend' | 'period' | 'colours' | 'sky' | 'weight'
 > {
   values: Float32Array;
   /** Some of its pixels on the sensor may be missing. */
@@ -74,6 +82,8 @@ export interface CalibratedLight extends Pick<
  */
 export interface PixelStacks {
   samples: Float32Array;
+  /** Each sample's, unless the lights are alike. */
+  weights: Float32Array | null;
   ends: Int32Array;
   /** Room for one pixel's samples. */
   spare: Float64Array;
@@ -82,5 +92,5 @@ export interface PixelStacks {
 /** Each pixel's value times its weight, and that weight: row by row, and channel by channel within a row. */
 export interface CombinedPixels {
   sums: Float64Array;
-  counts: Uint16Array;
+  totals: Float64Array;
 }

@@ -7,7 +7,7 @@ import {
 } from '@testing/light-cases';
 
 import { debayerTile } from '@/imaging/basics/debayer';
-import { meanOf, median } from '@/imaging/basics/statistics';
+import { median } from '@/imaging/basics/statistics';
 import { createJob } from '@/imaging/job';
 import { buffersIn } from '@/imaging/pool/messages';
 import { IN_PLACE } from '@/imaging/pool/pool';
@@ -16,24 +16,49 @@ import { runTask } from '@/imaging/tasks';
 
 const SEEDS = Array.from({ length: 60 }, (_, seed) => seed);
 
-test('a mean is that of the calibrated, corrected, levelled and placed lights', async () => {
-  for (const seed of SEEDS) {
-    const request = await randomLights(seed, 'mean');
-    const { planes } = await combineLightsInMemory(request);
-    const error = worstError(planes, await expectedStack(request, meanOf));
-    expect([seed, error < 1e-3]).toEqual([seed, true]);
+const sumOf = (samples, part) =>
+  samples.reduce((sum, sample) => sum + part(sample), 0);
+const weightedMean = (samples) => {
+  const weight = sumOf(samples, (sample) => sample.weight);
+  return {
+    weight,
+    value: sumOf(samples, (sample) => sample.weight * sample.value) / weight,
+  };
+};
+const clippedTwice = (samples) => {
+  let kept = samples;
+  for (let pass = 0; pass < 2; pass++) {
+    const mean = weightedMean(kept).value;
+    const squared = ({ value, weight }) => weight * (value - mean) ** 2;
+    const variance = sumOf(kept, squared) / kept.length;
+    kept = samples.filter((sample) => squared(sample) <= 1.5 ** 2 * variance);
   }
+  return weightedMean(kept);
+};
+const middle = (samples) => ({
+  value: median(samples.map(({ value }) => value)),
+  weight: samples.length,
 });
 
-test('a median of grey lights is that of the same samples', async () => {
-  for (const seed of SEEDS) {
-    const request = await randomLights(seed, 'median');
-    if (request.lights[0].frame.info.bayerPattern) continue;
-    const { planes } = await combineLightsInMemory(request);
-    const error = worstError(planes, await expectedStack(request, median));
-    expect([seed, error < 1e-3]).toEqual([seed, true]);
-  }
-});
+test.each([
+  ['mean', weightedMean],
+  ['sigma', clippedTwice],
+  ['median', middle],
+])(
+  'a stack by %s is that of the calibrated, corrected, normalised and placed lights',
+  async (method, combine) => {
+    for (const seed of SEEDS) {
+      // So much noise leaves MAD clipping out.
+      const request = await randomLights(seed, method, 1e6);
+      const { planes } = await combineLightsInMemory({
+        ...request,
+        kappa: 1.5,
+      });
+      const error = worstError(planes, await expectedStack(request, combine));
+      expect([seed, error < 1e-3]).toEqual([seed, true]);
+    }
+  },
+);
 
 test('mosaics that have not moved give the bilinear colours of their mean', async () => {
   const shape = { x: 0, y: 0, width: 8, height: 6, pattern: 'GBRG' };

@@ -38,6 +38,7 @@ interface Run extends Correction {
   values: Float32Array;
   step: number;
   fit: DarkFit;
+  scale: number;
 }
 
 /** Calibrates every `step`th of `stored` from `i` up to `end`. Pixel i is at i + `toMasters` in the masters, and at i + `toValues` in `values`. */
@@ -51,33 +52,35 @@ type RunLoop = (
 ) => void;
 
 const anyRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
-  const { stored, table, offset, gain, values, step } = run;
+  const { stored, table, offset, gain, values, step, scale } = run;
   for (; i < end; i += step) {
     let value = stored[i]!;
     if (table) value = table[value]!;
     if (offset) value -= offset[i + toMasters]!;
     if (gain) value *= gain[i + toMasters]!;
-    values[i + toValues] = value + level;
+    values[i + toValues] = value * scale + level;
   }
 };
 
 // A camera's 16 bits, with both masters or neither, have loops of their own: an interpreter pays for each test.
 const calibratedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
-  const { stored, table, offset, gain, values, step } = run;
+  const { stored, table, offset, gain, values, step, scale } = run;
   for (; i < end; i += step) {
     const at = i + toMasters;
     values[i + toValues] =
-      (table![stored[i]!]! - offset![at]!) * gain![at]! + level;
+      (table![stored[i]!]! - offset![at]!) * gain![at]! * scale + level;
   }
 };
 
 const rawRun: RunLoop = (run, i, end, _toMasters, toValues, level) => {
-  const { stored, table, values, step } = run;
-  for (; i < end; i += step) values[i + toValues] = table![stored[i]!]! + level;
+  const { stored, table, values, step, scale } = run;
+  for (; i < end; i += step)
+    values[i + toValues] = table![stored[i]!]! * scale + level;
 };
 
 const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
-  const { stored, table, offset, current, glow, gain, values, step } = run;
+  const { stored, table, offset, current, glow, gain, values, step, scale } =
+    run;
   const moreCurrent = run.fit.scale - 1;
   const moreGlow = run.fit.glow - 1;
   for (; i < end; i += step) {
@@ -85,7 +88,7 @@ const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
     let value = (table ? table[stored[i]!]! : stored[i]!) - offset![at]!;
     if (current) value -= moreCurrent * current[at]!;
     if (glow) value -= moreGlow * glow[at]!;
-    values[i + toValues] = (gain ? value * gain[at]! : value) + level;
+    values[i + toValues] = (gain ? value * gain[at]! : value) * scale + level;
   }
 };
 
@@ -114,6 +117,7 @@ export function calibrate(
     values,
     step,
     fit,
+    scale: light.scale,
     current: isScaled(fit) ? current : null,
     glow: fit.glow === 1 ? null : glow,
   };
@@ -137,6 +141,16 @@ export function calibrate(
     read = end;
   }
   const hasGaps = table ? light.encoding.blank !== null : stored.includes(NaN);
-  const { transform, period, colours } = light;
-  return { cutout, transform, period, colours, values, hasGaps };
+  const { transform, bend, period, colours, sky, weight } = light;
+  return {
+    cutout,
+    transform,
+    bend,
+    period,
+    colours,
+    sky,
+    weight,
+    values,
+    hasGaps,
+  };
 }

@@ -18,12 +18,12 @@ type RowFinisher = (
   out: DataView,
 ) => number;
 
-const greyRow: RowFinisher = ({ sums, counts }, y, width, _colour, out) => {
+const greyRow: RowFinisher = ({ sums, totals }, y, width, _colour, out) => {
   const most = LARGEST_SAMPLE;
   const least = -most;
   let maximum = -Infinity;
   for (let i = y * width, end = i + width; i < end; i++) {
-    let value = sums[i]! / counts[i]!;
+    let value = sums[i]! / totals[i]!;
     if (!(value < most && value > least)) value = 0;
     if (value > maximum) maximum = value;
     out.setFloat32(4 * i, value);
@@ -31,8 +31,8 @@ const greyRow: RowFinisher = ({ sums, counts }, y, width, _colour, out) => {
   return maximum;
 };
 
-/** Bilinear debayering is linear, so it can come last: the blur of the sums over the blur of the counts. */
-const colourRow: RowFinisher = ({ sums, counts }, y, width, colour, out) => {
+/** Bilinear debayering is linear, so it can come last: the blur of the sums over the blur of the weights. */
+const colourRow: RowFinisher = ({ sums, totals }, y, width, colour, out) => {
   const most = LARGEST_SAMPLE;
   const least = -most;
   const down = 3 * (width + 2);
@@ -45,29 +45,29 @@ const colourRow: RowFinisher = ({ sums, counts }, y, width, colour, out) => {
   let at = 4 * y * width;
   // The window slides: each column is weighed once as a centre, and once as a flank.
   let leftSum = 0;
-  let leftCount = 0;
+  let leftTotal = 0;
   let centreSum = 0;
-  let centreCount = 0;
+  let centreTotal = 0;
   for (let i = first, end = firstWhole + width; i < end; i++) {
     const above = i - down;
     const below = i + down;
     const sum = sums[i]!;
-    const count = counts[i]!;
+    const total = totals[i]!;
     const pairSum = sums[above]! + sums[below]!;
-    const pairCount = counts[above]! + counts[below]!;
+    const pairTotal = totals[above]! + totals[below]!;
     const flankSum = side * sum + corner * pairSum;
-    const flankCount = side * count + corner * pairCount;
+    const flankTotal = side * total + corner * pairTotal;
     if (i >= firstWhole) {
-      let value = (centreSum + flankSum) / (centreCount + flankCount);
+      let value = (centreSum + flankSum) / (centreTotal + flankTotal);
       if (!(value < most && value > least)) value = 0;
       if (value > maximum) maximum = value;
       out.setFloat32(at, value);
       at += 4;
     }
     centreSum = leftSum + 4 * sum + side * pairSum;
-    centreCount = leftCount + 4 * count + side * pairCount;
+    centreTotal = leftTotal + 4 * total + side * pairTotal;
     leftSum = flankSum;
-    leftCount = flankCount;
+    leftTotal = flankTotal;
   }
   return maximum;
 };

@@ -3,69 +3,60 @@
  * two or three equal outliers widen σ enough to hide one another, and among
  * seven samples or fewer even one cannot lie 2.5σ from the mean.
  */
-import {
-  median as medianOf,
-  medianInPlace,
-  SIGMA_PER_MAD,
-} from '@/imaging/basics/statistics';
+import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
 import { MEDIAN_KAPPAS, SEEING_SHARE } from '@/imaging/combine/limits';
 import { MOST_FOR_MEDIAN } from '@/imaging/lights/limits';
 import type { ChannelRule, PixelStacks } from '@/imaging/lights/tile-work';
 
-/** A rule's `starShare`, which grows with the spread of the lights' exposures. */
-export const starShareOf = (exposures: (number | null)[]): number => {
-  const known = exposures.map((seconds) => seconds || NaN);
-  const usual = medianOf(known);
-  const furthest = known.reduce(
-    (most, seconds) => Math.max(most, Math.abs(seconds / usual - 1) || 0),
-    0,
-  );
-  return SEEING_SHARE + (1 + SEEING_SHARE) * furthest;
-};
+/** No sample of weight 1 is rejected this near to the median. */
+export const noiseReach = ({ kappa, sky }: ChannelRule): number =>
+  MEDIAN_KAPPAS * kappa * sky.noise;
 
-/** No sample this near to a median of `level` is rejected. */
-export function leastReach(
-  { kappa, sky, starShare: usualShare }: ChannelRule,
-  level: number,
-  starShare: number,
+/** On a star's flank all the samples differ, by where in the pixel each light's star fell. */
+function spreadAbout(
+  median: number,
+  values: Float64Array,
+  count: number,
 ): number {
-  const height = level - sky.level;
-  // Below the sky, only another exposure makes lights differ.
-  const share = height > 0 ? starShare : SEEING_SHARE - usualShare;
-  return MEDIAN_KAPPAS * kappa * sky.noise + share * height;
+  for (let k = 0; k < count; k++) {
+    const distance = values[k]! - median;
+    values[k] = distance < 0 ? -distance : distance;
+  }
+  return SIGMA_PER_MAD * medianInPlace(values, count);
 }
 
 /** Rejects a pixel's samples that lie too far from the median of the first `count` of `stacks.spare`, and gives that median. */
 export function rejectFarFromMedian(
-  { samples, ends, spare }: PixelStacks,
+  { samples, weights, ends, spare }: PixelStacks,
   pixel: number,
   count: number,
   rule: ChannelRule,
   starShare: number,
 ): number {
   const stride = ends.length;
-  const end = ends[pixel]!;
   const median = medianInPlace(spare, count);
-  let reach = leastReach(rule, median, starShare);
+  const height = median - rule.sky.level;
+  const forStar = height > 0 ? starShare * height : 0;
+  const forNoise = noiseReach(rule);
+  // A quiet light among noisy ones is surer than their median, whose noise then counts instead.
+  const surest = count / 2;
+  let spread = -1;
   let kept = pixel;
-  for (; kept < end; kept += stride) {
-    const distance = samples[kept]! - median;
-    if (distance > reach || distance < -reach) break;
-  }
-  if (kept === end) return median;
-
-  // Where all the lights differ, as at moonrise, their MAD widens the reach.
-  for (let k = 0; k < count; k++) {
-    const distance = spare[k]! - median;
-    spare[k] = distance < 0 ? -distance : distance;
-  }
-  const spread =
-    MEDIAN_KAPPAS * rule.kappa * SIGMA_PER_MAD * medianInPlace(spare, count);
-  if (spread > reach) reach = spread;
-  for (let i = kept; i < end; i += stride) {
+  for (let i = pixel, end = ends[pixel]!; i < end; i += stride) {
     const value = samples[i]!;
-    if (value - median > reach || median - value > reach) continue;
-    samples[kept] = value;
+    const distance = value < median ? median - value : value - median;
+    const weight = weights ? weights[i]! : 1;
+    const reach = weights
+      ? forNoise / Math.sqrt(weight < surest ? weight : surest)
+      : forNoise;
+    if (distance > reach + forStar) {
+      if (spread < 0) spread = spreadAbout(median, spare, count);
+      if (distance > MEDIAN_KAPPAS * rule.kappa * spread) continue;
+    }
+    if (kept < i) {
+      samples[kept] = value;
+      if (weights) weights[kept] = weight;
+    }
     kept += stride;
   }
   ends[pixel] = kept;
@@ -85,5 +76,5 @@ export function madClip(
   const step = all / count;
   for (let k = 0; k < count; k++)
     spare[k] = samples[pixel + (((k + 0.5) * step) | 0) * stride]!;
-  rejectFarFromMedian(stacks, pixel, count, rule, rule.starShare);
+  rejectFarFromMedian(stacks, pixel, count, rule, SEEING_SHARE);
 }

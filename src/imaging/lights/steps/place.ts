@@ -1,80 +1,135 @@
 import { cellAt } from '@/fits/bayer';
-import type { CalibratedLight, PixelStacks } from '@/imaging/lights/tile-work';
+import type {
+  CalibratedLight,
+  PixelStacks,
+  TileWork,
+} from '@/imaging/lights/tile-work';
 
-/** Where the output's (x, y) lies in a light's box. Rounded down, it is the nearest pixel. */
-export function placeInBox(
-  { transform: { cos, sin, x0, y0 }, cutout }: CalibratedLight,
-  x: number,
-  y: number,
-): { u: number; v: number } {
+/** a + bn + cn² + dn³, at a row's nth pixel. */
+interface Cubic {
+  a: number;
+  b: number;
+  c: number;
+  d: number;
+}
+
+const ZERO: Cubic = { a: 0, b: 0, c: 0, d: 0 };
+const LEVEL = [ZERO, ZERO, ZERO];
+
+/** A polynomial in `bendTerms`, along one row of a tile. */
+function alongRow(of: number[], field: TileWork['field'], row: number): Cubic {
+  const { x, step } = field;
+  const y = field.y + row * step;
+  let a = of[0]! + y * (of[2]! + y * of[5]!);
+  let b = of[1]! + y * of[4]!;
+  let c = of[3]!;
+  let d = 0;
+  if (of.length > 6) {
+    a += y * y * y * of[9]!;
+    b += y * y * of[8]!;
+    c += y * of[7]!;
+    d = of[6]!;
+  }
   return {
-    u: cos * x - sin * y + x0 + 0.5 - cutout.x,
-    v: sin * x + cos * y + y0 + 0.5 - cutout.y,
+    a: a + x * (b + x * (c + x * d)),
+    b: (b + x * (2 * c + 3 * x * d)) * step,
+    c: (c + 3 * x * d) * step * step,
+    d: d * step * step * step,
   };
 }
 
-function placeGrey(
-  light: CalibratedLight,
-  x: number,
-  y: number,
-  { samples, ends }: PixelStacks,
-): void {
-  const { values } = light;
-  const { cos, sin } = light.transform;
-  const stride = light.cutout.width;
-  const width = ends.length;
-  let { u, v } = placeInBox(light, x, y);
-  for (let pixel = 0; pixel < width; pixel++, u += cos, v += sin) {
-    const value = values[(v | 0) * stride + (u | 0)]!;
-    if (value !== value) continue;
-    const at = ends[pixel]!;
-    samples[at] = value;
-    ends[pixel] = at + width;
-  }
+/** Where a row of the tile lies in a light's box. Rounded down, these are the nearest pixels. */
+export interface Track {
+  u: Cubic;
+  v: Cubic;
+  /** What is yet to be added to each channel. */
+  skies: Cubic[];
 }
 
-/** Each sample goes on the pixel stack of its own colour. */
-function placeMosaic(
+function trackOf(light: CalibratedLight, work: TileWork, row: number): Track {
+  const { bend, cutout } = light;
+  const { cos, sin, x0, y0 } = light.transform;
+  const { x } = work.combined;
+  const y = work.combined.y + row;
+  const u = bend
+    ? alongRow(bend.x, work.field, row)
+    : { a: 0, b: 0, c: 0, d: 0 };
+  const v = bend
+    ? alongRow(bend.y, work.field, row)
+    : { a: 0, b: 0, c: 0, d: 0 };
+  u.a += cos * x - sin * y + x0 + 0.5 - cutout.x;
+  v.a += sin * x + cos * y + y0 + 0.5 - cutout.y;
+  u.b += cos;
+  v.b += sin;
+  const skies = light.sky?.map((sky) => alongRow(sky, work.field, row));
+  return { u, v, skies: skies ?? LEVEL };
+}
+
+/** Each sample goes on the pixel stack of its own colour. A grey light is placed as if it were all green. */
+function placeRow(
   light: CalibratedLight,
-  x: number,
-  y: number,
-  { samples, ends }: PixelStacks,
+  track: Track,
+  { samples, weights, ends }: PixelStacks,
 ): void {
-  const { values, cutout } = light;
-  const { cos, sin } = light.transform;
+  const { values, cutout, colours, weight } = light;
   const stride = cutout.width;
   const count = ends.length;
-  const width = count / 3;
-  const colours = light.colours!;
+  const width = colours ? count / 3 : count;
+  const toGreen = colours ? width : 0;
+  const toBlue = 2 * width;
   const corner = cellAt(cutout.x, cutout.y);
-  const topLeft = width * colours[corner]!;
-  const topRight = width * colours[corner ^ 1]!;
-  const bottomLeft = width * colours[corner ^ 2]!;
-  const bottomRight = width * colours[corner ^ 3]!;
-  let { u, v } = placeInBox(light, x, y);
-  for (let n = 0; n < width; n++, u += cos, v += sin) {
+  const redCell = colours ? colours.indexOf(0) ^ corner : 1;
+  const redRow = redCell >> 1;
+  const mask = colours ? 1 : 0;
+  const greenParity = (redCell + redRow + 1) & 1;
+  const { skies } = track;
+  const slopes = light.sky !== null;
+  const { a: redA, b: redB, c: redC } = skies[0]!;
+  const { a: greenA, b: greenB, c: greenC } = skies[mask]!;
+  const { a: blueA, b: blueB, c: blueC } = skies[2 * mask]!;
+  // A cubic is followed by its differences, which takes additions alone.
+  const bends = light.bend !== null;
+  let u = track.u.a;
+  let v = track.v.a;
+  let du = track.u.b + track.u.c + track.u.d;
+  let dv = track.v.b + track.v.c + track.v.d;
+  const dddu = 6 * track.u.d;
+  const dddv = 6 * track.v.d;
+  let ddu = 2 * track.u.c + dddu;
+  let ddv = 2 * track.v.c + dddv;
+  for (let n = 0; n < width; n++) {
     const column = u | 0;
     const row = v | 0;
-    const value = values[row * stride + column]!;
+    u += du;
+    v += dv;
+    if (bends) {
+      du += ddu;
+      dv += ddv;
+      ddu += dddu;
+      ddv += dddv;
+    }
+    let value = values[row * stride + column]!;
     if (value !== value) continue;
-    const pixel =
-      n +
-      (row & 1
-        ? column & 1
-          ? bottomRight
-          : bottomLeft
-        : column & 1
-          ? topRight
-          : topLeft);
+    let pixel = n;
+    if (((row + column) & mask) === greenParity) {
+      pixel += toGreen;
+      if (slopes) value += greenA + n * (greenB + n * greenC);
+    } else if ((row & 1) === redRow) {
+      if (slopes) value += redA + n * (redB + n * redC);
+    } else {
+      pixel += toBlue;
+      if (slopes) value += blueA + n * (blueB + n * blueC);
+    }
     const at = ends[pixel]!;
     samples[at] = value;
+    if (weights) weights[at] = weight;
     ends[pixel] = at + count;
   }
 }
 
 /** Closes the gaps that missing samples leave in the pixel stacks from `first` up to `last`. */
 function closeGaps(
-  { samples, ends }: PixelStacks,
+  { samples, weights, ends }: PixelStacks,
   first: number,
   last: number,
 ): void {
@@ -85,20 +140,28 @@ function closeGaps(
       const value = samples[i]!;
       if (value !== value) continue;
       samples[kept] = value;
+      if (weights) weights[kept] = weights[i]!;
       kept += stride;
     }
     ends[pixel] = kept;
   }
 }
 
+const givesRuns = ({
+  colours,
+  bend,
+  sky,
+  transform,
+}: CalibratedLight): boolean =>
+  !colours && !bend && !sky && transform.cos === 1 && transform.sin === 0;
+
 /** Grey lights that have only shifted give a run of their pixels each, which is copied whole. */
 function placeRuns(
   lights: CalibratedLight[],
-  x: number,
-  y: number,
+  tracks: Track[],
   stacks: PixelStacks,
 ): void {
-  const { samples, ends } = stacks;
+  const { samples, weights, ends } = stacks;
   const count = ends.length;
   let filled = 0;
   // The pixels that every run reaches.
@@ -107,9 +170,9 @@ function placeRuns(
   for (let k = 0; k < lights.length; k++) {
     const light = lights[k]!;
     const { values, cutout } = light;
-    const { u, v } = placeInBox(light, x, y);
-    const column = u | 0;
-    const row = v | 0;
+    if (!givesRuns(light)) continue;
+    const column = tracks[k]!.u.a | 0;
+    const row = tracks[k]!.v.a | 0;
     const from = cutout.spans[2 * row]! - cutout.x - column;
     const to = cutout.spans[2 * row + 1]! - cutout.x - column;
     if (from === to) continue;
@@ -118,6 +181,7 @@ function placeRuns(
     if (light.hasGaps) last = 0;
     const start = values.byteOffset + 4 * (row * cutout.width + column);
     samples.set(new Float32Array(values.buffer, start, count), filled);
+    weights?.fill(light.weight, filled, filled + count);
     filled += count;
   }
   for (let pixel = 0; pixel < count; pixel++) ends[pixel] = filled + pixel;
@@ -126,22 +190,17 @@ function placeRuns(
   closeGaps(stacks, Math.max(first, last), count);
 }
 
-/** Step 4, with no margin: gives a function that fills `stacks` with each light's nearest pixels, for the output row that starts at (x, y). */
-export function createPlacer(
+/** Step 4, with no margin: fills `stacks` with each light's nearest pixels for one row of the tile, and gives where it found them. */
+export function place(
   lights: CalibratedLight[],
+  work: TileWork,
+  row: number,
   stacks: PixelStacks,
-): (x: number, y: number) => void {
-  const givesRuns = ({ colours, transform }: CalibratedLight): boolean =>
-    !colours && transform.cos === 1 && transform.sin === 0;
-  const shifted = lights.filter(givesRuns);
-  const others = lights.filter((light) => !givesRuns(light));
-  const empty = stacks.ends.map((_, pixel) => pixel);
-  return (x, y) => {
-    if (shifted.length > 0) placeRuns(shifted, x, y, stacks);
-    else stacks.ends.set(empty);
-    for (let k = 0; k < others.length; k++) {
-      const light = others[k]!;
-      (light.colours ? placeMosaic : placeGrey)(light, x, y, stacks);
-    }
-  };
+): Track[] {
+  const tracks = lights.map((light) => trackOf(light, work, row));
+  placeRuns(lights, tracks, stacks);
+  lights.forEach((light, k) => {
+    if (!givesRuns(light)) placeRow(light, tracks[k]!, stacks);
+  });
+  return tracks;
 }

@@ -1,7 +1,9 @@
 /**
- * Sigma-clip for lights: MAD clipping, then what `clippedMean` does. It works from a
- * pixel stack's sum and sum of squares, so that most are read twice and none is copied.
+ * Sigma-clip for lights: MAD clipping, then what `clippedMean` does, with each sample's
+ * distance from the mean counted in its own light's noise: times √weight. It works from a
+ * pixel stack's sum and sum of squares, so that most are read once and none is copied.
  */
+import { SEEING_SHARE } from '@/imaging/combine/limits';
 import { TIE_MARGIN } from '@/imaging/combine/methods/sigma-clip';
 import type {
   ChannelRule,
@@ -9,33 +11,31 @@ import type {
   PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { leastReach, madClip } from './mad-clip';
+import { madClip, noiseReach } from './mad-clip';
 
 /** Samples beyond this share of the first pass's reach are set aside, so that the second pass seldom reads the others. */
-const OUTER_SHARE = 0.75;
-/** From so many samples, noise alone puts one beyond κσ so often that looking for one first saves no time. */
-const MOSTLY_REJECTS = 48;
+const OUTER_SHARE = 0.7;
 
-/** Copies a pixel's samples outside the bounds to `stacks.spare`, and counts them. */
+/** Lists in `stacks.spare` where a pixel's samples beyond `reach` are, and counts them. */
 function setAside(
-  { samples, ends, spare }: PixelStacks,
+  { samples, weights, ends, spare }: PixelStacks,
   pixel: number,
-  low: number,
-  high: number,
+  mean: number,
+  reach: number,
 ): number {
+  const stride = ends.length;
+  const most = reach * reach;
   let count = 0;
-  for (
-    let i = pixel, end = ends[pixel]!, stride = ends.length;
-    i < end;
-    i += stride
-  ) {
-    const value = samples[i]!;
-    if (value < low || value > high) spare[count++] = value;
+  for (let i = pixel, end = ends[pixel]!; i < end; i += stride) {
+    const distance = samples[i]! - mean;
+    let squared = distance * distance;
+    if (weights) squared *= weights[i]!;
+    if (squared > most) spare[count++] = i;
   }
   return count;
 }
 
-/** Clips a pixel stack whose sum and count `out` holds. False if MAD clipping has rejected some of it, so that these are out of date. */
+/** Clips a pixel stack whose sum and weight `out` holds. False if MAD clipping has rejected some of it, so that these are out of date. */
 function clipPixel(
   stacks: PixelStacks,
   pixel: number,
@@ -45,84 +45,71 @@ function clipPixel(
   at: number,
   byMadFirst: boolean,
 ): boolean {
-  const { ends, spare } = stacks;
+  const { samples, weights, ends, spare } = stacks;
+  const { sqrt } = Math;
+  const end = ends[pixel]!;
+  const all = (end - pixel) / ends.length;
   const allSum = out.sums[at]!;
-  const all = out.counts[at]!;
+  const allTotal = out.totals[at]!;
+  const kappa = TIE_MARGIN * rule.kappa;
   let sum = allSum;
-  let squares = allSquares;
-  let count = all;
-  let low = -Infinity;
-  let high = Infinity;
-  let outers = 0;
-  if (byMadFirst) {
-    const mean = sum / all;
-    // Two outliers pull the mean towards them, and so seem nearer than they are to the median.
-    const near =
-      (leastReach(rule, mean, rule.starShare) * (all - 1)) /
-      (all + 1 + 2 * rule.starShare);
-    const inner =
-      OUTER_SHARE * rule.kappa * Math.sqrt((squares - sum * mean) / all);
-    const reach = inner < near ? inner : near;
-    low = mean - reach;
-    high = mean + reach;
-    outers = setAside(stacks, pixel, low, high);
-    let k = 0;
-    while (k < outers && spare[k]! - mean <= near && mean - spare[k]! <= near)
-      k++;
-    if (k < outers) {
-      const end = ends[pixel];
-      madClip(stacks, pixel, rule);
-      if (ends[pixel] !== end) return false;
-      // MAD clipping has used the spare room.
-      low = -Infinity;
-    }
+  let total = allTotal;
+  let mean = sum / total;
+  let reach = kappa * sqrt((allSquares - sum * mean) / all);
+
+  const height = mean - rule.sky.level;
+  // Two outliers pull the mean towards them, and so seem nearer than they are to the median.
+  const near = byMadFirst
+    ? ((noiseReach(rule) + (height > 0 ? SEEING_SHARE * height : 0)) *
+        (all - 1)) /
+      (all + 1 + 2 * SEEING_SHARE)
+    : Infinity;
+  const inner = OUTER_SHARE * reach < near ? OUTER_SHARE * reach : near;
+  let outers = setAside(stacks, pixel, mean, inner);
+  for (let k = 0; k < outers; k++) {
+    const i = spare[k]!;
+    const distance = samples[i]! - mean;
+    if (distance * distance * (weights ? weights[i]! : 1) <= near * near)
+      continue;
+    madClip(stacks, pixel, rule);
+    if (ends[pixel] !== end) return false;
+    // MAD clipping has used the spare room.
+    setAside(stacks, pixel, mean, inner);
+    break;
   }
 
   for (let pass = 0; pass < 2; pass++) {
-    const mean = sum / count;
-    const reach =
-      TIE_MARGIN * rule.kappa * Math.sqrt((squares - sum * mean) / count);
     // What is left is all one value, to within the rounding of its squares.
     if (!(reach > 1e-7 * (mean < 0 ? -mean : mean))) break;
-    if (mean - reach > low || mean + reach < high) {
-      low = mean - OUTER_SHARE * reach;
-      high = mean + OUTER_SHARE * reach;
-      outers = setAside(stacks, pixel, low, high);
-    }
+    let squares = allSquares;
+    let count = all;
     sum = allSum;
-    squares = allSquares;
-    count = all;
+    total = allTotal;
     for (let k = 0; k < outers; k++) {
-      const value = spare[k]!;
-      if (value >= mean - reach && value <= mean + reach) continue;
-      sum -= value;
-      squares -= value * value;
+      const i = spare[k]!;
+      const value = samples[i]!;
+      const weight = weights ? weights[i]! : 1;
+      if (weight * (value - mean) * (value - mean) <= reach * reach) continue;
+      sum -= weight * value;
+      squares -= weight * value * value;
+      total -= weight;
       count--;
     }
-    out.sums[at] = sum;
-    out.counts[at] = count;
-    if (count === all) break;
+    if (count === all || pass === 1) break;
+    const moved = sum / total - mean;
+    mean = sum / total;
+    reach = kappa * sqrt((squares - sum * mean) / count);
+    const room = reach - inner;
+    if (room < 0 || room * room < rule.heaviest * moved * moved)
+      outers = setAside(stacks, pixel, mean, reach);
   }
-  return true;
-}
-
-function isWithin(
-  samples: Float32Array,
-  i: number,
-  end: number,
-  stride: number,
-  mean: number,
-  squared: number,
-): boolean {
-  for (; i < end; i += stride) {
-    const distance = samples[i]! - mean;
-    if (distance * distance > squared) return false;
-  }
+  out.sums[at] = sum;
+  out.totals[at] = total;
   return true;
 }
 
 /** Gives the pixels that MAD clipping has thinned, which are yet to be sigma-clipped. */
-function clipPixels(
+function sumPixels(
   stacks: PixelStacks,
   first: number,
   last: number,
@@ -131,47 +118,69 @@ function clipPixels(
   rowStart: number,
   byMadFirst: boolean,
 ): number[] {
-  const { samples, ends } = stacks;
-  const { sums, counts } = out;
+  const { samples, weights, ends } = stacks;
+  const { sums, totals } = out;
   const stride = ends.length;
-  const madSquared = leastReach(rule, rule.sky.level, 0) ** 2;
+  const fewest = rule.method === 'sigma' ? 3 : Infinity;
+  const madSquared = noiseReach(rule) ** 2;
   const clipSquared = rule.kappa ** 2;
-  // No sample lies further than √(N−1) σ from the mean.
-  const tooFewToClip = clipSquared + 1;
-  const many = MOSTLY_REJECTS;
   const thinned: number[] = [];
   for (let pixel = first, at = rowStart + first; pixel < last; pixel++, at++) {
     const end = ends[pixel]!;
     let sum = 0;
     let squares = 0;
-    for (let i = pixel; i < end; i += stride) {
-      const value = samples[i]!;
-      sum += value;
-      squares += value * value;
-    }
+    let total = 0;
+    let furthest = 0;
     const count = (end - pixel) / stride;
-    sums[at] = sum;
-    counts[at] = count;
-    if (count < 3) continue;
-
-    const mean = sum / count;
-    const scatter = squares - sum * mean;
-    if (count <= tooFewToClip) {
-      // Nor further than √(2 × scatter) from any other.
-      if (2 * scatter <= madSquared) continue;
-    } else if (count < many) {
-      const clip = (clipSquared * scatter) / count;
-      const mad = (madSquared * (count - 3)) / (count + 3);
-      if (isWithin(samples, pixel, end, stride, mean, clip < mad ? clip : mad))
-        continue;
+    if (weights) {
+      for (let i = pixel; i < end; i += stride) {
+        const value = samples[i]!;
+        const weight = weights[i]!;
+        const part = weight * value;
+        total += weight;
+        sum += part;
+        squares += part * value;
+      }
+      const mean = sum / total;
+      for (let i = count < fewest ? end : pixel; i < end; i += stride) {
+        const distance = samples[i]! - mean;
+        const squared = weights[i]! * distance * distance;
+        if (squared > furthest) furthest = squared;
+      }
+    } else if (count > 0) {
+      let least = samples[pixel]!;
+      let most = least;
+      sum = least;
+      squares = least * least;
+      for (let i = pixel + stride; i < end; i += stride) {
+        const value = samples[i]!;
+        sum += value;
+        squares += value * value;
+        if (value < least) least = value;
+        else if (value > most) most = value;
+      }
+      total = count;
+      const below = sum / count - least;
+      const above = most - least - below;
+      furthest = below > above ? below * below : above * above;
     }
+    sums[at] = sum;
+    totals[at] = total;
+    if (count < fewest) continue;
+    const scatter = squares - (sum * sum) / total;
+    if (
+      furthest * count <= clipSquared * scatter &&
+      furthest * (count + 3) <= madSquared * (count - 1.5)
+    )
+      continue;
     if (!clipPixel(stacks, pixel, squares, rule, out, at, byMadFirst))
       thinned.push(pixel);
   }
   return thinned;
 }
 
-export function sigmaClip(
+/** The weighted mean of each pixel stack, clipped if that is the rule's method. */
+export function weightedMeans(
   stacks: PixelStacks,
   first: number,
   last: number,
@@ -179,7 +188,7 @@ export function sigmaClip(
   out: CombinedPixels,
   rowStart: number,
 ): void {
-  clipPixels(stacks, first, last, rule, out, rowStart, true).forEach((pixel) =>
-    clipPixels(stacks, pixel, pixel + 1, rule, out, rowStart, false),
+  sumPixels(stacks, first, last, rule, out, rowStart, true).forEach((pixel) =>
+    sumPixels(stacks, pixel, pixel + 1, rule, out, rowStart, false),
   );
 }

@@ -4,6 +4,7 @@
  * pixels of that colour nearby, as if the lights had been debayered.
  */
 import { cellAt } from '@/fits/bayer';
+import { SEEING_SHARE } from '@/imaging/combine/limits';
 import {
   ENOUGH_SAMPLES,
   FEWEST_FOR_MEDIAN,
@@ -17,55 +18,54 @@ import type {
   PixelStacks,
 } from '@/imaging/lights/tile-work';
 
-import { leastReach, rejectFarFromMedian } from './mad-clip';
-import { placeInBox } from './place';
+import { noiseReach, rejectFarFromMedian } from './mad-clip';
+import type { Track } from './place';
 
 export const SPARSE_STACK_MARGIN = 1;
 
-/** One light's bilinear value of a colour at the output's (x, y); NaN if it has none. */
+/** One light's bilinear value of a colour at a row's nth pixel; NaN if it has none. */
 function colourAt(
   light: CalibratedLight,
-  x: number,
-  y: number,
+  { u, v }: Track,
+  n: number,
   colour: number,
 ): number {
   const { values, cutout } = light;
   const colours = light.colours!;
-  const { u, v } = placeInBox(light, x, y);
-  const cell = cellAt(cutout.x + (u | 0), cutout.y + (v | 0));
+  const column = (u.a + n * (u.b + n * (u.c + n * u.d))) | 0;
+  const row = (v.a + n * (v.b + n * (v.c + n * v.d))) | 0;
+  const cell = cellAt(cutout.x + column, cutout.y + row);
   const down = cutout.width;
-  const at = (v | 0) * down + (u | 0);
+  const at = row * down + column;
   if (colours[cell] === colour) return values[at]!;
   const inRow = colours[cell ^ 1] === colour;
   const inColumn = colours[cell ^ 2] === colour;
   if (inRow || inColumn) {
-    const row = inRow ? values[at - 1]! + values[at + 1]! : 0;
-    const column = inColumn ? values[at - down]! + values[at + down]! : 0;
-    return (row + column) / (inRow && inColumn ? 4 : 2);
+    const across = inRow ? values[at - 1]! + values[at + 1]! : 0;
+    const upright = inColumn ? values[at - down]! + values[at + down]! : 0;
+    return (across + upright) / (inRow && inColumn ? 4 : 2);
   }
   const above = values[at - down - 1]! + values[at - down + 1]!;
   return (above + values[at + down - 1]! + values[at + down + 1]!) / 4;
 }
 
-/** Clips one colour's sparse pixel stacks in the row that starts at (x, y). */
+/** Clips one colour's sparse pixel stacks in the row that was placed along `tracks`. */
 export function clipSparseStacks(
   lights: CalibratedLight[],
-  x: number,
-  y: number,
+  tracks: Track[],
   stacks: PixelStacks,
   colour: number,
   rule: ChannelRule,
 ): void {
   if (lights.length < FEWEST_FOR_MEDIAN) return;
-  const { samples, ends, spare } = stacks;
+  const { samples, weights, ends, spare } = stacks;
   const stride = ends.length;
   const width = stride / 3;
   const first = colour * width;
   const enough = ENOUGH_SAMPLES * stride;
   const step = Math.max(1, lights.length / MOST_FOR_MEDIAN);
   const sky = rule.sky.level;
-  const reach = leastReach(rule, sky, 0);
-  const below = -reach;
+  const squared = noiseReach(rule) ** 2;
   let median = sky;
   let medianUntil = 0;
   for (let pixel = first, last = first + width; pixel < last; pixel++) {
@@ -74,15 +74,20 @@ export function clipSparseStacks(
     let i = pixel;
     for (; i < end; i += stride) {
       const height = samples[i]! - sky;
-      if (height <= reach && height >= below) continue;
+      const most = weights ? squared / weights[i]! : squared;
+      if (height * height <= most) continue;
       const distance = samples[i]! - median;
-      if (pixel >= medianUntil || distance > reach || distance < below) break;
+      if (pixel >= medianUntil || distance * distance > most) break;
     }
     if (i === end) continue;
 
+    const n = pixel - first;
     let count = 0;
     for (let k = step / 2; k < lights.length; k += step) {
-      const value = colourAt(lights[k | 0]!, x + pixel - first, y, colour);
+      const track = tracks[k | 0]!;
+      const { a, b, c } = track.skies[colour]!;
+      const value =
+        colourAt(lights[k | 0]!, track, n, colour) + a + n * (b + n * c);
       if (value === value) spare[count++] = value;
     }
     if (count < FEWEST_FOR_MEDIAN) continue;
@@ -91,7 +96,7 @@ export function clipSparseStacks(
       pixel,
       count,
       rule,
-      SHARP_STAR_TIMES * rule.starShare,
+      SHARP_STAR_TIMES * SEEING_SHARE,
     );
     medianUntil = pixel + MEDIAN_LASTS;
     if (ends[pixel] !== pixel) continue;
