@@ -64,6 +64,8 @@ export const FULL_WELL = {
   cells: 8, // The brightest of one colour, and as many of the dimmest. Their 128 pixels give a noise to 7%.
   nearLevel: 0.1, // Share of a cell's level within which a pixel counts. Wells and grain spread by a few percent.
   noiseShare: 0.5, // Of the dim cells' noise. Below the well, the bright cells have more than they do.
+  plateau: 0.002, // Share within which the brightest cells are level,
+  grainTimes: 1.7, // and their grain over the dim cells', where wells are uneven. Light alone makes it less.
   fewestPixels: 25_000, // In a frame. With fewer, a cell's pixels would be read twice.
 };
 

@@ -7,6 +7,8 @@ import { GRID } from './frame-sample';
 /** A tile has a cell for each place in a mosaic: every second pixel of every second row. */
 export const CELLS = 4;
 export const PROBES = 16;
+/** Probe n lies n sixteenths across its cell, and so many down. */
+export const probeRow = (n: number): number => (n * 7) % PROBES;
 
 /** One plane of a frame's sample. A mean of no pixels is NaN. */
 export interface Plane {
@@ -45,7 +47,7 @@ export function measurePlane(values: Float32Array, width: number): Plane {
     // The probes set the level to clip at, so that the rest take one pass and no sort.
     let known = 0;
     for (let n = 0; n < PROBES; n++) {
-      const row = ((((n * 7) % PROBES) * rows) / PROBES) | 0;
+      const row = ((probeRow(n) * rows) / PROBES) | 0;
       const place = peakAt + 2 * (row * width + (((n * columns) / PROBES) | 0));
       const value = columns * rows > 0 ? values[place]! : NaN;
       probes[cell * PROBES + n] = value;

@@ -13,10 +13,16 @@ const faults = (check, odd, usual?) => check(withOddOne(odd, usual))[4];
 
 describe('a full well', () => {
   /** The `quiet` brightest tiles have this noise, and the rest 10. One pixel of each is `stuck` too high. */
-  const isFull = ({ noise = 1, quiet = 8, stuck = 0, width = 1000 }) =>
+  const isFull = ({
+    noise = 1,
+    quiet = 8,
+    stuck = 0,
+    width = 1000,
+    fall = 0.32,
+  }) =>
     fullWellCheck(
       [1, -1].map((sign) => {
-        const cells = times(384, (n) => 1000 - n / 100);
+        const cells = times(384, (n) => 1000 - (fall * n) / 32);
         const probes = Float32Array.from({ length: 16 * 384 }, (_, n) => {
           if (n >= 64 * quiet) return 1000 + 10 * sign * (-1) ** n;
           return (
@@ -31,8 +37,12 @@ describe('a full well', () => {
     )[0];
 
   testLimit('leaves noise', 4.9, 5.1, (noise) => isFull({ noise }));
+  testLimit('has grain', 18, 16, (noise) => isFull({ noise }));
+  testLimit('on a plateau', 1.9, 2.1, (fall) => isFull({ noise: 30, fall }));
   testLimit('takes cells', 5, 4, (quiet) => isFull({ quiet }));
-  testLimit('shows beside a hot pixel', 105, 95, (stuck) => isFull({ stuck }));
+  testLimit('shows beside a hot pixel', 105, 95, (stuck) =>
+    isFull({ stuck, fall: 3 }),
+  );
   testLimit('shows in thousands of pixels', 25, 24, (width) =>
     isFull({ width }),
   );
