@@ -53,12 +53,12 @@ export const calibrationsOf = (
   lights: readonly Pick<Light, 'calibration'>[],
 ): Calibration[] => [...new Set(lights.map(({ calibration }) => calibration))];
 
-/** Scaled so that a light of the mean variance weighs 1, as like lights then all do, exactly. */
+/** Scaled so that the lights' median is as noisy as that of lights of weight 1. Like lights weigh 1, exactly. */
 const relativeWeights = (lights: readonly Light[]): number[] => {
   const first = lights[0]!.normalisation.weight;
-  const variances = lights.map((light) => first / light.normalisation.weight);
-  const usual = meanOf(variances);
-  return variances.map((variance) => usual / variance);
+  const weights = lights.map((light) => light.normalisation.weight / first);
+  const usual = meanOf(weights.map(Math.sqrt)) ** 2;
+  return weights.map((weight) => weight / usual);
 };
 
 const sizeOf = ({ width, height }: Tile): number => width * height;

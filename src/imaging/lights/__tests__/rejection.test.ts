@@ -215,14 +215,21 @@ describe.each([null, 'RGGB'])(
       },
     );
 
-    test('a quiet one’s trail is gone, though it is within the others’ noise', async () => {
-      const planes = await stack(still(16), {
-        pattern,
-        noise: (k) => (k < 10 ? 1 : 5) * NOISE,
-        light: (_, y, k) => (k === 1 && Math.abs(y - 50) < 2 ? 8 * NOISE : 0),
-      });
-      for (const plane of planes)
-        expect(Math.abs(meanOf(rowOf(plane, 50)))).toBeLessThan(3);
-    });
+    test.each([
+      [10, 6, 5, 8],
+      [5, 1, 20, 25],
+    ])(
+      'a trail in one of %d quiet ones is gone, though it is within the noise of %d others',
+      async (quiet, noisy, times, sigmas) => {
+        const planes = await stack(still(quiet + noisy), {
+          pattern,
+          noise: (k) => (k < quiet ? 1 : times) * NOISE,
+          light: (_, y, k) =>
+            k === 1 && Math.abs(y - 50) < 2 ? sigmas * NOISE : 0,
+        });
+        for (const plane of planes)
+          expect(Math.abs(meanOf(rowOf(plane, 50)))).toBeLessThan(3);
+      },
+    );
   },
 );
