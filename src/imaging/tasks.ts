@@ -1,6 +1,8 @@
 import { COMBINE_STRIP } from './combine/strip';
 import { STACK_TILE } from './lights/stack-tile';
 import { SUM_COLUMNS } from './measure/cell-sums';
+import { FIT_SKY } from './normalisation/fit-sky';
+import { MAP_SKY } from './normalisation/map-sky';
 import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
 import type { Task } from './pool/pool';
@@ -14,6 +16,8 @@ export const TASKS = [
   SUM_COLUMNS,
   SEARCH_STRIP,
   AVERAGE_STRIP,
+  MAP_SKY,
+  FIT_SKY,
 ] as Task<never, unknown>[];
 
 /** Runs a task to its end, as a worker does. */

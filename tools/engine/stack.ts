@@ -53,9 +53,18 @@ export const stack: Command = async (args) => {
   const nameAt = (index: number): string => request.lights[index]!.name;
   print({
     frames: frames.map(
-      ({ index, masters: { bias, dark, flat }, ...placement }) => ({
+      ({
+        index,
+        masters: { bias, dark, flat },
+        normalisation,
+        ...placement
+      }) => ({
         file: nameAt(index),
         ...placement,
+        fluxScale: normalisation.scale,
+        sky: normalisation.sky,
+        noise: normalisation.noise,
+        weight: normalisation.weight,
         masters: {
           bias: bias?.name ?? null,
           dark: dark?.name ?? null,

@@ -47,11 +47,7 @@ export const matching = {
     temperature: 'Temperature unknown',
     date: 'Date unknown',
   },
-  mixed: {
-    filters:
-      'The lights have different filters ({{values}}), which will be blended into one image',
-    exposures:
-      'The lights have different exposures ({{values}}), which are combined as if equal',
-  },
+  mixedFilters:
+    'The lights have different filters ({{values}}), which will be blended into one image',
   warning: 'The {{master}} differs from the lights: {{reason}}',
 };

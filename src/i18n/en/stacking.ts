@@ -21,6 +21,7 @@ export const stacking = {
     raw: 'Raw among processed lights',
     notALight: 'Not a light',
     blank: 'Blank',
+    blocked: 'Partly blocked',
     copy: 'Copy of another light',
     turned: 'Turned: needs Rotation',
     unmatched: 'Could not be aligned',
@@ -42,6 +43,8 @@ export const stacking = {
     'Turned by {{degrees}}° or refocused, which moves its corners {{pixels}} px. Set alignment to Rotation',
   notALight: 'Its header says it is a {{type}}, not a light',
   blank: 'All of its pixels are missing',
+  blocked:
+    'About {{percent}}% of it is blocked, as by a roof, a tree or thick cloud',
   oneLeft: 'Fewer than 2 lights can be used. {{name}}: {{reason}}',
   fewStars:
     'Too few stars to align ({{found}} found, {{least}} needed): cloud, dew or trailed stars',

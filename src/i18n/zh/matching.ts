@@ -49,9 +49,6 @@ export const matching: typeof english = {
     temperature: '温度未知',
     date: '日期未知',
   },
-  mixed: {
-    filters: '亮场使用了不同的滤镜（{{values}}），将混合成一幅图像',
-    exposures: '亮场的曝光时间不同（{{values}}），合成时不作区分',
-  },
+  mixedFilters: '亮场使用了不同的滤镜（{{values}}），将混合成一幅图像',
   warning: '{{master}}与亮场不一致：{{reason}}',
 };

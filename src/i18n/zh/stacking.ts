@@ -23,6 +23,7 @@ export const stacking: typeof english = {
     raw: '未像其余亮场那样处理',
     notALight: '不是亮场',
     blank: '空白',
+    blocked: '部分被遮挡',
     copy: '其他亮场的副本',
     turned: '画面已旋转：需要“旋转”对齐',
     unmatched: '无法对齐',
@@ -43,6 +44,7 @@ export const stacking: typeof english = {
     '画面旋转了 {{degrees}}° 或重新对焦过，四角偏移 {{pixels}} 像素。请将对齐设为“旋转”',
   notALight: '文件头标明它是{{type}}，而不是亮场',
   blank: '所有像素均缺失',
+  blocked: '约 {{percent}}% 的画面被遮挡，可能是屋顶、树木或厚云',
   oneLeft: '可用的亮场不足 2 张。{{name}}：{{reason}}',
   fewStars:
     '星点太少，无法对齐（找到 {{found}} 颗，至少需要 {{least}} 颗）：可能有云、结露或星点拖线',

@@ -4,9 +4,13 @@ import type { Frame } from '@/fits/frame';
 
 import { readingAhead } from './read-ahead';
 
-/** Runs `work` with `keepOpen`, whose frames stay open from their first read to its end. */
+/**
+ * Runs `work` with `keepOpen`, whose frames stay open from their first read to its end.
+ * Work that only samples them turns `readAhead` off, which would read them whole.
+ */
 export const withOpenFiles = async <T>(
   work: (keepOpen: (frame: Frame) => Frame) => Promise<T>,
+  { readAhead = true } = {},
 ): Promise<T> => {
   const opened: Promise<ByteSource>[] = [];
   let kept = 0;
@@ -20,12 +24,13 @@ export const withOpenFiles = async <T>(
       if (!opening) {
         opening = frame.file
           .open()
-          .then((source) => readingAhead(source, kept));
+          .then((source) => (readAhead ? readingAhead(source, kept) : source));
         opened.push(opening);
       }
       const source = await opening;
       return {
         size: source.size,
+        prefersLongReads: source.prefersLongReads,
         read: source.read.bind(source),
         readInto: source.readInto?.bind(source),
         close: async () => {},

@@ -1,7 +1,5 @@
 // Each value is a choice, made for the reason given and tested on simulated lights.
 
-/** Sampled cells that a moved light has to share with the reference to be normalised on them: their median is then within a tenth of σ. */
-export const FEWEST_SHARED_CELLS = 256;
 /** So many samples give a median and its MAD. More would change them too little to pay for sorting. */
 export const MOST_FOR_MEDIAN = 25;
 /** A mosaic's pixel stack of so many samples rejects two outliers by itself. A sparser one needs its neighbours. */

@@ -27,16 +27,13 @@ function gather(
   return rows.subarray(0, filled);
 }
 
-/**
- * A small picture made of some of a plane's rows, whole or cut down to the
- * columns `across`. Rows past the frame's end are not read, and mean nothing.
- */
-export const samplePlane = async (
+/** As `samplePlane`, but left as the file stores it. */
+export const sampleStored = async (
   frame: OpenFrame,
   plane: number,
   { starts, length }: Runs,
   across?: Runs,
-): Promise<Float32Array> => {
+): Promise<Uint8Array> => {
   const { width, height, bitpix } = frame.info;
   const size = bytesPerSample(bitpix);
   const columns = across ? across.starts.length * across.length : width;
@@ -54,6 +51,20 @@ export const samplePlane = async (
       ),
     );
   });
-  const sample = new Float32Array(starts.length * runSamples);
-  return decodeSamples(stored, frame.encoding, sample);
+  return stored;
+};
+
+/**
+ * A small picture made of some of a plane's rows, whole or cut down to the
+ * columns `across`. Rows past the frame's end are not read, and mean nothing.
+ */
+export const samplePlane = async (
+  frame: OpenFrame,
+  plane: number,
+  down: Runs,
+  across?: Runs,
+): Promise<Float32Array> => {
+  const stored = await sampleStored(frame, plane, down, across);
+  const samples = stored.length / bytesPerSample(frame.info.bitpix);
+  return decodeSamples(stored, frame.encoding, new Float32Array(samples));
 };

@@ -34,7 +34,7 @@ export interface GroupMasters {
 /** Null for a master that is not chosen, or that takes no part. */
 export type MastersUsed = Record<MasterType, FrameFile | null>;
 
-interface CalibratedGroups {
+export interface CalibratedGroups {
   /** In the order of the aligned lights. */
   lights: (Omit<Light, 'normalisation'> & {
     index: number;

@@ -1,7 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { CombineMethod } from '@/imaging/combine/method';
 import { estimateLightsBytes } from '@/imaging/lights/memory';
-import { skyMeterBytes } from '@/imaging/lights/sky-levels';
+import { skyMeterBytes } from '@/imaging/normalisation/sky-meter';
 import { lanesFor } from '@/imaging/pool/lanes';
 import { runtimeBytes } from '@/imaging/pool/memory';
 import { starSearchBytes } from '@/imaging/stars/find-stars';
@@ -26,7 +26,7 @@ export const estimateStackMemory = ({ lights, ...load }: StackLoad): number => {
   // Added, since what one stage has dropped may not be collected before the next.
   return (
     lanesFor(load.threads) * starSearchBytes(widest) +
-    skyMeterBytes(reference) +
+    skyMeterBytes(widest, lanesFor(load.threads)) +
     estimateLightsBytes({ ...load, info: widest, lights: lights.length }) +
     runtimeBytes(load.threads)
   );

@@ -1,11 +1,15 @@
 import type { BayerPattern } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
-import { NO_CALIBRATION } from '@/imaging/calibration/calibration';
+import { UNMOVED } from '@/imaging/basics/placement';
+import {
+  DARK_AS_IT_IS,
+  NO_CALIBRATION,
+} from '@/imaging/calibration/calibration';
 import type { LightsPlan } from '@/imaging/calibration/plan-lights';
 import { planLights, planLightsOn } from '@/imaging/calibration/plan-lights';
 import type { Job } from '@/imaging/job';
-import type { SkyLevels } from '@/imaging/lights/sky-levels';
-import { createSkyMeter } from '@/imaging/lights/sky-levels';
+import type { SkyMap } from '@/imaging/normalisation/map-sky';
+import { createSkyMeter } from '@/imaging/normalisation/sky-meter';
 
 import { LEAST_MOSAIC_SIDE } from './limits';
 
@@ -15,18 +19,19 @@ const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   if (info.colourFormat !== 'mono' || file.patternByHand) return false;
   if (Math.min(info.width, info.height) < LEAST_MOSAIC_SIDE) return false;
   const measure = await createSkyMeter(info, NO_CALIBRATION, job);
-  const measureAs = (bayerPattern: BayerPattern): Promise<SkyLevels> =>
-    measure({ ...frame, info: { ...info, bayerPattern } });
+  const measureAs = (bayerPattern: BayerPattern): Promise<SkyMap[]> =>
+    measure({
+      frame: { ...frame, info: { ...info, bayerPattern } },
+      darkFit: DARK_AS_IT_IS,
+      placement: UNMOVED,
+    });
   // Between them, the red and blue of these two patterns cover all four cells.
-  const {
-    levels: [topLeft, , bottomRight],
-    noise,
-  } = await measureAs('RGGB');
-  const {
-    levels: [topRight, , bottomLeft],
-  } = await measureAs('GRBG');
-  const differ = (a = NaN, b = NaN): boolean =>
-    Math.abs(a - b) > Math.max(...noise);
+  const [topLeft, , bottomRight] = await measureAs('RGGB');
+  const [topRight, , bottomLeft] = await measureAs('GRBG');
+  const cells = [topLeft, topRight, bottomLeft, bottomRight];
+  const noise = Math.max(...cells.map((cell) => cell!.noise));
+  const differ = (a?: SkyMap, b?: SkyMap): boolean =>
+    Math.abs(a!.level - b!.level) > noise;
   // Banding alternates one way only.
   return (
     (differ(topLeft, topRight) || differ(bottomLeft, bottomRight)) &&

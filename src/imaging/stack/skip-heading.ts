@@ -11,6 +11,7 @@ const HEADINGS: Partial<Record<LabelKey, LabelKey>> = {
   'stacking.notALight': 'stacking.skipped.notALight',
   'stacking.blank': 'stacking.skipped.blank',
   'stacking.copy': 'stacking.skipped.copy',
+  'stacking.blocked': 'stacking.skipped.blocked',
   'stacking.turned': 'stacking.skipped.turned',
 };
 

@@ -8,6 +8,7 @@ import {
   withoutCards,
 } from '@/fits/output-cards';
 import { CALIBRATION_KEY } from '@/imaging/calibration/cards';
+import { NORMALISATION_KEY } from '@/imaging/normalisation/cards';
 
 import { isStack } from './misfit';
 
@@ -44,7 +45,10 @@ export const stackCards = (
 ): HeaderCard[] =>
   inheritCards(
     withoutCards(withoutBayerCards(reference.cards), OUTDATED).filter(
-      ({ key }) => !OUTDATED_KEY.test(key) && !CALIBRATION_KEY.test(key),
+      ({ key }) =>
+        ![OUTDATED_KEY, CALIBRATION_KEY, NORMALISATION_KEY].some((old) =>
+          old.test(key),
+        ),
     ),
     exposureSec === null
       ? added

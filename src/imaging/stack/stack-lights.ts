@@ -11,23 +11,24 @@ import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob, reportFrames } from '@/imaging/job';
 import { combineLights } from '@/imaging/lights/combine-lights';
-import { normaliseLights } from '@/imaging/lights/sky-levels';
+import type { Normalisation } from '@/imaging/lights/request';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
+import { normalisationCards } from '@/imaging/normalisation/cards';
 import { measureEach, measureLight } from '@/imaging/stars/measure-light';
 import type { PackedStars } from '@/imaging/stars/packed-stars';
 
-import { alignLights } from './align';
 import type { Alignment } from './alignment';
 import type { MastersUsed } from './calibrate-groups';
-import { calibrateGroups, openMasters } from './calibrate-groups';
+import { openMasters } from './calibrate-groups';
 import type { SkippedLight } from './choose-lights';
 import { findMisfits } from './misfit';
+import { prepareLights } from './prepare-lights';
 import { NEEDED_KEYS, stackCards, totalExposure } from './stack-header';
 
 interface ChosenLight {
   /** With the Bayer pattern that `withMosaics` gives it. */
   file: FrameFile;
-  /** As `measureLight` gave them. A light without them is searched, if it is to be aligned. */
+  /** As `measureLight` gave them. A light without them is searched. */
   stars?: PackedStars;
 }
 
@@ -49,7 +50,11 @@ export interface StackRequest {
 /** `index` is a light's place in the request, counted through the groups in order. */
 export interface StackResult {
   /** The reference comes first. */
-  frames: (Placement & { index: number; masters: MastersUsed })[];
+  frames: (Placement & {
+    index: number;
+    masters: MastersUsed;
+    normalisation: Normalisation;
+  })[];
   skipped: SkippedLight[];
   /** The total; null unless every light states its own. */
   exposureSec: number | null;
@@ -60,7 +65,7 @@ export interface StackResult {
 
 /** Of a stack's time, what a search of every light for stars takes. */
 export const MEASURING_SHARE = 0.15;
-const SHARES = { read: 0.02, align: 0.02, fit: 0.03 };
+const SHARES = { read: 0.02, prepare: 0.07 };
 const NO_STARS: PackedStars = new Float32Array();
 
 const inspectLights = async (
@@ -97,14 +102,13 @@ const stack = async (
   );
   const frames = await inspectLights(listed, partOfJob(job, 0, SHARES.read));
   const masters = await openMasters(groups, frames[0]!.info, keepOpen);
-  const chosen = listed.map(({ stars = NO_STARS }, index) => ({
+  const chosen = listed.map(({ stars = NO_STARS, group }, index) => ({
     index,
     frame: keepOpen(frames[index]!),
     stars,
+    masters: masters[group]!,
   }));
-  const unsearched = chosen.filter(
-    ({ stars }) => stars === NO_STARS && alignment !== 'none',
-  );
+  const unsearched = chosen.filter(({ stars }) => stars === NO_STARS);
   const searchedAt =
     SHARES.read + (MEASURING_SHARE * unsearched.length) / chosen.length;
   await measureEach(
@@ -114,42 +118,38 @@ const stack = async (
       light.stars = (await measureLight(light.frame, job)).stars;
     },
   );
-  const alignedAt = searchedAt + SHARES.align;
-  const fittedAt = alignedAt + SHARES.fit;
-  const { aligned, skipped } = await alignLights(
-    chosen,
-    alignment,
-    partOfJob(job, searchedAt, alignedAt),
-  );
-
-  const { lights, reference, notes, warnings, ...calibrated } =
-    await calibrateGroups(
-      aligned,
-      ({ index }) => masters[listed[index]!.group]!,
-      partOfJob(job, alignedAt, fittedAt),
+  const preparedAt = searchedAt + SHARES.prepare;
+  const { lights, skyLevels, skipped, notes, warnings, ...prepared } =
+    await prepareLights(
+      chosen,
+      alignment,
+      partOfJob(job, searchedAt, preparedAt),
     );
-  const exposureSec = totalExposure(aligned.map(({ frame }) => frame));
-  const cards = stackCards(reference, exposureSec, [
+
+  const exposureSec = totalExposure(lights.map(({ frame }) => frame));
+  const cards = stackCards(prepared.reference, exposureSec, [
     ...combineCards(lights.length, method, kappa),
-    ...calibrated.cards,
+    ...prepared.cards,
+    ...normalisationCards(lights),
   ]);
   await combineLights(
-    { ...(await normaliseLights(lights, job)), method, kappa, cards },
+    { lights, skyLevels, method, kappa, cards },
     sink,
-    partOfJob(job, fittedAt, 1),
+    partOfJob(job, preparedAt, 1),
   );
   return {
-    frames: lights.map(({ index, placement, masters }) => ({
+    frames: lights.map(({ index, placement, masters, normalisation }) => ({
       index,
       ...placement,
       masters,
+      normalisation,
     })),
     skipped,
     exposureSec,
     notes,
     warnings: [
       ...warnings,
-      ...warnOfMixedLights(aligned.map(({ frame }) => frame.info)),
+      ...warnOfMixedLights(lights.map(({ frame }) => frame.info)),
     ],
   };
 };
@@ -160,4 +160,7 @@ export const stackLights = (
   sink: ByteSink,
   job: Job,
 ): Promise<StackResult> =>
-  withOpenFiles((keepOpen) => stack(request, keepOpen, sink, job));
+  // Until `combineLights`, which reads ahead by itself, the files are only sampled.
+  withOpenFiles((keepOpen) => stack(request, keepOpen, sink, job), {
+    readAhead: false,
+  });

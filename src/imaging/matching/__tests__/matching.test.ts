@@ -227,7 +227,7 @@ describe('for flats', () => {
   });
 });
 
-test('lights of several filters or exposures are pointed out', () => {
+test('lights of several filters are pointed out, and their exposures are not', () => {
   expect(
     warnOfMixedLights([
       info(),
@@ -239,8 +239,5 @@ test('lights of several filters or exposures are pointed out', () => {
     warnOfMixedLights([info(), info({ filter: 'OIII', exposureSec: 300 })]).map(
       say,
     ),
-  ).toEqual([
-    expect.stringContaining('filters (Ha, OIII)'),
-    expect.stringContaining('exposures (60 s, 300 s)'),
-  ]);
+  ).toEqual([expect.stringContaining('filters (Ha, OIII)')]);
 });
