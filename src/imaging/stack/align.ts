@@ -194,7 +194,7 @@ export const alignLights = async (
     key: unmatched ? 'stacking.noneAligned' : 'stacking.oneLeft',
     values: {
       reference: aligned[0]!.frame.file.name,
-      name: lights[index]!.frame.file.name,
+      name: lights.find((light) => light.index === index)!.frame.file.name,
       reason,
     },
   });
