@@ -20,7 +20,8 @@ export const nightOnDisk = (disk, sensorOptions = {}) => {
     );
     return path;
   };
-  const light = (path, values) => put(path, values, { IMAGETYP: 'Light' });
+  const light = (path, values, cards = {}) =>
+    put(path, values, { IMAGETYP: 'Light', ...cards });
   return {
     counts,
     light,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { appTest } from './app';
+import { appTest, SCREENS } from './app';
 import {
   addLights,
   chooseMasterFile,
@@ -241,3 +241,66 @@ appTest('the Viewer’s Reject and Keep are a project’s ticks', async (app) =>
     [false, true],
   );
 });
+
+appTest('a double tap on the name’s Done opens no slot', async (app) => {
+  const { page, tap, see, control } = app;
+  await app.goTo('Stacks');
+  await tap('New project');
+  const { x, y, width, height } = await control('button', 'Done').boundingBox();
+  // Timed in the page, since a busy machine would make two taps of it.
+  await page.evaluate(`new Promise((resolve) => {
+    const tap = () => document.elementFromPoint(${x + width / 2}, ${y + height - 4}).click();
+    const drawn = new MutationObserver(() => {
+      if (!document.querySelector('[aria-label="Master bias"]')) return;
+      drawn.disconnect();
+      setTimeout(() => resolve(tap()));
+    });
+    drawn.observe(document.body, { childList: true, subtree: true });
+    tap();
+  })`);
+  await see('Include at least 2 lights');
+  assert.equal(await page.getByRole('dialog').count(), 0);
+});
+
+for (const screen of [SCREENS.small, { width: 500, height: 820 }])
+  appTest(
+    `at ${screen.width} px seven filters, a name and a warning are in view whole`,
+    async (app) => {
+      const { disk, tap, see, text, control } = app;
+      const night = nightOnDisk(disk);
+      const filters = ['L', 'L', 'R', 'G', 'B', 'Ha', 'OIII', 'SII'];
+      const nameOf = (n) => `Light_M33_60.0s_Bin1_gain100_-10.0C_000${n}.fits`;
+      for (const [n, FILTER] of filters.entries())
+        await night.light(`M33/${nameOf(n)}`, night.counts(n, 0), { FILTER });
+      await newProject(app, 'M33');
+      disk.queueFolderPick('M33');
+      await tap('Add folder');
+      await chooseMasterFile(
+        app,
+        'dark',
+        await night.dark('loud.fits', { GAIN: 300 }),
+      );
+      for (const words of ['Files', 'Folder', /^\d\.\d\d px$/])
+        await see(words);
+
+      for (const part of [
+        control('radio', 'SII'),
+        text(nameOf(0)),
+        text('The dark differs from the lights: Gain 300, lights are 100'),
+      ]) {
+        const shown = await part.evaluate(
+          (element) =>
+            new Promise((resolve) =>
+              new IntersectionObserver(([{ intersectionRatio }]) =>
+                resolve(
+                  (intersectionRatio * element.clientWidth) /
+                    element.scrollWidth,
+                ),
+              ).observe(element),
+            ),
+        );
+        assert.ok(shown > 0.99, `${part}: ${shown}`);
+      }
+    },
+    { screen },
+  );

@@ -8,6 +8,23 @@ import { ALIGNMENTS } from '@/imaging/stack/alignment';
 import { storedPhrase } from './phrase-schema';
 import { createRecordStore } from './record-store';
 
+const stackOptions = {
+  alignment: z.enum(ALIGNMENTS),
+  combine: z.enum(COMBINE_METHODS),
+  kappa: z.number(),
+};
+
+const recipe = z.object({
+  /** As `recipeKeyOf` gave it. */
+  key: z.string(),
+  /** Null unless the project held several. */
+  target: z.string().nullable(),
+  filter: z.string().nullable(),
+  /** The names of those that took part. */
+  masters: z.array(z.string()),
+  ...stackOptions,
+});
+
 const stackResult = z.object({
   fileRefId: z.string(),
   stacked: z.int(),
@@ -16,6 +33,8 @@ const stackResult = z.object({
   skipped: z.array(
     z.object({ fileRefId: z.string(), name: z.string(), reason: storedPhrase }),
   ),
+  /** What made it. Results before format 3 do not say. */
+  recipe: recipe.optional(),
 });
 
 const projectLight = z.object({
@@ -26,6 +45,8 @@ const projectLight = z.object({
    * `dropped` outlasts a change of filter. Format 1 had no verdicts, so its ticks stand.
    */
   choice: z.enum(['kept', 'dropped']).nullable().default('kept'),
+  /** Of another target or filter than the one chosen, and so folded away. */
+  aside: z.literal(true).optional(),
 });
 
 export type ProjectLight = z.infer<typeof projectLight>;
@@ -63,9 +84,7 @@ const projectRecord = z.object({
     .optional(),
   /** A dark that does not fit a light is scaled, or backed by cosmetic correction. */
   fitDark: z.boolean().default(true),
-  alignment: z.enum(ALIGNMENTS),
-  combine: z.enum(COMBINE_METHODS),
-  kappa: z.number(),
+  ...stackOptions,
   status: z.enum(['draft', 'running', 'done', 'failed']),
   /** Why the last run failed, until the project is changed or run again. */
   error: storedPhrase.nullable(),

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { launch } from '@/actions/launch';
 import { followOnReturn } from '@/actions/library/following';
 import { openIncomingFiles } from '@/actions/library/incoming';
+import { TapShield } from '@/components/layout/TapShield';
 import { UnderDialog } from '@/components/layout/UnderDialog';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
@@ -68,6 +69,7 @@ export const AppShell = (): ReactNode => {
                 }}
               />
             </UnderDialog>
+            <TapShield raised={question !== null} />
             <UnsavedRecordsBar />
             <NoticePill />
             {isRelinkShown && <RelinkProgress />}

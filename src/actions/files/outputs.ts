@@ -45,6 +45,13 @@ const requireRecord = (id: string): FileRecord => {
   return record;
 };
 
+/** A saved output is the user's file, and another may have taken its place. */
+const requireSameFrame = async (id: string): Promise<void> => {
+  const fault =
+    !files.ownFolderOf(requireRecord(id)) && (await checkAccess(id));
+  if (fault) throw fault;
+};
+
 const exportedTo = fileRecords.index((record) => record.exportedTo);
 
 /** Tells the records of whatever was at `uri` that `record`'s file is there now. */
@@ -98,11 +105,12 @@ const recordSaved = async (
 };
 
 /** Saves an output through the system dialog; false if that is dismissed. */
-export const saveOutput = (
+export const saveOutput = async (
   id: string,
   suggestedName?: string,
-): Promise<boolean> =>
-  whileSaving(id, async () => {
+): Promise<boolean> => {
+  await requireSameFrame(id);
+  return whileSaving(id, async () => {
     const record = requireRecord(id);
     const saved = await files.save(record, suggestedName ?? record.displayName);
     if (!saved) return false;
@@ -110,6 +118,7 @@ export const saveOutput = (
     showNotice({ key: 'files.saved', values: { name: saved.displayName } });
     return true;
   });
+};
 
 /** Passes over an output that has been saved or removed while it waited. */
 export const saveOutputInto = (
@@ -123,5 +132,7 @@ export const saveOutputInto = (
       await recordSaved(id, await folder.add(record, name));
   });
 
-export const shareFile = async (id: string): Promise<void> =>
-  files.share(requireRecord(id));
+export const shareFile = async (id: string): Promise<void> => {
+  await requireSameFrame(id);
+  await files.share(requireRecord(id));
+};

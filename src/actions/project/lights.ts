@@ -2,17 +2,17 @@ import { explainRefusals } from '@/actions/files/refusals';
 import type { FrameSource } from '@/actions/files/sources';
 import { chooseFrames } from '@/actions/files/sources';
 import type { FrameInfo } from '@/fits/frame-info';
+import { joinFacts } from '@/helpers/format';
 import type { Phrase } from '@/i18n/phrase';
-import { majorityOf } from '@/imaging/basics/majority';
-import { sameFilter } from '@/imaging/matching/settings';
 import type { FileRecord } from '@/stores/files.store';
 import { showNotice } from '@/stores/notice.store';
 import type { ProjectLight, ProjectRecord } from '@/stores/project.store';
 import { projectRecords } from '@/stores/project.store';
 
 import { editProject } from './project';
-import type { ProjectSetup, SetupLight } from './setup';
-import { setupOf } from './setup';
+import { lightFilesOf, setupOf } from './setup';
+import type { Subject } from './subjects';
+import { chooseSubject, isOf, sharedBy } from './subjects';
 
 /** What the header shows a frame to be, if not a single light. */
 export const otherKindOf = ({
@@ -29,40 +29,46 @@ export const otherKindOf = ({
     : null;
 };
 
-const isThrough = (info: FrameInfo, filter: string): boolean =>
-  !info.filter || sameFilter(info.filter, filter);
+/** Where no header says single light, the capture program has mislabelled them all. */
+export const singlesAmong = (frames: FileRecord[]): FileRecord[] => {
+  const singles = frames.filter(({ info }) => !otherKindOf(info));
+  return singles.length > 0 ? singles : frames;
+};
+
+const ASIDE = { included: false, aside: true } as const;
 
 interface Arrival {
   lights: ProjectRecord['lights'];
   notice: Phrase | null;
 }
 
-/** A night's folder holds more than one stack's frames: only its single lights come, ticked if of one filter. */
+/** A night's folder holds more than one stack's frames: only its single lights come, ticked if of one subject. */
 const admitFolder = (
   fresh: FileRecord[],
   singles: FileRecord[],
-  ticked: FileRecord[],
+  subject: Subject,
 ): Arrival => {
-  const filter = majorityOf(
-    (ticked.length > 0 ? ticked : singles).map(({ info }) => info.filter),
-    sameFilter,
-  );
-  const lights = singles.map(({ id, info }) => ({
-    fileRefId: id,
-    included: !filter || isThrough(info, filter),
+  const lights = singles.map((file) => ({
+    fileRefId: file.id,
+    included: true,
     choice: null,
+    ...(!isOf(file, subject) && ASIDE),
   }));
+  const { target, filter } = subject;
   const count = fresh.length - singles.length;
-  if (filter && lights.some(({ included }) => !included))
-    return {
-      lights,
-      notice: { key: 'projects.lights.otherFilters', values: { filter } },
-    };
-  return {
-    lights,
-    notice:
-      count > 0 ? { key: 'projects.lights.leftOut', values: { count } } : null,
+  const noticeOf = (): Phrase | null => {
+    if (singles.some((file) => !isOf(file, { target })))
+      return {
+        key: 'projects.lights.otherTargets',
+        values: { subject: joinFacts([target, filter]) },
+      };
+    if (filter && lights.some(({ included }) => !included))
+      return { key: 'projects.lights.otherFilters', values: { filter } };
+    return count > 0
+      ? { key: 'projects.lights.leftOut', values: { count } }
+      : null;
   };
+  return { lights, notice: noticeOf() };
 };
 
 const admit = (
@@ -75,14 +81,14 @@ const admit = (
   if (fresh.length === 0 && found.length > 0)
     return { lights: [], notice: { key: 'projects.lights.alreadyIn' } };
   const { included: ticked } = setupOf(project);
-  // Where no header says single light, the capture program has mislabelled them all.
-  const anySingle = [...ticked, ...fresh].some(
-    ({ info }) => !otherKindOf(info),
-  );
-  const belongs = ({ info }: FileRecord): boolean =>
-    !anySingle || !otherKindOf(info);
+  const singles = new Set(singlesAmong([...ticked, ...fresh]));
+  const belongs = (file: FileRecord): boolean => singles.has(file);
   return source === 'folder'
-    ? admitFolder(fresh, fresh.filter(belongs), ticked)
+    ? admitFolder(
+        fresh,
+        fresh.filter(belongs),
+        chooseSubject(project.name, [...singles], ticked),
+      )
     : {
         lights: fresh.map((file) => ({
           fileRefId: file.id,
@@ -123,25 +129,6 @@ export const addLights = async (
   return explainRefusals(intake.refused);
 };
 
-const editLights = (
-  id: string,
-  edit: (
-    shown: SetupLight,
-    stored: ProjectLight,
-  ) => Partial<ProjectLight> | null,
-): void =>
-  editProject(id, (project) => {
-    const shown = new Map(
-      setupOf(project).lights.map((light) => [light.file.id, light]),
-    );
-    return {
-      lights: project.lights.map((stored) => {
-        const light = shown.get(stored.fileRefId);
-        return { ...stored, ...(light && edit(light, stored)) };
-      }),
-    };
-  });
-
 /** The user's tick on one light, which no verdict changes. */
 export const includeLight = (
   id: string,
@@ -156,34 +143,62 @@ export const includeLight = (
     ),
   }));
 
-/** Ticking all overrules the flaws that are shown, and none that is yet to be found. */
-export const includeAllLights = (id: string, included: boolean): void =>
-  editLights(id, ({ flaw }) => ({
-    included,
-    choice: included && flaw ? 'kept' : null,
-  }));
-
-/** The filters of a project's single lights, in the order of the list. */
-export const filtersOf = ({ lights }: ProjectSetup): string[] => {
-  const filters: string[] = [];
-  for (const { file } of lights) {
-    const { filter } = file.info;
-    if (
-      filter &&
-      !otherKindOf(file.info) &&
-      !filters.some((known) => sameFilter(known, filter))
-    )
-      filters.push(filter);
-  }
-  return filters;
+/** Sets aside the lights that are not wanted. The others are ticked or unticked, but flaws and the user's unticks still hold. */
+const tickOnly = (
+  project: ProjectRecord,
+  isWanted: (file: FileRecord, light: ProjectLight) => boolean,
+  ticked = true,
+): ProjectLight[] => {
+  const files = new Map(lightFilesOf(project).map((file) => [file.id, file]));
+  const singles = new Set(singlesAmong([...files.values()]));
+  return project.lights.map((light) => {
+    const file = files.get(light.fileRefId);
+    if (!file) return light;
+    if (!isWanted(file, light)) return { ...light, ...ASIDE };
+    const { fileRefId, included, choice } = light;
+    return ticked && !included && singles.has(file) && choice !== 'dropped'
+      ? { fileRefId, included: true, choice: null }
+      : { fileRefId, included: ticked && included, choice };
+  });
 };
 
-/** Ticks the lights through one filter, less those that are flawed or were unticked by hand, and unticks the others. */
-export const includeFilter = (id: string, filter: string): void =>
-  editLights(id, ({ file: { info } }, { included, choice }) => {
-    if (!isThrough(info, filter)) return { included: false };
-    if (included || choice === 'dropped' || otherKindOf(info)) return null;
-    return { included: true, choice: null };
+/** Unticks every light, or ticks the good ones of the chosen subject. */
+export const includeGoodLights = (id: string, ticked: boolean): void =>
+  editProject(id, (project) => {
+    const { included } = setupOf(project);
+    const subject = {
+      target: sharedBy(included, 'target'),
+      filter: sharedBy(included, 'filter'),
+    };
+    // With every light unticked by hand, the box would do nothing.
+    const isAllDropped = project.lights.every(
+      ({ aside, choice }) => aside || choice === 'dropped',
+    );
+    const lights = project.lights.map((light) =>
+      isAllDropped && !light.aside ? { ...light, choice: null } : light,
+    );
+    return {
+      lights: tickOnly(
+        { ...project, lights },
+        (file, light) =>
+          (light.included || !light.aside) && isOf(file, subject),
+        ticked,
+      ),
+    };
+  });
+
+/** Ticks the lights of one target or filter, and sets the others aside. */
+export const includeSubject = (id: string, wanted: Partial<Subject>): void =>
+  editProject(id, (project) => {
+    const subject = chooseSubject(
+      project.name,
+      singlesAmong(lightFilesOf(project)),
+      setupOf(project).included,
+      wanted,
+    );
+    return {
+      lights: tickOnly(project, (file) => isOf(file, subject)),
+    };
   });
 
 /** The file's record stays until the next launch, so that this can be undone. */

@@ -8,7 +8,6 @@ import type { ProjectRecord } from '@/stores/project.store';
 import { askChoice } from '@/stores/question.store';
 import { currentSettings } from '@/stores/settings.store';
 
-import { editProject } from './project';
 import { setupOf } from './setup';
 
 const SAFE_SHARE = 0.4;
@@ -17,11 +16,11 @@ const WORTHWHILE_SAVING = 0.2;
 
 const megabytes = (bytes: number): number => Math.ceil(bytes / 1e6);
 
-/** Warns of a stack that may not fit in memory, and offers the mean. False if the user backs out. */
+/** Warns of a stack that may not fit in memory, and offers the mean. Resolves to the method to use, or to null if the user backs out. */
 export const passMemoryGuard = async (
   project: ProjectRecord,
-): Promise<boolean> => {
-  if (!currentSettings().memoryGuard) return true;
+): Promise<CombineMethod | null> => {
+  if (!currentSettings().memoryGuard) return project.combine;
   const { usable, masters, groups } = setupOf(project);
   const need = (method: CombineMethod): number =>
     estimateStackMemory({
@@ -32,7 +31,7 @@ export const passMemoryGuard = async (
       threads: devicePool().threads,
     });
   const free = await freeMemory();
-  if (need(project.combine) <= SAFE_SHARE * free.bytes) return true;
+  if (need(project.combine) <= SAFE_SHARE * free.bytes) return project.combine;
 
   const figures: Phrase = {
     key: free.estimated
@@ -64,6 +63,5 @@ export const passMemoryGuard = async (
           choices: helps ? [anyway, { ...mean, fill: 'go' }] : [mean, anyway],
         }),
   });
-  if (answer === 'mean') editProject(project.id, () => ({ combine: 'mean' }));
-  return answer !== null;
+  return answer === 'anyway' ? project.combine : answer;
 };

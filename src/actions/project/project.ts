@@ -78,7 +78,20 @@ export const markChanged = (
     updatedAt: new Date().toISOString(),
   });
 
-/** An edit that changes nothing leaves the project as it is. */
+/** The latest run of edits: the project before the first, and after the last. */
+let edits: { from: ProjectRecord; to: ProjectRecord } | undefined;
+
+const standingOf = ({ status, error, updatedAt }: ProjectRecord) => ({
+  status,
+  error,
+  updatedAt,
+});
+
+const isAlike = (a: ProjectRecord, b: ProjectRecord): boolean =>
+  JSON.stringify({ ...a, findings: undefined }) ===
+  JSON.stringify({ ...b, findings: undefined });
+
+/** Edits that change nothing, or are taken back as a refused κ is, leave the project as it was. */
 export const editProject = (
   id: string,
   edit: (project: ProjectRecord) => Partial<Recipe>,
@@ -86,8 +99,13 @@ export const editProject = (
   const project = projectRecords.find(id);
   if (!project) return;
   const change = edit(project);
-  if (JSON.stringify({ ...project, ...change }) !== JSON.stringify(project))
-    markChanged(project, change);
+  if (isAlike({ ...project, ...change }, project)) return;
+  const from = edits && isAlike(edits.to, project) ? edits.from : project;
+  const takenBack = { ...change, ...standingOf(from) };
+  if (isAlike({ ...project, ...takenBack }, from))
+    projectRecords.patch(id, takenBack);
+  else markChanged(project, change);
+  edits = { from, to: projectRecords.find(id)! };
 };
 
 /** Deletes the record once the user agrees. A file of the user's is never touched. */

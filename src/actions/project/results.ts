@@ -8,19 +8,34 @@ import type { ProjectRecord } from '@/stores/project.store';
 import { projectRecords } from '@/stores/project.store';
 import { askChoice } from '@/stores/question.store';
 
-/** Under the project's name as it is now. False if the dialog is dismissed. */
-export const saveResult = async ({
-  name,
-  result,
-}: ProjectRecord): Promise<boolean> =>
-  result !== null && saveOutput(result.fileRefId, name);
+import { namesTarget } from './subjects';
+
+/** The project's name as it is now, with the target and the filter if it does not say them. */
+const resultNameOf = ({ name, result }: ProjectRecord): string => {
+  const { target, filter } = result?.recipe ?? {};
+  const words = (text: string): string => ` ${text.replace(/[\s_-]+/g, ' ')} `;
+  return [
+    name,
+    target && !namesTarget(name, target) && target,
+    filter && !words(name).includes(words(filter), 1) && filter,
+  ]
+    .filter(Boolean)
+    .join('_');
+};
+
+/** False if the dialog is dismissed. */
+export const saveResult = async (project: ProjectRecord): Promise<boolean> =>
+  project.result !== null &&
+  saveOutput(project.result.fileRefId, resultNameOf(project));
 
 /** An unsaved result goes by its project's name. A saved one is the user's file, and keeps its own. */
 export const nameResult = (projectId: string): void => {
   const project = projectRecords.find(projectId);
   const file = project?.result && fileRecords.find(project.result.fileRefId);
   if (file && isUnsaved(file))
-    fileRecords.patch(file.id, { displayName: fitsFileName(project.name) });
+    fileRecords.patch(file.id, {
+      displayName: fitsFileName(resultNameOf(project)),
+    });
 };
 
 /** Whether the app has the only copy of this project's result. */

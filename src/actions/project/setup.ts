@@ -35,6 +35,8 @@ export interface SetupLight {
   file: FileRecord;
   /** Its tick, as shown. */
   included: boolean;
+  /** Of another target or filter than the one chosen. */
+  aside: boolean;
   verdict: LightVerdict | null;
   /** Its bad verdict or its rejection, which leaves it unticked unless the user ticks it. */
   flaw: Phrase | null;
@@ -129,14 +131,16 @@ export const setupOf = (
   mastersById = masterRecords.use.getState().byId,
   judged = judgedLightsOf(lightFilesOf(project, filesById)),
 ): ProjectSetup => {
-  const listed = project.lights.flatMap(({ fileRefId, included, choice }) => {
-    const file = filesById[fileRefId];
-    if (!file) return [];
-    const verdict = judged.get(file.id)?.verdict ?? null;
-    const flaw = flawIn(verdict) ?? (file.rejected ? REJECTED : null);
-    const ticked = included && (!flaw || choice === 'kept');
-    return [{ file, included: ticked, verdict, flaw }];
-  });
+  const listed = project.lights.flatMap(
+    ({ fileRefId, included, choice, aside = false }) => {
+      const file = filesById[fileRefId];
+      if (!file) return [];
+      const verdict = judged.get(file.id)?.verdict ?? null;
+      const flaw = flawIn(verdict) ?? (file.rejected ? REJECTED : null);
+      const ticked = included && (!flaw || choice === 'kept');
+      return [{ file, included: ticked, aside, verdict, flaw }];
+    },
+  );
   const included = listed
     .filter((light) => light.included)
     .map(({ file }) => file);

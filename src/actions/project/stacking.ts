@@ -6,24 +6,28 @@ import { isCutShort, withoutShortFiles } from '@/actions/files/short-files';
 import { runJob } from '@/actions/jobs';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { explainFault, Fault, isFault } from '@/fits/fault';
+import { MASTER_TYPES } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { CHECKING_SHARE } from '@/imaging/choice/settle-choice';
+import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { MEASURING_SHARE, stackLights } from '@/imaging/stack/stack-lights';
 import { figuresOf } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
-import { showNotice } from '@/stores/notice.store';
+import { showFailure, showNotice } from '@/stores/notice.store';
 import type { ProjectRecord } from '@/stores/project.store';
 import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
 
 import { checkPixels } from './choice';
 import { passMemoryGuard } from './memory-guard';
+import { recipeKeyOf } from './recipe';
 import { holdsUnsavedResult, nameResult, settleUnsavedResult } from './results';
 import type { ProjectSetup } from './setup';
 import { lightFilesOf, masterFilesIn, setupOf } from './setup';
+import { sharedBy } from './subjects';
 
 type StackResult = NonNullable<ProjectRecord['result']>;
 
@@ -102,11 +106,30 @@ const stack = async (
     const reason = misfit ?? unaligned.get(file.id);
     return reason ? [skip(file, reason)] : [];
   });
+  const stacked = result.frames.map(({ index }) => usable[index]!);
+  const used = new Set(
+    result.frames.flatMap(({ masters }) => Object.values(masters)),
+  );
+  const masters = setup.groups.flatMap((group, n) =>
+    MASTER_TYPES.flatMap((type) => {
+      const file = request.groups[n]!.masters[type];
+      return file && used.has(file) ? group.masters[type]!.name : [];
+    }),
+  );
   return {
     fileRefId: record.id,
     stacked: result.frames.length,
     exposureSec: result.exposureSec,
     skipped: [...foundFlawed, ...unusable],
+    recipe: {
+      key: recipeKeyOf(project, setup),
+      target: sharedBy(listed, 'target') ? null : sharedBy(stacked, 'target'),
+      filter: sharedBy(stacked, 'filter'),
+      masters: [...new Set(masters)],
+      alignment: project.alignment,
+      combine: project.combine,
+      kappa: project.kappa,
+    },
   };
 };
 
@@ -123,8 +146,12 @@ const present = async (
   else showNotice({ key: 'projects.progress.finished', values: { name } });
 };
 
-const run = async (project: ProjectRecord): Promise<void> => {
-  const { id } = project;
+const run = async (
+  before: ProjectRecord,
+  combine: CombineMethod,
+): Promise<void> => {
+  const project = { ...before, combine };
+  const { id, name } = project;
   const mark = (change: Partial<ProjectRecord>): void =>
     projectRecords.patch(id, {
       error: null,
@@ -137,13 +164,19 @@ const run = async (project: ProjectRecord): Promise<void> => {
       ['measuring', 'checking', 'reading'].includes(
         jobOf(id)?.status.stage ?? '',
       ) && setupOf(project).stale.length > 0;
+    const cancelled = isFault(error, 'cancelled');
     mark(
-      blocked || isFault(error, 'cancelled')
-        ? { status: 'draft' }
+      blocked || cancelled
+        ? { status: 'draft', combine: before.combine }
         : { status: 'failed', error: explainFault(error) },
     );
+    if (!cancelled && !isWatched(id))
+      showFailure({
+        key: 'projects.progress.failedNamed',
+        values: { name, reason: explainFault(error) },
+      });
   };
-  mark({ status: 'running' });
+  mark({ status: 'running', combine });
   await runJob(id, async (job, signal) => {
     try {
       // Stored first, so that the next launch knows of a run that was killed.
@@ -153,7 +186,6 @@ const run = async (project: ProjectRecord): Promise<void> => {
         stack(project, included, job),
       );
       mark({ status: 'done', result });
-      // It may have been renamed while it ran.
       nameResult(id);
       await present(project, result.fileRefId);
     } catch (error) {
@@ -175,7 +207,8 @@ const readyProject = (id: string): ProjectRecord | undefined => {
 /** Asks what has to be asked, then runs to the end. How the run ended is in the project's record. */
 export const startStack = async (id: string): Promise<void> => {
   const project = readyProject(id);
-  if (!project || !(await passMemoryGuard(project))) return;
+  const combine = project && (await passMemoryGuard(project));
+  if (!combine) return;
   const mayReplace =
     !(await holdsUnsavedResult(project)) ||
     (await settleUnsavedResult(
@@ -185,7 +218,7 @@ export const startStack = async (id: string): Promise<void> => {
     ));
   // Asked again, since a second tap may have got here first.
   const current = mayReplace && readyProject(id);
-  if (current) await run(current);
+  if (current) await run(current, combine);
 };
 
 /** The reason stays on the project's screen, unless that already asks for a relink. */

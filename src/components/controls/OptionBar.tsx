@@ -13,6 +13,8 @@ interface OptionBarProps<T> {
   value: T | null;
   onChange: (value: T) => void;
   disabled?: boolean;
+  /** There may be more than fit on a line. */
+  wraps?: boolean;
 }
 
 /** One of a few options, all in view. */
@@ -22,11 +24,12 @@ export const OptionBar = <T,>({
   value,
   onChange,
   disabled,
+  wraps,
 }: OptionBarProps<T>): ReactNode => (
   <View
     role="radiogroup"
     aria-label={label}
-    className="flex-row rounded-lg border border-raised bg-black p-px"
+    className={`flex-row rounded-lg border border-raised bg-black p-px ${wraps ? 'flex-wrap' : ''}`}
   >
     {options.map((option) => {
       const chosen = option.value === value;

@@ -5,7 +5,7 @@ import { useNotice } from '@/stores/notice.store';
 import { GlyphButton } from './GlyphButton';
 import type { TappableProps } from './Tappable';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** The notices of removals that a second tap may still be part of. */
 const justShown = new Set<unknown>();

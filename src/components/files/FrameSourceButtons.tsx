@@ -4,19 +4,21 @@ import { View } from 'react-native';
 
 import type { FrameSource } from '@/actions/files/sources';
 import { ActionButton } from '@/components/controls/ActionButton';
-import { GlyphButton } from '@/components/controls/GlyphButton';
+import { Tappable } from '@/components/controls/Tappable';
+import { Glyph } from '@/components/layout/Glyph';
+import { Words } from '@/components/layout/Words';
 import { fileRecords } from '@/stores/files.store';
 
 const ICONS = {
   files: 'file-plus-outline',
   folder: 'folder-plus-outline',
-  library: 'image-multiple-outline',
+  library: 'image-plus-outline',
 } as const;
 
 interface FrameSourceButtonsProps {
   onChoose: (source: FrameSource) => Promise<unknown>;
   disabled?: boolean;
-  /** Icons alone, to fit on a list's heading. */
+  /** One word under each icon, to fit on a list's heading. */
   compact?: boolean;
 }
 
@@ -32,19 +34,29 @@ export const FrameSourceButtons = ({
   const sources: FrameSource[] = hasRecents
     ? ['files', 'folder', 'library']
     : ['files', 'folder'];
-  const Button = compact ? GlyphButton : ActionButton;
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {sources.map((source) => (
-        <Button
-          className="bg-raised"
-          key={source}
-          icon={ICONS[source]}
-          label={t(`files.source.${source}`)}
-          disabled={disabled}
-          onPress={() => onChoose(source)}
-        />
-      ))}
+    <View
+      className={`flex-row flex-wrap ${compact ? 'gap-1' : 'justify-center gap-1.5'}`}
+    >
+      {sources.map((source) => {
+        const button = {
+          label: t(`files.source.${source}`),
+          disabled,
+          onPress: () => onChoose(source),
+        };
+        return compact ? (
+          <Tappable
+            key={source}
+            {...button}
+            className="items-center justify-center rounded-lg bg-raised px-1"
+          >
+            <Glyph name={ICONS[source]} size={20} />
+            <Words kind="caption">{t(`projects.lights.from.${source}`)}</Words>
+          </Tappable>
+        ) : (
+          <ActionButton key={source} icon={ICONS[source]} {...button} />
+        );
+      })}
     </View>
   );
 };

@@ -10,8 +10,8 @@ import { Words } from './Words';
 
 interface RowCardProps {
   title: string;
-  /** The title is no file name: it takes more lines rather than lose its middle. */
-  wraps?: boolean;
+  /** The title takes more lines rather than lose its middle, and `small` type if it may be very long. */
+  wraps?: boolean | 'small';
   /** Leads the second line, to tell the row from others of its title. */
   mark?: string | null;
   /** The grey second line. */
@@ -56,7 +56,10 @@ export const RowCard = ({
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           {wraps ? (
-            <Words kind="strong" className="flex-1">
+            <Words
+              kind={wraps === 'small' ? 'caption' : 'strong'}
+              className="flex-1"
+            >
               {title}
             </Words>
           ) : (

@@ -5,21 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import type { FrameSource } from '@/actions/files/sources';
-import { addLights, includeAllLights } from '@/actions/project/lights';
+import { addLights, includeGoodLights } from '@/actions/project/lights';
 import type { ProjectSetup } from '@/actions/project/setup';
+import { Tappable } from '@/components/controls/Tappable';
 import { TickBox } from '@/components/controls/TickBox';
 import { FrameSourceButtons } from '@/components/files/FrameSourceButtons';
 import { useViewedRow } from '@/components/files/use-viewed-row';
 import type { Attempt } from '@/components/jobs/use-attempt';
+import { Glyph } from '@/components/layout/Glyph';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Words } from '@/components/layout/Words';
+import { formatSize } from '@/helpers/format';
 import { tellApartIn } from '@/helpers/namesakes';
 import { colours } from '@/helpers/theme';
 import type { Phrase } from '@/i18n/phrase';
 import type { ProjectRecord } from '@/stores/project.store';
 
-import { FilterBar } from './FilterBar';
 import { LightRow } from './LightRow';
+import { SubjectBars } from './SubjectBars';
 
 interface LightListProps {
   project: ProjectRecord;
@@ -47,6 +50,16 @@ export const LightList = ({
     [lights],
   );
   const empty = lights.length === 0;
+  const [unfolded, setUnfolded] = useState(false);
+  const others = lights.filter(({ aside }) => aside);
+  const chosen = lights.filter(({ aside }) => !aside);
+  const folded = others.filter(({ included }) => !included);
+  const rows = [
+    ...chosen,
+    ...others.filter(({ included }) => unfolded || included),
+  ];
+  const sizes = new Set(rows.map(({ file }) => formatSize(file.info)));
+  const othersLabel = t('projects.lights.others', { count: folded.length });
 
   return (
     <View className="flex-1 gap-1.5">
@@ -54,20 +67,26 @@ export const LightList = ({
         {!empty && (
           <TickBox
             label={t('projects.lights.all')}
-            ticked={included.length === lights.length}
-            onChange={(ticked) => includeAllLights(project.id, ticked)}
+            quiet
+            ticked={included.length > 0}
+            onChange={(ticked) => includeGoodLights(project.id, ticked)}
           />
         )}
-        <View className="flex-1">
-          <Words kind="heading" numberOfLines={1}>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Words kind="heading" numberOfLines={1} className="w-full">
             {t('projects.lights.title')}
           </Words>
           {!empty && (
-            <Words kind="caption" tone="dim" numberOfLines={1}>
+            <Words kind="caption">
               {t('projects.lights.ticked', {
                 ticked: included.length,
-                total: lights.length,
+                total: rows.length,
               })}
+            </Words>
+          )}
+          {sizes.size === 1 && (
+            <Words kind="caption" tone="dim">
+              {[...sizes][0]}
             </Words>
           )}
         </View>
@@ -107,9 +126,33 @@ export const LightList = ({
       ) : (
         <FlashList
           ref={list}
-          data={lights}
+          data={rows}
+          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
-            <FilterBar projectId={project.id} setup={setup} />
+            <SubjectBars
+              projectId={project.id}
+              setup={setup}
+              onChange={() => setUnfolded(false)}
+            />
+          }
+          ListFooterComponent={
+            folded.length > 0 ? (
+              <Tappable
+                label={othersLabel}
+                aria-expanded={unfolded}
+                onPress={() => setUnfolded(!unfolded)}
+                className="flex-row items-center justify-center gap-1"
+              >
+                <Words kind="caption" tone="dim">
+                  {othersLabel}
+                </Words>
+                <Glyph
+                  name={unfolded ? 'chevron-up' : 'chevron-down'}
+                  size={16}
+                  tone="dim"
+                />
+              </Tappable>
+            ) : null
           }
           keyExtractor={({ file }) => file.id}
           renderItem={({ item }) => (
@@ -117,6 +160,7 @@ export const LightList = ({
               project={project}
               light={item}
               mark={tellApart(item.file)}
+              showsSize={sizes.size > 1}
               attempt={attempt}
             />
           )}

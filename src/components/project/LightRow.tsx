@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useFigures } from '@/actions/figures/measuring';
 import { accessOf } from '@/actions/files/checks';
@@ -18,10 +19,16 @@ import { FrameThumbnail } from '@/components/files/FrameThumbnail';
 import type { Attempt } from '@/components/jobs/use-attempt';
 import { RowCard } from '@/components/layout/RowCard';
 import { Words } from '@/components/layout/Words';
-import { formatExposure, formatSize, joinFacts } from '@/helpers/format';
+import {
+  formatExposure,
+  formatRadius,
+  formatSize,
+  joinWhole,
+} from '@/helpers/format';
 import { nameWith } from '@/helpers/namesakes';
 import type { Phrase } from '@/i18n/phrase';
 import { usePhrase } from '@/i18n/use-phrase';
+import { targetOf } from '@/stores/frame-kinds';
 import type { ProjectRecord } from '@/stores/project.store';
 
 import { showLight } from './show-light';
@@ -31,8 +38,13 @@ interface LightRowProps {
   light: SetupLight;
   /** What tells it from the lights of the same name. */
   mark: string | null;
+  /** False where the list's heading gives one size for all. */
+  showsSize: boolean;
   attempt: Attempt['attempt'];
 }
+
+/** Capture programs put every setting into a name. */
+const LONG_NAME = 28;
 
 const remarkOn = (
   { file, misfit, flaw, verdict }: SetupLight,
@@ -55,37 +67,46 @@ export const LightRow = ({
   project,
   light,
   mark,
+  showsSize,
   attempt,
 }: LightRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const { file, included, verdict } = light;
   // A row in view is measured first.
-  useFigures(file.id);
+  const figures = useFigures(file.id);
   const { displayName, info } = file;
   const name = nameWith(displayName, mark);
   const stale = file.accessState === 'stale';
   // The remark on a ticked light says that it is cut short.
   const access = stale || !light.misfit ? accessOf(file) : 'ok';
   const remark = remarkOn(light, project);
+  const radius =
+    figures &&
+    (figures.hfr === null ? t('library.noStars') : formatRadius(figures.hfr));
+  const facts = [
+    formatExposure(info.exposureSec),
+    info.filter,
+    light.aside && targetOf(file),
+  ];
+  const isGood = verdict?.kind === 'good';
   return (
     <RowCard
+      wraps={displayName.length > LONG_NAME ? 'small' : true}
       title={displayName}
       mark={mark}
-      detail={joinFacts([
-        formatSize(info),
-        formatExposure(info.exposureSec),
-        info.filter,
-      ])}
       picture={<FrameThumbnail fileId={file.id} size={40} />}
-      chip={verdict && <LightVerdictChip verdict={verdict} />}
       spoken={[
+        radius ?? null,
+        formatSize(info),
+        ...facts,
         access !== 'ok' && t(`files.access.${access}`),
         verdict && t(`stacking.verdict.${verdict.kind}`),
         remark && say(remark),
       ]}
       before={
         <TickBox
+          quiet
           label={t('projects.lights.include', { name })}
           ticked={included}
           onChange={(ticked) => includeLight(project.id, file.id, ticked)}
@@ -104,6 +125,18 @@ export const LightRow = ({
           : showLight(project, file.id)
       }
     >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Words kind="caption" tone="dim" className="shrink">
+          {!!radius && (
+            <Words kind="caption" className="font-medium">
+              {radius}
+            </Words>
+          )}
+          {!!radius && ' · '}
+          {joinWhole([mark, showsSize && formatSize(info), ...facts])}
+        </Words>
+        {verdict && !isGood && <LightVerdictChip verdict={verdict} />}
+      </View>
       {access !== 'ok' && <AccessChip state={access} />}
       {remark && (
         <Words kind="caption" tone="warn">

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { showCalibrationPreview } from '@/actions/project/calibration-preview';
 import { renameProject } from '@/actions/project/project';
+import { isResultOlder } from '@/actions/project/recipe';
 import { startStack } from '@/actions/project/stacking';
 import { goBack } from '@/components/controls/BackButton';
 import { GlyphButton } from '@/components/controls/GlyphButton';
@@ -12,6 +13,7 @@ import { RoundAction } from '@/components/controls/RoundAction';
 import { useAttempt } from '@/components/jobs/use-attempt';
 import { InlineMessage } from '@/components/layout/InlineMessage';
 import { Page } from '@/components/layout/Page';
+import { TapShield } from '@/components/layout/TapShield';
 import { UnderDialog } from '@/components/layout/UnderDialog';
 import type { MasterType } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
@@ -23,6 +25,7 @@ import { Obstacle } from './Obstacle';
 import { Readiness } from './Readiness';
 import { RemarksDialog } from './RemarksDialog';
 import { ResultButton } from './result/ResultButton';
+import type { Section } from './SetupPanel';
 import { SetupPanel } from './SetupPanel';
 import { SlotDialog } from './SlotDialog';
 import { useCalibrationSummary } from './use-calibration';
@@ -45,7 +48,12 @@ export const ProjectEditor = ({
   const [openSlot, setOpenSlot] = useState<MasterType | null>(null);
   const [remarksOpen, setRemarksOpen] = useState(false);
   const [kappaRefused, setKappaRefused] = useState(false);
-  const remarks = useRemarks(project, setup, plan.result);
+  const [section, setSection] = useState<Section>('calibration');
+  const isOlder = useMemo(
+    () => isResultOlder(project, setup),
+    [project, setup],
+  );
+  const remarks = useRemarks(project, setup, isOlder, plan.result);
   const busyWith = projectRecords.use(({ byId }) =>
     Object.values(byId).find(({ status }) => status === 'running'),
   );
@@ -60,18 +68,23 @@ export const ProjectEditor = ({
   };
   const blocker = setup.blocker ?? busy ?? null;
   const obstacle = blocker ?? plan.failure;
-  const readiness = !obstacle && !typing && (
-    <Readiness
-      project={project}
-      formula={plan.result?.formula}
-      remarks={remarks}
-      onUnfold={tall ? undefined : () => setRemarksOpen(true)}
-    />
-  );
+  // A warning needs the whole width, and on a phone the options need the whole height.
+  const isWide = tall || remarks[0]?.tone === 'warn';
+  const readiness = !obstacle &&
+    !typing &&
+    (tall || section === 'calibration') && (
+      <Readiness
+        project={project}
+        formula={plan.result?.formula}
+        remarks={remarks}
+        onUnfold={tall ? undefined : () => setRemarksOpen(true)}
+      />
+    );
+  const isCovered = openSlot !== null || remarksOpen;
 
   return (
     <>
-      <UnderDialog covered={openSlot !== null || remarksOpen}>
+      <UnderDialog covered={isCovered}>
         <Page
           title={name}
           onBack={goBack}
@@ -83,7 +96,7 @@ export const ProjectEditor = ({
                 label={t('common.rename')}
                 onPress={() => renameProject(project)}
               />
-              <ResultButton project={project} />
+              <ResultButton project={project} isOlder={isOlder} />
             </>
           }
           actions={
@@ -112,12 +125,14 @@ export const ProjectEditor = ({
             <SetupPanel
               project={project}
               setup={setup}
-              underSlots={!tall && readiness}
+              shown={section}
+              onShow={setSection}
+              underSlots={!isWide && readiness}
               onOpenSlot={setOpenSlot}
               onKappaRefused={setKappaRefused}
             />
           </View>
-          {tall && readiness}
+          {isWide && readiness}
           {obstacle && !typing && (
             <Obstacle
               projectId={id}
@@ -129,6 +144,7 @@ export const ProjectEditor = ({
           )}
         </Page>
       </UnderDialog>
+      <TapShield raised={isCovered} />
       {remarksOpen && (
         <RemarksDialog
           formula={plan.result?.formula}

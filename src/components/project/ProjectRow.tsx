@@ -19,6 +19,8 @@ import { useFileRecord } from '@/stores/files.store';
 import { useJobStatus } from '@/stores/jobs.store';
 import type { ProjectRecord } from '@/stores/project.store';
 
+import { useIsResultOlder } from './result/use-older';
+
 const TONES = {
   draft: 'dim',
   running: 'warn',
@@ -37,7 +39,10 @@ export const ProjectRow = ({
 }: ProjectRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const { id, name, lights, status, error, updatedAt } = project;
+  const { id, name, lights, error, updatedAt } = project;
+  const isOlder = useIsResultOlder(project);
+  const status =
+    isOlder && project.status === 'done' ? 'draft' : project.status;
   const job = useJobStatus(id);
   const progress =
     job && status === 'running' ? formatPercent(job.fraction) : null;
@@ -52,7 +57,13 @@ export const ProjectRow = ({
     <RowCard
       title={name}
       detail={joinFacts([
-        t('projects.count', { count: lights.length }),
+        project.result
+          ? t('projects.result.stacked', { stacked: project.result.stacked })
+          : t('projects.count', {
+              count: lights.filter(({ aside, included }) => included || !aside)
+                .length,
+            }),
+        isOlder && t('projects.result.older'),
         formatMoment(updatedAt),
       ])}
       picture={

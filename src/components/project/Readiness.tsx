@@ -19,7 +19,7 @@ interface ReadinessProps {
   /** Undefined while the calibration is checked. */
   formula?: Phrase;
   remarks: RemarkProps[];
-  /** Folds the remarks into one line, which calls this when tapped. */
+  /** Leaves only the first warning in view, and calls this when tapped. */
   onUnfold?: () => void;
 }
 
@@ -34,7 +34,14 @@ export const Readiness = ({
 }: ReadinessProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
-  const [first, second] = remarks;
+  const [first] = remarks;
+  const isWarning = first?.tone === 'warn';
+  const folded = remarks.slice(isWarning ? 1 : 0);
+  const options = (
+    <Words kind="caption" tone="dim">
+      {describeOptions(t, project)}
+    </Words>
+  );
   const computed = formula ? say(formula) : t('projects.start.checking');
   const tone = formula ? 'ink' : 'dim';
 
@@ -46,16 +53,16 @@ export const Readiness = ({
         onPress={onUnfold}
         className={`gap-0.5 py-1.5 pl-3 pr-2 ${FRAME}`}
       >
-        <Words kind="strong" tone={tone} numberOfLines={2}>
+        <Words kind="strong" tone={tone}>
           {computed}
         </Words>
         <View className="flex-row items-center gap-1">
           <View className="flex-1">
-            <Remark {...first} numberOfLines={1} />
+            {isWarning ? <Remark {...first} /> : options}
           </View>
-          {second && (
-            <Words kind="caption" tone={second.tone} className="font-medium">
-              +{remarks.length - 1}
+          {folded[0] && (
+            <Words kind="caption" tone={folded[0].tone} className="font-medium">
+              +{folded.length}
             </Words>
           )}
           <Glyph name="chevron-up" size={16} tone="dim" />
@@ -72,9 +79,7 @@ export const Readiness = ({
         <Words kind="strong" tone={tone} className="shrink">
           {computed}
         </Words>
-        <Words kind="caption" tone="dim">
-          {describeOptions(t, project)}
-        </Words>
+        {options}
       </View>
       {remarks.map((remark, index) => (
         <Remark key={index} {...remark} />

@@ -9,15 +9,10 @@ import { usePhrase } from '@/i18n/use-phrase';
 export interface RemarkProps {
   phrase: Phrase;
   tone: 'warn' | 'dim';
-  numberOfLines?: number;
 }
 
 /** A warning or a note in small type, where there may be several. */
-export const Remark = ({
-  phrase,
-  tone,
-  numberOfLines,
-}: RemarkProps): ReactNode => {
+export const Remark = ({ phrase, tone }: RemarkProps): ReactNode => {
   const say = usePhrase();
   return (
     <View className="flex-row gap-2">
@@ -29,7 +24,6 @@ export const Remark = ({
       <Words
         kind="caption"
         tone={tone === 'warn' ? 'ink' : 'dim'}
-        numberOfLines={numberOfLines}
         className="flex-1"
       >
         {say(phrase)}

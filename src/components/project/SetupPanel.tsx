@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -16,10 +15,14 @@ import { useIsTall } from './use-is-tall';
 
 const SECTIONS = ['calibration', 'options'] as const;
 
+export type Section = (typeof SECTIONS)[number];
+
 interface SetupPanelProps {
   project: ProjectRecord;
   setup: ProjectSetup;
-  /** Makes way for the options, which need the whole height. */
+  /** The one in view, where there is no room for both. */
+  shown: Section;
+  onShow: (section: Section) => void;
   underSlots: ReactNode;
   onOpenSlot: (type: MasterType) => void;
   onKappaRefused: (isRefused: boolean) => void;
@@ -28,13 +31,14 @@ interface SetupPanelProps {
 export const SetupPanel = ({
   project,
   setup,
+  shown,
+  onShow,
   underSlots,
   onOpenSlot,
   onKappaRefused,
 }: SetupPanelProps): ReactNode => {
   const { t } = useTranslation();
   const tall = useIsTall();
-  const [shown, setShown] = useState<(typeof SECTIONS)[number]>('calibration');
   const content = {
     calibration: MASTER_TYPES.map((type) => (
       <SlotRow
@@ -49,7 +53,7 @@ export const SetupPanel = ({
   };
 
   return (
-    <View className="flex-1 gap-1.5">
+    <View className="max-h-[55%] gap-1.5 sm:max-h-full sm:w-[47%] md:w-[43%]">
       {!tall && (
         <View role="tablist" className="flex-row">
           {SECTIONS.map((section) => (
@@ -58,7 +62,7 @@ export const SetupPanel = ({
               role="tab"
               aria-selected={section === shown}
               label={t(`projects.${section}`)}
-              onPress={() => setShown(section)}
+              onPress={() => onShow(section)}
               className={`h-12 flex-1 items-center justify-center border-b-2 ${section === shown ? 'border-good' : 'border-raised'}`}
             >
               <Words
@@ -84,7 +88,7 @@ export const SetupPanel = ({
             ))
           : content[shown]}
       </ScrollView>
-      {shown === 'calibration' && underSlots}
+      {underSlots}
     </View>
   );
 };

@@ -8,9 +8,9 @@ import type { ProjectSetup } from '@/actions/project/setup';
 import { Tappable } from '@/components/controls/Tappable';
 import { FileName } from '@/components/files/FileName';
 import { FRAME_GLYPHS } from '@/components/files/frame-glyphs';
-import { DotChip } from '@/components/layout/DotChip';
 import { Glyph } from '@/components/layout/Glyph';
 import { RowCard } from '@/components/layout/RowCard';
+import { StateChip } from '@/components/layout/StateChip';
 import { Words } from '@/components/layout/Words';
 import { describeSettings } from '@/components/masters/master-facts';
 import type { MasterType } from '@/fits/frame-info';
@@ -115,7 +115,7 @@ export const SlotRow = ({
           tone={taken.length > 0 ? 'ink' : 'dim'}
         />
       }
-      chip={chip && <DotChip {...chip} />}
+      chip={chip && <StateChip {...chip} />}
       spoken={[
         only?.name ?? null,
         detail,

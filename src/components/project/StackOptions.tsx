@@ -14,7 +14,11 @@ import type { ProjectRecord } from '@/stores/project.store';
 
 export const describeOptions = (
   t: TFunction,
-  { alignment, combine, kappa }: ProjectRecord,
+  {
+    alignment,
+    combine,
+    kappa,
+  }: Pick<ProjectRecord, 'alignment' | 'combine' | 'kappa'>,
 ): string =>
   joinFacts([
     t(`projects.alignment.${alignment === 'none' ? 'unaligned' : alignment}`),

@@ -11,7 +11,11 @@ import { useSetup } from './use-setup';
 export const showLight = (project: ProjectRecord, fileId: string): void =>
   showInViewer(
     fileId,
-    project.lights.map(({ fileRefId }) => fileRefId),
+    project.lights
+      .filter(
+        (light) => !light.aside || light.included || light.fileRefId === fileId,
+      )
+      .map(({ fileRefId }) => fileRefId),
     {
       useTicks() {
         const { included } = useSetup(useProjectRecord(project.id) ?? project);

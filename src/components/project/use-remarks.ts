@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { accessOf } from '@/actions/files/checks';
 import type { ProjectSetup } from '@/actions/project/setup';
+import { statedBy } from '@/actions/project/subjects';
 import type { Phrase } from '@/i18n/phrase';
 import type { CalibrationSummary } from '@/imaging/calibration/plan-lights';
 import { warnOfMixedLights } from '@/imaging/matching/mixed-lights';
@@ -8,6 +11,7 @@ import { useFileRecord } from '@/stores/files.store';
 import type { ProjectRecord } from '@/stores/project.store';
 
 import type { RemarkProps } from './Remark';
+import { explainOlder } from './result/use-older';
 
 const warningsOn = (
   { error }: ProjectRecord,
@@ -15,6 +19,12 @@ const warningsOn = (
   result?: FileRecord,
 ): Phrase[] => {
   const warnings = warnOfMixedLights(usable.map(({ info }) => info));
+  const targets = statedBy(usable, 'target');
+  if (targets.length > 1)
+    warnings.unshift({
+      key: 'projects.lights.mixedTargets',
+      values: { first: targets[0]!, second: targets[1]! },
+    });
   const misfits = lights.filter(({ misfit }) => misfit);
   const [first] = misfits;
   if (first?.misfit) {
@@ -45,14 +55,18 @@ const warningsOn = (
 export const useRemarks = (
   project: ProjectRecord,
   setup: ProjectSetup,
+  isOlder: boolean,
   { warnings, notes }: Pick<CalibrationSummary, 'warnings' | 'notes'> = {
     warnings: [],
     notes: [],
   },
 ): RemarkProps[] => {
   const result = useFileRecord(project.result?.fileRefId);
+  const { t } = useTranslation();
+  const older =
+    isOlder && accessOf(result) === 'ok' ? explainOlder(t, project) : [];
   return [
-    ...[...warningsOn(project, setup, result), ...warnings].map(
+    ...[...warningsOn(project, setup, result), ...warnings, ...older].map(
       (phrase) => ({ phrase, tone: 'warn' }) as const,
     ),
     ...notes.map((phrase) => ({ phrase, tone: 'dim' }) as const),

@@ -22,7 +22,10 @@ export const NoticePill = (): ReactNode => {
   useAnnouncement(notice && say(notice.phrase));
   useEffect(() => {
     if (!notice) return;
-    const timer = setTimeout(clearNotice, notice.undo ? 6000 : 3000);
+    const timer = setTimeout(
+      clearNotice,
+      notice.undo || notice.isFailure ? 6000 : 3000,
+    );
     return () => clearTimeout(timer);
   }, [notice]);
   if (!notice) return null;
@@ -40,7 +43,11 @@ export const NoticePill = (): ReactNode => {
         pointerEvents: notice.undo ? 'auto' : 'none',
       }}
     >
-      <Glyph name="check-circle" size={20} tone="good" />
+      <Glyph
+        name={notice.isFailure ? 'alert-circle' : 'check-circle'}
+        size={20}
+        tone={notice.isFailure ? 'bad' : 'good'}
+      />
       <Words numberOfLines={2} className="shrink py-1">
         {say(notice.phrase)}
       </Words>

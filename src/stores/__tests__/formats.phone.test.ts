@@ -6,14 +6,15 @@ import { putFrame } from '@testing/projects';
 import { refreshSummaries } from '@/actions/files/checks';
 import { registerFile } from '@/actions/files/files';
 import { launch } from '@/actions/launch';
+import { isResultOlder } from '@/actions/project/recipe';
 import { i18n } from '@/i18n';
 import { sayPhrase } from '@/i18n/phrase';
 
 import { buildAllRecords } from '../build-all.store';
 import { figuresRecords } from '../figures.store';
 import { fileRecords } from '../files.store';
-import { judgingRecords } from '../judging.store';
 import { folderRecords } from '../folders.store';
+import { judgingRecords } from '../judging.store';
 import { masterRecords } from '../masters.store';
 import { projectRecords } from '../project.store';
 import { flushRecords, useStorageHealth } from '../record-storage';
@@ -70,6 +71,16 @@ test('records of format 1 open whole', async () => {
   expect(
     say(projectRecords.find('6VVXmybu7ti2').result.skipped[0].reason),
   ).toContain('700×480');
+});
+
+test.each([
+  [1, format1],
+  [2, format2],
+])('a result of format %d is not called older', async (_, rows) => {
+  await launchWith(rows);
+  const project = projectRecords.find('6VVXmybu7ti2');
+  expect(project.result).not.toBeNull();
+  expect(isResultOlder(project)).toBe(false);
 });
 
 test('what format 1 did not store leaves its records meaning what they did', async () => {

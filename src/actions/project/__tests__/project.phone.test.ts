@@ -14,7 +14,12 @@ import { flushRecords } from '@/stores/record-storage';
 
 import { checkProjectFiles, regainFile } from '../access';
 import { planGroups } from '../calibration';
-import { addLights, includeFilter, includeLight, removeLight } from '../lights';
+import {
+  addLights,
+  includeLight,
+  includeSubject,
+  removeLight,
+} from '../lights';
 import {
   addProject,
   createProject,
@@ -159,9 +164,9 @@ describe('lights', () => {
     await addLights(id, 'folder');
     const ticks = () => lightsOf(id).map(([, included]) => Number(included));
     includeLight(id, setup(id).lights[1].file.id, false);
-    includeFilter(id, 'r');
+    includeSubject(id, { filter: 'r' });
     expect(ticks()).toEqual([0, 0, 0, 1, 1]);
-    includeFilter(id, 'R');
+    includeSubject(id, { filter: 'R' });
     expect(ticks()).toEqual([1, 0, 1, 0, 0]);
   });
 

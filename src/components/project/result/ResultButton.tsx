@@ -14,20 +14,23 @@ import { SavedChip } from './SavedChip';
 /** Opens a project's last result, unless the system has cleared it. */
 export const ResultButton = ({
   project,
+  isOlder,
 }: {
   project: ProjectRecord;
+  isOlder: boolean;
 }): ReactNode => {
   const { t } = useTranslation();
   const file = useFileRecord(project.result?.fileRefId);
   if (!file || accessOf(file) === 'cleared') return null;
+  const label = t(`projects.result.${isOlder ? 'older' : 'open'}`);
   return (
     <Tappable
-      label={t('projects.result.open')}
+      label={label}
       onPress={() => showInViewer(file.id)}
       className="flex-row items-center gap-2 rounded-lg bg-raised px-3"
     >
       <Glyph name="image-outline" size={20} />
-      <Words kind="strong">{t('projects.result.open')}</Words>
+      <Words kind="strong">{label}</Words>
       <SavedChip file={file} />
     </Tappable>
   );

@@ -14,6 +14,7 @@ import type { ProjectRecord } from '@/stores/project.store';
 import { useProjectOfResult } from '@/stores/project.store';
 
 import { SavedChip } from './SavedChip';
+import { useIsResultOlder } from './use-older';
 
 type Skipped = NonNullable<ProjectRecord['result']>['skipped'];
 
@@ -39,10 +40,11 @@ const groupByReason = (skipped: Skipped): Phrase[] => {
 /** What went into a project's result, what did not and why, and whether it is saved. */
 export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
   const { t } = useTranslation();
-  const result = useProjectOfResult(file.id)?.result;
+  const project = useProjectOfResult(file.id);
+  const isOlder = useIsResultOlder(project);
   const [listed, setListed] = useState(false);
-  if (!result) return null;
-  const { stacked, exposureSec, skipped } = result;
+  if (!project?.result) return null;
+  const { stacked, exposureSec, skipped } = project.result;
   const anySkipped = skipped.length > 0;
   return (
     <View
@@ -51,6 +53,7 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
       <View className="flex-row items-center gap-3 pl-3">
         <Words kind="caption" className="mr-auto shrink">
           {joinFacts([
+            isOlder && t('projects.result.older'),
             t('projects.result.stacked', { stacked }),
             exposureSec !== null && formatTotal(t, exposureSec),
             anySkipped &&
