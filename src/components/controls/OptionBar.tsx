@@ -29,7 +29,7 @@ export const OptionBar = <T,>({
   <View
     role="radiogroup"
     aria-label={label}
-    className={`flex-row rounded-lg border border-raised bg-black p-px ${wraps ? 'flex-wrap' : ''}`}
+    className={`flex-row rounded-lg border border-raised bg-black p-px ${wraps ? 'flex-wrap justify-between' : ''}`}
   >
     {options.map((option) => {
       const chosen = option.value === value;
@@ -41,7 +41,7 @@ export const OptionBar = <T,>({
           label={option.label}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          className={`shrink grow flex-row items-center justify-center gap-1 rounded-md px-2 ${chosen ? 'bg-raised' : 'bg-black'}`}
+          className={`shrink flex-row items-center justify-center gap-1 rounded-md px-2 ${wraps ? '' : 'grow'} ${chosen ? 'bg-raised' : 'bg-black'}`}
         >
           {chosen && <Glyph name="check" size={14} tone="good" />}
           <Words

@@ -89,6 +89,8 @@ export const LightRow = ({
     info.filter,
     light.aside && targetOf(file),
   ];
+  const own = joinWhole([mark, radius ?? null]);
+  const settings = joinWhole([showsSize && formatSize(info), ...facts]);
   const isGood = verdict?.kind === 'good';
   return (
     <RowCard
@@ -127,13 +129,11 @@ export const LightRow = ({
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Words kind="caption" tone="dim" className="shrink">
-          {!!radius && (
-            <Words kind="caption" className="font-medium">
-              {radius}
-            </Words>
-          )}
-          {!!radius && ' · '}
-          {joinWhole([mark, showsSize && formatSize(info), ...facts])}
+          <Words kind="caption" className="font-medium">
+            {own}
+          </Words>
+          {!!own && !!settings && ' · '}
+          {settings}
         </Words>
         {verdict && !isGood && <LightVerdictChip verdict={verdict} />}
       </View>

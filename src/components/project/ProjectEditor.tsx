@@ -68,8 +68,11 @@ export const ProjectEditor = ({
   };
   const blocker = setup.blocker ?? busy ?? null;
   const obstacle = blocker ?? plan.failure;
-  // A warning needs the whole width, and on a phone the options need the whole height.
-  const isWide = tall || remarks[0]?.tone === 'warn';
+  // A warning takes the whole width, unless targets and filters already crowd the lights.
+  const isWide =
+    tall ||
+    (remarks[0]?.tone === 'warn' && !setup.lights.some(({ aside }) => aside));
+  // On a phone the options need the whole height.
   const readiness = !obstacle &&
     !typing &&
     (tall || section === 'calibration') && (

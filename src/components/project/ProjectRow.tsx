@@ -13,7 +13,12 @@ import { DotChip } from '@/components/layout/DotChip';
 import { Glyph } from '@/components/layout/Glyph';
 import { RowCard } from '@/components/layout/RowCard';
 import { Words } from '@/components/layout/Words';
-import { formatMoment, formatPercent, joinFacts } from '@/helpers/format';
+import {
+  formatPercent,
+  formatRecent,
+  joinFacts,
+  joinWhole,
+} from '@/helpers/format';
 import { usePhrase } from '@/i18n/use-phrase';
 import { useFileRecord } from '@/stores/files.store';
 import { useJobStatus } from '@/stores/jobs.store';
@@ -56,7 +61,7 @@ export const ProjectRow = ({
   return (
     <RowCard
       title={name}
-      detail={joinFacts([
+      detail={joinWhole([
         project.result
           ? t('projects.result.stacked', { stacked: project.result.stacked })
           : t('projects.count', {
@@ -64,7 +69,7 @@ export const ProjectRow = ({
                 .length,
             }),
         isOlder && t('projects.result.older'),
-        formatMoment(updatedAt),
+        formatRecent(updatedAt),
       ])}
       picture={
         cover ? (

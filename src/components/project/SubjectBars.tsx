@@ -15,6 +15,8 @@ interface SubjectBarsProps {
   onChange: () => void;
 }
 
+const MOST_ON_ONE_LINE = 3;
+
 /** Which target is ticked, and which of its filters, where the lights have several. */
 export const SubjectBars = ({
   projectId,
@@ -40,7 +42,7 @@ export const SubjectBars = ({
       values.length > 1 && (
         <View className="mb-1.5">
           <OptionBar
-            wraps
+            wraps={values.length > MOST_ON_ONE_LINE}
             label={t(`projects.lights.${trait}`)}
             options={values.map((value) => ({ value, label: value }))}
             value={value}

@@ -164,7 +164,7 @@ export const projects = {
   result: {
     open: 'Result',
     older: 'Older result',
-    madeOf: 'The result is older than this setup. It was made with {{madeOf}}',
+    madeOf: 'The older result was made with {{madeOf}}',
     saved: 'Saved',
     cleared: 'The system has cleared the unsaved result. Start the stack again',
     stacked: '{{stacked}} lights stacked',

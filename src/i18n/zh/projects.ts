@@ -155,7 +155,7 @@ export const projects: typeof english = {
   result: {
     open: '结果',
     older: '旧结果',
-    madeOf: '结果早于当前设置。当时使用：{{madeOf}}',
+    madeOf: '旧结果当时使用：{{madeOf}}',
     saved: '已保存',
     cleared: '未保存的结果已被系统清理，请重新开始叠加',
     stacked: '已叠加 {{stacked}} 张亮场',

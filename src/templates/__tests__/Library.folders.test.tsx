@@ -234,7 +234,7 @@ test('namesakes show their folder, and a double tap on ✕ takes one row, here a
   await press('Undo');
 
   await press('Stack monday');
-  await see(/^b · 16×12 · 60 s$/);
+  await see(/^b · no stars · 60 s$/);
   await press('Remove 1.fits (a)');
   await press('Remove 1.fits (b)');
   expect(projectRecords.all()[0].lights).toHaveLength(2);
