@@ -7,6 +7,7 @@ import type { Reply, TaskCall } from './pool/messages';
 import { buffersIn } from './pool/messages';
 import type { Task } from './pool/pool';
 import { AVERAGE_STRIP } from './preview/average-strip';
+import { SEARCH_BINS } from './stars/faint-stars';
 import { SEARCH_STRIP } from './stars/search-strip';
 
 /** Every loop that a worker can run. One that is not listed here fails there. */
@@ -15,6 +16,7 @@ export const TASKS = [
   STACK_TILE,
   SUM_COLUMNS,
   SEARCH_STRIP,
+  SEARCH_BINS,
   AVERAGE_STRIP,
   MAP_SKY,
   FIT_SKY,

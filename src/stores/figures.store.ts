@@ -13,6 +13,7 @@ const lightFigures = z.object({
   count: z.number(),
   hfr: maybeNumber,
   elongation: maybeNumber,
+  jump: maybeNumber.default(null),
   zones: z
     .array(z.array(maybeNumber).length(3))
     .length(3)
@@ -47,11 +48,12 @@ export const figuresRecords = createRecordStore(
   }),
 );
 
-/** Undefined until this frame has been measured with the pattern that it has now, and while its file is cut short. */
+/** Undefined until this frame has been measured by the present rules with the pattern that it has now, and while its file is cut short. */
 export const figuresOf = (file: FileRecord): LightFigures | undefined => {
   const kept = figuresRecords.find(file.id);
   return kept?.fingerprint === file.fingerprint &&
     kept.patternByHand === file.patternByHand &&
+    kept.figures.jump !== null &&
     file.accessState !== 'short'
     ? kept.figures
     : undefined;

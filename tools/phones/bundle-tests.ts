@@ -19,6 +19,7 @@ import { COMBINE_METHODS } from '@/imaging/combine/method';
 import { createJob } from '@/imaging/job';
 import { sumCells } from '@/imaging/measure/frame-sums';
 import { readFullPass } from '@/imaging/preview/full-pass';
+import { findFaintStars } from '@/imaging/stars/faint-stars';
 import { measureLight } from '@/imaging/stars/measure-light';
 import { TASKS } from '@/imaging/tasks';
 
@@ -44,6 +45,7 @@ const everyOtherTask = async (job) => {
   const light = await inspectFrame(memoryFits(FIELD, counts));
   const results = [
     await measureLight(light, job),
+    await findFaintStars(light, job),
     await sumCells(light, job),
     await withFrame(light.file, (open) => readFullPass(open, 10, job)),
   ];

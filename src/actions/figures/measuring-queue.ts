@@ -60,8 +60,6 @@ interface Request {
   ids: readonly string[];
   /** Where the search for an unmeasured light goes on. */
   next: number;
-  /** Figures from before format 3 have no zones, and then do not count. */
-  withZones: boolean;
 }
 
 /** Each oldest first. */
@@ -74,12 +72,11 @@ const mustGiveWay = (): boolean =>
   rightsOfWay > 0 || useJobs.getState().queue.length > 0;
 
 const waitingIn = (request: Request): FileRecord | undefined => {
-  const { ids, withZones } = request;
+  const { ids } = request;
   for (let n = 0; n < ids.length; n++) {
     const at = (request.next + n) % ids.length;
     const file = fileRecords.find(ids[at]!);
-    const figures = file && figuresOf(file);
-    if (file && canMeasure(file) && !(withZones ? figures?.zones : figures)) {
+    if (file && canMeasure(file) && !figuresOf(file)) {
       request.next = at;
       return file;
     }
@@ -128,20 +125,15 @@ export const resumeMeasuring = (): void => {
   void run();
 };
 
-const request = (
-  among: Set<Request>,
-  ids: readonly string[],
-  withZones = false,
-): (() => void) => {
-  const made = { ids, next: 0, withZones };
+const request = (among: Set<Request>, ids: readonly string[]): (() => void) => {
+  const made = { ids, next: 0 };
   among.add(made);
   resumeMeasuring();
   return () => void among.delete(made);
 };
 
 /** For a light that is on screen. The function returned withdraws the request. */
-export const measureSoon = (id: string, withZones = false): (() => void) =>
-  request(rows, [id], withZones);
+export const measureSoon = (id: string): (() => void) => request(rows, [id]);
 
 /** The list that was shown last goes first. */
 export const measureInBackground = (ids: readonly string[]): (() => void) =>

@@ -6,9 +6,9 @@ import { createJob } from '@/imaging/job';
 import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
-import { flawIn, judgeLights } from '@/imaging/stars/judge-lights';
+import { flawIn, judgeNight } from '@/imaging/stars/judge-lights';
 import { measureEach } from '@/imaging/stars/measure-light';
-import type { ListedLight } from '@/imaging/stars/nights';
+import type { ListedLight, Night } from '@/imaging/stars/nights';
 import { splitIntoNights } from '@/imaging/stars/nights';
 import { figuresOf, figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
@@ -33,24 +33,24 @@ export interface JudgedLight {
 /** By file id, those of a list that have been measured. */
 export type JudgedLights = ReadonlyMap<string, JudgedLight>;
 
-interface Night {
-  lights: ListedLight[];
+interface JudgedNight extends Night {
   verdicts?: (LightVerdict | null)[];
 }
 
 /** By the figures of their first lights. A new frame changes one night, and the others keep their verdicts. */
-const knownNights = new WeakMap<LightFigures, Night>();
+const knownNights = new WeakMap<LightFigures, JudgedNight>();
 
-const nightOf = (lights: ListedLight[]): Night => {
+const areSame = (a: ListedLight[], b: ListedLight[]): boolean =>
+  a.length === b.length &&
+  a.every(
+    ({ figures, info }, n) => figures === b[n]!.figures && info === b[n]!.info,
+  );
+
+const nightOf = (night: Night): JudgedNight => {
+  const { lights, peers } = night;
   const known = knownNights.get(lights[0]!.figures);
-  const isSame =
-    known?.lights.length === lights.length &&
-    known.lights.every(
-      ({ figures, info }, n) =>
-        figures === lights[n]!.figures && info === lights[n]!.info,
-    );
-  if (isSame) return known;
-  const night = { lights };
+  if (known && areSame(known.lights, lights) && areSame(known.peers, peers))
+    return known;
   knownNights.set(lights[0]!.figures, night);
   return night;
 };
@@ -59,12 +59,12 @@ const nightOf = (lights: ListedLight[]): Night => {
 class LightOfNight implements JudgedLight {
   constructor(
     readonly figures: LightFigures,
-    private readonly night: Night,
+    private readonly night: JudgedNight,
     private readonly place: number,
   ) {}
 
   get verdict(): LightVerdict | null {
-    this.night.verdicts ??= judgeLights(this.night.lights);
+    this.night.verdicts ??= judgeNight(this.night);
     return this.night.verdicts[this.place] ?? null;
   }
 }
@@ -84,9 +84,9 @@ export const judgedLightsOf = (
   });
   const lists = groupBy(measured, ({ index }) => apartBy(files[index]!));
   const judged = new Map<string, JudgedLight>();
-  for (const lights of [...lists.values()].flatMap(splitIntoNights)) {
-    const night = nightOf(lights);
-    lights.forEach(({ index, figures }, place) =>
+  for (const each of [...lists.values()].flatMap(splitIntoNights)) {
+    const night = nightOf(each);
+    each.lights.forEach(({ index, figures }, place) =>
       judged.set(files[index]!.id, new LightOfNight(figures, night, place)),
     );
   }
@@ -126,15 +126,11 @@ export const measureAll = async (
 /** Undefined while it is being measured, which comes before any list; null if it cannot be. */
 export const useFigures = (
   fileId: string | null | undefined,
-  { withZones = false } = {},
 ): LightFigures | null | undefined => {
   const file = useFileRecord(fileId);
   const figures = figuresRecords.use(() => file && figuresOf(file));
   const isMeasurable = useFailureCount(() => !!file && canMeasure(file));
-  useEffect(
-    () => (fileId ? measureSoon(fileId, withZones) : undefined),
-    [fileId, withZones],
-  );
+  useEffect(() => (fileId ? measureSoon(fileId) : undefined), [fileId]);
   return figures ?? (isMeasurable ? undefined : null);
 };
 

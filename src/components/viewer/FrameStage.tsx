@@ -71,7 +71,7 @@ export const FrameStage = ({
     useSetting('turnPortrait') &&
     info.height > info.width &&
     screen.width > screen.height;
-  const figures = useFigures(shown?.fileId, { withZones: true });
+  const figures = useFigures(shown?.fileId);
   const zones =
     figures?.zones &&
     zonesAsShown(figures.zones, info.rowOrder === 'bottom-up', turned);

@@ -10,6 +10,8 @@ export const stacking = {
   judged: '{{name}}: {{grounds}}',
   good: '{{stars}} stars of radius {{hfr}} px; the night’s is {{usual}}',
   soft: 'Radius {{hfr}} px, the night’s {{usual}}',
+  softerThanBest: 'Radius {{hfr}} px, the best lights’ {{best}}',
+  doubled: 'Stars doubled, {{pixels}} px apart',
   trailed: 'Elongation {{elongation}}, the night’s {{usual}}',
   brightSky: '{{times}} times the night’s noise',
   starsLost: '{{stars}} stars, the night’s {{usual}}',

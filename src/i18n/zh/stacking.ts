@@ -12,6 +12,8 @@ export const stacking: typeof english = {
   judged: '{{name}}：{{grounds}}',
   good: '{{stars}} 颗星点，半径 {{hfr}} 像素，当晚为 {{usual}}',
   soft: '半径 {{hfr}} 像素，当晚为 {{usual}}',
+  softerThanBest: '半径 {{hfr}} 像素，最佳亮场为 {{best}}',
+  doubled: '星点重影，相距 {{pixels}} 像素',
   trailed: '拉长比 {{elongation}}，当晚为 {{usual}}',
   brightSky: '噪声是当晚的 {{times}} 倍',
   starsLost: '{{stars}} 颗星点，当晚为 {{usual}} 颗',

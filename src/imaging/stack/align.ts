@@ -1,5 +1,6 @@
 import { Fault } from '@/fits/fault';
 import type { Frame } from '@/fits/frame';
+import { timeOf } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import type { Placement } from '@/imaging/basics/placement';
 import { UNMOVED } from '@/imaging/basics/placement';
@@ -7,12 +8,14 @@ import { storedOppositeWays } from '@/imaging/basics/row-order';
 import { masterName, rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
+import { findFaintStars } from '@/imaging/stars/faint-stars';
 import { findStars } from '@/imaging/stars/find-stars';
-import { FEWEST_STARS } from '@/imaging/stars/limits';
+import { DEFECTS, FAINT, FEWEST_STARS } from '@/imaging/stars/limits';
 import type { StarMatch } from '@/imaging/stars/match-stars';
-import { matchStars } from '@/imaging/stars/match-stars';
+import { followStars, matchStars } from '@/imaging/stars/match-stars';
 import type { AlignmentStar, PackedStars } from '@/imaging/stars/packed-stars';
 import { unpackStars } from '@/imaging/stars/packed-stars';
+import { inTurns } from '@/imaging/stars/steps';
 
 import type { Alignment } from './alignment';
 import type { SkippedLight } from './choose-lights';
@@ -55,15 +58,20 @@ const explainMiss = (found: number, usual: number): Phrase => {
 
 /** Gives what finds the reference's stars among a light's. */
 const matcherFor =
-  (reference: Frame, referenceStars: AlignmentStar[]) =>
-  ({ info }: Frame, stars: AlignmentStar[]): StarMatch | null =>
-    matchStars(
-      referenceStars,
-      storedOppositeWays(info, reference.info)
-        ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
-        : stars,
-      info,
-    );
+  (reference: Frame, referenceStars: AlignmentStar[], job: Job) =>
+  async (
+    { info }: Frame,
+    stars: AlignmentStar[],
+    near?: Placement,
+  ): Promise<StarMatch | null> => {
+    const upright = storedOppositeWays(info, reference.info)
+      ? stars.map((star) => ({ ...star, y: info.height - 1 - star.y }))
+      : stars;
+    const match = await inTurns(matchStars(referenceStars, upright, info), job);
+    return match || !near?.bend
+      ? match
+      : inTurns(followStars(referenceStars, upright, info, near), job);
+  };
 
 type Matches = Map<Light, StarMatch>;
 
@@ -72,15 +80,33 @@ const matchAll = async (
   lights: Light[],
   job: Job,
 ): Promise<Matches> => {
-  const matchLight = matcherFor(reference.frame, unpackStars(reference.stars));
+  const matchLight = matcherFor(
+    reference.frame,
+    unpackStars(reference.stars),
+    job,
+  );
   const matches: Matches = new Map([
     [reference, { placement: UNMOVED, turn: 0 }],
   ]);
-  for (const light of lights) {
-    await job.checkpoint();
-    if (light === reference) continue;
-    const match = matchLight(light.frame, unpackStars(light.stars));
-    if (match) matches.set(light, match);
+  // Outwards from the reference, since on a tripod the bend grows from light to light.
+  const timed = lights
+    .map((light) => ({ light, time: timeOf(light.frame.info) ?? 0 }))
+    .sort((a, b) => a.time - b.time)
+    .map(({ light }) => light);
+  const later = timed.slice(timed.indexOf(reference) + 1);
+  const earlier = timed.slice(0, timed.indexOf(reference));
+  for (const side of [later, earlier.reverse()]) {
+    let near: Placement | undefined;
+    for (const light of side) {
+      const match = await matchLight(
+        light.frame,
+        unpackStars(light.stars),
+        near,
+      );
+      if (!match) continue;
+      matches.set(light, match);
+      near = match.placement;
+    }
   }
   return matches;
 };
@@ -102,6 +128,14 @@ const matchLargestField = async (
     rest = rest.filter((light) => !matches.has(light));
   }
   return largest;
+};
+
+/** At a long focal length, most of a field's few stars may be too faint for the usual search. */
+const hasFewWideStars = (light: Light): boolean => {
+  const stars = unpackStars(light.stars);
+  return (
+    stars.length <= DEFECTS.most && stars.some(({ area }) => area > FAINT.area)
+  );
 };
 
 const place = (
@@ -128,23 +162,32 @@ const placeByStars = async (
   const { frame: reference } = matches.keys().next().value!;
 
   let referenceStars: AlignmentStar[] | undefined;
+  let faintStars: AlignmentStar[] | undefined;
+  const matchFaintStars = async (frame: Frame): Promise<StarMatch | null> => {
+    faintStars ??= lights.some(hasFewWideStars)
+      ? await findFaintStars(reference, job)
+      : [];
+    return faintStars.length < FEWEST_STARS
+      ? null
+      : matcherFor(
+          reference,
+          faintStars,
+          job,
+        )(frame, await findFaintStars(frame, job));
+  };
   const searchAgain = async (frame: Frame): Promise<StarMatch | Phrase> => {
     referenceStars ??= await findStars(reference, 'thorough', job);
-    if (referenceStars.length < FEWEST_STARS) {
-      throw new Fault('too-few-frames', {
-        key: 'stacking.starlessReference',
-        values: {
-          name: reference.file.name,
-          found: referenceStars.length,
-          least: FEWEST_STARS,
-        },
-      });
-    }
     const stars = await findStars(frame, 'thorough', job);
-    return (
-      matcherFor(reference, referenceStars)(frame, stars) ??
-      explainMiss(stars.length, referenceStars.length)
-    );
+    const match =
+      (await matcherFor(reference, referenceStars, job)(frame, stars)) ??
+      (await matchFaintStars(frame));
+    if (match) return match;
+    const found = Math.max(referenceStars.length, faintStars!.length);
+    if (found >= FEWEST_STARS) return explainMiss(stars.length, found);
+    throw new Fault('too-few-frames', {
+      key: 'stacking.starlessReference',
+      values: { name: reference.file.name, found, least: FEWEST_STARS },
+    });
   };
 
   const aligned: AlignedLight[] = [];

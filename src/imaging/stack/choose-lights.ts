@@ -3,11 +3,14 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { findFrameLimitFault } from '@/fits/limits';
 import type { Phrase } from '@/i18n/phrase';
 import { findOriginals } from '@/imaging/basics/copies';
+import { median } from '@/imaging/basics/statistics';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
-import { FEWEST_STARS } from '@/imaging/stars/limits';
+import { FEWEST_COMPARED, FEWEST_STARS } from '@/imaging/stars/limits';
+import { matchPattern } from '@/imaging/stars/pattern-match';
+import type { Point } from '@/imaging/stars/zones';
 
-import { FEWEST_LIGHTS } from './limits';
+import { FEWEST_LIGHTS, NEAR_MIDDLE } from './limits';
 import { findMisfits } from './misfit';
 
 interface Candidate {
@@ -67,6 +70,32 @@ const unfitnessOf = ({ info, figures, verdict }: Candidate): number => {
   return verdict ? 1 : 0;
 };
 
+// Enough for a median, however long the list.
+const MOST_CENTRES = 32;
+
+/** The place of the first light near the middle of all their centres: the very first may precede centring. */
+const firstCentred = (lights: readonly Candidate[]): number => {
+  const anchor = lights[0]?.figures;
+  if (!anchor) return 0;
+  const size = lights[0]!.info;
+  const centreOf = ({ figures }: Candidate): Point | undefined =>
+    figures ? matchPattern(anchor, figures, size)?.centre : undefined;
+  const stride = Math.ceil(lights.length / MOST_CENTRES);
+  const centres = lights
+    .filter((_, n) => n % stride === 0)
+    .flatMap((light) => centreOf(light) ?? []);
+  if (centres.length < FEWEST_COMPARED) return 0;
+  const middleX = median(centres.map(({ x }) => x));
+  const middleY = median(centres.map(({ y }) => y));
+  const offsetOf = ({ x, y }: Point): number =>
+    Math.hypot((x - middleX) / size.width, (y - middleY) / size.height);
+  const near = NEAR_MIDDLE + Math.min(...centres.map(offsetOf));
+  return lights.findIndex((light) => {
+    const centre = centreOf(light);
+    return centre && offsetOf(centre) < near;
+  });
+};
+
 /** Which of the lights go into a stack, and which is its reference. It reads no file. */
 export const chooseLights = (lights: readonly Candidate[]): Choice => {
   const countFault = findCountFault(lights.length);
@@ -78,11 +107,11 @@ export const chooseLights = (lights: readonly Candidate[]): Choice => {
     reason ? [{ index, reason }] : [],
   );
   const fitting = reasons.flatMap((reason, index) => (reason ? [] : [index]));
-  const reference = fitting.reduce(
-    (best, index) =>
-      unfitnessOf(lights[index]!) < unfitnessOf(lights[best]!) ? index : best,
-    fitting[0] ?? 0,
-  );
+  const unfitness = fitting.map((index) => unfitnessOf(lights[index]!));
+  const least = Math.min(...unfitness);
+  const fittest = fitting.filter((_, n) => unfitness[n] === least);
+  const reference =
+    fittest[firstCentred(fittest.map((index) => lights[index]!))];
   const usable = fitting.sort(
     (a, b) => Number(b === reference) - Number(a === reference) || a - b,
   );

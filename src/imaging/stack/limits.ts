@@ -4,6 +4,8 @@
 export const FEWEST_LIGHTS = 2;
 /** Pixels that Translation may leave a corner star from its place: about a star's radius. */
 export const MOST_SMEAR = 2;
+/** A reference may lie this share of the frame from the middle of the lights: more than a dither. */
+export const NEAR_MIDDLE = 0.05;
 /** So many fields are tried as the stack's. Each costs a match of every light. */
 export const MOST_FIELDS_TRIED = 3;
 /** An unmatched light is put down to cloud if it or the reference has so many times the other's stars. */

@@ -8,6 +8,8 @@ export interface LightFigures {
   hfr: number | null;
   /** The long axis over the short; null under `FEWEST_STARS`. */
   elongation: number | null;
+  /** Pixels between the twins of doubled stars, or 0. Null for a light that was measured before format 3. */
+  jump: number | null;
   /** In stored order. Null for a light that was measured before format 3. */
   zones: ZoneRadii | null;
   /** In the file's own units; null if all of its pixels are missing. */

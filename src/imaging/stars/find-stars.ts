@@ -1,4 +1,4 @@
-import type { Frame, OpenFrame } from '@/fits/frame';
+import type { Frame, OpenFrame, RowRange } from '@/fits/frame';
 import { readStoredRows, withFrame } from '@/fits/frame';
 import type { FrameInfo } from '@/fits/frame-info';
 import { bytesPerSample } from '@/fits/samples';
@@ -8,6 +8,7 @@ import { greenParity, measureBackground } from '@/imaging/measure/background';
 import { LEAST_SEPARATION, STAR_REACH } from './limits';
 import type { FoundStar, StripStars } from './search-strip';
 import { heightToRival, SEARCH_STRIP } from './search-strip';
+import type { Point } from './zones';
 import { spreadOverZones, zoneAt, ZONES } from './zones';
 
 /** A glance reads one pixel in 16 and a quick search one in 4; both miss some sharp, faint stars. */
@@ -27,9 +28,25 @@ export const starSearchBytes = ({ width, height, bitpix }: FrameInfo): number =>
   Math.min(height, stripRows(width) + 2 * MARGIN) *
   (2 * bytesPerSample(bitpix) + 1);
 
-const brightestApart = (stars: FoundStar[]): FoundStar[] => {
-  const kept: FoundStar[] = [];
-  for (const star of stars.sort((a, b) => b.brightness - a.brightness)) {
+/** The strips that a frame is searched in: the `rows` to read, of which those from `first` to `end` are the strip's own. */
+export const stripsOf = ({
+  width,
+  height,
+  channels,
+}: FrameInfo): { rows: Required<RowRange>; first: number; end: number }[] => {
+  const ownRows = stripRows(width);
+  return Array.from({ length: Math.ceil(height / ownRows) }, (_, n) => {
+    const first = n * ownRows;
+    const end = first + ownRows;
+    const top = Math.max(0, first - MARGIN);
+    const count = Math.min(height, end + MARGIN) - top;
+    return { rows: { plane: channels >> 1, first: top, count }, first, end };
+  });
+};
+
+export const brightestApart = <T extends Point>(stars: T[]): T[] => {
+  const kept: T[] = [];
+  for (const star of stars) {
     const { x, y } = star;
     let apart = true;
     for (let n = 0; n < kept.length && apart; n++) {
@@ -43,14 +60,14 @@ const brightestApart = (stars: FoundStar[]): FoundStar[] => {
   return kept;
 };
 
-/** `findStars` where the noise is known, with a count of all the stars that the search can see. */
+/** `findStars` where the noise is known, with a count of all the stars that the search can see. `withPairs` keeps those close to a brighter one. */
 export const searchStars = async (
   frame: OpenFrame,
   search: Search,
   noise: number,
   job: Job,
-): Promise<StripStars> => {
-  const { width, height, channels, colourFormat } = frame.info;
+): Promise<StripStars & { withPairs: FoundStar[] }> => {
+  const { width, height, colourFormat } = frame.info;
   const { bitpix, bscale } = frame.encoding;
   const size = { width, height };
   const green = greenParity(frame.info);
@@ -61,11 +78,7 @@ export const searchStars = async (
   let count = 0;
   // A quiet 8-bit sky keeps to one level, and a pixel on the next is no star.
   const leastNoise = bitpix > 0 ? Math.abs(bscale) * ROUNDING_NOISE : 0;
-  const ownRows = stripRows(width);
-  for (let first = 0; first < height; first += ownRows) {
-    const top = Math.max(0, first - MARGIN);
-    const bottom = Math.min(height, first + ownRows + MARGIN);
-    const rows = { plane: channels >> 1, first: top, count: bottom - top };
+  for (const { rows, first, end } of stripsOf(frame.info)) {
     const strip = await job.pool.run(
       SEARCH_STRIP,
       async () => ({
@@ -75,9 +88,9 @@ export const searchStars = async (
         colourFormat,
         green,
         noise: Math.max(noise, leastNoise),
-        top,
+        top: rows.first,
         first: Math.max(step, first),
-        end: Math.min(first + ownRows, height - step),
+        end: Math.min(end, height - step),
         step,
         cells: [...cells],
         rivals: rivals.map((zone) => [...zone]),
@@ -90,7 +103,9 @@ export const searchStars = async (
       rivals[zoneAt(star.x, star.y, size)]!.push(heightToRival(star));
     }
   }
+  stars.sort((a, b) => b.brightness - a.brightness);
   return {
+    withPairs: stars,
     stars: spreadOverZones(brightestApart(stars), size),
     count: Math.round(count),
   };

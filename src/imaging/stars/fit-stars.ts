@@ -1,18 +1,20 @@
-import type { Transform } from '@/imaging/basics/placement';
+import type { Bend, Transform } from '@/imaging/basics/placement';
 
 import { FEWEST_STARS } from './limits';
 import { createFinder } from './star-finder';
+import type { Steps } from './steps';
 import type { Point, Size } from './zones';
 
 /** A shift, turn and scale that lays a reference's stars on a light's. */
-interface StarFit {
+export interface StarFit {
   transform: Transform;
+  bend?: Bend;
   /** For each reference star, the place in the light's list of the star that it lands on, or −1. */
   partners: number[];
   matches: number;
 }
 
-interface FitRules {
+export interface FitRules {
   /** How near a reference star has to land. */
   radius: number;
   /** How far the scale may be from 1. */
@@ -22,14 +24,15 @@ interface FitRules {
   stars: number;
   /** The share of the stars in the overlap that have to match. */
   share: number;
+  /** How many of the first reference stars a guess has to hit, its own two included, before it is refined. */
+  hits: number;
 }
 
-// A guess needs hits among the first reference stars, its own two included, before it is refined.
-const PROBE = { references: 16, hits: 4 };
+const PROBED = 16;
 const MOST_REFINEMENTS = 4;
 
 /** The least-squares transform of reference stars onto their partners. */
-const solve = (
+export const solveTransform = (
   references: readonly Point[],
   stars: readonly Point[],
   partners: readonly number[],
@@ -66,7 +69,7 @@ const solve = (
   };
 };
 
-const inverseOf = ({ cos, sin, x0, y0 }: Transform): Transform => {
+export const inverseOf = ({ cos, sin, x0, y0 }: Transform): Transform => {
   const squared = cos * cos + sin * sin;
   return {
     cos: cos / squared,
@@ -101,15 +104,16 @@ const countLanding = (
  * Two reference stars and two of the light's, equally far apart, give a guess. Least squares
  * on all that then match give the fit. Both lists have their best stars first. Null if nothing joins them.
  */
-export const fitStars = (
+export function* fitStars(
   references: readonly Point[],
   stars: readonly Point[],
   size: Size,
   rules: FitRules,
-): StarFit | null => {
+): Steps<StarFit | null> {
   if (Math.min(references.length, stars.length) < FEWEST_STARS) return null;
   const find = createFinder(stars, rules.radius, size);
-  const probed = Math.min(PROBE.references, references.length);
+  const probed = Math.min(PROBED, references.length);
+  const needed = rules.hits;
 
   // Each round reaches further, since stars near the first pair correct it for those beyond.
   const refine = (guess: Transform): StarFit | null => {
@@ -126,7 +130,7 @@ export const fitStars = (
       }
       if (matches <= fit.matches) break;
       fit = {
-        transform: solve(references, stars, partners),
+        transform: solveTransform(references, stars, partners),
         partners,
         matches,
       };
@@ -149,36 +153,41 @@ export const fitStars = (
     const x0 = p.x - cos * a.x + sin * a.y;
     const y0 = p.y - sin * a.x - cos * a.y;
     let hits = 0;
-    for (let n = 0; n < probed && hits < PROBE.hits; n++) {
+    for (let n = 0; n - hits <= probed - needed && hits < needed; n++) {
       const { x, y } = references[n]!;
       if (find(cos * x - sin * y + x0, sin * x + cos * y + y0) >= 0) hits++;
     }
-    return hits === PROBE.hits ? refine({ cos, sin, x0, y0 }) : null;
+    return hits === needed ? refine({ cos, sin, x0, y0 }) : null;
   };
 
   const sought = Math.min(rules.stars, stars.length);
-  for (let j = 1; j < references.length && j < rules.references; j++) {
-    for (let i = 0; i < j; i++) {
-      const a = references[i]!;
-      const b = references[j]!;
-      const length = Math.hypot(b.x - a.x, b.y - a.y);
-      const slack = rules.scaling * length + rules.radius / 2;
-      const least = (length - slack) * (length - slack);
-      const most = (length + slack) * (length + slack);
-      for (let l = 1; l < sought; l++) {
-        const q = stars[l]!;
-        const { x, y } = q;
-        for (let k = 0; k < l; k++) {
-          const p = stars[k]!;
-          const across = x - p.x;
-          const down = y - p.y;
-          const squared = across * across + down * down;
-          if (squared < least || squared > most) continue;
-          const fit = tryPair(a, b, p, q) ?? tryPair(a, b, q, p);
-          if (fit) return fit;
-        }
+  const seekPair = (a: Point, b: Point): StarFit | null => {
+    const length = Math.hypot(b.x - a.x, b.y - a.y);
+    const slack = rules.scaling * length + rules.radius / 2;
+    const least = (length - slack) * (length - slack);
+    const most = (length + slack) * (length + slack);
+    for (let l = 1; l < sought; l++) {
+      const q = stars[l]!;
+      const { x, y } = q;
+      for (let k = 0; k < l; k++) {
+        const p = stars[k]!;
+        const across = x - p.x;
+        const down = y - p.y;
+        const squared = across * across + down * down;
+        if (squared < least || squared > most) continue;
+        const fit = tryPair(a, b, p, q) ?? tryPair(a, b, q, p);
+        if (fit) return fit;
       }
     }
+    return null;
+  };
+
+  for (let j = 1; j < references.length && j < rules.references; j++) {
+    for (let i = 0; i < j; i++) {
+      const fit = seekPair(references[i]!, references[j]!);
+      if (fit) return fit;
+    }
+    yield;
   }
   return null;
-};
+}

@@ -1,6 +1,6 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
-import { medianInPlace } from '@/imaging/basics/statistics';
+import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
 import { tenths } from '@/imaging/basics/wording';
 import { sameExposure } from '@/imaging/matching/settings';
 
@@ -12,10 +12,12 @@ import {
   CLOUD,
   FEWEST_COMPARED,
   SOFT_TIMES,
+  SOFT_TIMES_BEST,
   TRAILED,
 } from './limits';
-import type { ListedLight, MeasuredLight } from './nights';
+import type { ListedLight, MeasuredLight, Night } from './nights';
 import { splitIntoNights } from './nights';
+import { matchPattern } from './pattern-match';
 import { transparencies } from './transparency';
 
 export interface LightVerdict {
@@ -31,8 +33,8 @@ export const flawIn = (verdict: LightVerdict | null): Phrase | null =>
   verdict && verdict.kind !== 'good' ? verdict.reason : null;
 
 type Figure = 'hfr' | 'elongation' | 'count' | 'noise';
-/** The night's medians. NaN, which passes every test, where too few lights tell one. */
-type Usual = Record<Figure, number>;
+/** The night's medians, and the best quarter's figures. NaN, which passes every test, where too few lights tell one. */
+type Usual = Record<Figure | 'bestHfr' | 'bestJump', number>;
 
 const MOST_COMPARED = 256;
 
@@ -44,6 +46,19 @@ const usualOf = (lights: readonly MeasuredLight[], figure: Figure): number => {
     if (value !== null) values.push(value);
   }
   return values.length < FEWEST_COMPARED ? NaN : medianInPlace(values);
+};
+
+/** What the best quarter of the lights reach, and no fewer than two. */
+const bestOf = (
+  lights: readonly MeasuredLight[],
+  figure: 'hfr' | 'jump',
+): number => {
+  const values = lights
+    .map(({ figures }) => figures[figure])
+    .filter((value) => value !== null);
+  return values.length < FEWEST_COMPARED
+    ? NaN
+    : selectRank(values, Math.max(1, (values.length - 1) >> 2));
 };
 
 /** Whether two lights are in the same units. A float file runs 0–1 if its sky is under 1. */
@@ -97,6 +112,9 @@ const judge = (
     };
     return { kind, grounds, reason };
   };
+  // Twins that the whole night shows come from the optics.
+  if (figures.jump && usual.bestJump === 0)
+    return verdict('trailed', 'stacking.doubled', { pixels: figures.jump });
   // Trailed stars are also wide. Cosmic rays, all that thick cloud leaves, are long and not wide.
   if (
     elongation >
@@ -111,6 +129,11 @@ const judge = (
     return verdict('soft', 'stacking.soft', {
       hfr: hundredths(hfr),
       usual: hundredths(usual.hfr),
+    });
+  if (hfr > SOFT_TIMES_BEST * usual.bestHfr)
+    return verdict('soft', 'stacking.softerThanBest', {
+      hfr: hundredths(hfr),
+      best: hundredths(usual.bestHfr),
     });
   if (usual.noise > 0 && noise > BRIGHT_TIMES * usual.noise)
     return verdict('brightSky', 'stacking.brightSky', {
@@ -136,7 +159,8 @@ const judge = (
 
 const judgeField = (
   { members, strays }: Field,
-  verdicts: (LightVerdict | null)[],
+  peers: readonly MeasuredLight[],
+  verdicts: Map<number, LightVerdict | null>,
 ): void => {
   const transparency = new Map<number, number | null>();
   for (const alike of partition(members, sameCounts))
@@ -145,19 +169,46 @@ const judgeField = (
     );
   const hfr = usualOf(members, 'hfr');
   const elongation = usualOf(members, 'elongation');
+  const anchor = members[0]!.figures;
+  // Another field may have been shot through another telescope.
+  const ofField = peers.filter(({ figures, info }) =>
+    matchPattern(anchor, figures, info),
+  );
+  const bestHfr = Math.min(
+    bestOf(members, 'hfr'),
+    bestOf(ofField, 'hfr') || Infinity,
+  );
+  const bestJump = bestOf(members, 'jump');
   // A longer exposure has more noise and more stars.
   for (const alike of partition([...members, ...strays], sameDepth)) {
     const matched = alike.filter(({ index }) => transparency.has(index));
     const usual = {
       hfr,
+      bestHfr,
+      bestJump,
       elongation,
       count: usualOf(matched, 'count'),
       noise: usualOf(matched, 'noise'),
     };
     alike.forEach(({ index, figures }) => {
-      verdicts[index] = judge(figures, usual, transparency.get(index) ?? null);
+      verdicts.set(
+        index,
+        judge(figures, usual, transparency.get(index) ?? null),
+      );
     });
   }
+};
+
+/** In the order of the night's lights. */
+export const judgeNight = ({
+  lights,
+  peers,
+}: Night): (LightVerdict | null)[] => {
+  const verdicts = new Map<number, LightVerdict | null>();
+  if (lights.length >= FEWEST_COMPARED)
+    for (const field of splitIntoFields(lights))
+      judgeField(field, peers, verdicts);
+  return lights.map(({ index }) => verdicts.get(index) ?? null);
 };
 
 /**
@@ -173,9 +224,9 @@ export const judgeLights = (
     if (figures && (info.imageType ?? 'light') === 'light')
       listed.push({ index, info, figures });
   });
-  for (const night of splitIntoNights(listed)) {
-    if (night.length < FEWEST_COMPARED) continue;
-    for (const field of splitIntoFields(night)) judgeField(field, verdicts);
-  }
+  for (const night of splitIntoNights(listed))
+    judgeNight(night).forEach((verdict, n) => {
+      verdicts[night.lights[n]!.index] = verdict;
+    });
   return verdicts;
 };

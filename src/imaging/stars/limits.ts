@@ -15,6 +15,8 @@ export const ZONING = { across: 4, stars: 8, profiled: 3 };
 export const SEEN_SHARE = { peaked: 0.4, clipped: 0.9 };
 /** Pixels from a brighter star. A closer pair has no steady centre. */
 export const LEAST_SEPARATION = 10;
+/** Where a star's outline has so much `area`, fainter ones are sought in binned pixels, from so many of their σ. */
+export const FAINT = { area: 80, sigmas: 5 };
 
 // Telling a star from a defect
 
@@ -63,6 +65,19 @@ export const PROFILES = { most: 50, sigmas: 30 };
 export const KNOTS = { times: 1.6, beside: 1.1 };
 /** Up to `most` sources are cosmic rays if they are under `width` pixels across, their radii spread by this share, and they are this elongated. */
 export const DEFECTS = { most: 50, width: 1, spread: 0.2, elongation: 1.3 };
+/** So few sources give no radius if their elongations spread by this share. Real, undersampled stars reach 0.35. */
+export const TRACKS_SPREAD = 0.45;
+/** The brightest `count` sources give the stars' width, if so many are `alike`, `within` this share of their median. */
+export const LEADERS = { count: 4, alike: 3, within: 0.25 };
+/** Sources under this `share` of that width are cosmic rays on less evidence than `DEFECTS` asks. */
+export const NARROW = {
+  share: 0.5,
+  width: 1.5,
+  spread: 0.05,
+  elongation: 1.05,
+};
+/** The mount jumped if this `share` of the brightest `stars`, and no fewer than `fewest`, have a twin at one offset of `least` to `most` pixels. */
+export const JUMP = { stars: 20, share: 0.4, fewest: 3, least: 4, most: 40 };
 /** The fewest stars that give a radius to one of a frame's 3 × 3 zones: their median outvotes one galaxy. */
 export const FEWEST_IN_THIRD = 3;
 /** A side is soft at so many times the radius of the side opposite. Sound frames of four real telescopes reach 1.2. */
@@ -77,6 +92,9 @@ export const ALIGNING = {
   references: 24,
   stars: 32,
   share: 0.5,
+  hits: 4,
+  plainError: 0.3,
+  starsATerm: 3,
 };
 /** For `fitStars`, to tell a field by its pattern. Cloud or a turn changes which stars lead their zones, so a few are enough. */
 export const RECOGNISING = {
@@ -85,7 +103,23 @@ export const RECOGNISING = {
   references: 12,
   stars: 20,
   share: 1 / 6,
+  hits: 4,
+  plainError: 0.7,
+  starsATerm: 2,
 };
+/** For the first fit under a wide lens's distortion. Stars land within `reach` of the frame's diagonal. */
+export const ROUGHLY = {
+  reach: 0.012,
+  scaling: 0.05,
+  references: 10,
+  stars: 16,
+  share: 0.4,
+  hits: 5,
+};
+/** A bend is tried if the misses within a zone have this `correlation`, or the error is `strained` to this share of the radius. It has to leave under this `gain` of the error. A star that misses by `stray` times the median is another star. */
+export const BEND = { correlation: 0.3, strained: 0.4, gain: 0.8, stray: 3.5 };
+/** A wide star's centre is unsure, and may miss by this share of its radius. */
+export const CENTRE_SLACK = 0.5;
 /** The share of the frame that two lights have in common. The few stars of a thinner overlap can agree by chance. */
 export const LEAST_OVERLAP = 0.2;
 /** A move is real from so many times the fit's error: the usual 3σ. */
@@ -98,8 +132,14 @@ export const STILL = { radius: 0.3, move: 1, scatter: 0.5 };
 export const MOST_STAYED = 1 / 8;
 /** So many stars that have moved together show that those that stayed are hot pixels. Two can agree by chance. */
 export const FEWEST_MOVED = 3;
-/** Wings as shares of the level, under `none` for hot pixels. The sharpest stars have 3%, and well-sampled ones 15%. */
-export const WING = { none: 0.02, sharpStar: 0.03, plainStar: 0.12 };
+/** Wings as shares of the level, under `none` for hot pixels. Sharp stars have 5%, and well-sampled ones 15%. Less will do in this share of the `bright` ones. A peak's neighbours count from so many σ. */
+export const WING = {
+  none: 0.02,
+  bright: 0.8,
+  sharpStar: 0.05,
+  plainStar: 0.12,
+  sigmas: 0.75,
+};
 
 // Verdicts
 
@@ -115,9 +155,11 @@ export const SURE_STARS = 16;
 export const TRAILED = { elongation: 1.6, times: 1.4 };
 /** Soft is over so many times the night's radius: more than seeing changes it. */
 export const SOFT_TIMES = 1.5;
+/** Or over so many times the best quarter's in any of the nights, since focus may be lost for most of them. */
+export const SOFT_TIMES_BEST = 2;
 /** Bright sky is over so many times the night's noise, where a light adds a quarter as much to a stack. */
 export const BRIGHT_TIMES = 2;
-/** Cloud is under this share of the night's `count` of stars, or a quarter of them under this share of their usual `flux`. */
-export const CLOUD = { count: 0.25, flux: 0.65 };
-/** From `fewest` up, missing stars count as clouded, unless the night's usual light misses over this share of them by `chance`. */
-export const MISSING = { fewest: 3, chance: 1 / 16 };
+/** Cloud is under this share of the night's `count` of stars, or a quarter of them under this share of their usual `flux`. Under `fewest` may be faint, or cut by the edge. */
+export const CLOUD = { count: 0.25, flux: 0.65, fewest: 3 };
+/** From `fewest` up, missing stars count as clouded, unless the night's usual light misses over this share of them by `chance`. A lens may have `strayed` one by this share of the diagonal. */
+export const MISSING = { fewest: 3, chance: 1 / 16, strayed: 0.05 };

@@ -1,9 +1,13 @@
 import type { Placement } from '@/imaging/basics/placement';
+import { transformOf } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
 
-import { carry, fitStars } from './fit-stars';
+import type { MeasuredFit } from './fit-bend';
+import { bendFrom, fitWithBend } from './fit-bend';
+import { carry } from './fit-stars';
 import {
   ALIGNING,
+  CENTRE_SLACK,
   CLUMP_AREA,
   FEWEST_MOVED,
   FEWEST_STARS,
@@ -15,13 +19,16 @@ import {
   WING,
 } from './limits';
 import type { AlignmentStar } from './packed-stars';
+import { landing } from './solve-bend';
 import { createFinder } from './star-finder';
+import type { Steps } from './steps';
 import type { Point, Size } from './zones';
+import { ZONES } from './zones';
 
 export interface StarMatch {
   /** A mere shift, with no angle and a scale of 1, unless the stars prove a turn. */
   placement: Placement;
-  /** How far its angle and scale move the corners, in pixels. */
+  /** How far its angle, scale and bend move the corners, in pixels. */
   turn: number;
 }
 
@@ -34,37 +41,40 @@ interface Match extends StarMatch {
 /** The reference's stars that have left their place on the sensor, and the light's that are new there. */
 type Leavers = [AlignmentStar[], AlignmentStar[]];
 
-// Bounds on work: how many stars are fitted, and how many are compared each with each.
-const MOST_FITTED = 64;
+// Bounds the work: so many stars are compared each with each.
 const BRIGHTEST = 2 * FEWEST_STARS;
 
 const moveOf = ({ placement: { dx, dy }, turn }: StarMatch): number =>
   Math.hypot(dx, dy) + turn;
 
-const findMatch = (
+/** How far a star may miss its place, in pixels. */
+export const slackFor = (stars: readonly AlignmentStar[]): number =>
+  Math.max(
+    ALIGNING.radius,
+    CENTRE_SLACK *
+      Math.sqrt(
+        median(stars.slice(0, ZONES).map(({ area }) => area)) / Math.PI,
+      ),
+  );
+
+const matchOf = (
+  fit: MeasuredFit,
   reference: Point[],
   stars: Point[],
   size: Size,
 ): Match | null => {
-  const known = reference.slice(0, MOST_FITTED);
-  const fit = fitStars(known, stars, size, ALIGNING);
-  if (!fit) return null;
-  const { transform, partners, matches } = fit;
-  const pairs = known.flatMap((from, n) =>
-    partners[n]! < 0 ? [] : [{ from, star: stars[partners[n]!]! }],
-  );
-  const sum = (term: (pair: (typeof pairs)[number]) => number): number =>
-    pairs.reduce((total, pair) => total + term(pair), 0);
-  const middleX = sum(({ from }) => from.x) / matches;
-  const middleY = sum(({ from }) => from.y) / matches;
-  const spread = sum(
-    ({ from }) => (from.x - middleX) ** 2 + (from.y - middleY) ** 2,
-  );
-  const squares = sum(({ from, star }) => {
-    const { x, y } = carry(transform, from);
-    return (star.x - x) ** 2 + (star.y - y) ** 2;
-  });
-  const scatter = Math.sqrt(squares / (matches - 2));
+  const { transform, bend, partners, matches, error: scatter } = fit;
+  const pairs: { from: Point; star: Point }[] = [];
+  let [sumX, sumY, squares] = [0, 0, 0];
+  for (let n = 0; n < partners.length; n++) {
+    if (partners[n]! < 0) continue;
+    const from = reference[n]!;
+    pairs.push({ from, star: stars[partners[n]!]! });
+    sumX += from.x;
+    sumY += from.y;
+    squares += from.x * from.x + from.y * from.y;
+  }
+  const spread = squares - (sumX * sumX + sumY * sumY) / matches;
 
   const centre = { x: (size.width - 1) / 2, y: (size.height - 1) / 2 };
   const corner = Math.hypot(centre.x, centre.y);
@@ -78,6 +88,16 @@ const findMatch = (
     (1 - Math.abs(dy) / size.height);
   if (overlap < LEAST_OVERLAP) return null;
 
+  const angle = (180 * Math.atan2(sin, cos)) / Math.PI;
+  const turned = { dx, dy, angle, scale: Math.hypot(cos, sin) };
+  if (bend) {
+    const moves = pairs.map(({ from }) => {
+      const to = landing(fit, from, size);
+      return Math.hypot(to.x - from.x - dx, to.y - from.y - dy);
+    });
+    const placement = { ...turned, bend };
+    return { placement, turn: Math.max(turn, ...moves), scatter, matches };
+  }
   if (turn < Math.max(TURN.least, SURE_SIGMAS * cornerError)) {
     const placement = {
       dx: median(pairs.map(({ from, star }) => star.x - from.x)),
@@ -87,16 +107,38 @@ const findMatch = (
     };
     return { placement, turn: 0, scatter, matches };
   }
-  const angle = (180 * Math.atan2(sin, cos)) / Math.PI;
   return cornerError > TURN.error
     ? null
-    : {
-        placement: { dx, dy, angle, scale: Math.hypot(cos, sin) },
-        turn,
-        scatter,
-        matches,
-      };
+    : { placement: turned, turn, scatter, matches };
 };
+
+function* findMatch(
+  [references, stars]: Leavers,
+  size: Size,
+  mayStray = false,
+): Steps<Match | null> {
+  const rules = { ...ALIGNING, radius: slackFor(references) };
+  const fit = yield* fitWithBend({ references, stars, size, rules }, mayStray);
+  return fit && matchOf(fit, references, stars, size);
+}
+
+/** For a light that is bent too far to be found afresh, given the placement of one taken just before or after it. */
+export function* followStars(
+  references: AlignmentStar[],
+  stars: AlignmentStar[],
+  size: Size,
+  near: Placement,
+): Steps<StarMatch | null> {
+  const rules = { ...ALIGNING, radius: slackFor(references) };
+  const start = {
+    transform: transformOf(near, size),
+    bend: near.bend,
+    partners: [],
+    matches: 0,
+  };
+  const fit = yield* bendFrom({ references, stars, size, rules }, start);
+  return fit && matchOf(fit, references, stars, size);
+}
 
 /** Those of `stars` that have none of `others` within `radius` on the sensor. */
 const thatLeft = (
@@ -131,10 +173,16 @@ const movedTogether = (
 const areHardEdged = (stars: AlignmentStar[]): boolean => {
   const wingOf = (some: AlignmentStar[]): number =>
     median(some.map(({ wing }) => wing));
+  const countWith = (some: AlignmentStar[], least: number): number =>
+    some.filter(({ wing }) => wing >= least).length;
+  if (countWith(stars, WING.none) < FEWEST_STARS) return true;
+  if (wingOf(stars) >= WING.none) return false;
+  // Most are clumps, and a few of those have wings by chance.
+  const brightest = brightestOf(stars);
   return (
-    wingOf(stars) < WING.none &&
-    wingOf(brightestOf(stars)) < WING.sharpStar &&
-    stars.filter(({ wing }) => wing > WING.plainStar).length < FEWEST_STARS
+    countWith(brightest, WING.none) < WING.bright * brightest.length &&
+    wingOf(brightest) < WING.sharpStar &&
+    countWith(stars, WING.plainStar) < FEWEST_STARS
   );
 };
 
@@ -168,26 +216,30 @@ const onlyClumpsStayed = (
   );
 };
 
-/** Where a reference's stars lie among a light's; null if no shift, turn and scale joins them. */
-export const matchStars = (
+/** Where a reference's stars lie among a light's; null if no placement joins them. */
+export function* matchStars(
   reference: AlignmentStar[],
   stars: AlignmentStar[],
   size: Size,
-): StarMatch | null => {
+): Steps<StarMatch | null> {
   const leaversBy = (radius: number): Leavers => [
     thatLeft(reference, stars, radius, size),
     thatLeft(stars, reference, radius, size),
   ];
   // Clumps of hot pixels pass for stars but never move, so stars that have moved are matched first.
   const far = leaversBy(ALIGNING.radius);
-  const moved = findMatch(...far, size);
+  const moved = yield* findMatch(
+    far,
+    size,
+    2 * far[0].length > reference.length,
+  );
   if (far[0].length === reference.length) return moved;
   if (moved && moveOf(moved) > ALIGNING.radius + SURE_SIGMAS * moved.scatter)
     return moved;
 
   // In a frame that has not moved, these are only the stars measured worst.
   const near = leaversBy(STILL.radius);
-  const nudged = findMatch(...near, size);
+  const nudged = yield* findMatch(near, size);
   if (
     nudged &&
     nudged.scatter < STILL.scatter &&
@@ -195,11 +247,11 @@ export const matchStars = (
   )
     return nudged;
 
-  const match = findMatch(reference, stars, size);
+  const match = yield* findMatch([reference, stars], size);
   if (!match) return null;
   if (moveOf(match) < STILL.move)
     return onlyClumpsStayed(reference, stars, far) ? null : match;
   // A slight turn can pass near both a few clumps and a few stars that have shifted.
   const stayed = reference.length - near[0].length;
   return stayed < MOST_STAYED * match.matches ? match : null;
-};
+}

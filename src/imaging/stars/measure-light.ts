@@ -9,9 +9,11 @@ import { reportFrames } from '@/imaging/job';
 import { measureBackground } from '@/imaging/measure/background';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
+import { areDefects, areTracks, findRays, profilesOf } from './defects';
 import type { LightFigures } from './figures';
 import type { Search } from './find-stars';
 import { searchStars } from './find-stars';
+import { jumpOf } from './jump';
 import {
   CLUMP_AREA,
   DEFECTS,
@@ -36,9 +38,6 @@ const LONGEST_TARGET = 32;
 export const searchFor = ({ width, height }: FrameInfo): Search =>
   width * height > MOST_QUICK_PIXELS ? 'glance' : 'quick';
 
-const profilesOf = (stars: FoundStar[]): StarProfile[] =>
-  stars.flatMap(({ profile }) => profile ?? []);
-
 const bestProfiles = (
   all: StarProfile[],
   noise: number,
@@ -57,19 +56,6 @@ const bestProfiles = (
   return narrow >= KNOTS.beside
     ? clear.filter(({ hfr }) => hfr < KNOTS.times * narrow)
     : clear;
-};
-
-/** Stars share one shape. Cosmic rays and hot clumps are few, thin, ragged and unlike each other. */
-const areDefects = (profiles: StarProfile[]): boolean => {
-  const radii = profiles.map(({ hfr }) => hfr).sort((a, b) => a - b);
-  const quarter = radii.length >> 2;
-  const spread = radii[radii.length - 1 - quarter]! - radii[quarter]!;
-  const elongation = median(profiles.map((each) => each.elongation));
-  return (
-    median(radii) / Math.sqrt(elongation) < DEFECTS.width &&
-    spread > DEFECTS.spread * median(radii) &&
-    elongation > DEFECTS.elongation
-  );
 };
 
 /** Two FNV-1a hashes, of sampled pixels and of all that the search found. */
@@ -99,11 +85,13 @@ export const starFigures = (
   noise: number,
 ): Pick<LightFigures, 'count' | 'hfr' | 'elongation'> => {
   const best = bestProfiles(profilesOf(stars), noise);
-  const count =
-    found <= DEFECTS.most && areDefects(best)
-      ? stars.filter(({ area }) => area > CLUMP_AREA).length
-      : found;
-  const profiles = count < FEWEST_STARS ? [] : best;
+  const areFew = found <= DEFECTS.most;
+  const isRagged = areFew && areDefects(best);
+  const count = isRagged
+    ? stars.filter(({ area }) => area > CLUMP_AREA).length
+    : found;
+  const isShapeless = isRagged || (areFew && areTracks(profilesOf(stars)));
+  const profiles = isShapeless || count < FEWEST_STARS ? [] : best;
   return {
     count,
     hfr: shortened(median(profiles.map(({ hfr }) => hfr)), 3),
@@ -134,15 +122,18 @@ export const measureLight = (
   withFrame(light, async (open) => {
     const { info, cards } = open;
     const { sky, noise, rows } = await measureBackground(open, job);
-    const { stars, count } = await searchStars(
-      open,
-      searchFor(info),
-      noise,
-      job,
+    const found = await searchStars(open, searchFor(info), noise, job);
+    const rays = findRays(found.stars);
+    const withoutRays = (all: FoundStar[]): FoundStar[] =>
+      rays.size > 0 ? all.filter((source) => !rays.has(source)) : all;
+    const stars = withoutRays(found.stars);
+    const count = Math.round(
+      (found.count * stars.length) / found.stars.length || 0,
     );
     const whole = starFigures(stars, count, noise);
     const figures = {
       ...whole,
+      jump: jumpOf(withoutRays(found.withPairs)),
       zones: zoneRadiiOf(
         whole.hfr === null ? [] : profilesOf(stars),
         noise,

@@ -15,6 +15,7 @@ import {
   PLATEAU,
   SKY_RADIUS,
   STAR_REACH,
+  WING,
 } from './limits';
 import type { StoredStrip } from './stored-strip';
 
@@ -28,7 +29,7 @@ export interface Star {
   area: number;
   /** What stars are ranked by. */
   brightness: number;
-  /** Its wing: the light just outside its outline, as a share of `level`. Hot pixels spill none. */
+  /** Its wing: the light just outside its outline, or beside its peak if that is less, as a share of `level`. Hot pixels spill none. */
   wing: number;
   /** Its outline's second moments. */
   xx: number;
@@ -121,6 +122,17 @@ export function createStarMeter(
     return flat >= PLATEAU.pixels && flat >= PLATEAU.share * values.length;
   };
 
+  /** The geometric mean of a peak's opposite neighbours, which is the same wherever in its pixel a star lies. */
+  const flankOf = (x: number, y: number): number => {
+    // Otherwise noise on one side would vouch for a hot pixel on the other.
+    const doubt = WING.sigmas * noise;
+    const across =
+      Math.max(0, excess(x - 1, y) - doubt) * (excess(x + 1, y) - doubt);
+    const down =
+      Math.max(0, excess(x, y - 1) - doubt) * (excess(x, y + 1) - doubt);
+    return Math.sqrt(Math.max(0, Math.min(across, down)));
+  };
+
   /** The whole outline gives the centre, since a clipped or defocused star has no one peak. */
   const trace = (peakX: number, peakY: number, level: number): Star | null => {
     const outline = Math.max(OUTLINE.sigmas * noise, OUTLINE.share * level);
@@ -193,6 +205,7 @@ export function createStarMeter(
     const yy = sumYY / flux - v * v + PIXEL_VARIANCE;
     const xy = sumXY / flux - u * v;
     if (!(elongationOf(xx, yy, xy) <= MOST_ELONGATION)) return null;
+    const flank = flankOf(peakX, peakY) / level;
     return {
       x: peakX + u,
       y: peakY + v,
@@ -200,7 +213,7 @@ export function createStarMeter(
       flux,
       area: queue.length,
       brightness: flux / queue.length ** AREA_POWER,
-      wing,
+      wing: flank < wing ? flank : wing,
       xx,
       yy,
       xy,

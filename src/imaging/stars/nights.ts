@@ -2,7 +2,7 @@ import type { FrameInfo } from '@/fits/frame-info';
 import { timeOf } from '@/fits/frame-info';
 
 import type { LightFigures } from './figures';
-import { DAYTIME_MS } from './limits';
+import { DAYTIME_MS, SOFT_TIMES_BEST } from './limits';
 
 export interface MeasuredLight {
   info: FrameInfo;
@@ -41,10 +41,16 @@ const setupAndTime = ({
   return entry;
 };
 
+export interface Night {
+  lights: ListedLight[];
+  /** A sample of all the nights of its kind, if some of those are far sharper than some of its own. */
+  peers: ListedLight[];
+}
+
+const MOST_PEERS = 64;
+
 /** Groups lights by camera, filter and named target, and splits the groups at daytime gaps. Each is in order of capture. */
-export const splitIntoNights = (
-  lights: readonly ListedLight[],
-): ListedLight[][] => {
+export const splitIntoNights = (lights: readonly ListedLight[]): Night[] => {
   const setups = new Map<string, { light: ListedLight; time: number }[]>();
   for (let n = 0; n < lights.length; n++) {
     const light = lights[n]!;
@@ -52,13 +58,21 @@ export const splitIntoNights = (
     if (!setups.has(setup)) setups.set(setup, []);
     setups.get(setup)!.push({ light, time: time ?? 0 });
   }
-  const nights: ListedLight[][] = [];
-  for (const timed of setups.values()) {
+  return [...setups.values()].flatMap((timed) => {
+    const nights: ListedLight[][] = [];
+    const peers: ListedLight[] = [];
+    const stride = Math.ceil(timed.length / MOST_PEERS);
     timed.sort((a, b) => a.time - b.time || a.light.index - b.light.index);
     timed.forEach(({ light, time }, n) => {
       if (n === 0 || time - timed[n - 1]!.time > DAYTIME_MS) nights.push([]);
       nights[nights.length - 1]!.push(light);
+      if (n % stride === 0 && light.figures.hfr) peers.push(light);
     });
-  }
-  return nights;
+    const soft =
+      SOFT_TIMES_BEST * Math.min(...peers.map(({ figures }) => figures.hfr!));
+    return nights.map((lights) => ({
+      lights,
+      peers: lights.some(({ figures }) => figures.hfr! > soft) ? peers : [],
+    }));
+  });
 };

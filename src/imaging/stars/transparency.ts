@@ -12,17 +12,19 @@ const secondsOf = ({ info }: MatchedLight): number => info.exposureSec || 1;
 const sharesOf = (
   light: MatchedLight,
   usual: number[],
-): { seen: number[]; hidden: number[] } => {
+): { seen: number[]; hidden: number[]; unsure: number } => {
   const { fluxes } = light.match;
   const seconds = secondsOf(light);
   const seen: number[] = [];
   const hidden: number[] = [];
+  let unsure = 0;
   for (let star = 0; star < fluxes.length; star++) {
     const share = fluxes[star]! / seconds / usual[star]!;
     if (share > 0) seen.push(share);
     else if (share < 0 && share > -CLOUD.flux) hidden.push(-share);
+    else if (share < 0) unsure++;
   }
-  return { seen, hidden };
+  return { seen, hidden, unsure };
 };
 
 /**
@@ -48,11 +50,13 @@ export const transparencies = (
     medianInPlace(
       shares.map(({ seen, hidden }) => hidden.length / (seen.length + 1)),
     ) <= MISSING.chance;
-  return shares.map(({ seen, hidden }) => {
+  return shares.map(({ seen, hidden, unsure }) => {
+    // If more are missing that may be as bright as ever, the fit has failed there, not the sky.
     const all =
-      missesAreRare && hidden.length >= MISSING.fewest
+      missesAreRare && hidden.length >= Math.max(MISSING.fewest, unsure)
         ? seen.concat(hidden)
         : seen;
-    return all.length < FEWEST_STARS ? null : selectRank(all, all.length >> 2);
+    const rank = Math.max(CLOUD.fewest - 1, all.length >> 2);
+    return all.length < FEWEST_STARS ? null : selectRank(all, rank);
   });
 };

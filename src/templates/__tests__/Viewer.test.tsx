@@ -177,7 +177,10 @@ test('a light measured before there were zones gets them when it is viewed, and 
   ).records;
   await measureFile(file, createJob());
   const old = figuresRecords.find(file.id);
-  figuresRecords.put({ ...old, figures: { ...old.figures, zones: null } });
+  figuresRecords.put({
+    ...old,
+    figures: { ...old.figures, zones: null, jump: null },
+  });
 
   act(() => showInViewer(file.id));
   await screen.findByText('Left side soft');

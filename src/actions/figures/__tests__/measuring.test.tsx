@@ -124,6 +124,21 @@ test('figures are kept across a launch, until the pattern or the frame changes',
   expect(figuresOf(now()[1]).hfr).toBeCloseTo(1.18 * 3, 0);
 });
 
+test('figures from before doubled stars were sought judge nothing, and are measured again', async () => {
+  const lights = await addNight();
+  await measureAll(lights, createJob());
+  const kept = figuresRecords.find(lights[0].id);
+  figuresRecords.put({
+    ...kept,
+    figures: { ...kept.figures, hfr: 9, jump: null },
+  });
+  expect(judgedLightsOf(lights).has(kept.id)).toBe(false);
+  const { result } = renderHook(() => useJudgedLights(lights));
+  await waitFor(() =>
+    expect(result.current.get(kept.id)?.verdict.kind).toBe('good'),
+  );
+});
+
 test('a dark and an unreadable light have no figures, and hold up nothing', async () => {
   const lights = await addLights(
     putLight(0, 1.5, { IMAGETYP: 'Dark' }),

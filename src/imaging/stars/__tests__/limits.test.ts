@@ -12,6 +12,7 @@ import { matchStars } from '../match-stars';
 import { starFigures } from '../measure-light';
 import { matchPattern } from '../pattern-match';
 import { packPattern } from '../star-pattern';
+import { atOnce } from '../steps';
 import { transparencies } from '../transparency';
 
 const times = (count, make) => Array.from({ length: count }, (_, n) => make(n));
@@ -202,6 +203,30 @@ test.each([
   ['three stars among clumps', CLUMPS, SPARSE.slice(0, 3), { dx: 9 }, 0, null],
   ['hard edges alone', HARD, [], {}, 0, null],
   [
+    'four wings and two hard edges',
+    [...HARD.slice(0, 2), ...field(4, 4)],
+    [],
+    {},
+    0,
+    null,
+  ],
+  [
+    'seven slight wings among hard edges',
+    [...HARD, ...field(4, 7, { flux: 5000, wing: 0.04 })],
+    [],
+    {},
+    0,
+    null,
+  ],
+  [
+    'seven clear wings among them',
+    [...HARD, ...field(4, 7, { flux: 5000, wing: 0.06 })],
+    [],
+    {},
+    0,
+    { dx: 0 },
+  ],
+  [
     'sharp, bright stars among them',
     [...HARD, ...field(4, 8, { flux: 5000, wing: 0.04 })],
     [],
@@ -219,7 +244,7 @@ test.each([
   ],
 ])('matching %s', (_, still, stars, placement, error, expected) => {
   const after = [...still, ...moved(stars, placement, error)];
-  const match = matchStars([...still, ...stars], after, SIZE);
+  const match = atOnce(matchStars([...still, ...stars], after, SIZE));
   if (!expected) return expect(match).toBeNull();
   for (const key in expected)
     expect(match.placement[key]).toBeCloseTo(expected[key], 4);
