@@ -6,11 +6,12 @@ import { devicePool } from '@/services/pool.service';
 import type { JobStatus, QueuedJob } from '@/stores/jobs.store';
 import { useJobs } from '@/stores/jobs.store';
 
+import { trackTimeLeft } from './time-left';
+
 /** `signal` aborts when the job is cancelled. */
 type Work<T> = (job: Job, signal: AbortSignal) => Promise<T>;
 
 const STATUS_EVERY_MS = 250;
-const STEADY_AFTER_MS = 1500;
 const UNSTARTED = { done: 0, total: 0, fraction: 0 };
 
 const changeQueue = (change: (queue: QueuedJob[]) => QueuedJob[]): void =>
@@ -23,25 +24,17 @@ const perform = async <T>(
 ): Promise<T> => {
   const startedAt = Date.now();
   let progress: Progress = { stage: 'reading', ...UNSTARTED };
-  // Stages run at different paces, so time left goes by the current one.
-  let stageStart = { at: startedAt, fraction: 0 };
-  const tell = (): void => {
-    const now = Date.now();
-    const gained = progress.fraction - stageStart.fraction;
-    const spent = now - stageStart.at;
+  const timeLeft = trackTimeLeft(progress);
+  const tell = (): void =>
     show({
       ...progress,
-      elapsedSec: (now - startedAt) / 1000,
-      leftSec:
-        spent >= STEADY_AFTER_MS && gained > 0
-          ? ((1 - progress.fraction) * spent) / gained / 1000
-          : null,
+      elapsedSec: (Date.now() - startedAt) / 1000,
+      leftSec: timeLeft.seconds(),
     });
-  };
   const onProgress = (latest: Progress): void => {
     const newStage = latest.stage !== progress.stage;
     progress = latest;
-    if (newStage) stageStart = { at: Date.now(), fraction: latest.fraction };
+    timeLeft.note(latest);
     if (newStage || latest.fraction === 1) tell();
   };
 
@@ -53,6 +46,7 @@ const perform = async <T>(
     return await work(job, signal);
   } finally {
     clearInterval(timer);
+    timeLeft.stop();
     letSleep();
   }
 };

@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 import { Fault } from '@/fits/fault';
 import { jobOf, useJobs } from '@/stores/jobs.store';
@@ -38,6 +39,45 @@ test('progress is told a few times a second, with the time left at the stage’s
   expect(at(7).leftSec).toBeCloseTo(4, 1);
   expect(told.at(-1)).toMatchObject({ done: 1000, leftSec: 0 });
 });
+
+test.each([
+  ['stands still, as on a phone', 0, 80],
+  ['creeps on, as in a hidden tab', 30, 50],
+])(
+  'time left does not count ten minutes in the background, where the job %s',
+  async (_, stepsAway, leftSec) => {
+    const listeners = new Set();
+    AppState.addEventListener.mockImplementationOnce((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    const become = (state) => listeners.forEach((listener) => listener(state));
+    await runJob('stack', async (job) => {
+      let done = 0;
+      // A hundred steps, of a second each in the foreground.
+      const work = (steps, stepMs = 1000) => {
+        for (let n = 0; n < steps; n++) {
+          jest.advanceTimersByTime(stepMs - 1);
+          job.report({
+            stage: 'reading',
+            done: ++done,
+            total: 100,
+            fraction: done / 100,
+          });
+          jest.advanceTimersByTime(1);
+        }
+      };
+      work(10);
+      become('background');
+      work(stepsAway, 5000);
+      jest.setSystemTime(Date.now() + 600_000 - 5000 * stepsAway);
+      become('active');
+      work(10);
+      expect(jobOf('stack').status.leftSec).toBeCloseTo(leftSec, 0);
+    });
+    expect(listeners.size).toBe(0);
+  },
+);
 
 test('a refused wake lock does not stop the work', async () => {
   activateKeepAwakeAsync.mockRejectedValueOnce(new Error('NotAllowedError'));
