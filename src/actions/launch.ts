@@ -18,6 +18,7 @@ import { resumeMeasuring } from './figures/measuring-queue';
 import { refreshSummaries } from './files/checks';
 import { forgetFiles, freeFullStore } from './files/housekeeping';
 import { prepareFolders } from './library/folders';
+import { explainInterrupted, failInterrupted } from './project/interrupted';
 
 const STORES = [
   settingsRecords,
@@ -49,15 +50,10 @@ export const launch = async (onLoaded?: () => void): Promise<void> => {
   useStorageHealth.setState({ unreadable: 0 });
   await Promise.all(STORES.map((store) => store.load()));
   await i18n.changeLanguage(currentSettings().language);
-  for (const { id, status } of projectRecords.all()) {
-    if (status === 'running')
-      projectRecords.patch(id, {
-        status: 'failed',
-        error: { key: 'common.interrupted' },
-      });
-  }
+  const interrupted = failInterrupted();
   prepareFolders();
   onLoaded?.();
   await forgetFiles();
+  for (const id of interrupted) await explainInterrupted(id);
   void refreshSummaries();
 };
