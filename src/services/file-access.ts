@@ -61,7 +61,7 @@ export interface SaveFolder {
 interface PickOptions {
   multiple: boolean;
   /** Heard where access to some of the picked files will end when the app closes. */
-  onFleeting?: () => void;
+  onFleeting?: (canPickTheirFolder: boolean) => void;
 }
 
 /** The device's files. Failures are Faults; a dismissed dialog is not a failure. */

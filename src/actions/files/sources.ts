@@ -1,5 +1,6 @@
 import { Fault } from '@/fits/fault';
 import type { FrameType } from '@/fits/frame-info';
+import type { Phrase } from '@/i18n/phrase';
 import type { FileLocation, FoundFile } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import { fileRecords } from '@/stores/files.store';
@@ -12,15 +13,21 @@ export type FrameSource = 'files' | 'folder' | 'library';
 
 /** Any number of files; none if the user backs out. */
 export const pickFrames = async (): Promise<FileLocation[]> => {
-  let isFleeting = false;
+  let advice: Phrase | undefined;
   const picked = await files.pickFiles({
     multiple: true,
-    onFleeting: () => (isFleeting = true),
+    onFleeting: (canPickTheirFolder) => {
+      advice = {
+        key: canPickTheirFolder
+          ? 'files.fleeting.message'
+          : 'files.fleeting.moveFirst',
+      };
+    },
   });
-  if (!isFleeting || picked.length === 1) return picked;
+  if (!advice || picked.length === 1) return picked;
   const agreed = await askToConfirm(
     { key: 'files.fleeting.title' },
-    { key: 'files.fleeting.message', values: { count: picked.length } },
+    { ...advice, values: { count: picked.length } },
     { key: 'files.fleeting.accept' },
     'go',
   );

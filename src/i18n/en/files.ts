@@ -35,7 +35,9 @@ export const files = {
   fleeting: {
     title: 'These files will need relinking',
     message:
-      'Android will not remember these {{count}} files once FieldStack closes. “Add folder”, in a stack or a master, remembers any number.',
+      'Android will not remember these {{count}} files once FieldStack closes. Choose their folder instead, and it remembers them all.',
+    moveFirst:
+      'Android will not remember these {{count}} files once FieldStack closes. It remembers a whole folder, but not Download itself or the top of the storage. Put the files in a folder of their own, and choose that.',
     accept: 'Add anyway',
   },
   saved: 'Saved as {{name}}',

@@ -35,7 +35,9 @@ export const files: typeof english = {
   fleeting: {
     title: '这些文件之后需要重新链接',
     message:
-      'FieldStack 关闭后，Android 不会保留这 {{count}} 个文件的访问权限。在叠加项目或主校准帧中使用“添加文件夹”则不受数量限制。',
+      'FieldStack 关闭后，Android 不会保留这 {{count}} 个文件的访问权限。改为选择它们所在的文件夹即可全部保留。',
+    moveFirst:
+      'FieldStack 关闭后，Android 不会保留这 {{count}} 个文件的访问权限。整个文件夹的权限可以保留，但“Download”本身和存储根目录除外。请把文件放入单独的文件夹，再选择该文件夹。',
     accept: '仍然添加',
   },
   saved: '已保存为 {{name}}',

@@ -6,7 +6,7 @@ import type { FileLocation } from '@/services/file-access';
 import { claims } from '@/services/files/claims';
 
 import { describeContent, locateContent, openContent } from './android-content';
-import { androidFolders } from './android-folders';
+import { androidFolders, isInPickableFolder } from './android-folders';
 import { grantedUri, hold, releaseUnusedGrants } from './android-grants';
 import { pickAndroidSaveFolder } from './android-save-folder';
 import type { AndroidModule } from './device-module';
@@ -59,7 +59,8 @@ export const androidFiles: UserFiles = {
     const { locations, isLasting } = await hold(
       picked.map((file) => locateContent(file.uri, file)),
     );
-    if (!isLasting) onFleeting?.();
+    if (!isLasting)
+      onFleeting?.(picked.every(({ uri }) => isInPickableFolder(uri)));
     return locations;
   },
 

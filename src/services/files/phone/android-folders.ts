@@ -1,4 +1,5 @@
 import { pickDirectory } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import { listingOf } from '@/services/files/listing';
 import { isHidden } from '@/services/files/names';
@@ -44,6 +45,18 @@ const entriesIn = async (tree: string): Promise<Entry[]> => {
     Promise.reject(contentFault(error)),
   );
   return entries;
+};
+
+/** Only the storage's own addresses say where a file lies: under Recent or Downloads it has a number. */
+const PATH_IN_STORAGE =
+  /^content:\/\/com\.android\.externalstorage\.documents\/document\/[^%]*%3A(.*)/;
+
+/** From Android 11, the folder dialog refuses Download and the top of the storage. */
+export const isInPickableFolder = (uri: string): boolean => {
+  if (Number(Platform.Version) < 30) return true;
+  const path = PATH_IN_STORAGE.exec(uri)?.[1] ?? '';
+  const folder = path.split('%2F').slice(0, -1).join('/');
+  return !['', 'download'].includes(folder.toLowerCase());
 };
 
 export const androidFolders: UserFolders = {
