@@ -7,5 +7,15 @@ module.exports = (config) =>
       mod.modResults,
     );
     activity.$['android:screenOrientation'] = 'sensorLandscape';
+    // Android 16 otherwise ignores the orientation on a tablet.
+    activity.property = [
+      {
+        $: {
+          'android:name':
+            'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+          'android:value': 'true',
+        },
+      },
+    ];
     return mod;
   });

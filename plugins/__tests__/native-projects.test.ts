@@ -162,6 +162,29 @@ describe('Android', () => {
   test('is landscape, either way up', () => {
     expect(activity.$['android:screenOrientation']).toBe('sensorLandscape');
   });
+
+  test('asks Android 16 to keep to that on a tablet', () => {
+    expect(activity.property).toEqual([
+      {
+        $: {
+          'android:name':
+            'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+          'android:value': 'true',
+        },
+      },
+    ]);
+  });
+
+  test('is not restarted when its window is turned or resized', () => {
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining([
+        'orientation',
+        'screenSize',
+        'screenLayout',
+        'smallestScreenSize',
+      ]),
+    );
+  });
 });
 
 describe('iOS', () => {
@@ -232,10 +255,12 @@ describe('the local module', () => {
       join(ROOT, 'src/services/files/phone/device-module.ts'),
       'utf8',
     );
-    const declared = types
-      .split(`interface ${side}`)[1]
-      .split('\n}')[0]
-      .match(/(?<=^ {2})\w+(?=\()/gm);
+    const declared = ['ReadingModule', side].flatMap((name) =>
+      types
+        .split(`interface ${name}`)[1]
+        .split('\n}')[0]
+        .match(/(?<=^ {2})\w+(?=\()/gm),
+    );
     const defined = read(`modules/fieldstack-device/${path}`).match(
       /(?<=AsyncFunction\S*\(")\w+/g,
     );

@@ -1,6 +1,7 @@
 import type { AndroidModule } from '@/services/files/phone/device-module';
 
-import type { SaveAnswer, StoredFile, System } from './system';
+import { readingModule } from './descriptors';
+import type { SaveAnswer, System } from './system';
 import { cancelled, nameOf, pathOf, USER_ROOT } from './system';
 
 const STORAGE = 'content://com.android.externalstorage.documents';
@@ -85,7 +86,9 @@ export const androidPicker = (system: System) => {
     },
     async pickDirectory(options: Options) {
       const path = system.folderPicks.shift();
-      if (!path) throw cancelled();
+      // The dialog greys its button out there, so the user can only leave.
+      if (!path || (system.apiLevel >= 30 && path === 'Download'))
+        throw cancelled();
       return {
         uri: offer(
           `${STORAGE}/tree/${encodeURIComponent(idOf(path))}`,
@@ -129,7 +132,6 @@ export const androidPicker = (system: System) => {
 };
 
 export const androidModule = (system: System): AndroidModule => {
-  const descriptors: StoredFile[] = [];
   const rowOf = (path: string) => ({
     id: idOf(path),
     name: nameOf(path.replace(/\/$/, '')),
@@ -148,17 +150,11 @@ export const androidModule = (system: System): AndroidModule => {
       system.listings++;
       return system.childrenOf(`${path}/`).map(rowOf);
     },
-    async openFile(uri) {
-      const file = contentFile(system, uri);
-      system.open(file);
-      return {
-        descriptor: descriptors.push(file) - 1,
-        size: system.pipes.has(uri) ? -1 : file.bytes.length,
-      };
-    },
-    readFile: async (descriptor, offset, length) =>
-      system.read(descriptors[descriptor]!, offset, length),
-    closeFile: async () => void system.openHandles--,
+    ...readingModule(system, (uri) =>
+      uri.startsWith('file:')
+        ? system.fileAt(pathOf(uri))
+        : contentFile(system, uri),
+    ),
     async truncateFile(uri, size) {
       const file = contentFile(system, uri);
       file.bytes = file.bytes.slice(0, size);

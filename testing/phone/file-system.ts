@@ -9,10 +9,6 @@ const parentOf = (path: string) => path.slice(0, -nameOf(path).length);
 /** The native side of expo-file-system. */
 export const fakeFileSystem = (system: System) => {
   const isOwn = (path: string) => path.startsWith(system.container);
-  const isReadable = (path: string) =>
-    isOwn(path) ||
-    (!system.denied.has(path) &&
-      system.scopes.some((scope) => path.startsWith(scope)));
   const mustBeOwn = (path: string) => {
     if (!isOwn(path))
       throw new Error(`The app tried to change a user's file: ${path}`);
@@ -39,7 +35,7 @@ export const fakeFileSystem = (system: System) => {
     readBytes(length: number) {
       const bytes = system.read(this.file, this.position, length);
       this.position += bytes.length;
-      if (system.os === 'ios') system.uncounted.add(bytes.buffer);
+      system.blockingReads++;
       return bytes;
     }
 
@@ -94,9 +90,7 @@ export const fakeFileSystem = (system: System) => {
       }
       const path = pathOf(this.uri);
       if (mode !== 'r') mustBeOwn(path);
-      if (!this.exists || !isReadable(path))
-        throw new Error('The file couldn’t be opened');
-      return new Handle(system.disk.get(path)!);
+      return new Handle(system.fileAt(path));
     }
 
     delete() {
@@ -146,7 +140,7 @@ export const fakeFileSystem = (system: System) => {
 
     listAsRecords() {
       const folder = pathOf(this.uri);
-      if (!this.exists || !isReadable(folder))
+      if (!this.exists || !system.isReadable(folder))
         throw new Error('The folder couldn’t be opened');
       return system.childrenOf(folder).map((path) => ({
         isDirectory: path.endsWith('/'),

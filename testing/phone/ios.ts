@@ -1,5 +1,6 @@
 import type { IosModule } from '@/services/files/phone/device-module';
 
+import { readingModule } from './descriptors';
 import type { System } from './system';
 import { cancelled, fileUri, nameOf, pathOf, USER_ROOT } from './system';
 
@@ -101,9 +102,10 @@ const inScope = (system: System, uri: string) => {
 };
 
 export const iosModule = (system: System): IosModule => ({
+  ...readingModule(system, (uri) => system.fileAt(pathOf(uri))),
   async startAccess(bookmark, child) {
     const { path, isStale } = resolveBookmark(system, bookmark);
-    system.scopes.push(path);
+    system.mostScopes = Math.max(system.mostScopes, system.scopes.push(path));
     return {
       token: path,
       uri: fileUri(`/private${path}${child}`),

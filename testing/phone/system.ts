@@ -50,11 +50,15 @@ export class System {
   beforeChange = async () => {};
   /** How often the local module has listed a folder. */
   listings = 0;
+  /** Reads on the JavaScript thread, which hold up the interface. */
+  blockingReads = 0;
   /** iOS: what reads have returned, which Hermes does not count towards a collection. */
   readonly uncounted = new WeakSet<ArrayBufferLike>();
 
   /** iOS: the paths being accessed, once for each start. */
   scopes: string[] = [];
+  /** The most that were open at once. */
+  mostScopes = 0;
   readonly bookmarks: { path: string; file?: StoredFile }[] = [];
   /** Where each went, for bookmarks to follow. */
   readonly movedFolders = new Map<string, string>();
@@ -167,6 +171,21 @@ export class System {
     return (this.os === 'ios' ? onIos : onAndroid) - 100;
   }
 
+  isReadable(path: string) {
+    return (
+      path.startsWith(this.container) ||
+      (!this.denied.has(path) &&
+        this.scopes.some((scope) => path.startsWith(scope)))
+    );
+  }
+
+  fileAt(path: string) {
+    const file = this.disk.get(path);
+    if (!file || !this.isReadable(path))
+      throw new Error('The file couldn’t be opened');
+    return file;
+  }
+
   open(file: StoredFile) {
     if (this.openHandles >= this.mostOpen)
       throw new Error('EMFILE (Too many open files)');
@@ -176,10 +195,12 @@ export class System {
 
   read(file: StoredFile, offset: number, length: number) {
     if (file.isUnplugged) throw new Error('pread failed: EIO (I/O error)');
-    return file.bytes.slice(
+    const bytes = file.bytes.slice(
       offset,
       offset + Math.min(length, this.longestRead),
     );
+    if (this.os === 'ios') this.uncounted.add(bytes.buffer);
+    return bytes;
   }
 
   quitApp() {

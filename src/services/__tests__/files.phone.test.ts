@@ -92,6 +92,16 @@ test('an output is found if the app closed before its move was recorded', async 
   expect(await contentsOf(phone, kept)).toHaveLength(recorded.sizeBytes);
 });
 
+test('an output that is renamed for saving while it is being opened still opens', async () => {
+  const phone = new Phone();
+  const output = await writeOutput(phone);
+  const [source] = await Promise.all([
+    phone.files.open(output),
+    phone.files.save(output, 'another name'),
+  ]);
+  expect(source.size).toBe(output.sizeBytes);
+});
+
 test('an output cleared while it is written does not finish', async () => {
   const phone = new Phone();
   const output = await phone.files.createOutput('a.fits', 'temporary');

@@ -37,6 +37,8 @@ test('a job opens each of 1000 frames once for its header and once for its pixel
   const { opens, openHandles, scopes } = phone.system;
   expect([opens.size, new Set(opens.values())]).toEqual([1000, new Set([2])]);
   expect([openHandles, scopes]).toEqual([0, []]);
+  // The folder's, and those of the few files being opened.
+  expect(phone.system.mostScopes).toBeLessThan(20);
 });
 
 test('1000 frames stay within a lower limit on open files', async () => {
@@ -51,7 +53,7 @@ test('1000 frames stay within a lower limit on open files', async () => {
   expect(phone.system.openHandles).toBe(0);
 });
 
-test('no read hands on memory that Hermes does not count', async () => {
+test('no read holds up the interface, or hands on memory that Hermes does not count', async () => {
   const phone = new Phone();
   const [file] = await pickNight(phone, 1);
   const output = await phone.files.createOutput('a.fits', 'temporary');
@@ -62,6 +64,7 @@ test('no read hands on memory that Hermes does not count', async () => {
     // Filling a reused array would allocate nothing that brings on a collection.
     expect(source.readInto).toBeUndefined();
   }
+  expect(phone.system.blockingReads).toBe(0);
 });
 
 test('worklet runtimes do the work, and the cause is kept while they cannot', async () => {

@@ -87,6 +87,26 @@ const iosTests = () => {
     expect(renewed.bookmark).not.toBe(location.bookmark);
   });
 
+  test('a folder’s open files share a scope, which lasts until the last is closed and follows a move', async () => {
+    const phone = new Phone();
+    putMany(phone, 'night/lights', 2);
+    putMany(phone, 'night', 1);
+    phone.queueFolderPick('night');
+    const found = await pickFolderFiles(phone);
+    const [first, ...rest] = await Promise.all(
+      found.map((location) => phone.files.open(location)),
+    );
+    const scope = ['/var/mobile/Files/night/'];
+    expect(phone.system.scopes).toEqual(scope);
+    for (const source of [...rest, ...rest]) await source.close();
+    expect(phone.system.scopes).toEqual(scope);
+
+    phone.moveFolder('night', 'M 27');
+    assertSameBytes(await contentsOf(phone, found[1]!), FRAME);
+    await first!.close();
+    expect(phone.system.scopes).toEqual([]);
+  });
+
   test('a file in Recently Deleted is moved', async () => {
     const phone = new Phone();
     const location = await pickNew(phone, 'a.fits');

@@ -1,12 +1,9 @@
-import { File } from 'expo-file-system';
-
 import { Fault, isFault, toFault } from '@/fits/fault';
 import type { ByteSource } from '@/fits/file';
 import type { FileLocation } from '@/services/file-access';
 
 import type { AndroidModule, ContentRow } from './device-module';
 import { deviceModule } from './device-module';
-import type { NativeFile } from './ranged-source';
 import { openReadOnly, rangedSource } from './ranged-source';
 
 /** Expo passes a Java exception on as text, led by its class. */
@@ -20,24 +17,12 @@ export const contentFault = (error: unknown): Fault => {
     : toFault(error);
 };
 
-const openNative = async (uri: string): Promise<NativeFile> => {
-  const module = deviceModule<AndroidModule>();
-  // expo-file-system reads only documents, and lets their descriptors be collected.
-  if (!module) return openReadOnly(new File(uri));
-  const { descriptor, size } = await module.openFile(uri);
-  return {
-    size,
-    readUpTo: (offset, length) => module.readFile(descriptor, offset, length),
-    close: () => module.closeFile(descriptor),
-  };
-};
-
 export const openContent = async (uri: string): Promise<ByteSource> => {
-  const file = await openNative(uri).catch((error) =>
+  const file = await openReadOnly(uri).catch((error) =>
     Promise.reject(contentFault(error)),
   );
   const source = rangedSource(file, () =>
-    openNative(uri)
+    openReadOnly(uri)
       .then((again) => again.close())
       .then(() => new Fault('io'), contentFault),
   );

@@ -2,7 +2,19 @@ import { requireOptionalNativeModule } from 'expo';
 
 // The two sides of modules/fieldstack-device.
 
-export interface IosModule {
+/** Reads off the JavaScript thread. */
+export interface ReadingModule {
+  /** The size of a pipe is -1. */
+  openFile(uri: string): Promise<{ descriptor: number; size: number }>;
+  readFile(
+    descriptor: number,
+    offset: number,
+    length: number,
+  ): Promise<Uint8Array>;
+  closeFile(descriptor: number): Promise<void>;
+}
+
+export interface IosModule extends ReadingModule {
   startAccess(
     bookmark: string,
     child: string,
@@ -24,16 +36,8 @@ export type ContentRow = Record<
   string | null
 >;
 
-export interface AndroidModule {
+export interface AndroidModule extends ReadingModule {
   query(uri: string): Promise<ContentRow[]>;
-  /** The size of a pipe is -1. */
-  openFile(uri: string): Promise<{ descriptor: number; size: number }>;
-  readFile(
-    descriptor: number,
-    offset: number,
-    length: number,
-  ): Promise<Uint8Array>;
-  closeFile(descriptor: number): Promise<void>;
   truncateFile(uri: string, size: number): Promise<void>;
   /** Gives the document's id. A provider numbers a name that is taken, or refuses it. */
   createFile(folder: string, mimeType: string, name: string): Promise<string>;

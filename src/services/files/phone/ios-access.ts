@@ -5,6 +5,7 @@ import type { FileLocation, Reference } from '@/services/file-access';
 
 import type { IosModule } from './device-module';
 import { deviceModule } from './device-module';
+import { shareScope } from './ios-scopes';
 
 /** A folder's files share its bookmark, followed by this and their path. Not in base64. */
 const CHILD_MARK = '#';
@@ -36,6 +37,10 @@ export const plainUri = (uri: string): string =>
 export const nameIn = (uri: string): string =>
   decodeURIComponent(/([^/]*)\/?$/.exec(uri)![1]!);
 
+/** What was picked, given the address of the file at `path` in it. */
+export const pickedUri = (uri: string, path: string): string =>
+  path ? `${uri.split('/').slice(0, -path.split('/').length).join('/')}/` : uri;
+
 interface Access {
   file: File;
   /** Where the file is now, and its bookmark as it should be stored. */
@@ -64,7 +69,7 @@ export const resolve = async <T extends Reference>(
         (renewedBookmark ?? bookmark) +
         location.bookmark.slice(bookmark.length),
     },
-    stop: () => module.stopAccess(token),
+    stop: shareScope(module, pickedUri(uri, child), token),
   };
 };
 

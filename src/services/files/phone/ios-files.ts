@@ -72,7 +72,7 @@ export const iosFiles: UserFiles = {
     const { file, current, stop } = await startAccess(location);
     let opened;
     try {
-      opened = openReadOnly(file);
+      opened = await openReadOnly(file.uri);
     } catch {
       await stop();
       throw new Fault('denied');

@@ -11,6 +11,7 @@ import {
   childBookmark,
   IN_TRASH,
   nameIn,
+  pickedUri,
   plainUri,
   resolve,
   splitBookmark,
@@ -61,8 +62,6 @@ export const iosFolders: UserFolders = {
 
   folderBehind({ uri, bookmark: joined }) {
     const [bookmark, path] = splitBookmark(joined ?? '');
-    if (!path) return null;
-    const names = uri.split('/').slice(0, -path.split('/').length);
-    return folderAt(names.join('/'), bookmark);
+    return path ? folderAt(pickedUri(uri, path), bookmark) : null;
   },
 };

@@ -72,9 +72,15 @@ export const named = (file: File, name: string): File => {
   return file;
 };
 
-export const openOwnFile = (id: string): ByteSource => {
+export const openOwnFile = async (id: string): Promise<ByteSource> => {
   const file = ownFile(id);
-  return sourceOf(openReadOnly(file), file);
+  try {
+    return sourceOf(await openReadOnly(file.uri), file);
+  } catch (error) {
+    if (file.exists) throw error;
+    // It was renamed or kept meanwhile.
+    return openOwnFile(id);
+  }
 };
 
 export const moveToKept = async (id: string): Promise<void> => {
@@ -133,7 +139,7 @@ export const createOwnOutput = async (
           handle.writeBytes(bytes.subarray(done, done + CHUNK_BYTES));
         }
       }),
-    readBack: () => attempt(() => openOwnFile(id)),
+    readBack: () => openOwnFile(id).catch(rethrowWriteFault),
     finish: () =>
       attempt(() => {
         close();

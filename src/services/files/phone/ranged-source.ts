@@ -1,29 +1,47 @@
-import type { File } from 'expo-file-system';
-import { FileMode } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { Fault } from '@/fits/fault';
 import type { ByteSource } from '@/fits/file';
 
+import { deviceModule } from './device-module';
+
 /** Android puts each read on the Java heap, which is small. */
 export const CHUNK_BYTES = 4 * 2 ** 20;
 
-export interface NativeFile {
+interface NativeFile {
   size: number;
   /** May give fewer bytes than asked for; none at the end of the file. */
   readUpTo(offset: number, length: number): Uint8Array | Promise<Uint8Array>;
   close(): void | Promise<void>;
 }
 
-export const openReadOnly = (file: File): NativeFile => {
-  const handle = file.open(FileMode.ReadOnly);
+/** iOS gives memory that Hermes does not count, so holding it never brings on a collection. A copy does. */
+const counted = (bytes: Uint8Array): Uint8Array =>
+  Platform.OS === 'ios' ? new Uint8Array(bytes) : bytes;
+
+/** Its reads hold up the interface. On Android it opens only documents, and lets their descriptors be collected. */
+const openWithoutModule = (uri: string): NativeFile => {
+  const handle = new File(uri).open(FileMode.ReadOnly);
   return {
     size: handle.size ?? -1,
     readUpTo(offset, length) {
       handle.offset = offset;
-      // iOS gives memory that Hermes does not count, so holding it never brings on a collection. A copy does.
-      return new Uint8Array(handle.readBytes(length));
+      return counted(handle.readBytes(length));
     },
     close: () => handle.close(),
+  };
+};
+
+export const openReadOnly = async (uri: string): Promise<NativeFile> => {
+  const module = deviceModule();
+  if (!module) return openWithoutModule(uri);
+  const { descriptor, size } = await module.openFile(uri);
+  return {
+    size,
+    readUpTo: (offset, length) =>
+      module.readFile(descriptor, offset, length).then(counted),
+    close: () => module.closeFile(descriptor),
   };
 };
 
@@ -38,7 +56,7 @@ export const rangedSource = (
     offset: number,
     length: number,
   ): Promise<Uint8Array> => {
-    // Seeking in a closed handle crashes iOS, and Android reuses descriptors.
+    // Seeking in a closed handle crashes iOS, and a closed descriptor may be another file's by now.
     if (isClosed) throw new Fault('io');
     let bytes: Uint8Array;
     try {
