@@ -2,10 +2,16 @@ import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, decodeByView, wordTable } from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
-import type { TailBounds, Tails } from './tails';
-import { BIN_SHIFT, countLowest, noTails } from './tails';
+import type { AveragedChannel, Totals } from './strip-totals';
+import { countRare, endTotals, startTotals, takeMeans } from './strip-totals';
+import type { TailBounds } from './tails';
 import type { ZeroRuns } from './zero-border';
 import { blankZeroRuns } from './zero-border';
+
+interface Site {
+  dx: number;
+  dy: number;
+}
 
 /** Whole rows of blocks, from one plane. */
 export interface StripToAverage {
@@ -16,41 +22,7 @@ export interface StripToAverage {
   period: number;
   zeroRuns: ZeroRuns;
   /** The plane's channels, each with where it lies in the repeating cell. */
-  channels: { sites: { dx: number; dy: number }[]; bounds: TailBounds }[];
-}
-
-export interface AveragedChannel {
-  /** Of each block. */
-  means: Float64Array;
-  /** How many pixels have a value. */
-  pixels: number;
-  hasBorder: boolean;
-  tails: Tails;
-}
-
-/** One channel's running totals. */
-interface Totals extends AveragedChannel {
-  bounds: TailBounds;
-  /** Of each block in the current row of blocks. */
-  sums: Float64Array;
-  missing: Uint32Array;
-  /** Samples added so far to each whole block, and to the last, which may be narrower. */
-  samples: number;
-  lastSamples: number;
-  inBins: Map<number, number>;
-  float: Float32Array;
-  bits: Int32Array;
-}
-
-function countInTails(totals: Totals, value: number, count: number): void {
-  const { bounds, tails } = totals;
-  if (value <= bounds.low) countLowest(tails.darkest, value, count);
-  if (value < bounds.high) return;
-  countLowest(tails.brightest, -value, count);
-  if (value < bounds.median) return;
-  totals.float[0] = value - bounds.median || 0;
-  const bin = totals.bits[0]! >> BIN_SHIFT;
-  totals.inBins.set(bin, (totals.inBins.get(bin) ?? 0) + count);
+  channels: { sites: Site[]; bounds: TailBounds }[];
 }
 
 /** Adds every `period`th sample of a row, from `first`, to the block that it lies in. */
@@ -62,84 +34,107 @@ function addRow(
   step: number,
   totals: Totals,
 ): void {
-  const { sums, missing } = totals;
+  const { sums } = totals;
   const { low, high } = totals.bounds;
   const to = words.length;
-  // Clipped pixels are many and alike, so they are counted in runs.
-  let held = 0;
-  let run = 0;
-  for (let i = first, block = 0; i < to; block++) {
+  for (let i = first, block = Math.floor(first / step); i < to; block++) {
     const end = i + step < to ? i + step : to;
     let sum = 0;
     do {
       const value = table ? table[words[i]!]! : words[i]!;
       // Nearly every pixel passes this test; only the tails and NaN go further.
       if (value > low && value < high) sum += value;
-      else if (value !== value) missing[block]!++;
-      else {
-        sum += value;
-        if (value !== held) {
-          if (run > 0) countInTails(totals, held, run);
-          held = value;
-          run = 0;
-        }
-        run++;
-      }
+      else sum += countRare(totals, block, value);
       i += period;
     } while (i < end);
     sums[block]! += sum;
   }
-  if (run > 0) countInTails(totals, held, run);
-  totals.samples += step / period;
-  totals.lastSamples += Math.ceil(
-    (to - (sums.length - 1) * step - first) / period,
-  );
 }
 
-/** Writes the means of a row of blocks, and empties them. */
-function takeMeans(totals: Totals, blockRow: number): void {
-  const { sums, missing, means, samples, lastSamples } = totals;
-  const across = sums.length;
-  let pixels = 0;
-  for (let block = 0; block < across; block++) {
-    const count =
-      (block < across - 1 ? samples : lastSamples) - missing[block]!;
-    means[blockRow * across + block] = sums[block]! / count;
-    pixels += count;
+/**
+ * Adds one site of the first `2 × pairs` blocks, from a row of blocks of floats as they
+ * are stored. Two at a time share the loops, which saves Hermes a fifth of the time.
+ */
+function addFloatBlocks(
+  { width, step, period }: StripToAverage,
+  rows: Uint8Array,
+  { dx, dy }: Site,
+  pairs: number,
+  totals: Totals,
+): void {
+  const { buffer, byteOffset } = rows;
+  const { sums, bounds } = totals;
+  // The plus tells Hermes's compiler that these are numbers.
+  const low = +bounds.low;
+  const high = +bounds.high;
+  const length = +rows.length;
+  if (4 * dy * width >= length) return;
+  const blockBytes = 4 * step;
+  const across = 4 * period;
+  const down = across * width;
+  const left = new DataView(buffer, byteOffset);
+  const right = new DataView(buffer, byteOffset + blockBytes);
+  for (let block = 0; block < 2 * pairs; block += 2) {
+    let leftSum = 0;
+    let rightSum = 0;
+    let top = block * blockBytes + 4 * (dy * width + dx);
+    for (const end = top + blockBytes; top < end; top += across) {
+      let at = top;
+      do {
+        let a = left.getFloat32(at);
+        // Infinity less itself is NaN.
+        if (!(a > low && a < high)) a = countRare(totals, block, a - a + a);
+        leftSum += a;
+        let b = right.getFloat32(at);
+        if (!(b > low && b < high)) b = countRare(totals, block + 1, b - b + b);
+        rightSum += b;
+        at += down;
+      } while (at < length);
+    }
+    sums[block]! += leftSum;
+    sums[block + 1]! += rightSum;
   }
-  totals.pixels += pixels;
-  sums.fill(0);
-  missing.fill(0);
-  totals.samples = totals.lastSamples = 0;
 }
 
-function startTotals(across: number, down: number, bounds: TailBounds): Totals {
-  const float = new Float32Array(1);
-  return {
-    means: new Float64Array(across * down),
-    pixels: 0,
-    hasBorder: false,
-    tails: noTails(),
-    bounds,
-    sums: new Float64Array(across),
-    missing: new Uint32Array(across),
-    samples: 0,
-    lastSamples: 0,
-    inBins: new Map(),
-    float,
-    bits: new Int32Array(float.buffer),
-  };
+const eachSite = (
+  { channels }: StripToAverage,
+  totals: Totals[],
+  add: (site: Site, totals: Totals) => void,
+): void =>
+  channels.forEach(({ sites }, channel) =>
+    sites.forEach((site) => add(site, totals[channel]!)),
+  );
+
+/** Adds most of a row of blocks, and blanks its border. Gives the column where it has stopped. */
+function addFloats(
+  strip: StripToAverage,
+  rows: Uint8Array,
+  totals: Totals[],
+): number {
+  const { width, step, zeroRuns } = strip;
+  const pairs = Math.floor(width / step / 2);
+  if (pairs === 0) return 0;
+  for (let at = 0; at < rows.length; at += 4 * width) {
+    const row = new Int32Array(rows.buffer, rows.byteOffset + at, width);
+    if (blankZeroRuns(row, zeroRuns)) totals[0]!.hasBorder = true;
+  }
+  eachSite(strip, totals, (site, channel) =>
+    addFloatBlocks(strip, rows, site, pairs, channel),
+  );
+  return 2 * pairs * step;
 }
 
-/** `decoded` is overwritten. */
+/** Adds a row from the column `from` on. `decoded` is overwritten. */
 function addStoredRow(
   strip: StripToAverage,
   y: number,
+  from: number,
   decoded: Float64Array,
   totals: Totals[],
 ): void {
   const { bytes, encoding, width, step, period, zeroRuns } = strip;
-  const rowBytes = width * bytesPerSample(encoding.bitpix);
+  const size = bytesPerSample(encoding.bitpix);
+  const rowBytes = width * size;
   // 16-bit samples are looked up as they are added, and not decoded first.
   let table = encoding.bitpix === 16 ? wordTable(encoding) : null;
   let words: Uint16Array | Float64Array = table
@@ -147,51 +142,57 @@ function addStoredRow(
     : decoded;
   const decode = (): void =>
     decodeByView(
-      bytes.subarray(y * rowBytes, (y + 1) * rowBytes),
+      bytes.subarray(y * rowBytes + from * size, (y + 1) * rowBytes),
       encoding,
-      decoded,
+      decoded.subarray(from),
     );
   if (!table) decode();
   const isZero = (x: number): boolean =>
     (table ? table[words[x]!] : words[x]) === 0;
   if (
-    zeroRuns.inside < width ||
-    (zeroRuns.atEdge <= width && (isZero(0) || isZero(width - 1)))
+    from === 0 &&
+    (zeroRuns.inside < width ||
+      (zeroRuns.atEdge <= width && (isZero(0) || isZero(width - 1))))
   ) {
     if (table) decode();
     if (blankZeroRuns(decoded, zeroRuns)) totals[0]!.hasBorder = true;
     words = decoded;
     table = null;
   }
-  strip.channels.forEach(({ sites }, channel) =>
-    sites.forEach(({ dx, dy }) => {
-      if (y % period === dy)
-        addRow(words, table, dx, period, step, totals[channel]!);
-    }),
-  );
+  eachSite(strip, totals, ({ dx, dy }, channel) => {
+    if (y % period !== dy) return;
+    addRow(words, table, from + dx, period, step, channel);
+    channel.samples += step / period;
+    channel.lastSamples += Math.ceil(
+      (width - (channel.sums.length - 1) * step - dx) / period,
+    );
+  });
 }
 
 function* averageStrip(
   strip: StripToAverage,
 ): Generator<void, AveragedChannel[]> {
-  const { width, step } = strip;
-  const height =
-    strip.bytes.length / (width * bytesPerSample(strip.encoding.bitpix));
+  const { bytes, encoding, width, step } = strip;
+  const rowBytes = width * bytesPerSample(encoding.bitpix);
+  const height = bytes.length / rowBytes;
   const totals = strip.channels.map(({ bounds }) =>
     startTotals(Math.ceil(width / step), Math.ceil(height / step), bounds),
   );
+  const { bitpix, bzero, bscale, blank } = encoding;
+  const isPlainFloat =
+    bitpix === -32 && bzero === 0 && bscale === 1 && blank === null;
   const decoded = new Float64Array(width);
-  for (let y = 0; y < height; y++) {
-    addStoredRow(strip, y, decoded, totals);
-    if ((y + 1) % step !== 0 && y + 1 < height) continue;
+  for (let top = 0; top < height; top += step) {
+    const end = Math.min(height, top + step);
+    const rows = bytes.subarray(top * rowBytes, end * rowBytes);
+    const from = isPlainFloat ? addFloats(strip, rows, totals) : 0;
+    for (let y = top; y < end; y++)
+      addStoredRow(strip, y, from, decoded, totals);
     for (let channel = 0; channel < totals.length; channel++)
-      takeMeans(totals[channel]!, Math.floor(y / step));
+      takeMeans(totals[channel]!, top / step);
     yield;
   }
-  return totals.map(({ means, pixels, hasBorder, tails, inBins }) => {
-    tails.bins = { values: [...inBins.keys()], counts: [...inBins.values()] };
-    return { means, pixels, hasBorder, tails };
-  });
+  return totals.map(endTotals);
 }
 
 export const AVERAGE_STRIP: Task<StripToAverage, AveragedChannel[]> = {

@@ -48,6 +48,7 @@ export function countLowest(
   value: number,
   count: number,
 ): void {
+  if (value > values[OUTLIERS]!) return;
   let before = 0;
   let at = 0;
   for (; at < values.length && values[at]! < value; at++) {

@@ -106,18 +106,31 @@ export const withZero = ({ min, max }: Range): Range => ({
   max: Math.max(max, 0),
 });
 
-/** Sets the long runs of zeros to NaN, and says whether there were any. */
-export function blankZeroRuns(row: Float64Array, runs: ZeroRuns): boolean {
+/** A stored float's bits, as an Int32Array reads them. */
+const STORED = { minusZero: 0x80, nan: -1 };
+
+/** Sets the long runs of zeros to NaN, and says whether there were any. The row is decoded, or of floats as they are stored. */
+export function blankZeroRuns(
+  row: Float64Array | Int32Array,
+  { atEdge, inside }: ZeroRuns,
+): boolean {
+  const { minusZero, nan } =
+    row instanceof Int32Array ? STORED : { minusZero: -0, nan: NaN };
+  const isZero = (x: number): boolean => row[x] === 0 || row[x] === minusZero;
+  const last = row.length - 1;
   let found = false;
-  for (let from = row.indexOf(0); from >= 0;) {
-    let to = from + 1;
-    while (row[to] === 0) to++;
-    const atEdge = from === 0 || to === row.length;
-    if (to - from >= (atEdge ? runs.atEdge : runs.inside)) {
-      row.fill(NaN, from, to);
-      found = true;
+  // A run that counts cannot lie between two of these pixels.
+  for (let x = 0; ; x = x + inside < last ? x + inside : last) {
+    const value = row[x];
+    if (value === 0 || value === minusZero) {
+      let from = x;
+      while (isZero(from - 1)) from--;
+      while (isZero(x + 1)) x++;
+      if (x + 1 - from >= (from === 0 || x === last ? atEdge : inside)) {
+        row.fill(nan, from, x + 1);
+        found = true;
+      }
     }
-    from = row.indexOf(0, to);
+    if (x === last) return found;
   }
-  return found;
 }
