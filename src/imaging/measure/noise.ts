@@ -28,7 +28,7 @@ export function neighbourGaps(
 }
 
 /** One pixel's noise, to compare frames by. Unlike a median, it does not stick to whole counts. */
-export function clippedNoise(gaps: Float32Array): number {
+export function clippedNoise(gaps: Float32Array | number[]): number {
   const count = gaps.length;
   const few = new Float32Array(Math.min(count, PAIRS_FOR_CLIP));
   for (let i = 0; i < few.length; i++)

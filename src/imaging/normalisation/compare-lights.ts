@@ -4,7 +4,7 @@ import { calibrationsOf } from '@/imaging/lights/plan-tile';
 import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import type { View } from './blocked';
-import { blockFinderFor, countStars } from './blocked';
+import { blockFinderFor, brightestStars } from './blocked';
 import type { SkyFit } from './fit-sky';
 import { FIT_SKY } from './fit-sky';
 import type { SkyMap } from './map-sky';
@@ -72,7 +72,8 @@ export const compareLights = async (
     const green = fits.length >> 1;
     views[n] = {
       excess: fits[green]!.excess,
-      stars: countStars(light),
+      stars: brightestStars(light, scaled.scale),
+      placement: light.placement,
       noise: scaled.scale * scaled.maps[green]!.noise,
     };
   });

@@ -21,8 +21,8 @@ export interface SkyFit {
   sky: number[];
   /** The median of what that adds. */
   offset: number;
-  /** How far each cell lies above the other sky after the quadratic. NaN where either is missing. */
-  excess: number[];
+  /** How far each cell lies above the other sky, after each of the two. NaN where either sky is missing. */
+  excess: { offset: number[]; quadratic: number[] };
 }
 
 /** The patches of one cell that both skies have. */
@@ -72,13 +72,22 @@ const offsetOf = (gaps: number[], scatter: number, noise: number): number => {
   return Math.abs(offset) < least ? 0 : offset;
 };
 
-const fitChannel = (own: SkyMap, wanted: SkyMap, skies: Skies): SkyFit => {
+/** Both ways of bringing one channel over, and whether it needs the quadratic. */
+interface Choice {
+  flat: SkyFit;
+  sloping: SkyFit;
+  slopes: boolean;
+}
+
+const fitChannel = (own: SkyMap, wanted: SkyMap, skies: Skies): Choice => {
   const { scale, size } = skies;
   const cells = sharedCells(own.levels, wanted.levels, skies);
-  const excess = new Array<number>(CELL_COUNT).fill(NaN);
+  const missing = new Array<number>(CELL_COUNT).fill(NaN);
+  const excess = { offset: missing, quadratic: missing.slice() };
+  const by = (offset: number): SkyFit => ({ sky: [offset], offset, excess });
   if (cells.length === 0) {
-    const offset = wanted.level - scale * own.level || 0;
-    return { sky: [offset], offset, excess };
+    const flat = by(wanted.level - scale * own.level || 0);
+    return { flat, sloping: flat, slopes: false };
   }
   const noise = scale * own.noise;
   const gaps = cells.map((cell) => medianInPlace(cell.gaps));
@@ -86,24 +95,33 @@ const fitChannel = (own: SkyMap, wanted: SkyMap, skies: Skies): SkyFit => {
     bendTerms(sumX / length, sumY / length, size),
   );
   const { coefficients, rest, scatter } = fitQuadratic(terms, gaps, noise);
-  cells.forEach(({ index }, n) => (excess[index] = -rest[n]!));
   const shape = gaps.map((gap, n) => gap - rest[n]!);
-  const slopes =
-    Math.max(...shape) - Math.min(...shape) > ALIKE.sky * noise &&
-    isSure(shape, scatter);
-  const offset = slopes ? medianInPlace(shape) : offsetOf(gaps, scatter, noise);
-  return { sky: slopes ? coefficients : [offset], offset, excess };
+  const offset = medianInPlace(shape);
+  cells.forEach(({ index }, n) => {
+    excess.offset[index] = offset - gaps[n]!;
+    excess.quadratic[index] = -rest[n]!;
+  });
+  return {
+    flat: by(offsetOf(gaps, scatter, noise)),
+    sloping: { sky: coefficients, offset, excess },
+    slopes:
+      Math.max(...shape) - Math.min(...shape) > ALIKE.sky * noise &&
+      isSure(shape, scatter),
+  };
 };
 
 /** Fits the difference of two skies, place for place. A nebula is in both, and so stays. */
 export const FIT_SKY: Task<Skies, SkyFit[]> = {
   name: 'fitSky',
   *steps(skies) {
-    const fits: SkyFit[] = [];
-    for (let channel = 0; channel < skies.own.length; channel++) {
-      fits.push(fitChannel(skies.own[channel]!, skies.wanted[channel]!, skies));
+    const { own, wanted } = skies;
+    const choices: Choice[] = [];
+    for (let channel = 0; channel < own.length; channel++) {
+      choices.push(fitChannel(own[channel]!, wanted[channel]!, skies));
       yield;
     }
-    return fits;
+    // A gradient taken out of one colour alone would leave a tint.
+    const slopes = choices.some((choice) => choice.slopes);
+    return choices.map(({ flat, sloping }) => (slopes ? sloping : flat));
   },
 };

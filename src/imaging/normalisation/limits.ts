@@ -22,12 +22,13 @@ export const SKY_FIT = {
   leastScatter: 0.1, // σ. A cell that lies nearer is no outlier, however well the others fit.
 };
 
-/** A roof or a tree changes the sky in some cells, and hides their stars. */
+/** A roof or a tree changes the sky in some cells, and dims their stars. */
 export const BLOCKED = {
-  sigmas: 1, // σ from the other lights, where at least `stars` are due.
-  stars: 6,
-  deepSigmas: 6, // σ under them in at least `cells`, however few stars are due.
+  sigmas: 1, // σ from the clear sky, for a cell to be looked at.
+  flux: 0.5, // A dim star has less of its clear flux. Haze and a shifted vignette take less.
+  dimShare: 0.75, // Of those cells' stars.
+  chance: 1e-4, // That the search has merely missed them, as it does elsewhere in that light.
+  deepSigmas: 6, // σ under the clear sky in so many `cells` need no dim star, if they show no bright one.
   cells: 4,
   plateau: 0.75, // Share of the greatest depth that those cells have. A roof is evenly dark, and a vignetted corner is not.
-  seen: 0.25, // The most that it shows of the stars that are due.
 };

@@ -38,9 +38,8 @@ interface SampledPlane extends Correction {
 interface Colour {
   values: Float32Array;
   ends: number[];
-  /** How far pixels lie from the next of their colour. */
-  gaps: Float32Array;
-  gapCount: number;
+  /** How far pixels lie from the next of their colour, in each of 3 × 3 zones. */
+  gaps: number[][];
 }
 
 const GAPS_A_RUN = 6;
@@ -73,12 +72,14 @@ function calibrateRun(
 function addRun(
   colour: Colour,
   patch: number,
+  zone: number,
   run: Float32Array,
   first: number,
 ): void {
-  const { values, ends, gaps } = colour;
+  const { values, ends } = colour;
+  const gaps = colour.gaps[zone]!;
   let end = ends[ends.length - 1] ?? 0;
-  let { gapCount } = colour;
+  let gapCount = gaps.length;
   const enough = gapCount + GAPS_A_RUN;
   let last = NaN;
   for (let x = first, { length } = run; x < length; x += 2) {
@@ -90,7 +91,6 @@ function addRun(
     last = value;
   }
   ends[patch] = end;
-  colour.gapCount = gapCount;
 }
 
 /** The mean without stars and hot pixels. Unlike a median, it does not stick to whole counts. */
@@ -157,8 +157,7 @@ export const MAP_SKY: Task<SampledPlane, SkyMap[]> = {
     const colours = (pattern ? [1, 2, 1] : [4]).map((cells): Colour => ({
       values: new Float32Array(patches * cells * Math.ceil(columns.length / 2)),
       ends: [],
-      gaps: new Float32Array(patches * cells * GAPS_A_RUN),
-      gapCount: 0,
+      gaps: Array.from({ length: 9 }, () => []),
     }));
     const ofCell = [0, 1, 2, 3].map(
       (cell) => colours[pattern ? channelAt(pattern, cell, cell >> 1) : 0]!,
@@ -167,18 +166,24 @@ export const MAP_SKY: Task<SampledPlane, SkyMap[]> = {
     for (let row = 0, patch = 0; row < rows.count; row++) {
       for (let column = 0; column < columns.count; column++, patch++) {
         const left = columns.first + column * columns.step;
+        const zone =
+          3 * Math.floor((3 * row) / rows.count) +
+          Math.floor((3 * column) / columns.count);
         for (let y = 0; y < rows.length; y++) {
           calibrateRun(plane, (row * rows.length + y) * size.width + left, run);
-          addRun(ofCell[2 * y]!, patch, run, 0);
-          addRun(ofCell[2 * y + 1]!, patch, run, 1);
+          addRun(ofCell[2 * y]!, patch, zone, run, 0);
+          addRun(ofCell[2 * y + 1]!, patch, zone, run, 1);
         }
       }
       yield;
     }
 
     const maps: SkyMap[] = [];
-    for (const { values, ends, gaps, gapCount } of colours) {
-      const noise = clippedNoise(gaps.subarray(0, gapCount));
+    for (const { values, ends, gaps } of colours) {
+      const zones = gaps.filter(({ length }) => length > 0);
+      // By the middle zone, a light with a dark corner does not pass for the least noisy.
+      const noise = median(zones.map(clippedNoise));
+      const gapCount = zones.reduce((sum, { length }) => sum + length, 0);
       const levels = new Float32Array(patches);
       for (let patch = 0; patch < patches; patch++) {
         const own = values.subarray(patch && ends[patch - 1], ends[patch]);
