@@ -2,6 +2,7 @@ import type { HeaderCard } from './cards';
 import { CARD_BYTES, paddedToBlock, parseNumber, wholeKeyOf } from './cards';
 import { charactersOf, escapeText } from './escapes';
 
+const SPACE = 0x20;
 const STANDARD_KEY = /^[A-Z0-9_-]{1,8}$/;
 // Leaves a HIERARCH card room for a number or the start of a string.
 const LONGEST_KEY = 44;
@@ -31,6 +32,9 @@ const formatCommentary = (key: string, text: string): string[] => {
 const formatString = (lead: string, text: string): string[] => {
   const lines: string[] = [];
   let line = `${lead}'`;
+  // Most strings are this plain, and a stack's header may name a thousand lights.
+  if (line.length + text.length < CARD_BYTES && !text.includes("'"))
+    return [`${(line + text).padEnd(19)}'`];
   const characters = charactersOf(text);
   // Character by character, so that a doubled quote is never split.
   for (const [i, character] of characters.entries()) {
@@ -92,7 +96,7 @@ export const formatHeader = (cards: readonly HeaderCard[]): Uint8Array => {
   const text = [...lines, 'END']
     .map((line) => line.padEnd(CARD_BYTES))
     .join('');
-  return Uint8Array.from(text.padEnd(paddedToBlock(text.length)), (letter) =>
-    letter.charCodeAt(0),
-  );
+  const bytes = new Uint8Array(paddedToBlock(text.length)).fill(SPACE);
+  for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);
+  return bytes;
 };

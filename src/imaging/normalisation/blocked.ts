@@ -56,25 +56,36 @@ export const brightestStars = (
 const upperQuartile = (values: number[]): number =>
   selectRank(values, (3 * values.length) >> 2) ?? NaN;
 
+/** Three pictures of a light's sky, in one of which a blocked part lies low. */
+const picturesOf = ({ excess }: View): number[][] => [
+  excess.quadratic,
+  // A street lamp makes a tree brighter than the sky.
+  excess.quadratic.map((height) => -height),
+  // A quadratic follows the soft shadow of a roof that is close to the telescope.
+  excess.offset,
+];
+
 /** Each cell's upper quartile, which is clear sky even if a roof is in most lights. */
-function clearView(views: View[]): Pick<View, 'excess' | 'stars'> {
+function whenClear(views: View[]): { pictures: number[][]; stars: StarFlux[] } {
   const stride = Math.ceil(views.length / MOST_COMPARED);
-  const compared = views.filter((_, n) => n % stride === 0);
-  const excess: View['excess'] = { offset: [], quadratic: [] };
-  const stars: StarFlux[] = [];
-  views[0]!.stars.forEach((_, cell) => {
+  const compared = views
+    .filter((_, n) => n % stride === 0)
+    .map((view) => ({ pictures: picturesOf(view), stars: view.stars }));
+  const pictures = compared[0]!.pictures.map((): number[] => []);
+  const stars = compared[0]!.stars.map((_, cell) => {
     const covering = compared.filter(
-      (view) => !Number.isNaN(view.excess.offset[cell]),
+      (view) => !Number.isNaN(view.pictures[0]![cell]),
     );
-    for (const after of ['offset', 'quadratic'] as const)
-      excess[after].push(
-        upperQuartile(covering.map((view) => view.excess[after][cell]!)),
-      );
+    pictures.forEach((picture, n) =>
+      picture.push(
+        upperQuartile(covering.map((view) => view.pictures[n]![cell]!)),
+      ),
+    );
     const seen = covering.map((view) => view.stars[cell]!);
     const flux = upperQuartile(seen.map((star) => star.flux));
-    stars.push(seen.find((star) => star.flux === flux) ?? NO_STAR);
+    return seen.find((star) => star.flux === flux) ?? NO_STAR;
   });
-  return { excess, stars };
+  return { pictures, stars };
 }
 
 const dimmingOf = (view: View, clear: StarFlux[], size: Size): Dimming => {
@@ -147,23 +158,22 @@ export const blockFinderFor = (
   views: View[],
   size: Size,
 ): ((view: View) => number) => {
-  const clear = clearView(views);
+  const clear = whenClear(views);
   return (view) => {
-    const { excess, noise } = view;
-    const depths = less(clear.excess.quadratic, excess.quadratic);
-    const suspects = [
-      depths,
-      // A street lamp makes a tree brighter than the sky.
-      less(excess.quadratic, clear.excess.quadratic),
-      // A quadratic follows the shadow of a roof that is close to the telescope.
-      less(clear.excess.offset, excess.offset),
-    ].map((gaps) => cellsOver(BLOCKED.sigmas * noise, gaps));
+    const { noise } = view;
+    const pictures = picturesOf(view).map((own, n) =>
+      less(clear.pictures[n]!, own),
+    );
+    const suspects = pictures.map((depths) =>
+      cellsOver(BLOCKED.sigmas * noise, depths),
+    );
     if (suspects.every((cells) => cells.length === 0)) return 0;
 
     const dimming = dimmingOf(view, clear.stars, size);
     // The Moon or a planet that moves leaves dark cells too.
     if (dimming.filter((isDim) => isDim === false).length < FEWEST_STARS)
       return 0;
+    const depths = pictures[0]!;
     const blocked = isBlackedOut(depths, dimming, noise)
       ? suspects[0]
       : suspects.find((cells) => dimsStars(cells, dimming));

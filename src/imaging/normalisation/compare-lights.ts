@@ -7,7 +7,7 @@ import type { View } from './blocked';
 import { blockFinderFor, brightestStars } from './blocked';
 import type { SkyFit } from './fit-sky';
 import { FIT_SKY } from './fit-sky';
-import type { SkyMap } from './map-sky';
+import type { SkyMap, WantedSky } from './map-sky';
 import type { Scale, StarredLight } from './scale';
 import { scalerFor } from './scale';
 import type { Size } from './sky-grid';
@@ -22,12 +22,12 @@ export interface Comparison extends Scale {
   blocked: number;
 }
 
-const copied = (maps: SkyMap[]): SkyMap[] =>
+const copied = <Sky extends WantedSky>(maps: Sky[]): Sky[] =>
   maps.map((map) => ({ ...map, levels: map.levels.slice() }));
 
 export const fitSky = (
   { maps, scale }: Pick<Comparison, 'maps' | 'scale'>,
-  wanted: SkyMap[],
+  wanted: WantedSky[],
   { width, height }: Size,
   job: Job,
 ): Promise<SkyFit[]> =>

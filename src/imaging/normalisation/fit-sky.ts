@@ -3,7 +3,7 @@ import { meanOf, medianInPlace } from '@/imaging/basics/statistics';
 import type { Task } from '@/imaging/pool/pool';
 
 import { ALIKE, SKY_FIT } from './limits';
-import type { SkyMap } from './map-sky';
+import type { SkyMap, WantedSky } from './map-sky';
 import { fitQuadratic, QUADRATIC_TERMS } from './quadratic';
 import type { Size } from './sky-grid';
 import { CELL_COUNT, fieldCellAt, middlesOf, skyGridOf } from './sky-grid';
@@ -11,7 +11,7 @@ import { CELL_COUNT, fieldCellAt, middlesOf, skyGridOf } from './sky-grid';
 interface Skies {
   own: SkyMap[];
   scale: number;
-  wanted: SkyMap[];
+  wanted: WantedSky[];
   size: Size;
 }
 
@@ -79,7 +79,7 @@ interface Choice {
   slopes: boolean;
 }
 
-const fitChannel = (own: SkyMap, wanted: SkyMap, skies: Skies): Choice => {
+const fitChannel = (own: SkyMap, wanted: WantedSky, skies: Skies): Choice => {
   const { scale, size } = skies;
   const cells = sharedCells(own.levels, wanted.levels, skies);
   const missing = new Array<number>(CELL_COUNT).fill(NaN);

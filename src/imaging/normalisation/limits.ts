@@ -10,8 +10,8 @@ export const ALIKE = {
 
 /** Pixels between a star and its match: a corner's smear under Translation and the fit's error, but under half the least separation. */
 export const SAME_STAR = 4;
-/** Noise is measured to about 1%, so lights within this share of the least are as good a standard. */
-export const AS_QUIET = 0.03;
+/** Noise is measured to 1–2%, so lights within this share of the least are as good a standard. */
+export const AS_QUIET = 0.05;
 /** Fewer differences of neighbours tell a light's noise to worse than 5%, which is too rough to weigh by. */
 export const FEWEST_GAPS = 256;
 

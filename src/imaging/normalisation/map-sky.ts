@@ -4,10 +4,10 @@ import type { SampleEncoding } from '@/fits/samples';
 import { bytesPerSample, decodeByView } from '@/fits/samples';
 import type { Placement } from '@/imaging/basics/placement';
 import { placerFor } from '@/imaging/basics/placement';
-import { median, medianInPlace } from '@/imaging/basics/statistics';
+import { median, medianInPlace, selectRank } from '@/imaging/basics/statistics';
 import type { DarkFit } from '@/imaging/calibration/calibration';
 import type { Correction } from '@/imaging/calibration/correction';
-import { clippedNoise } from '@/imaging/measure/noise';
+import { clippedNoise, medianNoise } from '@/imaging/measure/noise';
 import type { Task } from '@/imaging/pool/pool';
 
 import type { Size, SkyGrid, Spread } from './sky-grid';
@@ -20,9 +20,14 @@ export interface SkyMap {
   /** The median over its own frame, and one pixel's noise. */
   level: number;
   noise: number;
+  /** The noise to find outliers by, which warm pixels do not raise. */
+  coreNoise: number;
   /** How many differences of neighbours gave the noise. */
   gapCount: number;
 }
+
+/** A sky that lights are brought to. */
+export type WantedSky = Pick<SkyMap, 'levels' | 'level'>;
 
 /** The grid's rows of one plane, whole and as stored, with their correction. */
 interface SampledPlane extends Correction {
@@ -42,7 +47,7 @@ interface Colour {
   gaps: number[][];
 }
 
-const GAPS_A_RUN = 6;
+const GAPS_A_RUN = 3;
 const STAR_SIGMAS = 3;
 const FEWEST_FOR_MEAN = 5;
 
@@ -182,7 +187,9 @@ export const MAP_SKY: Task<SampledPlane, SkyMap[]> = {
     for (const { values, ends, gaps } of colours) {
       const zones = gaps.filter(({ length }) => length > 0);
       // By the middle zone, a light with a dark corner does not pass for the least noisy.
-      const noise = median(zones.map(clippedNoise));
+      const noises = zones.map(clippedNoise);
+      const noise = selectRank([...noises], noises.length >> 1) ?? NaN;
+      const coreNoise = medianNoise(zones[noises.indexOf(noise)] ?? []);
       const gapCount = zones.reduce((sum, { length }) => sum + length, 0);
       const levels = new Float32Array(patches);
       for (let patch = 0; patch < patches; patch++) {
@@ -195,6 +202,7 @@ export const MAP_SKY: Task<SampledPlane, SkyMap[]> = {
         levels: inField(levels, grid, plane),
         level,
         noise,
+        coreNoise,
         gapCount,
       });
     }

@@ -5,7 +5,7 @@ import { inLanes, lanesFor } from '@/imaging/pool/lanes';
 
 import type { Comparison } from './compare-lights';
 import { fitSky } from './compare-lights';
-import type { SkyMap } from './map-sky';
+import type { WantedSky } from './map-sky';
 import { valueAt } from './quadratic';
 import type { Size } from './sky-grid';
 import { middlesOf, skyGridOf } from './sky-grid';
@@ -14,18 +14,16 @@ import { standardOf, weightsOf } from './weights';
 /** The standard's sky over the whole field. Where it has no pixels, the reference's stands in, less their difference. */
 const wholeSky = (
   { maps, scale, fits }: Comparison,
-  reference: SkyMap[],
+  reference: WantedSky[],
   size: Size,
-): SkyMap[] => {
+): WantedSky[] => {
   const { rows, columns } = skyGridOf(size);
   const xs = middlesOf(columns);
   const ys = middlesOf(rows);
   const termsAt = (at: number): number[] =>
     bendTerms(xs[at % xs.length]!, ys[Math.floor(at / xs.length)]!, size);
-  return maps.map(({ levels, level, noise, gapCount }, channel) => ({
-    gapCount,
+  return maps.map(({ levels, level }, channel) => ({
     level: scale * level,
-    noise: scale * noise,
     levels: levels.map((own, at) =>
       Number.isNaN(own)
         ? reference[channel]!.levels[at]! -
@@ -56,7 +54,7 @@ export const normalise = async (
       level! - fits[0]![channel]!.offset,
       ...shape,
     ]),
-    noise: maps.map(({ noise }) => scale * noise),
+    noise: maps.map(({ coreNoise }) => scale * coreNoise),
     weight: weights[n]!,
   }));
 };

@@ -20,7 +20,7 @@ export interface SkyGrid {
 export const CELLS = { across: 12, down: 8 };
 export const CELL_COUNT = CELLS.across * CELLS.down;
 
-const PATCH = { width: 32, narrowest: 16, height: 2 };
+const PATCH = { width: 24, narrowest: 16, height: 2 };
 const MOST_PATCHES = { across: 48, down: 24 };
 const ROWS_READ = 0.08;
 

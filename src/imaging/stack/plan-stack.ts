@@ -29,7 +29,7 @@ const hidesMosaic = async (frame: Frame, job: Job): Promise<boolean> => {
   const [topLeft, , bottomRight] = await measureAs('RGGB');
   const [topRight, , bottomLeft] = await measureAs('GRBG');
   const cells = [topLeft, topRight, bottomLeft, bottomRight];
-  const noise = Math.max(...cells.map((cell) => cell!.noise));
+  const noise = Math.max(...cells.map((cell) => cell!.coreNoise));
   const differ = (a?: SkyMap, b?: SkyMap): boolean =>
     Math.abs(a!.level - b!.level) > noise;
   // Banding alternates one way only.
