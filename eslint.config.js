@@ -26,6 +26,7 @@ const IMAGING = [
   'choice',
   'masters',
   'preview',
+  'normalisation',
   'lights',
   'combine',
   'calibration',
