@@ -89,11 +89,22 @@ function* searchBins(search: FaintSearch): Steps<AlignmentStar[]> {
     }
   }
 
-  const least = FAINT.sigmas * SIGMA_PER_MAD * medianInPlace(sizes);
+  // A bad column or a satellite's trail is a row of peaks, which would match any other such row.
+  const goesOn = (i: number, least: number): boolean => {
+    const out = FAINT.reach / BIN;
+    for (let along = -out; along <= out; along++)
+      for (const step of [out * width + along, along * width + out])
+        if (levels[i + step]! > least || levels[i - step]! > least) return true;
+    return false;
+  };
+
+  const noise = SIGMA_PER_MAD * medianInPlace(sizes);
+  const least = FAINT.sigmas * noise;
   const stars: AlignmentStar[] = [];
   levels.forEach((level, i) => {
     if (level <= least || around.some((step) => levels[i + step]! >= level))
       return;
+    if (goesOn(i, Math.max(level / 2, FAINT.rimSigmas * noise))) return;
     let [flux, x, y, area] = [0, 0, 0, 0];
     for (let v = -3; v <= 3; v++) {
       for (let u = -3; u <= 3; u++) {

@@ -15,8 +15,8 @@ export const ZONING = { across: 4, stars: 8, profiled: 3 };
 export const SEEN_SHARE = { peaked: 0.4, clipped: 0.9 };
 /** Pixels from a brighter star. A closer pair has no steady centre. */
 export const LEAST_SEPARATION = 10;
-/** Where a star's outline has so much `area`, fainter ones are sought in binned pixels, from so many of their σ. */
-export const FAINT = { area: 80, sigmas: 5 };
+/** Where a star's outline has so much `area`, fainter ones are sought in binned pixels, from so many of their σ. Within its `reach` in pixels, each falls to half or to `rimSigmas`. */
+export const FAINT = { area: 80, sigmas: 5, reach: 20, rimSigmas: 3.5 };
 
 // Telling a star from a defect
 

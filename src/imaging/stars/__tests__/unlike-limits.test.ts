@@ -119,6 +119,15 @@ testLimit(
   },
 );
 
+test.each([0, 0.4])(
+  'a bright line of slope %d gives no faint stars',
+  async (slope) => {
+    const line = times(360, (y) => ({ x: 202 + slope * y, y, peak: 50 }));
+    const frame = await inspectFrame(lightFile(line, { sigma: 2, seed: 1 }));
+    expect(await findFaintStars(frame, createJob())).toHaveLength(0);
+  },
+);
+
 describe('stars are doubled', () => {
   const jumpWith = ({ count = 60, twins = count, from = 0, dx = 15 }) => {
     const stars = field(1, count);
