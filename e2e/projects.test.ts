@@ -264,14 +264,25 @@ appTest('a double tap on the name’s Done opens no slot', async (app) => {
 
 for (const screen of [SCREENS.small, { width: 500, height: 820 }])
   appTest(
-    `at ${screen.width} px seven filters, a name and a warning are in view whole`,
+    `at ${screen.width} px two targets, seven filters, a name and a warning are in view whole`,
     async (app) => {
       const { disk, tap, see, text, control } = app;
       const night = nightOnDisk(disk);
       const filters = ['L', 'L', 'R', 'G', 'B', 'Ha', 'OIII', 'SII'];
       const nameOf = (n) => `Light_M33_60.0s_Bin1_gain100_-10.0C_000${n}.fits`;
       for (const [n, FILTER] of filters.entries())
-        await night.light(`M33/${nameOf(n)}`, night.counts(n, 0), { FILTER });
+        await night.light(`M33/${nameOf(n)}`, night.counts(n, 0), {
+          FILTER,
+          OBJECT: 'M33',
+        });
+      disk.queuePick(
+        await night.light('M33/other.fits', night.counts(0, 1), {
+          OBJECT: 'M45',
+        }),
+      );
+      await tap('Open FITS');
+      await app.seePicture();
+      await tap('Back');
       await newProject(app, 'M33');
       disk.queueFolderPick('M33');
       await tap('Add folder');
@@ -280,7 +291,7 @@ for (const screen of [SCREENS.small, { width: 500, height: 820 }])
         'dark',
         await night.dark('loud.fits', { GAIN: 300 }),
       );
-      for (const words of ['Files', 'Folder', /^\d\.\d\d px$/])
+      for (const words of ['Files', 'Folder', 'Library', /^\d\.\d\d px$/])
         await see(words);
 
       for (const part of [

@@ -14,8 +14,8 @@ import { Glyph } from '@/components/layout/Glyph';
 import { RowCard } from '@/components/layout/RowCard';
 import { Words } from '@/components/layout/Words';
 import {
+  formatDay,
   formatPercent,
-  formatRecent,
   joinFacts,
   joinWhole,
 } from '@/helpers/format';
@@ -69,7 +69,7 @@ export const ProjectRow = ({
                 .length,
             }),
         isOlder && t('projects.result.older'),
-        formatRecent(updatedAt),
+        formatDay(new Date(updatedAt)),
       ])}
       picture={
         cover ? (

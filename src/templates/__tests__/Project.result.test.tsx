@@ -158,6 +158,7 @@ test('two taps on the heading’s box lead back to the good lights', async () =>
   await renderApp(`/project/${await putStarryProject(5, [0])}`);
   await see('4 of 5');
   await press(i18n.t('projects.lights.all'), 'checkbox');
+  await see('0 of 5');
   await press(i18n.t('projects.lights.all'), 'checkbox');
   expect(screen.getByText('4 of 5')).toBeOnTheScreen();
 });
