@@ -291,7 +291,7 @@ for (const screen of [SCREENS.small, { width: 500, height: 820 }])
         'dark',
         await night.dark('loud.fits', { GAIN: 300 }),
       );
-      for (const words of ['Files', 'Folder', 'Library', /^\d\.\d\d px$/])
+      for (const words of ['Files', 'Folder', 'Library', /^\d\.\d\d\spx$/])
         await see(words);
 
       for (const part of [

@@ -112,6 +112,7 @@ export const joinFacts = (facts: (string | null | false)[]): string =>
 const unbroken = (text: string): string =>
   text
     .replace(/ /g, '\u00a0')
+    .replace(/\d-(?=\d)/g, '$&\u2060')
     .replace(/[\u4e00-\u9fff](?=[\u4e00-\u9fff])/g, '$&\u2060');
 
 /** For a line that may wrap, but only between its facts. */
