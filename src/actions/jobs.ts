@@ -5,6 +5,7 @@ import { keepAwake } from '@/services/awake.service';
 import { devicePool } from '@/services/pool.service';
 import type { JobStatus, QueuedJob } from '@/stores/jobs.store';
 import { useJobs } from '@/stores/jobs.store';
+import { untilLoaded, useIsLoading } from '@/stores/loading.store';
 
 import { trackTimeLeft } from './time-left';
 
@@ -43,6 +44,7 @@ const perform = async <T>(
   tell();
   try {
     const job = createJob({ signal, onProgress, pool: devicePool() });
+    if (useIsLoading.getState()) await untilLoaded(signal).then(job.checkpoint);
     return await work(job, signal);
   } finally {
     clearInterval(timer);

@@ -1,16 +1,20 @@
 import { i18n } from '@/i18n';
-import { giveTurnsBy } from '@/imaging/job';
+import type { Job } from '@/imaging/job';
+import { createJob, giveTurnsBy } from '@/imaging/job';
 import { giveTurn } from '@/services/turns.service';
 import { buildAllRecords } from '@/stores/build-all.store';
 import { figuresRecords } from '@/stores/figures.store';
 import { fileRecords } from '@/stores/files.store';
+import { readFirstScreen, reviseFirstScreen } from '@/stores/first-screen';
 import { folderRecords } from '@/stores/folders.store';
 import { useJobs } from '@/stores/jobs.store';
 import { judgingRecords } from '@/stores/judging.store';
 import { reviseFolders, reviseLibrary } from '@/stores/library.store';
+import { useIsLoading } from '@/stores/loading.store';
 import { masterRecords } from '@/stores/masters.store';
 import { projectRecords } from '@/stores/project.store';
 import { useStorageHealth } from '@/stores/record-storage';
+import type { FirstRecords } from '@/stores/record-table';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
 import { viewRecords } from '@/stores/viewer.store';
 
@@ -20,17 +24,15 @@ import { forgetFiles, freeFullStore } from './files/housekeeping';
 import { prepareFolders } from './library/folders';
 import { explainInterrupted, failInterrupted } from './project/interrupted';
 
-const STORES = [
+const SMALL_STORES = [
   settingsRecords,
-  fileRecords,
   folderRecords,
-  viewRecords,
-  figuresRecords,
-  judgingRecords,
   masterRecords,
   projectRecords,
   buildAllRecords,
 ];
+/** With a record for each file. */
+const LARGE_STORES = [fileRecords, viewRecords, figuresRecords, judgingRecords];
 
 /** Modules load only when first used, so none can do this on import. A listener added twice counts once. */
 const connectParts = (): void => {
@@ -39,21 +41,51 @@ const connectParts = (): void => {
   folderRecords.watch(reviseFolders);
   fileRecords.watch(freeFullStore);
   fileRecords.watch(resumeMeasuring);
+  for (const store of [fileRecords, viewRecords, figuresRecords])
+    store.watch(reviseFirstScreen);
   useJobs.subscribe(resumeMeasuring);
 };
 
-/** `onLoaded` hears when the first screen can show, which need not wait for the tidying. */
-export const launch = async (onLoaded?: () => void): Promise<void> => {
+/** Of a large Library, reads only the top rows. True if it has left the rest. */
+const loadFirstScreen = async (): Promise<boolean> => {
+  const load = async (first?: FirstRecords): Promise<boolean> => {
+    useStorageHealth.setState({ unreadable: 0 });
+    const loads = await Promise.allSettled([
+      ...SMALL_STORES.map((store) => store.load()),
+      ...LARGE_STORES.map((store) => store.load(first)),
+    ]);
+    if (!first) return false;
+    return loads.every(({ status }) => status === 'fulfilled') || load();
+  };
+  return load(await readFirstScreen());
+};
+
+const loadRest = async ({ checkpoint }: Job): Promise<void> => {
+  for (const store of LARGE_STORES) await store.loadRest(checkpoint);
+  // All at once, so that no file is seen without its view or its figures.
+  LARGE_STORES.forEach((store) => store.offerAll());
+};
+
+/** `onShown` hears when the first screen can show, which waits neither for a whole season nor for the tidying. */
+export const launch = async (onShown?: () => void): Promise<void> => {
   // Android can rebuild the screens while this runtime, and a job in it, lives on.
   if (useJobs.getState().queue.some(({ alongside }) => !alongside)) return;
+  if (useIsLoading.getState()) return;
   connectParts();
-  useStorageHealth.setState({ unreadable: 0 });
-  await Promise.all(STORES.map((store) => store.load()));
+  const isPartial = await loadFirstScreen();
+  useIsLoading.setState(isPartial);
   await i18n.changeLanguage(currentSettings().language);
   const interrupted = failInterrupted();
+  const job = createJob({ timeSliceMs: isPartial ? 10 : Infinity });
+  if (isPartial) {
+    onShown?.();
+    await loadRest(job).finally(() => useIsLoading.setState(false));
+  }
   prepareFolders();
-  onLoaded?.();
+  if (!isPartial) onShown?.();
+  await job.checkpoint();
   await forgetFiles();
   for (const id of interrupted) await explainInterrupted(id);
+  await job.checkpoint();
   void refreshSummaries();
 };

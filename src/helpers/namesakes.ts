@@ -22,15 +22,10 @@ const waysToTell = ({
 ];
 
 /** Capture programs start each folder at frame 1. Undated copies that were picked singly get a number. */
-export const tellApartIn = (files: readonly NamedFile[]): TellApart => {
-  const byName = new Map<string, NamedFile[]>();
-  for (const file of files) {
-    const named = byName.get(file.displayName);
-    if (named) named.push(file);
-    else byName.set(file.displayName, [file]);
-  }
-  return (file) => {
-    const named = byName.get(file.displayName) ?? [];
+export const tellApartAmong =
+  (filesNamed: (name: string) => NamedFile[]): TellApart =>
+  (file) => {
+    const named = filesNamed(file.displayName);
     const others = named.filter(({ id }) => id !== file.id);
     if (others.length === 0) return null;
     for (const tell of waysToTell(file)) {
@@ -39,6 +34,15 @@ export const tellApartIn = (files: readonly NamedFile[]): TellApart => {
     }
     return `#${named.filter(({ id }) => id <= file.id).length}`;
   };
+
+export const tellApartIn = (files: readonly NamedFile[]): TellApart => {
+  const byName = new Map<string, NamedFile[]>();
+  for (const file of files) {
+    const named = byName.get(file.displayName);
+    if (named) named.push(file);
+    else byName.set(file.displayName, [file]);
+  }
+  return tellApartAmong((name) => byName.get(name) ?? []);
 };
 
 /** For screen readers, and wherever there is one line for both. */

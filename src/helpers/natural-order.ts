@@ -6,16 +6,19 @@ export const naturalKey = (name: string): string =>
 
 type Key = string | number;
 
-/** A sorted copy, by the first of each item's keys that differs. */
+/** By the first of their keys that differs. */
+export const byKeys = (a: { keys: Key[] }, b: { keys: Key[] }): number => {
+  for (let n = 0; n < a.keys.length; n++)
+    if (a.keys[n] !== b.keys[n]) return a.keys[n]! < b.keys[n]! ? -1 : 1;
+  return 0;
+};
+
+/** A sorted copy. */
 export const sortedBy = <T>(
   items: readonly T[],
   keysOf: (item: T) => Key[],
 ): T[] =>
   items
     .map((item) => ({ item, keys: keysOf(item) }))
-    .sort((a, b) => {
-      for (let n = 0; n < a.keys.length; n++)
-        if (a.keys[n] !== b.keys[n]) return a.keys[n]! < b.keys[n]! ? -1 : 1;
-      return 0;
-    })
+    .sort(byKeys)
     .map(({ item }) => item);

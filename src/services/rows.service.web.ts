@@ -1,4 +1,4 @@
-import { createStore, promisifyRequest } from 'idb-keyval';
+import { createStore, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { RowStorage } from './rows.service';
 
@@ -51,7 +51,11 @@ export const rowStorage: RowStorage = {
   async read(prefix, onRow) {
     const [keys, texts] = await (ahead.get(prefix) ?? fetchRows(prefix));
     ahead.delete(prefix);
-    keys.forEach((key, n) => onRow(String(key), texts[n]!));
+    for (const [n, key] of keys.entries()) await onRow(String(key), texts[n]!);
+  },
+  async readKeys(keys, onRow) {
+    const texts = await getMany<string | undefined>(keys, store);
+    for (const [n, key] of keys.entries()) await onRow(key, texts[n] ?? null);
   },
   write: (written) =>
     change((rows) => written.forEach(([key, text]) => rows.put(text, key))),

@@ -1,14 +1,21 @@
 import { timeOf } from '@/fits/frame-info';
-import { naturalKey, sortedBy } from '@/helpers/natural-order';
-import { groupBy } from '@/imaging/masters/sorting/frame-sets';
+import { byKeys, naturalKey, sortedBy } from '@/helpers/natural-order';
+import type { Steps } from '@/imaging/basics/steps';
+import {
+  atOnce,
+  eachInSteps,
+  mapInSteps,
+  sortInSteps,
+} from '@/imaging/basics/steps';
 
-import { figuresOf } from './figures.store';
+import { figuresOf, figuresRecords } from './figures.store';
 import type { FileRecord } from './files.store';
 import { fileRecords } from './files.store';
 import type { FolderRecord } from './folders.store';
 import { folderIdOf, folderRecords } from './folders.store';
 import { isLight } from './frame-kinds';
-import { listedTime } from './library.store';
+import { listedTime, useLibrary } from './library.store';
+import { useIsLoading } from './loading.store';
 import type { LibraryOrder } from './settings.store';
 
 type KeysOf = (file: FileRecord) => (string | number)[];
@@ -48,13 +55,53 @@ const asShot: KeysOf = (file) => [
   naturalKey(file.displayName),
 ];
 
+function* ordering(
+  files: FileRecord[],
+  folderId: string | null,
+  order: LibraryOrder,
+): Steps<FileRecord[]> {
+  const keysOf = folderId && order === 'opened' ? asShot : KEYS[order];
+  const keyed = yield* mapInSteps(files, (file) => ({
+    file,
+    keys: keysOf(file),
+  }));
+  return (yield* sortInSteps(keyed, byKeys)).map(({ file }) => file);
+}
+
 /** The rows of one folder or, with none, the single files. */
 export const inOrder = (
   files: FileRecord[],
   folderId: string | null,
   order: LibraryOrder,
-): FileRecord[] =>
-  sortedBy(files, folderId && order === 'opened' ? asShot : KEYS[order]);
+): FileRecord[] => atOnce(ordering(files, folderId, order));
+
+const areSame = (a: unknown[], b: unknown[]): boolean =>
+  a.length === b.length && a.every((item, n) => item === b[n]);
+
+/** By folder. A new frame changes one folder, and the others need no sorting. */
+const lastSorted = new Map<
+  string | null,
+  { given: FileRecord[]; by: unknown[]; files: FileRecord[] }
+>();
+
+function* orderingOnce(
+  given: FileRecord[] = [],
+  folderId: string | null,
+  order: LibraryOrder,
+): Steps<FileRecord[]> {
+  // All that `KEYS` read beside the records.
+  const by = [
+    order,
+    order === 'radius' && figuresRecords.use.getState(),
+    !folderId && useLibrary.getState().heldTimes,
+  ];
+  const last = lastSorted.get(folderId);
+  if (last && areSame(last.by, by) && areSame(last.given, given))
+    return last.files;
+  const files = yield* ordering(given, folderId, order);
+  lastSorted.set(folderId, { given, by, files });
+  return files;
+}
 
 export const listedFiles = (): FileRecord[] =>
   fileRecords.all().filter(({ lastOpenedAt }) => lastOpenedAt !== null);
@@ -74,15 +121,20 @@ const shownFolders = (
       .all()
       .filter(
         ({ id, openedAt, reference }) =>
-          openedAt && (reference || filesOf.has(id)),
+          openedAt && (reference || filesOf.has(id) || useIsLoading.getState()),
       ),
     ({ openedAt }) => [-Date.parse(openedAt!)],
   );
 
 /** The Library from its top. Single files stand after the folders or, by last opened, among them. */
-export const sectionsOf = (order: LibraryOrder): Section[] => {
-  const filesOf = groupBy(listedFiles(), folderIdOf);
-  const singles = inOrder(filesOf.get(null) ?? [], null, order);
+export function* listSections(order: LibraryOrder): Steps<Section[]> {
+  const filesOf = new Map<string | null, FileRecord[]>();
+  yield* eachInSteps(fileRecords.all(), (file) => {
+    if (!file.lastOpenedAt) return;
+    const folderId = folderIdOf(file);
+    if (!filesOf.get(folderId)?.push(file)) filesOf.set(folderId, [file]);
+  });
+  const singles = yield* orderingOnce(filesOf.get(null), null, order);
   const folders = shownFolders(filesOf);
   const sections: Section[] = [];
   let placed = 0;
@@ -97,12 +149,15 @@ export const sectionsOf = (order: LibraryOrder): Section[] => {
       placed++;
     sections.push(
       { folderId: null, files: singles.slice(first, placed) },
-      { folderId: id, files: inOrder(filesOf.get(id) ?? [], id, order) },
+      { folderId: id, files: yield* orderingOnce(filesOf.get(id), id, order) },
     );
   }
   sections.push({ folderId: null, files: singles.slice(placed) });
   return sections.filter(({ folderId, files }) => folderId || files.length > 0);
-};
+}
+
+export const sectionsOf = (order: LibraryOrder): Section[] =>
+  atOnce(listSections(order));
 
 /** The Library's files. */
 export const recentsOf = (order: LibraryOrder): FileRecord[] =>

@@ -109,6 +109,10 @@ export const noteLook = (folderId: string, news: Partial<Look>): void => {
     }));
 };
 
+export const rowsNamed = fileRecords.index(({ lastOpenedAt, displayName }) =>
+  lastOpenedAt ? displayName : null,
+);
+
 const byListedAccess = fileRecords.index(({ lastOpenedAt, accessState }) =>
   lastOpenedAt && accessState === 'stale' ? accessState : null,
 );

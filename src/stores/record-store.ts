@@ -5,8 +5,9 @@ import { create } from 'zustand';
 
 import { rowStorage } from '@/services/rows.service';
 
+import type { KeyOf } from './record-index';
 import { noteUnreadable } from './record-storage';
-import type { Migration } from './record-table';
+import type { FirstRecords, Migration, RecordRow } from './record-table';
 import { RecordTable } from './record-table';
 
 interface Records<T> {
@@ -22,7 +23,11 @@ export interface RecordChange<T> {
 /** Stored records of one kind. Read them in components through `use` and a selector. */
 export interface RecordStore<T> {
   use: UseBoundStore<StoreApi<Records<T>>>;
-  load(): Promise<void>;
+  /** With `first`, the store offers only those records until `offerAll`. It throws if they cannot be fetched. */
+  load(first?: FirstRecords): Promise<void>;
+  loadRest(checkpoint: () => Promise<void>): Promise<void>;
+  offerAll(): void;
+  rowHolding(id: string): Pick<RecordRow<T>, 'key' | 'ids'> | undefined;
   find(id: string | null): T | undefined;
   all(): T[];
   count(): number;
@@ -34,8 +39,8 @@ export interface RecordStore<T> {
   remove(...ids: (string | string[])[]): void;
   /** Hears what each put, patch and remove changed, until the returned function is called. */
   watch(listener: (changes: RecordChange<T>[]) => void): () => void;
-  /** A look-up by any key, built on first use and kept up to date. */
-  index(keyOf: (record: T) => string | null): (key: string) => T[];
+  /** A look-up by any key, kept up to date. */
+  index(keyOf: KeyOf<T>): (key: string) => T[];
 }
 
 export const newId = (): string => nanoid(12);
@@ -49,8 +54,13 @@ export const createRecordStore = <T extends { id: string }>(
   recordsPerRow = 1,
   migrate?: Migration<T>,
 ): RecordStore<T> => {
-  const newTable = (): RecordTable<T> =>
-    new RecordTable<T>(`${kind}:`, recordsPerRow);
+  const indexed: KeyOf<T>[] = [];
+  const newTable = (): RecordTable<T> => {
+    const made = new RecordTable(`${kind}:`, recordsPerRow, schema, migrate);
+    // Filled as the rows are read, an index never holds up the screen.
+    indexed.forEach((keyOf) => made.indexBy(keyOf));
+    return made;
+  };
   let table = newTable();
   const view = (): Records<T> => ({ byId: new Proxy(table.byId, {}) });
   const use = create(view);
@@ -75,12 +85,21 @@ export const createRecordStore = <T extends { id: string }>(
 
   return {
     use,
-    async load() {
+    async load(first) {
       const loaded = newTable();
-      noteUnreadable(await loaded.load(schema, migrate).catch(() => 1));
+      noteUnreadable(
+        await (first ? loaded.load(first) : loaded.load().catch(() => 1)),
+      );
       table = loaded;
       use.setState(view());
     },
+    loadRest: async (checkpoint) =>
+      noteUnreadable(await table.loadRest(checkpoint).catch(() => 1)),
+    offerAll() {
+      table.offerAll();
+      use.setState(view());
+    },
+    rowHolding: (id) => table.rowHolding(id),
     find,
     all,
     count: () => table.size,
@@ -103,6 +122,9 @@ export const createRecordStore = <T extends { id: string }>(
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    index: (keyOf) => (key) => table.lookUp(keyOf, key),
+    index(keyOf) {
+      indexed.push(keyOf);
+      return (key) => table.lookUp(keyOf, key);
+    },
   };
 };

@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import type { ZodType } from 'zod';
 
 import { rowStorage } from '@/services/rows.service';
@@ -35,7 +36,13 @@ const readRecord = <T>(
   }
 };
 
-interface RecordRow<T> extends Row {
+/** Some records, and the keys of the rows that hold them. Either may be out of date. */
+export interface FirstRecords {
+  ids: string[];
+  keys: string[];
+}
+
+export interface RecordRow<T> extends Row {
   ids: string[];
   /** Lines that could not be read, which are written back as they are. */
   damaged: string[];
@@ -48,7 +55,9 @@ interface RecordRow<T> extends Row {
  * each record, so that damage costs one record, and is named after its first.
  */
 export class RecordTable<T extends { id: string }> {
-  readonly byId: Record<string, T> = Object.create(null);
+  private readonly records: Record<string, T> = Object.create(null);
+  /** The records on offer: all of them, unless the rest are still being read. */
+  byId = this.records;
   private readonly rows = new Map<string, RecordRow<T>>();
   private readonly rowOf = new Map<string, RecordRow<T>>();
   private readonly indexes = new Map<KeyOf<T>, RecordIndex<T>>();
@@ -57,56 +66,80 @@ export class RecordTable<T extends { id: string }> {
   constructor(
     private readonly prefix: string,
     private readonly recordsPerRow: number,
+    private readonly schema: ZodType<T>,
+    private readonly migrate?: Migration<T>,
   ) {}
 
   get size(): number {
-    return this.rowOf.size;
+    return this.isWhole ? this.rowOf.size : Object.keys(this.byId).length;
   }
 
-  /** Resolves to the number of records that could not be read. */
-  async load(schema: ZodType<T>, migrate?: Migration<T>): Promise<number> {
-    let unreadable = 0;
+  private get isWhole(): boolean {
+    return this.byId === this.records;
+  }
+
+  /** Reads all rows, or those of `first`. Resolves to the number of records that could not be read. */
+  async load(first?: FirstRecords): Promise<number> {
     abandonRows(this.prefix);
+    if (!first) return this.loadRest();
+    let unreadable = 0;
+    this.byId = Object.create(null);
+    await rowStorage.readKeys(
+      first.keys.filter((key) => key.startsWith(this.prefix)),
+      (key, text) => void (unreadable += text ? this.takeRow(key, text) : 0),
+    );
+    for (const id of first.ids)
+      if (this.records[id]) this.byId[id] = this.records[id];
+    return unreadable;
+  }
+
+  /** A row is read whole and only once, so it can be written while others are unread. */
+  async loadRest(checkpoint?: () => Promise<void>): Promise<number> {
+    let unreadable = 0;
     await rowStorage.read(this.prefix, (key, text) => {
-      const row = this.addRow(key, text.length);
-      for (const line of text.split('\n')) {
-        const record = readRecord(line, schema, migrate);
-        if (record === undefined) {
-          row.damaged.push(line);
-          unreadable++;
-        } else {
-          // A kill between two writes can leave a record in two rows.
-          if (this.rowOf.has(record.id)) this.leaveRow(record.id);
-          this.joinRow(record.id, row);
-          this.byId[record.id] = record;
-        }
-      }
+      if (!this.rows.has(key)) unreadable += this.takeRow(key, text ?? '');
+      return checkpoint?.();
     });
     return unreadable;
+  }
+
+  offerAll(): void {
+    this.byId = this.records;
   }
 
   set(record: T): void {
     const { id } = record;
     if (!this.rowOf.has(id)) this.joinRow(id, this.rowFor(id));
     this.noteChange(id);
-    this.unindex(id);
+    this.hold(record);
     this.byId[id] = record;
-    this.indexes.forEach((index) => index.add(record));
   }
 
   delete(id: string): void {
     this.leaveRow(id);
     this.unindex(id);
+    delete this.records[id];
     delete this.byId[id];
   }
 
-  lookUp(keyOf: KeyOf<T>, key: string): T[] {
+  indexBy(keyOf: KeyOf<T>): RecordIndex<T> {
     let index = this.indexes.get(keyOf);
     if (!index) {
       this.indexes.set(keyOf, (index = new RecordIndex(keyOf)));
-      for (const record of Object.values(this.byId)) index.add(record);
+      for (const record of Object.values(this.records)) index.add(record);
     }
-    return index.get(key).map((id) => this.byId[id]!);
+    return index;
+  }
+
+  lookUp(keyOf: KeyOf<T>, key: string): T[] {
+    return this.indexBy(keyOf)
+      .get(key)
+      .map((id) => this.byId[id])
+      .filter((record) => record !== undefined);
+  }
+
+  rowHolding(id: string): RecordRow<T> | undefined {
+    return this.rowOf.get(id);
   }
 
   formerRecords(): T[] {
@@ -115,14 +148,37 @@ export class RecordTable<T extends { id: string }> {
     ]);
   }
 
+  /** Gives the number of its lines that could not be read. */
+  private takeRow(key: string, text: string): number {
+    const row = this.addRow(key, text.length);
+    for (const line of text.split('\n')) {
+      const record = readRecord(line, this.schema, this.migrate);
+      if (record === undefined) row.damaged.push(line);
+      // A kill between two writes can leave a record in two rows. One that is on offer may have changed.
+      else if (!this.isWhole && this.byId[record.id]) saveRow(row);
+      else {
+        if (this.rowOf.has(record.id)) this.leaveRow(record.id);
+        this.joinRow(record.id, row);
+        this.hold(record);
+      }
+    }
+    return row.damaged.length;
+  }
+
+  private hold(record: T): void {
+    this.unindex(record.id);
+    this.records[record.id] = record;
+    this.indexes.forEach((index) => index.add(record));
+  }
+
   private unindex(id: string): void {
-    const record = this.byId[id];
+    const record = this.records[id];
     if (record) this.indexes.forEach((index) => index.remove(record));
   }
 
   private noteChange(id: string): void {
     const row = this.rowOf.get(id)!;
-    const before = this.byId[id];
+    const before = this.records[id];
     row.former ??= new Map();
     if (before && !row.former.has(id)) row.former.set(id, before);
     saveRow(row);
@@ -141,7 +197,8 @@ export class RecordTable<T extends { id: string }> {
   }
 
   private rowFor(id: string): RecordRow<T> {
-    const key = this.prefix + id;
+    // A row that is still unread may have this record's name.
+    const key = this.prefix + id + (this.isWhole ? '' : `+${nanoid(6)}`);
     const namesake = this.rows.get(key);
     if (this.recordsPerRow === 1) {
       if (namesake) this.setDamageAside(namesake);
@@ -169,7 +226,10 @@ export class RecordTable<T extends { id: string }> {
       text: () =>
         row.ids
           .map((id) =>
-            JSON.stringify({ version: FORMAT_VERSION, record: this.byId[id] }),
+            JSON.stringify({
+              version: FORMAT_VERSION,
+              record: this.records[id],
+            }),
           )
           .concat(row.damaged)
           .join('\n'),

@@ -15,6 +15,7 @@ import { TapShield } from '@/components/layout/TapShield';
 import { UnderDialog } from '@/components/layout/UnderDialog';
 import { KeyboardLift } from '@/components/shell/KeyboardLift';
 import { NoticePill } from '@/components/shell/NoticePill';
+import { waitForRecords } from '@/components/shell/OnceLoaded';
 import { QuestionDialog } from '@/components/shell/QuestionDialog';
 import {
   RelinkProgress,
@@ -60,6 +61,7 @@ export const AppShell = (): ReactNode => {
           <KeyboardLift>
             <UnderDialog covered={question !== null || isRelinkShown}>
               <Stack
+                screenLayout={waitForRecords}
                 screenOptions={{
                   headerShown: false,
                   animation: 'fade',

@@ -46,7 +46,7 @@ export const Library = (): ReactNode => {
   const [isOrdering, setOrdering] = useState(false);
   const [menuOf, setMenuOf] = useState<string | null>(null);
   const menuFolder = useListedFolder(menuOf);
-  const isEmpty = rows.sections.length === 0;
+  const isEmpty = rows.isWhole && rows.sections.length === 0;
 
   const tools = !isEmpty && (
     <>
@@ -80,6 +80,7 @@ export const Library = (): ReactNode => {
         icon="playlist-remove"
         tone="dim"
         label={t('library.removeAll.label')}
+        disabled={!rows.isWhole}
         onPress={removeAllRows}
       />
     </>

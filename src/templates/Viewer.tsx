@@ -17,6 +17,7 @@ import { HeaderSheet } from '@/components/viewer/HeaderSheet';
 import type { TypedValue } from '@/components/viewer/panel/ValueDialog';
 import { ValueDialog } from '@/components/viewer/panel/ValueDialog';
 import { PatternDialog } from '@/components/viewer/PatternDialog';
+import { Reading } from '@/components/viewer/Reading';
 import { TopBar } from '@/components/viewer/TopBar';
 import { useArrowKeys } from '@/components/viewer/use-arrow-keys';
 import { useNewFrames } from '@/components/viewer/use-new-frames';
@@ -26,6 +27,7 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, infoOf } from '@/stores/files.store';
 import type { FrameList } from '@/stores/frame-list.store';
 import { useFrameList } from '@/stores/frame-list.store';
+import { useIsLoading } from '@/stores/loading.store';
 
 type Overlay = 'header' | 'menu' | 'pattern' | TypedValue | null;
 
@@ -106,7 +108,9 @@ const Visit = ({ fileIds, ...list }: FrameList): ReactNode => {
   const records = fileRecords.use(
     useShallow(({ byId }) => fileIds.flatMap((each) => byId[each] ?? [])),
   );
+  const isLoading = useIsLoading();
   if (records.length > 0) return <ListViewer {...list} records={records} />;
+  if (isLoading) return <Reading />;
   return (
     <View className="flex-1 bg-black">
       <TopBar name="" />

@@ -6,6 +6,7 @@ import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
 import { folderRecords } from '@/stores/folders.store';
 import { judgingRecords } from '@/stores/judging.store';
+import { untilLoaded } from '@/stores/loading.store';
 import { flushRecords, useStorageHealth } from '@/stores/record-storage';
 import type { RecordChange } from '@/stores/record-store';
 
@@ -19,6 +20,7 @@ export const MOST_FILES = 100_000;
 export const releaseUnusedFiles = async (
   dropped: FileLocation[],
 ): Promise<void> => {
+  await untilLoaded();
   await flushRecords();
   // A record that is unread or unwritten may be the only one that needs a file.
   const { unreadable, saveFailed } = useStorageHealth.getState();
@@ -33,16 +35,22 @@ export const releaseUnusedFiles = async (
 };
 
 const unusedAmong = (ids: string[]): string[] => {
+  if (ids.length === 0) return [];
   const held = heldFileIds();
   return ids.filter(
     (id) => !held.has(id) && !fileRecords.find(id)?.lastOpenedAt,
   );
 };
 
-const everyFileId = (): string[] => fileRecords.all().map(({ id }) => id);
+const unlistedIds = (): string[] =>
+  fileRecords
+    .all()
+    .filter(({ lastOpenedAt }) => !lastOpenedAt)
+    .map(({ id }) => id);
 
 /** Drops those of these file records that neither the Library nor anything else uses. Their frames' judging stays. */
-export const forgetFiles = async (ids = everyFileId()): Promise<void> => {
+export const forgetFiles = async (ids = unlistedIds()): Promise<void> => {
+  await untilLoaded();
   // Until its removal is stored, a master or a project still holds its files.
   await flushRecords();
   if (useStorageHealth.getState().unreadable > 0) return;
@@ -71,7 +79,7 @@ export const ensureRoomFor = (locations: FileLocation[]): void => {
   if (fileRecords.count() + locations.length <= MOST_FILES) return;
   const added = locations.filter(({ uri }) => recordsAt(uri).length === 0);
   const total =
-    fileRecords.count() - unusedAmong(everyFileId()).length + added.length;
+    fileRecords.count() - unusedAmong(unlistedIds()).length + added.length;
   if (added.length > 0 && total > MOST_FILES)
     throw new Fault('too-large', {
       key: 'files.tooMany',

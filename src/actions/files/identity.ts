@@ -2,6 +2,7 @@ import { isFault, isUnfinished } from '@/fits/fault';
 import { createJob, reportFrames } from '@/imaging/job';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
+import { untilLoaded } from '@/stores/loading.store';
 import { masterRecords } from '@/stores/masters.store';
 import { newId } from '@/stores/record-store';
 
@@ -170,6 +171,7 @@ export const admit = async (
   seenFiles: SeenFile[],
   job = createJob(),
 ): Promise<FileRecord[]> => {
+  await untilLoaded();
   const unique = [
     ...new Map(seenFiles.map((seen) => [seen.uri, seen])).values(),
   ];
@@ -193,6 +195,7 @@ export const changeFrame = async (
   id: string,
   seen: SeenFile,
 ): Promise<void> => {
+  await untilLoaded();
   const moved = (await matchLost([seen]))[0]?.record;
   const record = fileRecords.find(id);
   if (!record) return;

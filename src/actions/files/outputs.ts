@@ -5,6 +5,7 @@ import type { OwnFolder, SavedFile, SaveFolder } from '@/services/file-access';
 import { files } from '@/services/files.service';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, recordsAt } from '@/stores/files.store';
+import { untilLoaded } from '@/stores/loading.store';
 import { showNotice } from '@/stores/notice.store';
 
 import { checkAccess } from './files';
@@ -109,6 +110,7 @@ export const saveOutput = async (
   id: string,
   suggestedName?: string,
 ): Promise<boolean> => {
+  await untilLoaded();
   await requireSameFrame(id);
   return whileSaving(id, async () => {
     const record = requireRecord(id);

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { folderRecords } from '@/stores/folders.store';
 import { jobOf } from '@/stores/jobs.store';
 import { LIBRARY } from '@/stores/library.store';
+import { untilLoaded } from '@/stores/loading.store';
 
 import { lookInto } from './arrivals';
 
@@ -32,6 +33,7 @@ const lookSoon = async (folderIds: string[]): Promise<void> => {
   if (isLooking || due.size === 0) return;
   isLooking = true;
   clearTimeout(timer);
+  await untilLoaded();
   let restMs = 0;
   for (const id of due) {
     const startedAt = Date.now();

@@ -7,6 +7,7 @@ import { folderIdOf, rowsOfFolder } from '@/stores/folders.store';
 import { kindOf, targetOf } from '@/stores/frame-kinds';
 import { useFrameList } from '@/stores/frame-list.store';
 import { inOrder, listedFiles } from '@/stores/library-order';
+import { untilLoaded, useIsLoading } from '@/stores/loading.store';
 import { currentSettings } from '@/stores/settings.store';
 
 // A sequence is what the Viewer steps through: a folder's lights of one target
@@ -36,10 +37,23 @@ export const showRow = (
   const file = fileRecords.find(id);
   if (!file) return;
   const folderId = folderIdOf(file);
-  const files = folderId
-    ? alike(rowsOfFolder(folderId), file)
-    : listedFiles().filter((other) => !folderIdOf(other));
-  showInViewer(id, idsOf(inOrder(files, folderId, order)), undefined, folderId);
+  const sequence = (): string[] => {
+    const files = folderId
+      ? alike(rowsOfFolder(folderId), file)
+      : listedFiles().filter((other) => !folderIdOf(other));
+    return idsOf(inOrder(files, folderId, order));
+  };
+  if (!useIsLoading.getState())
+    return showInViewer(id, sequence(), undefined, folderId);
+  // The Viewer starts on the frames that are read, and gets the others when they are.
+  showInViewer(id, sequence());
+  const { list } = useFrameList.getState();
+  void untilLoaded().then(() => {
+    if (list && list === useFrameList.getState().list)
+      useFrameList.setState({
+        list: { ...list, fileIds: sequence(), folderId },
+      });
+  });
 };
 
 /** Adds a folder's new frames to the end of the sequence that the Viewer has of it. */

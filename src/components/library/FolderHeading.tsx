@@ -27,9 +27,13 @@ import { useDoubtful } from './use-doubtful';
 
 interface FolderHeadingProps {
   section: Section;
+  /** Until then there is nothing to count, or to act on. */
+  isWhole: boolean;
   judged: JudgedLights;
   onMenu: (folderId: string) => void;
 }
+
+const NO_FILES: Section['files'] = [];
 
 const NEXT_STEPS = {
   stack: {
@@ -57,11 +61,14 @@ const nameTargets = (
 };
 
 export const FolderHeading = ({
-  section: { folderId, files },
+  section,
+  isWhole,
   judged,
   onMenu,
 }: FolderHeadingProps): ReactNode => {
   const { t } = useTranslation();
+  const { folderId } = section;
+  const files = isWhole ? section.files : NO_FILES;
   const folder = useListedFolder(folderId);
   const { waiting, failure } = useLastLook(folderId!);
   const contents = useMemo(() => contentsOf(files), [files]);
@@ -94,7 +101,7 @@ export const FolderHeading = ({
     ]) ||
     (files.length > 0
       ? t('library.folder.files', { count: files.length })
-      : t('library.folder.empty'));
+      : t(isWhole ? 'library.folder.empty' : 'library.folder.loading'));
   const next = NEXT_STEPS[lights.length > 0 ? 'stack' : 'build'];
   const leadOn = (): unknown => leadOnFrom(folder);
 
@@ -165,6 +172,7 @@ export const FolderHeading = ({
           icon="dots-vertical"
           tone="dim"
           label={t('library.folder.menu', { name })}
+          disabled={!isWhole}
           onPress={() => onMenu(folder.id)}
           className="-ml-1.5"
         />

@@ -6,11 +6,13 @@ import { View } from 'react-native';
 
 import { useViewedRow } from '@/components/files/use-viewed-row';
 import { Words } from '@/components/layout/Words';
-import { tellApartIn } from '@/helpers/namesakes';
+import { Reading } from '@/components/viewer/Reading';
+import { tellApartAmong } from '@/helpers/namesakes';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords } from '@/stores/files.store';
+import { FIRST_ROWS, noteFirstScreen } from '@/stores/first-screen';
 import { folderRecords } from '@/stores/folders.store';
-import { useLibrary } from '@/stores/library.store';
+import { rowsNamed, useLibrary } from '@/stores/library.store';
 import type { Section } from '@/stores/library-order';
 
 import { FolderHeading } from './FolderHeading';
@@ -26,6 +28,8 @@ const isHeading = (item: Item): item is Section => 'files' in item;
 const keyOf = (item: Item): string =>
   isHeading(item) ? item.folderId! : item.id;
 
+const tellApart = tellApartAmong(rowsNamed);
+
 interface RecentListProps {
   rows: Rows;
   /** Only the doubtful and the rejected frames. */
@@ -34,7 +38,7 @@ interface RecentListProps {
 }
 
 export const RecentList = ({
-  rows: { sections, files, judged },
+  rows: { sections, files, judged, isWhole },
   isSifted,
   onMenu,
 }: RecentListProps): ReactNode => {
@@ -49,16 +53,23 @@ export const RecentList = ({
     const isMarked = ({ id }: FileRecord): boolean =>
       !!doubtful && (doubtful.has(id) || !!fileRecords.find(id)?.rejected);
     let isAnyShown = false;
-    const items = sections.flatMap((section): Item[] => {
+    const runs = sections.map((section): Item[] => {
       const { folderId, files } = section;
       const shown = isSifted ? files.filter(isMarked) : files;
       isAnyShown ||= shown.length > 0;
       if (!folderId) return shown;
-      return folders[folderId]?.folded ? [section] : [section, ...shown];
+      const heading: Item[] = [section];
+      return folders[folderId]?.folded ? heading : heading.concat(shown);
     });
+    // On Hermes, many times as fast as `flat`.
+    const items = ([] as Item[]).concat(...runs);
     return { items, isAnyShown };
   }, [sections, folders, isSifted, doubtful]);
-  const tellApart = useMemo(() => tellApartIn(files), [files]);
+  useEffect(() => {
+    if (!isWhole || isSifted) return;
+    const top = items.slice(0, FIRST_ROWS);
+    noteFirstScreen(top.flatMap((item) => (isHeading(item) ? [] : item.id)));
+  }, [items, isWhole, isSifted]);
 
   return (
     <View className="flex-1">
@@ -75,6 +86,7 @@ export const RecentList = ({
               // A recycled heading must not show another folder's count.
               key={item.folderId}
               section={item}
+              isWhole={isWhole}
               judged={judged}
               onMenu={onMenu}
             />
@@ -87,7 +99,11 @@ export const RecentList = ({
           )
         }
         ListFooterComponent={
-          isSifted && doubtful && !isAnyShown ? (
+          !isWhole ? (
+            <View className="h-14">
+              <Reading />
+            </View>
+          ) : isSifted && doubtful && !isAnyShown ? (
             <Words tone="dim" className="p-6 text-center">
               {t('library.sift.none')}
             </Words>

@@ -1,22 +1,52 @@
 import { useIsFocused, useSegments } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 
 import type { JudgedLights } from '@/actions/figures/measuring';
 import { useJudgedLights } from '@/actions/figures/measuring';
 import { releaseRows } from '@/actions/library/library';
+import { useSteps } from '@/actions/use-steps';
+import type { Steps } from '@/imaging/basics/steps';
+import { eachInSteps } from '@/imaging/basics/steps';
 import type { FileRecord } from '@/stores/files.store';
+import { fileRecords } from '@/stores/files.store';
 import { folderIdOf } from '@/stores/folders.store';
 import { isCalibration } from '@/stores/frame-kinds';
 import { useLibrary } from '@/stores/library.store';
 import type { Section } from '@/stores/library-order';
-import { sectionsOf } from '@/stores/library-order';
+import { listSections } from '@/stores/library-order';
+import { useIsLoading } from '@/stores/loading.store';
 import type { LibraryOrder } from '@/stores/settings.store';
 
 const NO_FILES: FileRecord[] = [];
 
-export interface Rows {
+interface Listing {
   sections: Section[];
   files: FileRecord[];
+  toJudge: FileRecord[];
+  /** False while there are only the top rows, or none yet. */
+  isWhole: boolean;
+}
+
+const UNLISTED: Listing = {
+  sections: [],
+  files: NO_FILES,
+  toJudge: NO_FILES,
+  isWhole: false,
+};
+
+function* list(order: LibraryOrder, isWhole: boolean): Steps<Listing> {
+  const sections = yield* listSections(order);
+  const files: FileRecord[] = [];
+  const toJudge: FileRecord[] = [];
+  for (const section of sections)
+    yield* eachInSteps(section.files, (file) => {
+      files.push(file);
+      if (!isCalibration(file)) toJudge.push(file);
+    });
+  return { sections, files, toJudge, isWhole };
+}
+
+export interface Rows extends Omit<Listing, 'toJudge'> {
   /** Each among its own folder, as the Viewer judges it. */
   judged: JudgedLights;
 }
@@ -41,13 +71,14 @@ export const useRows = (order: LibraryOrder): Rows => {
     useLibrary((library) => library.revision),
     isHidden,
   );
-  const { listed, files, toJudge } = useMemo(() => {
-    const listed = sectionsOf(order);
-    const files = listed.flatMap((section) => section.files);
-    const toJudge = files.filter((file) => !isCalibration(file));
-    return { listed, files, toJudge };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
-  }, [order, revision]);
+  const isLoading = useIsLoading();
+  const size = fileRecords.count();
+  const { toJudge, ...listed } =
+    useSteps(
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+      useCallback(() => list(order, !isLoading), [order, isLoading, revision]),
+      size,
+    ) ?? UNLISTED;
   // The rows show first, since a season takes a moment to judge.
   const isResting = useDeferredValue(isHidden, true) || isHidden;
   const judged = useHeld(
@@ -55,9 +86,14 @@ export const useRows = (order: LibraryOrder): Rows => {
     isResting,
   );
   const radii = order === 'radius' ? judged : null;
-  const sections = useMemo(
-    () => (radii ? sectionsOf('radius') : listed),
-    [listed, radii],
+  const byRadius = useSteps(
+    useCallback(
+      function* () {
+        return radii ? { sections: yield* listSections('radius') } : {};
+      },
+      [radii],
+    ),
+    size,
   );
-  return { sections, files, judged };
+  return { ...listed, ...(radii && byRadius), judged };
 };

@@ -29,8 +29,9 @@ export const useNewFrames = (
     const wasLast = index === counted.current - 1;
     if (isFollowed && wasLast && count > counted.current && !isPlaying)
       goTo(count - 1);
-    counted.current = count;
-  }, [index, count, isFollowed, isHeld, isPlaying, goTo]);
+    // Frames that come together with the folder are not new.
+    counted.current = folderId ? count : 0;
+  }, [folderId, index, count, isFollowed, isHeld, isPlaying, goTo]);
 
   const isWaiting = isFollowed && index === count - 1;
   useEffect(() => {

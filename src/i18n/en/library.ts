@@ -28,6 +28,7 @@ export const library = {
     targets_one: '{{count}} target',
     targets_other: '{{count}} targets',
     empty: 'No frames yet. New ones appear here.',
+    loading: 'Loading…',
     outOfReach: 'out of reach',
     latest: 'Latest',
     latestOf: 'Latest light of {{name}}',

@@ -30,6 +30,7 @@ export const library: typeof english = {
     targets_one: '{{count}} 个目标',
     targets_other: '{{count}} 个目标',
     empty: '还没有帧，新拍的帧会出现在这里。',
+    loading: '正在载入…',
     outOfReach: '无法访问',
     latest: '最新',
     latestOf: '{{name}} 的最新亮场',
