@@ -16,6 +16,15 @@ export function bytesPerSample(bitpix: Bitpix): number {
   return Math.abs(bitpix) / 8;
 }
 
+/** Its samples are their own values. */
+export const isPlainFloat = ({
+  bitpix,
+  bzero,
+  bscale,
+  blank,
+}: SampleEncoding): boolean =>
+  bitpix === -32 && bzero === 0 && bscale === 1 && blank === null;
+
 /** The commonest case after 16 bits, in a loop that tests nothing else. */
 function decodeFloats(view: DataView, out: Float32Array | Float64Array): void {
   for (let i = 0, count = view.byteLength / 4; i < count; i++) {
@@ -28,13 +37,13 @@ function decodeFloats(view: DataView, out: Float32Array | Float64Array): void {
 /** `decodeSamples` without its table, which does not pay for a few samples. */
 export function decodeByView(
   bytes: Uint8Array,
-  { bitpix, bzero, bscale, blank }: SampleEncoding,
+  encoding: SampleEncoding,
   out: Float32Array | Float64Array,
 ): void {
+  const { bitpix, bzero, bscale, blank } = encoding;
   const count = bytes.length / bytesPerSample(bitpix);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (bitpix === -32 && bzero === 0 && bscale === 1 && blank === null)
-    return decodeFloats(view, out);
+  if (isPlainFloat(encoding)) return decodeFloats(view, out);
   if (bitpix > 0) {
     for (let i = 0; i < count; i++) {
       const raw =

@@ -41,7 +41,7 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
     TABLE_BYTES;
   const returned = 4 * planes * pixels;
   const working =
-    4 * lights * TURNED * pixels + 2 * correction + 10 * planes * pixels;
+    5 * lights * TURNED * pixels + 2 * correction + 16 * planes * pixels;
 
   const { block, strip } = budgetFor(method);
   const blocks = Math.min(2 * block, (sent * planePixels) / pixels);

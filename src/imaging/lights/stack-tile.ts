@@ -1,6 +1,6 @@
 import { isScaled } from '@/imaging/calibration/calibration';
 
-import { calibrate, correctionFor } from './steps/calibrate';
+import { calibrate, correctionFor, roomFor } from './steps/calibrate';
 import { combine } from './steps/combine';
 import { correctHotPixels } from './steps/cosmetic';
 import type { FinishedPlane } from './steps/finish';
@@ -13,22 +13,22 @@ import type { CalibratedLight, TileWork } from './tile-work';
 const SAMPLES_PER_STEP = 20_000;
 
 /** Each tile reuses the last one's memory, since allocating it costs more than filling it. */
-let spareRoom: Float32Array | undefined;
+let spareRoom: ArrayBuffer | undefined;
 
-function takeRoom({ groups }: TileWork): Float32Array {
-  let length = 0;
+function takeRoom({ groups }: TileWork): ArrayBuffer {
+  let bytes = 0;
   for (const { lights } of groups)
-    for (const { cutout } of lights) length += cutout.width * cutout.height;
+    for (const light of lights) bytes += roomFor(light);
   const room = spareRoom;
   spareRoom = undefined;
-  return room && room.length >= length
+  return room && room.byteLength >= bytes
     ? room
-    : new Float32Array(Math.ceil(1.1 * length));
+    : new ArrayBuffer(Math.ceil(1.1 * bytes));
 }
 
 function* calibrateLights(
   work: TileWork,
-  room: Float32Array,
+  room: ArrayBuffer,
 ): Generator<void, CalibratedLight[]> {
   const lights: CalibratedLight[] = [];
   let taken = 0;
@@ -36,10 +36,15 @@ function* calibrateLights(
     const correction = correctionFor(work, group);
     for (const light of group.lights) {
       yield;
-      const length = light.cutout.width * light.cutout.height;
-      const values = new Float32Array(room.buffer, 4 * taken, length);
-      taken += length;
-      const calibrated = calibrate(work, light, correction, group.area, values);
+      const calibrated = calibrate(
+        work,
+        light,
+        correction,
+        group.area,
+        room,
+        taken,
+      );
+      taken += roomFor(light);
       if (isScaled(light.darkFit) && group.hotPixels)
         correctHotPixels(calibrated, group.hotPixels);
       lights.push(calibrated);

@@ -72,6 +72,8 @@ export interface CalibratedLight extends Pick<
   'cutout' | 'transform' | 'bend' | 'period' | 'colours' | 'sky' | 'weight'
 > {
   values: Float32Array;
+  /** Which of `TileWork.rules` each belongs to. */
+  channels: Uint8Array;
   /** Some of its pixels on the sensor may be missing. */
   hasGaps: boolean;
 }

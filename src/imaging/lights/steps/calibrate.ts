@@ -1,8 +1,12 @@
 import { cellAt } from '@/fits/bayer';
-import { bytesPerSample, decodeByView } from '@/fits/samples';
+import { bytesPerSample, decodeByView, isPlainFloat } from '@/fits/samples';
 import type { Tile } from '@/imaging/basics/tile';
 import type { DarkFit } from '@/imaging/calibration/calibration';
-import { isScaled, mapMasters } from '@/imaging/calibration/calibration';
+import {
+  isFitted,
+  isScaled,
+  mapMasters,
+} from '@/imaging/calibration/calibration';
 import type { Correction } from '@/imaging/calibration/correction';
 import { correctionOf } from '@/imaging/calibration/correction';
 import type {
@@ -31,10 +35,12 @@ export function correctionFor(work: TileWork, group: LightGroup): Correction {
   return correctionOf(masters, group.area, work.plane);
 }
 
-/** One light's pixels on their way to `values`. With no table, `stored` is decoded already. */
+/** One light's pixels on their way to `values`. With neither `table` nor `floats`, `stored` is decoded already. */
 interface Run extends Correction {
   stored: Uint16Array | Float32Array;
   table: Float64Array | null;
+  floats: DataView | null;
+  hasGaps: boolean;
   values: Float32Array;
   step: number;
   fit: DarkFit;
@@ -78,6 +84,22 @@ const rawRun: RunLoop = (run, i, end, _toMasters, toValues, level) => {
     values[i + toValues] = table![stored[i]!]! * scale + level;
 };
 
+// Floats are decoded on the way, which spares them a pass.
+const floatRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
+  const { floats, offset, gain, values, step, scale } = run;
+  for (; i < end; i += step) {
+    const at = i + toMasters;
+    let value = floats!.getFloat32(4 * i);
+    if (!(value - value <= 0)) {
+      value = NaN;
+      run.hasGaps = true;
+    }
+    if (offset) value -= offset[at]!;
+    if (gain) value *= gain[at]!;
+    values[i + toValues] = value * scale + level;
+  }
+};
+
 const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
   const { stored, table, offset, current, glow, gain, values, step, scale } =
     run;
@@ -92,26 +114,72 @@ const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
   }
 };
 
+/** Fills `bytes` with copies of its first `length`. */
+function repeat(bytes: Uint8Array, length: number): void {
+  const { buffer, byteOffset, length: all } = bytes;
+  for (let done = length; done < all; done *= 2)
+    bytes.set(
+      new Uint8Array(buffer, byteOffset, Math.min(done, all - done)),
+      done,
+    );
+}
+
+function fillChannels(
+  channels: Uint8Array,
+  colours: number[],
+  { x, y, width, height }: Tile,
+): void {
+  for (let row = 0; row < 2 && row < height; row++) {
+    const own = channels.subarray(row * width, (row + 1) * width);
+    own[0] = colours[cellAt(x, y + row)]!;
+    own[1] = colours[cellAt(x + 1, y + row)]!;
+    repeat(own, 2);
+  }
+  repeat(channels, 2 * width);
+}
+
+/** The bytes that `calibrate` fills: a float and a channel for each pixel of the box. */
+export const roomFor = ({ cutout }: TileLight): number =>
+  4 * Math.ceil(1.25 * cutout.width * cutout.height);
+
 /**
  * Step 2, with no margin: turns a light's stored cutout into calibrated floats
- * in `values`, normalised to the reference's sky. `correction` is that of `area`.
+ * in `room` from byte `start`, on the stack's scale. `correction` is that of `area`.
  */
 export function calibrate(
   work: TileWork,
   light: TileLight,
   { offset, current, glow, gain }: Correction,
   area: Tile,
-  values: Float32Array,
+  room: ArrayBuffer,
+  start: number,
 ): CalibratedLight {
   const { cutout, levels, period: step, darkFit: fit } = light;
   const { spans, width, height } = cutout;
+  const values = new Float32Array(room, start, width * height);
+  const channels = new Uint8Array(
+    room,
+    start + values.byteLength,
+    values.length,
+  );
+  if (light.colours) fillChannels(channels, light.colours, cutout);
+  else channels.fill(0);
+  const { buffer } = work.stored;
   const table = light.usesTable ? work.table : null;
-  const stored = table
-    ? new Uint16Array(work.stored.buffer, light.start, cutout.pixels)
-    : decodeCutout(work.stored, light);
+  const floats =
+    isPlainFloat(light.encoding) && !isFitted(fit)
+      ? new DataView(buffer, light.start)
+      : null;
+  const stored =
+    table || floats
+      ? new Uint16Array(buffer, light.start, cutout.pixels)
+      : decodeCutout(work.stored, light);
   const run = {
     stored,
     table,
+    floats,
+    hasGaps:
+      table || floats ? light.encoding.blank !== null : stored.includes(NaN),
     offset,
     gain,
     values,
@@ -124,6 +192,7 @@ export function calibrate(
   let loop = anyRun;
   if (table && offset && gain) loop = calibratedRun;
   if (table && !offset && !gain) loop = rawRun;
+  if (floats) loop = floatRun;
   if (run.current || run.glow) loop = fittedRun;
   if (cutout.overhangs) values.fill(NaN);
 
@@ -140,7 +209,6 @@ export function calibrate(
     }
     read = end;
   }
-  const hasGaps = table ? light.encoding.blank !== null : stored.includes(NaN);
   const { transform, bend, period, colours, sky, weight } = light;
   return {
     cutout,
@@ -151,6 +219,7 @@ export function calibrate(
     sky,
     weight,
     values,
-    hasGaps,
+    channels,
+    hasGaps: run.hasGaps,
   };
 }

@@ -1,4 +1,3 @@
-import { cellAt } from '@/fits/bayer';
 import type {
   CalibratedLight,
   PixelStacks,
@@ -12,9 +11,6 @@ interface Cubic {
   c: number;
   d: number;
 }
-
-const ZERO: Cubic = { a: 0, b: 0, c: 0, d: 0 };
-const LEVEL = [ZERO, ZERO, ZERO];
 
 /** A polynomial in `bendTerms`, along one row of a tile. */
 function alongRow(of: number[], field: TileWork['field'], row: number): Cubic {
@@ -42,12 +38,12 @@ function alongRow(of: number[], field: TileWork['field'], row: number): Cubic {
 export interface Track {
   u: Cubic;
   v: Cubic;
-  /** What is yet to be added to each channel. */
-  skies: Cubic[];
+  /** What is yet to be added to each channel, where the sky slopes. */
+  skies: Cubic[] | null;
 }
 
 function trackOf(light: CalibratedLight, work: TileWork, row: number): Track {
-  const { bend, cutout } = light;
+  const { bend, cutout, sky } = light;
   const { cos, sin, x0, y0 } = light.transform;
   const { x } = work.combined;
   const y = work.combined.y + row;
@@ -61,71 +57,75 @@ function trackOf(light: CalibratedLight, work: TileWork, row: number): Track {
   v.a += sin * x + cos * y + y0 + 0.5 - cutout.y;
   u.b += cos;
   v.b += sin;
-  const skies = light.sky?.map((sky) => alongRow(sky, work.field, row));
-  return { u, v, skies: skies ?? LEVEL };
+  if (!sky) return { u, v, skies: null };
+  const skies: Cubic[] = [];
+  for (let n = 0; n < sky.length; n++)
+    skies[n] = alongRow(sky[n]!, work.field, row);
+  return { u, v, skies };
 }
 
-/** Each sample goes on the pixel stack of its own colour. A grey light is placed as if it were all green. */
-function placeRow(
+/**
+ * Puts each of a light's samples on the pixel stack of its channel. That is looked up:
+ * in a turned mosaic, a test for it would go the unexpected way half the time.
+ */
+type RowPlacer = (
   light: CalibratedLight,
   track: Track,
-  { samples, weights, ends }: PixelStacks,
-): void {
-  const { values, cutout, colours, weight } = light;
-  const stride = cutout.width;
+  stacks: PixelStacks,
+  width: number,
+) => void;
+
+const placePlainRow: RowPlacer = (light, track, stacks, width) => {
+  const { values, channels, weight } = light;
+  const { samples, weights, ends } = stacks;
+  const stride = light.cutout.width;
   const count = ends.length;
-  const width = colours ? count / 3 : count;
-  const toGreen = colours ? width : 0;
-  const toBlue = 2 * width;
-  const corner = cellAt(cutout.x, cutout.y);
-  const redCell = colours ? colours.indexOf(0) ^ corner : 1;
-  const redRow = redCell >> 1;
-  const mask = colours ? 1 : 0;
-  const greenParity = (redCell + redRow + 1) & 1;
-  const { skies } = track;
-  const slopes = light.sky !== null;
-  const { a: redA, b: redB, c: redC } = skies[0]!;
-  const { a: greenA, b: greenB, c: greenC } = skies[mask]!;
-  const { a: blueA, b: blueB, c: blueC } = skies[2 * mask]!;
-  // A cubic is followed by its differences, which takes additions alone.
-  const bends = light.bend !== null;
+  const du = track.u.b;
+  const dv = track.v.b;
   let u = track.u.a;
   let v = track.v.a;
-  let du = track.u.b + track.u.c + track.u.d;
-  let dv = track.v.b + track.v.c + track.v.d;
+  for (let n = 0; n < width; n++, u += du, v += dv) {
+    const i = (v | 0) * stride + (u | 0);
+    const value = values[i]!;
+    const pixel = channels[i]! * width + n;
+    const at = ends[pixel]!;
+    samples[at] = value;
+    if (weights) weights[at] = weight;
+    if (value === value) ends[pixel] = at + count;
+  }
+};
+
+/** For a placement that bends, or a sky that slopes. A cubic is followed by its differences, which takes additions alone. */
+const placeCurvedRow: RowPlacer = (light, track, stacks, width) => {
+  const { values, channels, weight } = light;
+  const { samples, weights, ends } = stacks;
+  const { skies } = track;
+  const stride = light.cutout.width;
+  const count = ends.length;
   const dddu = 6 * track.u.d;
   const dddv = 6 * track.v.d;
   let ddu = 2 * track.u.c + dddu;
   let ddv = 2 * track.v.c + dddv;
-  for (let n = 0; n < width; n++) {
-    const column = u | 0;
-    const row = v | 0;
-    u += du;
-    v += dv;
-    if (bends) {
-      du += ddu;
-      dv += ddv;
-      ddu += dddu;
-      ddv += dddv;
-    }
-    let value = values[row * stride + column]!;
-    if (value !== value) continue;
-    let pixel = n;
-    if (((row + column) & mask) === greenParity) {
-      pixel += toGreen;
-      if (slopes) value += greenA + n * (greenB + n * greenC);
-    } else if ((row & 1) === redRow) {
-      if (slopes) value += redA + n * (redB + n * redC);
-    } else {
-      pixel += toBlue;
-      if (slopes) value += blueA + n * (blueB + n * blueC);
-    }
+  let du = track.u.b + track.u.c + track.u.d;
+  let dv = track.v.b + track.v.c + track.v.d;
+  let u = track.u.a;
+  let v = track.v.a;
+  for (
+    let n = 0;
+    n < width;
+    n++, u += du, v += dv, du += ddu, dv += ddv, ddu += dddu, ddv += dddv
+  ) {
+    const i = (v | 0) * stride + (u | 0);
+    const value = values[i]!;
+    const channel = channels[i]!;
+    const sky = skies && skies[channel]!;
+    const pixel = channel * width + n;
     const at = ends[pixel]!;
-    samples[at] = value;
+    samples[at] = sky ? value + sky.a + n * (sky.b + n * sky.c) : value;
     if (weights) weights[at] = weight;
-    ends[pixel] = at + count;
+    if (value === value) ends[pixel] = at + count;
   }
-}
+};
 
 /** Closes the gaps that missing samples leave in the pixel stacks from `first` up to `last`. */
 function closeGaps(
@@ -197,10 +197,15 @@ export function place(
   row: number,
   stacks: PixelStacks,
 ): Track[] {
-  const tracks = lights.map((light) => trackOf(light, work, row));
+  const tracks: Track[] = [];
+  const count = lights.length;
+  for (let k = 0; k < count; k++) tracks[k] = trackOf(lights[k]!, work, row);
   placeRuns(lights, tracks, stacks);
-  lights.forEach((light, k) => {
-    if (!givesRuns(light)) placeRow(light, tracks[k]!, stacks);
-  });
+  for (let k = 0; k < count; k++) {
+    const light = lights[k]!;
+    const placeRow = light.bend || light.sky ? placeCurvedRow : placePlainRow;
+    if (!givesRuns(light))
+      placeRow(light, tracks[k]!, stacks, work.combined.width);
+  }
   return tracks;
 }

@@ -16,6 +16,15 @@ import { madClip, noiseReach } from './mad-clip';
 /** Samples beyond this share of the first pass's reach are set aside, so that the second pass seldom reads the others. */
 const OUTER_SHARE = 0.7;
 
+/** One channel's pixel stacks, on their way to `out` from `start` on. */
+interface Row {
+  stacks: PixelStacks;
+  rule: ChannelRule;
+  out: CombinedPixels;
+  start: number;
+  byMadFirst: boolean;
+}
+
 /** Lists in `stacks.spare` where a pixel's samples beyond `reach` are, and counts them. */
 function setAside(
   { samples, weights, ends, spare }: PixelStacks,
@@ -28,23 +37,16 @@ function setAside(
   let count = 0;
   for (let i = pixel, end = ends[pixel]!; i < end; i += stride) {
     const distance = samples[i]! - mean;
-    let squared = distance * distance;
-    if (weights) squared *= weights[i]!;
+    const squared = distance * distance * (weights ? weights[i]! : 1);
     if (squared > most) spare[count++] = i;
   }
   return count;
 }
 
-/** Clips a pixel stack whose sum and weight `out` holds. False if MAD clipping has rejected some of it, so that these are out of date. */
-function clipPixel(
-  stacks: PixelStacks,
-  pixel: number,
-  allSquares: number,
-  rule: ChannelRule,
-  out: CombinedPixels,
-  at: number,
-  byMadFirst: boolean,
-): boolean {
+/** Clips a pixel stack whose sum and weight `out` holds. */
+function clipPixel(row: Row, pixel: number, allSquares: number): void {
+  const { stacks, rule, out, byMadFirst } = row;
+  const at = row.start + pixel;
   const { samples, weights, ends, spare } = stacks;
   const { sqrt } = Math;
   const end = ends[pixel]!;
@@ -72,7 +74,13 @@ function clipPixel(
     if (distance * distance * (weights ? weights[i]! : 1) <= near * near)
       continue;
     madClip(stacks, pixel, rule);
-    if (ends[pixel] !== end) return false;
+    // What is left is summed and clipped afresh.
+    if (ends[pixel] !== end)
+      return sumPixels(
+        { stacks, rule, out, start: row.start, byMadFirst: false },
+        pixel,
+        pixel + 1,
+      );
     // MAD clipping has used the spare room.
     setAside(stacks, pixel, mean, inner);
     break;
@@ -105,78 +113,106 @@ function clipPixel(
   }
   out.sums[at] = sum;
   out.totals[at] = total;
-  return true;
 }
 
-/** Gives the pixels that MAD clipping has thinned, which are yet to be sigma-clipped. */
-function sumPixels(
-  stacks: PixelStacks,
+/** Whether either clip could reject the sample that is `furthest` from the mean. All but `count` are squared. */
+const mayReject = (
+  furthest: number,
+  scatter: number,
+  count: number,
+  kappa: number,
+  madReach: number,
+): boolean =>
+  (furthest * count > kappa * scatter ||
+    furthest * (count + 3) > madReach * (count - 1.5)) &&
+  count > 2;
+
+// Hermes copies, on each turn of a loop, every variable that a branch or an empty loop could skip.
+// So these two declare nothing within a branch, and go once through an empty pixel stack too.
+function sumAlike(
+  row: Row,
   first: number,
   last: number,
-  rule: ChannelRule,
-  out: CombinedPixels,
-  rowStart: number,
-  byMadFirst: boolean,
-): number[] {
-  const { samples, weights, ends } = stacks;
-  const { sums, totals } = out;
+  kappa: number,
+  madReach: number,
+): void {
+  const { samples, ends } = row.stacks;
+  const { sums, totals } = row.out;
   const stride = ends.length;
-  const fewest = rule.method === 'sigma' ? 3 : Infinity;
-  const madSquared = noiseReach(rule) ** 2;
-  const clipSquared = rule.kappa ** 2;
-  const thinned: number[] = [];
-  for (let pixel = first, at = rowStart + first; pixel < last; pixel++, at++) {
+  for (let pixel = first, at = row.start + first; pixel < last; pixel++, at++) {
+    const end = ends[pixel]!;
+    let least = samples[pixel]!;
+    let most = least;
+    let sum = 0;
+    let squares = 0;
+    let i = pixel;
+    do {
+      const value = samples[i]!;
+      sum += value;
+      squares += value * value;
+      if (value < least) least = value;
+      if (value > most) most = value;
+    } while ((i += stride) < end);
+    const count = (end - pixel) / stride;
+    const mean = sum / count;
+    const below = mean - least;
+    const above = most - mean;
+    const furthest = below > above ? below * below : above * above;
+    if (count < 1) continue;
+    sums[at] = sum;
+    totals[at] = count;
+    if (mayReject(furthest, squares - sum * mean, count, kappa, madReach))
+      clipPixel(row, pixel, squares);
+  }
+}
+
+function sumWeighted(
+  row: Row,
+  first: number,
+  last: number,
+  kappa: number,
+  madReach: number,
+): void {
+  const { samples, weights, ends } = row.stacks;
+  const { sums, totals } = row.out;
+  const stride = ends.length;
+  for (let pixel = first, at = row.start + first; pixel < last; pixel++, at++) {
     const end = ends[pixel]!;
     let sum = 0;
     let squares = 0;
     let total = 0;
-    let furthest = 0;
+    let i = pixel;
+    do {
+      const value = samples[i]!;
+      const weight = weights![i]!;
+      const part = weight * value;
+      total += weight;
+      sum += part;
+      squares += part * value;
+    } while ((i += stride) < end);
     const count = (end - pixel) / stride;
-    if (weights) {
-      for (let i = pixel; i < end; i += stride) {
-        const value = samples[i]!;
-        const weight = weights[i]!;
-        const part = weight * value;
-        total += weight;
-        sum += part;
-        squares += part * value;
-      }
-      const mean = sum / total;
-      for (let i = count < fewest ? end : pixel; i < end; i += stride) {
-        const distance = samples[i]! - mean;
-        const squared = weights[i]! * distance * distance;
-        if (squared > furthest) furthest = squared;
-      }
-    } else if (count > 0) {
-      let least = samples[pixel]!;
-      let most = least;
-      sum = least;
-      squares = least * least;
-      for (let i = pixel + stride; i < end; i += stride) {
-        const value = samples[i]!;
-        sum += value;
-        squares += value * value;
-        if (value < least) least = value;
-        else if (value > most) most = value;
-      }
-      total = count;
-      const below = sum / count - least;
-      const above = most - least - below;
-      furthest = below > above ? below * below : above * above;
-    }
+    const mean = sum / total;
+    let furthest = 0;
+    i = pixel;
+    do {
+      const distance = samples[i]! - mean;
+      const squared = weights![i]! * distance * distance;
+      if (squared > furthest) furthest = squared;
+    } while ((i += stride) < end);
+    if (count < 1) continue;
     sums[at] = sum;
     totals[at] = total;
-    if (count < fewest) continue;
-    const scatter = squares - (sum * sum) / total;
-    if (
-      furthest * count <= clipSquared * scatter &&
-      furthest * (count + 3) <= madSquared * (count - 1.5)
-    )
-      continue;
-    if (!clipPixel(stacks, pixel, squares, rule, out, at, byMadFirst))
-      thinned.push(pixel);
+    if (mayReject(furthest, squares - sum * mean, count, kappa, madReach))
+      clipPixel(row, pixel, squares);
   }
-  return thinned;
+}
+
+function sumPixels(row: Row, first: number, last: number): void {
+  const { stacks, rule } = row;
+  const sum = stacks.weights ? sumWeighted : sumAlike;
+  // Nothing lies beyond NaN, so a mean rejects nothing.
+  if (rule.method === 'mean') sum(row, first, last, NaN, NaN);
+  else sum(row, first, last, rule.kappa ** 2, noiseReach(rule) ** 2);
 }
 
 /** The weighted mean of each pixel stack, clipped if that is the rule's method. */
@@ -188,7 +224,9 @@ export function weightedMeans(
   out: CombinedPixels,
   rowStart: number,
 ): void {
-  sumPixels(stacks, first, last, rule, out, rowStart, true).forEach((pixel) =>
-    sumPixels(stacks, pixel, pixel + 1, rule, out, rowStart, false),
+  sumPixels(
+    { stacks, rule, out, start: rowStart, byMadFirst: true },
+    first,
+    last,
   );
 }

@@ -49,6 +49,26 @@ function colourAt(
   return (above + values[at + down - 1]! + values[at + down + 1]!) / 4;
 }
 
+/** The first sparse pixel stack from `pixel` on with a sample far from the sky, or else `last`. `reach` is squared. */
+function nextStandingOut(
+  { samples, weights, ends }: PixelStacks,
+  pixel: number,
+  last: number,
+  sky: number,
+  reach: number,
+): number {
+  const stride = ends.length;
+  const enough = ENOUGH_SAMPLES * stride;
+  for (; pixel < last; pixel++) {
+    const end = ends[pixel]!;
+    for (let i = end < enough ? pixel : end; i < end; i += stride) {
+      const height = samples[i]! - sky;
+      if (height * height * (weights ? weights[i]! : 1) > reach) return pixel;
+    }
+  }
+  return last;
+}
+
 /** Clips one colour's sparse pixel stacks in the row that was placed along `tracks`. */
 export function clipSparseStacks(
   lights: CalibratedLight[],
@@ -62,15 +82,15 @@ export function clipSparseStacks(
   const stride = ends.length;
   const width = stride / 3;
   const first = colour * width;
-  const enough = ENOUGH_SAMPLES * stride;
   const step = Math.max(1, lights.length / MOST_FOR_MEDIAN);
   const sky = rule.sky.level;
   const squared = noiseReach(rule) ** 2;
   let median = sky;
   let medianUntil = 0;
   for (let pixel = first, last = first + width; pixel < last; pixel++) {
+    pixel = nextStandingOut(stacks, pixel, last, sky, squared);
+    if (pixel === last) return;
     const end = ends[pixel]!;
-    if (end >= enough) continue;
     let i = pixel;
     for (; i < end; i += stride) {
       const height = samples[i]! - sky;
@@ -85,9 +105,9 @@ export function clipSparseStacks(
     let count = 0;
     for (let k = step / 2; k < lights.length; k += step) {
       const track = tracks[k | 0]!;
-      const { a, b, c } = track.skies[colour]!;
-      const value =
-        colourAt(lights[k | 0]!, track, n, colour) + a + n * (b + n * c);
+      const slope = track.skies?.[colour];
+      let value = colourAt(lights[k | 0]!, track, n, colour);
+      if (slope) value += slope.a + n * (slope.b + n * slope.c);
       if (value === value) spare[count++] = value;
     }
     if (count < FEWEST_FOR_MEDIAN) continue;
