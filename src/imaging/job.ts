@@ -36,6 +36,8 @@ export interface JobOptions {
   timeSliceMs?: number;
 }
 
+export const TIME_SLICE_MS = 30;
+
 let giveTurn = (resume: () => void): void => void setTimeout(resume, 0);
 
 /** Sets how every job lets the interface run: `turn` calls `resume` once it has. */
@@ -47,7 +49,7 @@ export const createJob = ({
   signal,
   onProgress,
   pool = IN_PLACE,
-  timeSliceMs = 30,
+  timeSliceMs = TIME_SLICE_MS,
 }: JobOptions = {}): Job => {
   let sliceStart = Date.now();
   return {
