@@ -31,11 +31,11 @@ const stackTiles = async (
     cards,
   );
   const planTile = createTilePlanner(request);
-  const strips = layOut(request, planTile);
+  const strips = await layOut(request, planTile, job);
   const blocks = Array.from({ length: channels }, (_, plane) =>
     strips.flatMap((strip) => {
       const write = createStripWriter(writer, strip, plane, width);
-      return strip.blocks.map((tiles) => ({ plane, tiles, write }));
+      return strip.blocks.map((block) => ({ ...block, plane, write }));
     }),
   ).flat();
   const tasks = blocks.flatMap(({ tiles, write }, block) =>

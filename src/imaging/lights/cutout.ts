@@ -107,35 +107,36 @@ export const cutoutUnder = (
   sensor: Tile,
 ): Cutout => {
   // A pixel's number is then its place rounded down.
-  const corners = [0, 1, 2, 3]
-    .map((corner) => {
-      const x = area.x + (corner & 1) * (area.width - 1);
-      const y = area.y + (corner >> 1) * (area.height - 1);
-      return {
-        x: cos * x - sin * y + x0 + 0.5,
-        y: sin * x + cos * y + y0 + 0.5,
-      };
-    })
-    .sort((a, b) => a.x - b.x);
-  const [leftmost, rightmost] = [corners[0]!, corners[3]!];
-  const ys = corners.map(({ y }) => y);
+  const cornerX = cos * area.x - sin * area.y + x0 + 0.5;
+  const cornerY = sin * area.x + cos * area.y + y0 + 0.5;
+  const across = area.width - 1;
+  const down = area.height - 1;
+  // From the area's first corner to the one that lies furthest left.
+  const toLeftX = cos < 0 ? across : 0;
+  const toLeftY = sin > 0 ? down : 0;
+  const leftX = cornerX + cos * toLeftX - sin * toLeftY;
+  const leftY = cornerY + sin * toLeftX + cos * toLeftY;
+  const middleX = cornerX + (cos * across - sin * down) / 2;
+  const middleY = cornerY + (sin * across + cos * down) / 2;
+  const rightX = 2 * middleX - leftX;
+  const rightY = 2 * middleY - leftY;
+  const { abs, floor } = Math;
+  const reach = (abs(sin) * across + abs(cos) * down) / 2;
   const box = grown(
     between(
-      Math.floor(leftmost.x),
-      Math.floor(Math.min(...ys)),
-      Math.floor(rightmost.x) + 1,
-      Math.floor(Math.max(...ys)) + 1,
+      floor(leftX),
+      floor(middleY - reach),
+      floor(rightX) + 1,
+      floor(middleY + reach) + 1,
     ),
     margin,
   );
   const seen = overlapOf(box, sensor);
   // Columns lost for each row below the leftmost corner, and above it. The rightmost has them the other way round.
-  const slope = Math.abs(cos * sin > 0 ? cos / sin : sin / cos);
-  const [falling, rising] = cos * sin === 0 ? [0, 0] : [slope, 1 / slope];
-  const { x: leftX, y: leftY } = leftmost;
-  const { x: rightX, y: rightY } = rightmost;
-  const [first, last] = [seen.x, seen.x + seen.width];
-  const { floor } = Math;
+  const falling = cos * sin && abs(cos * sin > 0 ? cos / sin : sin / cos);
+  const rising = falling && 1 / falling;
+  const first = seen.x;
+  const last = seen.x + seen.width;
   const spans = new Int32Array(2 * box.height);
   let pixels = 0;
   for (let y = seen.y, end = y + seen.height; y < end; y++) {
@@ -147,13 +148,14 @@ export const cutoutUnder = (
     let right = rightX + margin + 1 + ROUNDING;
     if (top > rightY) right -= (top - rightY) * rising;
     else if (bottom < rightY) right -= (rightY - bottom) * falling;
-    left = left > first ? floor(left) : first;
-    right = right < last ? floor(right) : last;
+    left = left > first ? left | 0 : first;
+    right = right < last ? right | 0 : last;
     if (right <= left) continue;
     spans[2 * (y - box.y)] = left;
     spans[2 * (y - box.y) + 1] = right;
     pixels += right - left;
   }
   const overhangs = seen.width < box.width || seen.height < box.height;
-  return { ...box, spans, pixels, overhangs };
+  const { x, y, width, height } = box;
+  return { x, y, width, height, spans, pixels, overhangs };
 };

@@ -43,15 +43,21 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
   const working =
     5 * lights * TURNED * pixels + 2 * correction + 16 * planes * pixels;
 
-  const { block, strip } = budgetFor(method);
-  const blocks = Math.min(2 * block, (sent * planePixels) / pixels);
-  const strips = Math.min(2 * strip, 4 * planes * planePixels);
+  const budget = budgetFor(method);
+  const blocks = Math.min(budget.blocks, (sent * planePixels) / pixels);
+  const strips = Math.min(2 * budget.strip, 4 * planes * planePixels);
+  const rowMarks = 2 * lights * info.height;
   const onWorkers =
     threads > 1
       ? lanesFor(threads) * crossingBytes(sent, returned) +
         (ON_HERMES ? 0 : readAheadBytes(lights + masters))
       : 0;
   return (
-    READING_BYTES + blocks + strips + threads * (working + returned) + onWorkers
+    READING_BYTES +
+    rowMarks +
+    blocks +
+    strips +
+    threads * (working + returned) +
+    onWorkers
   );
 };

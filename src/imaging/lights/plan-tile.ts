@@ -29,10 +29,10 @@ import type { StoredCutout, TileLight, TileWork } from './tile-work';
 
 export interface TilePlan {
   /** What is to be read. */
-  cutouts: (StoredCutout & { frame: Frame })[];
+  cutouts: { frame: Frame; stored: StoredCutout }[];
   bytes: number;
-  /** The work, once `stored` holds those bytes. */
-  workOn(stored: Uint8Array): TileWork;
+  /** The work, once they are read. */
+  work(): TileWork;
 }
 
 /** Cutouts end at `sensor`: the frame's edges, unless the caller only wants their size. */
@@ -151,24 +151,33 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
       const { bayerPattern } = frame.info;
       const { scale, sky } = normalisation;
       const slopes = sky.some((terms) => terms.length > 1);
-      return {
-        frame,
+      const colours =
+        isMosaic && bayerPattern
+          ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
+          : null;
+      const inPlane = (plane: number): Omit<TileLight, 'cutout' | 'bytes'> => ({
+        encoding: { ...frame.encoding },
         darkFit: { scale: darkFit.scale, glow: darkFit.glow },
         usesTable:
           !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
         transform: transformOf(placement, info),
-        period: bayerPattern ? (2 as const) : (1 as const),
-        colours:
-          isMosaic && bayerPattern
-            ? CELLS.map((cell) => channelAt(bayerPattern, cell, cell >> 1))
-            : null,
+        period: bayerPattern ? 2 : 1,
+        colours,
         bend: placement.bend ?? null,
         scale,
         weight: weights[k]!,
-        offsets: sky.map(([offset]) => (slopes ? 0 : offset!)),
+        levels: CELLS.map((cell) =>
+          slopes ? 0 : sky[colours?.[cell] ?? plane]![0]!,
+        ),
         sky: slopes
-          ? sky.map((terms) => QUADRATIC.map((n) => terms[n] ?? 0))
+          ? (isMosaic ? sky : [sky[plane]!]).map((terms) =>
+              QUADRATIC.map((n) => terms[n] ?? 0),
+            )
           : null,
+      });
+      return {
+        frame,
+        planes: Array.from({ length: info.channels }, (_, n) => inPlane(n)),
         margin:
           (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
           (isScaled(darkFit) ? COSMETIC_MARGIN : 0),
@@ -187,31 +196,26 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
     const step = bendTerms(combined.x + 1, combined.y, info)[1]! - x!;
     const cutouts: TilePlan['cutouts'] = [];
     let bytes = 0;
-    const store = (frame: Frame, cutout: Cutout): StoredCutout => {
-      const stored = { cutout, start: bytes, encoding: { ...frame.encoding } };
-      cutouts.push({ ...stored, frame });
-      // Every cutout starts on a boundary that suits any sample.
-      bytes +=
-        8 * Math.ceil((cutout.pixels * bytesPerSample(frame.info.bitpix)) / 8);
+    const store = <Stored extends StoredCutout>(
+      frame: Frame,
+      stored: Stored,
+    ): Stored => {
+      cutouts.push({ frame, stored });
+      bytes += stored.cutout.pixels * bytesPerSample(frame.info.bitpix);
       return stored;
     };
 
-    const covering = (light: (typeof known)[number]): TileLight[] => {
-      const { frame, offsets, margin, ...rest } = light;
+    const covering = ({
+      frame,
+      margin,
+      planes,
+    }: (typeof known)[number]): TileLight[] => {
+      const light = planes[plane]!;
       const { transform, error } = straightened(light, combined, info);
       const cutout = cutoutUnder(combined, transform, margin + error, sensor);
-      if (cutout.pixels === 0) return [];
-      const levels = CELLS.map(
-        (cell) => offsets[light.colours?.[cell] ?? plane]!,
-      );
-      return [
-        {
-          ...store(frame, cutout),
-          ...rest,
-          levels,
-          sky: light.sky && (isMosaic ? light.sky : [light.sky[plane]!]),
-        },
-      ];
+      return cutout.pixels > 0
+        ? [store(frame, { ...light, cutout, bytes: null })]
+        : [];
     };
     const groups = byMasters.flatMap(({ calibration, own }) =>
       groupByPlace(own.flatMap(covering), sensor).map((group) => {
@@ -219,7 +223,11 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
         return {
           ...group,
           masters: mapMasters(partNeeded(calibration, group), (frame) =>
-            store(frame, (cutout ??= wholeCutout(group.area))),
+            store(frame, {
+              cutout: (cutout ??= wholeCutout(group.area)),
+              bytes: null,
+              encoding: { ...frame.encoding },
+            }),
           ),
           hotPixels:
             calibration.hotPixels &&
@@ -232,12 +240,11 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
     return {
       cutouts,
       bytes,
-      workOn: (stored) => ({
+      work: () => ({
         area,
         combined,
         field: { x: x!, y: y!, step },
         plane,
-        stored,
         // A worker takes the arrays that it is sent.
         table: table && table.slice(),
         groups,

@@ -11,7 +11,7 @@ export const createStripWriter = (
   plane: number,
   width: number,
 ): ((tile: Tile, made: FinishedPlane[]) => Promise<void>) => {
-  let missing = strip.blocks.flat().length;
+  let missing = strip.blocks.flatMap(({ tiles }) => tiles).length;
   let planes: Uint8Array[] = [];
   let maximum = -Infinity;
 

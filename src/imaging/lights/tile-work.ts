@@ -6,10 +6,11 @@ import type { CombineMethod } from '@/imaging/combine/method';
 
 import type { Cutout } from './cutout';
 
-/** A cutout of one file. Its spans lie end to end in `TileWork.stored`, from byte `start`. */
+/** A cutout of one file. */
 export interface StoredCutout {
   cutout: Cutout;
-  start: number;
+  /** Its spans end to end, once they are read. */
+  bytes: Uint8Array | null;
   encoding: SampleEncoding;
 }
 
@@ -58,7 +59,6 @@ export interface TileWork {
   /** Its first pixel, and a pixel's width, in the units of `bendTerms`. */
   field: { x: number; y: number; step: number };
   plane: number;
-  stored: Uint8Array;
   /** `wordTable` of the reference, if it has 16 bits. */
   table: Float64Array | null;
   groups: LightGroup[];

@@ -116,6 +116,50 @@ test('each of 300 turned lights is opened once, and closed', async () => {
   expect([new Set(opens), frame.file.openCount]).toEqual([new Set([1]), 0]);
 });
 
+test.each([
+  ['drift', 0],
+  ['turn', 3],
+])(
+  'lights that %s are read about once, though their rows cross several blocks',
+  async (_, degrees) => {
+    const frame = await memoryFrame(
+      { width: 64, height: 200, pattern: 'RGGB' },
+      Array(12800).fill(100),
+    );
+    let bytesRead = 0;
+    const open = async () => {
+      const source = await frame.file.open();
+      return {
+        size: source.size,
+        close: () => source.close(),
+        read: (offset, length) => (
+          (bytesRead += length),
+          source.read(offset, length)
+        ),
+      };
+    };
+    const lights = Array.from({ length: 10 }, (_, k) => ({
+      frame: { ...frame, file: { name: `${k}`, open } },
+      placement: { dy: k, angle: k * degrees + (k > 4 ? 180 : 0) },
+    }));
+    await combineLightsInMemory({ lights, tileSide: 16 });
+    expect(bytesRead / (10 * 2 * 12800)).toBeLessThan(1.2);
+  },
+);
+
+test('an infinite float is a missing sample', async () => {
+  const lights = await Promise.all(
+    [
+      [Infinity, 10, -Infinity],
+      [4, 20, 6],
+    ].map((values) =>
+      memoryFrame({ width: 3, height: 1 }, values, { bitpix: -32 }),
+    ),
+  );
+  const { planes } = await combineLightsInMemory({ lights, method: 'mean' });
+  expect([...planes[0]]).toEqual([4, 15, 6]);
+});
+
 test('a light that goes while the next block is read fails the stack by name', async () => {
   const shape = { width: 40, height: 300 };
   const lights = await Promise.all(

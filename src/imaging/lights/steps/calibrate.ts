@@ -1,5 +1,5 @@
 import { cellAt } from '@/fits/bayer';
-import { bytesPerSample, decodeByView, isPlainFloat } from '@/fits/samples';
+import { decodeByView, isPlainFloat } from '@/fits/samples';
 import type { Tile } from '@/imaging/basics/tile';
 import type { DarkFit } from '@/imaging/calibration/calibration';
 import {
@@ -17,21 +17,15 @@ import type {
   TileWork,
 } from '@/imaging/lights/tile-work';
 
-function decodeCutout(
-  { buffer }: Uint8Array,
-  { cutout, start, encoding }: StoredCutout,
-): Float32Array {
+function decodeCutout({ cutout, bytes, encoding }: StoredCutout): Float32Array {
   const values = new Float32Array(cutout.pixels);
-  const length = cutout.pixels * bytesPerSample(encoding.bitpix);
-  decodeByView(new Uint8Array(buffer, start, length), encoding, values);
+  decodeByView(bytes!, encoding, values);
   return values;
 }
 
 /** Worked out once for all of a group's lights. */
 export function correctionFor(work: TileWork, group: LightGroup): Correction {
-  const masters = mapMasters(group.masters, (master) =>
-    decodeCutout(work.stored, master),
-  );
+  const masters = mapMasters(group.masters, decodeCutout);
   return correctionOf(masters, group.area, work.plane);
 }
 
@@ -164,16 +158,14 @@ export function calibrate(
   );
   if (light.colours) fillChannels(channels, light.colours, cutout);
   else channels.fill(0);
-  const { buffer } = work.stored;
+  const { buffer } = light.bytes!;
   const table = light.usesTable ? work.table : null;
   const floats =
     isPlainFloat(light.encoding) && !isFitted(fit)
-      ? new DataView(buffer, light.start)
+      ? new DataView(buffer)
       : null;
   const stored =
-    table || floats
-      ? new Uint16Array(buffer, light.start, cutout.pixels)
-      : decodeCutout(work.stored, light);
+    table || floats ? new Uint16Array(buffer) : decodeCutout(light);
   const run = {
     stored,
     table,

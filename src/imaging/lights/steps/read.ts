@@ -1,111 +1,106 @@
-import type { Frame } from '@/fits/frame';
-import { readStoredRows, readStoredRowsInto, withFrame } from '@/fits/frame';
+import type { Frame, OpenFrame } from '@/fits/frame';
+import { openFrame, readStoredRows, readStoredRowsInto } from '@/fits/frame';
 import { bytesPerSample } from '@/fits/samples';
 import type { Job } from '@/imaging/job';
-import type { Cutout } from '@/imaging/lights/cutout';
-import { inLanes } from '@/imaging/pool/lanes';
+import type { StoredCutout } from '@/imaging/lights/tile-work';
 
-/** A cutout of a file, and where its spans go. */
-export interface Target {
-  cutout: Cutout;
-  into: Uint8Array;
+interface Rows {
+  first: number;
+  end: number;
 }
 
 /** Hides a browser's delay on each read. */
-const READS_AT_ONCE = 4;
+export const READS_AT_ONCE = 4;
 const READ_BYTES = 1e6;
 
 export const READING_BYTES = 2 * READS_AT_ONCE * READ_BYTES;
 
-/** Runs of the rows that any target needs, none longer than `most`. */
-const rowsOf = (
-  targets: Target[],
-  height: number,
-  most: number,
-): { first: number; count: number }[] => {
-  const runs: { first: number; count: number }[] = [];
-  let next = 0;
-  for (const { cutout } of [...targets].sort(
-    (a, b) => a.cutout.y - b.cutout.y,
-  )) {
-    const end = Math.min(height, cutout.y + cutout.height);
-    next = Math.max(next, cutout.y);
-    while (next < end) {
-      let run = runs.at(-1);
-      if (!run || run.first + run.count < next || run.count === most)
-        runs.push((run = { first: next, count: 0 }));
-      const added = Math.min(most - run.count, end - next);
-      run.count += added;
-      next += added;
+/** The runs of a file's rows that the cutouts of `block` still lack. It marks them in `unserved` as handed to all blocks before `next`. */
+export function takeRows(
+  cutouts: StoredCutout[],
+  unserved: Uint16Array,
+  block: number,
+  next: number,
+): Rows[] {
+  const runs: Rows[] = [];
+  let run = { first: -1, end: -1 };
+  let y = 0;
+  const boxes = cutouts.map(({ cutout }) => cutout).sort((a, b) => a.y - b.y);
+  for (const box of boxes) {
+    const end = Math.min(unserved.length, box.y + box.height);
+    for (y = Math.max(y, box.y); y < end; y++) {
+      if (unserved[y]! > block) continue;
+      unserved[y] = next;
+      if (run.end < y) runs.push((run = { first: y, end: y }));
+      run.end++;
     }
   }
   return runs;
-};
+}
 
-/** Copies the spans among `count` rows from `first`, and gives how much of the target is then filled. */
-const copySpans = (
+/** Copies a cutout's spans among the rows that `bytes` hold. It takes no memory until it has one. */
+function copySpans(
   { buffer }: Uint8Array,
-  first: number,
-  count: number,
+  { first, end }: Rows,
   width: number,
-  size: number,
-  { cutout: { y: top, height, spans }, into }: Target,
-  filled: number,
-): number => {
-  const end = Math.min(first + count, top + height);
-  for (let y = Math.max(first, top); y < end; y++) {
-    const left = spans[2 * (y - top)]!;
-    const length = size * (spans[2 * (y - top) + 1]! - left);
-    const from = size * ((y - first) * width + left);
-    into.set(new Uint8Array(buffer, from, length), filled);
+  stored: StoredCutout,
+): void {
+  const { y: top, height, spans, pixels } = stored.cutout;
+  if (top >= end || top + height <= first) return;
+  const size = bytesPerSample(stored.encoding.bitpix);
+  const into = (stored.bytes ??= new Uint8Array(size * pixels));
+  const skipped = first > top ? first - top : 0;
+  const last = 2 * (end < top + height ? end - top : height);
+  const Bytes = Uint8Array;
+  let filled = 0;
+  let i = 0;
+  for (; i < 2 * skipped; i += 2) filled += spans[i + 1]! - spans[i]!;
+  for (
+    let row = (top + skipped - first) * width;
+    i < last;
+    i += 2, row += width
+  ) {
+    const left = spans[i]!;
+    const length = spans[i + 1]! - left;
+    into.set(
+      new Bytes(buffer as ArrayBuffer, size * (row + left), size * length),
+      size * filled,
+    );
     filled += length;
   }
-  return filled;
-};
+}
 
-/**
- * Step 1, on the main runtime: fills each file's targets as stored. A file is
- * read in whole rows, each once, however many tiles take a part of them.
- */
-export const createCutoutReader = (
-  job: Job,
-): ((targets: Map<Frame, Target[]>, plane: number) => Promise<void>) => {
+type CutoutReader = (
+  frame: Frame,
+  plane: number,
+  runs: Rows[],
+  cutouts: StoredCutout[],
+) => Promise<void>;
+
+/** Step 1, on the main runtime: reads whole rows of a file that is being kept open, and gives each cutout its part of them, as stored. */
+export const createCutoutReader = (job: Job): CutoutReader => {
   const spares: Uint8Array[] = [];
+  const opened = new Map<Frame, OpenFrame>();
 
-  const readFile = (frame: Frame, targets: Target[], plane: number) =>
-    withFrame(frame, async (open) => {
-      const { width, height, bitpix } = frame.info;
-      const size = bytesPerSample(bitpix);
-      const most = Math.floor(READ_BYTES / (size * width));
-      const filled = targets.map(() => 0);
-      // Fresh memory costs more than reading into it.
-      const room = open.source.readInto
-        ? (spares.pop() ?? new Uint8Array(READ_BYTES))
-        : null;
-      for (const { first, count } of rowsOf(targets, height, most)) {
+  return async (frame, plane, runs, cutouts) => {
+    const open = opened.get(frame) ?? (await openFrame(frame));
+    opened.set(frame, open);
+    const { width, bitpix } = frame.info;
+    const most = Math.floor(READ_BYTES / (bytesPerSample(bitpix) * width));
+    // Fresh memory costs more than reading into it.
+    const room = open.source.readInto
+      ? (spares.pop() ?? new Uint8Array(READ_BYTES))
+      : null;
+    for (const run of runs) {
+      for (let { first } = run; first < run.end; first += most) {
         await job.checkpoint();
-        const rows = { plane, first, count };
+        const held = { first, end: Math.min(run.end, first + most) };
+        const rows = { plane, first, count: held.end - first };
         if (room) await readStoredRowsInto(open, rows, room);
         const bytes = room ?? (await readStoredRows(open, rows));
-        targets.forEach((target, n) => {
-          filled[n] = copySpans(
-            bytes,
-            first,
-            count,
-            width,
-            size,
-            target,
-            filled[n]!,
-          );
-        });
+        for (const cutout of cutouts) copySpans(bytes, held, width, cutout);
       }
-      if (room) spares.push(room);
-    });
-
-  return (targets, plane) => {
-    const files = [...targets];
-    return inLanes(files.length, READS_AT_ONCE, (n) =>
-      readFile(...files[n]!, plane),
-    );
+    }
+    if (room) spares.push(room);
   };
 };
