@@ -10,7 +10,7 @@ import { FEWEST_COMPARED, FEWEST_STARS } from '@/imaging/stars/limits';
 import { matchPattern } from '@/imaging/stars/pattern-match';
 import type { Point } from '@/imaging/stars/zones';
 
-import { FEWEST_LIGHTS, NEAR_MIDDLE } from './limits';
+import { FEWEST_LIGHTS, NEAR_MIDDLE, TEST_SHOT } from './limits';
 import { findMisfits } from './misfit';
 
 interface Candidate {
@@ -63,11 +63,15 @@ const findReasons = (
 };
 
 /** Lower for a better reference. An unjudged light will do, unless it is starless or no light by its header. */
-const unfitnessOf = ({ info, figures, verdict }: Candidate): number => {
-  if (verdict?.kind === 'good') return 0;
-  if (figures && figures.count < FEWEST_STARS) return 3;
-  if ((info.imageType ?? 'light') !== 'light') return 2;
-  return verdict ? 1 : 0;
+const unfitnessOf = (
+  { info, figures, verdict }: Candidate,
+  usualSec: number,
+): number => {
+  const ifGood = (info.exposureSec ?? NaN) < TEST_SHOT * usualSec ? 1 : 0;
+  if (verdict?.kind === 'good') return ifGood;
+  if (figures && figures.count < FEWEST_STARS) return 4;
+  if ((info.imageType ?? 'light') !== 'light') return 3;
+  return verdict ? 2 : ifGood;
 };
 
 // Enough for a median, however long the list.
@@ -107,7 +111,12 @@ export const chooseLights = (lights: readonly Candidate[]): Choice => {
     reason ? [{ index, reason }] : [],
   );
   const fitting = reasons.flatMap((reason, index) => (reason ? [] : [index]));
-  const unfitness = fitting.map((index) => unfitnessOf(lights[index]!));
+  const usualSec = median(
+    fitting.map((index) => lights[index]!.info.exposureSec ?? NaN),
+  );
+  const unfitness = fitting.map((index) =>
+    unfitnessOf(lights[index]!, usualSec),
+  );
   const least = Math.min(...unfitness);
   const fittest = fitting.filter((_, n) => unfitness[n] === least);
   const reference =

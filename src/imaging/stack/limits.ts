@@ -6,6 +6,8 @@ export const FEWEST_LIGHTS = 2;
 export const MOST_SMEAR = 2;
 /** A reference may lie this share of the frame from the middle of the lights: more than a dither. */
 export const NEAR_MIDDLE = 0.05;
+/** Under this share of the median exposure, a light is a test shot. As the reference it would frame a shallow, noisy rim. */
+export const TEST_SHOT = 0.25;
 /** So many fields are tried as the stack's. Each costs a match of every light. */
 export const MOST_FIELDS_TRIED = 3;
 /** An unmatched light is put down to cloud if it or the reference has so many times the other's stars. */

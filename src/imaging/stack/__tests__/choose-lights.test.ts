@@ -40,6 +40,13 @@ test('the largest group is stacked, and the earliest of two as large', () => {
   expect(usableOf([30, 40, 40, 30])).toEqual([0, 3]);
 });
 
+test('a short test shot is stacked, and is not the reference', () => {
+  const usableOf = (seconds) =>
+    check(seconds.map((EXPTIME) => light(30, { EXPTIME }))).usable;
+  expect(usableOf([5, 14, 60, 60, 60])).toEqual([2, 0, 1, 3, 4]);
+  expect(usableOf([5, 15, 60, 60, 60])).toEqual([1, 0, 2, 3, 4]);
+});
+
 test('any mosaic fits another, and so does an unstated one unless its camera differs', () => {
   expect(
     check([
