@@ -47,17 +47,16 @@ const connectParts = (): void => {
 };
 
 /** Of a large Library, reads only the top rows. True if it has left the rest. */
-const loadFirstScreen = async (): Promise<boolean> => {
-  const load = async (first?: FirstRecords): Promise<boolean> => {
-    useStorageHealth.setState({ unreadable: 0 });
-    const loads = await Promise.allSettled([
-      ...SMALL_STORES.map((store) => store.load()),
-      ...LARGE_STORES.map((store) => store.load(first)),
-    ]);
-    if (!first) return false;
-    return loads.every(({ status }) => status === 'fulfilled') || load();
-  };
-  return load(await readFirstScreen());
+const loadFirstScreen = async (first?: FirstRecords): Promise<boolean> => {
+  useStorageHealth.setState({ unreadable: 0 });
+  let hasFailed = false;
+  await Promise.all([
+    ...SMALL_STORES.map((store) => store.load()),
+    ...LARGE_STORES.map((store) =>
+      store.load(first).catch(() => (hasFailed = true)),
+    ),
+  ]);
+  return !!first && (!hasFailed || loadFirstScreen());
 };
 
 const loadRest = async ({ checkpoint }: Job): Promise<void> => {
@@ -72,7 +71,7 @@ export const launch = async (onShown?: () => void): Promise<void> => {
   if (useJobs.getState().queue.some(({ alongside }) => !alongside)) return;
   if (useIsLoading.getState()) return;
   connectParts();
-  const isPartial = await loadFirstScreen();
+  const isPartial = await loadFirstScreen(await readFirstScreen());
   useIsLoading.setState(isPartial);
   await i18n.changeLanguage(currentSettings().language);
   const interrupted = failInterrupted();
