@@ -104,26 +104,39 @@ test('real lights stack as numpy and astropy stack them', needsFrames, () => {
     `
 from astropy.stats import sigma_clip
 dark = 65535 * fits.getdata(args["dark"]).astype(float)
-cube, skies = [], []
+v, u = (np.indices(dark.shape) - (np.array(dark.shape)[:, None, None] - 1) / 2) / (np.hypot(*dark.shape) / 2)
+cube, skies, weights = [], [], []
 for frame in args["runs"]["mean"]["frames"]:
-    light = fits.getdata(frame["file"]) - dark
+    light = frame["fluxScale"] * (fits.getdata(frame["file"]) - dark)
     padded = np.pad(light, 100, constant_values=np.nan)
     cube.append(np.roll(padded, (-frame["dy"], -frame["dx"]), (0, 1))[100:-100, 100:-100])
-    skies.append(np.median(light))
+    skies.append(sum(c * term for c, term in zip(frame["sky"][0], [u ** 0, u, v, u * u, u * v, v * v])))
+    weights.append(frame["weight"])
 cube = np.array(cube)
-levelled = cube + (skies[0] - np.array(skies))[:, None, None]
-clipped = sigma_clip(levelled, 2.5, maxiters=2, cenfunc="mean", axis=0).mean(0).filled(np.nan)
+levelled = cube + np.array(skies)
+weights = np.array(weights)[:, None, None]
+weighted = lambda kept: np.where(kept, weights * levelled, 0).sum(0) / (weights * kept).sum(0)
+clipped = weighted(~sigma_clip(levelled, 2.5, maxiters=2, cenfunc="mean", axis=0).mask)
 clipped[np.isfinite(cube).sum(0) < 8] = np.nan
-expected = {"mean": np.nanmean(levelled, 0), "median": np.nanmedian(levelled, 0), "sigma": clipped}
-print(json.dumps({
+expected = {"mean": weighted(np.isfinite(cube)), "median": np.nanmedian(levelled, 0), "sigma": clipped}
+levels = np.nanmedian(levelled - levelled[0], (1, 2))
+sky = np.nanmedian(levelled[0])
+cores = expected["median"] > sky + 2000
+stars = np.any([np.roll(cores, (y - 6, x - 6), (0, 1)) for y, x in np.ndindex(13, 13)], 0)
+fluxes = (levelled[:, stars & np.isfinite(cube).all(0)] - sky).sum(1)
+print(json.dumps({"levels": levels.tolist(), "fluxes": (fluxes / fluxes[0]).tolist()} | {
     method: np.nanpercentile(abs(fits.getdata(run["out"]) - expected[method]), [95, 100]).tolist()
     for method, run in args["runs"].items()}))`,
     { dark: DARK, runs },
   );
-  // Our sky medians come from a sample. One frame's noise is 50 counts.
-  assert.ok(errors.mean[1] < 3, `mean ${errors.mean}`);
-  assert.ok(errors.median[1] < 3, `median ${errors.median}`);
-  assert.ok(errors.sigma[0] < 2, `sigma ${errors.sigma}`);
+  // Our skies come from a sample. One frame's noise is 50 counts.
+  for (const level of errors.levels) assert.ok(Math.abs(level) < 3, `${level}`);
+  // A flux within a tenth of the reference's is left as it is.
+  for (const flux of errors.fluxes)
+    assert.ok(Math.abs(flux - 1) < 0.12, `${flux}`);
+  assert.ok(errors.mean[1] < 0.01, `mean ${errors.mean}`);
+  assert.ok(errors.median[1] < 0.01, `median ${errors.median}`);
+  assert.ok(errors.sigma[0] < 0.01, `sigma ${errors.sigma}`);
 });
 
 test('a colour stack passes fitsverify and has the same values in astropy and Siril', () => {

@@ -31,6 +31,7 @@ const stackTiles = async (
     cards,
   );
   const planTile = createTilePlanner(request);
+  await job.checkpoint();
   const strips = await layOut(request, planTile, job);
   const blocks = Array.from({ length: channels }, (_, plane) =>
     strips.flatMap((strip) => {
