@@ -11,19 +11,24 @@ import { noteThreads } from './thread-failure';
 /** Phones have six cores or more, and report no number. The rest serve the interface. */
 const THREADS = 4;
 
-/** The only worklet among the pixel code. Its runtime imports `runTask` from the app's own bytecode; see babel.config.js. */
-const onWorker = (call: TaskCall): unknown => {
-  'worklet';
-  return runTask(call);
-};
+/**
+ * Worklets holds on to a call's arguments and its answer until the main
+ * runtime's next full collection. So each travels in a parcel, which whoever
+ * receives it empties.
+ */
+type Parcel<T> = T[];
 
 const startWorker = (): TaskWorker => {
-  const runtime = createWorkletRuntime({
-    name: 'pixels',
-  });
+  const runtime = createWorkletRuntime({ name: 'pixels' });
+  // One for each worker: a worklet caches its unpacked form with no lock, so threads that shared one could race.
+  // Its runtime imports `runTask` from the app's own bytecode; see babel.config.js.
+  const onWorker = (calls: Parcel<TaskCall>): Parcel<unknown> => {
+    'worklet';
+    return [runTask(calls.pop()!)];
+  };
   return {
     run: async (call) => ({
-      output: await runOnRuntimeAsync(runtime, onWorker, call),
+      output: (await runOnRuntimeAsync(runtime, onWorker, [call])).pop(),
     }),
   };
 };

@@ -23,7 +23,7 @@ import { findFaintStars } from '@/imaging/stars/faint-stars';
 import { measureLight } from '@/imaging/stars/measure-light';
 import { TASKS } from '@/imaging/tasks';
 
-import { loadBundle } from './runtimes';
+import { loadBundle, raced, retained } from './runtimes';
 
 const HERMESC = join(
   dirname(require.resolve('hermes-compiler/package.json')),
@@ -54,6 +54,18 @@ const everyOtherTask = async (job) => {
     results.push((await combineLightsInMemory(lights, job)).planes);
   }
   return results;
+};
+
+/** Of the typed arrays within reach of `root`, worklets' closures included. */
+const bytesHeldBy = (root) => {
+  const reached = new Set([root]);
+  let bytes = 0;
+  for (const value of reached) {
+    if (ArrayBuffer.isView(value)) bytes += value.byteLength;
+    else if (Object(value) === value)
+      Object.values(value).forEach((part) => reached.add(part));
+  }
+  return bytes;
 };
 
 /** A bundle takes over its process's globals, so each platform has a test file. */
@@ -102,6 +114,19 @@ export const testBundle = (platform) => {
     );
     assert.deepEqual(sent, new Set(TASKS.map(({ name }) => name)));
     assert.equal(failure(), null);
+  });
+
+  test(`${platform}: the library is left holding no pixels of a finished call`, async () => {
+    retained.length = 0;
+    await master(createJob({ pool: devicePool() }));
+    assert.ok(retained.length > 0);
+    assert.equal(bytesHeldBy(retained), 0);
+  });
+
+  test(`${platform}: no two workers unpack the same worklet`, async () => {
+    const job = createJob({ pool: devicePool() });
+    await Promise.all([1, 2, 3, 4].map(() => master(job)));
+    assert.deepEqual([failure(), raced], [null, []]);
   });
 
   test(`${platform}: the bundle compiles to Hermes bytecode`, () => {

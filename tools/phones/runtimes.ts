@@ -25,6 +25,27 @@ const packedBuffer = (buffer) => {
   return packed((runtime) => new runtime.Uint8Array(bytes).buffer);
 };
 
+/** What the library holds on to until the main runtime's next full collection. */
+export const retained = [];
+/** Worklets that two threads could have unpacked at once, which their cache has no lock for. */
+export const raced = [];
+/** The worker whose own thread is running, if any. */
+let thread = null;
+
+/** A worklet keeps what it became on the first runtime to unpack it, as in Serializable.h. */
+const retaining = (unpack) => {
+  let first;
+  return (runtime) => {
+    if (!first) {
+      first = { runtime, thread, value: unpack(runtime) };
+      retained.push(first.value);
+    }
+    if (first.runtime === runtime) return first.value;
+    if (first.thread) raced.push(first.value.__workletHash);
+    return unpack(runtime);
+  };
+};
+
 const SERIALIZERS = {
   createSerializableUndefined: () => primitive(undefined),
   createSerializableNull: () => primitive(null),
@@ -45,10 +66,11 @@ const SERIALIZERS = {
   },
   createSerializableError: (name, message) =>
     packed((runtime) => Object.assign(new runtime.Error(message), { name })),
-  createSerializableWorklet: (fields) =>
-    packed((runtime) =>
-      runtime.__valueUnpacker(packedObject(fields).unpack(runtime)),
-    ),
+  createSerializableWorklet: (fields, retains) => {
+    const unpack = (runtime) =>
+      runtime.__valueUnpacker(packedObject(fields).unpack(runtime));
+    return packed(retains ? retaining(unpack) : unpack);
+  },
   createSerializableImport: (id, name) =>
     packed((runtime) => runtime.__r(id)[name]),
   // Such a function can only be handed back to the runtime that owns it.
@@ -104,8 +126,16 @@ export const loadBundle = (file, onWorker) => {
       return runtime;
     },
     scheduleOnRuntime: (runtime, worklet) =>
-      setImmediate(() => worklet.unpack(runtime)()),
-    handlePromise: ({ owned }, value) => owned(value.unpack(globalThis)),
+      setImmediate(() => {
+        thread = runtime;
+        worklet.unpack(runtime)();
+        thread = null;
+      }),
+    handlePromise({ owned }, value) {
+      // The call's worklet holds `resolve`, and so the promise and its value.
+      retained.push(value.unpack(globalThis));
+      owned(retained.at(-1));
+    },
   };
 
   globalThis.__workletsModuleProxy = native;
