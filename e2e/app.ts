@@ -14,6 +14,9 @@ export const SCREENS = {
   tablet: { width: 1180, height: 820 },
 };
 
+/** The least that an iPad's window can be made. */
+export const NARROWEST = { width: 375, height: 820 };
+
 const TYPES = {
   '.html': 'text/html',
   '.js': 'text/javascript',

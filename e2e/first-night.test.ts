@@ -6,7 +6,7 @@ import { MemoryFile } from '@testing/memory-file';
 import { findText } from '@/fits/cards';
 import { i18n } from '@/i18n';
 
-import { appTest, SCREENS } from './app';
+import { appTest, NARROWEST, SCREENS } from './app';
 
 // Controls that are too small for a glove, have no name, or run off the side.
 const FIND_BAD_CONTROLS = `[...document.querySelectorAll('button, input, [role=tab], [role=radio], [role=checkbox]')]
@@ -131,3 +131,9 @@ for (const [size, screen] of Object.entries(SCREENS)) {
     );
   }
 }
+
+appTest(
+  'the sample night in the narrowest window',
+  firstNight('narrow', 'en'),
+  { screen: NARROWEST, locale: 'en' },
+);

@@ -5,7 +5,7 @@ import { drawLight, FIELD, starField } from '@testing/star-frames';
 
 import { i18n } from '@/i18n';
 
-import { appTest, SCREENS } from './app';
+import { appTest, NARROWEST, SCREENS } from './app';
 import { eventually } from './canvas';
 import { assertNear, frameOf, viewerOf } from './viewer-steps';
 
@@ -79,6 +79,7 @@ for (const [name, screen, insets, language] of [
     'en',
   ],
   ['a narrow window', { width: 500, height: 820 }, {}, 'en'],
+  ['the narrowest window', NARROWEST, { bottom: 20 }, 'en'],
 ]) {
   appTest(
     `nothing overlaps or is cut at ${name}, ${language}`,

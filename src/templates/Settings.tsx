@@ -42,9 +42,9 @@ export const Settings = (): ReactNode => {
     <Page title={t('common.rail.settings')}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="max-w-4xl flex-row gap-6 pb-4"
+        contentContainerClassName="max-w-4xl gap-6 pb-4 sm:flex-row"
       >
-        <View className="flex-1 gap-4">
+        <View className="gap-4 sm:flex-1">
           <Field
             label={t('settings.language')}
             note={t('settings.languageNote')}
@@ -74,7 +74,7 @@ export const Settings = (): ReactNode => {
             {t('settings.privacy')}
           </Words>
         </View>
-        <View className="flex-1 gap-4">
+        <View className="gap-4 sm:flex-1">
           <ThreadNotice />
           <NumberSetting name="defaultGamma" />
           <NumberSetting name="autoTarget" />

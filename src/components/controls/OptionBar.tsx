@@ -29,7 +29,7 @@ export const OptionBar = <T,>({
   <View
     role="radiogroup"
     aria-label={label}
-    className={`flex-row rounded-lg border border-raised bg-black p-px ${wraps ? 'flex-wrap justify-between' : ''}`}
+    className={`flex-row rounded-lg border border-raised bg-black p-px ${wraps ? 'flex-wrap justify-between' : 'flex-wrap sm:flex-nowrap'}`}
   >
     {options.map((option) => {
       const chosen = option.value === value;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/controls/BackButton';
 
+import { useIsNarrow } from './use-is-narrow';
 import { Words } from './Words';
 
 interface PageProps {
@@ -25,24 +26,36 @@ export const Page = ({
   children,
 }: PageProps): ReactNode => {
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
+  // A full-screen page's title is a name, which its tools must not squeeze out.
+  const wraps = isNarrow && !!onBack;
   return (
     <View
       className="flex-1 bg-page"
       style={{
         paddingTop: top,
         paddingRight: right,
-        paddingBottom: bottom,
-        paddingLeft: onBack ? left : 0,
+        // The rail takes the inset of its own side.
+        paddingBottom: onBack || !isNarrow ? bottom : 0,
+        paddingLeft: onBack || isNarrow ? left : 0,
       }}
     >
       <View
-        className={`min-h-14 flex-row items-center gap-1.5 pr-4 ${onBack ? 'pl-1.5' : 'pl-4'}`}
+        className={`min-h-14 flex-row items-center gap-1.5 pr-4 ${onBack ? 'pl-1.5' : 'pl-4'} ${wraps ? 'flex-wrap py-1.5' : 'flex-nowrap'}`}
       >
         {onBack && <BackButton onPress={onBack} />}
-        <Words kind="title" numberOfLines={1} className="flex-1">
+        <Words
+          kind="title"
+          numberOfLines={wraps ? 2 : 1}
+          className={wraps ? 'shrink grow basis-40' : 'flex-1'}
+        >
           {title}
         </Words>
-        {tools}
+        {wraps ? (
+          <View className="ml-auto flex-row items-center gap-1.5">{tools}</View>
+        ) : (
+          tools
+        )}
       </View>
       <View className="flex-1 sm:flex-row">
         <View className={`flex-1 gap-2 px-4 ${actions ? 'sm:pr-0' : ''}`}>

@@ -6,6 +6,7 @@ import { FileName } from '@/components/files/FileName';
 import { joinFacts } from '@/helpers/format';
 import { nameWith } from '@/helpers/namesakes';
 
+import { useIsNarrow } from './use-is-narrow';
 import { Words } from './Words';
 
 interface RowCardProps {
@@ -22,8 +23,10 @@ interface RowCardProps {
   children?: ReactNode;
   /** On the title's line, which leaves the lines below their full width. */
   chip?: ReactNode;
-  /** Chips, at the end of the part that is tapped. */
+  /** Chips, at the end of the part that is tapped; in a narrow window, under the second line. */
   status?: ReactNode;
+  /** An icon at the end of that part. */
+  end?: ReactNode;
   /** What the chips say, for screen readers, which hear no text inside a button. */
   spoken?: (string | null | false)[];
   /** Controls of their own, before and after the part that is tapped. */
@@ -44,12 +47,14 @@ export const RowCard = ({
   children,
   chip,
   status,
+  end,
   spoken = [],
   before,
   after,
   className = '',
   onPress,
 }: RowCardProps): ReactNode => {
+  const isNarrow = useIsNarrow();
   const body = (
     <>
       {picture}
@@ -73,9 +78,15 @@ export const RowCard = ({
             {detail}
           </Words>
         )}
+        {status && isNarrow && (
+          <View className="flex-row flex-wrap gap-x-3">{status}</View>
+        )}
         {children}
       </View>
-      {status}
+      {status && !isNarrow && (
+        <View className="max-w-[45%] items-end gap-0.5">{status}</View>
+      )}
+      {end}
     </>
   );
   return (

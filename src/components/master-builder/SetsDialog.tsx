@@ -52,7 +52,7 @@ export const SetsDialog = ({ sets, answer }: SetOffer): ReactNode => {
                   tone={type === 'light' ? 'dim' : 'ink'}
                 />
               }
-              status={<Glyph name="chevron-right" tone="dim" />}
+              end={<Glyph name="chevron-right" tone="dim" />}
               onPress={() => answer(set)}
             />
           );

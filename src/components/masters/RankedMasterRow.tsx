@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { accessOf } from '@/actions/files/checks';
 import { AccessChip } from '@/components/files/AccessChip';
@@ -48,7 +47,7 @@ export const RankedMasterRow = ({
         />
       }
       status={
-        <View className="max-w-[45%] items-end gap-0.5">
+        <>
           {judged &&
             match.reasons.map((reason) => (
               <DotChip
@@ -62,7 +61,7 @@ export const RankedMasterRow = ({
               />
             ))}
           {file.accessState !== 'ok' && <AccessChip state={accessOf(file)} />}
-        </View>
+        </>
       }
       spoken={[
         chosen && t('projects.slot.inUse'),

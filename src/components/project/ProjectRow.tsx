@@ -81,14 +81,14 @@ export const ProjectRow = ({
         )
       }
       status={
-        <View className="items-end gap-0.5">
+        <>
           <DotChip
             label={joinFacts([t(`projects.status.${status}`), progress])}
             tone={TONES[status]}
           />
           {unsaved && <DotChip label={t('common.unsaved')} tone="warn" />}
           {access !== 'ok' && <AccessChip state={access} />}
-        </View>
+        </>
       }
       spoken={[
         t(`projects.status.${status}`),

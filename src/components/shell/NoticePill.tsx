@@ -8,14 +8,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '@/components/controls/Tappable';
 import { Glyph } from '@/components/layout/Glyph';
 import { useAnnouncement } from '@/components/layout/use-announcement';
+import { useIsNarrow } from '@/components/layout/use-is-narrow';
 import { Words } from '@/components/layout/Words';
 import { usePhrase } from '@/i18n/use-phrase';
 import { clearNotice, useNotice } from '@/stores/notice.store';
+
+/** In a narrow window the rail and the round actions lie along the bottom. */
+const ABOVE_ACTIONS = 184;
 
 export const NoticePill = (): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const { top, bottom } = useSafeAreaInsets();
+  const lift = useIsNarrow() ? ABOVE_ACTIONS : 12;
   // The Viewer's controls lie along the bottom.
   const [screen]: string[] = useSegments();
   const notice = useNotice((state) => state.notice);
@@ -37,9 +42,11 @@ export const NoticePill = (): ReactNode => {
   return (
     <View
       role="status"
-      className="absolute min-h-11 max-w-[60%] flex-row items-center gap-2 self-center rounded-3xl bg-raised px-4"
+      className="absolute min-h-11 max-w-[90%] flex-row items-center gap-2 self-center rounded-3xl bg-raised px-4 sm:max-w-[60%]"
       style={{
-        ...(screen === 'viewer' ? { top: top + 104 } : { bottom: bottom + 12 }),
+        ...(screen === 'viewer'
+          ? { top: top + 104 }
+          : { bottom: bottom + lift }),
         pointerEvents: notice.undo ? 'auto' : 'none',
       }}
     >

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Tappable } from '@/components/controls/Tappable';
 import { Glyph } from '@/components/layout/Glyph';
+import { useIsNarrow } from '@/components/layout/use-is-narrow';
 import { Words } from '@/components/layout/Words';
 
 const DESTINATIONS = [
@@ -14,22 +15,27 @@ const DESTINATIONS = [
   { route: 'settings', name: 'settings', icon: 'cog' },
 ] as const;
 
+/** In a narrow window it runs along the bottom, which leaves lists the whole width. */
 export const Rail = ({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View
       className="bg-card"
       style={{
         paddingLeft: insets.left,
-        paddingTop: insets.top,
+        paddingTop: isNarrow ? 0 : insets.top,
         paddingBottom: insets.bottom,
       }}
     >
-      <View role="tablist" className="w-20 flex-1 justify-center">
+      <View
+        role="tablist"
+        className={isNarrow ? 'flex-row' : 'w-20 flex-1 justify-center'}
+      >
         {DESTINATIONS.map(({ route, name, icon }) => {
           const active = state.routes[state.index]?.name === route;
           const tone = active ? 'good' : 'dim';
@@ -41,7 +47,7 @@ export const Rail = ({
               aria-selected={active}
               label={label}
               onPress={() => navigation.navigate(route)}
-              className="h-20 shrink items-center justify-center gap-0.5"
+              className={`items-center justify-center gap-0.5 ${isNarrow ? 'h-16 flex-1' : 'h-20 shrink'}`}
             >
               <View
                 className={`rounded-full px-3 py-0.5 ${active ? 'bg-raised' : 'bg-card'}`}

@@ -51,17 +51,19 @@ const Handle = (): ReactNode => (
 
 const CardRow = ({ item }: { item: HeaderCard }): ReactElement => (
   <View className="flex-row items-baseline gap-3 border-t border-raised py-1.5">
-    <Words kind="strong" tone="good" className="w-[18%]">
+    <Words kind="strong" tone="good" className="w-[18%] min-w-24">
       {item.key}
     </Words>
-    <Words selectable className="flex-1">
-      {item.value}
-    </Words>
-    {item.kind !== 'commentary' && (
-      <Words kind="caption" tone="dim" className="flex-1">
-        {item.comment}
+    <View className="flex-1 sm:flex-row sm:items-baseline sm:gap-3">
+      <Words selectable className="sm:flex-1">
+        {item.value}
       </Words>
-    )}
+      {item.kind !== 'commentary' && !!item.comment && (
+        <Words kind="caption" tone="dim" className="sm:flex-1">
+          {item.comment}
+        </Words>
+      )}
+    </View>
   </View>
 );
 

@@ -82,7 +82,7 @@ export const Stage = ({
         {!isBare && (
           <View
             pointerEvents="box-none"
-            className={`gap-1 ${isWide ? 'w-[116px] self-end' : 'flex-row'}`}
+            className={`gap-1 ${isWide ? 'w-[116px] self-end' : 'flex-row flex-wrap'}`}
           >
             {pad}
           </View>

@@ -7,6 +7,7 @@ import { Glyph } from '@/components/layout/Glyph';
 import { Words } from '@/components/layout/Words';
 
 import { PAD_FILL, PAD_KEY } from './PadButton';
+import { useIsWide } from './Stage';
 import type { Stepping } from './use-stepping';
 
 interface StepPadProps {
@@ -29,8 +30,9 @@ export const StepPad = ({
   onShowNight,
 }: StepPadProps): ReactNode => {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   return (
-    <>
+    <View className={`grow gap-1 ${isWide ? 'flex-col' : 'flex-row'}`}>
       <View className="grow flex-row gap-1">
         {ARROWS.map(({ by, icon, name }) => (
           <Tappable
@@ -67,6 +69,6 @@ export const StepPad = ({
           </Words>
         )}
       </Tappable>
-    </>
+    </View>
   );
 };

@@ -57,8 +57,8 @@ export const TopBar = ({ name, info, children }: TopBarProps): ReactNode => {
     >
       <View className="min-h-11 flex-row items-center px-1">
         <BackButton />
-        <View className="flex-1 px-1">
-          <View className="flex-row items-center gap-2.5">
+        <View className="flex-1 p-1 sm:py-0">
+          <View className="sm:flex-row sm:items-center sm:gap-2.5">
             <View
               accessible
               role="heading"
@@ -72,7 +72,7 @@ export const TopBar = ({ name, info, children }: TopBarProps): ReactNode => {
                 kind="caption"
                 tone="dim"
                 numberOfLines={1}
-                className="max-w-[60%] shrink-0"
+                className="shrink-0 sm:max-w-[60%]"
               >
                 {formatCaptured(info.dateObs)}
               </Words>

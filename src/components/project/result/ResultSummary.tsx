@@ -50,7 +50,7 @@ export const ResultSummary = ({ file }: { file: FileRecord }): ReactNode => {
     <View
       className={`max-w-full self-center rounded-xl bg-card/85 ${anySkipped ? '' : 'py-1.5 pr-3'}`}
     >
-      <View className="flex-row items-center gap-3 pl-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 pl-3 sm:flex-nowrap">
         <Words kind="caption" className="mr-auto shrink">
           {joinFacts([
             isOlder && t('projects.result.older'),

@@ -35,15 +35,14 @@ export const ControlPanel = ({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const histLog = useStore(control.store, (state) => state.histLog);
+  const stretch = <StretchControls {...{ control, onType }} />;
   return (
     <View
       role="group"
       aria-label={t('viewer.controls')}
       className={`flex-row gap-x-1 ${isWide ? 'flex-nowrap' : 'flex-wrap'} ${PANEL_CARD}`}
     >
-      <View
-        className={`h-[90px] grow px-1.5 pt-1 ${isWide ? 'shrink basis-24' : 'basis-full'}`}
-      >
+      <View className="h-[90px] shrink grow basis-24 px-1.5 pt-1">
         <Histogram control={control} />
         <HistogramEnds control={control} />
         <PanelButton
@@ -55,7 +54,7 @@ export const ControlPanel = ({
           className="absolute -top-1 right-[12%]"
         />
       </View>
-      <StretchControls {...{ control, onType }} />
+      {isWide && stretch}
       <View className="w-16 gap-0.5">
         <PanelButton
           fill="go"
@@ -76,6 +75,7 @@ export const ControlPanel = ({
           onPress={onFold}
         />
       </View>
+      {!isWide && <View className="w-full flex-row">{stretch}</View>}
     </View>
   );
 };
