@@ -12,6 +12,7 @@ import {
 } from '@testing/combine-cases';
 import { memoryFits } from '@testing/frames';
 import { combineLightsInMemory, randomLights } from '@testing/light-cases';
+import { createNight, stackChosen } from '@testing/lights';
 import { drawLight, FIELD, starField } from '@testing/star-frames';
 
 import { inspectFrame, withFrame } from '@/fits/frame';
@@ -53,6 +54,9 @@ const everyOtherTask = async (job) => {
     const lights = await randomLights(seed, method);
     results.push((await combineLightsInMemory(lights, job)).planes);
   }
+  const { shoot } = createNight();
+  const lights = [shoot(0, 0), shoot(2, 1), shoot(4, 3)];
+  results.push((await stackChosen(lights, {}, job)).planes);
   return results;
 };
 
