@@ -66,7 +66,7 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
     samples: new Float32Array(row * lights.length),
     weights:
       rules[0]!.heaviest > 1 ? new Float32Array(row * lights.length) : null,
-    ends: new Int32Array(row),
+    ends: new Float64Array(row),
     spare: new Float64Array(lights.length),
   };
   const combined = {

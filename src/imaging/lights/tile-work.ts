@@ -86,7 +86,8 @@ export interface PixelStacks {
   samples: Float32Array;
   /** Each sample's, unless the lights are alike. */
   weights: Float32Array | null;
-  ends: Int32Array;
+  /** Floats, which an interpreter stores without converting. */
+  ends: Float64Array;
   /** Room for one pixel's samples. */
   spare: Float64Array;
 }
