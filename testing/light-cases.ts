@@ -164,7 +164,7 @@ export const randomLights = async (seed, method, noise = 30) => {
         scale: differ ? between(0.9, 1.1) : 1,
         sky: [0, 1, 2].map(() => terms(differ && sometimes(0.3) ? 6 : 1, 50)),
         noise: [noise, noise, noise],
-        weight: differ ? between(0.1, 3) : 0.3,
+        weight: differ ? oneOf(0.7, between(0.1, 3)) : 0.3,
       },
     });
   }

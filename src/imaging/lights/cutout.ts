@@ -99,11 +99,12 @@ export const straightened = (
   };
 };
 
-/** What `area` of the stack takes from a light, and `margin` pixels around that. */
+/** What `area` of the stack takes from a light, and `margin` pixels around that. The box starts on the mosaic cell `firstCell`, if there is one. */
 export const cutoutUnder = (
   area: Tile,
   { cos, sin, x0, y0 }: Transform,
   margin: number,
+  firstCell: number | null,
   sensor: Tile,
 ): Cutout => {
   // A pixel's number is then its place rounded down.
@@ -122,14 +123,17 @@ export const cutoutUnder = (
   const rightY = 2 * middleY - leftY;
   const { abs, floor } = Math;
   const reach = (abs(sin) * across + abs(cos) * down) / 2;
-  const box = grown(
-    between(
-      floor(leftX),
-      floor(middleY - reach),
-      floor(rightX) + 1,
-      floor(middleY + reach) + 1,
-    ),
-    margin,
+  let x = floor(leftX) - margin;
+  let y = floor(middleY - reach) - margin;
+  if (firstCell !== null) {
+    x -= (x ^ firstCell) & 1;
+    y -= (y ^ (firstCell >> 1)) & 1;
+  }
+  const box = between(
+    x,
+    y,
+    floor(rightX) + 1 + margin,
+    floor(middleY + reach) + 1 + margin,
   );
   const seen = overlapOf(box, sensor);
   // Columns lost for each row below the leftmost corner, and above it. The rightmost has them the other way round.
@@ -139,9 +143,9 @@ export const cutoutUnder = (
   const last = seen.x + seen.width;
   const spans = new Int32Array(2 * box.height);
   let pixels = 0;
-  for (let y = seen.y, end = y + seen.height; y < end; y++) {
-    const top = y - margin - ROUNDING;
-    const bottom = y + 1 + margin + ROUNDING;
+  for (let row = seen.y, end = row + seen.height; row < end; row++) {
+    const top = row - margin - ROUNDING;
+    const bottom = row + 1 + margin + ROUNDING;
     let left = leftX - margin - ROUNDING;
     if (top > leftY) left += (top - leftY) * falling;
     else if (bottom < leftY) left += (leftY - bottom) * rising;
@@ -151,11 +155,11 @@ export const cutoutUnder = (
     left = left > first ? left | 0 : first;
     right = right < last ? right | 0 : last;
     if (right <= left) continue;
-    spans[2 * (y - box.y)] = left;
-    spans[2 * (y - box.y) + 1] = right;
+    spans[2 * (row - y)] = left;
+    spans[2 * (row - y) + 1] = right;
     pixels += right - left;
   }
   const overhangs = seen.width < box.width || seen.height < box.height;
-  const { x, y, width, height } = box;
+  const { width, height } = box;
   return { x, y, width, height, spans, pixels, overhangs };
 };

@@ -41,7 +41,7 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
     TABLE_BYTES;
   const returned = 4 * planes * pixels;
   const working =
-    5 * lights * TURNED * pixels + 2 * correction + 16 * planes * pixels;
+    4 * lights * TURNED * pixels + 2 * correction + 16 * planes * pixels;
 
   const budget = budgetFor(method);
   const blocks = Math.min(budget.blocks, (sent * planePixels) / pixels);

@@ -2,7 +2,7 @@ import { channelAt } from '@/fits/bayer';
 import type { Frame } from '@/fits/frame';
 import { bytesPerSample, wordTable } from '@/fits/samples';
 import { bendTerms, transformOf } from '@/imaging/basics/placement';
-import { meanOf, median } from '@/imaging/basics/statistics';
+import { meanOf, median, selectRank } from '@/imaging/basics/statistics';
 import type { Tile } from '@/imaging/basics/tile';
 import type { Calibration } from '@/imaging/calibration/calibration';
 import {
@@ -53,11 +53,10 @@ export const calibrationsOf = (
   lights: readonly Pick<Light, 'calibration'>[],
 ): Calibration[] => [...new Set(lights.map(({ calibration }) => calibration))];
 
-/** Scaled so that the lights' median is as noisy as that of lights of weight 1. Like lights weigh 1, exactly. */
+/** Scaled so that the usual one is exactly 1, since such lights are summed fastest. */
 const relativeWeights = (lights: readonly Light[]): number[] => {
-  const first = lights[0]!.normalisation.weight;
-  const weights = lights.map((light) => light.normalisation.weight / first);
-  const usual = meanOf(weights.map(Math.sqrt)) ** 2;
+  const weights = lights.map(({ normalisation }) => normalisation.weight);
+  const usual = selectRank([...weights], weights.length >> 1);
   return weights.map((weight) => weight / usual);
 };
 
@@ -134,6 +133,7 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
     method,
     kappa,
     heaviest: Math.max(...weights),
+    meanWeight: meanOf(weights.map(Math.sqrt)) ** 2,
     sky: {
       level: level || 0,
       noise:
@@ -162,7 +162,6 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
           !!table && JSON.stringify(frame.encoding) === JSON.stringify(usual),
         transform: transformOf(placement, info),
         period: bayerPattern ? 2 : 1,
-        colours,
         bend: placement.bend ?? null,
         scale,
         weight: weights[k]!,
@@ -177,6 +176,7 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
       });
       return {
         frame,
+        redCell: colours && colours.indexOf(0),
         planes: Array.from({ length: info.channels }, (_, n) => inPlane(n)),
         margin:
           (isMosaic && method !== 'mean' ? SPARSE_STACK_MARGIN : 0) +
@@ -208,11 +208,18 @@ export const createTilePlanner = (request: LightsRequest): TilePlanner => {
     const covering = ({
       frame,
       margin,
+      redCell,
       planes,
     }: (typeof known)[number]): TileLight[] => {
       const light = planes[plane]!;
       const { transform, error } = straightened(light, combined, info);
-      const cutout = cutoutUnder(combined, transform, margin + error, sensor);
+      const cutout = cutoutUnder(
+        combined,
+        transform,
+        margin + error,
+        redCell,
+        sensor,
+      );
       return cutout.pixels > 0
         ? [store(frame, { ...light, cutout, bytes: null })]
         : [];

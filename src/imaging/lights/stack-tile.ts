@@ -1,11 +1,11 @@
 import { isScaled } from '@/imaging/calibration/calibration';
 
-import { calibrate, correctionFor, roomFor } from './steps/calibrate';
+import { calibrate, correctionFor } from './steps/calibrate';
 import { combine } from './steps/combine';
 import { correctHotPixels } from './steps/cosmetic';
 import type { FinishedPlane } from './steps/finish';
 import { finish } from './steps/finish';
-import { place } from './steps/place';
+import { orderForPlacing, place } from './steps/place';
 import { clipSparseStacks } from './steps/sparse-stacks';
 import type { CalibratedLight, TileWork } from './tile-work';
 
@@ -13,22 +13,22 @@ import type { CalibratedLight, TileWork } from './tile-work';
 const SAMPLES_PER_STEP = 20_000;
 
 /** Each tile reuses the last one's memory, since allocating it costs more than filling it. */
-let spareRoom: ArrayBuffer | undefined;
+let spareRoom: Float32Array | undefined;
 
-function takeRoom({ groups }: TileWork): ArrayBuffer {
-  let bytes = 0;
+function takeRoom({ groups }: TileWork): Float32Array {
+  let length = 0;
   for (const { lights } of groups)
-    for (const light of lights) bytes += roomFor(light);
+    for (const { cutout } of lights) length += cutout.width * cutout.height;
   const room = spareRoom;
   spareRoom = undefined;
-  return room && room.byteLength >= bytes
+  return room && room.length >= length
     ? room
-    : new ArrayBuffer(Math.ceil(1.1 * bytes));
+    : new Float32Array(Math.ceil(1.1 * length));
 }
 
 function* calibrateLights(
   work: TileWork,
-  room: ArrayBuffer,
+  room: Float32Array,
 ): Generator<void, CalibratedLight[]> {
   const lights: CalibratedLight[] = [];
   let taken = 0;
@@ -36,15 +36,10 @@ function* calibrateLights(
     const correction = correctionFor(work, group);
     for (const light of group.lights) {
       yield;
-      const calibrated = calibrate(
-        work,
-        light,
-        correction,
-        group.area,
-        room,
-        taken,
-      );
-      taken += roomFor(light);
+      const length = light.cutout.width * light.cutout.height;
+      const values = new Float32Array(room.buffer, 4 * taken, length);
+      taken += length;
+      const calibrated = calibrate(work, light, correction, group.area, values);
       if (isScaled(light.darkFit) && group.hotPixels)
         correctHotPixels(calibrated, group.hotPixels);
       lights.push(calibrated);
@@ -59,14 +54,17 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
   const { width, height } = work.combined;
   const isMosaic = rules.length > 1;
   const room = takeRoom(work);
-  const lights = yield* calibrateLights(work, room);
+  const order = orderForPlacing(yield* calibrateLights(work, room), isMosaic);
+  const { lights } = order;
 
   const row = rules.length * width;
+  const isWeighted = lights.some(({ weight }) => weight !== 1);
+  const ends = new Float64Array(row);
   const stacks = {
     samples: new Float32Array(row * lights.length),
-    weights:
-      rules[0]!.heaviest > 1 ? new Float32Array(row * lights.length) : null,
-    ends: new Float64Array(row),
+    weights: isWeighted ? new Float32Array(row * lights.length) : null,
+    ends,
+    alikeEnds: isWeighted ? new Float64Array(row) : ends,
     spare: new Float64Array(lights.length),
   };
   const combined = {
@@ -74,7 +72,7 @@ function* stackTile(work: TileWork): Generator<void, FinishedPlane[]> {
     totals: new Float64Array(row * height),
   };
   const stackRow = (n: number): void => {
-    const tracks = place(lights, work, n, stacks);
+    const tracks = place(order, work, n, stacks);
     rules.forEach((rule, colour) => {
       if (isMosaic && rule.method !== 'mean')
         clipSparseStacks(lights, tracks, stacks, colour, rule);

@@ -22,8 +22,6 @@ export interface TileLight extends StoredCutout {
   darkFit: DarkFit;
   /** From one pixel to the next of its colour. */
   period: 1 | 2;
-  /** The channel that each cell records, by `cellAt`; null unless it is debayered. */
-  colours: number[] | null;
   scale: number;
   /** What is added to each cell after scaling. */
   levels: number[];
@@ -45,8 +43,9 @@ export interface LightGroup {
 export interface ChannelRule {
   method: CombineMethod;
   kappa: number;
-  /** The greatest of the lights' weights: 1 if they are alike. */
+  /** The greatest of the lights' weights, and the one that would make their median as noisy if all had it. */
   heaviest: number;
+  meanWeight: number;
   /** The normalised sky, and its noise in a light of weight 1. */
   sky: { level: number; noise: number };
 }
@@ -66,14 +65,15 @@ export interface TileWork {
   rules: ChannelRule[];
 }
 
-/** A light's cutout as floats that fill its box. Missing pixels, and those off the sensor, are NaN. */
+/**
+ * A light's cutout as floats that fill its box. Missing pixels, and those off the sensor, are NaN.
+ * A debayered light's box starts on red, so a pixel's channel is (row & 1) + (column & 1).
+ */
 export interface CalibratedLight extends Pick<
   TileLight,
-  'cutout' | 'transform' | 'bend' | 'period' | 'colours' | 'sky' | 'weight'
+  'cutout' | 'transform' | 'bend' | 'period' | 'sky' | 'weight'
 > {
   values: Float32Array;
-  /** Which of `TileWork.rules` each belongs to. */
-  channels: Uint8Array;
   /** Some of its pixels on the sensor may be missing. */
   hasGaps: boolean;
 }
@@ -84,10 +84,12 @@ export interface CalibratedLight extends Pick<
  */
 export interface PixelStacks {
   samples: Float32Array;
-  /** Each sample's, unless the lights are alike. */
+  /** Each sample's, unless all are 1. */
   weights: Float32Array | null;
   /** Floats, which an interpreter stores without converting. */
   ends: Float64Array;
+  /** The samples up to here are known to weigh 1. With no weights, this is `ends`. */
+  alikeEnds: Float64Array;
   /** Room for one pixel's samples. */
   spare: Float64Array;
 }

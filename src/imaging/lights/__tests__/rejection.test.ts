@@ -69,7 +69,8 @@ test('where MAD clipping rejects nothing, a pixel stack is clipped as the defini
     const out = { sums: new Float64Array(1), totals: new Float64Array(1) };
     const stacks = {
       samples,
-      ends: Int32Array.of(count),
+      ends: Float64Array.of(count),
+      alikeEnds: Float64Array.of(count),
       spare: new Float64Array(count),
     };
     combine(

@@ -108,56 +108,19 @@ const fittedRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
   }
 };
 
-/** Fills `bytes` with copies of its first `length`. */
-function repeat(bytes: Uint8Array, length: number): void {
-  const { buffer, byteOffset, length: all } = bytes;
-  for (let done = length; done < all; done *= 2)
-    bytes.set(
-      new Uint8Array(buffer, byteOffset, Math.min(done, all - done)),
-      done,
-    );
-}
-
-function fillChannels(
-  channels: Uint8Array,
-  colours: number[],
-  { x, y, width, height }: Tile,
-): void {
-  for (let row = 0; row < 2 && row < height; row++) {
-    const own = channels.subarray(row * width, (row + 1) * width);
-    own[0] = colours[cellAt(x, y + row)]!;
-    own[1] = colours[cellAt(x + 1, y + row)]!;
-    repeat(own, 2);
-  }
-  repeat(channels, 2 * width);
-}
-
-/** The bytes that `calibrate` fills: a float and a channel for each pixel of the box. */
-export const roomFor = ({ cutout }: TileLight): number =>
-  4 * Math.ceil(1.25 * cutout.width * cutout.height);
-
 /**
  * Step 2, with no margin: turns a light's stored cutout into calibrated floats
- * in `room` from byte `start`, on the stack's scale. `correction` is that of `area`.
+ * in `values`, on the stack's scale. `correction` is that of `area`.
  */
 export function calibrate(
   work: TileWork,
   light: TileLight,
   { offset, current, glow, gain }: Correction,
   area: Tile,
-  room: ArrayBuffer,
-  start: number,
+  values: Float32Array,
 ): CalibratedLight {
   const { cutout, levels, period: step, darkFit: fit } = light;
   const { spans, width, height } = cutout;
-  const values = new Float32Array(room, start, width * height);
-  const channels = new Uint8Array(
-    room,
-    start + values.byteLength,
-    values.length,
-  );
-  if (light.colours) fillChannels(channels, light.colours, cutout);
-  else channels.fill(0);
   const { buffer } = light.bytes!;
   const table = light.usesTable ? work.table : null;
   const floats =
@@ -201,17 +164,15 @@ export function calibrate(
     }
     read = end;
   }
-  const { transform, bend, period, colours, sky, weight } = light;
+  const { transform, bend, period, sky, weight } = light;
   return {
     cutout,
     transform,
     bend,
     period,
-    colours,
     sky,
     weight,
     values,
-    channels,
     hasGaps: run.hasGaps,
   };
 }

@@ -27,7 +27,7 @@ function spreadAbout(
 
 /** Rejects a pixel's samples that lie too far from the median of the first `count` of `stacks.spare`, and gives that median. */
 export function rejectFarFromMedian(
-  { samples, weights, ends, spare }: PixelStacks,
+  { samples, weights, ends, alikeEnds, spare }: PixelStacks,
   pixel: number,
   count: number,
   rule: ChannelRule,
@@ -39,16 +39,15 @@ export function rejectFarFromMedian(
   const forStar = height > 0 ? starShare * height : 0;
   const forNoise = noiseReach(rule);
   // A quiet light among noisy ones is surer than their median, whose noise then counts instead.
-  const surest = count / 2;
+  const surest = (rule.meanWeight * count) / 2;
   let spread = -1;
   let kept = pixel;
   for (let i = pixel, end = ends[pixel]!; i < end; i += stride) {
     const value = samples[i]!;
     const distance = value < median ? median - value : value - median;
     const weight = weights ? weights[i]! : 1;
-    const reach = weights
-      ? forNoise / Math.sqrt(weight < surest ? weight : surest)
-      : forNoise;
+    const sure = weight < surest ? weight : surest;
+    const reach = sure === 1 ? forNoise : forNoise / Math.sqrt(sure);
     if (distance > reach + forStar) {
       if (spread < 0) spread = spreadAbout(median, spare, count);
       if (distance > MEDIAN_KAPPAS * rule.kappa * spread) continue;
@@ -59,6 +58,7 @@ export function rejectFarFromMedian(
     }
     kept += stride;
   }
+  if (weights && kept < ends[pixel]!) alikeEnds[pixel] = pixel;
   ends[pixel] = kept;
   return median;
 }

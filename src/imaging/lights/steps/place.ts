@@ -65,7 +65,7 @@ function trackOf(light: CalibratedLight, work: TileWork, row: number): Track {
 }
 
 /**
- * Puts each of a light's samples on the pixel stack of its channel. That is looked up:
+ * Puts each of a light's samples on the pixel stack of its channel. That is worked out:
  * in a turned mosaic, a test for it would go the unexpected way half the time.
  */
 type RowPlacer = (
@@ -76,32 +76,34 @@ type RowPlacer = (
 ) => void;
 
 const placePlainRow: RowPlacer = (light, track, stacks, width) => {
-  const { values, channels, weight } = light;
-  const { samples, weights, ends } = stacks;
+  const { values } = light;
+  const { samples, ends } = stacks;
   const stride = light.cutout.width;
   const count = ends.length;
+  const odd = count > width ? 1 : 0;
   const du = track.u.b;
   const dv = track.v.b;
   let u = track.u.a;
   let v = track.v.a;
   for (let n = 0; n < width; n++, u += du, v += dv) {
-    const i = (v | 0) * stride + (u | 0);
-    const value = values[i]!;
-    const pixel = channels[i]! * width + n;
+    const row = v | 0;
+    const column = u | 0;
+    const value = values[row * stride + column]!;
+    const pixel = ((row & odd) + (column & odd)) * width + n;
     const at = ends[pixel]!;
     samples[at] = value;
-    if (weights) weights[at] = weight;
     if (value === value) ends[pixel] = at + count;
   }
 };
 
-/** For a placement that bends, or a sky that slopes. A cubic is followed by its differences, which takes additions alone. */
-const placeCurvedRow: RowPlacer = (light, track, stacks, width) => {
-  const { values, channels, weight } = light;
+/** For a light with a weight, a bend or a sloping sky. A cubic is followed by its differences, which takes additions alone. */
+const placeAnyRow: RowPlacer = (light, track, stacks, width) => {
+  const { values, weight } = light;
   const { samples, weights, ends } = stacks;
   const { skies } = track;
   const stride = light.cutout.width;
   const count = ends.length;
+  const odd = count > width ? 1 : 0;
   const dddu = 6 * track.u.d;
   const dddv = 6 * track.v.d;
   let ddu = 2 * track.u.c + dddu;
@@ -115,9 +117,10 @@ const placeCurvedRow: RowPlacer = (light, track, stacks, width) => {
     n < width;
     n++, u += du, v += dv, du += ddu, dv += ddv, ddu += dddu, ddv += dddv
   ) {
-    const i = (v | 0) * stride + (u | 0);
-    const value = values[i]!;
-    const channel = channels[i]!;
+    const row = v | 0;
+    const column = u | 0;
+    const value = values[row * stride + column]!;
+    const channel = (row & odd) + (column & odd);
     const sky = skies && skies[channel]!;
     const pixel = channel * width + n;
     const at = ends[pixel]!;
@@ -129,7 +132,7 @@ const placeCurvedRow: RowPlacer = (light, track, stacks, width) => {
 
 /** Closes the gaps that missing samples leave in the pixel stacks from `first` up to `last`. */
 function closeGaps(
-  { samples, weights, ends }: PixelStacks,
+  { samples, ends }: PixelStacks,
   first: number,
   last: number,
 ): void {
@@ -140,37 +143,28 @@ function closeGaps(
       const value = samples[i]!;
       if (value !== value) continue;
       samples[kept] = value;
-      if (weights) weights[kept] = weights[i]!;
       kept += stride;
     }
     ends[pixel] = kept;
   }
 }
 
-const givesRuns = ({
-  colours,
-  bend,
-  sky,
-  transform,
-}: CalibratedLight): boolean =>
-  !colours && !bend && !sky && transform.cos === 1 && transform.sin === 0;
-
-/** Grey lights that have only shifted give a run of their pixels each, which is copied whole. */
+/** Each of the first `runs` lights gives a run of its pixels, which is copied whole. */
 function placeRuns(
   lights: CalibratedLight[],
   tracks: Track[],
+  runs: number,
   stacks: PixelStacks,
 ): void {
-  const { samples, weights, ends } = stacks;
+  const { samples, ends } = stacks;
   const count = ends.length;
   let filled = 0;
   // The pixels that every run reaches.
   let first = 0;
   let last = count;
-  for (let k = 0; k < lights.length; k++) {
+  for (let k = 0; k < runs; k++) {
     const light = lights[k]!;
     const { values, cutout } = light;
-    if (!givesRuns(light)) continue;
     const column = tracks[k]!.u.a | 0;
     const row = tracks[k]!.v.a | 0;
     const from = cutout.spans[2 * row]! - cutout.x - column;
@@ -181,7 +175,6 @@ function placeRuns(
     if (light.hasGaps) last = 0;
     const start = values.byteOffset + 4 * (row * cutout.width + column);
     samples.set(new Float32Array(values.buffer, start, count), filled);
-    weights?.fill(light.weight, filled, filled + count);
     filled += count;
   }
   for (let pixel = 0; pixel < count; pixel++) ends[pixel] = filled + pixel;
@@ -190,22 +183,54 @@ function placeRuns(
   closeGaps(stacks, Math.max(first, last), count);
 }
 
+/** A tile's lights, the simplest to place first. */
+export interface PlacingOrder {
+  lights: CalibratedLight[];
+  /** How many are grey and have only shifted, and how many, with those, have no weight, bend or sloping sky. */
+  runs: number;
+  plain: number;
+  /** How many weigh 1. */
+  alike: number;
+}
+
+export function orderForPlacing(
+  lights: CalibratedLight[],
+  isMosaic: boolean,
+): PlacingOrder {
+  const kinds: CalibratedLight[][] = [[], [], [], []];
+  for (const light of lights) {
+    const { transform, bend, sky, weight } = light;
+    let kind = isMosaic || transform.cos !== 1 || transform.sin !== 0 ? 1 : 0;
+    if (bend || sky) kind = 2;
+    kinds[weight === 1 ? kind : 3]!.push(light);
+  }
+  const upTo = (kind: number): number => kinds.slice(0, kind).flat().length;
+  return {
+    lights: kinds.flat(),
+    runs: upTo(1),
+    plain: upTo(2),
+    alike: upTo(3),
+  };
+}
+
 /** Step 4, with no margin: fills `stacks` with each light's nearest pixels for one row of the tile, and gives where it found them. */
 export function place(
-  lights: CalibratedLight[],
+  { lights, runs, plain, alike }: PlacingOrder,
   work: TileWork,
   row: number,
   stacks: PixelStacks,
 ): Track[] {
+  const { weights, ends, alikeEnds } = stacks;
+  const { width } = work.combined;
   const tracks: Track[] = [];
   const count = lights.length;
   for (let k = 0; k < count; k++) tracks[k] = trackOf(lights[k]!, work, row);
-  placeRuns(lights, tracks, stacks);
-  for (let k = 0; k < count; k++) {
-    const light = lights[k]!;
-    const placeRow = light.bend || light.sky ? placeCurvedRow : placePlainRow;
-    if (!givesRuns(light))
-      placeRow(light, tracks[k]!, stacks, work.combined.width);
+  placeRuns(lights, tracks, runs, stacks);
+  weights?.fill(1, 0, alike * ends.length);
+  for (let k = runs; k < count; k++) {
+    if (k === alike) alikeEnds.set(ends);
+    const placeRow = k < plain ? placePlainRow : placeAnyRow;
+    placeRow(lights[k]!, tracks[k]!, stacks, width);
   }
   return tracks;
 }

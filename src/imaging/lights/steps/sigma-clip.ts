@@ -27,18 +27,23 @@ interface Row {
 
 /** Lists in `stacks.spare` where a pixel's samples beyond `reach` are, and counts them. */
 function setAside(
-  { samples, weights, ends, spare }: PixelStacks,
+  { samples, weights, ends, alikeEnds, spare }: PixelStacks,
   pixel: number,
   mean: number,
   reach: number,
 ): number {
   const stride = ends.length;
-  const most = reach * reach;
+  const alikeEnd = alikeEnds[pixel]!;
+  const least = mean - reach;
+  const most = mean + reach;
   let count = 0;
-  for (let i = pixel, end = ends[pixel]!; i < end; i += stride) {
+  for (let i = pixel; i < alikeEnd; i += stride) {
+    const value = samples[i]!;
+    if (value < least || value > most) spare[count++] = i;
+  }
+  for (let i = alikeEnd, end = ends[pixel]!; i < end; i += stride) {
     const distance = samples[i]! - mean;
-    const squared = distance * distance * (weights ? weights[i]! : 1);
-    if (squared > most) spare[count++] = i;
+    if (distance * distance * weights![i]! > reach * reach) spare[count++] = i;
   }
   return count;
 }
@@ -115,104 +120,61 @@ function clipPixel(row: Row, pixel: number, allSquares: number): void {
   out.totals[at] = total;
 }
 
-/** Whether either clip could reject the sample that is `furthest` from the mean. All but `count` are squared. */
-const mayReject = (
-  furthest: number,
-  scatter: number,
-  count: number,
-  kappa: number,
-  madReach: number,
-): boolean =>
-  (furthest * count > kappa * scatter ||
-    furthest * (count + 3) > madReach * (count - 1.5)) &&
-  count > 2;
-
-// Hermes copies, on each turn of a loop, every variable that a branch or an empty loop could skip.
-// So these two declare nothing within a branch, and go once through an empty pixel stack too.
-function sumAlike(
-  row: Row,
-  first: number,
-  last: number,
-  kappa: number,
-  madReach: number,
-): void {
-  const { samples, ends } = row.stacks;
+/** Sums each pixel stack: the samples of weight 1, which need only one pass, and then any others. */
+function sumPixels(row: Row, first: number, last: number): void {
+  const { samples, weights, ends, alikeEnds } = row.stacks;
   const { sums, totals } = row.out;
   const stride = ends.length;
+  const fewest = row.rule.method === 'mean' ? Infinity : 3;
+  const clipSquared = row.rule.kappa ** 2;
+  const madSquared = noiseReach(row.rule) ** 2;
   for (let pixel = first, at = row.start + first; pixel < last; pixel++, at++) {
-    const end = ends[pixel]!;
+    const alikeEnd = alikeEnds[pixel]!;
+    const end = weights ? ends[pixel]! : alikeEnd;
     let least = samples[pixel]!;
     let most = least;
-    let sum = 0;
-    let squares = 0;
-    let i = pixel;
-    do {
-      const value = samples[i]!;
-      sum += value;
-      squares += value * value;
-      if (value < least) least = value;
-      if (value > most) most = value;
-    } while ((i += stride) < end);
-    const count = (end - pixel) / stride;
-    const mean = sum / count;
-    const below = mean - least;
-    const above = most - mean;
-    const furthest = below > above ? below * below : above * above;
-    if (count < 1) continue;
-    sums[at] = sum;
-    totals[at] = count;
-    if (mayReject(furthest, squares - sum * mean, count, kappa, madReach))
-      clipPixel(row, pixel, squares);
-  }
-}
-
-function sumWeighted(
-  row: Row,
-  first: number,
-  last: number,
-  kappa: number,
-  madReach: number,
-): void {
-  const { samples, weights, ends } = row.stacks;
-  const { sums, totals } = row.out;
-  const stride = ends.length;
-  for (let pixel = first, at = row.start + first; pixel < last; pixel++, at++) {
-    const end = ends[pixel]!;
-    let sum = 0;
-    let squares = 0;
-    let total = 0;
-    let i = pixel;
-    do {
+    let total = (alikeEnd - pixel) / stride;
+    // Two at a time: on Hermes, a turn of this loop costs as much as a sample does.
+    const odd = total & 1;
+    let sum = odd > 0 ? least : 0;
+    let squares = sum * sum;
+    for (let i = pixel + odd * stride; i < alikeEnd; i += stride) {
+      const one = samples[i]!;
+      const other = samples[(i += stride)]!;
+      sum += one + other;
+      squares += one * one + other * other;
+      if (one < least) least = one;
+      if (other < least) least = other;
+      if (one > most) most = one;
+      if (other > most) most = other;
+    }
+    for (let i = alikeEnd; i < end; i += stride) {
       const value = samples[i]!;
       const weight = weights![i]!;
       const part = weight * value;
       total += weight;
       sum += part;
       squares += part * value;
-    } while ((i += stride) < end);
-    const count = (end - pixel) / stride;
+    }
+    sums[at] = sum;
+    totals[at] = total;
+
     const mean = sum / total;
-    let furthest = 0;
-    i = pixel;
-    do {
+    const reach = least + most < mean + mean ? mean - least : most - mean;
+    let furthest = alikeEnd > pixel ? reach * reach : 0;
+    for (let i = alikeEnd; i < end; i += stride) {
       const distance = samples[i]! - mean;
       const squared = weights![i]! * distance * distance;
       if (squared > furthest) furthest = squared;
-    } while ((i += stride) < end);
-    if (count < 1) continue;
-    sums[at] = sum;
-    totals[at] = total;
-    if (mayReject(furthest, squares - sum * mean, count, kappa, madReach))
+    }
+    const count = (end - pixel) / stride;
+    if (
+      (furthest * count > clipSquared * (squares - sum * mean) ||
+        furthest * (count + 3) > madSquared * (count - 1.5)) &&
+      count >= fewest
+    )
       clipPixel(row, pixel, squares);
   }
-}
-
-function sumPixels(row: Row, first: number, last: number): void {
-  const { stacks, rule } = row;
-  const sum = stacks.weights ? sumWeighted : sumAlike;
-  // Nothing lies beyond NaN, so a mean rejects nothing.
-  if (rule.method === 'mean') sum(row, first, last, NaN, NaN);
-  else sum(row, first, last, rule.kappa ** 2, noiseReach(rule) ** 2);
 }
 
 /** The weighted mean of each pixel stack, clipped if that is the rule's method. */

@@ -23,6 +23,8 @@ import type { Track } from './place';
 
 export const SPARSE_STACK_MARGIN = 1;
 
+const BOX_COLOURS = [0, 1, 1, 2];
+
 /** One light's bilinear value of a colour at a row's nth pixel; NaN if it has none. */
 function colourAt(
   light: CalibratedLight,
@@ -31,15 +33,14 @@ function colourAt(
   colour: number,
 ): number {
   const { values, cutout } = light;
-  const colours = light.colours!;
   const column = (u.a + n * (u.b + n * (u.c + n * u.d))) | 0;
   const row = (v.a + n * (v.b + n * (v.c + n * v.d))) | 0;
-  const cell = cellAt(cutout.x + column, cutout.y + row);
+  const cell = cellAt(column, row);
   const down = cutout.width;
   const at = row * down + column;
-  if (colours[cell] === colour) return values[at]!;
-  const inRow = colours[cell ^ 1] === colour;
-  const inColumn = colours[cell ^ 2] === colour;
+  if (BOX_COLOURS[cell] === colour) return values[at]!;
+  const inRow = BOX_COLOURS[cell ^ 1] === colour;
+  const inColumn = BOX_COLOURS[cell ^ 2] === colour;
   if (inRow || inColumn) {
     const across = inRow ? values[at - 1]! + values[at + 1]! : 0;
     const upright = inColumn ? values[at - down]! + values[at + down]! : 0;
