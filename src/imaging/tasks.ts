@@ -1,3 +1,4 @@
+import { atOnce } from './basics/steps';
 import { COMBINE_STRIP } from './combine/strip';
 import { STACK_TILE } from './lights/stack-tile';
 import { SUM_COLUMNS } from './measure/cell-sums';
@@ -23,12 +24,8 @@ export const TASKS = [
 ] as Task<never, unknown>[];
 
 /** Runs a task to its end, as a worker does. */
-export function runTask({ name, input }: TaskCall): unknown {
-  const steps = TASKS.find((task) => task.name === name)!.steps(input as never);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
+export const runTask = ({ name, input }: TaskCall): unknown =>
+  atOnce(TASKS.find((task) => task.name === name)!.steps(input as never));
 
 /** The answer of a worker that can move buffers between threads. */
 export const replyTo = (call: TaskCall): Reply => ({

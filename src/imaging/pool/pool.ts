@@ -1,10 +1,13 @@
+import type { Steps } from '@/imaging/basics/steps';
+import { inTurns } from '@/imaging/basics/steps';
+
 /**
  * A loop that a worker can run, once it is listed in `tasks.ts`. `steps` takes
- * and returns plain data, and yields wherever the interface may have a turn.
+ * and returns plain data.
  */
 export interface Task<Input, Output> {
   name: string;
-  steps(input: Input): Generator<void, Output>;
+  steps(input: Input): Steps<Output>;
 }
 
 /** Where a job's heavy loops run. */
@@ -26,12 +29,6 @@ export interface Pool {
 
 export const IN_PLACE: Pool = {
   threads: 1,
-  async run(task, load, checkpoint) {
-    const steps = task.steps(await load());
-    for (;;) {
-      await checkpoint();
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
-  },
+  run: async (task, load, checkpoint) =>
+    inTurns(task.steps(await load()), { checkpoint }),
 };

@@ -5,6 +5,7 @@ import type { Phrase } from '@/i18n/phrase';
 import type { Placement } from '@/imaging/basics/placement';
 import { UNMOVED } from '@/imaging/basics/placement';
 import { storedOppositeWays } from '@/imaging/basics/row-order';
+import { inTurns } from '@/imaging/basics/steps';
 import { masterName, rounded } from '@/imaging/basics/wording';
 import type { Job } from '@/imaging/job';
 import { reportFrames } from '@/imaging/job';
@@ -15,7 +16,6 @@ import type { StarMatch } from '@/imaging/stars/match-stars';
 import { followStars, matchStars } from '@/imaging/stars/match-stars';
 import type { AlignmentStar, PackedStars } from '@/imaging/stars/packed-stars';
 import { unpackStars } from '@/imaging/stars/packed-stars';
-import { inTurns } from '@/imaging/stars/steps';
 
 import type { Alignment } from './alignment';
 import type { SkippedLight } from './choose-lights';

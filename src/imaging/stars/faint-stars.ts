@@ -2,13 +2,13 @@ import type { Frame } from '@/fits/frame';
 import { readStoredRows, withFrame } from '@/fits/frame';
 import type { SampleEncoding } from '@/fits/samples';
 import { medianInPlace, SIGMA_PER_MAD } from '@/imaging/basics/statistics';
+import type { Steps } from '@/imaging/basics/steps';
 import type { Job } from '@/imaging/job';
 import type { Task } from '@/imaging/pool/pool';
 
 import { brightestApart, stripsOf } from './find-stars';
 import { FAINT, SKY_RADIUS } from './limits';
 import type { AlignmentStar } from './packed-stars';
-import type { Steps } from './steps';
 import type { StoredStrip } from './stored-strip';
 import { openStrip } from './stored-strip';
 import { spreadOverZones } from './zones';

@@ -1,4 +1,5 @@
 import { medianInPlace } from '@/imaging/basics/statistics';
+import type { Steps } from '@/imaging/basics/steps';
 
 import type { FitRules, StarFit } from './fit-stars';
 import { fitStars } from './fit-stars';
@@ -6,7 +7,6 @@ import { BEND, ROUGHLY } from './limits';
 import type { BentFit } from './solve-bend';
 import { landing, leverageOf, solveBend } from './solve-bend';
 import { createFinder } from './star-finder';
-import type { Steps } from './steps';
 import type { Point, Size } from './zones';
 import { zoneAt, ZONES } from './zones';
 

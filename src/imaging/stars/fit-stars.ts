@@ -1,8 +1,8 @@
 import type { Bend, Transform } from '@/imaging/basics/placement';
+import type { Steps } from '@/imaging/basics/steps';
 
 import { FEWEST_STARS } from './limits';
 import { createFinder } from './star-finder';
-import type { Steps } from './steps';
 import type { Point, Size } from './zones';
 
 /** A shift, turn and scale that lays a reference's stars on a light's. */

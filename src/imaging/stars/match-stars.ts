@@ -1,6 +1,7 @@
 import type { Placement } from '@/imaging/basics/placement';
 import { transformOf } from '@/imaging/basics/placement';
 import { median } from '@/imaging/basics/statistics';
+import type { Steps } from '@/imaging/basics/steps';
 
 import type { MeasuredFit } from './fit-bend';
 import { bendFrom, fitWithBend } from './fit-bend';
@@ -21,7 +22,6 @@ import {
 import type { AlignmentStar } from './packed-stars';
 import { landing } from './solve-bend';
 import { createFinder } from './star-finder';
-import type { Steps } from './steps';
 import type { Point, Size } from './zones';
 import { ZONES } from './zones';
 

@@ -1,3 +1,5 @@
+import { atOnce } from '@/imaging/basics/steps';
+
 import type { LightFigures } from './figures';
 import { fitWithBend } from './fit-bend';
 import { carry, inverseOf } from './fit-stars';
@@ -5,7 +7,6 @@ import { CENTRE_SLACK, MISSING, RECOGNISING } from './limits';
 import { landing } from './solve-bend';
 import type { PatternStar } from './star-pattern';
 import { PATTERN_STARS, patternGrain, unpackPattern } from './star-pattern';
-import { atOnce } from './steps';
 import type { Point, Size } from './zones';
 import { zoneAt } from './zones';
 
