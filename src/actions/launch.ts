@@ -16,6 +16,7 @@ import { projectRecords } from '@/stores/project.store';
 import { useStorageHealth } from '@/stores/record-storage';
 import type { FirstRecords } from '@/stores/record-table';
 import { currentSettings, settingsRecords } from '@/stores/settings.store';
+import { dropStars } from '@/stores/star-cache';
 import { viewRecords } from '@/stores/viewer.store';
 
 import { resumeMeasuring } from './figures/measuring-queue';
@@ -43,6 +44,7 @@ const connectParts = (): void => {
   fileRecords.watch(resumeMeasuring);
   for (const store of [fileRecords, viewRecords, figuresRecords])
     store.watch(reviseFirstScreen);
+  figuresRecords.watch(dropStars);
   useJobs.subscribe(resumeMeasuring);
 };
 

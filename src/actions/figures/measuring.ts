@@ -1,18 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
+import { useSteps } from '@/actions/use-steps';
 import { inBatches } from '@/helpers/batches';
+import type { Steps } from '@/imaging/basics/steps';
+import { atOnce, eachInSteps, inTurns } from '@/imaging/basics/steps';
 import type { Job } from '@/imaging/job';
 import { createJob } from '@/imaging/job';
-import { groupBy } from '@/imaging/masters/sorting/frame-sets';
 import type { LightFigures } from '@/imaging/stars/figures';
 import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import { flawIn, judgeNight } from '@/imaging/stars/judge-lights';
 import { measureEach } from '@/imaging/stars/measure-light';
 import type { ListedLight, Night } from '@/imaging/stars/nights';
 import { splitIntoNights } from '@/imaging/stars/nights';
+import type { PackedStars } from '@/imaging/stars/packed-stars';
 import { figuresOf, figuresRecords } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { fileRecords, infoOf, useFileRecord } from '@/stores/files.store';
+import { recallStars } from '@/stores/star-cache';
 
 import {
   canMeasure,
@@ -22,12 +26,16 @@ import {
   useFailureCount,
 } from './measuring-queue';
 
-export { giveWay, measureFile, starsOf } from './measuring-queue';
+export { giveWay, measureFile } from './measuring-queue';
 
 export interface JudgedLight {
   readonly figures: LightFigures;
   /** Null until enough of its night is measured. */
   readonly verdict: LightVerdict | null;
+  /** Its night is long and still to be judged, so `verdict` would hold up the screen. */
+  readonly isPending: boolean;
+  /** Judges its night between the screen's own turns. */
+  judge(): Promise<unknown>;
 }
 
 /** By file id, those of a list that have been measured. */
@@ -35,7 +43,11 @@ export type JudgedLights = ReadonlyMap<string, JudgedLight>;
 
 interface JudgedNight extends Night {
   verdicts?: (LightVerdict | null)[];
+  judging?: Promise<unknown>;
 }
+
+/** Hermes judges this many lights in some 50 ms. */
+const LONG_NIGHT = 250;
 
 /** By the figures of their first lights. A new frame changes one night, and the others keep their verdicts. */
 const knownNights = new WeakMap<LightFigures, JudgedNight>();
@@ -64,34 +76,69 @@ class LightOfNight implements JudgedLight {
   ) {}
 
   get verdict(): LightVerdict | null {
-    this.night.verdicts ??= judgeNight(this.night);
+    this.night.verdicts ??= atOnce(judgeNight(this.night));
     return this.night.verdicts[this.place] ?? null;
   }
+
+  get isPending(): boolean {
+    return !this.night.verdicts && this.night.lights.length > LONG_NIGHT;
+  }
+
+  judge(): Promise<unknown> {
+    const { night } = this;
+    return (night.judging ??= inTurns(
+      judgeNight(night),
+      createJob({ timeSliceMs: 10 }),
+    ).then((verdicts) => (night.verdicts ??= verdicts)));
+  }
 }
+
+/** While a long night is being judged, a light keeps the verdict that it had. */
+export const useVerdict = (
+  light: JudgedLight | undefined,
+): LightVerdict | null => {
+  const [judged, setJudged] = useState<JudgedLight>();
+  if (light !== judged && !light?.isPending) setJudged(light);
+  useEffect(() => {
+    let isWanted = light !== judged;
+    if (isWanted) void light?.judge().then(() => isWanted && setJudged(light));
+    return () => void (isWanted = false);
+  }, [light, judged]);
+  return judged && judged.figures === light?.figures ? judged.verdict : null;
+};
 
 /** Files for which it differs are not compared. */
 type KeptApartBy = (file: FileRecord) => string | null;
 
+function* listJudged(
+  files: readonly FileRecord[],
+  apartBy: KeptApartBy = () => null,
+): Steps<JudgedLights> {
+  const lists = new Map<string | null, ListedLight[]>();
+  yield* eachInSteps(files, (file, index) => {
+    const figures = figuresOf(file);
+    if (!figures) return;
+    const key = apartBy(file);
+    if (!lists.has(key)) lists.set(key, []);
+    lists.get(key)!.push({ index, info: infoOf(file), figures });
+  });
+  const judged = new Map<string, JudgedLight>();
+  for (const list of lists.values()) {
+    for (const each of yield* splitIntoNights(list)) {
+      const night = nightOf(each);
+      yield* eachInSteps(each.lights, ({ index, figures }, place) =>
+        judged.set(files[index]!.id, new LightOfNight(figures, night, place)),
+      );
+    }
+  }
+  return judged;
+}
+
 /** The stored figures of these files, each judged among the others. It measures nothing. */
 export const judgedLightsOf = (
   files: readonly FileRecord[],
-  apartBy: KeptApartBy = () => null,
-): JudgedLights => {
-  const measured: ListedLight[] = [];
-  files.forEach((file, index) => {
-    const figures = figuresOf(file);
-    if (figures) measured.push({ index, info: infoOf(file), figures });
-  });
-  const lists = groupBy(measured, ({ index }) => apartBy(files[index]!));
-  const judged = new Map<string, JudgedLight>();
-  for (const each of [...lists.values()].flatMap(splitIntoNights)) {
-    const night = nightOf(each);
-    each.lights.forEach(({ index, figures }, place) =>
-      judged.set(files[index]!.id, new LightOfNight(figures, night, place)),
-    );
-  }
-  return judged;
-};
+  apartBy?: KeptApartBy,
+): JudgedLights => atOnce(listJudged(files, apartBy));
 
 const COUNTED_AT_ONCE = 100;
 
@@ -104,8 +151,11 @@ export const findDoubtful = async (
   const job = createJob({ timeSliceMs: 10 });
   const doubtful = new Set<string>();
   for (const batch of inBatches(files, COUNTED_AT_ONCE)) {
-    for (const { id } of batch)
-      if (flawIn(judged.get(id)?.verdict ?? null)) doubtful.add(id);
+    for (const { id } of batch) {
+      const light = judged.get(id);
+      if (light?.isPending) await light.judge();
+      if (flawIn(light?.verdict ?? null)) doubtful.add(id);
+    }
     await job.checkpoint();
     if (signal.aborted) return null;
   }
@@ -123,6 +173,21 @@ export const measureAll = async (
   await measureEach(waiting, job, (file) => tryToMeasure(file, job));
 };
 
+/** By file id. The stars that are still kept of these lights. */
+export const starsOf = async (
+  files: readonly FileRecord[],
+  job: Job,
+): Promise<Map<string, PackedStars>> => {
+  const found = new Map<string, PackedStars>();
+  for (const file of files) {
+    const figures = figuresOf(file);
+    const stars = figures && (await recallStars(file.id, figures));
+    if (stars) found.set(file.id, stars);
+    await job.checkpoint();
+  }
+  return found;
+};
+
 /** Undefined while it is being measured, which comes before any list; null if it cannot be. */
 export const useFigures = (
   fileId: string | null | undefined,
@@ -134,6 +199,8 @@ export const useFigures = (
   return figures ?? (isMeasurable ? undefined : null);
 };
 
+const NONE_JUDGED: JudgedLights = new Map();
+
 const SHORTEST_WAIT_MS = 400;
 /** Keeps the redrawing of a whole season to a small share of the time. */
 const WAIT_MS_A_FILE = 0.3;
@@ -143,31 +210,24 @@ export const useJudgedLights = (
   files: readonly FileRecord[],
   apartBy?: KeptApartBy,
 ): JudgedLights => {
-  const [atFirst, figuresAtFirst] = useMemo(
-    () => [judgedLightsOf(files, apartBy), figuresRecords.use.getState()],
-    [files, apartBy],
+  const [redraws, redraw] = useReducer((count: number) => count + 1, 0);
+  const [listing, figuresThen] = useMemo(
+    () => [() => listJudged(files, apartBy), figuresRecords.use.getState()],
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the count stands for the figures
+    [files, apartBy, redraws],
   );
-  const [since, setSince] = useState<{
-    of: JudgedLights;
-    judged: JudgedLights;
-  }>();
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const redraw = (): void => {
-      timer = undefined;
-      setSince({ of: atFirst, judged: judgedLightsOf(files, apartBy) });
-    };
     const waitMs = Math.max(SHORTEST_WAIT_MS, WAIT_MS_A_FILE * files.length);
     const redrawSoon = (): void => void (timer ??= setTimeout(redraw, waitMs));
     const stop = figuresRecords.watch(redrawSoon);
     // A light may have been measured between the drawing and this.
-    if (figuresRecords.use.getState() !== figuresAtFirst) redrawSoon();
-    const withdraw = measureInBackground(files.map(({ id }) => id));
+    if (figuresRecords.use.getState() !== figuresThen) redrawSoon();
     return () => {
-      withdraw();
       stop();
       clearTimeout(timer);
     };
-  }, [files, apartBy, atFirst, figuresAtFirst]);
-  return since?.of === atFirst ? since.judged : atFirst;
+  }, [files, figuresThen]);
+  useEffect(() => measureInBackground(files.map(({ id }) => id)), [files]);
+  return useSteps(listing, files.length) ?? NONE_JUDGED;
 };

@@ -13,6 +13,7 @@ import type { CombineMethod } from '@/imaging/combine/method';
 import type { Job } from '@/imaging/job';
 import { partOfJob } from '@/imaging/job';
 import { MEASURING_SHARE, stackLights } from '@/imaging/stack/stack-lights';
+import { measureEach } from '@/imaging/stars/measure-light';
 import { figuresOf } from '@/stores/figures.store';
 import type { FileRecord } from '@/stores/files.store';
 import { isWatched, jobOf } from '@/stores/jobs.store';
@@ -78,11 +79,21 @@ const stack = async (
   const usable = setup.groups.flatMap(({ lights }) =>
     lights.map(({ file }) => file),
   );
+  const stars = await starsOf(usable, job);
+  // The system may have cleared the cache.
+  const unsearched = usable.filter(({ id }) => !stars.has(id));
+  const searchedAt =
+    checkedAt + (MEASURING_SHARE * unsearched.length) / listed.length;
+  await measureEach(
+    unsearched,
+    partOfJob(job, checkedAt, searchedAt),
+    async (file) => stars.set(file.id, await measureFile(file, job)),
+  );
   const request = {
     groups: setup.groups.map((group) => ({
       lights: group.lights.map(({ file }) => ({
         file: frameFileOf(file),
-        stars: starsOf(file),
+        stars: stars.get(file.id),
       })),
       masters: masterFiles(group),
     })),
@@ -94,7 +105,7 @@ const stack = async (
     project.name,
     'temporary',
     job,
-    (sink) => stackLights(request, sink, partOfJob(job, checkedAt, 1)),
+    (sink) => stackLights(request, sink, partOfJob(job, searchedAt, 1)),
   );
   const unaligned = new Map(
     result.skipped.map(({ index, reason }) => [usable[index]!.id, reason]),
@@ -133,15 +144,19 @@ const stack = async (
   };
 };
 
-// Long enough to see the count reach its end, and for a double tap on Cancel not to land on Start.
-const linger = (): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, 500));
+/** Long enough to see the count reach its end. */
+const LAST_COUNT_MS = 150;
+/** The second half of a double tap on Cancel must not land on Start. */
+const DOUBLE_TAP_MS = 500;
+
+const linger = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 const present = async (
   { id, name }: ProjectRecord,
   fileId: string,
 ): Promise<void> => {
-  if (isWatched(id)) await linger();
+  if (isWatched(id)) await linger(LAST_COUNT_MS);
   if (isWatched(id)) showInViewer(fileId);
   else showNotice({ key: 'projects.progress.finished', values: { name } });
 };
@@ -190,7 +205,7 @@ const run = async (
       await present(project, result.fileRefId);
     } catch (error) {
       markFailure(error);
-      if (signal.aborted && isWatched(id)) await linger();
+      if (signal.aborted && isWatched(id)) await linger(DOUBLE_TAP_MS);
     }
   }).catch(markFailure);
   // The earlier result goes only now that another has taken its place.

@@ -94,7 +94,7 @@ export const RecentList = ({
             <RecentRow
               id={item.id}
               mark={tellApart(item)}
-              verdict={judged.get(item.id)?.verdict ?? null}
+              judged={judged.get(item.id)}
             />
           )
         }

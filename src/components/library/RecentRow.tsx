@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFigures } from '@/actions/figures/measuring';
+import type { JudgedLight } from '@/actions/figures/measuring';
+import { useFigures, useVerdict } from '@/actions/figures/measuring';
 import { accessOf } from '@/actions/files/checks';
 import { openRecent } from '@/actions/library/library';
 import { removeRow } from '@/actions/library/removing';
@@ -28,7 +29,6 @@ import {
 } from '@/helpers/format';
 import { nameWith } from '@/helpers/namesakes';
 import { usePhrase } from '@/i18n/use-phrase';
-import type { LightVerdict } from '@/imaging/stars/judge-lights';
 import type { FileRecord } from '@/stores/files.store';
 import { infoOf, useFileRecord } from '@/stores/files.store';
 import { folderIdOf } from '@/stores/folders.store';
@@ -40,7 +40,7 @@ interface RecentRowProps {
   id: string;
   /** What tells it from the frames of the same name. */
   mark: string | null;
-  verdict: LightVerdict | null;
+  judged: JudgedLight | undefined;
 }
 
 const factsOf = (t: TFunction, file: FileRecord): (string | null)[] => {
@@ -61,11 +61,12 @@ const typeOf = (t: TFunction, file: FileRecord): string | null => {
   return type && type !== 'light' ? t(`common.type.${type}`) : null;
 };
 
-export const RecentRow = ({ id, mark, verdict }: RecentRowProps): ReactNode => {
+export const RecentRow = ({ id, mark, judged }: RecentRowProps): ReactNode => {
   const { t } = useTranslation();
   const say = usePhrase();
   const file = useFileRecord(id);
   const figures = useFigures(file && !isCalibration(file) ? id : null);
+  const verdict = useVerdict(judged);
   const folderId = file && folderIdOf(file);
   useFileCheck(id);
   useFollowing(folderId);

@@ -1,3 +1,5 @@
+import type { Steps } from '@/imaging/basics/steps';
+
 import { ANCHOR, FEWEST_COMPARED, FEWEST_STARS, SURE_STARS } from './limits';
 import type { ListedLight } from './nights';
 import type { PatternMatch } from './pattern-match';
@@ -24,7 +26,9 @@ const isReal = ({ members }: Field): boolean =>
     members.some(({ match }) => match.moved));
 
 /** The fields of a night whose lights are in order of capture. */
-export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
+export function* splitIntoFields(
+  night: readonly ListedLight[],
+): Steps<Field[]> {
   const homes = new Array<Field | undefined>(night.length);
   const join = (at: number, field: Field): boolean => {
     const { index, info, figures } = night[at]!;
@@ -49,6 +53,7 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
   // The field seen last comes first.
   const fields: Field[] = [];
   for (let at = 0; at < night.length; at++) {
+    yield;
     let place = 0;
     while (
       place < Math.min(fields.length, RECENT_FIELDS) &&
@@ -75,6 +80,7 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
       next++;
       continue;
     }
+    yield;
     const around = placed
       .slice(Math.max(0, next - 1), next + 1)
       .sort((a, b) => Math.abs(a - at) - Math.abs(b - at))
@@ -83,4 +89,4 @@ export const splitIntoFields = (night: readonly ListedLight[]): Field[] => {
       around[0]!.strays.push(night[at]!);
   }
   return [...real];
-};
+}

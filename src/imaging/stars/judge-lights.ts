@@ -1,6 +1,8 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import type { Phrase } from '@/i18n/phrase';
 import { medianInPlace, selectRank } from '@/imaging/basics/statistics';
+import type { Steps } from '@/imaging/basics/steps';
+import { atOnce } from '@/imaging/basics/steps';
 import { tenths } from '@/imaging/basics/wording';
 import { sameExposure } from '@/imaging/matching/settings';
 
@@ -200,16 +202,16 @@ const judgeField = (
 };
 
 /** In the order of the night's lights. */
-export const judgeNight = ({
+export function* judgeNight({
   lights,
   peers,
-}: Night): (LightVerdict | null)[] => {
+}: Night): Steps<(LightVerdict | null)[]> {
   const verdicts = new Map<number, LightVerdict | null>();
   if (lights.length >= FEWEST_COMPARED)
-    for (const field of splitIntoFields(lights))
+    for (const field of yield* splitIntoFields(lights))
       judgeField(field, peers, verdicts);
   return lights.map(({ index }) => verdicts.get(index) ?? null);
-};
+}
 
 /**
  * Each light against the others of its night, filter and field. Null for one that is
@@ -224,8 +226,8 @@ export const judgeLights = (
     if (figures && (info.imageType ?? 'light') === 'light')
       listed.push({ index, info, figures });
   });
-  for (const night of splitIntoNights(listed))
-    judgeNight(night).forEach((verdict, n) => {
+  for (const night of atOnce(splitIntoNights(listed)))
+    atOnce(judgeNight(night)).forEach((verdict, n) => {
       verdicts[night.lights[n]!.index] = verdict;
     });
   return verdicts;

@@ -1,5 +1,7 @@
 import type { FrameInfo } from '@/fits/frame-info';
 import { timeOf } from '@/fits/frame-info';
+import type { Steps } from '@/imaging/basics/steps';
+import { eachInSteps, sortInSteps } from '@/imaging/basics/steps';
 
 import type { LightFigures } from './figures';
 import { DAYTIME_MS, SOFT_TIMES_BEST } from './limits';
@@ -50,29 +52,36 @@ export interface Night {
 const MOST_PEERS = 64;
 
 /** Groups lights by camera, filter and named target, and splits the groups at daytime gaps. Each is in order of capture. */
-export const splitIntoNights = (lights: readonly ListedLight[]): Night[] => {
+export function* splitIntoNights(
+  lights: readonly ListedLight[],
+): Steps<Night[]> {
   const setups = new Map<string, { light: ListedLight; time: number }[]>();
-  for (let n = 0; n < lights.length; n++) {
-    const light = lights[n]!;
+  yield* eachInSteps(lights, (light) => {
     const { setup, time } = setupAndTime(light);
     if (!setups.has(setup)) setups.set(setup, []);
     setups.get(setup)!.push({ light, time: time ?? 0 });
-  }
-  return [...setups.values()].flatMap((timed) => {
+  });
+  const all: Night[] = [];
+  for (const alike of setups.values()) {
     const nights: ListedLight[][] = [];
     const peers: ListedLight[] = [];
-    const stride = Math.ceil(timed.length / MOST_PEERS);
-    timed.sort((a, b) => a.time - b.time || a.light.index - b.light.index);
-    timed.forEach(({ light, time }, n) => {
+    const stride = Math.ceil(alike.length / MOST_PEERS);
+    const timed = yield* sortInSteps(
+      alike,
+      (a, b) => a.time - b.time || a.light.index - b.light.index,
+    );
+    yield* eachInSteps(timed, ({ light, time }, n) => {
       if (n === 0 || time - timed[n - 1]!.time > DAYTIME_MS) nights.push([]);
       nights[nights.length - 1]!.push(light);
       if (n % stride === 0 && light.figures.hfr) peers.push(light);
     });
     const soft =
       SOFT_TIMES_BEST * Math.min(...peers.map(({ figures }) => figures.hfr!));
-    return nights.map((lights) => ({
-      lights,
-      peers: lights.some(({ figures }) => figures.hfr! > soft) ? peers : [],
-    }));
-  });
-};
+    for (const lights of nights)
+      all.push({
+        lights,
+        peers: lights.some(({ figures }) => figures.hfr! > soft) ? peers : [],
+      });
+  }
+  return all;
+}

@@ -9,6 +9,7 @@ export type StarFlux = Pick<Star, 'x' | 'y' | 'flux'>;
 /** A light's stars as they wait to be aligned: a tenth of the memory that objects take. */
 export type PackedStars = Float32Array;
 
+// The app keeps these between launches: other fields need another file name in `star-cache.ts`.
 const FIELDS = 9;
 const CLIPPED = 5;
 const PROFILE = 6;

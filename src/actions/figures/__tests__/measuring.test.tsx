@@ -1,6 +1,7 @@
 import { freshInstall } from '@testing/fresh-install';
 import { files } from '@testing/memory-files';
 import { renderHook, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import { checkAccess, registerFiles } from '@/actions/files/files';
 import { runJob } from '@/actions/jobs';
@@ -17,6 +18,7 @@ import {
   measureAll,
   useFigures,
   useJudgedLights,
+  useVerdict,
 } from '../measuring';
 
 jest.mock('@/services/files.service', () => require('@testing/memory-files'));
@@ -84,6 +86,31 @@ test('a list is measured from its visible row on, and judged, with no change to 
     lights.map(({ id }) => result.current[0].get(id).verdict.kind),
   ).toEqual(['good', 'good', 'soft', 'good', 'good', 'good']);
   expect(fileRecords.use.getState()).toBe(table);
+});
+
+test('a long night is judged after its rows are drawn, and a new frame blanks no verdict', async () => {
+  const night = await addNight();
+  await measureAll(night, createJob());
+  const copies = Array.from({ length: 300 }, (_, n) => {
+    const id = `copy${n}`;
+    figuresRecords.put({ ...figuresRecords.find(night[n % 2].id), id });
+    return { ...night[n % 2], id };
+  });
+  const shown = [];
+  const { rerender } = renderHook(
+    (lights) => {
+      const light = useJudgedLights(lights).get(night[2].id);
+      const kind = useVerdict(light)?.kind;
+      const state = `${kind}${light.isPending ? ', pending' : ''}`;
+      useEffect(() => void shown.push(state), [state]);
+    },
+    { initialProps: [...night, ...copies.slice(1)] },
+  );
+  await waitFor(() => expect(shown).toEqual(['undefined, pending', 'soft']));
+  rerender([...night, ...copies]);
+  await waitFor(() =>
+    expect(shown.slice(2)).toEqual(['soft, pending', 'soft']),
+  );
 });
 
 test.each([

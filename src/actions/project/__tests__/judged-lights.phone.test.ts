@@ -10,6 +10,7 @@ import { Fault } from '@/fits/fault';
 import { createJob } from '@/imaging/job';
 import { skipHeading } from '@/imaging/stack/skip-heading';
 import { SEARCH_STRIP } from '@/imaging/stars/search-strip';
+import { cache } from '@/services/cache.service';
 import { fileRecords } from '@/stores/files.store';
 import { projectRecords } from '@/stores/project.store';
 import { flushRecords } from '@/stores/record-storage';
@@ -69,7 +70,12 @@ test('its own tick outranks a verdict that is shown, but makes no reference', as
 test.each([
   ['Start', 5, async () => {}],
   ['an earlier step', 0, measure],
-  ['an earlier launch', 4, () => measure().then(flushRecords).then(launch)],
+  ['an earlier launch', 0, () => measure().then(flushRecords).then(launch)],
+  [
+    'an earlier launch, with one’s stars cleared,',
+    1,
+    () => measure().then(() => cache.remove(`${idAt(2)}.stars`)),
+  ],
 ])(
   'lights measured by %s take %d searches after Start',
   async (_, searches, before) => {

@@ -4,13 +4,13 @@ import { testLimit } from '@testing/limit';
 
 import { describeFrame } from '@/fits/frame-info';
 import { placerFor } from '@/imaging/basics/placement';
+import { atOnce } from '@/imaging/basics/steps';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 import { alignLights } from '@/imaging/stack/align';
 
 import { matchStars } from '../match-stars';
 import { packStars } from '../packed-stars';
-import { atOnce } from '../steps';
 import { spreadOverZones, zoneAt } from '../zones';
 
 const times = (count, make) => Array.from({ length: count }, (_, n) => make(n));

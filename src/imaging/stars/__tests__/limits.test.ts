@@ -3,6 +3,7 @@ import { memoryFits } from '@testing/frames';
 
 import { withFrame } from '@/fits/frame';
 import { transformOf, UNMOVED } from '@/imaging/basics/placement';
+import { atOnce } from '@/imaging/basics/steps';
 import { createJob } from '@/imaging/job';
 import { createRandom } from '@/imaging/simulation/random';
 
@@ -12,7 +13,6 @@ import { matchStars } from '../match-stars';
 import { starFigures } from '../measure-light';
 import { matchPattern } from '../pattern-match';
 import { packPattern } from '../star-pattern';
-import { atOnce } from '../steps';
 import { transparencies } from '../transparency';
 
 const times = (count, make) => Array.from({ length: count }, (_, n) => make(n));
