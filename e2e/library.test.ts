@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { memoryFits } from '@testing/frames';
 
 import { appTest, SCREENS } from './app';
+import { eventually } from './canvas';
 import { seedLibrary } from './season';
 import { frameOf, viewerOf } from './viewer-steps';
 
@@ -214,7 +215,8 @@ appTest(
     await page.mouse.wheel(0, -9000);
     await row.waitFor();
     await app.control('button', 'first.fits').waitFor();
-    assert.equal((await rowsOf(app))[0], name);
+    // A long list is sorted between the screen's turns.
+    await eventually(async () => assert.equal((await rowsOf(app))[0], name));
   },
 );
 

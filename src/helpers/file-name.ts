@@ -14,7 +14,7 @@ const UNIT_AFTER =
 
 /** Capture programs count frames, or stamp their time, in the last long number that is no setting. */
 const frameNumberIn = (name: string): RegExpMatchArray | undefined => {
-  const counts = [...name.matchAll(/\d+/g)].filter(
+  const counts = [...name.matchAll(/\d{4}-\d\d-\d\d(?!\d)|\d+/g)].filter(
     ({ 0: digits, index }) =>
       !SETTING_BEFORE.test(name.slice(0, index)) &&
       !UNIT_AFTER.test(name.slice(index + digits.length)),

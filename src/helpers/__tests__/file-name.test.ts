@@ -10,6 +10,7 @@ test.each([
   ['kelt-16-b-S001-R001-C084-r.fit', '084-r.fit'],
   ['L_0042_ISO800_300s__20C_backyard.fit', '0042'],
   ['Pleiades_0107_exp_120_gain_100_offset_30.fits', '0107'],
+  ['master_dark_180s_gain100_-10C_ZWO-ASI2600MC_2026-09-14', '2026-09-14'],
   ['a master of no number at all 🔭🔭🔭🔭🔭🔭🔭.fits', '🔭🔭🔭🔭🔭🔭🔭.fits'],
 ])('%s never loses %s', (name, kept) => {
   const parts = splitName(name);

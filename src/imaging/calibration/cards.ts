@@ -103,7 +103,7 @@ const darkFitCards = (
   addMedian('CALIBSCL', scales, 'dark current scaled');
   addMedian('CALIBGLW', glows, 'glow scaled apart');
   if (correctedPixels > 0) {
-    const comment = `hot pixels mended${among(scales.length)}`;
+    const comment = `hot pixels replaced${among(scales.length)}`;
     cards.push(makeCard('CALIBHOT', correctedPixels, comment));
   }
   return cards;
