@@ -78,19 +78,18 @@ const rawRun: RunLoop = (run, i, end, _toMasters, toValues, level) => {
     values[i + toValues] = table![stored[i]!]! * scale + level;
 };
 
-// Floats are decoded on the way, which spares them a pass.
+// Floats with both masters or neither are decoded on the way, which spares them a pass.
 const floatRun: RunLoop = (run, i, end, toMasters, toValues, level) => {
   const { floats, offset, gain, values, step, scale } = run;
   for (; i < end; i += step) {
     const at = i + toMasters;
-    let value = floats!.getFloat32(4 * i);
-    if (!(value - value <= 0)) {
-      value = NaN;
-      run.hasGaps = true;
-    }
-    if (offset) value -= offset[at]!;
-    if (gain) value *= gain[at]!;
-    values[i + toValues] = value * scale + level;
+    const value = floats!.getFloat32(4 * i);
+    values[i + toValues] =
+      (gain ? (value - offset![at]!) * gain[at]! : value) * scale + level;
+    // Only a finite value less itself is 0.
+    if (value - value <= 0) continue;
+    values[i + toValues] = NaN;
+    run.hasGaps = true;
   }
 };
 
@@ -124,7 +123,7 @@ export function calibrate(
   const { buffer } = light.bytes!;
   const table = light.usesTable ? work.table : null;
   const floats =
-    isPlainFloat(light.encoding) && !isFitted(fit)
+    isPlainFloat(light.encoding) && !isFitted(fit) && !offset === !gain
       ? new DataView(buffer)
       : null;
   const stored =
