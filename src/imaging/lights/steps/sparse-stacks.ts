@@ -17,9 +17,9 @@ import type {
   ChannelRule,
   PixelStacks,
 } from '@/imaging/lights/tile-work';
+import type { Track } from '@/imaging/lights/track';
 
 import { noiseReach, rejectFarFromMedian } from './mad-clip';
-import type { Track } from './place';
 
 export const SPARSE_STACK_MARGIN = 1;
 
