@@ -36,7 +36,8 @@ export interface JobOptions {
   timeSliceMs?: number;
 }
 
-export const TIME_SLICE_MS = 30;
+/** With the step that overruns it, a turn stays under 50 ms. */
+export const TIME_SLICE_MS = 20;
 
 let giveTurn = (resume: () => void): void => void setTimeout(resume, 0);
 

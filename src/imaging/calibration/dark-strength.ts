@@ -72,6 +72,7 @@ export const sampleHotPixels = (
       const first = strip * rows;
       const count = Math.min(rows, height - first);
       const values = await readRows(open, { plane: 0, first, count });
+      await job.checkpoint();
       forEachOutlier(values, least, dark.level + least, (i, excess) => {
         const x = i % width;
         if (x < EXCESS_REACH || x >= width - EXCESS_REACH) return;

@@ -8,7 +8,7 @@ import { samplePlane } from '@/imaging/measure/sample';
 const LEAST_SIDE = 16;
 const MOST_CELLS = 96;
 const SAMPLES = 64;
-const ROWS_A_TURN = 8;
+const ROWS_A_TURN = 4;
 
 /** Square cells over a frame. */
 export interface Grid {

@@ -54,6 +54,7 @@ export const stackFromFiles = async (
     })),
   );
   if (blocker) throw blocker;
+  await job.checkpoint();
 
   const { groups, ...remarks } = await chooseAmongFiles(
     usable.map((index) => ({ ...lights[index]!, index })),
