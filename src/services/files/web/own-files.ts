@@ -38,21 +38,29 @@ export const createOwnOutput = async (
   const inTurn = <T>(task: () => Promise<T>): Promise<T> =>
     queue(task).catch(rethrowAsFault);
   let stream: FileSystemWritableFileStream | null = null;
+  let written = Promise.resolve();
 
   // Written bytes reach the file only when the stream closes.
   const commit = async (): Promise<File> => {
+    await written;
     await stream?.close();
     stream = null;
     return handle.getFile();
   };
 
   return {
-    write: (position, bytes) =>
-      inTurn(async () => {
+    // A write is a slow trip, so the job goes on meanwhile, and hears of a failure at its next call.
+    write(position, bytes) {
+      const data = bytes.slice();
+      const earlier = written;
+      written = inTurn(async () => {
+        await earlier;
         stream ??= await handle.createWritable({ keepExistingData: true });
-        const data = bytes as Uint8Array<ArrayBuffer>;
         await stream.write({ type: 'write', position, data });
-      }),
+      });
+      written.catch(() => {});
+      return earlier;
+    },
     readBack: () => inTurn(async () => blobSource(await commit())),
     finish: () =>
       inTurn(async () => ({ ...location, sizeBytes: (await commit()).size })),
