@@ -31,19 +31,45 @@ export const master = async (app) => {
   );
 };
 
-export const stack = async (app) => {
+const FIGURES_STORED = `new Promise((resolve) => {
+  indexedDB.open('fieldstack-records').onsuccess = ({ target }) => {
+    const rows = target.result.transaction('rows').objectStore('rows').getAll(IDBKeyRange.bound('figures:', 'figures;'));
+    rows.onsuccess = () => resolve(rows.result.flatMap((row) => row.split('\\n')).length);
+  };
+})`;
+
+const COUNT_LIGHTS_READ = `{
+  const slice = Blob.prototype.slice;
+  Blob.prototype.slice = function (start, end) {
+    if (this.name?.startsWith('light')) lightsRead += (end - start) / this.size;
+    return slice.call(this, start, end);
+  };
+  window.lightsRead = 0;
+}`;
+
+/** The runner's time always includes measuring the lights, which the app starts as they are added. */
+const timeStack = (afterRelaunch) => async (app) => {
   const lights = await putFrames(app, { kind: 'light', count: 12 });
   const [dark] = await putFrames(app, { kind: 'masterDark', bitpix: -32 });
   const [flat] = await putFrames(app, { kind: 'masterFlat', bitpix: -32 });
   await newProject(app, 'Timing', lights);
   await chooseMasterFile(app, 'dark', dark);
   await chooseMasterFile(app, 'flat', flat);
+  if (afterRelaunch) {
+    while ((await app.page.evaluate(FIGURES_STORED)) < lights.length)
+      await app.page.waitForTimeout(500);
+    await app.relaunch();
+    await app.goTo('Stacks');
+    await app.tap('Timing');
+  }
   await app.page.waitForTimeout(3000);
+  await app.page.evaluate(COUNT_LIGHTS_READ);
   const stacking = await seconds(async () => {
     await app.tap('Start');
     await untilShown(app, /Unsaved/);
   });
-  await compare('Stack, 12 MP × 12: Start to result', stacking, [
+  const name = `Stack, 12 MP × 12${afterRelaunch ? ', after a relaunch' : ''}`;
+  await compare(`${name}: Start to result`, stacking, [
     'stack',
     '--dark',
     dark,
@@ -51,7 +77,14 @@ export const stack = async (app) => {
     flat,
     ...lights,
   ]);
+  const timesRead = (await app.page.evaluate('lightsRead')) / lights.length;
+  console.log(
+    `| Its lights, read after Start | ${timesRead.toFixed(2)} times their size | | |`,
+  );
 };
+
+export const stack = timeStack(false);
+export const stackAfterRelaunch = timeStack(true);
 
 export const longList = async (app) => {
   const lights = await putFrames(app, {
