@@ -1,7 +1,7 @@
 /**
  * Sigma-clip for lights: MAD clipping, then what `clippedMean` does, with each sample's
  * distance from the mean counted in its own light's noise: times √weight. It works from a
- * pixel stack's sum and sum of squares, so that most are read only twice and none is copied.
+ * pixel stack's sum and sum of squares, so that most are read once and none is copied.
  */
 import { SEEING_SHARE } from '@/imaging/combine/limits';
 import { TIE_MARGIN } from '@/imaging/combine/methods/sigma-clip';
@@ -120,25 +120,33 @@ function clipPixel(row: Row, pixel: number, allSquares: number): void {
   out.totals[at] = total;
 }
 
-/** Sums each pixel stack, and clips those that need it. The samples of weight 1 come first, and have quicker loops. */
+/** Sums each pixel stack: the samples of weight 1, which need only one pass, and then any others. */
 function sumPixels(row: Row, first: number, last: number): void {
   const { samples, weights, ends, alikeEnds } = row.stacks;
   const { sums, totals } = row.out;
   const stride = ends.length;
-  const { sqrt } = Math;
   const fewest = row.rule.method === 'mean' ? Infinity : 3;
   const clipSquared = row.rule.kappa ** 2;
   const madSquared = noiseReach(row.rule) ** 2;
   for (let pixel = first, at = row.start + first; pixel < last; pixel++, at++) {
     const alikeEnd = alikeEnds[pixel]!;
     const end = weights ? ends[pixel]! : alikeEnd;
+    let least = samples[pixel]!;
+    let most = least;
     let total = (alikeEnd - pixel) / stride;
-    let sum = 0;
-    let squares = 0;
-    for (let i = pixel; i < alikeEnd; i += stride) {
-      const value = samples[i]!;
-      sum += value;
-      squares += value * value;
+    // Two at a time: on Hermes, a turn of this loop costs as much as a sample does.
+    const odd = total & 1;
+    let sum = odd * least;
+    let squares = sum * sum;
+    for (let i = pixel + odd * stride; i < alikeEnd; i += stride) {
+      const one = samples[i]!;
+      const other = samples[(i += stride)]!;
+      sum += one + other;
+      squares += one * one + other * other;
+      if (one < least) least = one;
+      if (other < least) least = other;
+      if (one > most) most = one;
+      if (other > most) most = other;
     }
     for (let i = alikeEnd; i < end; i += stride) {
       const value = samples[i]!;
@@ -155,21 +163,21 @@ function sumPixels(row: Row, first: number, last: number): void {
     const forClip = (clipSquared * (squares - sum * mean)) / count;
     const forMad = (madSquared * (count - 1.5)) / (count + 3);
     const safe = forClip < forMad ? forClip : forMad;
-    const reach = sqrt(safe);
-    const least = mean - reach;
-    const most = mean + reach;
-    let isSafe = true;
-    for (let i = pixel; i < alikeEnd; i += stride) {
-      const value = samples[i]!;
-      if (value < least || value > most) isSafe = false;
+    const below = mean - least;
+    const above = most - mean;
+    let unsafe = alikeEnd;
+    for (; unsafe < end; unsafe += stride) {
+      const distance = samples[unsafe]! - mean;
+      if (weights![unsafe]! * distance * distance > safe) break;
     }
-    for (let i = alikeEnd; i < end; i += stride) {
-      const distance = samples[i]! - mean;
-      if (weights![i]! * distance * distance > safe) isSafe = false;
-    }
+    if (count < 1) continue;
     sums[at] = sum;
     totals[at] = total;
-    if (!isSafe && count >= fewest) clipPixel(row, pixel, squares);
+    if (
+      (unsafe < end || below * below > safe || above * above > safe) &&
+      count >= fewest
+    )
+      clipPixel(row, pixel, squares);
   }
 }
 
