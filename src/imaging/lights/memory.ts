@@ -26,6 +26,8 @@ const TURNED = 2;
 /** In how many places a tile meets the masters: two for a meridian flip, and more as a field turns. */
 const PLACES = 4;
 const TABLE_BYTES = 8 * 65536;
+/** A cutout's spans and records, times the three tiles that are planned for each one that is held. */
+const PLAN_BYTES = 3 * 2000;
 
 /** The most that `combineLights` holds at once, beyond the runtimes themselves. */
 export const estimateLightsBytes = (load: LightsLoad): number => {
@@ -46,7 +48,7 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
   const budget = budgetFor(method);
   const blocks = Math.min(budget.blocks, (sent * planePixels) / pixels);
   const strips = Math.min(2 * budget.strip, 4 * planes * planePixels);
-  const rowMarks = 2 * lights * info.height;
+  const plans = lights * (2 * info.height + (PLAN_BYTES * blocks) / sent);
   const onWorkers =
     threads > 1
       ? lanesFor(threads) * crossingBytes(sent, returned) +
@@ -54,7 +56,7 @@ export const estimateLightsBytes = (load: LightsLoad): number => {
       : 0;
   return (
     READING_BYTES +
-    rowMarks +
+    plans +
     blocks +
     strips +
     threads * (working + returned) +

@@ -4,8 +4,8 @@ import { bundled } from '../../../../tools/engine/bundle';
 
 test.each([
   [
-    '3 float lights of 26 MP',
-    { width: 6248, height: 4176, count: 3, bitpix: -32 },
+    '3 turning float lights of 26 MP',
+    { width: 6248, height: 4176, count: 3, bitpix: -32, turn: 30 },
   ],
   [
     '20 mosaics on threads',
