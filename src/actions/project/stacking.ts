@@ -7,6 +7,7 @@ import { runJob } from '@/actions/jobs';
 import { showInViewer } from '@/actions/viewer/frame-list';
 import { explainFault, Fault, isFault } from '@/fits/fault';
 import { MASTER_TYPES } from '@/fits/frame-info';
+import { DOUBLE_TAP_MS } from '@/helpers/double-tap';
 import type { Phrase } from '@/i18n/phrase';
 import { CHECKING_SHARE } from '@/imaging/choice/settle-choice';
 import type { CombineMethod } from '@/imaging/combine/method';
@@ -146,8 +147,6 @@ const stack = async (
 
 /** Long enough to see the count reach its end. */
 const LAST_COUNT_MS = 150;
-/** The second half of a double tap on Cancel must not land on Start. */
-const DOUBLE_TAP_MS = 500;
 
 const linger = (milliseconds: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
@@ -205,6 +204,7 @@ const run = async (
       await present(project, result.fileRefId);
     } catch (error) {
       markFailure(error);
+      // The second half of a double tap on Cancel must not land on Start.
       if (signal.aborted && isWatched(id)) await linger(DOUBLE_TAP_MS);
     }
   }).catch(markFailure);

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { DOUBLE_TAP_MS } from '@/helpers/double-tap';
 import { useNotice } from '@/stores/notice.store';
 
 import { GlyphButton } from './GlyphButton';
 import type { TappableProps } from './Tappable';
-
-export const DOUBLE_TAP_MS = 500;
 
 /** The notices of removals that a second tap may still be part of. */
 const justShown = new Set<unknown>();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { DOUBLE_TAP_MS } from '@/components/controls/RemoveButton';
+import { DOUBLE_TAP_MS } from '@/helpers/double-tap';
 
 /** Outlasts a dialog by a moment, so that the second half of a double tap on its button reaches nothing beneath. */
 export const TapShield = ({ raised }: { raised: boolean }): ReactNode => {

@@ -8,6 +8,7 @@ import { FileName } from '@/components/files/FileName';
 import { Glyph } from '@/components/layout/Glyph';
 import { useAnnouncement } from '@/components/layout/use-announcement';
 import { Words } from '@/components/layout/Words';
+import { DOUBLE_TAP_MS } from '@/helpers/double-tap';
 
 import { PAD_FILL, PAD_KEY } from './PadButton';
 import type { NightFrame } from './use-night-frames';
@@ -18,9 +19,6 @@ interface RejectButtonProps {
   /** Stops Play, as soon as a finger lands. */
   onTouch: () => void;
 }
-
-/** A second tap within this is the same one, bounced by a cold finger. */
-const DOUBLE_TAP_MS = 500;
 
 export const RejectButton = ({
   frame: { id, ticked, locked },

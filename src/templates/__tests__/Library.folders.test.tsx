@@ -3,7 +3,7 @@ import { createNight } from '@testing/lights';
 import { files } from '@testing/memory-files';
 import { putFrame } from '@testing/projects';
 import { freshInstall, press, renderApp, see } from '@testing/render-app';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
@@ -223,20 +223,29 @@ test('Stack asks which target, names the project for it, and later brings it onl
   ]);
 });
 
+/** Finds both first, since on a busy machine the search outlasts a double tap. */
+const doubleTap = async (...names) => {
+  const buttons = [];
+  for (const name of names)
+    buttons.push(await screen.findByRole('button', { name }));
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+};
+
 test('namesakes show their folder, and a double tap on ✕ takes one row, here and in a project', async () => {
   for (const folder of ['a', 'b', 'c']) shoot(`monday/${folder}/1.fits`);
   await renderApp();
   await open('monday');
   await see(/^b · 16×12/);
-  await press('Remove 1.fits (a) from the Library');
-  await press('Remove 1.fits (b) from the Library');
+  await doubleTap(
+    'Remove 1.fits (a) from the Library',
+    'Remove 1.fits (b) from the Library',
+  );
   await expectRows('1.fits (b)', '1.fits (c)');
   await press('Undo');
 
   await press('Stack monday');
   await see(/^b · no stars · 60 s$/);
-  await press('Remove 1.fits (a)');
-  await press('Remove 1.fits (b)');
+  await doubleTap('Remove 1.fits (a)', 'Remove 1.fits (b)');
   expect(projectRecords.all()[0].lights).toHaveLength(2);
   await new Promise((resolve) => setTimeout(resolve, 600));
   await press('Remove 1.fits (b)');

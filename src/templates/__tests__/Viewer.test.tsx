@@ -274,9 +274,12 @@ describe('on a list', () => {
 
   test('a double tap rejects once', async () => {
     const ids = await openList();
+    const rejectedAt = Date.now();
     press('Reject');
     await screen.findByText('Rejected');
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(rejectedAt + 450);
     press('Keep');
+    clock.mockRestore();
     expect(fileRecords.find(ids[1]).rejected).toBe(true);
     press('Next frame');
     await screen.findByText('3 / 3');
