@@ -1,5 +1,10 @@
 import type { SampleEncoding } from '@/fits/samples';
-import { bytesPerSample, decodeByView, wordTable } from '@/fits/samples';
+import {
+  bytesPerSample,
+  decodeByView,
+  isPlainFloat,
+  wordTable,
+} from '@/fits/samples';
 import type { Task } from '@/imaging/pool/pool';
 
 import type { AveragedChannel, Totals } from './strip-totals';
@@ -178,14 +183,11 @@ function* averageStrip(
   const totals = strip.channels.map(({ bounds }) =>
     startTotals(Math.ceil(width / step), Math.ceil(height / step), bounds),
   );
-  const { bitpix, bzero, bscale, blank } = encoding;
-  const isPlainFloat =
-    bitpix === -32 && bzero === 0 && bscale === 1 && blank === null;
   const decoded = new Float64Array(width);
   for (let top = 0; top < height; top += step) {
     const end = Math.min(height, top + step);
     const rows = bytes.subarray(top * rowBytes, end * rowBytes);
-    const from = isPlainFloat ? addFloats(strip, rows, totals) : 0;
+    const from = isPlainFloat(encoding) ? addFloats(strip, rows, totals) : 0;
     for (let y = top; y < end; y++)
       addStoredRow(strip, y, from, decoded, totals);
     for (let channel = 0; channel < totals.length; channel++)
