@@ -42,6 +42,21 @@ const rimOf = (rows: Rows, { x, y, radius }: Spot): number[][] =>
     );
   });
 
+/** The level along each line that no edge cuts short, since a gradient cancels only there. */
+const levelsAcross = (rows: Rows, spot: Spot): number[] => {
+  const { values, width, top } = rows;
+  const row = spot.y - top;
+  const roomX = Math.min(spot.x, width - 2 - spot.x);
+  const roomY = Math.min(row, values.length / width - 2 - row);
+  return rimOf(rows, spot)
+    .filter((_, n) => {
+      const [across, down] = LINES[n]!;
+      const steps = spot.radius / Math.hypot(across, down);
+      return (!across || steps <= roomX) && (!down || steps <= roomY);
+    })
+    .map(meanOf);
+};
+
 /** Opposite ends cancel a gradient, and the median a neighbouring star. */
 const levelAround = (rows: Rows, spot: Spot): number =>
   median(rimOf(rows, spot).map(meanOf));
@@ -59,10 +74,12 @@ function spotNear(
   const least = FLAT_STARS.sigmas * noise;
   const spot = { x, y, radius: FLAT_STARS.near };
   let peak = blockAt(rows, x, y);
-  if (peak - blockAt(rows, x, y + spot.radius) < least / 2) return null;
+  const above = blockAt(rows, x, y - spot.radius);
+  const below = blockAt(rows, x, y + spot.radius);
+  if (peak - Math.min(above, below) < least / 2) return null;
   // The brightest block has to be one of the four that hold this pixel, so that each spot is met once.
-  for (let v = y - 3; v <= y + 2; v++) {
-    for (let u = x - 3; u <= x + 2; u++) {
+  for (let v = Math.max(0, y - 3); v <= y + 2; v++) {
+    for (let u = Math.max(0, x - 3); u <= x + 2; u++) {
       const block = blockAt(rows, u, v);
       if (block > peak) [peak, spot.x, spot.y] = [block, u, v];
     }
@@ -72,15 +89,18 @@ function spotNear(
   const levelAt = (radius: number): number =>
     levelAround(rows, { ...spot, radius });
   // The clear flat, past any dust: the highest level around, after one that may be another star's.
-  const sky = [FLAT_STARS.near, FLAT_STARS.far / 2, FLAT_STARS.far]
-    .flatMap((radius) => rimOf(rows, { ...spot, radius }).map(meanOf))
-    .sort((a, b) => b - a)[1]!;
+  const sky =
+    [FLAT_STARS.near, FLAT_STARS.far / 2, FLAT_STARS.far]
+      .flatMap((radius) => levelsAcross(rows, { ...spot, radius }))
+      .sort((a, b) => b - a)[1] ?? levelAt(FLAT_STARS.near / 2);
   if (!(peak - sky > least)) return null;
   const half = (peak + sky) / 2;
   const stillFalls = (radius: number): boolean =>
     levelAt(radius) > Math.min(half, levelAt(radius + 4) + noise / 2);
   for (spot.radius = 4; spot.radius < FLAT_STARS.far / 2; spot.radius += 2)
     if (!stillFalls(spot.radius - 2)) break;
+  // On a dead column, its rim would give it more contrast than its own light does.
+  if (sky - levelAt(spot.radius) > peak - sky) return null;
   const isLine = rimOf(rows, spot).some((ends) => Math.min(...ends) > half);
   return isLine || isOnePixel(rows, spot, noise) ? null : spot;
 }
@@ -129,13 +149,20 @@ export function findSpotsIn(
 ): Spot[] {
   const { values, width, top } = rows;
   const { near, sigmas } = FLAT_STARS;
+  const nearer = near / 2;
   const rise = (sigmas * noise) / 2;
   const spots: Spot[] = [];
   for (let y = first; y < end; y += 2) {
     for (let x = 0, i = (y - top) * width; x < width; x += 2, i += 2) {
-      const floor = values[i]! - rise;
-      if (x >= near && values[i - near]! >= floor) continue;
-      if (x + near < width && values[i + near]! >= floor) continue;
+      // Pairs cancel a gradient, and one of the two may hold a brighter star.
+      const floor = 2 * (values[i]! - rise);
+      if (
+        x >= near &&
+        x + near < width &&
+        values[i - near]! + values[i + near]! >= floor &&
+        values[i - nearer]! + values[i + nearer]! >= floor
+      )
+        continue;
       const spot = spotNear(rows, x, y, noise);
       if (spot && !spots.some((other) => isSame(spot, other))) spots.push(spot);
     }

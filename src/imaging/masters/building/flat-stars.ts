@@ -101,14 +101,19 @@ export const keepStars = (
   const error =
     0.55 * Math.hypot(...ends.map((flat) => flat.noise / (flat.level - bias)));
   const slack = FLAT_STARS.standardErrors * error;
+  const isSure = ({ grown, expected }: Found): boolean =>
+    grown > Math.max(expected / 2, slack);
   // A faint spot proves nothing by itself. It has to be small, and together they have to have grown.
-  const stars = found.filter(
-    ({ grown, expected, radius }) =>
-      grown > Math.max(expected / 2, slack) ||
-      (grown > expected - slack && radius <= FLAT_STARS.near / 2),
+  const faint = found.filter(
+    (spot) =>
+      !isSure(spot) &&
+      spot.grown > spot.expected - slack &&
+      spot.radius <= FLAT_STARS.near / 2,
   );
-  const grown = meanOf(stars.map((star) => star.grown));
-  return grown * Math.sqrt(stars.length) > slack ? stars : [];
+  const grown = meanOf(faint.map((spot) => spot.grown));
+  return found
+    .filter(isSure)
+    .concat(grown * Math.sqrt(faint.length) > slack ? faint : []);
 };
 
 /** Fills the stars of a float master that `sink` holds. Gives their number, and the change in its mean. */

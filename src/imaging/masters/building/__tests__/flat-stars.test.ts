@@ -127,7 +127,7 @@ describe('limits', () => {
   testLimit('pixels make one', 3, 2, (pixels) =>
     spotsOf((_, i) => +[20100, 20101, 20300].slice(0, pixels).includes(i)),
   );
-  testLimit('a disc is small enough', 14, 18, (radius) =>
+  testLimit('a disc is small enough', 20, 22, (radius) =>
     spotsOf((out) => (out < radius ? 0.2 : 0)),
   );
   testLimit(
@@ -135,5 +135,60 @@ describe('limits', () => {
     58,
     72,
     (radius) => !spotsOf((out) => (out > 6 && out < radius ? -0.1 : 0)),
+  );
+});
+
+test.each([
+  [16, 0],
+  [-16, 0],
+  [0, 16],
+  [0, -16],
+])('a star is found beside a brighter one at %d, %d', (dx, dy) => {
+  const star = (i, x, y) =>
+    Math.exp(-(((i % 200) - x) ** 2 + (Math.floor(i / 200) - y) ** 2) / 4);
+  const values = Float32Array.from(
+    { length: 200 * 200 },
+    (_, i) =>
+      1 + 0.1 * star(i, 100.5, 100.5) + 0.5 * star(i, 100.5 + dx, 100.5 + dy),
+  );
+  const spots = findSpotsIn({ values, width: 200, top: 0 }, 80, 120, 0.01);
+  expect(spots.map(({ x, y }) => [x, y]).sort()).toEqual(
+    [
+      [100, 100],
+      [100 + dx, 100 + dy],
+    ].sort(),
+  );
+});
+
+test.each([
+  [0, 101],
+  [6, 100],
+  [100, 100],
+  [197, 100],
+])('a faint star is found on a steep vignette at %d, %d', (x, y) => {
+  const values = Float32Array.from({ length: 200 * 200 }, (_, i) => {
+    const out = Math.hypot((i % 200) - x - 0.5, Math.floor(i / 200) - y - 0.5);
+    return 0.6 + 0.002 * (i % 200) + 0.03 * Math.exp(-(out * out) / 4);
+  });
+  expect(
+    findSpotsIn({ values, width: 200, top: 0 }, 80, 120, 0.003),
+  ).toContainEqual(expect.objectContaining({ x, y }));
+});
+
+test('a few real stars do not vouch for faint marks that have not grown', () => {
+  const star = { grown: 0.3, expected: 0.3, radius: 6 };
+  const mark = { grown: 0.001, expected: 0.01, radius: 6 };
+  const twilight = { ends: [{ noise: 1, level: 100 }], bias: 0 };
+  expect(keepStars([star, ...Array(9).fill(mark)], twilight)).toEqual([star]);
+});
+
+test('a slight bump beside dead columns is no spot', () => {
+  const values = Float32Array.from({ length: 200 * 200 }, (_, i) => {
+    const [x, y] = [i % 200, Math.floor(i / 200)];
+    if (x > 103 && x < 114) return 0.1;
+    return Math.hypot(x - 100.5, y - 100.5) < 1 ? 1.04 : 1;
+  });
+  expect(findSpotsIn({ values, width: 200, top: 0 }, 96, 106, 0.01)).toEqual(
+    [],
   );
 });
