@@ -40,7 +40,8 @@ const createInjector = (at = -1, code?) => {
   };
 
   return {
-    job: createJob({ signal }),
+    // A turn for the interface would reorder parallel reads from run to run.
+    job: createJob({ signal, timeSliceMs: Infinity }),
     /** Wraps an input. */
     file: (file) => ({
       name: file.name,
