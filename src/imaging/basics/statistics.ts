@@ -49,6 +49,10 @@ export function medianInPlace(
 export const median = (values: ArrayLike<number>): number =>
   medianInPlace(Float64Array.from(values).filter((value) => value === value));
 
+/** One of the values, even between two groups of one size. */
+export const lowerMedian = (values: number[]): number =>
+  selectRank([...values], (values.length - 1) >> 1);
+
 /** The mean of the values that are not NaN; NaN of none. */
 export const meanOf = (values: ArrayLike<number>): number => {
   let sum = 0;

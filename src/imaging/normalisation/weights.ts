@@ -1,4 +1,4 @@
-import { meanOf, selectRank } from '@/imaging/basics/statistics';
+import { lowerMedian, meanOf } from '@/imaging/basics/statistics';
 
 import { ALIKE, AS_QUIET, FEWEST_GAPS } from './limits';
 import type { SkyMap } from './map-sky';
@@ -7,9 +7,6 @@ import type { Scale } from './scale';
 interface ScaledLight extends Scale {
   maps: Pick<SkyMap, 'noise' | 'gapCount'>[];
 }
-
-const lowerMedian = (values: number[]): number =>
-  selectRank([...values], (values.length - 1) >> 1);
 
 /** 0 where it cannot be told. */
 const noiseOf = ({ scale, maps }: ScaledLight): number =>

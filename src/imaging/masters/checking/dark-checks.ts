@@ -1,4 +1,4 @@
-import { meanOf, median } from '@/imaging/basics/statistics';
+import { lowerMedian, meanOf, median } from '@/imaging/basics/statistics';
 import { rounded } from '@/imaging/basics/wording';
 import {
   DARKS,
@@ -20,7 +20,7 @@ import {
   without,
   worstOf,
 } from './grids';
-import { jumpsOf, lowerMedian, lowest } from './groups';
+import { jumpsOf, lowest } from './groups';
 import type { Profile } from './profile';
 import { noiseAsSeen } from './profile';
 import { currentsOf, hotCount } from './spots';

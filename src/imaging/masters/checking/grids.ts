@@ -1,8 +1,12 @@
-import { meanOf, median, medianInPlace } from '@/imaging/basics/statistics';
+import {
+  lowerMedian,
+  meanOf,
+  median,
+  medianInPlace,
+} from '@/imaging/basics/statistics';
 import { TIMES_USUAL } from '@/imaging/masters/limits';
 
 import { GRID } from './frame-sample';
-import { lowerMedian } from './groups';
 
 export const medianGrid = (grids: number[][]): number[] => {
   const column = new Float64Array(grids.length);

@@ -1,4 +1,4 @@
-import { median, selectRank } from '@/imaging/basics/statistics';
+import { lowerMedian, median } from '@/imaging/basics/statistics';
 import { FEWEST_FRAMES, TIMES_USUAL } from '@/imaging/masters/limits';
 
 /** Each item joins the first group that takes it. */
@@ -30,10 +30,6 @@ export const lowest = <T>(
     .sort((a, b) => a.figure - b.figure)
     .slice(0, count)
     .map(({ item }) => item);
-
-/** One of the values, even between two groups of one size. */
-export const lowerMedian = (values: number[]): number =>
-  selectRank([...values], (values.length - 1) >> 1);
 
 /**
  * Offsets, noise and twilight's gradient may drift, but not jump. Gives each figure's
